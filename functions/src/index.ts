@@ -1,0 +1,4 @@
+import { createFunctions } from "./createFunctions";
+import { createReleaseServices } from "./createReleaseServices";
+
+module.exports = createFunctions(createReleaseServices());
