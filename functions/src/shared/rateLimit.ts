@@ -1,0 +1,70 @@
+import { timestampSchema } from "@steadyplate/contracts/primitives";
+import { Timestamp, type DocumentReference, type Firestore } from "firebase-admin/firestore";
+import { HttpsError } from "firebase-functions/https";
+import * as z from "zod";
+
+import type { CoreServices } from "./coreServices";
+
+/** Allows `maxCount` calls in a fixed window that opens at the first call. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+  /** The `details.reason` of the error that refuses a call. */
+  reason: string;
+}
+
+/** An account, or a `key` that holds no personal data and is valid in a document id. */
+type RateLimitSubject = { userId: string } | { key: string };
+
+type RateLimitServices = Pick<CoreServices, "firestore" | "clock">;
+
+const windowSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
+
+export function getRateLimitReference(
+  firestore: Firestore,
+  limit: RateLimit,
+  subject: RateLimitSubject,
+): DocumentReference {
+  return firestore.collection("rateLimits").doc(`${limit.name}_${"userId" in subject ? subject.userId : subject.key}`);
+}
+
+/** Counts one call, or throws `resource-exhausted` with the details `{ reason, retryAfterSeconds }`. */
+export async function consumeRateLimit(
+  { firestore, clock }: RateLimitServices,
+  limit: RateLimit,
+  subject: RateLimitSubject,
+): Promise<void> {
+  const reference = getRateLimitReference(firestore, limit, subject);
+  await firestore.runTransaction(async transaction => {
+    const storedWindow = windowSchema.optional().parse((await transaction.get(reference)).data());
+    const currentTimeMs = clock.getTimeMs();
+    const { count, expiresAt } =
+      storedWindow !== undefined && storedWindow.expiresAt > currentTimeMs
+        ? storedWindow
+        : { count: 0, expiresAt: currentTimeMs + limit.windowMs };
+
+    if (count >= limit.maxCount) {
+      throw new HttpsError("resource-exhausted", `Rate limit ${limit.name} of ${limit.maxCount} calls is exceeded`, {
+        reason: limit.reason,
+        retryAfterSeconds: Math.ceil((expiresAt - currentTimeMs) / 1_000),
+      });
+    }
+    transaction.set(reference, { ...subject, count: count + 1, expiresAt: Timestamp.fromMillis(expiresAt) });
+  });
+}
+
+/** Reverts one `consumeRateLimit` call, for an outcome that must not count toward the limit. */
+export async function releaseRateLimit(
+  { firestore }: RateLimitServices,
+  limit: RateLimit,
+  subject: RateLimitSubject,
+): Promise<void> {
+  const reference = getRateLimitReference(firestore, limit, subject);
+  await firestore.runTransaction(async transaction => {
+    const storedWindow = windowSchema.optional().parse((await transaction.get(reference)).data());
+    if (storedWindow !== undefined && storedWindow.count > 0) {
+      transaction.update(reference, { count: storedWindow.count - 1 });
+    }
+  });
+}
