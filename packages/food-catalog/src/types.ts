@@ -18,6 +18,10 @@ export interface CatalogFood {
   name: string;
   /** Qualifiers, such as "Long-grain, cooked". May be empty. */
   detail: string;
+  /** USDA's own description, such as "Rice, brown, long-grain, cooked". */
+  usdaDescription: string;
+  /** Four-digit USDA food group, such as "2000" for grains and pasta. */
+  foodGroupCode: string;
   /** True for the raw or dry form of a food that is normally eaten cooked. */
   isUncooked: boolean;
   per100g: Nutrients;
