@@ -1,0 +1,139 @@
+import { readQuantity, skipAddedHalf } from "./readQuantity";
+import { findUnit, isMeasuredAmount, type FoodAmount, type PortionSize } from "./units";
+
+export interface AmountMatch {
+  amount: FoodAmount;
+  startIndex: number;
+  /** Index of the first word after the amount. */
+  endIndex: number;
+}
+
+/** Food names that start with a number, a size or a unit. */
+const NAME_PATTERN = new RegExp(
+  `^(${[
+    "(7|seven) up",
+    "(3|three) (musketeers|bean salad)",
+    "(3|4|three|four) cheese (pizza|ravioli|lasagna|sauce)",
+    "(5|five) spice",
+    "100 grand",
+    "1000 island",
+    "omega 3",
+    "(\\d+|seven|nine|twelve) (grain|layer)",
+    "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
+    "half (and|&|n) half",
+    "big macs?",
+    "(small|medium|large) (curd|grain|rare)",
+    "(thin|thick) crust",
+  ].join("|")})(?= |$)`,
+);
+
+const SIZE_PATTERNS: [PortionSize, RegExp][] = [
+  ["small", /^(small|little|tiny|mini|thin|scant)$/],
+  ["medium", /^(medium|average|normal|standard|level)(-sized?)?$/],
+  ["large", /^(large|big|huge|giant|jumbo|thick|generous|heaped|heaping|extra-large)$/],
+];
+
+const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
+  [/^some\b/, 1],
+  [/^a (little |tiny )?(bit|touch) of\b/, 0.5],
+  [/^(lots|a lot|loads|plenty) of\b/, 1.5],
+];
+
+/** Splits `text` into words, with a number apart from its unit or range: "(150g)" gives "150" and "g". */
+export function splitAmountWords(text: string): string[] {
+  return text
+    .replace(/(\d)[x×](?=\d|\s|$)/gi, "$1 x ")
+    .replace(/(^|\s)[x×](?=\d|\s)/gi, " x ")
+    .replace(/(\d)[-–](?=\d)/g, "$1 - ")
+    .replace(/([\d¼-¾]|half|quarter)-?([a-z]+)/gi, (match, number: string, suffix: string) =>
+      findUnit(suffix) === null ? match : `${number} ${suffix}`,
+    )
+    .split(/[\s()~]+/)
+    .map(word => word.replace(/[.,:;]$/, ""))
+    .filter(word => word !== "");
+}
+
+function countMatchingWords(pattern: RegExp, words: string[], startIndex: number): number {
+  return pattern.exec(words.slice(startIndex, startIndex + 4).join(" "))?.[0].split(" ").length ?? 0;
+}
+
+/** Reads `[quantity] [x] [size] [unit] [and a half] [of]`. */
+function readSimpleAmount(words: string[], startIndex: number): AmountMatch | null {
+  const quantityMatch = readQuantity(words, words[startIndex] === "x" ? startIndex + 1 : startIndex);
+  const amount: FoodAmount = { quantity: quantityMatch?.quantity ?? 1, unit: null };
+  if (quantityMatch?.isApproximate) amount.isApproximate = true;
+
+  let index = quantityMatch?.endIndex ?? startIndex;
+  if (quantityMatch && words[index] === "x") index += 1;
+  if (words[index] === "extra" && words[index + 1] === "large") index += 1;
+
+  const size = SIZE_PATTERNS.find(([, pattern]) => pattern.test(words[index] ?? ""))?.[0];
+  if (size !== undefined) {
+    amount.size = size;
+    index += /^sized?$/.test(words[index + 1] ?? "") ? 2 : 1;
+  }
+
+  const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
+  const unit = twoWordUnit ?? findUnit(words[index] ?? "");
+  // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
+  if (unit !== null && (index > startIndex || words[index + 1] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
+    amount.unit = unit;
+    index += twoWordUnit === null ? 1 : 2;
+    const halfEndIndex = skipAddedHalf(words, index);
+    if (halfEndIndex !== null) amount.quantity += 0.5;
+    index = halfEndIndex ?? index;
+  }
+
+  if (index === startIndex) return null;
+  return { amount, startIndex, endIndex: words[index] === "of" ? index + 1 : index };
+}
+
+/** Combines two adjacent amounts of which the second is measured: "2 x 150 g", "1 lb 4 oz", "1 cup (240 ml)". */
+function combineAmounts(first: FoodAmount, second: FoodAmount): FoodAmount {
+  if (first.unit === null) return { ...second, quantity: first.quantity * second.quantity };
+  if (first.unit === "lb" && second.unit === "oz")
+    return { ...second, quantity: first.quantity * 16 + second.quantity };
+  return second;
+}
+
+function readAmount(words: string[], startIndex: number): AmountMatch | null {
+  for (const [pattern, quantity] of VAGUE_SERVING_COUNTS) {
+    const endIndex = startIndex + countMatchingWords(pattern, words, startIndex);
+    if (endIndex > startIndex)
+      return { amount: { quantity, unit: "serving", isApproximate: true }, startIndex, endIndex };
+  }
+
+  const first = readSimpleAmount(words, startIndex);
+  if (first === null) return null;
+  const second = readSimpleAmount(words, first.endIndex);
+  const match =
+    second !== null && isMeasuredAmount(second.amount)
+      ? { amount: combineAmounts(first.amount, second.amount), startIndex, endIndex: second.endIndex }
+      : first;
+
+  // The container in "a 330 ml can of cola" adds nothing to the measurement.
+  const hasContainer = findUnit(words[match.endIndex] ?? "") !== null && words[match.endIndex + 1] === "of";
+  return hasContainer ? { ...match, endIndex: match.endIndex + 2 } : match;
+}
+
+/** Returns `words` in lowercase, with each word of a name such as "7 up" replaced by an empty string. */
+function maskNames(words: string[]): string[] {
+  const maskedWords = words.map(word => word.toLowerCase());
+  for (let index = 0; index < maskedWords.length; index += 1) {
+    maskedWords.fill("", index, index + countMatchingWords(NAME_PATTERN, maskedWords, index));
+  }
+  return maskedWords;
+}
+
+/** Returns every amount in the result of `splitAmountWords`, in order. */
+export function findAmounts(words: string[]): AmountMatch[] {
+  const maskedWords = maskNames(words);
+  const matches: AmountMatch[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const match = readAmount(maskedWords, index);
+    if (match !== null) matches.push(match);
+    index = match?.endIndex ?? index + 1;
+  }
+  return matches;
+}

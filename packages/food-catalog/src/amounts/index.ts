@@ -1,0 +1,4 @@
+export { findAmounts, splitAmountWords, type AmountMatch } from "./findAmounts";
+export { parseFoodQuery, type FoodQuery } from "./parseFoodQuery";
+export { resolvePortion, type ResolvedPortion } from "./resolvePortion";
+export { isMeasuredAmount, type FoodAmount } from "./units";

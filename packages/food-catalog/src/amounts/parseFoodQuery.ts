@@ -1,0 +1,53 @@
+import { findAmounts, splitAmountWords, type AmountMatch } from "./findAmounts";
+import { findUnit, isMeasuredAmount, isUnitPrefix, type FoodAmount, type Unit } from "./units";
+
+export interface FoodQuery {
+  foodName: string;
+  amount: FoodAmount | null;
+}
+
+/** From this value up, a number after the name with no unit is a mass in grams: "chicken 150". */
+const MIN_IMPLIED_GRAMS = 20;
+const UNITS_AFTER_NAME: (Unit | null)[] = ["slice", "fillet", "square"];
+
+function startsWithNumeral(words: string[], { startIndex }: AmountMatch): boolean {
+  return /^(x |\.)?[\d¼-¾⅐-⅞]/.test(words.slice(startIndex, startIndex + 2).join(" "));
+}
+
+function isTrailingAmount(words: string[], match: AmountMatch): boolean {
+  const [nextWord, ...laterWords] = words.slice(match.endIndex);
+  if (match.amount.unit !== null) return nextWord === undefined;
+  // The unit may be half-typed: "chicken 150 gra".
+  return startsWithNumeral(words, match) && laterWords.length === 0 && isUnitPrefix(nextWord ?? "");
+}
+
+function selectAmount(leading: FoodAmount | undefined, trailing: FoodAmount | undefined): FoodAmount | null {
+  if (trailing === undefined) return leading ?? null;
+  if (trailing.unit === null && trailing.quantity >= MIN_IMPLIED_GRAMS) return { ...trailing, unit: "g" };
+  return isMeasuredAmount(trailing) ? trailing : (leading ?? trailing);
+}
+
+/**
+ * Separates a leading or trailing amount from the food's name. `foodName` is empty while `text` is only an amount,
+ * as in "150 g".
+ */
+export function parseFoodQuery(text: string): FoodQuery {
+  const words = splitAmountWords(text);
+  const matches = findAmounts(words);
+  const trailing = matches.find(match => match.startIndex > 0 && isTrailingAmount(words, match));
+  // A lone word such as "a" or "ten" is the start of "apple" or "tenderloin".
+  const leading = matches.find(
+    match => match.startIndex === 0 && (words.length > 1 || startsWithNumeral(words, match)),
+  );
+
+  const nameWords = words.slice(leading?.endIndex, trailing?.startIndex).filter(word => !/^[-–=]$/.test(word));
+  const amount = selectAmount(leading?.amount, trailing?.amount);
+  if (amount === null || amount.quantity === 0) return { foodName: nameWords.join(" "), amount: null };
+
+  // The unit of a count may follow the name: "3 bacon slices".
+  const lastUnit = findUnit(nameWords[nameWords.length - 1] ?? "");
+  if (amount.unit === null && nameWords.length > 1 && UNITS_AFTER_NAME.includes(lastUnit)) {
+    return { foodName: nameWords.slice(0, -1).join(" "), amount: { ...amount, unit: lastUnit } };
+  }
+  return { foodName: nameWords.join(" "), amount };
+}

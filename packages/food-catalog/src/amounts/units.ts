@@ -1,0 +1,101 @@
+/** Maps each unit to its other spellings. Plurals in "s" and "es" are implied. */
+const UNIT_ALIASES = {
+  g: ["gr", "gm", "gram", "gramme"],
+  kg: ["kilo", "kilogram"],
+  oz: ["ounce"],
+  lb: ["pound"],
+  ml: ["milliliter", "millilitre"],
+  cl: [],
+  dl: [],
+  l: ["liter", "litre"],
+  "fl oz": ["floz", "fluid ounce", "fluid oz"],
+  tsp: ["teaspoon", "teaspoonful"],
+  tbsp: ["tbs", "tbl", "tablespoon", "tablespoonful"],
+  cup: ["cupful"],
+  pint: [],
+  shot: ["jigger"],
+  glass: [],
+  mug: [],
+  ladle: [],
+  spoonful: ["spoon", "squirt", "squeeze", "smear"],
+  dollop: ["blob"],
+  splash: ["sip", "glug"],
+  drizzle: [],
+  sprinkle: ["sprinkling"],
+  pinch: ["dash"],
+  pat: [],
+  knob: [],
+  bowl: ["bowlful"],
+  plate: ["plateful"],
+  handful: ["fistful"],
+  scoop: [],
+  can: ["tin"],
+  bottle: [],
+  container: ["pot", "tub", "carton", "jar", "box"],
+  bag: ["packet", "pack", "package", "pouch", "sachet"],
+  serving: ["portion", "helping", "order", "stack", "bunch"],
+  side: [],
+  bite: ["mouthful", "forkful"],
+  piece: ["pc", "link", "patty", "patties", "ear", "stalk", "spear", "floret", "clove", "leaf", "leaves"],
+  slice: ["rasher", "strip", "wedge"],
+  fillet: ["filet"],
+  square: ["cube", "chunk"],
+  stick: [],
+  bar: [],
+} as const;
+
+export type Unit = keyof typeof UNIT_ALIASES;
+export type PortionSize = "small" | "medium" | "large";
+
+export interface FoodAmount {
+  quantity: number;
+  /** Null for a count of whole items, as in "2 eggs". */
+  unit: Unit | null;
+  size?: PortionSize;
+  /** True for a vague quantity, as in "a few" or "2-3". */
+  isApproximate?: boolean;
+}
+
+export type UnitTable = Partial<Record<Unit, number>>;
+
+export const GRAMS_BY_MASS_UNIT: UnitTable = { g: 1, kg: 1000, oz: 28.3495, lb: 453.592 };
+
+export const CUP_ML = 236.6;
+
+/** Standard measures; the non-metric ones are US customary. */
+export const ML_BY_VOLUME_UNIT: UnitTable = {
+  ml: 1,
+  cl: 10,
+  dl: 100,
+  l: 1000,
+  "fl oz": CUP_ML / 8,
+  tsp: CUP_ML / 48,
+  tbsp: CUP_ML / 16,
+  cup: CUP_ML,
+  pint: CUP_ML * 2,
+  shot: 44,
+};
+
+const MEASURED_VOLUME_UNITS: Unit[] = ["ml", "cl", "dl", "l", "fl oz"];
+
+const UNITS_BY_SPELLING = new Map(
+  (Object.keys(UNIT_ALIASES) as Unit[]).flatMap(unit =>
+    [unit, ...UNIT_ALIASES[unit]]
+      .flatMap(spelling => [spelling, /(ss|sh|ch|x)$/.test(spelling) ? `${spelling}es` : `${spelling}s`])
+      .map((spelling): [string, Unit] => [spelling, unit]),
+  ),
+);
+
+export function findUnit(spelling: string): Unit | null {
+  return UNITS_BY_SPELLING.get(spelling.toLowerCase()) ?? null;
+}
+
+export function isUnitPrefix(text: string): boolean {
+  const prefix = text.toLowerCase();
+  return [...UNITS_BY_SPELLING.keys()].some(spelling => spelling.startsWith(prefix));
+}
+
+/** True for an amount that is read from a scale or a package, as opposed to a household measure or a count. */
+export function isMeasuredAmount({ unit }: FoodAmount): boolean {
+  return unit !== null && (unit in GRAMS_BY_MASS_UNIT || MEASURED_VOLUME_UNITS.includes(unit));
+}
