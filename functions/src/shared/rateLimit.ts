@@ -21,11 +21,7 @@ type RateLimitServices = Pick<CoreServices, "firestore" | "clock">;
 
 const windowSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
 
-export function getRateLimitReference(
-  firestore: Firestore,
-  limit: RateLimit,
-  subject: RateLimitSubject,
-): DocumentReference {
+function getRateLimitReference(firestore: Firestore, limit: RateLimit, subject: RateLimitSubject): DocumentReference {
   return firestore.collection("rateLimits").doc(`${limit.name}_${"userId" in subject ? subject.userId : subject.key}`);
 }
 
@@ -67,4 +63,11 @@ export async function releaseRateLimit(
       transaction.update(reference, { count: storedWindow.count - 1 });
     }
   });
+}
+
+/** Deletes the windows of every limit for `subject`. */
+export async function deleteRateLimits({ firestore }: RateLimitServices, subject: RateLimitSubject): Promise<void> {
+  const [fieldName, value] = "userId" in subject ? ["userId", subject.userId] : ["key", subject.key];
+  const windows = await firestore.collection("rateLimits").where(fieldName, "==", value).get();
+  await Promise.all(windows.docs.map(document => document.ref.delete()));
 }

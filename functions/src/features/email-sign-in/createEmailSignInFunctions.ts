@@ -1,0 +1,21 @@
+import { requestEmailCodeContract, verifyEmailCodeContract } from "@steadyplate/contracts/emailSignIn";
+
+import { createPublicCallable, type Callable } from "../../shared/createCallable";
+import { requestEmailCode } from "./requestEmailCode";
+import type { EmailSignInServices } from "./services";
+import { verifyEmailCode } from "./verifyEmailCode";
+
+export function createEmailSignInFunctions(services: EmailSignInServices): Record<string, Callable<unknown>> {
+  return {
+    requestEmailCode: createPublicCallable({
+      contract: requestEmailCodeContract,
+      logger: services.logger,
+      handleRequest: ({ email }) => requestEmailCode(services, email),
+    }),
+    verifyEmailCode: createPublicCallable({
+      contract: verifyEmailCodeContract,
+      logger: services.logger,
+      handleRequest: ({ email, code }) => verifyEmailCode(services, email, code),
+    }),
+  };
+}
