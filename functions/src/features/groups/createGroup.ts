@@ -1,0 +1,32 @@
+import type { CreateGroupRequest, Invitation } from "@steadyplate/contracts/groups";
+import { Timestamp } from "firebase-admin/firestore";
+
+import type { CoreServices } from "../../shared/coreServices";
+import { createMembershipData } from "./createMembershipData";
+import { getMembershipReference } from "./groupDocuments";
+import { assertBelowGroupLimit } from "./groupGuards";
+import { reserveJoinCode } from "./joinCodes";
+
+export function createGroup(services: CoreServices, userId: string, request: CreateGroupRequest): Promise<Invitation> {
+  const { firestore, clock } = services;
+  const groupReference = firestore.collection("groups").doc();
+
+  return firestore.runTransaction(async transaction => {
+    await assertBelowGroupLimit(transaction, firestore, userId);
+    const invitation = await reserveJoinCode(services, transaction, groupReference.id);
+    const currentTimeMs = clock.getTimeMs();
+    transaction.create(groupReference, {
+      kind: request.kind,
+      name: request.kind === "group" ? request.name : null,
+      memberIds: [userId],
+      code: invitation.code,
+      codeExpiresAt: Timestamp.fromMillis(invitation.codeExpiresAt),
+      createdAt: Timestamp.fromMillis(currentTimeMs),
+    });
+    transaction.create(
+      getMembershipReference(groupReference, userId),
+      createMembershipData(request, "owner", currentTimeMs),
+    );
+    return invitation;
+  });
+}

@@ -1,0 +1,60 @@
+import { randomInt } from "node:crypto";
+
+import {
+  JOIN_CODE_ALPHABET,
+  JOIN_CODE_LENGTH,
+  JOIN_CODE_LIFETIME_DAYS,
+  type Invitation,
+} from "@steadyplate/contracts/groups";
+import { timestampSchema } from "@steadyplate/contracts/primitives";
+import { millisecondsInDay } from "date-fns/constants";
+import { Timestamp, type DocumentReference, type Firestore, type Transaction } from "firebase-admin/firestore";
+import * as z from "zod";
+
+import type { CoreServices } from "../../shared/coreServices";
+import { getGroupReference } from "./groupDocuments";
+
+/** `joinCodes/{code}`, which makes a code unique and maps it to its group. */
+export const joinCodeDocumentSchema = z.object({ groupId: z.string(), expiresAt: timestampSchema });
+
+export function getJoinCodeReference(firestore: Firestore, code: string): DocumentReference {
+  return firestore.collection("joinCodes").doc(code);
+}
+
+export function generateJoinCode(): string {
+  return Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join(
+    "",
+  );
+}
+
+/** Reserves an unused code for `groupId`. It reads, so call it before the transaction's first write. */
+export async function reserveJoinCode(
+  { firestore, clock }: CoreServices,
+  transaction: Transaction,
+  groupId: string,
+): Promise<Invitation> {
+  let codeReference: DocumentReference;
+  do {
+    codeReference = getJoinCodeReference(firestore, generateJoinCode());
+  } while ((await transaction.get(codeReference)).exists);
+
+  const codeExpiresAt = clock.getTimeMs() + JOIN_CODE_LIFETIME_DAYS * millisecondsInDay;
+  transaction.create(codeReference, { groupId, expiresAt: Timestamp.fromMillis(codeExpiresAt) });
+  return { groupId, code: codeReference.id, codeExpiresAt };
+}
+
+/** Gives the group a new code and revokes `previousCode`. Call it before the transaction's first write. */
+export async function replaceJoinCode(
+  services: CoreServices,
+  transaction: Transaction,
+  groupId: string,
+  previousCode: string | null,
+): Promise<Invitation> {
+  const invitation = await reserveJoinCode(services, transaction, groupId);
+  if (previousCode !== null) transaction.delete(getJoinCodeReference(services.firestore, previousCode));
+  transaction.update(getGroupReference(services.firestore, groupId), {
+    code: invitation.code,
+    codeExpiresAt: Timestamp.fromMillis(invitation.codeExpiresAt),
+  });
+  return invitation;
+}

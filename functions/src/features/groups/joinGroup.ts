@@ -1,0 +1,69 @@
+import {
+  MAX_MEMBER_COUNTS,
+  type GroupErrorReason,
+  type GroupKey,
+  type JoinGroupRequest,
+} from "@steadyplate/contracts/groups";
+import { millisecondsInHour } from "date-fns/constants";
+import type { HttpsError } from "firebase-functions/https";
+
+import type { CoreServices } from "../../shared/coreServices";
+import { consumeRateLimit, releaseRateLimit, type RateLimit } from "../../shared/rateLimit";
+import { createMembershipData } from "./createMembershipData";
+import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
+import { assertBelowGroupLimit, createGroupError } from "./groupGuards";
+import { getJoinCodeReference, joinCodeDocumentSchema } from "./joinCodes";
+
+const WRONG_CODE_LIMIT: RateLimit = {
+  name: "wrongJoinCodes",
+  maxCount: 10,
+  windowMs: millisecondsInHour,
+  reason: "tooManyAttempts" satisfies GroupErrorReason,
+};
+
+function createCodeNotFoundError(): HttpsError {
+  return createGroupError("not-found", "codeNotFound", "code matches no group");
+}
+
+/** The attempt is counted before the lookup, so parallel guesses cannot exceed the limit. */
+async function findGroupId(services: CoreServices, userId: string, code: string): Promise<string> {
+  await consumeRateLimit(services, WRONG_CODE_LIMIT, { userId });
+  const snapshot = await getJoinCodeReference(services.firestore, code).get();
+  if (!snapshot.exists) throw createCodeNotFoundError();
+  await releaseRateLimit(services, WRONG_CODE_LIMIT, { userId });
+  return joinCodeDocumentSchema.parse(snapshot.data()).groupId;
+}
+
+export async function joinGroup(services: CoreServices, userId: string, request: JoinGroupRequest): Promise<GroupKey> {
+  const { firestore, clock } = services;
+  const groupId = await findGroupId(services, userId, request.code);
+  const groupReference = getGroupReference(firestore, groupId);
+
+  await firestore.runTransaction(async transaction => {
+    const group = await readGroup(transaction, groupReference);
+    // The code may have been revoked since the lookup.
+    if (group?.code !== request.code) throw createCodeNotFoundError();
+    if (group.memberIds.includes(userId)) return;
+
+    const currentTimeMs = clock.getTimeMs();
+    if (group.codeExpiresAt === null || group.codeExpiresAt <= currentTimeMs) {
+      throw createGroupError("failed-precondition", "codeExpired", "code is past its codeExpiresAt");
+    }
+    const maxMemberCount = MAX_MEMBER_COUNTS[group.kind];
+    if (group.memberIds.length >= maxMemberCount) {
+      throw createGroupError(
+        "failed-precondition",
+        "groupFull",
+        `A ${group.kind} holds at most ${maxMemberCount} members`,
+      );
+    }
+    await assertBelowGroupLimit(transaction, firestore, userId);
+
+    transaction.update(groupReference, { memberIds: [...group.memberIds, userId] });
+    transaction.create(
+      getMembershipReference(groupReference, userId),
+      createMembershipData(request, "member", currentTimeMs),
+    );
+  });
+  return { groupId };
+}

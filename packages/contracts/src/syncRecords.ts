@@ -1,0 +1,14 @@
+import * as z from "zod";
+
+/** The limit on `payload` in UTF-8 bytes, which firestore.rules enforces. */
+export const MAX_SYNC_PAYLOAD_BYTES = 16_384;
+
+/** `users/{userId}/records/{recordId}`, which only its owner can read or write. */
+export const syncRecordDocumentSchema = z.object({
+  kind: z.string().min(1).max(32),
+  /** JSON text, or null for a tombstone. */
+  payload: z.string().nullable(),
+  /** The server timestamp at full precision, since a rounded cursor would repeat or skip records. */
+  updatedAt: z.object({ seconds: z.int(), nanoseconds: z.int() }),
+});
+export type SyncRecordDocument = z.infer<typeof syncRecordDocumentSchema>;
