@@ -1,0 +1,16 @@
+import type { SubscriptionErrorReason } from "@steadyplate/contracts/subscription";
+import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+
+type RefusalReason = Exclude<SubscriptionErrorReason, "rateLimited">;
+
+const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
+  invalidReceipt: "invalid-argument",
+  purchasePending: "failed-precondition",
+  purchaseOwnedByOtherAccount: "permission-denied",
+  storeNotConfigured: "failed-precondition",
+  storeUnavailable: "unavailable",
+};
+
+export function createSubscriptionError(reason: RefusalReason, message: string): HttpsError {
+  return new HttpsError(ERROR_CODES[reason], message, { reason });
+}
