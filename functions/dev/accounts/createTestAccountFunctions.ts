@@ -27,7 +27,7 @@ async function signInTestAccount(
 
 export function createTestAccountFunctions(services: CoreServices): Record<string, Callable<unknown>> {
   return {
-    signInTestAccount: createPublicCallable({
+    [signInTestAccountContract.name]: createPublicCallable({
       contract: signInTestAccountContract,
       logger: services.logger,
       handleRequest: ({ account }) => signInTestAccount(services, account),

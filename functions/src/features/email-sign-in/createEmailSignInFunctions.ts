@@ -7,12 +7,12 @@ import { verifyEmailCode } from "./verifyEmailCode";
 
 export function createEmailSignInFunctions(services: EmailSignInServices): Record<string, Callable<unknown>> {
   return {
-    requestEmailCode: createPublicCallable({
+    [requestEmailCodeContract.name]: createPublicCallable({
       contract: requestEmailCodeContract,
       logger: services.logger,
       handleRequest: ({ email }) => requestEmailCode(services, email),
     }),
-    verifyEmailCode: createPublicCallable({
+    [verifyEmailCodeContract.name]: createPublicCallable({
       contract: verifyEmailCodeContract,
       logger: services.logger,
       handleRequest: ({ email, code }) => verifyEmailCode(services, email, code),

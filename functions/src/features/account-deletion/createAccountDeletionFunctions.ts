@@ -1,0 +1,19 @@
+import { deleteAccountContract } from "@steadyplate/contracts/accountDeletion";
+
+import { createAuthenticatedCallable, type Callable } from "../../shared/createCallable";
+import { deleteAccount } from "./deleteAccount";
+import type { AccountDeletionServices } from "./services";
+
+export function createAccountDeletionFunctions(services: AccountDeletionServices): Record<string, Callable<unknown>> {
+  return {
+    [deleteAccountContract.name]: createAuthenticatedCallable({
+      contract: deleteAccountContract,
+      logger: services.logger,
+      options: { timeoutSeconds: 540 },
+      handleRequest: async ({ appleAuthorizationCode }, caller) => {
+        await deleteAccount(services, caller, appleAuthorizationCode);
+        return {};
+      },
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+export { createAccountDeletionFunctions } from "./createAccountDeletionFunctions";
+export type { AccountDeletionServices } from "./services";

@@ -1,0 +1,1 @@
+export { createCrashReportFunctions } from "./createCrashReportFunctions";
