@@ -1,0 +1,38 @@
+import { isUncooked } from "./cookedState";
+import { FOOD_GROUPS } from "./foodGroups";
+import { hasBrand } from "./names/nameBrandedFood";
+import type { EverydayFood } from "./readEverydayFoods";
+import type { UsdaFood } from "./readUsdaFoods";
+
+const STAPLE_PRIOR = 6;
+const EVERYDAY_PRIOR = 5;
+const SURVEY_FOOD_BONUS = 0.7;
+const UNCOOKED_PENALTY = 2;
+const BRAND_PENALTY = 2;
+const REGIONAL_FOOD_PENALTY = 3;
+const PENALTY_PER_WORD = 0.04;
+
+/** Forms of a food that people rarely mean unless they say so. */
+const DESCRIPTION_PENALTIES: [pattern: RegExp, penalty: number][] = [
+  [/industrial|USDA Commodity|school lunch|mechanically|manufacturing|carcass|human/i, 3],
+  [/separable fat|(external|seam|subcutaneous|intermuscular) fat|skin only|, skin\b/i, 3],
+  [/imitation|substitute|meatless|condensed$|undiluted|powder$/i, 1.5],
+  [/imported|australian|new zealand|added solution|giblets|ultraviolet|sprouted|leaves|leafy tips/i, 1],
+  [/\b(dried|dehydrated|dry$|concentrate)/i, 0.8],
+  [/\b(low|reduced|less|lower)[ -](sodium|salt|fat|calorie|sugar)|(fat|sugar|gluten)[ -]free|dietary|no sugar/i, 0.8],
+  [/\b(canned|frozen|pickled|smoked|syrup|breaded)\b/i, 0.6],
+  [/with salt|unenriched|\b(select|choice|prime)\b/i, 0.3],
+];
+
+/** Estimates how likely a person is to mean `food`, whatever the query. */
+export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined): number {
+  if (everydayFood) return (everydayFood.isStaple ? STAPLE_PRIOR : EVERYDAY_PRIOR) - (isUncooked(food) ? 1 : 0);
+
+  let prior = -food.description.replace(/\(.*?\)/g, "").split(" ").length * PENALTY_PER_WORD;
+  if (food.isSurveyFood) prior += SURVEY_FOOD_BONUS;
+  if (isUncooked(food)) prior -= UNCOOKED_PENALTY;
+  if (food.manufacturer !== "" || hasBrand(food.description)) prior -= BRAND_PENALTY;
+  if (food.foodGroupCode === FOOD_GROUPS.nativeFoods) prior -= REGIONAL_FOOD_PENALTY;
+  for (const [pattern, penalty] of DESCRIPTION_PENALTIES) if (pattern.test(food.description)) prior -= penalty;
+  return prior;
+}

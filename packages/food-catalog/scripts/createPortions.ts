@@ -1,0 +1,54 @@
+import type { FoodPortion } from "../src/types";
+import type { UsdaMeasure } from "./readUsdaFoods";
+
+/** Masses, which the serving picker offers itself, and laboratory yields. */
+const NON_HOUSEHOLD_UNIT = /^(oz|ounce|lb|g|gram|ml|unit|recipe|cubic inch|inch|quart|portion|roast|bird)s?\b/;
+const CUP_FORM = /\b(chopped|diced|sliced|slices|shredded|cubes|mashed|halves|pieces|crumbled|grated|whole|chunks)\b/;
+const SIZE = /\b(extra large|large|medium|small|thin|thick)\b/;
+const BULK_UNIT = /^(package|pizza|pie|cake|loaf|bunch|head|block|box|can|chicken|turkey|duck|rack|bag|container)\b/;
+const MAX_SINGLE_PORTION_GRAMS = 400;
+const FL_OZ_PER_CUP = 8;
+
+function singularize(unit: string): string {
+  return unit
+    .replace(/\b(lea|hal)ves$/, "$1f")
+    .replace(/(patt|berr|cherr|pastr|cand|fr)ies$/, "$1y")
+    .replace(/(ch|sh|to)es$/, "$1")
+    .replace(/([^su])s$/, "$1");
+}
+
+function parseMeasure({ description, grams }: UsdaMeasure): FoodPortion | null {
+  const [, quantity, text = ""] = /^(\d*\.?\d+) +(.+)/.exec(description.toLowerCase()) ?? [];
+  const [unitText = "", ...qualifiers] = text.replace(/\(.*/, "").split(",");
+  const unit = singularize(
+    unitText
+      .replace(/\s(\d|about\b|approx|yield|with|per\b|from\b|of\b).*/, "")
+      .replace("tablespoon", "tbsp")
+      .replace("teaspoon", "tsp")
+      .replace(/^each\b.*/, "item")
+      .trim(),
+  );
+  if (!/^[a-z]/.test(unit) || NON_HOUSEHOLD_UNIT.test(unit) || /yield from 1 lb/.test(text)) return null;
+
+  const [qualifier] = (/^(cup|tbsp)$/.test(unit) ? CUP_FORM : SIZE).exec(qualifiers.join()) ?? [];
+  return { label: qualifier ? `${unit}, ${qualifier}` : unit, grams: grams / Number(quantity) };
+}
+
+function isAtypical({ label, grams }: FoodPortion): boolean {
+  return label === "fl oz" || grams > MAX_SINGLE_PORTION_GRAMS || (BULK_UNIT.test(label) && grams > 200);
+}
+
+/** Converts USDA's measures to portions of one unit each, typical one first. `curatedPortions` precede them. */
+export function createPortions(measures: UsdaMeasure[], curatedPortions: FoodPortion[] = []): FoodPortion[] {
+  const usdaPortions = measures.flatMap(measure => parseMeasure(measure) ?? []);
+  const fluidOunce = usdaPortions.find(({ label }) => label === "fl oz");
+  if (fluidOunce) usdaPortions.push({ label: "cup", grams: fluidOunce.grams * FL_OZ_PER_CUP });
+  usdaPortions.sort((first, second) => Number(isAtypical(first)) - Number(isAtypical(second)));
+
+  return [...curatedPortions, ...usdaPortions]
+    .map(({ label, grams }) => ({ label, grams: Number(grams.toFixed(grams < 1 ? 2 : 1)) }))
+    .filter(
+      (portion, index, portions) =>
+        index === portions.findIndex(({ label, grams }) => label === portion.label || grams === portion.grams),
+    );
+}
