@@ -22,6 +22,8 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "pound cakes?",
+    "pot (pies?|roast|stickers?)",
     "(small|medium|large) (curd|grain|rare)",
     "(thin|thick) crust",
   ].join("|")})(?= |$)`,
@@ -45,6 +47,7 @@ export function splitAmountWords(text: string): string[] {
     .replace(/(\d)[x×](?=\d|\s|$)/gi, "$1 x ")
     .replace(/(^|\s)[x×](?=\d|\s)/gi, " x ")
     .replace(/(\d)[-–](?=\d)/g, "$1 - ")
+    .replace(/ty-(?=one|two|three|four|five|six|seven|eight|nine)/gi, "ty ")
     .replace(/([\d¼-¾]|half|quarter)-?([a-z]+)/gi, (match, number: string, suffix: string) =>
       findUnit(suffix) === null ? match : `${number} ${suffix}`,
     )

@@ -77,7 +77,11 @@ function findItemPortion({ nameStems, ownPortions, kind }: PortionSources): Food
 
 function getTypicalServing(sources: PortionSources): FoodPortion {
   const { ownPortions, kind, group } = sources;
-  const ownServing = findItemPortion(sources) ?? ownPortions.find(portion => getLabelUnit(portion) === "serving");
+  const labelledServing = ownPortions.find(portion => getLabelUnit(portion) === "serving");
+  // A package states a realistic serving; USDA's "serving" is often a fixed 3 oz.
+  if (labelledServing && group.serving === undefined) return labelledServing;
+
+  const ownServing = findItemPortion(sources) ?? labelledServing;
   const grams =
     kind.serving ?? kind.item ?? ownServing?.grams ?? group.serving ?? ownPortions[0]?.grams ?? DEFAULT_SERVING_GRAMS;
   return findSimilarPortion(ownPortions, grams) ?? { label: "serving", grams };

@@ -1,0 +1,2 @@
+export { createConfiguredMealEstimator } from "./createConfiguredMealEstimator";
+export { createMealAnalysisFunctions, type MealAnalysisServices } from "./createMealAnalysisFunctions";

@@ -1,0 +1,95 @@
+import fc from "fast-check";
+
+import { parseFoodQuery } from "../parseFoodQuery";
+import { resolvePortion } from "../resolvePortion";
+
+const RICE = { name: "White rice", portions: [{ label: "cup", grams: 158 }] };
+const BANANA = { name: "Banana", portions: [{ label: "cup, mashed", grams: 225 }] };
+const UNKNOWN_FOOD = { name: "Zorblat", portions: [] };
+
+function resolveText(amountText, food) {
+  return resolvePortion(parseFoodQuery(`${amountText} food`).amount, food);
+}
+
+test("converts a mass without a serving", () => {
+  expect(resolveText("4 oz", RICE)).toEqual({ grams: expect.closeTo(113.4, 1), serving: null, isGuess: false });
+});
+
+test("multiplies the food's own portion", () => {
+  expect(resolveText("half a cup", RICE)).toEqual({ grams: 79, serving: RICE.portions[0], isGuess: false });
+});
+
+test("converts a volume with the density of the food's own portion", () => {
+  const oil = { name: "Olive oil", portions: [{ label: "tablespoon", grams: 13.5 }] };
+  expect(resolveText("100 ml", oil).grams).toBeCloseTo(91.3, 1);
+});
+
+test("marks a volume of unknown density as a guess", () => {
+  expect(resolveText("200 ml", UNKNOWN_FOOD)).toMatchObject({ grams: 200, isGuess: true });
+});
+
+test("counts whole items when the food lists only cups", () => {
+  expect(resolveText("2", BANANA)).toMatchObject({ grams: 236, isGuess: false });
+});
+
+test("names a count after the food's own portion of the same weight", () => {
+  const egg = { name: "Egg", portions: [{ label: "large", grams: 50 }] };
+  expect(resolveText("2", egg).serving).toEqual({ label: "large", grams: 50 });
+});
+
+test("takes the kind of food from the last noun of its name", () => {
+  expect(resolveText("a slice", { name: "Apple pie", portions: [] }).grams).toBe(130);
+});
+
+test("takes the kind of food from the USDA description when the name is unknown", () => {
+  expect(resolveText("a slice", { name: "Tilsit", usdaDescription: "Cheese, tilsit", portions: [] }).grams).toBe(24);
+});
+
+test("ignores a USDA portion that is far larger than what is served", () => {
+  expect(resolveText("a fillet", { name: "Salmon", portions: [{ label: "fillet", grams: 356 }] }).grams).toBe(160);
+});
+
+test("scales an item by its size", () => {
+  const [small, medium, large] = ["small", "medium", "large"].map(size => resolveText(`a ${size}`, BANANA).grams);
+  expect([small < medium, medium < large]).toEqual([true, true]);
+});
+
+test("reads a medium fries as a serving", () => {
+  expect(resolveText("a medium", { name: "French fries", portions: [] }).grams).toBe(117);
+});
+
+test("marks an informal measure as a guess", () => {
+  expect(resolveText("a handful", { name: "Almonds", portions: [] })).toMatchObject({ grams: 28, isGuess: true });
+});
+
+test("reads an implausible count as grams", () => {
+  expect(resolveText("150", RICE)).toEqual({ grams: 150, serving: null, isGuess: true });
+});
+
+test("prefers the labelled serving of a food from outside the catalog", () => {
+  const product = { name: "Vanilla yogurt", portions: [{ label: "serving", grams: 125 }] };
+  expect(resolveText("2 servings", product).grams).toBe(250);
+});
+
+test.each([
+  ["kind", { name: "Butter", portions: [{ label: "cup", grams: 227 }] }, 7],
+  ["food group", { ...UNKNOWN_FOOD, foodGroupCode: "1200" }, 28],
+  ["default", UNKNOWN_FOOD, 100],
+])("guesses a missing amount from the %s", (_, food, grams) => {
+  expect(resolvePortion(null, food)).toMatchObject({ grams, isGuess: true });
+});
+
+test("returns grams equal to the quantity times the serving for every household unit", () => {
+  const amount = fc.record({
+    quantity: fc.double({ min: 0.1, max: 20, noNaN: true }),
+    unit: fc.constantFrom(null, "cup", "ml", "bowl", "plate", "slice", "piece", "can", "pinch", "serving"),
+    size: fc.constantFrom(undefined, "small", "medium", "large"),
+  });
+  fc.assert(
+    fc.property(amount, fc.constantFrom(RICE, BANANA, UNKNOWN_FOOD), (foodAmount, food) => {
+      const { grams, serving } = resolvePortion(foodAmount, food);
+      return grams > 0 && grams === foodAmount.quantity * serving.grams;
+    }),
+    { seed: 1 },
+  );
+});
