@@ -26,11 +26,11 @@ const DESCRIPTION_PENALTIES: [pattern: RegExp, penalty: number][] = [
 
 /** Estimates how likely a person is to mean `food`, whatever the query. */
 export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined): number {
-  if (everydayFood) return (everydayFood.isStaple ? STAPLE_PRIOR : EVERYDAY_PRIOR) - (isUncooked(food) ? 1 : 0);
+  const uncookedPenalty = isUncooked(food) ? UNCOOKED_PENALTY : 0;
+  if (everydayFood) return (everydayFood.isStaple ? STAPLE_PRIOR : EVERYDAY_PRIOR) - uncookedPenalty;
 
-  let prior = -food.description.replace(/\(.*?\)/g, "").split(" ").length * PENALTY_PER_WORD;
+  let prior = -food.description.replace(/\(.*?\)/g, "").split(" ").length * PENALTY_PER_WORD - uncookedPenalty;
   if (food.isSurveyFood) prior += SURVEY_FOOD_BONUS;
-  if (isUncooked(food)) prior -= UNCOOKED_PENALTY;
   if (food.manufacturer !== "" || hasBrand(food.description)) prior -= BRAND_PENALTY;
   if (food.foodGroupCode === FOOD_GROUPS.nativeFoods) prior -= REGIONAL_FOOD_PENALTY;
   for (const [pattern, penalty] of DESCRIPTION_PENALTIES) if (pattern.test(food.description)) prior -= penalty;

@@ -6,8 +6,8 @@ import type { UsdaFood } from "./readUsdaFoods";
 const GROUPS_EATEN_COOKED = [...MEAT_GROUPS, FOOD_GROUPS.sausages, FOOD_GROUPS.seafood, FOOD_GROUPS.legumes];
 const FOODS_EATEN_COOKED = /^(egg|potatoes|sweet potato|yam|taro|cassava|plantains|fish|caribou|moose|elk|deer),/i;
 const EATEN_AS_SOLD = /^(peanut|tofu|soy flour|mollusks, oyster|fish, roe)/i;
-const MILLED_GRAIN = /flour(?!.*dry)|\bbran\b|\bgerm\b|starch|gluten$|canned|chow mein|crunchy/i;
-const UNPREPARED = /\b(unprepared|unbaked|not prepared|ready-to-bake(?! or)|dry,? mix|mix, dry|refrigerated dough)\b/i;
+const MILLED_GRAIN = /flour(?!.*dry)|\bbran\b|\bgerm\b|starch|cornmeal|gluten$|canned|chow mein|crunchy/i;
+const UNPREPARED = /\b(mix.* unprepared|unbaked|ready-to-bake(?! or)|dry,? mix|mix, dry|refrigerated dough)\b/i;
 
 export function isCooked({ description }: UsdaFood): boolean {
   return splitWords(description).some(word => COOKING_METHODS.has(word) || /^(cooked|fried|heated)$/.test(word));

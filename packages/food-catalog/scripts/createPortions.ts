@@ -2,7 +2,8 @@ import type { FoodPortion } from "../src/types";
 import type { UsdaMeasure } from "./readUsdaFoods";
 
 /** Masses, which the serving picker offers itself, and laboratory yields. */
-const NON_HOUSEHOLD_UNIT = /^(oz|ounce|lb|g|gram|ml|unit|recipe|cubic inch|inch|quart|portion|roast|bird)s?\b/;
+const NON_HOUSEHOLD_UNIT =
+  /^(oz|ounce|lb|g|gram|ml|milliliter|raw|set|unit|recipe|cubic inch|inch|quart|portion|roast|bird)s?\b/;
 const CUP_FORM = /\b(chopped|diced|sliced|slices|shredded|cubes|mashed|halves|pieces|crumbled|grated|whole|chunks)\b/;
 const SIZE = /\b(extra large|large|medium|small|thin|thick)\b/;
 const BULK_UNIT = /^(package|pizza|pie|cake|loaf|bunch|head|block|box|can|chicken|turkey|duck|rack|bag|container)\b/;
@@ -12,19 +13,24 @@ const FL_OZ_PER_CUP = 8;
 function singularize(unit: string): string {
   return unit
     .replace(/\b(lea|hal)ves$/, "$1f")
-    .replace(/(patt|berr|cherr|pastr|cand|fr)ies$/, "$1y")
+    .replace(/(berr|cherr|pastr|cand|fr)ies$/, "$1y")
     .replace(/(ch|sh|to)es$/, "$1")
     .replace(/([^su])s$/, "$1");
 }
 
 function parseMeasure({ description, grams }: UsdaMeasure): FoodPortion | null {
   const [, quantity, text = ""] = /^(\d*\.?\d+) +(.+)/.exec(description.toLowerCase()) ?? [];
+  if (text.startsWith("inch, sub")) return { label: `${quantity}-inch sub`, grams };
+
   const [unitText = "", ...qualifiers] = text.replace(/\(.*/, "").split(",");
   const unit = singularize(
     unitText
       .replace(/\s(\d|about\b|approx|yield|with|per\b|from\b|of\b).*/, "")
       .replace("tablespoon", "tbsp")
       .replace("teaspoon", "tsp")
+      .replace(/patties?/, "patty")
+      .replace("bscuit", "biscuit")
+      .replace(/^nlea | cooked|(?<=^envelope).*/, "")
       .replace(/^each\b.*/, "item")
       .trim(),
   );

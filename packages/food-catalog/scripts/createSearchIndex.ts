@@ -3,7 +3,7 @@ import { COOKED_TERM } from "../src/text/interpretQuery";
 import { expandSynonyms } from "../src/text/synonyms";
 import { extractTerms, splitWords, stemWord } from "../src/text/tokenize";
 import type { CatalogEntry } from "./createCatalogEntries";
-import { MEAT_GROUPS } from "./foodGroups";
+import { FOOD_GROUPS, MEAT_GROUPS } from "./foodGroups";
 
 /** Nouns that people leave out: "Camembert" for Camembert cheese. */
 const IMPLIED_NOUN = /^(.+) (cheese|mushrooms?|seaweed|melon|lettuce|(red|white) wine)$/i;
@@ -31,12 +31,16 @@ function listCategories({ name, usdaDescription, foodGroupCode }: CatalogEntry):
   return isDish ? [usdaHead] : [headNoun, usdaHead];
 }
 
+function getStateWords({ isCooked, isUncooked, foodGroupCode }: CatalogEntry): string {
+  if (!isUncooked) return isCooked ? COOKED_TERM : "";
+  return [FOOD_GROUPS.grains, FOOD_GROUPS.legumes].includes(foodGroupCode) ? "raw dry" : "raw";
+}
+
 function listSearchableTexts(entry: CatalogEntry): string[] {
   const descriptions = [entry.detail, entry.usdaDescription, entry.usdaCommonNames].map(text =>
     text.replace(/\b(without|not|no|other than) [^,]+|URMIS|IMPS|# ?\w+|includes USDA commodity.*/gi, ""),
   );
-  const state = entry.isUncooked ? "uncooked" : entry.isCooked ? COOKED_TERM : "";
-  return [...listNames(entry), ...descriptions, state];
+  return [...listNames(entry), ...descriptions, getStateWords(entry)];
 }
 
 export function createSearchIndex(

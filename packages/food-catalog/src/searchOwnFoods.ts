@@ -48,5 +48,5 @@ export function searchOwnFoods<Food extends { name: string; detail?: string | nu
 
   const literalTypes: MatchType[] = ["exact", "completion", "extension"];
   const literalMatches = filterFoods(literalTypes);
-  return literalMatches.length > 0 ? literalMatches : filterFoods([...literalTypes, "oneEdit", "twoEdits"]);
+  return literalMatches.length > 0 ? literalMatches : filterFoods([...literalTypes, "closeTypo", "distantTypo"]);
 }

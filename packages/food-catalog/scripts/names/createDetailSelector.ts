@@ -21,12 +21,12 @@ export function createDetailSelector(): (food: NamedSegments, isUncooked: boolea
   const usedKeys = new Set<string>();
 
   return ({ name, qualifiers: sourceQualifiers }, isUncooked) => {
-    const getKey = (segments: string[]): string => getNameKey([name, ...segments].join(" "));
+    const getKey = (segments: string[]): string => `${getNameKey(name)}|${getNameKey(segments.join(" "))}`;
     const qualifiers = isUncooked ? markUncooked(sourceQualifiers) : sourceQualifiers;
     const isBoiled = qualifiers.includes("boiled");
-    const minorQualifiers = qualifiers.filter(
-      segment => MINOR_SEGMENT.test(segment) || (isBoiled && segment === "unsalted"),
-    );
+    const minorQualifiers = qualifiers
+      .slice(isUncooked ? 1 : 0)
+      .filter(segment => MINOR_SEGMENT.test(segment) || (isBoiled && segment === "unsalted"));
 
     for (let addedCount = 0; ; addedCount++) {
       const hiddenQualifiers = minorQualifiers.slice(addedCount);

@@ -1,4 +1,5 @@
 import { extractTerms } from "../../src/text/tokenize";
+import { isUncooked } from "../cookedState";
 import { FOOD_GROUPS, MEAT_GROUPS } from "../foodGroups";
 import type { UsdaFood } from "../readUsdaFoods";
 import { hasBrand, nameBrandedFood } from "./nameBrandedFood";
@@ -32,7 +33,9 @@ function nameFood({ description, foodGroupCode }: UsdaFood): NamedSegments {
 
 /** Splits USDA's description into the name that people say and the qualifiers that the name does not already state. */
 export function createDisplayName(food: UsdaFood): NamedSegments {
-  const { name, qualifiers } = nameFood(food);
+  const { name: baseName, qualifiers } = nameFood(food);
+  const isUnpreparedMix = isUncooked(food) && /dry,? mix/.test(food.description) && !/\bmix\b/i.test(baseName);
+  const name = isUnpreparedMix ? `${baseName} mix` : baseName;
   const nameTerms = extractTerms(name);
   const parentheticals = food.description.match(/\([^()]*\)/g) ?? [];
   return {

@@ -13,13 +13,13 @@ const COMPANY = new RegExp(
     "DENNY'S|APPLEBEE'S|CRACKER BARREL|T\\.G\\.I\\.? FRIDAY'S|OLIVE GARDEN|CARRABBA'S ITALIAN GRILL|ON THE BORDER",
     "CHICK-FIL-A|ARBY'S|DIGIORNO|MORNINGSTAR FARMS|WORTHINGTON|LOMA LINDA|GARDENBURGER|SILK|Vitasoy USA|MORI-NU",
     "The COCA-COLA company|PEPSICO(?: QUAKER)?|OCEAN SPRAY|BREYERS|UDI'S|VAN'S|SUPPER BAKES MEAL KITS|SMART SOUP",
-    "UNILEVER|CASCADIAN FARM|PROGRESSO|KLONDIKE|NATURE'S PATH|HEALTH VALLEY|BARBARA'S|ABBOTT|FRITOLAY|GLUTINO",
+    "UNILEVER|CASCADIAN FARM|PROGRESSO|KLONDIKE|NATURE'S PATH|HEALTH VALLEY|BARBARA'S|ABBOTT|FRITOLAY|GLUTINO|HEINZ",
   ].join("|")})(?: |$)`,
   "i",
 );
 
 const PRODUCT_NOUN =
-  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|oatmeal|pizza|pastries|drink|chips|bites|snack mix|wafers)$/i;
+  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|oatmeal|pizza|pastries|drink|chips|bites|snack mix|wafers?|soymilk|grahams|pops|sticks|eclair|wafflers|crisps)$/i;
 
 function isBrandWord(word: string): boolean {
   return /[A-Z]{3}/.test(word) && !/USDA|BBQ|DHA|VPP|NFS/.test(word);

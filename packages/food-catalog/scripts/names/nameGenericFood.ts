@@ -11,6 +11,9 @@ const COMPOUND_HEAD =
 const PART_SEGMENT =
   /^(.+ (meat|leaves)|leaves|leafy tips|stalks|root|skin|greens|tops|liver|tongue|eyes?|eggs|oil|bone marrow|nuggets)$/;
 
+/** Two of these in a row list a sausage's ingredients and name no variety. */
+const MEAT_SEGMENT = /^(beef|pork|chicken|turkey|veal)\b/;
+
 /** Restores spoken word order: ["Rice", "brown", "cooked"] gives "brown rice" and ["cooked"]. */
 export function nameGenericFood(segments: string[]): NamedSegments {
   const [head = "", variety, ...otherQualifiers] = segments;
@@ -18,6 +21,7 @@ export function nameGenericFood(segments: string[]): NamedSegments {
   const isVariety =
     variety !== undefined &&
     (!head.includes(" ") || COMPOUND_HEAD.test(head)) &&
+    !(MEAT_SEGMENT.test(variety) && MEAT_SEGMENT.test(otherQualifiers[0] ?? "")) &&
     !STATE_SEGMENT.test(varietyName) &&
     varietyName.split(" ").length <= MAX_VARIETY_WORD_COUNT;
   if (!isVariety) return { name: head, qualifiers: segments.slice(1) };

@@ -4,9 +4,9 @@ const ANIMAL = /^(beef|pork|lamb|veal|chicken|turkey|duck|goose|bison|venison|el
 
 /** Patterns of the segment that names a cut, most specific first. */
 const CUT_PATTERNS = [
-  /^(ham|bacon|corned beef|salt pork|breakfast strips|cornish game hens|capons)\b/i,
+  /^(ham|bacon|corned beef|salt pork|cornish game hens|capons)\b/i,
   /skirt/,
-  /\w (steaks?|chops?|roast|ribs|filet|fillet)\b|\wribs$/i,
+  /\w (steaks?|chops?|roast|ribs|strips|filet|fillet)\b|\wribs$/i,
   /^(liver|hearts?|kidneys?|brains?|tongue|lungs|pancreas|spleen|tripe|thymus|sweetbread|gizzard|giblets|feet)\b/i,
   /^(ears|tail|jowl|stomach|testes|chitterlings|ground|skin|breast|thigh|drumstick|wing|neck|back|osso buco)\b/i,
   /^(\w+ )?fat( only)?$|backfat|belly|tenderloin|sirloin|brisket|shank$|rib ?eye|\w (round|loin)|striploin|rack/i,

@@ -6,7 +6,7 @@ export function applyRules(text: string, rules: RewriteRule[]): string {
 
 /** Replaces USDA's laboratory and trade wording with everyday wording, in order. */
 export const WORDING_RULES: RewriteRule[] = [
-  [/ ?[;,](?! ?\d\d\d) ?| -- /g, ", "],
+  [/ ?[;,](?! ?\d\d\d) ?| -- |(?<=rack) - /g, ", "],
   [/\.$/, ""],
   [/ \((Alaska Native|Navajo|Apache|Hopi|Shoshone Bannock|Northern Plains Indians|Southwest)\)/, ", $1"],
   [/ \((chop|roast|steak)s[^)]*\)/, " $1"],
@@ -45,6 +45,12 @@ export const WORDING_RULES: RewriteRule[] = [
   [/(with )?added ascorbic acid/g, "$1added vitamin C"],
   [/\b(water|brazil|hickory|pili|pigeon|angel|gefilte)(chestnuts|nuts|peas|food|fish)/i, "$1 $2"],
   [/, flesh(?=,|$)/, ", flesh only"],
+  [/\b(dried|dehydrated|sulfured), uncooked/, "$1"],
+  [/\bKELLOGG(?!')/g, "KELLOGG'S"],
+  [
+    /(with added [^,]+|fortified with [^,]+)(, (vitamins? |and |B\d|[A-E]\b|D2|niacin|pantothenic|iron|potassium)[^,]*)+/,
+    "with added nutrients",
+  ],
   [/milkfat/, "fat"],
   [/\blowfat\b/gi, "low fat"],
   [/nonfat or fat free/, "nonfat"],
@@ -77,6 +83,8 @@ export const NAME_RULES: RewriteRule[] = [
   [/^tea, herb/, "Herbal tea"],
   [/^(Beans|Peas), (kidney), ((?:\w+ )?red)/, "$3 $2 $1"],
   [/^Beans, snap, (\w+)/, "$1 beans"],
+  [/^(Beans, yellow|Yardlong beans), mature seeds/, "$1, dried"],
+  [/^Potatoes, (.+), skin(?=,|$| with)/, "Potato skin, $1,"],
   [/^Beans, baked/, "Baked beans"],
   [/^Broadbeans/, "Fava beans"],
   [/^Yambean/, "Jicama"],

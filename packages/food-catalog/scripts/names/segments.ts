@@ -20,7 +20,7 @@ export const BOILERPLATE_SEGMENT = createSegmentPattern([
 export const MINOR_SEGMENT = createSegmentPattern([
   "(USDA )?(choice|select|prime)|.* fat trim|lip[ -]o(n|ff)|from whole( bird)?|Aust\\. marble score.*",
   "(un)?enriched|(un)?bleached|(un|not )?fortified( with .*)?|with(out)? (added )?(vitamin|calcium|nutrient|ca prop).*",
-  "ready-to-(eat|serve|heat)|store-bought|single brand|regular|fresh|cultured|original seasoning|shelf stable",
+  "ready-to-(eat|serve|heat)|unprepared|store-bought|single brand|regular|fresh|cultured|original seasoning|shelf stable",
   "made with (calcium sulfate|nigari|(un)?enriched).*|.*principal uses?.*|\\d+ grams protein.*",
   "(from )?retail (parts|cuts)|\\(.*\\)",
 ]);

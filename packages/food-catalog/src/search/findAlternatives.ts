@@ -1,19 +1,20 @@
 import { interpretQuery } from "../text/interpretQuery";
 import { getNameKey } from "../text/tokenize";
-import type { CatalogFood } from "../types";
+import type { CatalogFood, Nutrients } from "../types";
 import { decodeFood, findFoodIndex, getRow, type CatalogData } from "./catalogData";
 import { findBestMatch } from "./findBestMatch";
 import { rankFoods } from "./rankFoods";
 
-const MAX_RELATIVE_COUNT = 60;
+const MAX_RELATIVES_PER_CATEGORY = 30;
+const LEADING_SAME_KIND_COUNT = 2;
 
 /** Returns the foods of the same USDA food group that share a category with the food, such as other cheeses. */
 function findRelatives(data: CatalogData, foodIndex: number): number[] {
-  const { name, foodGroupCode } = decodeFood(data, foodIndex);
+  const { foodGroupCode } = decodeFood(data, foodIndex);
   const [, , categories] = getRow(data.rankings, foodIndex);
-  return [name, ...categories.map(terms => terms.join(" "))]
-    .flatMap(query => rankFoods(data, interpretQuery(data.vocabulary, query)).slice(0, MAX_RELATIVE_COUNT))
-    .map(result => result.foodIndex)
+  return categories
+    .map(terms => rankFoods(data, interpretQuery(data.vocabulary, terms.join(" "))))
+    .flatMap(results => results.slice(0, MAX_RELATIVES_PER_CATEGORY).map(result => result.foodIndex))
     .filter(index => decodeFood(data, index).foodGroupCode === foodGroupCode);
 }
 
@@ -21,41 +22,72 @@ function findSwapGroup({ swapGroups }: CatalogData, foodIndex: number): number[]
   return swapGroups.find(group => group.includes(foodIndex));
 }
 
+function getMacroDistance(first: Nutrients, second: Nutrients): number {
+  return Math.hypot(first.proteinG - second.proteinG, first.carbsG - second.carbsG, first.fatG - second.fatG);
+}
+
+/** Returns the swap group of the generic food of the same name, of a relative, or of the food with closest macros. */
+function findClosestSwapGroup(data: CatalogData, source: CatalogFood, relatives: number[]): number[] {
+  const similarFoodIndexes = data.swapGroups
+    .flat()
+    .map(foodIndex => ({ foodIndex, food: decodeFood(data, foodIndex) }))
+    .filter(({ food }) => food.foodGroupCode === source.foodGroupCode)
+    .map(({ foodIndex, food }) => ({ foodIndex, distance: getMacroDistance(food.per100g, source.per100g) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ foodIndex }) => foodIndex);
+  const nameMatch = findBestMatch(data, source.name);
+  const sameNameIndexes = nameMatch?.isConfident ? [nameMatch.foodIndex] : [];
+  return (
+    [...sameNameIndexes, ...relatives, ...similarFoodIndexes]
+      .map(foodIndex => findSwapGroup(data, foodIndex))
+      .find(Boolean) ?? []
+  );
+}
+
+function getHeadTerm(data: CatalogData, foodIndex: number): string | undefined {
+  const [, [nameTerms = []]] = getRow(data.rankings, foodIndex);
+  return nameTerms[nameTerms.length - 1];
+}
+
 /** Returns the raw or dry form of a cooked food, if the catalog has one. */
 function findUncookedForm(data: CatalogData, foodIndex: number): number | undefined {
-  const match = findBestMatch(data, `uncooked ${decodeFood(data, foodIndex).name}`);
-  return match?.unmatchedWords.length === 0 ? match.foodIndex : undefined;
+  const match = findBestMatch(data, `raw ${decodeFood(data, foodIndex).name}`);
+  return match?.isConfident ? match.foodIndex : undefined;
 }
 
-/** Yields likely replacements, best first. It is lazy because each step after the first runs searches. */
-function* generateCandidates(data: CatalogData, foodIndex: number, isUncooked: boolean): Generator<number> {
-  yield foodIndex;
+/** Yields likely replacements in the food's cooked state, best first. It is lazy because later steps run searches. */
+function* generateCandidates(data: CatalogData, foodIndex: number): Generator<number> {
+  const source = decodeFood(data, foodIndex);
+  const hasSameState = (index: number): boolean => decodeFood(data, index).isUncooked === source.isUncooked;
   const ownGroup = findSwapGroup(data, foodIndex);
-  const relatives = ownGroup ? [] : findRelatives(data, foodIndex);
-  const group = ownGroup ?? relatives.map(index => findSwapGroup(data, index)).find(Boolean) ?? [];
-  for (const index of group) yield (isUncooked ? findUncookedForm(data, index) : undefined) ?? index;
-  yield* ownGroup ? findRelatives(data, foodIndex) : relatives;
+  const group = ownGroup ?? findClosestSwapGroup(data, source, findRelatives(data, foodIndex));
+  const sameKind = group.filter(
+    index => index !== foodIndex && getHeadTerm(data, index) === getHeadTerm(data, foodIndex),
+  );
+
+  yield foodIndex;
+  for (const index of [...sameKind.slice(0, LEADING_SAME_KIND_COUNT), ...group]) {
+    // The members of one group are comparable by weight whatever their state, as rolled oats and corn flakes are.
+    const candidateIndex = ownGroup || hasSameState(index) ? index : findUncookedForm(data, index);
+    if (candidateIndex !== undefined && (ownGroup || hasSameState(candidateIndex))) yield candidateIndex;
+  }
+  yield* findRelatives(data, foodIndex).filter(hasSameState);
 }
 
-/** Returns foods with distinct names that can replace `food` at equal grams, so in the same cooked state. */
+/** Returns foods with distinct names that can replace `food` at equal grams. */
 export function findAlternatives(data: CatalogData, food: { id?: string; name: string }, limit: number): CatalogFood[] {
-  const foodIndex = findFoodIndex(data, food.id) ?? findBestMatch(data, food.name)?.foodIndex;
+  const catalogIndex = findFoodIndex(data, food.id);
+  const foodIndex = catalogIndex ?? findBestMatch(data, food.name)?.foodIndex;
   if (foodIndex === undefined) return [];
 
-  const source = decodeFood(data, foodIndex);
-  const ownGroup = findSwapGroup(data, foodIndex);
-  const seenNameKeys = new Set([getNameKey(food.name)]);
-  if (source.id === food.id) seenNameKeys.add(getNameKey(source.name));
-
+  const seenNameKeys = new Set([getNameKey(catalogIndex === undefined ? food.name : decodeFood(data, foodIndex).name)]);
   const alternatives: CatalogFood[] = [];
-  for (const index of generateCandidates(data, foodIndex, source.isUncooked)) {
-    const candidate = decodeFood(data, index);
+  for (const candidateIndex of generateCandidates(data, foodIndex)) {
+    if (alternatives.length >= limit) break;
+    const candidate = decodeFood(data, candidateIndex);
     const nameKey = getNameKey(candidate.name);
-    // A swap group can hold dry foods that are comparable by weight, such as rolled oats and corn flakes.
-    const isComparable = candidate.isUncooked === source.isUncooked || ownGroup?.includes(index);
-    if (!isComparable || seenNameKeys.has(nameKey)) continue;
+    if (!seenNameKeys.has(nameKey)) alternatives.push(candidate);
     seenNameKeys.add(nameKey);
-    if (alternatives.push(candidate) >= limit) break;
   }
-  return alternatives.slice(0, limit);
+  return alternatives;
 }

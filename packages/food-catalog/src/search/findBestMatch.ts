@@ -13,7 +13,7 @@ const MIN_RELIABLE_TYPO_LENGTH = 6;
 
 function isReliableMatch({ text }: QueryWord, matchType: MatchType | undefined): boolean {
   if (matchType === "exact" || matchType === "cookingMethod") return true;
-  return (matchType === "oneEdit" || matchType === "completion") && text.length >= MIN_RELIABLE_TYPO_LENGTH;
+  return (matchType === "closeTypo" || matchType === "completion") && text.length >= MIN_RELIABLE_TYPO_LENGTH;
 }
 
 /**

@@ -17,15 +17,15 @@ const MATCH_PENALTIES: Record<MatchType, number> = {
   exact: 0,
   completion: 0.5,
   cookingMethod: 2,
-  oneEdit: 5,
-  twoEdits: 5,
+  closeTypo: 5,
+  distantTypo: 5,
   extension: 9,
 };
 const UNMATCHED_WORD_PENALTY = 9;
 const UNMATCHED_OPTIONAL_WORD_PENALTY = 1;
 const NAME_WORD_BONUS = 2;
 const EXTRA_NAME_TERM_PENALTY = 0.7;
-const ALIAS_PENALTY = 1.2;
+const ALIAS_PENALTY = 0.7;
 const CATEGORY_BONUS = 4;
 const FULL_NAME_BONUS = 4;
 const WORD_ORDER_BONUS = 1.5;
@@ -40,7 +40,7 @@ function indexWordMatches(words: QueryWord[]): WordMatchesByTerm {
   return wordMatchesByTerm;
 }
 
-/** A food earns bonuses only through the match that it is penalized for: "milk" in a description does not buy "milkshake". */
+/** Bonuses count only for the match type that set the penalty, so an exact "milk" gets no bonus from "milkshake". */
 function isScoredMatch({ wordIndex, matchType }: WordMatch, { matchTypes }: Candidate): boolean {
   return matchType === matchTypes[wordIndex] || matchType === "cookingMethod";
 }

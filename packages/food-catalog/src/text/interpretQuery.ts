@@ -1,8 +1,8 @@
 import { isStopWord, splitWords, stemWord } from "./tokenize";
 import {
   findCompletions,
-  findOneEditCorrections,
-  findTwoEditCorrections,
+  findCloseCorrections,
+  findDistantCorrections,
   splitCompound,
   type Vocabulary,
 } from "./vocabulary";
@@ -11,7 +11,7 @@ import {
  * How a query word relates to a term. `completion` extends an unfinished word ("chick" to "chicken"); `extension`
  * extends a word that is already a term ("egg" to "eggplant"); `cookingMethod` relates "grilled" to "cooked".
  */
-export type MatchType = "exact" | "cookingMethod" | "completion" | "extension" | "oneEdit" | "twoEdits";
+export type MatchType = "exact" | "cookingMethod" | "completion" | "extension" | "closeTypo" | "distantTypo";
 
 export interface QueryWord {
   text: string;
@@ -28,7 +28,7 @@ export const COOKING_METHODS = new Set(
 );
 
 const OPTIONAL_TERMS = new Set(
-  `boneless chilled chopped chunk classic cold cooked crumbled cubed diced fresh freshly grated homemade hot large
+  `boneless chilled chopped chunk classic cold crumbled cubed diced fresh freshly grated homemade hot large
   leftover medium mixed natural organic peeled piece plain regular ripe shredded skinless slice sliced small warm
   whole`.split(/\s+/),
 );
@@ -48,7 +48,7 @@ function findMatchTypes(vocabulary: Vocabulary, word: string, compounds: string[
   addTerms(exactTerms, "exact");
   if (COOKING_METHODS.has(word)) addTerms([COOKED_TERM], "cookingMethod");
   addTerms(findCompletions(vocabulary, word), isKnown ? "extension" : "completion");
-  if (!isKnown) addTerms(findOneEditCorrections(vocabulary, word), "oneEdit");
+  if (!isKnown) addTerms(findCloseCorrections(vocabulary, word), "closeTypo");
   return matchTypesByTerm;
 }
 
@@ -57,7 +57,7 @@ function interpretWord(vocabulary: Vocabulary, word: string, compounds: string[]
   if (matchTypesByTerm.size === 0) {
     const parts = splitCompound(vocabulary, word);
     if (parts) return parts.flatMap(part => interpretWord(vocabulary, part));
-    for (const term of findTwoEditCorrections(vocabulary, word)) matchTypesByTerm.set(term, "twoEdits");
+    for (const term of findDistantCorrections(vocabulary, word)) matchTypesByTerm.set(term, "distantTypo");
   }
   return [{ text: word, isOptional: OPTIONAL_TERMS.has(stemWord(word)), matchTypesByTerm }];
 }

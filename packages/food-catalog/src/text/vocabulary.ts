@@ -3,8 +3,8 @@ import SearchableMap from "minisearch/SearchableMap";
 /** Maps each searchable word, as written or stemmed, to its term. */
 export type Vocabulary = SearchableMap<string>;
 
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MIN_CLOSE_TYPO_LENGTH = 4;
+const MIN_DISTANT_TYPO_LENGTH = 7;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 export function createVocabulary(termsByWord: Iterable<[string, string]>): Vocabulary {
@@ -15,10 +15,14 @@ export function findCompletions(vocabulary: Vocabulary, prefix: string): string[
   return [...vocabulary.atPrefix(prefix).values()];
 }
 
-/** Returns the terms that are one insertion, deletion, substitution or transposition from `word`. */
-export function findOneEditCorrections(vocabulary: Vocabulary, word: string): string[] {
-  if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return [];
-  const terms = [...vocabulary.fuzzyGet(word, 1).values()].map(([term]) => term);
+function findFuzzyTerms(vocabulary: Vocabulary, word: string, maxEditDistance: number): string[] {
+  return [...vocabulary.fuzzyGet(word, maxEditDistance).values()].map(([term]) => term);
+}
+
+/** Returns the terms that are one transposition from `word`, or one other edit after its first letter. */
+export function findCloseCorrections(vocabulary: Vocabulary, word: string): string[] {
+  if (word.length < MIN_CLOSE_TYPO_LENGTH) return [];
+  const terms = findFuzzyTerms(vocabulary, word, 1).filter(term => term[0] === word[0]);
   // Levenshtein distance counts a transposition as two edits.
   for (let index = 1; index < word.length; index++) {
     const transposedWord = word.slice(0, index - 1) + word[index] + word[index - 1] + word.slice(index + 1);
@@ -28,9 +32,11 @@ export function findOneEditCorrections(vocabulary: Vocabulary, word: string): st
   return terms;
 }
 
-export function findTwoEditCorrections(vocabulary: Vocabulary, word: string): string[] {
-  if (word.length < MIN_LENGTH_FOR_TWO_EDITS) return [];
-  return [...vocabulary.fuzzyGet(word, 2).values()].map(([term]) => term).filter(term => term[0] === word[0]);
+/** Returns the terms two edits from `word` or, if there is none, those that differ only in the first letter. */
+export function findDistantCorrections(vocabulary: Vocabulary, word: string): string[] {
+  if (word.length < MIN_DISTANT_TYPO_LENGTH) return [];
+  const terms = findFuzzyTerms(vocabulary, word, 2).filter(term => term[0] === word[0]);
+  return terms.length > 0 ? terms : findFuzzyTerms(vocabulary, word, 1);
 }
 
 /** Splits a word that lacks a space, such as "peanutbutter". Returns null if no split gives two known words. */
