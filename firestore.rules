@@ -1,9 +1,39 @@
 rules_version = '2';
 
+// Whatever is not allowed here is denied, including all of emailCodes, joinCodes, purchases and rateLimits.
+// Cloud Functions use the Admin SDK, to which these rules do not apply. Limits mirror packages/contracts.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(userId) {
       return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isCallerIn(userIds) {
+      return request.auth != null && request.auth.uid in userIds;
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().toSet() == keys.toSet();
+    }
+
+    // One line that is not blank. The pattern counts code points, as the contracts do.
+    function isText(value, maxLength) {
+      return value is string && value.trim() != '' && value.matches('\\P{Cc}{1,' + string(maxLength) + '}');
+    }
+
+    function isNumberBetween(value, minimum, maximum) {
+      return value is number && value >= minimum && value <= maximum;
+    }
+
+    // The last condition refuses a day that its month lacks, such as 2027-02-30.
+    function isCalendarDate(value) {
+      return value is string
+        && value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-[0-9]{2}')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
+    }
+
+    function isTimeZone(value) {
+      return value is string && value.matches('[A-Za-z0-9_+:/-]{1,64}');
     }
 
     match /subscriptions/{userId} {
@@ -12,6 +42,93 @@ service cloud.firestore {
 
     match /scanQuotas/{userId} {
       allow get: if isOwner(userId);
+    }
+
+    match /users/{userId}/records/{recordId} {
+      function isValidRecord(data) {
+        return hasExactKeys(data, ['kind', 'payload', 'updatedAt'])
+          && isText(data.kind, 32)
+          && (data.payload == null || (data.payload is string && data.payload.toUtf8().size() <= 16384))
+          && data.updatedAt == request.time;
+      }
+
+      allow read, delete: if isOwner(userId);
+      allow create, update: if isOwner(userId) && isValidRecord(request.resource.data);
+    }
+
+    match /groups/{groupId} {
+      function getMemberIds() {
+        return get(/databases/$(database)/documents/groups/$(groupId)).data.memberIds;
+      }
+
+      function isMember() {
+        return request.auth != null && request.auth.uid in getMemberIds();
+      }
+
+      allow read: if isCallerIn(resource.data.memberIds);
+
+      match /memberships/{userId} {
+        // Only other current members, so that nobody has access on joining.
+        function isValidViewerList(viewerIds) {
+          return viewerIds is list
+            && viewerIds.hasOnly(getMemberIds().removeAll([userId]))
+            && viewerIds.toSet().size() == viewerIds.size();
+        }
+
+        function isValidMembershipUpdate(data) {
+          let changedKeys = data.diff(resource.data).affectedKeys();
+          return changedKeys.hasOnly(['displayName', 'weightViewerIds', 'timeZone', 'nextCheckInDate'])
+            && (!('displayName' in changedKeys) || isText(data.displayName, 40))
+            && (!('weightViewerIds' in changedKeys) || isValidViewerList(data.weightViewerIds))
+            && (!('timeZone' in data) || isTimeZone(data.timeZone))
+            && (data.get('nextCheckInDate', null) == null || isCalendarDate(data.nextCheckInDate));
+        }
+
+        allow read: if isMember();
+        allow update: if isOwner(userId) && isMember() && isValidMembershipUpdate(request.resource.data);
+      }
+
+      match /sharedDays/{sharedDayId} {
+        // The id ends with the 11 characters of "_YYYY-MM-DD". Using the id lets a repeated delete succeed.
+        function isSharedDayOwner() {
+          return isOwner(sharedDayId[0:sharedDayId.size() - 11]);
+        }
+
+        function isValidSharedDay(data) {
+          return hasExactKeys(data, ['userId', 'date', 'checkedIn', 'scorePoints'])
+            && isCalendarDate(data.date)
+            && sharedDayId == data.userId + '_' + data.date
+            && data.checkedIn is bool
+            && isNumberBetween(data.scorePoints, 0, 135);
+        }
+
+        allow read: if isMember();
+        allow create, update: if isSharedDayOwner() && isMember() && isValidSharedDay(request.resource.data);
+        allow delete: if isSharedDayOwner() && isMember();
+      }
+
+      match /sharedWeights/{userId} {
+        function getViewerIds() {
+          return get(/databases/$(database)/documents/groups/$(groupId)/memberships/$(userId)).data.weightViewerIds;
+        }
+
+        function isValidSharedWeight(data) {
+          return hasExactKeys(data, ['date', 'weightKg'])
+            && isCalendarDate(data.date)
+            && isNumberBetween(data.weightKg, 20, 400);
+        }
+
+        allow get: if isOwner(userId) || (isMember() && isCallerIn(getViewerIds()));
+        allow create, update: if isOwner(userId)
+          && isMember()
+          && getViewerIds().size() > 0
+          && isValidSharedWeight(request.resource.data);
+        allow delete: if isOwner(userId);
+      }
+    }
+
+    match /nudges/{nudgeId} {
+      allow read: if isOwner(resource.data.fromUserId) || isOwner(resource.data.toUserId);
     }
   }
 }

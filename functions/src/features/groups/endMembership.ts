@@ -1,9 +1,9 @@
 import {
-  membershipDocumentSchema,
   type MembershipDocument,
+  membershipDocumentSchema,
   type RemoveGroupMemberRequest,
 } from "@steadyplate/contracts/groups";
-import { FieldValue, type DocumentReference, type Firestore, type Transaction } from "firebase-admin/firestore";
+import { type DocumentReference, FieldValue, type Firestore, type Transaction } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { deleteQueryResults } from "./deleteQueryResults";

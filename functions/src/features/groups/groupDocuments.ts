@@ -1,8 +1,8 @@
 import {
-  groupDocumentSchema,
-  membershipDocumentSchema,
   type GroupDocument,
+  groupDocumentSchema,
   type MembershipDocument,
+  membershipDocumentSchema,
 } from "@steadyplate/contracts/groups";
 import type { DocumentReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
 

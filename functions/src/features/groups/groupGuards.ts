@@ -1,6 +1,6 @@
-import { MAX_GROUPS_PER_USER, type GroupDocument, type GroupErrorReason } from "@steadyplate/contracts/groups";
+import { type GroupDocument, type GroupErrorReason,MAX_GROUPS_PER_USER } from "@steadyplate/contracts/groups";
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
-import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import { type FunctionsErrorCode,HttpsError } from "firebase-functions/https";
 
 import { queryUserGroups, readGroup, readMembership } from "./groupDocuments";
 

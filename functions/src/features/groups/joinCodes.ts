@@ -1,14 +1,14 @@
 import { randomInt } from "node:crypto";
 
 import {
+  type Invitation,
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
   JOIN_CODE_LIFETIME_DAYS,
-  type Invitation,
 } from "@steadyplate/contracts/groups";
 import { timestampSchema } from "@steadyplate/contracts/primitives";
 import { millisecondsInDay } from "date-fns/constants";
-import { Timestamp, type DocumentReference, type Firestore, type Transaction } from "firebase-admin/firestore";
+import { type DocumentReference, type Firestore, Timestamp, type Transaction } from "firebase-admin/firestore";
 import * as z from "zod";
 
 import type { CoreServices } from "../../shared/coreServices";

@@ -1,14 +1,14 @@
 import {
-  MAX_MEMBER_COUNTS,
   type GroupErrorReason,
   type GroupKey,
   type JoinGroupRequest,
+  MAX_MEMBER_COUNTS,
 } from "@steadyplate/contracts/groups";
 import { millisecondsInHour } from "date-fns/constants";
 import type { HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { consumeRateLimit, releaseRateLimit, type RateLimit } from "../../shared/rateLimit";
+import { consumeRateLimit, type RateLimit,releaseRateLimit } from "../../shared/rateLimit";
 import { createMembershipData } from "./createMembershipData";
 import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
 import { assertBelowGroupLimit, createGroupError } from "./groupGuards";
@@ -20,6 +20,9 @@ const WRONG_CODE_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
   reason: "tooManyAttempts" satisfies GroupErrorReason,
 };
+
+/** Parallel joins contend for the group document, so one join can be aborted once for every other joiner. */
+const TRANSACTION_OPTIONS = { maxAttempts: MAX_MEMBER_COUNTS.group };
 
 function createCodeNotFoundError(): HttpsError {
   return createGroupError("not-found", "codeNotFound", "code matches no group");
@@ -64,6 +67,6 @@ export async function joinGroup(services: CoreServices, userId: string, request:
       getMembershipReference(groupReference, userId),
       createMembershipData(request, "member", currentTimeMs),
     );
-  });
+  }, TRANSACTION_OPTIONS);
   return { groupId };
 }

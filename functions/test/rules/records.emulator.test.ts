@@ -1,0 +1,90 @@
+import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
+import { MAX_SYNC_PAYLOAD_BYTES, syncRecordDocumentSchema } from "@steadyplate/contracts/syncRecords";
+import {
+  collection,
+  collectionGroup,
+  documentId,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  Timestamp,
+  updateDoc,
+  writeBatch,
+} from "firebase/firestore";
+
+import {
+  getClient,
+  getReference,
+  GROUP_ACTORS,
+  omitField,
+  seedGroup,
+  testAccessMatrix,
+  writeAsServer,
+} from "./rulesFixtures";
+
+const PATH = "users/owner/records/record1";
+const RECORD = { kind: "weighIn", payload: '{"weightKg":70}', updatedAt: serverTimestamp() };
+
+function writeRecord(data) {
+  return setDoc(getReference("owner", PATH), data);
+}
+
+describe("for a user with partners", () => {
+  beforeEach(seedGroup);
+  testAccessMatrix({
+    path: PATH,
+    data: RECORD,
+    actors: GROUP_ACTORS,
+    allowedActors: { get: ["owner"], list: ["owner"], create: ["owner"], update: ["owner"], delete: ["owner"] },
+  });
+});
+
+test.each([
+  ["a tombstone", { payload: null }],
+  ["a payload at the byte limit", { payload: "x".repeat(MAX_SYNC_PAYLOAD_BYTES) }],
+  ["a kind of 32 characters", { kind: "k".repeat(32) }],
+])("allows %s", (_description, fields) => assertSucceeds(writeRecord({ ...RECORD, ...fields })));
+
+test.each([
+  ["an extra field", { photo: "data" }],
+  ["a payload one byte over the limit", { payload: "x".repeat(MAX_SYNC_PAYLOAD_BYTES + 1) }],
+  ["a payload over the limit in bytes but not in characters", { payload: "é".repeat(MAX_SYNC_PAYLOAD_BYTES / 2 + 1) }],
+  ["a payload that is a map", { payload: { weightKg: 70 } }],
+  ["an empty kind", { kind: "" }],
+  ["a kind of 33 characters", { kind: "k".repeat(33) }],
+  ["a numeric kind", { kind: 1 }],
+  ["an updatedAt from the phone's clock", { updatedAt: new Date("2099-01-01") }],
+])("denies %s", (_description, fields) => assertFails(writeRecord({ ...RECORD, ...fields })));
+
+test.each(Object.keys(RECORD))("denies a record without %s", fieldName =>
+  assertFails(writeRecord(omitField(RECORD, fieldName))),
+);
+
+test("denies an update that keeps the previous updatedAt", async () => {
+  await writeAsServer({ [PATH]: { ...RECORD, updatedAt: new Date(0) } });
+  await assertFails(updateDoc(getReference("owner", PATH), { payload: null }));
+});
+
+test("denies a query across all users' records", () =>
+  assertFails(getDocs(collectionGroup(getClient("owner"), "records"))));
+
+test("a cursor of updatedAt and record id resumes inside a batch of 400 records", async () => {
+  const batch = writeBatch(getClient("owner"));
+  for (let index = 0; index < 400; index++) batch.set(getReference("owner", `users/owner/records/${index}`), RECORD);
+  await batch.commit();
+  const recordQuery = query(
+    collection(getClient("owner"), "users/owner/records"),
+    orderBy("updatedAt"),
+    orderBy(documentId()),
+  );
+
+  const lastSnapshot = (await getDocs(query(recordQuery, limit(150)))).docs.at(-1);
+  const { seconds, nanoseconds } = syncRecordDocumentSchema.parse(lastSnapshot.data()).updatedAt;
+  const nextPage = await getDocs(query(recordQuery, startAfter(new Timestamp(seconds, nanoseconds), lastSnapshot.id)));
+
+  expect(nextPage.size).toBe(250);
+});
