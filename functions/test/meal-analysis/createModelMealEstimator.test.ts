@@ -87,6 +87,11 @@ describe("valid reply", () => {
     ]);
   });
 
+  test("keeps the model's nutrition when the catalog has only the dry form", async () => {
+    const { items } = await estimateMeal(replyWithItems({ ...MODEL_ITEM, name: "Instant ramen noodles" }));
+    expect(items).toMatchObject([{ kcal: MODEL_ITEM.kcal }]);
+  });
+
   test("recalculates calories that contradict the macros", async () => {
     const { items } = await estimateMeal(replyWithItems({ ...MODEL_ITEM, kcal: 900 }));
     expect(items).toMatchObject([{ kcal: 290, roughGuess: true }]);

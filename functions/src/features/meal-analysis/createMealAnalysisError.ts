@@ -1,5 +1,5 @@
 import type { MealAnalysisErrorReason, ScanQuota } from "@steadyplate/contracts/mealAnalysis";
-import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 
 const ERROR_CODES: Record<MealAnalysisErrorReason, FunctionsErrorCode> = {
   subscriptionRequired: "permission-denied",

@@ -7,9 +7,9 @@ import {
 import { isSubscriptionActive, subscriptionDocumentSchema } from "@steadyplate/contracts/subscription";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { createAuthenticatedCallable, type Callable } from "../../shared/createCallable";
+import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
 import { createMealAnalysisError } from "./createMealAnalysisError";
-import { MealEstimationError, type MealEstimate, type MealEstimator } from "./mealEstimator";
+import { type MealEstimate, MealEstimationError, type MealEstimator } from "./mealEstimator";
 import { releaseScan, reserveScan } from "./scanQuota";
 
 export interface MealAnalysisServices extends CoreServices {

@@ -1,9 +1,9 @@
 import { tz } from "@date-fns/tz";
-import { MAX_SCANS_PER_DAY, scanQuotaDocumentSchema, type ScanQuota } from "@steadyplate/contracts/mealAnalysis";
+import { MAX_SCANS_PER_DAY, type ScanQuota, scanQuotaDocumentSchema } from "@steadyplate/contracts/mealAnalysis";
 import { addDays } from "date-fns/addDays";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
-import { Timestamp, type DocumentReference, type Firestore } from "firebase-admin/firestore";
+import { type DocumentReference, type Firestore, Timestamp } from "firebase-admin/firestore";
 import * as z from "zod";
 
 import type { CoreServices } from "../../shared/coreServices";

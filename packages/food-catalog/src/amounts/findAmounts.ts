@@ -1,5 +1,5 @@
 import { readQuantity, skipAddedHalf } from "./readQuantity";
-import { findUnit, isMeasuredAmount, type FoodAmount, type PortionSize } from "./units";
+import { findUnit, type FoodAmount, isMeasuredAmount, type PortionSize } from "./units";
 
 export interface AmountMatch {
   amount: FoodAmount;
@@ -32,7 +32,7 @@ const NAME_PATTERN = new RegExp(
 const SIZE_PATTERNS: [PortionSize, RegExp][] = [
   ["small", /^(small|little|tiny|mini|thin|scant)$/],
   ["medium", /^(medium|average|normal|standard|level)(-sized?)?$/],
-  ["large", /^(large|big|huge|giant|jumbo|thick|generous|heaped|heaping|extra-large)$/],
+  ["large", /^(large|big|huge|giant|jumbo|tall|thick|generous|heaped|heaping|extra-large)$/],
 ];
 
 const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
@@ -109,6 +109,10 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
   const first = readSimpleAmount(words, startIndex);
   if (first === null) return null;
   const second = readSimpleAmount(words, first.endIndex);
+  // In "3 slices of a large pizza" the second amount describes the whole that the slices come from.
+  if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
+    return { ...first, endIndex: second.endIndex };
+  }
   const match =
     second !== null && isMeasuredAmount(second.amount)
       ? { amount: combineAmounts(first.amount, second.amount), startIndex, endIndex: second.endIndex }

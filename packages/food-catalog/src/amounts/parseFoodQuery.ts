@@ -1,5 +1,5 @@
-import { findAmounts, splitAmountWords, type AmountMatch } from "./findAmounts";
-import { findUnit, isMeasuredAmount, isUnitPrefix, type FoodAmount, type Unit } from "./units";
+import { type AmountMatch, findAmounts, splitAmountWords } from "./findAmounts";
+import { findUnit, type FoodAmount, isMeasuredAmount, isUnitPrefix, type Unit } from "./units";
 
 export interface FoodQuery {
   foodName: string;

@@ -1,8 +1,9 @@
+import { extractTerms } from "../text/tokenize";
 import type { FoodPortion } from "../types";
-import { findTypicalPortions, getWordStems, type PortionedFood } from "./findTypicalPortions";
+import { findTypicalPortions, type PortionedFood } from "./findTypicalPortions";
 import type { TypicalPortions } from "./typicalPortions";
-import { CUP_ML, findUnit, GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from "./units";
 import type { FoodAmount, PortionSize, Unit, UnitTable } from "./units";
+import { CUP_ML, findUnit, GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from "./units";
 
 export interface ResolvedPortion {
   grams: number;
@@ -16,7 +17,7 @@ interface UnitWeight extends FoodPortion {
 }
 
 interface PortionSources {
-  nameStems: string[];
+  nameTerms: string[];
   ownPortions: FoodPortion[];
   kind: TypicalPortions;
   group: TypicalPortions;
@@ -44,12 +45,18 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   pinch: 0.5,
 };
 
-/** USDA portions that describe a cooking yield or a changed form instead of something that is eaten as a unit. */
-const UNUSABLE_LABEL_PATTERN = /yield|recipe|whipped|cubic inch/;
 const ITEM_LABEL_PATTERN = /^(medium|large|item|each|unit|fruit|sandwich|bar|link|patty|piece)\b/;
 
 function getLabelUnit({ label }: FoodPortion): Unit | null {
   return findUnit(/^(fl oz|[a-z]+)/i.exec(label)?.[0] ?? "");
+}
+
+/** USDA's "fillet" of salmon is a whole side of the fish, and its "bar" of chocolate weighs 7 g. */
+function isTypicalSize(portion: FoodPortion, kind: TypicalPortions): boolean {
+  const unit = getLabelUnit(portion);
+  if (unit === null || unit === "serving" || unit in ML_BY_VOLUME_UNIT) return true;
+  const ratio = portion.grams / (kind[unit] ?? portion.grams);
+  return ratio >= 0.3 && ratio <= 1.8;
 }
 
 function findGramsPerMl({ ownPortions, kind }: PortionSources): number | null {
@@ -66,9 +73,9 @@ function findSimilarPortion(portions: FoodPortion[], grams: number): FoodPortion
   return portions.find(portion => Math.abs(portion.grams - grams) <= grams * 0.08);
 }
 
-function findItemPortion({ nameStems, ownPortions, kind }: PortionSources): FoodPortion | undefined {
+function findItemPortion({ nameTerms, ownPortions, kind }: PortionSources): FoodPortion | undefined {
   const itemPortions = ownPortions.filter(
-    ({ label }) => ITEM_LABEL_PATTERN.test(label) || nameStems.includes(getWordStems(label)[0] ?? ""),
+    ({ label }) => ITEM_LABEL_PATTERN.test(label) || nameTerms.includes(extractTerms(label)[0] ?? ""),
   );
   if (kind.item === undefined) return itemPortions[0];
   const label = kind.item === kind.slice ? "slice" : "whole";
@@ -99,9 +106,7 @@ function weighUnit(unit: Unit, sources: PortionSources): UnitWeight {
   const kindGrams = kind[unit];
   const ownPortion = ownPortions.find(portion => getLabelUnit(portion) === unit);
   const isStandardVolume = unit in ML_BY_VOLUME_UNIT;
-  // USDA's "fillet" of salmon is a whole side of the fish, and its "slice" of French bread a quarter of the loaf.
-  const maxGrams = isStandardVolume || kindGrams === undefined ? Infinity : kindGrams * 1.8;
-  if (ownPortion && ownPortion.grams <= maxGrams) return { ...ownPortion, isGuess: false };
+  if (ownPortion) return { ...ownPortion, isGuess: false };
   if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !isStandardVolume && unit !== "slice" };
   if (unit === "piece") return weighItem(sources);
 
@@ -136,10 +141,12 @@ export function resolvePortion(amount: FoodAmount | null, food: PortionedFood): 
   const gramsPerUnit = amount.unit && GRAMS_BY_MASS_UNIT[amount.unit];
   if (gramsPerUnit) return { grams: amount.quantity * gramsPerUnit, serving: null, isGuess: !!amount.isApproximate };
 
+  const { kind, group } = findTypicalPortions(food);
   const { isGuess, ...serving } = weighSizedUnit(amount, {
-    nameStems: getWordStems(food.name),
-    ownPortions: food.portions.filter(({ label }) => !UNUSABLE_LABEL_PATTERN.test(label)),
-    ...findTypicalPortions(food),
+    nameTerms: extractTerms(food.name),
+    ownPortions: food.portions.filter(portion => isTypicalSize(portion, kind)),
+    kind,
+    group,
   });
   const grams = amount.quantity * serving.grams;
 

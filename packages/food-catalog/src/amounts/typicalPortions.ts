@@ -10,7 +10,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "fried egg": { item: 46, serving: 92 },
   "egg white": { item: 33, serving: 99, cup: 243 },
   yolk: { item: 17 },
-  "omelet, omelette": { item: 140 },
+  "omelet, omelette": { item: 140, piece: 61 },
   "milk, soymilk, buttermilk, kefir": { serving: 244, cup: 244, bottle: 400 },
   yogurt: { serving: 170, cup: 245, container: 170, bowl: 220 },
   "cheese, cheddar, mozzarella, feta, brie": { serving: 30, cup: 113, slice: 24, piece: 28, square: 12, stick: 28 },
@@ -25,12 +25,13 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "bread, sourdough": { item: 30, slice: 30, piece: 30 },
   toast: { item: 26, slice: 26, piece: 26 },
   "french toast": { item: 65, slice: 65, piece: 65, serving: 130 },
-  "banana bread, cornbread, scone, biscuit": { serving: 60 },
+  "banana bread, cornbread, scone, biscuit": { serving: 60, slice: 60 },
   "garlic bread": { slice: 43, piece: 43, serving: 60 },
   baguette: { item: 250, slice: 25, piece: 60, serving: 60 },
   bagel: { item: 100 },
   "naan, naan bread": { item: 90 },
   "pita, pita bread, english muffin, croissant": { item: 58 },
+  "cinnamon roll, egg roll, spring roll, pastry": { serving: 80 },
   "roll, bun": { serving: 50 },
   "tortilla, roti, chapati": { item: 48 },
   "corn tortilla": { item: 25, serving: 50 },
@@ -95,6 +96,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "sweet potato": { item: 130, cup: 200 },
   "mashed potato, potato salad": { serving: 190, cup: 210, scoop: 110 },
   "fry, french fry": { item: 4, serving: 117, cup: 60, handful: 35, plate: 200, bag: 117 },
+  "onion ring": { item: 15, serving: 100 },
   "hash brown": { item: 55, serving: 110 },
   tomato: { item: 123, slice: 20, serving: 90, can: 400 },
   "cherry tomato, mushroom, brussels sprout, asparagus": { item: 17, serving: 75 },
@@ -117,7 +119,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "seed, flaxseed": { serving: 14, cup: 160, handful: 25 },
   "peanut butter, almond butter, tahini, hazelnut spread": { serving: 32, cup: 256, scoop: 32 },
   "hummus, guacamole, dip, salsa": { serving: 45, cup: 245 },
-  "mayonnaise, ketchup, catsup, soy sauce, relish": { serving: 15, cup: 235, bag: 10 },
+  "mayonnaise, ketchup, catsup, soy sauce, relish, vinegar": { serving: 15, cup: 235, bag: 10 },
   "mustard, hot sauce": { serving: 6, cup: 245 },
   "dressing, vinaigrette, pesto, sauce": { serving: 30, cup: 245 },
   "marinara, marinara sauce, pasta sauce, tomato sauce": { serving: 125, cup: 255 },
@@ -142,7 +144,10 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "burger, hamburger, cheeseburger, sandwich, burrito, wrap": { serving: 190 },
   "hot dog, hotdog, taco": { serving: 95 },
   "dumpling, potsticker, sushi": { piece: 30, serving: 180 },
+  "macaroni and cheese, fried rice": { serving: 240, cup: 190 },
+  "spaghetti with meat sauce, spaghetti with meatballs": { serving: 400, bowl: 400, plate: 450, cup: 248 },
   "lasagna, casserole": { serving: 260, piece: 250, slice: 250, square: 250, cup: 240 },
+  "ravioli, tortellini": { piece: 20, serving: 250 },
   "soup, stew, chili, chowder, broth, curry": { serving: 300, cup: 248, bowl: 350, can: 420 },
   salad: { serving: 120, bowl: 180 },
   coleslaw: { serving: 100, cup: 190 },
@@ -182,4 +187,10 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "2200": { serving: 250, cup: 220 }, // Prepared dishes
   "2500": { serving: 30, cup: 45, handful: 28, bag: 40 }, // Snacks
   "3600": { serving: 280, cup: 190 }, // Restaurant dishes
+};
+
+export const DRY_PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
+  "0600": { serving: 45, bowl: 85, cup: 100 },
+  "1400": { serving: 20, glass: 20, mug: 25, scoop: 30, cup: 110 },
+  "2000": { serving: 65, bowl: 90, plate: 100, cup: 165 },
 };

@@ -1,11 +1,11 @@
 import { MAX_MEAL_ITEM_COUNT, MAX_MEAL_ITEM_GRAMS, type MealItem } from "@steadyplate/contracts/mealAnalysis";
-import { resolvePortion, type FoodAmount, type FoodCatalog, type ResolvedPortion } from "@steadyplate/food-catalog";
+import { type FoodAmount, type FoodCatalog, type ResolvedPortion, resolvePortion } from "@steadyplate/food-catalog";
 
 import { scaleNutrients } from "../catalogNutrition";
-import { MealEstimationError, type MealEstimate, type MealEstimator } from "../mealEstimator";
+import { type MealEstimate, MealEstimationError, type MealEstimator } from "../mealEstimator";
 import { applyMealContext } from "./applyMealContext";
-import { identifyFoods, type IdentifiedFood } from "./identifyFoods";
-import { parseMealDescription, type FoodPhrase } from "./parseMealDescription";
+import { type IdentifiedFood, identifyFoods } from "./identifyFoods";
+import { type FoodPhrase, parseMealDescription } from "./parseMealDescription";
 
 const numberFormat = new Intl.NumberFormat("en-US", { maximumSignificantDigits: 3 });
 
@@ -29,14 +29,12 @@ function createMealItem({ food, source, isConfident }: IdentifiedFood, amount: F
   };
 }
 
-function estimatePhrase(foodCatalog: FoodCatalog, { text, foodName, amount }: FoodPhrase): MealEstimate {
-  const { foods, unmatchedWords } = identifyFoods(foodCatalog, foodName);
-  // In "2 eggs bacon" the amount belongs to the first food; in "200 g lemon chicken" to the last.
-  const amountIndex = foods[0]?.foodName.endsWith("s") ? 0 : foods.length - 1;
-  const items = foods.map((food, index) => createMealItem(food, index === amountIndex ? amount : null));
+function estimatePhrase(foodCatalog: FoodCatalog, phrase: FoodPhrase): MealEstimate {
+  const { foods, unmatchedWords } = identifyFoods(foodCatalog, phrase);
+  const items = foods.map((food, index) => createMealItem(food, index === 0 ? phrase.amount : null));
 
   const isUsable = items.length > 0 && items.every(item => item.grams <= MAX_MEAL_ITEM_GRAMS);
-  if (!isUsable) return { items: [], unmatchedPhrases: [text] };
+  if (!isUsable) return { items: [], unmatchedPhrases: [phrase.text] };
   return { items, unmatchedPhrases: unmatchedWords.length > 0 ? [unmatchedWords.join(" ")] : [] };
 }
 

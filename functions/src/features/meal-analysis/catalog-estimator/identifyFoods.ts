@@ -1,7 +1,14 @@
-import { resolvePortion, type CatalogFood, type FoodCatalog, type Nutrients } from "@steadyplate/food-catalog";
+import {
+  type CatalogFood,
+  type FoodCatalog,
+  type FoodMatch,
+  type Nutrients,
+  resolvePortion,
+} from "@steadyplate/food-catalog";
 
 import { describeNutritionSource, requireFood } from "../catalogNutrition";
-import { RECIPES } from "./recipes";
+import type { FoodPhrase } from "./parseMealDescription";
+import { FILLED_DISH_RECIPES, NAMED_DISH_RECIPES, type Recipe } from "./recipes";
 import { PREPARATION_WORDS, STOP_WORDS } from "./vocabulary";
 
 export interface IdentifiedFood {
@@ -72,8 +79,12 @@ function mixIngredients(foodName: string, ingredients: { food: CatalogFood; gram
   };
 }
 
-function identifyDish(foodCatalog: FoodCatalog, foodName: string): Identification<IdentifiedFood> | null {
-  const recipe = RECIPES.find(({ pattern }) => pattern.test(foodName));
+function identifyDish(
+  foodCatalog: FoodCatalog,
+  foodName: string,
+  recipes: Recipe[],
+): Identification<IdentifiedFood> | null {
+  const recipe = recipes.find(({ pattern }) => pattern.test(foodName));
   if (!recipe) return null;
 
   const { foods, unmatchedWords } = splitIntoFoods(foodCatalog, foodName.replace(recipe.pattern, ""));
@@ -92,20 +103,43 @@ function describeFood({ food, foodName }: NamedFood, isConfident: boolean): Iden
   return { food, foodName, isConfident, source: describeNutritionSource(food) };
 }
 
-/** Tries, in order: a confident catalog match, a recipe, several foods in a row, and the closest catalog food. */
-export function identifyFoods(foodCatalog: FoodCatalog, foodName: string): Identification<IdentifiedFood> {
-  const words = foodName.split(" ");
-  const match = words.length > MAX_PHRASE_WORD_COUNT ? null : foodCatalog.matchFood(foodName);
-  if (match?.isConfident) {
-    return { foods: [describeFood({ food: match.food, foodName }, true)], unmatchedWords: match.unmatchedWords };
-  }
+/** Returns the last food of `list`, with the other words of `foodName` as unmatched. */
+function keepLastFood(list: Identification<NamedFood>, foodName: string): Identification<NamedFood> {
+  const foods = list.foods.slice(-1);
+  const usedWords = foods[0]?.foodName.split(" ") ?? [];
+  return { foods, unmatchedWords: foodName.split(" ").filter(word => !usedWords.includes(word)) };
+}
 
-  const dish = identifyDish(foodCatalog, foodName);
-  if (dish) return dish;
-
+function findClosestFoods(
+  foodCatalog: FoodCatalog,
+  { foodName, amount }: FoodPhrase,
+  weakMatch: FoodMatch | null,
+): Identification<NamedFood> {
   const list = splitIntoFoods(foodCatalog, foodName);
-  if (match && match.unmatchedWords.length <= list.unmatchedWords.length) {
-    return { foods: [describeFood({ food: match.food, foodName }, false)], unmatchedWords: match.unmatchedWords };
-  }
-  return { ...list, foods: list.foods.map(namedFood => describeFood(namedFood, false)) };
+  // "200 g lemon chicken" is one food; "eggs bacon" and "2 eggs bacon" are lists without punctuation.
+  const isList = amount === null || list.foods[0]?.foodName.endsWith("s");
+  const partialMatch = isList ? list : keepLastFood(list, foodName);
+
+  // The last word says what the food is. Without an amount or a known word, the phrase may not be a food at all.
+  const isPlausible =
+    weakMatch !== null &&
+    !weakMatch.unmatchedWords.some(word => foodName.replaceAll("'", "").endsWith(word)) &&
+    (amount !== null || list.foods.length > 0);
+  if (!isPlausible || weakMatch.unmatchedWords.length >= partialMatch.unmatchedWords.length) return partialMatch;
+  return { foods: [{ food: weakMatch.food, foodName }], unmatchedWords: weakMatch.unmatchedWords };
+}
+
+export function identifyFoods(foodCatalog: FoodCatalog, phrase: FoodPhrase): Identification<IdentifiedFood> {
+  const { foodName } = phrase;
+  const namedDish = identifyDish(foodCatalog, foodName, NAMED_DISH_RECIPES);
+  if (namedDish) return namedDish;
+
+  const match = foodName.split(" ").length > MAX_PHRASE_WORD_COUNT ? null : foodCatalog.matchFood(foodName);
+  if (match?.isConfident) return { foods: [describeFood({ food: match.food, foodName }, true)], unmatchedWords: [] };
+
+  const filledDish = identifyDish(foodCatalog, foodName, FILLED_DISH_RECIPES);
+  if (filledDish) return filledDish;
+
+  const { foods, unmatchedWords } = findClosestFoods(foodCatalog, phrase, match);
+  return { foods: foods.map(namedFood => describeFood(namedFood, false)), unmatchedWords };
 }

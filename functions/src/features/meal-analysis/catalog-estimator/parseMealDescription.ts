@@ -1,7 +1,7 @@
-import { isMeasuredAmount, parseFoodQuery, type FoodAmount } from "@steadyplate/food-catalog";
+import { type FoodAmount, isMeasuredAmount, parseFoodQuery } from "@steadyplate/food-catalog";
 
-import { PUNCTUATION, tokenizeDescription, type Token } from "./tokenizeDescription";
-import { ACCOMPANIMENT_WORDS, NEGATION_WORDS, PREPARATION_WORDS } from "./vocabulary";
+import { type Token, tokenizeDescription } from "./tokenizeDescription";
+import { ACCOMPANIMENT_WORDS, NEGATION_PATTERN, PREPARATION_WORDS } from "./vocabulary";
 
 export interface FoodPhrase {
   /** The phrase as written, in lowercase. */
@@ -50,16 +50,17 @@ function groupTokens(tokens: Token[]): FoodPhrase[] {
 
 function removeNegatedPhrases(phrases: FoodPhrase[]): FoodPhrase[] {
   let isNegated = false;
-  return phrases.filter(({ separators, amount, foodName }) => {
-    const clauseStartIndex = separators.findLastIndex(
-      word => /^(and|but|so|then|i|we)$/.test(word) || word === PUNCTUATION,
-    );
-    const link = separators.join(" ");
+  return phrases.flatMap(phrase => {
+    const link = phrase.separators.join(" ");
     // In "without milk and sugar" the negation covers both; in "without milk and toast" it does not.
-    const continuesList = /^n?or$/.test(link) || (link === "and" && !amount && CONDIMENT_PATTERN.test(foodName));
-    isNegated =
-      separators.slice(clauseStartIndex + 1).some(word => NEGATION_WORDS.has(word)) || (isNegated && continuesList);
-    return !isNegated;
+    const continuesList = /^n?or$/.test(link) || (link === "and" && CONDIMENT_PATTERN.test(phrase.text));
+    isNegated = NEGATION_PATTERN.test(link) || (isNegated && continuesList);
+    if (!isNegated) return [phrase];
+
+    // The weight in "chicken without skin 200 g" is the chicken's.
+    const hasTrailingAmount =
+      phrase.amount !== null && phrase.foodName !== "" && phrase.text.startsWith(phrase.foodName);
+    return hasTrailingAmount ? [{ ...phrase, foodName: "" }] : [];
   });
 }
 
@@ -76,8 +77,10 @@ function mergeFragment(previous: FoodPhrase, fragment: FoodPhrase): FoodPhrase |
     foodName: `${fragment.foodName} ${previous.foodName}`.trim(),
   };
   if (fragment.amount === null) return merged;
-  const isMorePrecise = !previous.amount || (isMeasuredAmount(fragment.amount) && !isMeasuredAmount(previous.amount));
-  return isMorePrecise || previous.amount?.isApproximate ? { ...merged, amount: fragment.amount } : null;
+  const multiplier = fragment.separators.includes("each") ? (previous.amount?.quantity ?? 1) : 1;
+  const amount = { ...fragment.amount, quantity: fragment.amount.quantity * multiplier };
+  const isMorePrecise = !previous.amount || (isMeasuredAmount(amount) && !isMeasuredAmount(previous.amount));
+  return isMorePrecise || previous.amount?.isApproximate ? { ...merged, amount } : null;
 }
 
 /** Attaches each lone amount or preparation to the food before it: "rice, cooked, about 200 g". */
@@ -85,13 +88,15 @@ function attachFragments(phrases: FoodPhrase[]): FoodPhrase[] {
   const result: FoodPhrase[] = [];
   for (const phrase of phrases) {
     const isFragment = phrase.foodName.split(" ").every(word => word === "" || PREPARATION_WORDS.has(word));
+    const previous = result.at(-1);
     if (!isFragment) {
-      result.push(phrase);
+      // A lone amount that no earlier food took belongs to this one: "200 g, chicken".
+      const loneAmount = previous?.foodName === "" && phrase.amount === null ? result.pop() : undefined;
+      result.push((loneAmount && mergeFragment(phrase, loneAmount)) ?? phrase);
       continue;
     }
     if (isIndefiniteAmount(phrase) && phrase.amount?.unit === null) continue;
 
-    const previous = result.at(-1);
     const merged = previous ? mergeFragment(previous, phrase) : null;
     if (merged) result[result.length - 1] = merged;
     else if (phrase.amount && !isIndefiniteAmount(phrase)) result.push({ ...phrase, foodName: "" });

@@ -1,20 +1,11 @@
-import { findAmounts, splitAmountWords, type FoodAmount } from "@steadyplate/food-catalog";
+import { findAmounts, type FoodAmount, splitAmountWords } from "@steadyplate/food-catalog";
 
-import {
-  ACCOMPANIMENT_WORDS,
-  COMPOUND_NAME_PATTERN,
-  IGNORED_WORDS,
-  NEGATION_WORDS,
-  REWRITE_RULES,
-  STOP_WORDS,
-} from "./vocabulary";
+import { ACCOMPANIMENT_WORDS, COMPOUND_NAME_PATTERN, IGNORED_WORDS, REWRITE_RULES, STOP_WORDS } from "./vocabulary";
 
 export type Token =
   | { type: "amount"; text: string; amount: FoodAmount }
   | { type: "name"; text: string }
   | { type: "separator"; text: string };
-
-export const PUNCTUATION = "|";
 
 /** Punctuation and symbols, except a decimal mark or fraction bar before a digit, and the slash of "w/". */
 const PUNCTUATION_PATTERN = /[^\p{L}\p{N} .,/'%()~×–-]|[.,](?!\d)|(?<=\p{L})[.,]|(?<!\d|\bw)\/| [-–] (?!\d)/gu;
@@ -27,7 +18,7 @@ function normalizeDescription(description: string): string[] {
     .normalize("NFC")
     .replace(/[^\S\n]+/g, " ");
   for (const [pattern, replacement] of REWRITE_RULES) text = text.replace(pattern, replacement);
-  const words = splitAmountWords(text.replace(PUNCTUATION_PATTERN, ` ${PUNCTUATION} `));
+  const words = splitAmountWords(text.replace(PUNCTUATION_PATTERN, " | "));
   return words.filter(word => !IGNORED_WORDS.has(word));
 }
 
@@ -39,7 +30,7 @@ function joinCompoundNames(words: string[]): string[] {
 
 function isSeparator(word: string): boolean {
   const hasContent = /[\p{L}\p{N}%]/u.test(word);
-  return !hasContent || STOP_WORDS.has(word) || ACCOMPANIMENT_WORDS.has(word) || NEGATION_WORDS.has(word);
+  return !hasContent || STOP_WORDS.has(word) || ACCOMPANIMENT_WORDS.has(word);
 }
 
 /** Splits `description` into amounts, runs of words that may name a food, and the words between them. */

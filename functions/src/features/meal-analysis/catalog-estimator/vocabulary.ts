@@ -14,15 +14,16 @@ export const IGNORED_WORDS = createWordSet(`
 /** Words that introduce an accompaniment or an ingredient of the previous food. */
 export const ACCOMPANIMENT_WORDS = createWordSet("with w/ in on over from of containing using");
 
-export const NEGATION_WORDS = createWordSet(`
-  no not without w/o sans minus hold except instead never skip skipped skipping didn't didnt don't couldn't
-`);
+/** Matches the words between two foods when they negate the second. */
+export const NEGATION_PATTERN =
+  /(^| )(no|without|w\/o|sans|minus|hold|except( for)?|instead of|skip(ped|ping)?|(not|never|didn'?t|don't)( (have|had|eat|ate|get|add))?)( any| added)?$/;
 
 /** Words of a sentence that name no food and end the name before them. */
 export const STOP_WORDS = createWordSet(`
   i i'm i've i'd i'll we we're we've he she they you me us them myself it it's its there someone everyone everything
   and or nor but so then also too plus as at by for to into up out off down along alongside together both all each
   after afterwards before during while when because since until later earlier now again still which what such
+  no not without w/o sans minus hold except instead never skip skipped skipping didn't didnt don't wasn't any add
   am is are was were be been being have has had having do did will would could go went going came get got getting
   eat ate eaten eating drank drinking enjoy enjoyed enjoying grab grabbed grabbing ordered bought brought picked
   make made making took consumed finished finishing started starting kicked ended shared tried treated treating
@@ -44,7 +45,8 @@ export const PREPARATION_WORDS = createWordSet(`
   roast roasted sauteed scrambled seared smoked steamed stewed toasted mashed melted microwaved
   chopped cubed crumbled diced grated peeled shredded sliced drained canned frozen bottled brewed prepared
   plain whole mixed regular light extra hot cold iced spicy crispy seasoned salted unsalted sweetened unsweetened
-  skin skinless boneless lean spread
+  stuffed loaded glazed marinated sweet skin skinless boneless lean spread
+  sugar-free gluten-free dairy-free fat-free low-fat vegan
 `);
 
 const FILLINGS = "ham|bacon|eggs?|cheese|tomato|turkey|chicken|tuna|sausage|spinach|mushroom|peanut butter|banana";
@@ -70,6 +72,7 @@ export const COMPOUND_NAME_PATTERN = new RegExp(
     "over easy",
     "top sirloin",
     "home fries",
+    "fruit snacks?",
     `(${FILLINGS}) and \\w+ (sandwich(es)?|toasties?|wraps?|omelet(te)?s?|smoothies?)`,
   ].join("|")})\\b`,
   "g",
@@ -85,8 +88,17 @@ export const REWRITE_RULES: [RegExp, string][] = [
   [/\b\d\d?(:\d\d)? ?(am|pm|o'clock)\b|\b\d\d?:\d\d\b|\bat \d\d?(?=,| i | we |$)/g, ","],
   [/^ *([-*•]|\d+[.)]) /gm, ""],
   // The fat is counted as a food of its own, so the food must not also match its fried form.
-  [/\b((stir|pan)[- ])?(fried|cooked|sauteed|roasted|tossed) in\b/g, "with"],
+  [/\b((stir|pan)[- ])?(fried|cooked|sauteed|roasted|tossed) (in|with)\b/g, "with"],
+  // One piece of omelet is the amount that one egg makes.
+  [/\b(\d|one|two|three|four|five)[- ]egg (?=omelet)/g, "$1 piece "],
+  [/\b(sugar|gluten|dairy|fat) free\b/g, "$1-free"],
   [/\b(no (added sugar|sugar added))\b/g, "unsweetened"],
   [/\bno[- ]fat\b/g, "nonfat"],
+  [/\bsalt and pepper\b/g, "salt and black pepper"],
+  [/\b(baked )?beans on toast\b/g, "baked beans on toast"],
+  [/\bbuttered (toast|bread|rolls?|noodles|corn|popcorn)\b(?! \(?\d)/g, "$1 with butter"],
+  [/\b(i|we) drink\b/g, "i drank"],
+  [/\b(smoothie|shake|omelet(?:te)?|sandwich|wrap) ?[:(]/g, "$1 with "],
+  [/\b([\d.]+ ?[a-z]+)\)? (each|apiece)\b/g, "each $1"],
   [/\brather than\b/g, "instead of"],
 ];

@@ -1,11 +1,11 @@
 import type { MealItem, ScaleHint } from "@steadyplate/contracts/mealAnalysis";
-import type { FoodCatalog } from "@steadyplate/food-catalog";
+import { type FoodCatalog, isDryForm } from "@steadyplate/food-catalog";
 import axios, { isAxiosError, isCancel } from "axios";
 
 import { describeNutritionSource, scaleNutrients } from "../catalogNutrition";
 import { MealEstimationError, type MealEstimator, type MealInput } from "../mealEstimator";
 import { createChatRequest } from "./createChatRequest";
-import { parseModelReply, type ModelItem } from "./modelReply";
+import { type ModelItem, parseModelReply } from "./modelReply";
 
 export interface ModelSettings {
   /** The address that `/chat/completions` is appended to, such as `https://models.example.com/v1`. */
@@ -56,7 +56,8 @@ function createMealItem(item: ModelItem, foodCatalog: FoodCatalog, scaleHint: Sc
     [item.assumptions, depthAssumption, source].filter(Boolean).join(" ");
 
   const match = foodCatalog.matchFood(item.name);
-  if (match?.isConfident) {
+  // The model reports the mass as served, so the nutrition of dry ramen would be several times too high.
+  if (match?.isConfident && !isDryForm(match.food)) {
     const nutrients = scaleNutrients(match.food.per100g, item.grams);
     return {
       name: item.name,

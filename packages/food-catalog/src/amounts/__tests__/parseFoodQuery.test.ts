@@ -29,6 +29,7 @@ test.each([
   ["a 330 ml can of cola", "cola", 330, "ml"],
   ["1 cup (240 ml) milk", "milk", 240, "ml"],
   ["slice of toast", "toast", 1, "slice"],
+  ["3 slices of a large pizza", "pizza", 3, "slice"],
   ["3 bacon slices", "bacon", 3, "slice"],
   ["200 ml 2% milk", "2% milk", 200, "ml"],
   ["a can of 7 up", "7 up", 1, "can"],

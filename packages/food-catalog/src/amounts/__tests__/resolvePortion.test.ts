@@ -49,6 +49,15 @@ test("ignores a USDA portion that is far larger than what is served", () => {
   expect(resolveText("a fillet", { name: "Salmon", portions: [{ label: "fillet", grams: 356 }] }).grams).toBe(160);
 });
 
+test("serves a dry food by its dry weight", () => {
+  const dryPasta = { name: "Pasta", usdaDescription: "Pasta, dry, enriched", foodGroupCode: "2000", portions: [] };
+  expect(resolvePortion(null, dryPasta).grams).toBe(65);
+});
+
+test("does not serve a dish like the topping that ends its name", () => {
+  expect(resolvePortion(null, { name: "Chicken parmesan", foodGroupCode: "3600", portions: [] }).grams).toBe(280);
+});
+
 test("scales an item by its size", () => {
   const [small, medium, large] = ["small", "medium", "large"].map(size => resolveText(`a ${size}`, BANANA).grams);
   expect([small < medium, medium < large]).toEqual([true, true]);
