@@ -1,7 +1,8 @@
 import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
 import boundaries from "eslint-plugin-boundaries";
 import reactHooks from "eslint-plugin-react-hooks";
-import { defineConfig, globalIgnores } from "eslint/config";
+import simpleImportSort from "eslint-plugin-simple-import-sort";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
@@ -17,7 +18,7 @@ function createLayerPolicy(layer, layerIndex) {
   return {
     from: { element: { type: layer } },
     allow: LAYERS.slice(layerIndex + 1).map(type => ({
-      to: { element: type === "shared" ? { type } : { type, fileInternalPath: "index.ts" } },
+      to: { element: SLICED_LAYERS.includes(type) ? { type, fileInternalPath: "index.ts" } : { type } },
     })),
   };
 }
@@ -29,6 +30,12 @@ export default defineConfig(
   globalIgnores(["**/dist", "**/generated", "**/.expo", "**/.cache", "mobile/ios", "mobile/android"]),
   js.configs.recommended,
   typescript.configs.strict,
+  {
+    plugins: { "simple-import-sort": simpleImportSort },
+    rules: {
+      "simple-import-sort/imports": ["error", { groups: [["^\\u0000"], ["^node:"], ["^@?\\w"], ["^@/"], ["^\\."]] }],
+    },
+  },
   {
     rules: {
       eqeqeq: "error",
