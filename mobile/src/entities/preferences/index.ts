@@ -1,0 +1,1 @@
+export { AppearanceContext, APPEARANCES, createAppearanceStore, useAppearance } from "./model/appearanceStore";

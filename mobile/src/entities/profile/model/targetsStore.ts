@@ -1,0 +1,26 @@
+import { calendarDateSchema } from "@steadyplate/contracts/primitives";
+import * as z from "zod";
+
+import { useAccountStore } from "@/shared/account";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import type { CollectionStore, RecordStorage } from "@/shared/storage";
+
+import { createHistoryStore, getEffectiveItem, selectHistory } from "./datedHistory";
+
+const targetsSchema = z.object({
+  startDate: calendarDateSchema,
+  kcal: z.int(),
+  proteinG: z.int(),
+  carbsG: z.int(),
+  fatG: z.int(),
+  source: z.enum(["formula", "manual"]),
+});
+export type Targets = z.infer<typeof targetsSchema>;
+
+export function createTargetsStore(storage: RecordStorage): CollectionStore<Targets> {
+  return createHistoryStore(storage, "targets", targetsSchema);
+}
+
+export function useTargets(date: CalendarDate): Targets {
+  return useAccountStore(createTargetsStore, state => getEffectiveItem(selectHistory(state), date));
+}

@@ -1,0 +1,7 @@
+export {
+  createProgressPhotoStore,
+  POSES,
+  selectAllPhotos,
+  selectHasPhoto,
+  type ProgressPhoto,
+} from "./model/progressPhotoStore";

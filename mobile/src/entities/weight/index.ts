@@ -1,0 +1,7 @@
+export {
+  createWeighInStore,
+  selectAllWeighIns,
+  selectRecentWeighIns,
+  selectWeighIn,
+  type WeighIn,
+} from "./model/weighInStore";

@@ -1,0 +1,3 @@
+export { AccountContext, useAccountStore, useAccountStores } from "./accountContext";
+export { createTaskRunner, type AccountTask } from "./accountTask";
+export { createAccountStores, type AccountStores } from "./createAccountStores";

@@ -1,0 +1,1 @@
+export const weight = {} as const;

@@ -1,0 +1,2 @@
+export { formatDayLabel } from "./formatDayLabel";
+export { t } from "./translate";

@@ -1,0 +1,36 @@
+import type { FoodCatalog } from "@steadyplate/food-catalog";
+import type { ComponentType } from "react";
+
+import type { Auth } from "./auth";
+import type { CloudFunctions } from "./cloudFunctions";
+import type { StorageProvider } from "./storageProvider";
+import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
+import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
+
+/** Services that talk to a server. */
+export interface RemoteServices {
+  auth: Auth;
+  cloudFunctions: CloudFunctions;
+  crashReporter: CrashReporter;
+}
+
+/** Services of the Expo runtime. */
+export interface RuntimeServices {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  externalLinks: ExternalLinks;
+  foodCatalog: FoodCatalog;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  storageProvider: StorageProvider;
+}
+
+/** Services of iOS and Android. */
+export interface DeviceServices {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  dialogs: Dialogs;
+  network: Network;
+  systemAppearance: SystemAppearance;
+}
+
+export type Services = RemoteServices & RuntimeServices & DeviceServices;

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+
+import { useControlColor } from "./containerContext";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { useColors } from "./theme/colorSchemeContext";
+import { radii, spacing } from "./theme/measures";
+import { Touchable } from "./Touchable";
+
+const CONTENT_COLORS = { primary: "onAccent", secondary: "text", link: "accentText", destructive: "error" } as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof CONTENT_COLORS;
+  icon?: IconName;
+  accessibilityLabel?: string;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  icon,
+  accessibilityLabel = label,
+  isDisabled = false,
+  isLoading = false,
+  style,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const controlColor = useControlColor();
+  const contentColor = CONTENT_COLORS[variant];
+  const backgroundColor = variant === "primary" ? colors.accent : controlColor;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, variant !== "link" && [styles.filled, { backgroundColor }], style]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[contentColor]} />
+      ) : (
+        icon && <Icon name={icon} color={contentColor} />
+      )}
+      <Text color={contentColor} weight="semibold" align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  filled: { minHeight: 52, borderRadius: radii.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,141 @@
+import type { ReactNode } from "react";
+import { Switch, View } from "react-native";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
+import { radii, spacing } from "./theme/measures";
+import { Touchable } from "./Touchable";
+
+interface RowContentProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+}
+
+function RowContent({ title, detail, icon, isDestructive }: RowContentProps): ReactNode {
+  const styles = useStyleSheet();
+  return (
+    <>
+      {icon && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} color={isDestructive ? "error" : "accentText"} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text color={isDestructive ? "error" : "text"}>{title}</Text>
+        {detail ? (
+          <Text variant="detail" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  value?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactNode {
+  const styles = useStyleSheet();
+  const children = (
+    <>
+      <RowContent {...content} />
+      {value ? (
+        <Text color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{children}</View>;
+  return (
+    <Touchable
+      aria-label={value ? `${content.title}, ${value}` : content.title}
+      accessibilityHint={content.detail}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={isOn}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          trackColor={{ true: colors.accent, false: colors.secondaryText }}
+          thumbColor={colors.onDark}
+        />
+      }
+    />
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactNode {
+  const styles = useStyleSheet();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={content.title}
+      accessibilityHint={content.detail}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <Icon
+        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+        size={24}
+        color={isSelected ? "accentText" : "secondaryText"}
+      />
+    </Touchable>
+  );
+}
+
+const useStyleSheet = createStyleSheetHook(colors => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  iconTile: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.tile,
+    backgroundColor: colors.raised,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "45%" },
+}));

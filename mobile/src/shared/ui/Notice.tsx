@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { createStyleSheetHook } from "./theme/colorSchemeContext";
+import { radii, spacing } from "./theme/measures";
+
+interface NoticeProps {
+  message: string;
+  isError?: boolean;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline explanation or error, with the next action. */
+export function Notice({ message, isError = false, icon, action }: NoticeProps): ReactNode {
+  const styles = useStyleSheet();
+  const defaultIcon = isError ? "alert-circle-outline" : "information-circle-outline";
+  return (
+    <View style={styles.notice}>
+      <Icon name={icon ?? defaultIcon} color={isError ? "error" : "accentText"} />
+      <View style={styles.content}>
+        <Text role={isError ? "alert" : undefined} aria-live="polite" variant="detail">
+          {message}
+        </Text>
+        {action && <Button variant="link" {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyleSheet = createStyleSheetHook(colors => ({
+  notice: {
+    flexDirection: "row",
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.raised,
+    backgroundColor: colors.surface,
+  },
+  content: { flex: 1 },
+  action: { alignSelf: "flex-start", marginBottom: -spacing.sm },
+}));

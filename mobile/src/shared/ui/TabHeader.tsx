@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "./Text";
+import { spacing } from "./theme/measures";
+
+interface TabHeaderProps {
+  title: string;
+  /** Shown above the title. */
+  overline?: string;
+  trailing?: ReactNode;
+}
+
+export function TabHeader({ title, overline, trailing }: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {overline ? (
+          <Text variant="detail" color="secondaryText">
+            {overline}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
+  trailing: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});

@@ -1,0 +1,108 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { type ReactNode, type Ref,use, useState } from "react";
+import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+
+import { ContainerContext, useControlColor } from "./containerContext";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { useColors } from "./theme/colorSchemeContext";
+import { radii, spacing, textStyles } from "./theme/measures";
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only, as in a search field. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  icon?: IconName;
+  /** Shown after the value, such as "g". */
+  unit?: string;
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  icon,
+  unit,
+  trailing,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const backgroundColor = useControlColor();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = use(ContainerContext).isSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const focusColor = isFocused ? colors.accent : backgroundColor;
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      {!isLabelHidden && (
+        <Text variant="detail" color="secondaryText" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.field,
+          { backgroundColor, borderColor: error ? colors.error : focusColor },
+          !trailing && styles.endPadding,
+        ]}
+      >
+        {icon && <Icon name={icon} color="secondaryText" />}
+        <Input
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: colors.text }, style]}
+          {...inputProps}
+        />
+        {unit ? <Text color="secondaryText">{unit}</Text> : null}
+        {trailing}
+      </View>
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="detail" color="error">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  endPadding: { paddingRight: spacing.md },
+  // The field's border shows the focus, so the input draws no outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: spacing.sm,
+    fontSize: textStyles.body.fontSize,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

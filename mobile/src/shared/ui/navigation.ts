@@ -1,0 +1,54 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { BackHandler } from "react-native";
+
+import { t } from "../i18n";
+import { useServices } from "../services";
+import type { Dialogs } from "../services/systemUi";
+
+/** Leaves the current screen. A screen opened by a deep link has no history, so it leads to Today. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+/** Calls `onBack` for Android's back button, instead of leaving the focused screen. */
+export function useHardwareBack(onBack: () => void, isEnabled = true): void {
+  const navigation = useNavigation();
+  const handleBackPress = useEffectEvent(() => {
+    if (!isEnabled || !navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+}
+
+export function confirmDiscard(dialogs: Dialogs): Promise<boolean> {
+  return dialogs.requestConfirmation({
+    title: t("common.discard.title"),
+    message: t("common.discard.message"),
+    confirmLabel: t("common.discard.confirm"),
+    cancelLabel: t("common.discard.cancel"),
+    isDestructive: true,
+  });
+}
+
+/** Asks before the screen is left with unsaved changes. The returned function leaves without asking, after a save. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+  const { dialogs } = useServices();
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard(dialogs))) navigation.dispatch(data.action);
+  });
+
+  return function leaveAfterSave() {
+    isSavedRef.current = true;
+    navigateBack();
+  };
+}
