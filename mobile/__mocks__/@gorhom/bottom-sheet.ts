@@ -1,0 +1,1 @@
+export * from "@gorhom/bottom-sheet/mock";

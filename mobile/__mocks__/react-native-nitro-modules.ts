@@ -1,0 +1,2 @@
+// Without its native module, MMKV runs in memory.
+export {};

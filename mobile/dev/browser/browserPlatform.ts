@@ -1,0 +1,26 @@
+import { browserLocalPersistence, type Persistence } from "firebase/auth";
+import { TextInput } from "react-native";
+
+import type { DeviceServices } from "@/shared/services/services";
+
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserNetwork } from "./browserNetwork";
+
+// @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+export function createAuthPersistence(): Persistence {
+  return browserLocalPersistence;
+}
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    DateTimePicker: BrowserDateTimePicker,
+    dialogs: { requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
+    network: browserNetwork,
+    systemAppearance: {
+      setColorScheme: scheme =>
+        document.documentElement.style.setProperty("color-scheme", scheme === "system" ? "light dark" : scheme),
+    },
+  };
+}

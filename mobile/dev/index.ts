@@ -1,0 +1,8 @@
+import "@expo/metro-runtime";
+
+import { startApp } from "@/app/startApp";
+
+import { createDevServices } from "./createDevServices";
+import { DevPanel } from "./panel/DevPanel";
+
+startApp(createDevServices(), DevPanel);

@@ -1,0 +1,2 @@
+export { createDeviceServices } from "@/app/services/createDeviceServices";
+export { createAuthPersistence } from "@/shared/adapters/firebase/createAuthPersistence";

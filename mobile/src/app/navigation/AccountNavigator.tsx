@@ -1,0 +1,32 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useIsOnboarded } from "@/entities/profile";
+import { useCurrentUser } from "@/shared/services";
+
+import { AccountProvider } from "../providers/AccountProvider";
+import { ScreenStack } from "./ScreenStack";
+
+function OnboardingGuard(): ReactNode {
+  const isOnboarded = useIsOnboarded();
+  return (
+    <ScreenStack>
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </ScreenStack>
+  );
+}
+
+export function AccountNavigator(): ReactNode {
+  const user = useCurrentUser();
+  if (user === null) return null;
+  return (
+    <AccountProvider key={user.id} userId={user.id}>
+      <OnboardingGuard />
+    </AccountProvider>
+  );
+}

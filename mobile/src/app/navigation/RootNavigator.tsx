@@ -1,0 +1,34 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { useCurrentUser } from "@/shared/services";
+import { ToastHost } from "@/shared/ui";
+
+import { AppearanceProvider } from "../providers/AppearanceProvider";
+import { CrashBoundary } from "../providers/CrashBoundary";
+import { QueryProvider } from "../providers/QueryProvider";
+import { ScreenStack } from "./ScreenStack";
+
+export function RootNavigator(): ReactNode {
+  const user = useCurrentUser();
+  return (
+    <GestureHandlerRootView>
+      <AppearanceProvider>
+        <CrashBoundary>
+          <QueryProvider>
+            <ScreenStack>
+              <Stack.Protected guard={user !== null}>
+                <Stack.Screen name="(account)" />
+              </Stack.Protected>
+              <Stack.Protected guard={user === null}>
+                <Stack.Screen name="sign-in" />
+              </Stack.Protected>
+            </ScreenStack>
+          </QueryProvider>
+        </CrashBoundary>
+        <ToastHost key={user?.id} />
+      </AppearanceProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Auth as FirebaseAuth } from "firebase/auth";
+import type { Firestore } from "firebase/firestore";
+
+import { createCrashReporter } from "@/shared/adapters/createCrashReporter";
+import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunctions";
+import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
+import type { RemoteServices, RuntimeServices } from "@/shared/services/services";
+
+import { openDeviceStorage } from "../openDeviceStorage";
+
+interface RemoteEndpoints {
+  firebaseAuth: FirebaseAuth;
+  firestore: Firestore;
+  functionsUrl: string;
+}
+
+export function createRemoteServices(endpoints: RemoteEndpoints, { storageProvider }: RuntimeServices): RemoteServices {
+  const { firebaseAuth, functionsUrl } = endpoints;
+  // Crash reports carry no ID token, so they cannot be linked to an account.
+  const crashReporter = createCrashReporter(createCloudFunctions(functionsUrl, { getIdToken: async () => null }));
+  const auth = createFirebaseAuth(firebaseAuth, openDeviceStorage({ storageProvider, crashReporter }));
+  return {
+    auth,
+    cloudFunctions: createCloudFunctions(functionsUrl, auth),
+    crashReporter,
+  };
+}

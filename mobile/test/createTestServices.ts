@@ -1,0 +1,38 @@
+import { createFoodCatalog } from "@steadyplate/food-catalog";
+
+import { createFakeAuth } from "./fakes/createFakeAuth";
+import { createFakeCloudFunctions } from "./fakes/createFakeCloudFunctions";
+import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
+import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
+import {
+  createCallRecorder,
+  createFakeAppLifecycle,
+  createFakeClock,
+  createFakeDialogs,
+  createFakeNetwork,
+} from "./fakes/systemFakes";
+
+const foodCatalog = createFoodCatalog();
+let idCount = 0;
+
+/** Imports no React Native module and no Jest API, so that Node tests and benchmarks can use it. */
+export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30" } = {}) {
+  const network = createFakeNetwork();
+  const clock = createFakeClock(time);
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    auth: createFakeAuth(userId),
+    clock,
+    cloudFunctions: createFakeCloudFunctions(network),
+    crashReporter: createCallRecorder("reportError"),
+    DateTimePicker: FakeDateTimePicker,
+    dialogs: createFakeDialogs(),
+    externalLinks: createCallRecorder("openUrl", "openAppSettings"),
+    foodCatalog,
+    haptics: createCallRecorder("playSelection", "playSuccess"),
+    idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
+    network,
+    storageProvider: createMemoryStorageProvider(),
+    systemAppearance: createCallRecorder("setColorScheme"),
+  };
+}

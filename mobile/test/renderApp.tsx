@@ -1,0 +1,37 @@
+import path from "node:path";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import { ServicesContext } from "@/shared/services";
+
+const ROUTES_DIRECTORY = path.resolve(__dirname, "../app");
+
+/** Starts the app with its real routes, stores, theme and strings. Jest's fake timers are on afterwards. */
+export async function renderApp(services, initialUrl = "/") {
+  const app = renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTimers();
+  return app;
+}
+
+/** Runs pending promises, and the timers that are due within `durationMs`. */
+export async function advanceTimers(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(name: string | RegExp, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTimers();
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTimers();
+}
+
+export function openTab(name: string) {
+  return pressControl(name, /button|tab/);
+}
