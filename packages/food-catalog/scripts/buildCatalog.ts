@@ -1,10 +1,11 @@
 import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
+
 import type { CatalogFile, FoodRow } from "../src/search/catalogData";
 import type { CatalogFood } from "../src/types";
 import { createCatalogEntries } from "./createCatalogEntries";
 import { createSearchIndex } from "./createSearchIndex";
-import { readEverydayFoods, type EverydayFood } from "./readEverydayFoods";
+import { type EverydayFood,readEverydayFoods } from "./readEverydayFoods";
 import { readUsdaFoods } from "./readUsdaFoods";
 
 const OUTPUT_PATH = path.join(__dirname, "../generated/catalog.json");

@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
+
 import Papa from "papaparse";
+
 import type { FoodPortion } from "../src/types";
 
 export interface EverydayFood {

@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
+
 import Papa from "papaparse";
+
 import type { Nutrients } from "../src/types";
 
 export interface UsdaMeasure {

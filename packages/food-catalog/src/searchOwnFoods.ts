@@ -1,5 +1,6 @@
 import { parseFoodQuery } from "./amounts";
-import { interpretQuery, type MatchType } from "./text/interpretQuery";
+import { loadCatalogData } from "./search/catalogData";
+import { interpretQuery, type MatchType, type QueryWord } from "./text/interpretQuery";
 import { expandSynonyms } from "./text/synonyms";
 import { extractTerms, splitWords, stemWord } from "./text/tokenize";
 import { createVocabulary, type Vocabulary } from "./text/vocabulary";
@@ -9,6 +10,8 @@ interface OwnFoodIndex {
   vocabulary: Vocabulary;
   termsByFood: string[][];
 }
+
+const LITERAL_MATCH_TYPES: MatchType[] = ["exact", "completion", "extension"];
 
 /** The list is the same from one keystroke to the next, so the latest index is kept. */
 let cachedIndex: OwnFoodIndex | undefined;
@@ -24,10 +27,16 @@ function getIndex(texts: string[]): OwnFoodIndex {
   return cachedIndex;
 }
 
-/**
- * Returns the `foods` that match every required word of `query`, in their input order. An amount in `query` is
- * ignored, and typos are corrected only when no food matches the words as typed.
- */
+/** A word counts as a typo only if it matches no own food as typed and is no catalog word: "beef" is not "beer". */
+function selectAcceptedTerms({ text, matchTypesByTerm }: QueryWord): Set<string> {
+  const literalTerms = [...matchTypesByTerm]
+    .filter(([, type]) => LITERAL_MATCH_TYPES.includes(type))
+    .map(([term]) => term);
+  const isTypo = literalTerms.length === 0 && !loadCatalogData().vocabulary.has(text);
+  return new Set(isTypo ? matchTypesByTerm.keys() : literalTerms);
+}
+
+/** Returns the `foods` that match every required word of `query`, in input order. An amount in `query` is ignored. */
 export function searchOwnFoods<Food extends { name: string; detail?: string | null }>(
   foods: readonly Food[],
   query: string,
@@ -37,16 +46,8 @@ export function searchOwnFoods<Food extends { name: string; detail?: string | nu
 
   const { vocabulary, termsByFood } = getIndex(foods.map(({ name, detail }) => `${name} ${detail ?? ""}`));
   const requiredWords = interpretQuery(vocabulary, foodName).filter(word => !word.isOptional);
-
-  function filterFoods(allowedTypes: (MatchType | undefined)[]): Food[] {
-    return foods.filter((_, foodIndex) =>
-      requiredWords.every(word =>
-        termsByFood[foodIndex]?.some(term => allowedTypes.includes(word.matchTypesByTerm.get(term))),
-      ),
-    );
-  }
-
-  const literalTypes: MatchType[] = ["exact", "completion", "extension"];
-  const literalMatches = filterFoods(literalTypes);
-  return literalMatches.length > 0 ? literalMatches : filterFoods([...literalTypes, "closeTypo", "distantTypo"]);
+  const acceptedTermsByWord = requiredWords.map(selectAcceptedTerms);
+  return foods.filter((_, foodIndex) =>
+    acceptedTermsByWord.every(acceptedTerms => termsByFood[foodIndex]?.some(term => acceptedTerms.has(term))),
+  );
 }

@@ -11,7 +11,7 @@ function createSegmentPattern(alternatives: string[]): RegExp {
 /** Segments that tell a person nothing. */
 export const BOILERPLATE_SEGMENT = createSegmentPattern([
   "all (grades|classes|types|areas|styles|(commercial )?varieties)",
-  "broilers?( or fryers)?|variety meats and by-products|domestic(ated)?|imported",
+  "broilers?( or fryers)?|domestic(ated)?|imported",
   "mature seeds|mixed species|year round average|common|fluid|regular pack|salad or cooking|composite|total edible",
   "standard(-| snack-)type|unspecified|commercial|as purchased|sulfured|single strength|includes .*|tabletop|",
 ]);

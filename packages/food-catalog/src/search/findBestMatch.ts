@@ -1,5 +1,5 @@
 import { COOKING_METHODS, interpretQuery, type MatchType, type QueryWord } from "../text/interpretQuery";
-import { getRow, type CatalogData } from "./catalogData";
+import { type CatalogData,getRow } from "./catalogData";
 import { rankFoods } from "./rankFoods";
 
 export interface BestMatch {

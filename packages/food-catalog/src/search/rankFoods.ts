@@ -1,6 +1,6 @@
 import type { MatchType, QueryWord } from "../text/interpretQuery";
-import { getRow, type CatalogData, type RankingRow } from "./catalogData";
-import { findCandidates, type Candidate } from "./findCandidates";
+import { type CatalogData, getRow, type RankingRow } from "./catalogData";
+import { type Candidate,findCandidates } from "./findCandidates";
 
 interface RankedFood extends Candidate {
   score: number;
@@ -19,9 +19,10 @@ const MATCH_PENALTIES: Record<MatchType, number> = {
   cookingMethod: 2,
   closeTypo: 5,
   distantTypo: 5,
-  extension: 9,
+  extension: 10.5,
 };
 const UNMATCHED_WORD_PENALTY = 9;
+const UNMATCHED_ACCOMPANIMENT_PENALTY = 6;
 const UNMATCHED_OPTIONAL_WORD_PENALTY = 1;
 const NAME_WORD_BONUS = 2;
 const EXTRA_NAME_TERM_PENALTY = 0.7;
@@ -77,12 +78,10 @@ function scoreFood([prior, names, categories]: RankingRow, query: WordMatchesByT
   return prior + Math.max(...nameScores);
 }
 
-function sumMatchPenalties({ matchTypes }: Candidate, words: QueryWord[]): number {
-  return words.reduce((sum, { isOptional }, wordIndex) => {
-    const matchType = matchTypes[wordIndex];
-    const maxPenalty = isOptional ? UNMATCHED_OPTIONAL_WORD_PENALTY : UNMATCHED_WORD_PENALTY;
-    return sum + (matchType ? Math.min(MATCH_PENALTIES[matchType], maxPenalty) : maxPenalty);
-  }, 0);
+function getMatchPenalty({ isOptional, isAccompaniment }: QueryWord, matchType: MatchType | undefined): number {
+  if (isOptional) return matchType === "exact" ? 0 : UNMATCHED_OPTIONAL_WORD_PENALTY;
+  if (matchType) return MATCH_PENALTIES[matchType];
+  return isAccompaniment ? UNMATCHED_ACCOMPANIMENT_PENALTY : UNMATCHED_WORD_PENALTY;
 }
 
 /** Returns the foods that match `words`, best first. */
@@ -91,8 +90,8 @@ export function rankFoods(data: CatalogData, words: QueryWord[]): RankedFood[] {
   return findCandidates(data, words)
     .map(candidate => {
       const { foodIndex, matchTypes } = candidate;
-      const score = scoreFood(getRow(data.rankings, foodIndex), query, candidate) - sumMatchPenalties(candidate, words);
-      return { foodIndex, matchTypes, score };
+      const penalty = words.reduce((sum, word, index) => sum + getMatchPenalty(word, matchTypes[index]), 0);
+      return { foodIndex, matchTypes, score: scoreFood(getRow(data.rankings, foodIndex), query, candidate) - penalty };
     })
     .sort((first, second) => second.score - first.score || first.foodIndex - second.foodIndex);
 }

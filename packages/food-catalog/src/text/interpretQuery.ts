@@ -1,8 +1,9 @@
 import { isStopWord, splitWords, stemWord } from "./tokenize";
 import {
-  findCompletions,
   findCloseCorrections,
+  findCompletions,
   findDistantCorrections,
+  joinCompound,
   splitCompound,
   type Vocabulary,
 } from "./vocabulary";
@@ -17,6 +18,8 @@ export interface QueryWord {
   text: string;
   /** An optional word improves the rank of a food that has it and excludes no food. */
   isOptional: boolean;
+  /** True for "milk" in "tea with milk": the word to give up first when no food has them all. */
+  isAccompaniment: boolean;
   matchTypesByTerm: Map<string, MatchType>;
 }
 
@@ -33,6 +36,7 @@ const OPTIONAL_TERMS = new Set(
   whole`.split(/\s+/),
 );
 
+const ACCOMPANIMENT_PREPOSITIONS = new Set(["with", "in", "on"]);
 const NEGATIONS = new Set(["no", "without"]);
 const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 30;
@@ -52,35 +56,44 @@ function findMatchTypes(vocabulary: Vocabulary, word: string, compounds: string[
   return matchTypesByTerm;
 }
 
-function interpretWord(vocabulary: Vocabulary, word: string, compounds: string[] = []): QueryWord[] {
+function interpretWord(
+  vocabulary: Vocabulary,
+  word: string,
+  compounds: string[],
+  isAccompaniment: boolean,
+): QueryWord[] {
   const matchTypesByTerm = findMatchTypes(vocabulary, word, compounds);
   if (matchTypesByTerm.size === 0) {
     const parts = splitCompound(vocabulary, word);
-    if (parts) return parts.flatMap(part => interpretWord(vocabulary, part));
+    if (parts) return parts.flatMap(part => interpretWord(vocabulary, part, [], isAccompaniment));
     for (const term of findDistantCorrections(vocabulary, word)) matchTypesByTerm.set(term, "distantTypo");
   }
-  return [{ text: word, isOptional: OPTIONAL_TERMS.has(stemWord(word)), matchTypesByTerm }];
+  return [{ text: word, isOptional: OPTIONAL_TERMS.has(stemWord(word)), isAccompaniment, matchTypesByTerm }];
 }
 
 /** Drops stop words, repeated words and a negated tail: "tea with no sugar" must not find sweetened tea. */
-function selectWords(query: string): string[] {
-  const words = splitWords(query).map(word => word.slice(0, MAX_WORD_LENGTH));
+function selectContentWords(words: string[]): string[] {
+  // A lone stop word is the start of a name: "to" of "tomato".
+  if (words.length === 1) return words;
   const negationIndex = words.findIndex((word, index) => index > 0 && index < words.length - 1 && NEGATIONS.has(word));
   const positiveWords = negationIndex === -1 ? words : words.slice(0, negationIndex);
-  // A lone stop word is the start of a name: "to" of "tomato".
-  const contentWords = words.length === 1 ? words : positiveWords.filter(word => !isStopWord(word));
-  return [...new Set(contentWords)].slice(0, MAX_WORD_COUNT);
+  return [...new Set(positiveWords.filter(word => !isStopWord(word)))].slice(0, MAX_WORD_COUNT);
 }
 
 /** Resolves each word of `query` to the terms of `vocabulary` that it can stand for. At least one is required. */
 export function interpretQuery(vocabulary: Vocabulary, query: string): QueryWord[] {
-  const words = selectWords(query);
+  const allWords = splitWords(query).map(word => word.slice(0, MAX_WORD_LENGTH));
+  const prepositionIndex = allWords.findIndex(word => ACCOMPANIMENT_PREPOSITIONS.has(word));
+  const words = selectContentWords(allWords);
   const queryWords = words.flatMap((word, index) => {
     // "water melon" also stands for "watermelon".
-    const compounds = [];
-    if (index > 0) compounds.push(words[index - 1] + word);
-    if (index < words.length - 1) compounds.push(word + words[index + 1]);
-    return interpretWord(vocabulary, word, compounds);
+    const compounds = [joinCompound(words[index - 1], word), joinCompound(word, words[index + 1])].flat();
+    return interpretWord(
+      vocabulary,
+      word,
+      compounds,
+      prepositionIndex > 0 && allWords.indexOf(word) > prepositionIndex,
+    );
   });
   return queryWords.every(word => word.isOptional)
     ? queryWords.map(word => ({ ...word, isOptional: false }))

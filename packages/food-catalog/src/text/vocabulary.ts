@@ -47,3 +47,8 @@ export function splitCompound(vocabulary: Vocabulary, word: string): string[] | 
   }
   return null;
 }
+
+/** Returns the word that two adjacent words form, if both are long enough: "egg s" is no way to write "eggs". */
+export function joinCompound(first = "", second = ""): string[] {
+  return Math.min(first.length, second.length) >= MIN_COMPOUND_PART_LENGTH ? [first + second] : [];
+}

@@ -1,0 +1,87 @@
+import fc from "fast-check";
+
+import { createFoodCatalog } from "..";
+import { queries } from "./fixtures/heldOutQueries.json";
+
+const catalog = createFoodCatalog();
+const searchNames = (query, limit?) => catalog.searchFoods(query, limit).map(food => food.name);
+
+describe("held-out queries", () => {
+  it.each([
+    [0.85, 1],
+    [0.95, 5],
+  ])("finds an accepted food for at least %d of them within the first %d", (minHitRate, limit) => {
+    const hits = queries.filter(({ query, acceptedIds }) =>
+      catalog.searchFoods(query, limit).some(food => acceptedIds.includes(food.id)),
+    );
+    expect(hits.length / queries.length).toBeGreaterThanOrEqual(minHitRate);
+  });
+});
+
+describe("searchFoods", () => {
+  it.each([
+    ["the plain meaning", "egg", "Egg"],
+    ["a plural", "tomatoes", "Tomato"],
+    ["a singular", "strawberry", "Strawberries"],
+    ["reversed words", "rice brown", "Brown rice"],
+    ["word order that changes the food", "milk chocolate", "Milk chocolate"],
+    ["word order that changes the food", "chocolate milk", "Chocolate milk"],
+    ["a prefix", "chi", "Chicken breast"],
+    ["a prefix of every word", "gre yog", "Greek yogurt"],
+    ["a transposition", "slamon", "Salmon"],
+    ["two typos", "cantelope", "Cantaloupe"],
+    ["a wrong first letter", "vhicken", "Chicken breast"],
+    ["an omitted accent", "jalapeno", "Jalapeño"],
+    ["an accent that USDA omits", "GRUYÈRE", "Gruyere cheese"],
+    ["a missing space", "peanutbutter", "Peanut butter"],
+    ["an extra space", "water melon", "Watermelon"],
+    ["a British name", "turkey mince", "Ground turkey"],
+    ["a prefix of a British name", "courg", "Zucchini"],
+    ["a typo in a British name", "aubergene", "Eggplant"],
+    ["a descriptive word", "fresh organic blueberries", "Blueberries"],
+    ["a cooking method that USDA lacks", "grilled salmon", "Salmon"],
+    ["an accompaniment", "tea with milk", "Tea"],
+    ["a negation", "coffee no sugar", "Coffee"],
+    ["a mass", "150g chicken", "Chicken breast"],
+    ["a count", "2 eggs", "Egg"],
+    ["a percentage", "2% milk", "2% milk"],
+    ["a brand", "big mac", "Big Mac"],
+  ])("handles %s: %s", (_, query, expectedName) => {
+    expect(searchNames(query, 1)).toEqual([expectedName]);
+  });
+
+  it("lists kinds of a food before dishes that contain it", () => {
+    const names = searchNames("chicken", 100);
+    expect(names.slice(0, 3)).toContain("Chicken thigh");
+    expect(names.indexOf("Chicken noodle soup")).toBeGreaterThan(names.indexOf("Chicken wing"));
+  });
+
+  it.each(["rice", "pasta", "lentils", "teff", "chicken thigh", "swordfish"])("lists cooked %s first", query => {
+    expect(catalog.searchFoods(query)[0].isUncooked).toBe(false);
+  });
+
+  it.each(["raw rice", "dry pasta", "uncooked quinoa", "raw chicken thigh"])("finds and marks %s", query => {
+    expect(catalog.searchFoods(query)[0]).toMatchObject({
+      isUncooked: true,
+      detail: expect.stringMatching(/^(Raw|Dry|Uncooked)/),
+    });
+  });
+
+  it.each(["", "  ", "150 g", "?!", "xqzvw", "寿司", "x".repeat(5000)])(
+    "returns nothing for non-food input %#",
+    query => {
+      expect(catalog.searchFoods(query)).toEqual([]);
+    },
+  );
+
+  it("returns distinct foods within the limit for any text", () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: "binary" })), fc.nat(30), (query, limit) => {
+        const ids = catalog.searchFoods(query, limit).map(food => food.id);
+        expect(ids.length).toBeLessThanOrEqual(limit);
+        expect(new Set(ids).size).toBe(ids.length);
+      }),
+      { seed: 28, examples: [["constructor __proto__", 5]] },
+    );
+  });
+});
