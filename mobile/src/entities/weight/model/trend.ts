@@ -1,0 +1,53 @@
+import { addDays, type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
+import { sumBy } from "@/shared/lib/numbers";
+
+import { calculateMeanKg, findLatestReading, listReadingsInWindow, type Reading } from "./readings";
+
+const TREND_DAY_COUNT = 7;
+const RECENT_AVERAGE_DAY_COUNT = 28;
+const MIN_READING_COUNT = 3;
+
+/** Returns the mean of the 7 calendar days that end on `date`, or null when they hold fewer than 3 readings. */
+export function calculateTrendKg(weighIns: readonly Reading[], date: CalendarDate): number | null {
+  const readings = listReadingsInWindow(weighIns, date, TREND_DAY_COUNT);
+  return readings.length < MIN_READING_COUNT ? null : calculateMeanKg(readings);
+}
+
+/** Returns the trend on `date` minus the trend `dayCount` days earlier, or null when either is undefined. */
+export function calculateTrendChangeKg(
+  weighIns: readonly Reading[],
+  date: CalendarDate,
+  dayCount: number,
+): number | null {
+  const trendKg = calculateTrendKg(weighIns, date);
+  const earlierTrendKg = calculateTrendKg(weighIns, addDays(date, -dayCount));
+  return trendKg === null || earlierTrendKg === null ? null : trendKg - earlierTrendKg;
+}
+
+/** Returns the trend on `date`, else the latest reading on or before it, else null. */
+export function getCurrentWeightKg(weighIns: readonly Reading[], date: CalendarDate): number | null {
+  return calculateTrendKg(weighIns, date) ?? findLatestReading(weighIns, date)?.weightKg ?? null;
+}
+
+/** Returns how many daily weigh-ins from `date` on complete a trend, allowing for readings that leave the window. */
+export function countMissingTrendReadings(weighIns: readonly Reading[], date: CalendarDate): number {
+  const readings = listReadingsInWindow(weighIns, date, TREND_DAY_COUNT);
+  if (readings.length >= MIN_READING_COUNT) return 0;
+  const nextWeighInDate = readings.at(-1)?.date === date ? addDays(date, 1) : date;
+  for (let addedCount = 1; addedCount < MIN_READING_COUNT; addedCount++) {
+    const remainingReadings = listReadingsInWindow(readings, addDays(nextWeighInDate, addedCount - 1), TREND_DAY_COUNT);
+    if (remainingReadings.length + addedCount >= MIN_READING_COUNT) return addedCount;
+  }
+  return MIN_READING_COUNT;
+}
+
+/**
+ * Returns the mean weight and mean date of the last 3 readings in the 28 days that end on `date`, or null.
+ * It replaces the trend for a user who weighs in once a week.
+ */
+export function calculateRecentAverage(weighIns: readonly Reading[], date: CalendarDate): Reading | null {
+  const readings = listReadingsInWindow(weighIns, date, RECENT_AVERAGE_DAY_COUNT).slice(-MIN_READING_COUNT);
+  if (readings.length < MIN_READING_COUNT) return null;
+  const meanDayIndex = sumBy(readings, reading => toDayIndex(reading.date)) / readings.length;
+  return { date: fromDayIndex(Math.round(meanDayIndex)), weightKg: calculateMeanKg(readings) };
+}
