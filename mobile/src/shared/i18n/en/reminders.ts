@@ -1,1 +1,3 @@
-export const reminders = {} as const;
+export const reminders = {
+  channels: { reminders: "Reminders", nudges: "Nudges from partners" },
+} as const;

@@ -1,0 +1,46 @@
+import type { LocalNotification, NotificationPermission, Notifications } from "@/shared/services/notifications";
+
+/** Set this local storage key to "denied" to see the app without permission. */
+const PERMISSION_KEY = "dev.notificationPermission";
+
+/** Presents through the Web Notifications API while the tab is open, if the browser allows the site to. */
+export function createBrowserNotifications(): Notifications {
+  const timeoutIds = new Map<string, number>();
+  const tapListeners = new Set<(route: string) => void>();
+
+  async function getPermission(): Promise<NotificationPermission> {
+    return (localStorage.getItem(PERMISSION_KEY) ?? "undetermined") as NotificationPermission;
+  }
+
+  async function presentNotification({ id, title, body, route }: LocalNotification): Promise<void> {
+    if ((await getPermission()) !== "granted") return;
+    new Notification(title, { body, tag: id }).onclick = () => tapListeners.forEach(listener => listener(route));
+  }
+
+  function cancelTimeout(id: string): void {
+    clearTimeout(timeoutIds.get(id));
+    timeoutIds.delete(id);
+  }
+
+  return {
+    getPermission,
+    requestPermission: async () => {
+      if ((await getPermission()) === "undetermined") localStorage.setItem(PERMISSION_KEY, "granted");
+      void Notification.requestPermission();
+      return getPermission();
+    },
+    presentNotification,
+    scheduleNotification: async notification => {
+      cancelTimeout(notification.id);
+      const delayMs = notification.timeMs - Date.now();
+      timeoutIds.set(notification.id, window.setTimeout(presentNotification, delayMs, notification));
+    },
+    listScheduledIds: async () => [...timeoutIds.keys()],
+    cancelNotification: async id => cancelTimeout(id),
+    clearNotifications: async () => [...timeoutIds.keys()].forEach(cancelTimeout),
+    subscribeToTaps: listener => {
+      tapListeners.add(listener);
+      return () => void tapListeners.delete(listener);
+    },
+  };
+}
