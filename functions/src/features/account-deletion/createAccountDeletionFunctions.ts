@@ -1,10 +1,14 @@
 import { deleteAccountContract } from "@steadyplate/contracts/accountDeletion";
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
-import { createAuthenticatedCallable, type Callable } from "../../shared/createCallable";
+import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
 import { deleteAccount } from "./deleteAccount";
+import { deleteOrphanedRecords } from "./deleteUserDocuments";
 import type { AccountDeletionServices } from "./services";
 
-export function createAccountDeletionFunctions(services: AccountDeletionServices): Record<string, Callable<unknown>> {
+export function createAccountDeletionFunctions(
+  services: AccountDeletionServices,
+): Record<string, Callable<unknown> | ScheduleFunction> {
   return {
     [deleteAccountContract.name]: createAuthenticatedCallable({
       contract: deleteAccountContract,
@@ -15,5 +19,8 @@ export function createAccountDeletionFunctions(services: AccountDeletionServices
         return {};
       },
     }),
+    deleteOrphanedRecords: onSchedule({ schedule: "every 24 hours", timeoutSeconds: 540 }, () =>
+      deleteOrphanedRecords(services),
+    ),
   };
 }
