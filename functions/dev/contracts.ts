@@ -1,5 +1,5 @@
 import { defineContract } from "@steadyplate/contracts/callable";
-import { subscriptionSchema, type StoreReceipt } from "@steadyplate/contracts/subscription";
+import { type StoreReceipt, subscriptionSchema } from "@steadyplate/contracts/subscription";
 import * as z from "zod";
 
 const testAccountSchema = z.enum(["subscriber", "free"]);

@@ -2,7 +2,7 @@ import { addYears } from "date-fns/addYears";
 import { Timestamp } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../src/shared/coreServices";
-import { createPublicCallable, type Callable } from "../../src/shared/createCallable";
+import { type Callable, createPublicCallable } from "../../src/shared/createCallable";
 import { signInTestAccountContract, TEST_USER_IDS, type TestAccount } from "../contracts";
 
 /** Creates the Auth user of `account` if it is absent, and resets its subscription to match the account's name. */

@@ -1,5 +1,5 @@
 import { timestampSchema } from "@steadyplate/contracts/primitives";
-import { Timestamp, type DocumentReference, type Firestore } from "firebase-admin/firestore";
+import { type DocumentReference, type Firestore, Timestamp } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import * as z from "zod";
 

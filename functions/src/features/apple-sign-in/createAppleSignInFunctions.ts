@@ -1,5 +1,5 @@
 import { APPLE_SIGN_IN_RELAY_NAME, APPLE_SIGN_IN_RETURN_URL } from "@steadyplate/contracts/appleSignIn";
-import { onRequest, type HttpsFunction } from "firebase-functions/https";
+import { type HttpsFunction, onRequest } from "firebase-functions/https";
 import * as z from "zod";
 
 const MAX_REQUEST_BYTES = 8_192;

@@ -1,8 +1,8 @@
-import { reportCrashContract, type CrashReport, type CrashReportErrorReason } from "@steadyplate/contracts/crashReport";
+import { type CrashReport, type CrashReportErrorReason, reportCrashContract } from "@steadyplate/contracts/crashReport";
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { createPublicCallable, type Callable, type Caller } from "../../shared/createCallable";
+import { type Callable, type Caller, createPublicCallable } from "../../shared/createCallable";
 import { consumeRateLimit, type RateLimit } from "../../shared/rateLimit";
 
 const ACCOUNT_LIMIT: RateLimit = {

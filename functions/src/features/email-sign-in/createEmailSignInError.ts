@@ -1,5 +1,5 @@
 import type { EmailSignInErrorReason } from "@steadyplate/contracts/emailSignIn";
-import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 
 interface EmailSignInErrorDetails {
   reason: EmailSignInErrorReason;

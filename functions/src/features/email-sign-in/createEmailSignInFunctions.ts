@@ -1,6 +1,6 @@
 import { requestEmailCodeContract, verifyEmailCodeContract } from "@steadyplate/contracts/emailSignIn";
 
-import { createPublicCallable, type Callable } from "../../shared/createCallable";
+import { type Callable, createPublicCallable } from "../../shared/createCallable";
 import { requestEmailCode } from "./requestEmailCode";
 import type { EmailSignInServices } from "./services";
 import { verifyEmailCode } from "./verifyEmailCode";

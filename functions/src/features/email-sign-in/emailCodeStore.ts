@@ -3,7 +3,7 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 import { EMAIL_CODE_LIFETIME_MINUTES } from "@steadyplate/contracts/emailSignIn";
 import { timestampSchema } from "@steadyplate/contracts/primitives";
 import { millisecondsInMinute } from "date-fns/constants";
-import { Timestamp, type DocumentReference, type DocumentSnapshot } from "firebase-admin/firestore";
+import { type DocumentReference, type DocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 import * as z from "zod";
 
 import { deleteRateLimits } from "../../shared/rateLimit";

@@ -26,7 +26,11 @@ export async function requestEmailCode(
   const subject = { key: hashEmail(services, email) };
   await assertAttemptsRemain(services, email);
   await consumeRateLimit(services, RESEND_LIMIT, subject);
-  await consumeRateLimit(services, DAILY_LIMIT, subject);
+  await consumeRateLimit(services, DAILY_LIMIT, subject).catch(async error => {
+    // `resendTooSoon` tells the phone that a code was sent, so a refused request must not start the delay.
+    await releaseRateLimit(services, RESEND_LIMIT, subject);
+    throw error;
+  });
 
   const code = generateCode();
   try {

@@ -1,5 +1,5 @@
 import type { SubscriptionErrorReason } from "@steadyplate/contracts/subscription";
-import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 
 type RefusalReason = Exclude<SubscriptionErrorReason, "rateLimited">;
 

@@ -1,15 +1,15 @@
 import {
   getStoreAccountTokenContract,
   refreshSubscriptionContract,
-  verifyPurchaseContract,
   type StoreReceipt,
   type SubscriptionErrorReason,
+  verifyPurchaseContract,
 } from "@steadyplate/contracts/subscription";
 import { millisecondsInHour } from "date-fns/constants";
 import { HttpsError } from "firebase-functions/https";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
-import { createAuthenticatedCallable, type Callable } from "../../shared/createCallable";
+import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
 import { consumeRateLimit, type RateLimit } from "../../shared/rateLimit";
 import { getOrCreateAccountToken } from "./accountTokens";
 import { createSubscriptionError } from "./createSubscriptionError";

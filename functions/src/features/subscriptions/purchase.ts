@@ -2,8 +2,8 @@ import { timestampSchema } from "@steadyplate/contracts/primitives";
 import {
   isSubscriptionActive,
   storeSchema,
-  subscriptionSchema,
   type Subscription,
+  subscriptionSchema,
 } from "@steadyplate/contracts/subscription";
 import { millisecondsInDay } from "date-fns/constants";
 import * as z from "zod";

@@ -1,18 +1,18 @@
 import { createHash } from "node:crypto";
 
-import { subscriptionDocumentSchema, type Store, type Subscription } from "@steadyplate/contracts/subscription";
+import { type Store, type Subscription, subscriptionDocumentSchema } from "@steadyplate/contracts/subscription";
 import {
-  Timestamp,
   type CollectionReference,
   type DocumentData,
   type DocumentReference,
   type Firestore,
+  Timestamp,
   type Transaction,
 } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { findAccountTokenOwner, getAccountTokenCollection } from "./accountTokens";
-import { getNextCheckTimeMs, purchaseDocumentSchema, selectSubscription, type Purchase } from "./purchase";
+import { getNextCheckTimeMs, type Purchase, purchaseDocumentSchema, selectSubscription } from "./purchase";
 import type { StorePurchase } from "./services";
 
 export function getPurchaseCollection(firestore: Firestore): CollectionReference {

@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
-import { Timestamp, type QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { type QueryDocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 
 import { describeError } from "../../shared/createCallable";
-import { purchaseDocumentSchema, type Purchase } from "./purchase";
+import { type Purchase, purchaseDocumentSchema } from "./purchase";
 import { getPurchaseCollection, recordPurchase } from "./purchaseStore";
 import { queryStore } from "./queryStore";
 import type { SubscriptionServices } from "./services";

@@ -1,11 +1,11 @@
 import {
+  type AppStoreServerAPIClient,
+  type Environment,
+  type JWSTransactionDecodedPayload,
   SignedDataVerifier,
   Type,
   VerificationException,
   VerificationStatus,
-  type AppStoreServerAPIClient,
-  type Environment,
-  type JWSTransactionDecodedPayload,
 } from "@apple/app-store-server-library";
 
 import { createSubscriptionError } from "../createSubscriptionError";

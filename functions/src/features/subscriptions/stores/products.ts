@@ -1,4 +1,4 @@
-import { PLAN_PRODUCT_IDS, subscriptionSchema, type Subscription } from "@steadyplate/contracts/subscription";
+import { PLAN_PRODUCT_IDS, type Subscription, subscriptionSchema } from "@steadyplate/contracts/subscription";
 
 import { createSubscriptionError } from "../createSubscriptionError";
 

@@ -1,0 +1,120 @@
+import { createDevAccountAdapters } from "../../dev/accounts/createDevAccountAdapters";
+import { createDevReceipt } from "../../dev/contracts";
+import { createAccountDeletionFunctions } from "../../src/features/account-deletion";
+import { deleteOrphanedRecords } from "../../src/features/account-deletion/deleteUserDocuments";
+import { hashEmail } from "../../src/features/email-sign-in/emailCodeStore";
+import { createSubscriptionFunctions } from "../../src/features/subscriptions";
+import { expectRefusal } from "../accounts/expectRefusal";
+import { createAuthUser, createIsolatedFirestore, dumpDatabase } from "../accounts/helpers";
+import { createTestCoreServices, createUserId, firestore, runCallable } from "../emulators";
+import { createPartnerServer, readSubcollection, shareWeight, writeSharedDay } from "../groups/groupFixtures";
+import { DELETED_STATE, INTACT_STATE, setUpAccount } from "./setUpAccount";
+
+afterEach(() => jest.restoreAllMocks());
+
+async function populateEveryCollection({ userId, services, requestCode }) {
+  const partnerId = createUserId();
+  const partnerServer = createPartnerServer();
+  const { groupId } = await partnerServer.createGroup([userId, partnerId]);
+  await partnerServer.createGroup([userId], "pair");
+  await partnerServer.callFunction("sendNudge", userId, { toUserId: partnerId });
+  await partnerServer.callFunction("sendNudge", partnerId, { toUserId: userId });
+  await writeSharedDay(groupId, userId);
+  await shareWeight(groupId, userId, [partnerId]);
+  await shareWeight(groupId, partnerId, [userId]);
+
+  const { getStoreAccountToken, verifyPurchase } = createSubscriptionFunctions(services);
+  await runCallable(getStoreAccountToken, userId, {});
+  await runCallable(
+    verifyPurchase,
+    userId,
+    createDevReceipt({ purchaseId: userId, plan: "year", state: "active", expiresAt: 4e12 }),
+  );
+
+  await requestCode();
+  await firestore.doc(`scanQuotas/${userId}`).set({ count: 3 });
+}
+
+test("leaves no document that holds the user id, the address or its hash", async () => {
+  const account = await setUpAccount(createDevAccountAdapters());
+  await populateEveryCollection(account);
+  const emailHash = hashEmail(account.services, account.email);
+  const findIdentifiers = dump => [account.userId, emailHash, account.email].filter(value => dump.includes(value));
+  const initialDump = await dumpDatabase();
+  expect(initialDump).toContain(`/memberships/${account.userId}`);
+  expect(initialDump).toContain(emailHash);
+
+  await account.deleteAccount();
+  expect(findIdentifiers(await dumpDatabase())).toEqual([]);
+  expect(await account.getState()).toEqual(DELETED_STATE);
+});
+
+test("deletes more records than one batch holds", async () => {
+  const { userId, deleteAccount } = await setUpAccount();
+  const records = firestore.collection(`users/${userId}/records`);
+  const writer = firestore.bulkWriter({ throttling: false });
+  for (let index = 0; index < 600; index++) void writer.set(records.doc(), { kind: "weighIn" });
+  await writer.close();
+  await deleteAccount();
+  expect((await records.count().get()).data().count).toBe(0);
+});
+
+test("passes the owner role to a remaining member", async () => {
+  const { userId, deleteAccount } = await setUpAccount();
+  const partnerId = createUserId();
+  const { groupId } = await createPartnerServer().createGroup([userId, partnerId]);
+  await deleteAccount();
+  expect(await readSubcollection(groupId, "memberships")).toEqual({
+    [partnerId]: expect.objectContaining({ role: "owner" }),
+  });
+});
+
+test("keeps another account", async () => {
+  const [account, otherAccount] = await Promise.all([setUpAccount(), setUpAccount()]);
+  await account.deleteAccount();
+  expect(await otherAccount.getState()).toEqual(INTACT_STATE);
+});
+
+test("accepts a sign-in that is 299 seconds old", async () => {
+  const account = await setUpAccount();
+  account.services.clock.advanceTime(299_000);
+  await account.deleteAccount();
+  expect(await account.getState()).toEqual(DELETED_STATE);
+});
+
+test("refuses a sign-in that is 301 seconds old", async () => {
+  const account = await setUpAccount();
+  account.services.clock.advanceTime(301_000);
+  await expectRefusal(account.deleteAccount(), "recentSignInRequired");
+  expect(await account.getState()).toEqual(INTACT_STATE);
+});
+
+test("refuses a signed-out caller", async () => {
+  const { deleteAccount } = createAccountDeletionFunctions(createTestCoreServices());
+  await expect(runCallable(deleteAccount, null, {})).rejects.toHaveProperty("code", "unauthenticated");
+});
+
+test("keeps the Auth user after a failure, and resumes", async () => {
+  const account = await setUpAccount();
+  jest.spyOn(firestore, "recursiveDelete").mockRejectedValueOnce(new Error("Deadline exceeded"));
+  await expect(account.deleteAccount()).rejects.toHaveProperty("code", "internal");
+  expect(await account.getState()).toEqual(INTACT_STATE);
+  await account.deleteAccount();
+  expect(await account.getState()).toEqual(DELETED_STATE);
+});
+
+test("succeeds again after a lost response, without a recent sign-in", async () => {
+  const account = await setUpAccount();
+  await account.deleteAccount();
+  account.services.clock.advanceTime(600_000);
+  await expect(account.deleteAccount()).resolves.toEqual({});
+});
+
+test("the daily sweep deletes only the records of a deleted Auth user", async () => {
+  const services = { ...createTestCoreServices(), firestore: createIsolatedFirestore() };
+  const paths = [(await createAuthUser()).userId, createUserId()].map(userId => `users/${userId}/records/profile`);
+  for (const path of paths) await services.firestore.doc(path).set({ kind: "profile" });
+  await deleteOrphanedRecords(services);
+  const { docs } = await services.firestore.collectionGroup("records").get();
+  expect(docs.map(({ ref }) => ref.path)).toEqual([paths[0]]);
+});

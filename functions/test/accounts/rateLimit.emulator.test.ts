@@ -1,0 +1,40 @@
+import { consumeRateLimit, releaseRateLimit } from "../../src/shared/rateLimit";
+import { createTestCoreServices, createUserId } from "../emulators";
+import { expectRefusal } from "./expectRefusal";
+
+const LIMIT = { name: "testCalls", maxCount: 2, windowMs: 60_000, reason: "rateLimited" };
+
+function setUpLimit() {
+  const services = createTestCoreServices();
+  const subject = { userId: createUserId() };
+  return {
+    clock: services.clock,
+    consumeCall: () => consumeRateLimit(services, LIMIT, subject),
+    releaseCall: () => releaseRateLimit(services, LIMIT, subject),
+  };
+}
+
+test("allows maxCount of 6 parallel calls", async () => {
+  const results = await Promise.allSettled(Array.from({ length: 6 }, setUpLimit().consumeCall));
+  expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(2);
+});
+
+test("ends the window windowMs after its first call", async () => {
+  const { clock, consumeCall } = setUpLimit();
+  await consumeCall();
+  clock.advanceTime(50_000);
+  await consumeCall();
+  await expectRefusal(consumeCall(), "rateLimited", { retryAfterSeconds: 10 });
+  clock.advanceTime(10_000);
+  await expect(consumeCall()).resolves.toBeUndefined();
+});
+
+test("releases no more calls than were consumed", async () => {
+  const { consumeCall, releaseCall } = setUpLimit();
+  await consumeCall();
+  await releaseCall();
+  await releaseCall();
+  await consumeCall();
+  await consumeCall();
+  await expectRefusal(consumeCall(), "rateLimited");
+});

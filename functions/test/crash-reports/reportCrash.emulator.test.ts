@@ -1,0 +1,60 @@
+import { millisecondsInHour } from "date-fns/constants";
+
+import { createCrashReportFunctions } from "../../src/features/crash-reports";
+import { expectRefusal } from "../accounts/expectRefusal";
+import { createIsolatedFirestore } from "../accounts/helpers";
+import { createTestCoreServices, createUserId, runCallable } from "../emulators";
+
+const FRAME = { functionName: "saveMeal", fileName: "main.jsbundle", lineNumber: 1, columnNumber: 48_213 };
+const REPORT = { errorClass: "TypeError", stackFrames: [FRAME], appVersion: "1.0.0", osName: "ios", osVersion: "26.1" };
+
+function setUpCrashReports() {
+  const services = { ...createTestCoreServices(), firestore: createIsolatedFirestore() };
+  const { reportCrash } = createCrashReportFunctions(services);
+  return { ...services, sendReport: (userId, report = REPORT) => runCallable(reportCrash, userId, report) };
+}
+
+test.each([
+  ["signed-out", null],
+  ["signed-in", createUserId()],
+])("logs the report of a %s caller and nothing else", async (_name, userId) => {
+  const { logger, sendReport } = setUpCrashReports();
+  await sendReport(userId);
+  expect(logger.logError.mock.calls).toEqual([["App crash", REPORT]]);
+});
+
+test("accepts the largest valid report", async () => {
+  const frame = { functionName: "f".repeat(80), fileName: "f".repeat(80), lineNumber: 2e9, columnNumber: 2e9 };
+  const report = { ...REPORT, errorClass: "E".repeat(80), stackFrames: Array(30).fill(frame) };
+  await expect(setUpCrashReports().sendReport(null, report)).resolves.toEqual({});
+});
+
+test.each([
+  ["a message", { message: "Weight 70.2 is invalid" }],
+  ["a message in errorClass", { errorClass: "Error: weight 70.2 is invalid" }],
+  ["an address in a frame", { stackFrames: [{ ...FRAME, functionName: "user@example.com" }] }],
+  ["a file path in a frame", { stackFrames: [{ ...FRAME, fileName: "/data/photos/front.jpg" }] }],
+  ["text in a version", { osVersion: "Phone of Sam" }],
+  ["31 frames", { stackFrames: Array(31).fill(FRAME) }],
+])("refuses %s", async (_name, fields) => {
+  const { logger, sendReport } = setUpCrashReports();
+  await expectRefusal(sendReport(null, { ...REPORT, ...fields }), "invalidRequest");
+  expect(logger.logError).not.toHaveBeenCalled();
+});
+
+test("refuses a report over the size limit", async () => {
+  const report = { ...REPORT, stackFrames: Array(500).fill(FRAME) };
+  await expectRefusal(setUpCrashReports().sendReport(null, report), "requestTooLarge");
+});
+
+test.each([
+  ["an account", 10, createUserId()],
+  ["signed-out callers", 100, null],
+])("limits %s to %i reports an hour", async (_name, maxCount, userId) => {
+  const { clock, sendReport } = setUpCrashReports();
+  for (let index = 0; index < maxCount; index++) await sendReport(userId);
+  await expectRefusal(sendReport(userId), "rateLimited");
+  await expect(sendReport(createUserId())).resolves.toEqual({});
+  clock.advanceTime(millisecondsInHour);
+  await expect(sendReport(userId)).resolves.toEqual({});
+});
