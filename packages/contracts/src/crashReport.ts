@@ -17,7 +17,7 @@ export const stackFrameSchema = z.strictObject({
   columnNumber: z.int32().nonnegative(),
 });
 
-const crashReportSchema = z.strictObject({
+export const crashReportSchema = z.strictObject({
   errorClass: identifierSchema,
   stackFrames: z.array(stackFrameSchema).max(MAX_STACK_FRAME_COUNT),
   appVersion: versionSchema,
