@@ -1,3 +1,4 @@
+export { deleteAllPhotoFiles } from "./model/photoFiles";
 export {
   createProgressPhotoStore,
   POSES,

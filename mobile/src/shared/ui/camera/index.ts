@@ -1,0 +1,4 @@
+export { CameraButton } from "./CameraButton";
+export { CameraLayout } from "./CameraLayout";
+export { CameraPermissionGate } from "./CameraPermissionGate";
+export { ShutterRow } from "./ShutterRow";
