@@ -5,7 +5,7 @@ import type { CatalogFile, FoodRow } from "../src/search/catalogData";
 import type { CatalogFood } from "../src/types";
 import { createCatalogEntries } from "./createCatalogEntries";
 import { createSearchIndex } from "./createSearchIndex";
-import { type EverydayFood,readEverydayFoods } from "./readEverydayFoods";
+import { type EverydayFood, readEverydayFoods } from "./readEverydayFoods";
 import { readUsdaFoods } from "./readUsdaFoods";
 
 const OUTPUT_PATH = path.join(__dirname, "../generated/catalog.json");

@@ -1,15 +1,11 @@
 /** USDA's food group codes. */
 export const FOOD_GROUPS = {
-  dairyAndEggs: "0100",
-  spices: "0200",
   babyFoods: "0300",
   poultry: "0500",
   sausages: "0700",
   cereals: "0800",
   fruits: "0900",
   pork: "1000",
-  vegetables: "1100",
-  nutsAndSeeds: "1200",
   beef: "1300",
   seafood: "1500",
   legumes: "1600",

@@ -1,5 +1,5 @@
 import { extractTerms } from "../../src/text/tokenize";
-import { type NamedSegments,STATE_SEGMENT } from "./segments";
+import { type NamedSegments, STATE_SEGMENT } from "./segments";
 
 const MAX_VARIETY_WORD_COUNT = 4;
 

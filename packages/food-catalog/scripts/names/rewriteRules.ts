@@ -1,4 +1,4 @@
-export type RewriteRule = [pattern: RegExp, replacement: string];
+type RewriteRule = [pattern: RegExp, replacement: string];
 
 export function applyRules(text: string, rules: RewriteRule[]): string {
   return rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);

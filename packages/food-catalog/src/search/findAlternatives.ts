@@ -1,7 +1,7 @@
 import { interpretQuery } from "../text/interpretQuery";
 import { getNameKey } from "../text/tokenize";
 import type { CatalogFood, Nutrients } from "../types";
-import { type CatalogData,decodeFood, findFoodIndex, getRow } from "./catalogData";
+import { type CatalogData, decodeFood, findFoodIndex, getRow } from "./catalogData";
 import { findBestMatch } from "./findBestMatch";
 import { rankFoods } from "./rankFoods";
 

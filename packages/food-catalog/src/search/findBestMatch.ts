@@ -1,8 +1,8 @@
 import { COOKING_METHODS, interpretQuery, type MatchType, type QueryWord } from "../text/interpretQuery";
-import { type CatalogData,getRow } from "./catalogData";
+import { type CatalogData, getRow } from "./catalogData";
 import { rankFoods } from "./rankFoods";
 
-export interface BestMatch {
+interface BestMatch {
   foodIndex: number;
   isConfident: boolean;
   unmatchedWords: string[];

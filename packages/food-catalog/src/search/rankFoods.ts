@@ -1,6 +1,6 @@
 import type { MatchType, QueryWord } from "../text/interpretQuery";
 import { type CatalogData, getRow, type RankingRow } from "./catalogData";
-import { type Candidate,findCandidates } from "./findCandidates";
+import { type Candidate, findCandidates } from "./findCandidates";
 
 interface RankedFood extends Candidate {
   score: number;
