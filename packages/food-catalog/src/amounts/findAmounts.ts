@@ -23,6 +23,8 @@ const NAME_PATTERN = new RegExp(
     "half (and|&|n) half",
     "big macs?",
     "pound cakes?",
+    "honey bunches",
+    "spoon size",
     "pot (pies?|roast|stickers?)",
     "(small|medium|large) (curd|grain|rare)",
     "(thin|thick) crust",
@@ -30,8 +32,9 @@ const NAME_PATTERN = new RegExp(
 );
 
 const SIZE_PATTERNS: [PortionSize, RegExp][] = [
-  ["small", /^(small|little|tiny|mini|thin|scant)$/],
-  ["medium", /^(medium|average|normal|standard|level)(-sized?)?$/],
+  ["mini", /^(mini|miniature|tiny|(bite|fun)-sized?)$/],
+  ["small", /^(small|little|thin|scant)$/],
+  ["medium", /^(medium|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
   ["large", /^(large|big|huge|giant|jumbo|tall|thick|generous|heaped|heaping|extra-large)$/],
 ];
 

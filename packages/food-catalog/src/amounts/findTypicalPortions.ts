@@ -15,6 +15,7 @@ export interface PortionedFood {
 }
 
 const MAX_SMALL_SERVING_GRAMS = 40;
+const FAST_FOOD_GROUP_CODE = "2100";
 const DISH_FOOD_GROUP_CODES = ["2200", "3600"];
 
 const PORTIONS_BY_NAME_KEY = new Map(
@@ -25,7 +26,7 @@ const PORTIONS_BY_NAME_KEY = new Map(
 
 /** Looks up the whole name, then each ending of its main phrase, so that "Apple pie with cream" is a pie. */
 function findByHeadNoun(name: string): TypicalPortions | undefined {
-  const terms = extractTerms(name.split(/[,(]| (?:with|in|on) /)[0] ?? "");
+  const terms = extractTerms(name.split(/[,(]| (?:with|in) /)[0] ?? "");
   const nameKeys = [getNameKey(name), ...terms.map((_, index) => terms.slice(index).join(" "))];
   return nameKeys.map(nameKey => PORTIONS_BY_NAME_KEY.get(nameKey)).find(Boolean);
 }
@@ -37,6 +38,9 @@ export function isDryForm({ usdaDescription = "", foodGroupCode = "" }: Portione
 }
 
 function findKindPortions(food: PortionedFood): TypicalPortions {
+  // A fast-food "Croissant" is a filled one, and USDA lists the weight of the whole item.
+  if (food.foodGroupCode === FAST_FOOD_GROUP_CODE && food.portions.some(({ label }) => label === "item")) return {};
+
   const kind = findByHeadNoun(food.name) ?? findByHeadNoun(food.usdaDescription ?? "") ?? {};
   const isSmallServing = kind.serving !== undefined && kind.serving <= MAX_SMALL_SERVING_GRAMS;
   if (isDryForm(food) && !isSmallServing) return DRY_PORTIONS_BY_FOOD_GROUP[food.foodGroupCode ?? ""] ?? {};

@@ -24,7 +24,7 @@ interface PortionSources {
 }
 
 const DEFAULT_SERVING_GRAMS = 100;
-const SIZE_FACTORS: Record<PortionSize, number> = { small: 0.72, medium: 1, large: 1.35 };
+const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.3, small: 0.72, medium: 1, large: 1.35 };
 const SERVINGS_BY_UNIT: UnitTable = { plate: 1.4, side: 0.8 };
 const ML_BY_INFORMAL_UNIT: UnitTable = {
   bowl: 340,
@@ -52,11 +52,13 @@ function getLabelUnit({ label }: FoodPortion): Unit | null {
 }
 
 /** USDA's "fillet" of salmon is a whole side of the fish, and its "bar" of chocolate weighs 7 g. */
-function isTypicalSize(portion: FoodPortion, kind: TypicalPortions): boolean {
+function isTypicalSize({ grams }: FoodPortion, typicalGrams = grams): boolean {
+  return grams >= typicalGrams * 0.2 && grams <= typicalGrams * 1.8;
+}
+
+function isUsablePortion(portion: FoodPortion, kind: TypicalPortions): boolean {
   const unit = getLabelUnit(portion);
-  if (unit === null || unit === "serving" || unit in ML_BY_VOLUME_UNIT) return true;
-  const ratio = portion.grams / (kind[unit] ?? portion.grams);
-  return ratio >= 0.3 && ratio <= 1.8;
+  return unit === null || unit === "serving" || unit in ML_BY_VOLUME_UNIT || isTypicalSize(portion, kind[unit]);
 }
 
 function findGramsPerMl({ ownPortions, kind }: PortionSources): number | null {
@@ -74,12 +76,15 @@ function findSimilarPortion(portions: FoodPortion[], grams: number): FoodPortion
 }
 
 function findItemPortion({ nameTerms, ownPortions, kind }: PortionSources): FoodPortion | undefined {
+  const isNamedAfterFood = ({ label }: FoodPortion): boolean => nameTerms.includes(extractTerms(label)[0] ?? "");
   const itemPortions = ownPortions.filter(
-    ({ label }) => ITEM_LABEL_PATTERN.test(label) || nameTerms.includes(extractTerms(label)[0] ?? ""),
+    portion => ITEM_LABEL_PATTERN.test(portion.label) || isNamedAfterFood(portion),
   );
   if (kind.item === undefined) return itemPortions[0];
-  const label = kind.item === kind.slice ? "slice" : "whole";
-  return findSimilarPortion(itemPortions, kind.item) ?? { label, grams: kind.item };
+  const ownItem =
+    findSimilarPortion(itemPortions, kind.item) ??
+    itemPortions.find(portion => isNamedAfterFood(portion) && isTypicalSize(portion, kind.item));
+  return ownItem ?? { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };
 }
 
 function getTypicalServing(sources: PortionSources): FoodPortion {
@@ -94,9 +99,13 @@ function getTypicalServing(sources: PortionSources): FoodPortion {
   return findSimilarPortion(ownPortions, grams) ?? { label: "serving", grams };
 }
 
-function weighItem(sources: PortionSources): UnitWeight {
+function weighItem(sources: PortionSources, count: number): UnitWeight {
   const portion = findItemPortion(sources);
-  return portion ? { ...portion, isGuess: false } : { ...getTypicalServing(sources), isGuess: true };
+  if (portion) return { ...portion, isGuess: false };
+  // "10 pretzels" are pieces, not servings.
+  const { piece } = sources.kind;
+  if (count > 2 && piece !== undefined) return { label: "piece", grams: piece, isGuess: true };
+  return { ...getTypicalServing(sources), isGuess: true };
 }
 
 function weighUnit(unit: Unit, sources: PortionSources): UnitWeight {
@@ -108,7 +117,7 @@ function weighUnit(unit: Unit, sources: PortionSources): UnitWeight {
   const isStandardVolume = unit in ML_BY_VOLUME_UNIT;
   if (ownPortion) return { ...ownPortion, isGuess: false };
   if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !isStandardVolume && unit !== "slice" };
-  if (unit === "piece") return weighItem(sources);
+  if (unit === "piece") return weighItem(sources, 1);
 
   const volumeMl = ML_BY_VOLUME_UNIT[unit] ?? ML_BY_INFORMAL_UNIT[unit];
   if (volumeMl !== undefined && (isStandardVolume || group[unit] === undefined)) {
@@ -121,7 +130,7 @@ function weighUnit(unit: Unit, sources: PortionSources): UnitWeight {
 }
 
 function weighSizedUnit({ quantity, unit, size }: FoodAmount, sources: PortionSources): UnitWeight {
-  if (size === undefined) return unit === null ? weighItem(sources) : weighUnit(unit, sources);
+  if (size === undefined) return unit === null ? weighItem(sources, quantity) : weighUnit(unit, sources);
 
   // "A large fries" is a large serving, not one large fry.
   const { item = Infinity, serving = 0 } = sources.kind;
@@ -143,8 +152,8 @@ export function resolvePortion(amount: FoodAmount | null, food: PortionedFood): 
 
   const { kind, group } = findTypicalPortions(food);
   const { isGuess, ...serving } = weighSizedUnit(amount, {
-    nameTerms: extractTerms(food.name),
-    ownPortions: food.portions.filter(portion => isTypicalSize(portion, kind)),
+    nameTerms: extractTerms(`${food.name} ${food.usdaDescription?.split(",")[0] ?? ""}`),
+    ownPortions: food.portions.filter(portion => isUsablePortion(portion, kind)),
     kind,
     group,
   });

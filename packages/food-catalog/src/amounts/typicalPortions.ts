@@ -46,6 +46,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   oat: { serving: 40, cup: 81, bowl: 50, scoop: 40, bag: 35 },
   "granola, muesli": { serving: 50, cup: 115, bowl: 70, handful: 30 },
   "cereal, ready to eat, corn flakes": { serving: 35, cup: 30, bowl: 42 },
+  weetabix: { item: 18, serving: 36 },
   flour: { serving: 30, cup: 125 },
 
   "chicken, turkey, duck, beef, pork, lamb, veal": { serving: 130, cup: 140, slice: 28, piece: 110 },
@@ -191,6 +192,6 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
 
 export const DRY_PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "0600": { serving: 45, bowl: 85, cup: 100 },
-  "1400": { serving: 20, glass: 20, mug: 25, scoop: 30, cup: 110 },
+  "1400": { serving: 20, glass: 20, mug: 25, bottle: 35, can: 35, scoop: 30, cup: 110 },
   "2000": { serving: 65, bowl: 90, plate: 100, cup: 165 },
 };

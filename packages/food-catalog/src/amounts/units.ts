@@ -45,7 +45,7 @@ const UNIT_ALIASES = {
 } as const;
 
 export type Unit = keyof typeof UNIT_ALIASES;
-export type PortionSize = "small" | "medium" | "large";
+export type PortionSize = "mini" | "small" | "medium" | "large";
 
 export interface FoodAmount {
   quantity: number;

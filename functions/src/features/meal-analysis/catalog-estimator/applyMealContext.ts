@@ -35,6 +35,9 @@ function isBaseOf(dish: FoodPhrase, ingredient: FoodPhrase): boolean {
 /** True when `dish` only introduces its ingredients: "an omelette with 3 eggs", "a smoothie made of a banana". */
 function isHeading(dish: FoodPhrase, next: FoodPhrase): boolean {
   if (isMeasured(dish)) return false;
+  // "We ordered pizza and I had two slices of pepperoni pizza."
+  if (dish.amount === null && next.separators.includes("i"))
+    return next.foodName.includes(dish.foodName.replace(/s$/, ""));
   if (dish.foodName === "protein shake") return /\b(whey|powder)\b/.test(next.foodName);
   if (/\b(smoothie|shake)$/.test(dish.foodName)) {
     const listsIngredients = isAccompaniment(next) && SMOOTHIE_INGREDIENT_PATTERN.test(next.foodName);

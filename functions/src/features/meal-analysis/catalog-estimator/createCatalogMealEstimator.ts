@@ -5,6 +5,7 @@ import { scaleNutrients } from "../catalogNutrition";
 import { type MealEstimate, MealEstimationError, type MealEstimator } from "../mealEstimator";
 import { applyMealContext } from "./applyMealContext";
 import { type IdentifiedFood, identifyFoods } from "./identifyFoods";
+import { joinDishPhrases } from "./joinDishPhrases";
 import { type FoodPhrase, parseMealDescription } from "./parseMealDescription";
 
 const numberFormat = new Intl.NumberFormat("en-US", { maximumSignificantDigits: 3 });
@@ -46,7 +47,8 @@ export function createCatalogMealEstimator(foodCatalog: FoodCatalog): MealEstima
         throw new MealEstimationError("photoNotSupported", "A photo requires a model, and MEAL_MODEL_URL is unset");
       }
       const estimate: MealEstimate = { items: [], unmatchedPhrases: [] };
-      for (const phrase of applyMealContext(parseMealDescription(`${description}\n${note}`))) {
+      const phrases = applyMealContext(parseMealDescription(`${description}\n${note}`));
+      for (const phrase of joinDishPhrases(foodCatalog, phrases)) {
         const { items, unmatchedPhrases } = estimatePhrase(foodCatalog, phrase);
         if (estimate.items.length + items.length > MAX_MEAL_ITEM_COUNT) {
           estimate.unmatchedPhrases.push(phrase.text);

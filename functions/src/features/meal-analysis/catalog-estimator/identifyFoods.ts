@@ -89,8 +89,9 @@ function identifyDish(
 
   const { foods, unmatchedWords } = splitIntoFoods(foodCatalog, foodName.replace(recipe.pattern, ""));
   const fillings = foods.map(({ food }) => food);
-  if (fillings.length === 0 && recipe.defaultFillingId)
+  if (fillings.length === 0 && recipe.defaultFillingId) {
     fillings.push(requireFood(foodCatalog, recipe.defaultFillingId));
+  }
 
   const ingredients = [
     ...recipe.ingredients.map(([foodId, grams]) => ({ food: requireFood(foodCatalog, foodId), grams })),
@@ -132,13 +133,13 @@ function findClosestFoods(
 export function identifyFoods(foodCatalog: FoodCatalog, phrase: FoodPhrase): Identification<IdentifiedFood> {
   const { foodName } = phrase;
   const namedDish = identifyDish(foodCatalog, foodName, NAMED_DISH_RECIPES);
-  if (namedDish) return namedDish;
+  if (namedDish?.unmatchedWords.length === 0) return namedDish;
 
   const match = foodName.split(" ").length > MAX_PHRASE_WORD_COUNT ? null : foodCatalog.matchFood(foodName);
   if (match?.isConfident) return { foods: [describeFood({ food: match.food, foodName }, true)], unmatchedWords: [] };
 
-  const filledDish = identifyDish(foodCatalog, foodName, FILLED_DISH_RECIPES);
-  if (filledDish) return filledDish;
+  const dish = namedDish ?? identifyDish(foodCatalog, foodName, FILLED_DISH_RECIPES);
+  if (dish) return dish;
 
   const { foods, unmatchedWords } = findClosestFoods(foodCatalog, phrase, match);
   return { foods: foods.map(namedFood => describeFood(namedFood, false)), unmatchedWords };

@@ -66,7 +66,9 @@ function removeNegatedPhrases(phrases: FoodPhrase[]): FoodPhrase[] {
 
 /** True for an amount that is only grammar when no food follows it, as in "a quick lunch" or "a bowl with". */
 function isIndefiniteAmount({ text, amount }: FoodPhrase): boolean {
-  return amount !== null && !isMeasuredAmount(amount) && /^(an?|some|another|small|little|big|large)\b/.test(text);
+  return (
+    amount !== null && !isMeasuredAmount(amount) && /^(an?|some|another|small|little|big|large)\b(?!.* of$)/.test(text)
+  );
 }
 
 /** Returns `previous` completed by `fragment`, which names no food, or null when the two conflict. */

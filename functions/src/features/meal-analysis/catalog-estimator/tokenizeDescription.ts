@@ -22,10 +22,10 @@ function normalizeDescription(description: string): string[] {
   return words.filter(word => !IGNORED_WORDS.has(word));
 }
 
-/** Returns `words` with each compound name, such as "mac and cheese", as a single element. */
+/** Returns `words` with each compound name, such as "mac and cheese", as a single word with underscores. */
 function joinCompoundNames(words: string[]): string[] {
   const text = words.join(" ").replace(COMPOUND_NAME_PATTERN, name => name.replaceAll(" ", "_"));
-  return text.split(" ").map(word => word.replaceAll("_", " "));
+  return text.split(" ");
 }
 
 function isSeparator(word: string): boolean {
@@ -43,7 +43,7 @@ export function tokenizeDescription(description: string): Token[] {
   while (index < words.length) {
     const match = amountsByIndex.get(index);
     const endIndex = match?.endIndex ?? index + 1;
-    const text = words.slice(index, endIndex).join(" ");
+    const text = words.slice(index, endIndex).join(" ").replaceAll("_", " ");
     const previousToken = tokens.at(-1);
 
     if (match) tokens.push({ type: "amount", text, amount: match.amount });

@@ -42,14 +42,15 @@ export const STOP_WORDS = createWordSet(`
 /** Words that describe how a food was prepared. On their own they belong to the previous food: "2 eggs, fried". */
 export const PREPARATION_WORDS = createWordSet(`
   raw dry dried uncooked cooked baked boiled broiled braised fried pan-fried stir-fried deep-fried grilled poached
-  roast roasted sauteed scrambled seared smoked steamed stewed toasted mashed melted microwaved
+  barbecued roast roasted sauteed scrambled seared smoked steamed stewed toasted mashed melted microwaved
   chopped cubed crumbled diced grated peeled shredded sliced drained canned frozen bottled brewed prepared
   plain whole mixed regular light extra hot cold iced spicy crispy seasoned salted unsalted sweetened unsweetened
   stuffed loaded glazed marinated sweet skin skinless boneless lean spread
   sugar-free gluten-free dairy-free fat-free low-fat vegan
 `);
 
-const FILLINGS = "ham|bacon|eggs?|cheese|tomato|turkey|chicken|tuna|sausage|spinach|mushroom|peanut butter|banana";
+const FILLED_DISHES = "sandwich|toastie|wrap|omelet(te)?|smoothie|burrito|bagel|croissant|pizza|pie|quiche|hot pocket";
+const FILLINGS = "bean|ham|bacon|eggs?|cheese|tomato|turkey|chicken|tuna|sausage|spinach|mushroom|peanut butter|banana";
 
 /** Names that contain a word which would otherwise separate or negate foods. */
 export const COMPOUND_NAME_PATTERN = new RegExp(
@@ -70,10 +71,12 @@ export const COMPOUND_NAME_PATTERN = new RegExp(
     "(7|seven) up",
     "sunny side up",
     "over easy",
-    "top sirloin",
+    "top (sirloin|round|loin)",
+    "(chocolate|yogurt|cream|creme|jelly|fruit|cheese) (covered|dipped|filled)(?! (with|in)\\b)",
     "home fries",
+    "honey bunches of oats",
     "fruit snacks?",
-    `(${FILLINGS}) and \\w+ (sandwich(es)?|toasties?|wraps?|omelet(te)?s?|smoothies?)`,
+    `(${FILLINGS}) and (${FILLINGS}|jelly|jam|honey|mayo|avocado|onion|pickle|lettuce|pineapple) (${FILLED_DISHES})(e?s)?`,
   ].join("|")})\\b`,
   "g",
 );
@@ -81,6 +84,7 @@ export const COMPOUND_NAME_PATTERN = new RegExp(
 /** Rewrites that are applied in order to the lowercase description. */
 export const REWRITE_RULES: [RegExp, string][] = [
   [/[‘’]/g, "'"],
+  [/s' /g, "s "],
   [/\bpb ?& ?j( sandwich)?\b|\bpbj\b/g, "peanut butter and jelly sandwich"],
   [/ ?& ?| '?n'? /g, " and "],
   [/\b(oz|lbs?|tbsp|tsp|fl|approx)\./g, "$1"],
@@ -100,5 +104,7 @@ export const REWRITE_RULES: [RegExp, string][] = [
   [/\b(i|we) drink\b/g, "i drank"],
   [/\b(smoothie|shake|omelet(?:te)?|sandwich|wrap) ?[:(]/g, "$1 with "],
   [/\b([\d.]+ ?[a-z]+)\)? (each|apiece)\b/g, "each $1"],
+  [/\b((?:bag|pack|packet|handful)s? of) chips\b/g, "$1 potato chips"],
+  [/\bwith (the )?skin (taken off|removed)\b/g, "without skin"],
   [/\brather than\b/g, "instead of"],
 ];

@@ -58,6 +58,15 @@ test("does not serve a dish like the topping that ends its name", () => {
   expect(resolvePortion(null, { name: "Chicken parmesan", foodGroupCode: "3600", portions: [] }).grams).toBe(280);
 });
 
+test("prefers the food's own item to that of its kind", () => {
+  const portions = [{ label: "cookie", grams: 7 }];
+  expect(resolveText("4", { name: "Gingersnaps", usdaDescription: "Cookies, gingersnaps", portions }).grams).toBe(28);
+});
+
+test("counts pieces instead of servings for a food without an item weight", () => {
+  expect(resolveText("10", { name: "Potato chips", portions: [] }).grams).toBe(20);
+});
+
 test("scales an item by its size", () => {
   const [small, medium, large] = ["small", "medium", "large"].map(size => resolveText(`a ${size}`, BANANA).grams);
   expect([small < medium, medium < large]).toEqual([true, true]);

@@ -61,6 +61,15 @@ test("keeps a weighed food with a flavour in its name as one item", async () => 
   expect((await estimateMeal("200 g lemon garlic chicken")).items).toMatchObject([{ grams: 200 }]);
 });
 
+test.each([
+  ["200 g cottage cheese with fruit", 1],
+  ["200 g chicken with rice", 2],
+  ["100 g bread with cheese", 2],
+  ["a cup of tea with lemon", 2],
+])("reads %j as %i of the catalog's foods", async (description, itemCount) => {
+  expect((await estimateMeal(description)).items).toHaveLength(itemCount);
+});
+
 test("reads the note as part of the description", async () => {
   const { items } = await estimator.estimateMeal({ description: "rice", note: "about 300 g" });
   expect(items).toMatchObject([{ grams: 300 }]);

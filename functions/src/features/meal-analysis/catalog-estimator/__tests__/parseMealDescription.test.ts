@@ -50,6 +50,8 @@ test.each([
 test.each([
   ["mac and cheese and peas", ["mac and cheese", "peas"]],
   ["coffee with half & half", ["coffee", "half and half"]],
+  ["half and half, 130 g beef", ["half and half", "130 g beef"]],
+  ["cheese and a ham sandwich", ["cheese", "1 ham sandwich"]],
   ["2 ham and cheese sandwiches", ["2 ham and cheese sandwiches"]],
   ["sweet and sour pork and rice", ["sweet and sour pork", "rice"]],
 ])("keeps the dish name in %j whole", (description, expected) => {
@@ -76,4 +78,8 @@ test.each([
 
 test("keeps a dish that is followed by a side instead of an ingredient", () => {
   expect(listPhrases("a smoothie with a muffin")).toEqual(["1 smoothie", "1 muffin"]);
+});
+
+test("counts a food once when it is introduced before its amount", () => {
+  expect(listPhrases("We made waffles and I ate 2 waffles")).toEqual(["2 waffles"]);
 });
