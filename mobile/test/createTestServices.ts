@@ -2,7 +2,10 @@ import { createFoodCatalog } from "@steadyplate/food-catalog";
 
 import { createFakeAuth } from "./fakes/createFakeAuth";
 import { createFakeCloudFunctions } from "./fakes/createFakeCloudFunctions";
+import { createFakeFileServices } from "./fakes/createFakeFileServices";
+import { createFakeNotifications } from "./fakes/createFakeNotifications";
 import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
+import { createFakeDeviceAuth, createFakeScreenPrivacy } from "./fakes/deviceSecurityFakes";
 import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
 import {
   createCallRecorder,
@@ -31,6 +34,10 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     foodCatalog,
     haptics: createCallRecorder("playSelection", "playSuccess"),
     idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
+    notifications: createFakeNotifications(),
+    ...createFakeFileServices(),
+    deviceAuth: createFakeDeviceAuth(),
+    screenPrivacy: createFakeScreenPrivacy(),
     network,
     storageProvider: createMemoryStorageProvider(),
     systemAppearance: createCallRecorder("setColorScheme"),

@@ -1,6 +1,9 @@
 import { configure } from "@testing-library/react-native";
 
+import { cameraMock } from "./cameraMock";
+
 configure({ asyncUtilTimeout: 2000 });
+beforeEach(cameraMock.reset);
 
 // Without a layout, FlashList renders every row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

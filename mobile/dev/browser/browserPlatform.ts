@@ -4,7 +4,11 @@ import { TextInput } from "react-native";
 import type { DeviceServices } from "@/shared/services/services";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserDeviceAuth, browserScreenPrivacy } from "./browserDeviceSecurity";
+import { browserFileSharing, browserTemporaryFiles } from "./browserFiles";
 import { browserNetwork } from "./browserNetwork";
+import { createBrowserNotifications } from "./createBrowserNotifications";
+import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
 
 // @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -18,6 +22,12 @@ export function createDeviceServices(): DeviceServices {
     DateTimePicker: BrowserDateTimePicker,
     dialogs: { requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
     network: browserNetwork,
+    notifications: createBrowserNotifications(),
+    deviceAuth: browserDeviceAuth,
+    fileSharing: browserFileSharing,
+    photoStore: createBrowserPhotoStore(),
+    screenPrivacy: browserScreenPrivacy,
+    temporaryFiles: browserTemporaryFiles,
     systemAppearance: {
       setColorScheme: scheme =>
         document.documentElement.style.setProperty("color-scheme", scheme === "system" ? "light dark" : scheme),

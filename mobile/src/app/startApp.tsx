@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { type ComponentType, Fragment, type PropsWithChildren } from "react";
 
-import { type Services,ServicesContext } from "@/shared/services";
+import { type Services, ServicesContext } from "@/shared/services";
 
 /** Registers the app. `Wrapper` surrounds every screen. */
 export function startApp(services: Services, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {

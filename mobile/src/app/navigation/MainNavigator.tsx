@@ -1,14 +1,18 @@
 import { router, Stack } from "expo-router";
-import { type ReactNode,useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import { createPaywallRequestStore } from "@/entities/subscription";
 import { useAccountStores } from "@/shared/account";
+import { useServices } from "@/shared/services";
 
 import { ScreenStack } from "./ScreenStack";
 
 const MODAL_ROUTE_NAMES = ["weigh-in", "scan-barcode", "scan-meal", "check-in", "paywall"];
 
 export function MainNavigator(): ReactNode {
+  const { notifications } = useServices();
+  useEffect(() => notifications.subscribeToTaps(route => router.navigate(route)), [notifications]);
+
   const paywallRequestStore = useAccountStores().getStore(createPaywallRequestStore);
   useEffect(
     () =>

@@ -1,4 +1,4 @@
-import { type ReactNode,useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { AccountContext, createAccountStores } from "@/shared/account";
 import { useServices } from "@/shared/services";

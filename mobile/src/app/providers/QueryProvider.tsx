@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode,useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 // Screens show a failure with a retry button, so requests are neither paused offline nor retried.
 const REQUEST_OPTIONS = { networkMode: "always", retry: false } as const;

@@ -1,6 +1,11 @@
 import { Appearance } from "react-native";
 
 import { createExpoNetwork } from "@/shared/adapters/createExpoNetwork";
+import { createExpoNotifications } from "@/shared/adapters/createExpoNotifications";
+import { createScreenPrivacy } from "@/shared/adapters/createScreenPrivacy";
+import { expoDeviceAuth } from "@/shared/adapters/expoDeviceAuth";
+import { expoPhotoStore } from "@/shared/adapters/expoPhotoStore";
+import { expoFileSharing, expoTemporaryFiles } from "@/shared/adapters/expoTemporaryFiles";
 import { NativeDateTimePicker } from "@/shared/adapters/NativeDateTimePicker";
 import { nativeDialogs } from "@/shared/adapters/nativeDialogs";
 import type { DeviceServices } from "@/shared/services/services";
@@ -10,6 +15,12 @@ export function createDeviceServices(): DeviceServices {
     DateTimePicker: NativeDateTimePicker,
     dialogs: nativeDialogs,
     network: createExpoNetwork(),
+    notifications: createExpoNotifications(),
+    deviceAuth: expoDeviceAuth,
+    fileSharing: expoFileSharing,
+    photoStore: expoPhotoStore,
+    screenPrivacy: createScreenPrivacy(),
+    temporaryFiles: expoTemporaryFiles,
     systemAppearance: {
       setColorScheme: scheme => Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme),
     },

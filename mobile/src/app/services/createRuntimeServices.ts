@@ -4,6 +4,7 @@ import { openSettings, openURL } from "expo-linking";
 
 import { createMmkvStorageProvider } from "@/shared/adapters/createMmkvStorageProvider";
 import { expoHaptics } from "@/shared/adapters/expoHaptics";
+import { expoImages } from "@/shared/adapters/expoImages";
 import { nativeAppLifecycle } from "@/shared/adapters/nativeAppLifecycle";
 import { systemClock } from "@/shared/adapters/systemClock";
 import type { RuntimeServices } from "@/shared/services/services";
@@ -16,6 +17,7 @@ export function createRuntimeServices(): RuntimeServices {
     foodCatalog: createFoodCatalog(),
     haptics: expoHaptics,
     idGenerator: { createId: randomUUID },
+    images: expoImages,
     storageProvider: createMmkvStorageProvider(),
   };
 }

@@ -3,6 +3,10 @@ import type { ComponentType } from "react";
 
 import type { Auth } from "./auth";
 import type { CloudFunctions } from "./cloudFunctions";
+import type { DeviceAuth, ScreenPrivacy } from "./deviceSecurity";
+import type { FileSharing, Images, TemporaryFiles } from "./files";
+import type { Notifications } from "./notifications";
+import type { PhotoStore } from "./photoStore";
 import type { StorageProvider } from "./storageProvider";
 import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
 import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
@@ -22,6 +26,7 @@ export interface RuntimeServices {
   foodCatalog: FoodCatalog;
   haptics: Haptics;
   idGenerator: IdGenerator;
+  images: Images;
   storageProvider: StorageProvider;
 }
 
@@ -30,6 +35,12 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   dialogs: Dialogs;
   network: Network;
+  notifications: Notifications;
+  deviceAuth: DeviceAuth;
+  fileSharing: FileSharing;
+  photoStore: PhotoStore;
+  screenPrivacy: ScreenPrivacy;
+  temporaryFiles: TemporaryFiles;
   systemAppearance: SystemAppearance;
 }
 
