@@ -1,0 +1,20 @@
+import { t } from "@/shared/i18n";
+import { CloudFunctionError, ConnectionError } from "@/shared/services";
+
+export function describeSignInError(error: Error): string {
+  if (error instanceof ConnectionError) return t("signIn.errors.connection");
+  const { reason, remainingAttemptCount } = error instanceof CloudFunctionError ? error.details : {};
+  switch (reason) {
+    case "wrongCode":
+      return remainingAttemptCount
+        ? t("signIn.errors.wrongCode", { count: Number(remainingAttemptCount) })
+        : t("signIn.errors.tooManyAttempts");
+    case "codeExpired":
+    case "dailyLimitReached":
+    case "deliveryFailed":
+    case "tooManyAttempts":
+      return t(`signIn.errors.${reason}`);
+    default:
+      return t("common.unexpectedError");
+  }
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "@/shared/i18n";
+import { Button, ListRow, Logo, RowGroup, Screen, spacing, Text } from "@/shared/ui";
+
+export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): ReactNode {
+  return (
+    <Screen footer={<Button icon="mail-outline" label={t("signIn.withEmail")} onPress={onChooseEmail} />}>
+      <View style={styles.brand}>
+        <Logo size={88} />
+        <Text role="heading" variant="figure">
+          {t("common.appName")}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {t("signIn.tagline")}
+        </Text>
+      </View>
+      <RowGroup>
+        <ListRow icon="camera-outline" title={t("signIn.benefits.meals")} />
+        <ListRow icon="analytics-outline" title={t("signIn.benefits.trend")} />
+        <ListRow icon="lock-closed-outline" title={t("signIn.benefits.photos")} />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.md, paddingVertical: spacing.xl },
+});
