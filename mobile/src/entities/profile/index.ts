@@ -1,7 +1,14 @@
-export { calculateTargets } from "./model/calculateTargets";
-export { getEffectiveItem, selectHistory } from "./model/datedHistory";
-export { createPlanStore, usePlans, type Plan } from "./model/planStore";
 export {
+  calculateTargets,
+  CALORIE_FLOORS,
+  KCAL_PER_GRAM,
+  SEX_OFFSETS_KCAL,
+  type TargetInputs,
+} from "./model/calculateTargets";
+export { getEffectiveItem, selectHistory } from "./model/datedHistory";
+export { createPlanStore, GOAL_TYPES, usePlans, type Plan } from "./model/planStore";
+export {
+  ACTIVITY_LEVELS,
   createProfileStore,
   selectProfile,
   selectWeightUnit,
@@ -11,3 +18,4 @@ export {
 } from "./model/profileStore";
 export { createTargetsStore, useTargets, type Targets } from "./model/targetsStore";
 export { useIsOnboarded } from "./model/useIsOnboarded";
+export { getTargetInputs } from "./model/getTargetInputs";

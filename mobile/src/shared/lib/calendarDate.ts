@@ -51,3 +51,7 @@ export function toLocalInstant(date: CalendarDate, time = "12:00"): Date {
 export function formatDate(date: CalendarDate, pattern: string): string {
   return format(toLocalInstant(date), pattern);
 }
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}

@@ -1,4 +1,4 @@
-import { formatNumber, roundTo } from "./numbers";
+import { formatDecimalInput, formatNumber, roundTo } from "./numbers";
 
 export const WEIGHT_UNITS = ["kg", "lb"] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
@@ -29,4 +29,9 @@ export function formatWeightValue(weightKg: number, unit: WeightUnit): string {
 /** Returns the number with its unit, such as "75.3 kg". */
 export function formatWeight(weightKg: number, unit: WeightUnit): string {
   return `${formatWeightValue(weightKg, unit)} ${unit}`;
+}
+
+/** Returns a weekly rate with up to two decimals, such as "0.25 kg". */
+export function formatRate(rateKg: number, unit: WeightUnit): string {
+  return `${formatDecimalInput(convertFromKg(rateKg, unit), 2)} ${unit}`;
 }

@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactNode, type Ref,use, useState } from "react";
+import { type ReactNode, type Ref, use, useState } from "react";
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
 import { ContainerContext, useControlColor } from "./containerContext";
+import { FieldError } from "./FieldError";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { useColors } from "./theme/colorSchemeContext";
@@ -75,11 +76,7 @@ export function TextField({
         {unit ? <Text color="secondaryText">{unit}</Text> : null}
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="detail" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

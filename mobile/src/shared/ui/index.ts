@@ -30,3 +30,5 @@ export { showToast, showUndoToast, ToastHost } from "./toast";
 export { Touchable } from "./Touchable";
 export { useRunSave } from "./useRunSave";
 export { WrapRow } from "./WrapRow";
+export { Advisories } from "./Advisories";
+export { FieldError } from "./FieldError";

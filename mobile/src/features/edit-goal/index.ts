@@ -1,0 +1,10 @@
+export { createEmptyFormValues } from "./model/goalAnswers";
+export type { GoalFieldName } from "./model/parseGoalForm";
+export { saveGoal } from "./model/saveGoal";
+export { useGoalForm, type GoalForm } from "./model/useGoalForm";
+export { usePlanActions } from "./model/usePlanActions";
+export { ActivityField } from "./ui/ActivityField";
+export { BodyFields } from "./ui/BodyFields";
+export { GoalFields } from "./ui/GoalFields";
+export { GoalScreen } from "./ui/GoalScreen";
+export { RateField } from "./ui/RateField";

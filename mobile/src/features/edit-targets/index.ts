@@ -1,0 +1,2 @@
+export { TargetsScreen } from "./ui/TargetsScreen";
+export { TargetsWorking } from "./ui/TargetsWorking";

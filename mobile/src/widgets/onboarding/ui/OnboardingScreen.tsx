@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "@/shared/i18n";
+import { useServices } from "@/shared/services";
+import { Button, IconButton, MIN_TOUCH_SIZE, ProgressBar, Screen, spacing, Text, useHardwareBack } from "@/shared/ui";
+
+import { type OnboardingStep,useOnboarding } from "../model/useOnboarding";
+import { StepContent } from "./StepContent";
+
+const NEXT_LABELS: Partial<Record<OnboardingStep, string>> = {
+  caution: t("onboarding.acceptCaution"),
+  targets: t("onboarding.finish"),
+};
+
+export function OnboardingScreen(): ReactNode {
+  const { auth } = useServices();
+  const { form, step, stepNumber, stepCount, goToPreviousStep, goToNextStep } = useOnboarding();
+  const isFirstStep = stepNumber === 1;
+  useHardwareBack(goToPreviousStep, !isFirstStep);
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.backButton}>
+        {!isFirstStep && <IconButton icon="chevron-back" label={t("common.back")} onPress={goToPreviousStep} />}
+      </View>
+      <View style={styles.progress}>
+        <ProgressBar
+          fraction={stepNumber / stepCount}
+          color="accent"
+          height={4}
+          accessibilityLabel={t("onboarding.progress", { stepNumber, stepCount })}
+        />
+      </View>
+    </View>
+  );
+  const footer = (
+    <>
+      {isFirstStep && <Button variant="link" label={t("onboarding.signOut")} onPress={auth.signOut} />}
+      <Button label={NEXT_LABELS[step] ?? t("common.continue")} onPress={goToNextStep} />
+    </>
+  );
+
+  return (
+    <Screen key={step} header={header} footer={footer}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="largeTitle">
+          {t(`onboarding.steps.${step}.title`)}
+        </Text>
+        <Text color="secondaryText">{t(`onboarding.steps.${step}.subtitle`)}</Text>
+      </View>
+      <StepContent step={step} form={form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  backButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  progress: { flex: 1, marginLeft: spacing.sm, marginRight: MIN_TOUCH_SIZE + spacing.sm },
+  titles: { gap: spacing.sm, marginBottom: spacing.md },
+});
