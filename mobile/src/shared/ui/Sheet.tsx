@@ -4,14 +4,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode,useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../i18n";
+import { useServices } from "../services";
 import { ContainerContext } from "./containerContext";
 import { IconButton } from "./IconButton";
-import { useHardwareBack } from "./navigation";
+import { confirmDiscard, useHardwareBack } from "./navigation";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
@@ -26,20 +27,38 @@ interface SheetProps {
   onClose: () => void;
   /** A full-height sheet gives `children` no padding or scrolling: they hold a bottom-sheet list of their own. */
   isFullHeight?: boolean;
+  /** Turns off closing by gesture, and makes the close and back buttons ask first. */
+  hasUnsavedChanges?: boolean;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: "none" }): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isFullHeight = false,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyleSheet();
+  const { dialogs } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useEffect(() => modalRef.current?.present(), []);
-  useHardwareBack(onClose);
+  useHardwareBack(requestClose);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard(dialogs))) onClose();
+  }
 
   // The library also reports the dismissal that follows unmounting, when the caller may have opened another sheet.
   function handleDismiss(): void {
@@ -58,7 +77,7 @@ export function Sheet({ title, subtitle, onClose, isFullHeight = false, children
           </Text>
         ) : null}
       </View>
-      <IconButton icon="close" label={t("common.close")} color="secondaryText" onPress={onClose} />
+      <IconButton icon="close" label={t("common.close")} color="secondaryText" onPress={requestClose} />
     </View>
   );
 
@@ -73,7 +92,8 @@ export function Sheet({ title, subtitle, onClose, isFullHeight = false, children
       keyboardBehavior={isFullHeight ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? InertBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
       onDismiss={handleDismiss}
