@@ -1,11 +1,30 @@
+export { calculateStreak } from "./model/calculateStreak";
+export { findJumpReference, JUMP_DAY_COUNT } from "./model/findJumpReference";
+export { formatArrival } from "./model/formatArrival";
+export { formatWeightChange } from "./model/formatWeightChange";
+export {
+  calculatePlannedWeightKg,
+  getPaceStatus,
+  GOAL_DIRECTIONS,
+  MAINTAIN_MARGIN_KG,
+  PLAN_MARGIN_KG,
+  type PaceStatus,
+} from "./model/pace";
+export { calculateMeanReading, findLatestReading, type Reading } from "./model/readings";
+export { createRestartAnsweredStore, isRestartOfferDue } from "./model/restartOffer";
+export { summarizeProgress, type WeightProgress } from "./model/summarizeProgress";
+export {
+  calculateRecentAverage,
+  calculateSmoothedWeight,
+  calculateTrendKg,
+  getCurrentWeightKg,
+  RECENT_AVERAGE_DAY_COUNT,
+} from "./model/trend";
 export {
   createWeighInStore,
+  listWeighInsBetween,
   selectAllWeighIns,
   selectRecentWeighIns,
   selectWeighIn,
   type WeighIn,
 } from "./model/weighInStore";
-export { calculateStreak } from "./model/calculateStreak";
-export { calculatePlannedWeightKg, getPaceStatus, type PaceStatus } from "./model/pace";
-export { findLatestReading, type Reading } from "./model/readings";
-export { calculateRecentAverage, calculateTrendKg, getCurrentWeightKg } from "./model/trend";

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
 import { sumBy } from "@/shared/lib/numbers";
 
 /** The fields of a weigh-in that the rules read. Every list of readings is oldest first, with one for each date. */
@@ -37,4 +37,10 @@ export function findLatestReading(readings: readonly Reading[], date: CalendarDa
 /** `readings` must not be empty. */
 export function calculateMeanKg(readings: readonly Reading[]): number {
   return sumBy(readings, reading => reading.weightKg) / readings.length;
+}
+
+/** Returns the mean weight at the mean date. `readings` must not be empty. */
+export function calculateMeanReading(readings: readonly Reading[]): Reading {
+  const meanDayIndex = sumBy(readings, reading => toDayIndex(reading.date)) / readings.length;
+  return { date: fromDayIndex(Math.round(meanDayIndex)), weightKg: calculateMeanKg(readings) };
 }

@@ -1,10 +1,15 @@
-import { addDays, type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
-import { sumBy } from "@/shared/lib/numbers";
+import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
 
-import { calculateMeanKg, findLatestReading, listReadingsInWindow, type Reading } from "./readings";
+import {
+  calculateMeanKg,
+  calculateMeanReading,
+  findLatestReading,
+  listReadingsInWindow,
+  type Reading,
+} from "./readings";
 
 const TREND_DAY_COUNT = 7;
-const RECENT_AVERAGE_DAY_COUNT = 28;
+export const RECENT_AVERAGE_DAY_COUNT = 28;
 const MIN_READING_COUNT = 3;
 
 /** Returns the mean of the 7 calendar days that end on `date`, or null when they hold fewer than 3 readings. */
@@ -47,7 +52,16 @@ export function countMissingTrendReadings(weighIns: readonly Reading[], date: Ca
  */
 export function calculateRecentAverage(weighIns: readonly Reading[], date: CalendarDate): Reading | null {
   const readings = listReadingsInWindow(weighIns, date, RECENT_AVERAGE_DAY_COUNT).slice(-MIN_READING_COUNT);
-  if (readings.length < MIN_READING_COUNT) return null;
-  const meanDayIndex = sumBy(readings, reading => toDayIndex(reading.date)) / readings.length;
-  return { date: fromDayIndex(Math.round(meanDayIndex)), weightKg: calculateMeanKg(readings) };
+  return readings.length < MIN_READING_COUNT ? null : calculateMeanReading(readings);
+}
+
+/** Returns the trend on `date`, else the recent average, else null. */
+export function calculateSmoothedWeight(
+  weighIns: readonly Reading[],
+  date: CalendarDate,
+): (Reading & { kind: "trend" | "average" }) | null {
+  const trendKg = calculateTrendKg(weighIns, date);
+  if (trendKg !== null) return { kind: "trend", date, weightKg: trendKg };
+  const average = calculateRecentAverage(weighIns, date);
+  return average === null ? null : { kind: "average", ...average };
 }

@@ -39,6 +39,19 @@ export function selectWeighIn(state: CollectionState<WeighIn>, date: CalendarDat
   return state.getPartition(getYear(date)).find(weighIn => weighIn.date === date) ?? null;
 }
 
+/** Returns the weigh-ins from `startDate` to `endDate` inclusive, oldest first. It reads only those years. */
+export function listWeighInsBetween(
+  state: CollectionState<WeighIn>,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): WeighIn[] {
+  return state
+    .listPartitionNames()
+    .filter(year => year >= getYear(startDate) && year <= getYear(endDate))
+    .flatMap(state.getPartition)
+    .filter(({ date }) => date >= startDate && date <= endDate);
+}
+
 /** Returns the whole history, oldest first. */
 export const selectAllWeighIns = memoizeSelector(listAllItems<WeighIn>);
 

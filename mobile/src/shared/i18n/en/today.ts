@@ -1,1 +1,42 @@
-export const today = {} as const;
+export const today = {
+  settings: "Settings",
+  streak_one: "1 day",
+  streak_other: "{{count}} days",
+  streakLabel: "Weigh-in streak: {{streak}}",
+  actions: { photos: "Photos", photosLabel: "Take photos", scanMeal: "Scan meal", lockedHint: "Needs a subscription" },
+  banner: {
+    hint: "Opens your weight chart",
+    firstTitle: "Start with a weigh-in",
+    firstMessage: "Tap Weigh in to log today’s weight. Three weigh-ins show where you’re heading.",
+    missingReadings_one: "1 more daily weigh-in starts your 7-day trend.",
+    missingReadings_other: "{{count}} more daily weigh-ins start your 7-day trend.",
+    weeklyNote: "Weighing in weekly? You’ll see an average after three.",
+    notWeighed: "Not yet",
+    toGoal: "To goal",
+    fromGoal: "From goal",
+    range: "Your range",
+  },
+  estimate: {
+    trend: "7-day trend",
+    average: "Average of your last 3 weigh-ins",
+    reading: "Latest weigh-in",
+    startWeight: "Starting weight",
+  },
+  reason: {
+    ahead: "{{distance}} ahead of plan",
+    behind: "{{distance}} behind plan",
+    onPlan: "right on plan",
+    nearPlan: "within {{distance}} of plan",
+    rising: "up {{distance}} in the last 7 days",
+    falling: "down {{distance}} in the last 7 days",
+    aboveGoal: "{{distance}} above your goal",
+    belowGoal: "{{distance}} below your goal",
+    nearGoal: "within {{distance}} of your goal",
+    reached: "your goal was {{weight}}",
+  },
+  restart: {
+    title: "Fine-tune your plan",
+    message: "Your plan began from one weight, and weight swings from day to day. Your trend is a steadier start.",
+    dismiss: "Keep my plan",
+  },
+} as const;

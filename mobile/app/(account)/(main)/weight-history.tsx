@@ -1,0 +1,1 @@
+export { WeightHistoryScreen as default } from "@/features/record-weigh-in";

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useRef } from "react";
+
+import { useWeightUnit } from "@/entities/profile";
+import { createWeighInStore, type Reading, selectWeighIn } from "@/entities/weight";
+import { useAccountStores } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import { formatWeight } from "@/shared/lib/weightUnits";
+import { useServices } from "@/shared/services";
+import { showToast, useRunSave } from "@/shared/ui";
+
+import { getSaveConfirmation } from "./getSaveConfirmation";
+import { useCheckInHistory } from "./useCheckInHistory";
+
+/** Returns a function that confirms and stores an entry. It ignores calls during a confirmation and after a save. */
+export function useSaveWeighIn(isEditing: boolean, onSaved: () => void): (entry: Reading) => Promise<void> {
+  const { clock, dialogs } = useServices();
+  const store = useAccountStores().getStore(createWeighInStore);
+  const { hasPhoto } = useCheckInHistory();
+  const unit = useWeightUnit();
+  const runSave = useRunSave();
+  const isSubmittedRef = useRef(false);
+
+  async function storeEntry(entry: Reading): Promise<boolean> {
+    const storedWeighIn = selectWeighIn(store.getState(), entry.date);
+    // An unchanged reading keeps its source and its three stored decimals.
+    if (storedWeighIn && formatWeight(storedWeighIn.weightKg, unit) === formatWeight(entry.weightKg, unit)) return true;
+    const confirmation = getSaveConfirmation(store.getState(), entry, { unit, isEditing });
+    if (confirmation !== null && !(await dialogs.requestConfirmation(confirmation))) return false;
+    return runSave(() => store.getState().saveItems([{ ...entry, source: "manual", createdAt: clock.getTimeMs() }]));
+  }
+
+  function showSavedToast({ date, weightKg }: Reading): void {
+    const photosAction = {
+      label: t("weight.pad.addPhotos"),
+      onPress: () => router.navigate({ pathname: "/check-in", params: { date } }),
+    };
+    showToast({
+      message: t("weight.pad.saved", { weight: formatWeight(weightKg, unit) }),
+      action: isEditing || hasPhoto(date) ? undefined : photosAction,
+    });
+  }
+
+  return async entry => {
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
+    if (await storeEntry(entry)) {
+      onSaved();
+      showSavedToast(entry);
+    } else {
+      isSubmittedRef.current = false;
+    }
+  };
+}

@@ -1,0 +1,85 @@
+import { useState } from "react";
+
+import { usePlans, useWeightUnit } from "@/entities/profile";
+import { getCheckInLockReason, useRunWhenUnlocked } from "@/entities/subscription";
+import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { useAccountStore } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import {
+  formatWeight,
+  formatWeightValue,
+  MAX_WEIGHT_KG,
+  MIN_WEIGHT_KG,
+  type WeightUnit,
+} from "@/shared/lib/weightUnits";
+import { useCurrentDate, useServices } from "@/shared/services";
+import { useUnsavedChangesGuard } from "@/shared/ui";
+
+import { getPadPrefill } from "./getPadPrefill";
+import { applyPadKey, parsePadWeightKg } from "./padInput";
+import { useCheckInHistory } from "./useCheckInHistory";
+import { useDeleteWeighIn } from "./useDeleteWeighIn";
+import { useSaveWeighIn } from "./useSaveWeighIn";
+
+interface WeighInPadState {
+  date: CalendarDate;
+  text: string;
+  unit: WeightUnit;
+  hint: string;
+  error: string | null;
+  selectDate: (date: CalendarDate) => void;
+  pressKey: (key: string) => void;
+  submitEntry: () => void;
+  deleteEntry: () => void;
+}
+
+/** `editedDate` is the date of the stored reading to edit, or null for a new weigh-in. */
+export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState {
+  const { haptics } = useServices();
+  const unit = useWeightUnit();
+  const currentDate = useCurrentDate();
+  const weighInState = useAccountStore(createWeighInStore, state => state);
+  // Null follows the clock, so that a pad left open overnight saves to the new day.
+  const [selectedDate, selectDate] = useState(editedDate);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const leavePad = useUnsavedChangesGuard(Boolean(typedText));
+  const saveWeighIn = useSaveWeighIn(editedDate !== null, leavePad);
+  const deleteWeighIn = useDeleteWeighIn();
+  const runWhenUnlocked = useRunWhenUnlocked();
+
+  const date = selectedDate ?? currentDate;
+  const lockReason = getCheckInLockReason(useCheckInHistory(), date);
+  const prefill = getPadPrefill(weighInState, usePlans(), { date, currentDate });
+  const prefillText = formatWeightValue(prefill.weightKg, unit);
+  const text = typedText ?? prefillText;
+
+  function getHint(): string {
+    if (lockReason !== null) return t("weight.pad.lockedDate");
+    return typedText === null ? t(`weight.pad.prefill.${prefill.source}`) : "";
+  }
+
+  function pressKey(key: string): void {
+    haptics.playSelection();
+    setError(null);
+    setTypedText(previousText => applyPadKey(previousText, prefillText, key));
+  }
+
+  function submitEntry(): void {
+    const weightKg = parsePadWeightKg(text, unit);
+    if (weightKg === null) {
+      const limits = { minimum: formatWeightValue(MIN_WEIGHT_KG, unit), maximum: formatWeight(MAX_WEIGHT_KG, unit) };
+      setError(t("weight.pad.outOfRange", limits));
+    } else {
+      runWhenUnlocked(lockReason, () => void saveWeighIn({ date, weightKg }));
+    }
+  }
+
+  function deleteEntry(): void {
+    const weighIn = selectWeighIn(weighInState, date);
+    if (weighIn !== null && deleteWeighIn(weighIn)) leavePad();
+  }
+
+  return { date, text, unit, hint: getHint(), error, selectDate, pressKey, submitEntry, deleteEntry };
+}
