@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied, including all of emailCodes, joinCodes, purchases and rateLimits.
+// Whatever is not allowed here is denied, including the server's internal collections.
 // Cloud Functions use the Admin SDK, to which these rules do not apply. Limits mirror packages/contracts.
 service cloud.firestore {
   match /databases/{database}/documents {

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 
 import { getSharedDayId } from "@steadyplate/contracts/groups";
-import { Timestamp, type DocumentReference, type Transaction } from "firebase-admin/firestore";
+import { type DocumentReference, Timestamp, type Transaction } from "firebase-admin/firestore";
 
 import { createMembershipData } from "../../src/features/groups/createMembershipData";
 import { getGroupReference, getMembershipReference, readGroup } from "../../src/features/groups/groupDocuments";

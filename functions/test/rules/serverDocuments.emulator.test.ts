@@ -7,14 +7,20 @@ describe.each([
   testAccessMatrix({ path, data, actors: BASIC_ACTORS, allowedActors: { get: ["owner"] } });
 });
 
-describe.each(["emailCodes", "joinCodes", "purchases", "rateLimits", "users", "users/owner/unlisted", "unlisted"])(
-  "%s",
-  collectionPath => {
-    testAccessMatrix({
-      path: `${collectionPath}/owner`,
-      data: { userId: "owner" },
-      actors: BASIC_ACTORS,
-      allowedActors: {},
-    });
-  },
-);
+describe.each([
+  "emailCodes",
+  "joinCodes",
+  "purchases",
+  "rateLimits",
+  "storeAccounts",
+  "users",
+  "users/owner/unlisted",
+  "unlisted",
+])("%s", collectionPath => {
+  testAccessMatrix({
+    path: `${collectionPath}/owner`,
+    data: { userId: "owner" },
+    actors: BASIC_ACTORS,
+    allowedActors: {},
+  });
+});

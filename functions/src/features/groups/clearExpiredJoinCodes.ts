@@ -1,4 +1,4 @@
-import { type Firestore, type QueryDocumentSnapshot,Timestamp } from "firebase-admin/firestore";
+import { type Firestore, type QueryDocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { getGroupReference, readGroup } from "./groupDocuments";

@@ -4,15 +4,15 @@ import { Timestamp } from "firebase-admin/firestore";
 import type { CoreServices } from "../../shared/coreServices";
 import { createMembershipData } from "./createMembershipData";
 import { getMembershipReference } from "./groupDocuments";
-import { assertBelowGroupLimit } from "./groupGuards";
+import { assertBelowGroupLimit, runJoinTransaction } from "./groupLimit";
 import { reserveJoinCode } from "./joinCodes";
 
 export function createGroup(services: CoreServices, userId: string, request: CreateGroupRequest): Promise<Invitation> {
   const { firestore, clock } = services;
   const groupReference = firestore.collection("groups").doc();
 
-  return firestore.runTransaction(async transaction => {
-    await assertBelowGroupLimit(transaction, firestore, userId);
+  return runJoinTransaction(services, userId, async transaction => {
+    await assertBelowGroupLimit(firestore, userId);
     const invitation = await reserveJoinCode(services, transaction, groupReference.id);
     const currentTimeMs = clock.getTimeMs();
     transaction.create(groupReference, {

@@ -1,5 +1,5 @@
 import type { MemberProfile, MembershipDocument } from "@steadyplate/contracts/groups";
-import { type DocumentData,Timestamp } from "firebase-admin/firestore";
+import { type DocumentData, Timestamp } from "firebase-admin/firestore";
 
 /** Returns the document of a new member, who shares their weight with nobody. */
 export function createMembershipData(

@@ -1,13 +1,9 @@
-import {
-  type MembershipDocument,
-  membershipDocumentSchema,
-  type RemoveGroupMemberRequest,
-} from "@steadyplate/contracts/groups";
+import type { MembershipDocument, RemoveGroupMemberRequest } from "@steadyplate/contracts/groups";
 import { type DocumentReference, FieldValue, type Firestore, type Transaction } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { deleteQueryResults } from "./deleteQueryResults";
-import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
+import { getGroupReference, getMembershipReference, readGroup, readMembership } from "./groupDocuments";
 import { createGroupError, readOwnedGroup } from "./groupGuards";
 import { getJoinCodeReference, replaceJoinCode } from "./joinCodes";
 
@@ -16,9 +12,12 @@ type MembershipsByUserId = Map<string, MembershipDocument>;
 async function readMemberships(
   transaction: Transaction,
   groupReference: DocumentReference,
+  memberIds: string[],
 ): Promise<MembershipsByUserId> {
-  const { docs } = await transaction.get(groupReference.collection("memberships"));
-  return new Map(docs.map(snapshot => [snapshot.id, membershipDocumentSchema.parse(snapshot.data())]));
+  const entries = memberIds.map(
+    async memberId => [memberId, await readMembership(transaction, groupReference, memberId)] as const,
+  );
+  return new Map(await Promise.all(entries));
 }
 
 /** Deletes the membership of `userId` and ends weight sharing in both directions. */
@@ -54,7 +53,7 @@ export async function leaveGroup(firestore: Firestore, userId: string, groupId: 
   await firestore.runTransaction(async transaction => {
     const group = await readGroup(transaction, groupReference);
     if (!group?.memberIds.includes(userId)) return;
-    const memberships = await readMemberships(transaction, groupReference);
+    const memberships = await readMemberships(transaction, groupReference, group.memberIds);
     deleteMembership(transaction, groupReference, memberships, userId);
 
     const successorId = group.memberIds.find(memberId => memberId !== userId);
@@ -85,7 +84,7 @@ export async function removeGroupMember(
   await services.firestore.runTransaction(async transaction => {
     const group = await readOwnedGroup(transaction, groupReference, userId);
     if (!group.memberIds.includes(memberId)) return;
-    const memberships = await readMemberships(transaction, groupReference);
+    const memberships = await readMemberships(transaction, groupReference, group.memberIds);
     await replaceJoinCode(services, transaction, groupId, group.code);
     deleteMembership(transaction, groupReference, memberships, memberId);
     transaction.update(groupReference, { memberIds: FieldValue.arrayRemove(memberId) });

@@ -1,26 +1,11 @@
-import { type GroupDocument, type GroupErrorReason,MAX_GROUPS_PER_USER } from "@steadyplate/contracts/groups";
-import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
-import { type FunctionsErrorCode,HttpsError } from "firebase-functions/https";
+import type { GroupDocument, GroupErrorReason } from "@steadyplate/contracts/groups";
+import type { DocumentReference, Transaction } from "firebase-admin/firestore";
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 
-import { queryUserGroups, readGroup, readMembership } from "./groupDocuments";
+import { readGroup, readMembership } from "./groupDocuments";
 
 export function createGroupError(code: FunctionsErrorCode, reason: GroupErrorReason, message: string): HttpsError {
   return new HttpsError(code, message, { reason });
-}
-
-export async function assertBelowGroupLimit(
-  transaction: Transaction,
-  firestore: Firestore,
-  userId: string,
-): Promise<void> {
-  const userGroups = await transaction.get(queryUserGroups(firestore, userId).select());
-  if (userGroups.size >= MAX_GROUPS_PER_USER) {
-    throw createGroupError(
-      "failed-precondition",
-      "tooManyGroups",
-      `Caller is in ${MAX_GROUPS_PER_USER} groups already`,
-    );
-  }
 }
 
 /** Returns the group, or throws unless `userId` has its owner role. A missing group is not revealed. */

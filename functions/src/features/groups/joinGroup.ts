@@ -8,10 +8,11 @@ import { millisecondsInHour } from "date-fns/constants";
 import type { HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { consumeRateLimit, type RateLimit,releaseRateLimit } from "../../shared/rateLimit";
+import { consumeRateLimit, type RateLimit, releaseRateLimit } from "../../shared/rateLimit";
 import { createMembershipData } from "./createMembershipData";
 import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
-import { assertBelowGroupLimit, createGroupError } from "./groupGuards";
+import { createGroupError } from "./groupGuards";
+import { assertBelowGroupLimit, runJoinTransaction } from "./groupLimit";
 import { getJoinCodeReference, joinCodeDocumentSchema } from "./joinCodes";
 
 const WRONG_CODE_LIMIT: RateLimit = {
@@ -20,9 +21,6 @@ const WRONG_CODE_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
   reason: "tooManyAttempts" satisfies GroupErrorReason,
 };
-
-/** Parallel joins contend for the group document, so one join can be aborted once for every other joiner. */
-const TRANSACTION_OPTIONS = { maxAttempts: MAX_MEMBER_COUNTS.group };
 
 function createCodeNotFoundError(): HttpsError {
   return createGroupError("not-found", "codeNotFound", "code matches no group");
@@ -42,7 +40,7 @@ export async function joinGroup(services: CoreServices, userId: string, request:
   const groupId = await findGroupId(services, userId, request.code);
   const groupReference = getGroupReference(firestore, groupId);
 
-  await firestore.runTransaction(async transaction => {
+  await runJoinTransaction(services, userId, async transaction => {
     const group = await readGroup(transaction, groupReference);
     // The code may have been revoked since the lookup.
     if (group?.code !== request.code) throw createCodeNotFoundError();
@@ -60,13 +58,13 @@ export async function joinGroup(services: CoreServices, userId: string, request:
         `A ${group.kind} holds at most ${maxMemberCount} members`,
       );
     }
-    await assertBelowGroupLimit(transaction, firestore, userId);
+    await assertBelowGroupLimit(firestore, userId);
 
     transaction.update(groupReference, { memberIds: [...group.memberIds, userId] });
     transaction.create(
       getMembershipReference(groupReference, userId),
       createMembershipData(request, "member", currentTimeMs),
     );
-  }, TRANSACTION_OPTIONS);
+  });
   return { groupId };
 }

@@ -1,7 +1,13 @@
 import { getSharedDayId, groupDocumentSchema } from "@steadyplate/contracts/groups";
 import { isCheckInDue, type NudgeErrorReason } from "@steadyplate/contracts/nudges";
-import { Timestamp, type DocumentReference, type Firestore, type Transaction } from "firebase-admin/firestore";
-import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  Timestamp,
+  type Transaction,
+} from "firebase-admin/firestore";
+import { type FunctionsErrorCode,HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { getLocalDate } from "../../shared/getLocalDate";
@@ -11,16 +17,21 @@ function createNudgeError(code: FunctionsErrorCode, reason: NudgeErrorReason, me
   return new HttpsError(code, message, { reason });
 }
 
+/** The query takes no locks. Its matches are read again in `transaction`, so that neither user can leave meanwhile. */
 async function findCommonGroups(
   transaction: Transaction,
   firestore: Firestore,
   fromUserId: string,
   toUserId: string,
 ): Promise<DocumentReference[]> {
-  const { docs } = await transaction.get(queryUserGroups(firestore, fromUserId));
-  return docs
-    .filter(snapshot => groupDocumentSchema.parse(snapshot.data()).memberIds.includes(toUserId))
-    .map(snapshot => snapshot.ref);
+  function hasBothUsers(snapshot: DocumentSnapshot): boolean {
+    const memberIds = groupDocumentSchema.optional().parse(snapshot.data())?.memberIds ?? [];
+    return memberIds.includes(fromUserId) && memberIds.includes(toUserId);
+  }
+
+  const { docs } = await queryUserGroups(firestore, fromUserId).get();
+  const lockedGroups = await Promise.all(docs.filter(hasBothUsers).map(snapshot => transaction.get(snapshot.ref)));
+  return lockedGroups.filter(hasBothUsers).map(snapshot => snapshot.ref);
 }
 
 /** Every group that the two users have in common is checked, because a phone updates its groups one at a time. */
