@@ -4,6 +4,7 @@ import { createFakeAuth } from "./fakes/createFakeAuth";
 import { createFakeCloudFunctions } from "./fakes/createFakeCloudFunctions";
 import { createFakeFileServices } from "./fakes/createFakeFileServices";
 import { createFakeNotifications } from "./fakes/createFakeNotifications";
+import { createFakeSubscriptionSource } from "./fakes/createFakeSubscriptionSource";
 import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
 import { createFakeDeviceAuth, createFakeScreenPrivacy } from "./fakes/deviceSecurityFakes";
 import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
@@ -40,6 +41,7 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     screenPrivacy: createFakeScreenPrivacy(),
     network,
     storageProvider: createMemoryStorageProvider(),
+    subscriptionSource: createFakeSubscriptionSource(),
     systemAppearance: createCallRecorder("setColorScheme"),
   };
 }

@@ -4,6 +4,7 @@ import type { Firestore } from "firebase/firestore";
 import { createCrashReporter } from "@/shared/adapters/createCrashReporter";
 import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunctions";
 import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
+import { createSubscriptionSource } from "@/shared/adapters/firebase/createSubscriptionSource";
 import type { RemoteServices, RuntimeServices } from "@/shared/services/services";
 
 import { openDeviceStorage } from "../openDeviceStorage";
@@ -15,13 +16,14 @@ interface RemoteEndpoints {
 }
 
 export function createRemoteServices(endpoints: RemoteEndpoints, { storageProvider }: RuntimeServices): RemoteServices {
-  const { firebaseAuth, functionsUrl } = endpoints;
+  const { firebaseAuth, firestore, functionsUrl } = endpoints;
   // Crash reports carry no ID token, so they cannot be linked to an account.
   const crashReporter = createCrashReporter(createCloudFunctions(functionsUrl, { getIdToken: async () => null }));
   const auth = createFirebaseAuth(firebaseAuth, openDeviceStorage({ storageProvider, crashReporter }));
   return {
     auth,
     cloudFunctions: createCloudFunctions(functionsUrl, auth),
+    subscriptionSource: createSubscriptionSource(firestore, crashReporter),
     crashReporter,
   };
 }

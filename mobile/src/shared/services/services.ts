@@ -8,6 +8,7 @@ import type { FileSharing, Images, TemporaryFiles } from "./files";
 import type { Notifications } from "./notifications";
 import type { PhotoStore } from "./photoStore";
 import type { StorageProvider } from "./storageProvider";
+import type { SubscriptionSource } from "./subscriptionSource";
 import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
 import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
 
@@ -16,6 +17,7 @@ export interface RemoteServices {
   auth: Auth;
   cloudFunctions: CloudFunctions;
   crashReporter: CrashReporter;
+  subscriptionSource: SubscriptionSource;
 }
 
 /** Services of the Expo runtime. */
