@@ -3,6 +3,8 @@ import { createFoodCatalog } from "@steadyplate/food-catalog";
 import { createFakeAuth } from "./fakes/createFakeAuth";
 import { createFakeCloudFunctions } from "./fakes/createFakeCloudFunctions";
 import { createFakeFileServices } from "./fakes/createFakeFileServices";
+import { createFakeHealthStore } from "./fakes/createFakeHealthStore";
+import { createFakeHomeWidget } from "./fakes/createFakeHomeWidget";
 import { createFakeNotifications } from "./fakes/createFakeNotifications";
 import { createFakeSubscriptionSource } from "./fakes/createFakeSubscriptionSource";
 import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
@@ -34,6 +36,8 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     externalLinks: createCallRecorder("openUrl", "openAppSettings"),
     foodCatalog,
     haptics: createCallRecorder("playSelection", "playSuccess"),
+    healthStore: createFakeHealthStore(),
+    homeWidget: createFakeHomeWidget(),
     idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
     notifications: createFakeNotifications(),
     ...createFakeFileServices(),

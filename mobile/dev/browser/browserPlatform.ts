@@ -6,7 +6,9 @@ import type { DeviceServices } from "@/shared/services/services";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserDeviceAuth, browserScreenPrivacy } from "./browserDeviceSecurity";
 import { browserFileSharing, browserTemporaryFiles } from "./browserFiles";
+import { browserHomeWidget } from "./browserHomeWidget";
 import { browserNetwork } from "./browserNetwork";
+import { createBrowserHealthStore } from "./createBrowserHealthStore";
 import { createBrowserNotifications } from "./createBrowserNotifications";
 import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
 
@@ -25,6 +27,8 @@ export function createDeviceServices(): DeviceServices {
     notifications: createBrowserNotifications(),
     deviceAuth: browserDeviceAuth,
     fileSharing: browserFileSharing,
+    healthStore: createBrowserHealthStore(),
+    homeWidget: browserHomeWidget,
     photoStore: createBrowserPhotoStore(),
     screenPrivacy: browserScreenPrivacy,
     temporaryFiles: browserTemporaryFiles,

@@ -9,9 +9,11 @@ import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
 import { QueryProvider } from "../providers/QueryProvider";
 import { ScreenStack } from "./ScreenStack";
+import { useClearDeviceOnSignOut } from "./useClearDeviceOnSignOut";
 
 export function RootNavigator(): ReactNode {
   const user = useCurrentUser();
+  useClearDeviceOnSignOut();
   return (
     <GestureHandlerRootView>
       <AppearanceProvider>

@@ -5,6 +5,8 @@ import type { Auth } from "./auth";
 import type { CloudFunctions } from "./cloudFunctions";
 import type { DeviceAuth, ScreenPrivacy } from "./deviceSecurity";
 import type { FileSharing, Images, TemporaryFiles } from "./files";
+import type { HealthStore } from "./healthStore";
+import type { HomeWidget } from "./homeWidget";
 import type { Notifications } from "./notifications";
 import type { PhotoStore } from "./photoStore";
 import type { StorageProvider } from "./storageProvider";
@@ -40,6 +42,8 @@ export interface DeviceServices {
   notifications: Notifications;
   deviceAuth: DeviceAuth;
   fileSharing: FileSharing;
+  healthStore: HealthStore;
+  homeWidget: HomeWidget;
   photoStore: PhotoStore;
   screenPrivacy: ScreenPrivacy;
   temporaryFiles: TemporaryFiles;

@@ -1,0 +1,2 @@
+export { AboutScreen } from "./ui/AboutScreen";
+export { LegalScreen } from "./ui/LegalScreen";
