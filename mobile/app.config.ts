@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "com.steadyplate.app";
 const CAMERA_PURPOSE = "Steadyplate uses the camera to photograph meals, scan barcodes and take progress photos.";
+const WIDGET = { name: "WeightWidget", description: "Today’s weight, trend and streak." };
 
 const config: ExpoConfig = {
   name: "Steadyplate",
@@ -16,7 +17,13 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#111827" },
-    permissions: ["android.permission.health.READ_WEIGHT", "android.permission.health.WRITE_WEIGHT"],
+    permissions: [
+      "android.permission.health.READ_WEIGHT",
+      "android.permission.health.WRITE_WEIGHT",
+      "android.permission.POST_NOTIFICATIONS",
+      // Without this permission, Android 12 and later can delay a reminder.
+      "android.permission.SCHEDULE_EXACT_ALARM",
+    ],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -46,6 +53,60 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-local-authentication", { faceIDPermission: "Steadyplate uses Face ID to unlock your progress photos." }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#FF6B35" }],
+    "expo-background-task",
+    [
+      "@kingstinct/react-native-healthkit",
+      {
+        NSHealthShareUsageDescription:
+          "Steadyplate reads your weight from other apps and scales to fill mornings you missed.",
+        NSHealthUpdateUsageDescription: "Steadyplate saves your weigh-ins to Health.",
+        background: false,
+      },
+    ],
+    "react-native-health-connect",
+    // The Health Connect client requires API level 26.
+    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: "Weight",
+            ios: {
+              supportedFamilies: [
+                "systemSmall",
+                "systemMedium",
+                "accessoryCircular",
+                "accessoryRectangular",
+                "accessoryInline",
+              ],
+            },
+          },
+        ],
+      },
+    ],
+    [
+      "react-native-android-widget",
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: "Weight",
+            minWidth: "110dp",
+            minHeight: "110dp",
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            // A fixed height keeps the light and dark bitmaps within the memory limit of RemoteViews.
+            resizeMode: "horizontal",
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
   ],
 };
 

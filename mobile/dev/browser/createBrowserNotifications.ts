@@ -6,6 +6,7 @@ const PERMISSION_KEY = "dev.notificationPermission";
 /** Presents through the Web Notifications API while the tab is open, if the browser allows the site to. */
 export function createBrowserNotifications(): Notifications {
   const timeoutIds = new Map<string, number>();
+  const presented = new Map<string, Notification>();
   const tapListeners = new Set<(route: string) => void>();
 
   async function getPermission(): Promise<NotificationPermission> {
@@ -14,7 +15,10 @@ export function createBrowserNotifications(): Notifications {
 
   async function presentNotification({ id, title, body, route }: LocalNotification): Promise<void> {
     if ((await getPermission()) !== "granted") return;
-    new Notification(title, { body, tag: id }).onclick = () => tapListeners.forEach(listener => listener(route));
+    const notification = new Notification(title, { body, tag: id });
+    notification.onclick = () => tapListeners.forEach(listener => listener(route));
+    notification.onclose = () => presented.delete(id);
+    presented.set(id, notification);
   }
 
   function cancelTimeout(id: string): void {
@@ -37,7 +41,12 @@ export function createBrowserNotifications(): Notifications {
     },
     listScheduledIds: async () => [...timeoutIds.keys()],
     cancelNotification: async id => cancelTimeout(id),
-    clearNotifications: async () => [...timeoutIds.keys()].forEach(cancelTimeout),
+    listPresentedIds: async () => [...presented.keys()],
+    dismissNotification: async id => presented.get(id)?.close(),
+    clearNotifications: async () => {
+      [...timeoutIds.keys()].forEach(cancelTimeout);
+      presented.forEach(notification => notification.close());
+    },
     subscribeToTaps: listener => {
       tapListeners.add(listener);
       return () => void tapListeners.delete(listener);

@@ -19,6 +19,10 @@ export function createFakeNotifications() {
       pendingRoute = route;
       deliverTap();
     },
+    deliverDueNotifications: currentTimeMs => {
+      notifications.presented.push(...notifications.scheduled.filter(({ timeMs }) => timeMs <= currentTimeMs));
+      notifications.scheduled = notifications.scheduled.filter(({ timeMs }) => timeMs > currentTimeMs);
+    },
     getPermission: async () => notifications.permission,
     requestPermission: async () => {
       if (notifications.permission === "undetermined") notifications.permission = notifications.promptResult;
@@ -34,6 +38,8 @@ export function createFakeNotifications() {
     },
     listScheduledIds: async () => notifications.scheduled.map(notification => notification.id),
     cancelNotification: async id => void (notifications.scheduled = omitId(notifications.scheduled, id)),
+    listPresentedIds: async () => notifications.presented.map(notification => notification.id),
+    dismissNotification: async id => void (notifications.presented = omitId(notifications.presented, id)),
     clearNotifications: async () => void Object.assign(notifications, { scheduled: [], presented: [] }),
     subscribeToTaps: listener => {
       tapListener = listener;

@@ -87,6 +87,9 @@ export function createExpoNotifications(): Notifications {
     listScheduledIds: async () =>
       (await ExpoNotifications.getAllScheduledNotificationsAsync()).map(request => request.identifier),
     cancelNotification: id => ExpoNotifications.cancelScheduledNotificationAsync(id),
+    listPresentedIds: async () =>
+      (await ExpoNotifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
+    dismissNotification: id => ExpoNotifications.dismissNotificationAsync(id),
     clearNotifications: async () => {
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();
       await ExpoNotifications.dismissAllNotificationsAsync();

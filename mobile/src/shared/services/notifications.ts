@@ -27,6 +27,8 @@ export interface Notifications {
   scheduleNotification(notification: ScheduledNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancelNotification(id: string): Promise<void>;
+  listPresentedIds(): Promise<string[]>;
+  dismissNotification(id: string): Promise<void>;
   /** Removes every scheduled and every presented notification. */
   clearNotifications(): Promise<void>;
   /** Delivers each tap once, including a tap that preceded the subscription, such as the one that started the app. */

@@ -1,1 +1,8 @@
-export const homeWidget = {} as const;
+export const homeWidget = {
+  weighIn: "Weigh in",
+  signIn: "Sign in",
+  trend: "Trend {{weight}}",
+  noTrend: "No trend yet",
+  streak: "{{count}}-day streak",
+  noStreak: "Start a streak",
+} as const;

@@ -1,0 +1,61 @@
+import { isSubscriptionActive } from "@steadyplate/contracts/subscription";
+
+import { createFoodEntryStore } from "@/entities/food";
+import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
+import { createSubscriptionStore } from "@/entities/subscription";
+import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { type AccountStores, type AccountTask, createTaskRunner } from "@/shared/account";
+import { addDays } from "@/shared/lib/calendarDate";
+import { combineUnsubscribes } from "@/shared/lib/subscriptions";
+import { type Services, subscribeToDateChange, subscribeToForeground } from "@/shared/services";
+
+import { type PlannerInput, planReminders } from "./planReminders";
+import { reconcileReminders } from "./reconcileReminders";
+import { createPermissionStore, createReminderSettingsStore } from "./reminderStores";
+
+/** Reads today, yesterday and the date of the latest save, which can be any date. */
+function listFoodLogTimes(stores: AccountStores, { clock }: Services): number[] {
+  const { getPartition, lastChange } = stores.getStore(createFoodEntryStore).getState();
+  const currentDate = clock.getCurrentDate();
+  const dates = [currentDate, addDays(currentDate, -1), lastChange.savedItems[0]?.date ?? currentDate];
+  return dates.flatMap(getPartition).map(entry => entry.createdAt);
+}
+
+function readPlannerInput(stores: AccountStores, services: Services): PlannerInput {
+  const currentTimeMs = services.clock.getTimeMs();
+  const subscription = stores.getStore(createSubscriptionStore).getState().value;
+  return {
+    settings: stores.getStore(createReminderSettingsStore).getState().value,
+    currentTimeMs,
+    foodLogTimesMs: listFoodLogTimes(stores, services),
+    hasWeighIn: date => selectWeighIn(stores.getStore(createWeighInStore).getState(), date) !== null,
+    hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
+    // A subscription that is not cancelled renews while the app is closed.
+    isSubscriberAt: timeMs =>
+      isSubscriptionActive(subscription, subscription?.renewal === "cancelled" ? timeMs : currentTimeMs),
+  };
+}
+
+export const startReminderScheduling: AccountTask = (stores, services) => {
+  const runner = createTaskRunner(services, async signal => {
+    const permission = await services.notifications.getPermission();
+    stores.getStore(createPermissionStore).setState({ permission });
+    const reminders = permission === "granted" ? planReminders(readPlannerInput(stores, services)) : [];
+    await reconcileReminders(services, reminders, signal);
+  });
+
+  runner.scheduleRun();
+  return combineUnsubscribes(
+    stores.getStore(createReminderSettingsStore).subscribe(runner.scheduleRun),
+    stores.getStore(createWeighInStore).subscribe(runner.scheduleRun),
+    stores.getStore(createProgressPhotoStore).subscribe(runner.scheduleRun),
+    stores.getStore(createFoodEntryStore).subscribe(runner.scheduleRun),
+    stores.getStore(createSubscriptionStore).subscribe(runner.scheduleRun),
+    stores.getStore(createPermissionStore).subscribe((state, previousState) => {
+      if (previousState.isRequesting && !state.isRequesting) runner.scheduleRun();
+    }),
+    subscribeToForeground(services, runner.scheduleRun),
+    subscribeToDateChange(services, runner.scheduleRun),
+    runner.stop,
+  );
+};

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createTestAccount } from "../../../../test/createTestAccount";
+import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+
+const getSwitch = () => screen.getByRole("switch", { name: /Apple Health|Health Connect/ });
+
+async function enableSync(healthStoreFields) {
+  const { services } = createTestAccount({ weights: { "2027-01-06": 70.4 } });
+  const originalFields = { ...services.healthStore };
+  Object.assign(services.healthStore, healthStoreFields);
+  await renderApp(services, "/settings");
+  fireEvent(getSwitch(), "valueChange", true);
+  await advanceTimers();
+  return {
+    ...services,
+    restoreHealthStore: () => Object.assign(services.healthStore, originalFields, { access: "granted" }),
+  };
+}
+
+test("turning sync on writes the existing weigh-ins", async () => {
+  const { healthStore } = await enableSync();
+  expect(getSwitch()).toBeChecked();
+  expect(healthStore.samples).toMatchObject([{ weightKg: 70.4 }]);
+});
+
+test("shows progress during a write", async () => {
+  await enableSync({ writeSamples: () => new Promise(() => undefined) });
+  expect(screen.getByText("Saving 1 weigh-in…")).toBeOnTheScreen();
+});
+
+test.each([
+  ["healthKit", "denied", /isn’t allowed to save weight/],
+  ["healthConnect", "denied", /isn’t allowed to read and write weight/],
+  ["healthConnect", "unavailable", /Health Connect isn’t available/],
+  ["healthConnect", "updateRequired", /Install or update Health Connect/],
+])("with %s %s, the switch turns off with an explanation", async (provider, promptResult, expectedMessage) => {
+  await enableSync({ provider, promptResult });
+  expect(getSwitch()).not.toBeChecked();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test("a denial links to the health store's settings", async () => {
+  const { healthStore } = await enableSync({ promptResult: "denied" });
+  await pressControl("Open Apple Health");
+  expect(healthStore.settingsOpenCount).toBe(1);
+});
+
+test("the switch turns off with an explanation when access is revoked later", async () => {
+  const { appLifecycle, healthStore } = await enableSync();
+  act(() => appLifecycle.setState("background"));
+  healthStore.access = "denied";
+  act(() => appLifecycle.setState("active"));
+  await advanceTimers();
+  expect(getSwitch()).not.toBeChecked();
+  expect(screen.getByText(/Sync is off because/)).toBeOnTheScreen();
+});
+
+test("explains an empty first read, which can be a hidden denial", async () => {
+  await enableSync();
+  expect(screen.getByText(/No readings from other apps/)).toBeOnTheScreen();
+});
+
+test("a failed write can be retried from the row", async () => {
+  const { healthStore, restoreHealthStore } = await enableSync({
+    writeSamples: () => Promise.reject(new Error("Write failed")),
+  });
+  expect(screen.getByText(/The last sync didn’t finish/)).toBeOnTheScreen();
+  restoreHealthStore();
+  await pressControl("Try again");
+  expect(healthStore.samples).toHaveLength(1);
+  expect(screen.queryByText(/The last sync didn’t finish/)).toBeNull();
+});

@@ -1,0 +1,2 @@
+export { startHealthSync } from "./model/startHealthSync";
+export { HealthSyncRow } from "./ui/HealthSyncRow";

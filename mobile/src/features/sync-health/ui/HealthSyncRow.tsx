@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "@/shared/i18n";
+import { formatNumber } from "@/shared/lib/numbers";
+import { useServices } from "@/shared/services";
+import { spacing, SwitchRow } from "@/shared/ui";
+
+import { useHealthSync } from "../model/useHealthSync";
+import { HealthNotice } from "./HealthNotice";
+
+export function HealthSyncRow(): ReactNode {
+  const { provider } = useServices().healthStore;
+  const { isOn, isRequesting, pendingCount, problem, setOn, openHealthSettings } = useHealthSync();
+  const progress = t("health.progress", { count: pendingCount, formattedCount: formatNumber(pendingCount) });
+  return (
+    <View>
+      <SwitchRow
+        icon="heart-outline"
+        title={t(`health.names.${provider}`)}
+        detail={pendingCount > 0 ? progress : t("health.detail")}
+        isOn={isOn}
+        isDisabled={isRequesting}
+        onChange={setOn}
+      />
+      {problem !== null && (
+        <View style={styles.notice}>
+          <HealthNotice
+            provider={provider}
+            problem={problem}
+            onOpenSettings={openHealthSettings}
+            onRetry={() => setOn(true)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md } });

@@ -1,0 +1,1 @@
+export { startWidgetUpdates } from "./model/startWidgetUpdates";
