@@ -1,2 +1,50 @@
-export { MEAL_SLOTS, type Food, type FoodEntry, type FoodItem, type MealSlot } from "./model/foodSchemas";
-export { createFoodEntryStore, createOwnFoodStore } from "./model/foodStores";
+export { convertCatalogFood, getCatalogFoodId } from "./model/catalogFoods";
+export {
+  applyFoodCorrection,
+  copyLoggedItem,
+  createCaloriesOnlyItem,
+  createFoodItem,
+  createNameFoodKey,
+  OUNCE,
+  overwriteNutrient,
+  swapFood,
+  type ItemAmount,
+} from "./model/foodItems";
+export {
+  getNutrientLimit,
+  isValidItemGrams,
+  MAX_FOOD_NAME_LENGTH,
+  MAX_ITEM_GRAMS,
+  MAX_PER_100G,
+  MIN_ITEM_GRAMS,
+} from "./model/foodLimits";
+export {
+  MACRO_KEYS,
+  MEAL_SLOTS,
+  NUTRIENT_KEYS,
+  type Food,
+  type FoodEntry,
+  type FoodItem,
+  type MealSlot,
+  type NutrientKey,
+  type Nutrients,
+  type Portion,
+} from "./model/foodSchemas";
+export {
+  createFoodEntryStore,
+  createOwnFoodStore,
+  isOwnFoodKey,
+  selectOwnFood,
+  useFoodEntries,
+} from "./model/foodStores";
+export { findPreviousMeal } from "./model/logHistory";
+export { useCurrentMealSlot, useMealTarget, type MealTarget } from "./model/mealTarget";
+export {
+  calculateNutrient,
+  convertToPer100g,
+  getShownNutrients,
+  mapNutrients,
+  sumShownNutrients,
+} from "./model/nutrition";
+export { listRecentFoods, listRelogSuggestions, type RecentFood } from "./model/recentFoods";
+export { useSelectedFoodDate } from "./model/selectedDateStore";

@@ -11,7 +11,14 @@ const nutrientsSchema = z.object({
   carbsG: amountSchema,
   fatG: amountSchema,
 });
+export type Nutrients = z.infer<typeof nutrientsSchema>;
+export type NutrientKey = keyof Nutrients;
+export const MACRO_KEYS = ["proteinG", "carbsG", "fatG"] as const;
+export const NUTRIENT_KEYS = ["kcal", ...MACRO_KEYS] as const;
+
+/** One unit of a food, such as `{ label: "cup", grams: 195 }`. */
 const portionSchema = z.object({ label: z.string(), grams: z.number().positive() });
+export type Portion = z.infer<typeof portionSchema>;
 
 /** A food without an amount. */
 export const foodSchema = z.object({
@@ -23,11 +30,13 @@ export const foodSchema = z.object({
   per100g: nutrientsSchema,
   portions: z.array(portionSchema),
   barcode: z.string().optional(),
+  /** True for the raw or dry form of a food that is normally eaten cooked. */
+  isUncooked: z.boolean().optional(),
 });
 export type Food = z.infer<typeof foodSchema>;
 
 /** A food with an amount: what the editor changes, in Review and in the log. */
-const foodItemSchema = foodSchema.extend({
+export const foodItemSchema = foodSchema.extend({
   /** Null for a calories-only item, whose `per100g` holds its totals. */
   grams: z.number().positive().nullable(),
   /** The unit in which the amount was chosen, or null for grams. */

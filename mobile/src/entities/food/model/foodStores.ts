@@ -1,6 +1,13 @@
-import { type CollectionStore, createCollectionStore, type RecordStorage } from "@/shared/storage";
+import { useAccountStore } from "@/shared/account";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import {
+  type CollectionState,
+  type CollectionStore,
+  createCollectionStore,
+  type RecordStorage,
+} from "@/shared/storage";
 
-import { type Food, type FoodEntry,foodEntrySchema, foodSchema } from "./foodSchemas";
+import { type Food, type FoodEntry, foodEntrySchema, foodSchema } from "./foodSchemas";
 
 /** The food log. Each date is a partition. */
 export function createFoodEntryStore(storage: RecordStorage): CollectionStore<FoodEntry> {
@@ -13,6 +20,11 @@ export function createFoodEntryStore(storage: RecordStorage): CollectionStore<Fo
   });
 }
 
+/** Returns the entries of `date`, oldest first. */
+export function useFoodEntries(date: CalendarDate): readonly FoodEntry[] {
+  return useAccountStore(createFoodEntryStore, state => state.getPartition(date));
+}
+
 /** Manual and packaged foods, kept for search and barcode lookup. Each food is a partition. */
 export function createOwnFoodStore(storage: RecordStorage): CollectionStore<Food> {
   return createCollectionStore(storage, {
@@ -21,4 +33,12 @@ export function createOwnFoodStore(storage: RecordStorage): CollectionStore<Food
     getPartitionName: food => food.foodKey,
     getItemKey: food => food.foodKey,
   });
+}
+
+export function isOwnFoodKey(foodKey: string): boolean {
+  return foodKey.startsWith("manual:") || foodKey.startsWith("barcode:");
+}
+
+export function selectOwnFood(state: CollectionState<Food>, foodKey: string): Food | null {
+  return state.getPartition(foodKey)[0] ?? null;
 }

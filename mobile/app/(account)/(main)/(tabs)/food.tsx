@@ -1,0 +1,1 @@
+export { FoodDayScreen as default } from "@/widgets/food-day";

@@ -1,0 +1,67 @@
+import { type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
+import { groupItems } from "@/shared/lib/groupItems";
+import { sumBy } from "@/shared/lib/numbers";
+import type { CollectionState } from "@/shared/storage";
+
+import { applyFoodCorrection } from "./foodItems";
+import type { Food, FoodEntry, MealSlot } from "./foodSchemas";
+import { isOwnFoodKey, selectOwnFood } from "./foodStores";
+import { listRecentEntries } from "./logHistory";
+
+export interface RecentFood {
+  /** The latest entry in the requested slot, or else in any slot. It supplies the amount. */
+  lastEntry: FoodEntry;
+  useCount: number;
+}
+
+interface RecentFoodQuery {
+  log: CollectionState<FoodEntry>;
+  ownFoods: CollectionState<Food>;
+  currentDate: CalendarDate;
+  slot: MealSlot;
+}
+
+const SEARCH_DAY_COUNT = 28;
+const SUGGESTION_DAY_COUNT = 7;
+/** A use this many days ago counts half as much as a use today. */
+const HALF_WEIGHT_AGE_DAYS = 7;
+const SAME_SLOT_FACTOR = 8;
+
+function calculateEntryWeight(entry: FoodEntry, { currentDate, slot }: RecentFoodQuery): number {
+  const recencyWeight = 1 / (1 + countDaysBetween(entry.date, currentDate) / HALF_WEIGHT_AGE_DAYS);
+  return entry.slot === slot ? recencyWeight * SAME_SLOT_FACTOR : recencyWeight;
+}
+
+/** Applies later corrections of an own food to `entry`. Returns null when that food was removed. */
+function applyOwnFood(entry: FoodEntry, ownFoods: CollectionState<Food>): FoodEntry | null {
+  if (!isOwnFoodKey(entry.foodKey)) return entry;
+  const ownFood = selectOwnFood(ownFoods, entry.foodKey);
+  return ownFood && applyFoodCorrection(entry, ownFood);
+}
+
+/** Foods of equal weight stay in the order of their first use. Calories-only entries are left out. */
+function rankFoods(query: RecentFoodQuery, dayCount: number, getWeight: (entry: FoodEntry) => number): RecentFood[] {
+  const weighedEntries = listRecentEntries(query.log, query.currentDate, dayCount).filter(
+    ({ grams }) => grams !== null,
+  );
+  return [...groupItems(weighedEntries, entry => entry.foodKey).values()]
+    .map(entries => ({ entries, weight: sumBy(entries, getWeight) }))
+    .sort((first, second) => second.weight - first.weight)
+    .flatMap(({ entries }) => {
+      const loggedEntry = entries.findLast(entry => entry.slot === query.slot) ?? entries.at(-1);
+      const lastEntry = loggedEntry && applyOwnFood(loggedEntry, query.ownFoods);
+      return lastEntry ? [{ lastEntry, useCount: entries.length }] : [];
+    });
+}
+
+/** Returns the foods of the latest logged days, ranked by use, recency and slot. */
+export function listRecentFoods(query: RecentFoodQuery): RecentFood[] {
+  return rankFoods(query, SEARCH_DAY_COUNT, entry => calculateEntryWeight(entry, query));
+}
+
+/** Returns foods for one-tap logging. Entries of the current date have no weight, so logging never reorders them. */
+export function listRelogSuggestions(query: RecentFoodQuery): RecentFood[] {
+  return rankFoods(query, SUGGESTION_DAY_COUNT, entry =>
+    entry.date === query.currentDate ? 0 : calculateEntryWeight(entry, query),
+  );
+}

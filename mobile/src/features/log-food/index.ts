@@ -1,0 +1,17 @@
+export { describeItem, formatItemAmount, formatKcal, formatRemainingKcal, joinDetails } from "./model/formatFood";
+export { useDayProgress } from "./model/useDayProgress";
+export { useFoodAccess } from "./model/useFoodAccess";
+export { useFoodLog } from "./model/useFoodLog";
+export { AddButton } from "./ui/AddButton";
+export { FoodEditorSheet } from "./ui/FoodEditorSheet";
+export { FoodLabel } from "./ui/FoodLabel";
+export { DaySummaryCard } from "./ui/log/DaySummaryCard";
+export { EntryEditorSheet } from "./ui/log/EntryEditorSheet";
+export { FoodActionBar } from "./ui/log/FoodActionBar";
+export { LogFoodSheet } from "./ui/log/LogFoodSheet";
+export { ReadOnlyNotice } from "./ui/log/ReadOnlyNotice";
+export { RelogChips } from "./ui/log/RelogChips";
+export { MacroLine } from "./ui/MacroLine";
+export { AddFoodSheet } from "./ui/search/AddFoodSheet";
+export { SlotChips } from "./ui/SlotChips";
+export { WarningBadge } from "./ui/WarningBadge";

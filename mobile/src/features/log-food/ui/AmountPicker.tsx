@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Portion } from "@/entities/food";
+import { t } from "@/shared/i18n";
+import { Button, Chip, spacing, TextField, WrapRow } from "@/shared/ui";
+
+import { formatGrams, isMeasuringUnit, joinDetails } from "../model/formatFood";
+import { getDraftErrors, type ItemDraft, multiplyAmount, selectUnit, setQuantityText } from "../model/itemDraft";
+import { NUMBER_INPUT_PROPS } from "./numberInputProps";
+
+interface AmountPickerProps {
+  draft: ItemDraft;
+  onChange: (draft: ItemDraft) => void;
+  onSubmit: () => void;
+  autoFocus?: boolean;
+}
+
+function formatUnit(unit: Portion | null): string {
+  if (unit === null) return t("food.units.grams");
+  return joinDetails([unit.label, !isMeasuringUnit(unit) && formatGrams(unit.grams)]);
+}
+
+/** The serving picker: a quantity, its unit, and buttons that halve and double it. */
+export function AmountPicker({ draft, onChange, onSubmit, autoFocus }: AmountPickerProps): ReactNode {
+  const { grams, serving } = draft.item;
+  if (grams === null) return null;
+  const error = getDraftErrors(draft).amount;
+  const gramEquivalent = error === null ? `= ${formatGrams(grams)}` : undefined;
+  return (
+    <View style={styles.container}>
+      <TextField
+        {...NUMBER_INPUT_PROPS}
+        label={t("food.editor.amount")}
+        autoFocus={autoFocus}
+        value={draft.quantityText}
+        unit={serving === null ? t("food.units.grams") : gramEquivalent}
+        error={error}
+        onChangeText={text => onChange(setQuantityText(draft, text))}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+        trailing={
+          <View style={styles.multipliers}>
+            <Button
+              variant="link"
+              label="½×"
+              accessibilityLabel={t("food.editor.halve")}
+              onPress={() => onChange(multiplyAmount(draft, 0.5))}
+            />
+            <Button
+              variant="link"
+              label="2×"
+              accessibilityLabel={t("food.editor.double")}
+              onPress={() => onChange(multiplyAmount(draft, 2))}
+            />
+          </View>
+        }
+      />
+      <WrapRow role="radiogroup" aria-label={t("food.editor.unit")}>
+        {[null, ...draft.units].map(unit => (
+          <Chip
+            key={formatUnit(unit)}
+            label={formatUnit(unit)}
+            isSelected={unit?.label === serving?.label}
+            onPress={() => onChange(selectUnit(draft, unit))}
+          />
+        ))}
+      </WrapRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  input: { fontSize: 20, fontWeight: "700" },
+  multipliers: { flexDirection: "row", marginHorizontal: spacing.xs },
+});

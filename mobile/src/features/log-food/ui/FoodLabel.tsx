@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { FoodItem } from "@/entities/food";
+import { Text, WrapRow } from "@/shared/ui";
+
+import { listItemWarnings } from "../model/formatFood";
+import { WarningBadge } from "./WarningBadge";
+
+/** The leading part of a food's row: its name, its warnings and a line of details. */
+export function FoodLabel({ item, details }: { item: FoodItem; details: string }): ReactNode {
+  return (
+    <View style={styles.container}>
+      <WrapRow style={styles.nameRow}>
+        <Text weight="medium" numberOfLines={3} style={styles.name}>
+          {item.name}
+        </Text>
+        {listItemWarnings(item).map(warning => (
+          <WarningBadge key={warning} label={warning} />
+        ))}
+      </WrapRow>
+      {details !== "" && (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: 2 },
+  nameRow: { alignItems: "center", rowGap: 0 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { type FoodItem, getShownNutrients } from "@/entities/food";
+import { t } from "@/shared/i18n";
+import { formatNumber, formatSignedNumber } from "@/shared/lib/numbers";
+import { createStyleSheetHook, Figure, spacing, Text, Touchable } from "@/shared/ui";
+
+import { describeItem, formatItemAmount, joinDetails } from "../../model/formatFood";
+import { formatAmountRangeError } from "../../model/inputErrors";
+import { type FoodCandidate, hasValidAmount } from "../../model/searchResults";
+import { AddButton } from "../AddButton";
+import { FoodLabel } from "../FoodLabel";
+
+interface CandidateRowProps extends FoodCandidate {
+  /** The item to replace. The row then shows the difference in calories, and has no add button. */
+  swappedItem?: FoodItem;
+  /** Adds or swaps in `item` as shown. */
+  onSelect: () => void;
+  onChooseAmount: () => void;
+}
+
+function formatKcalDifference(item: FoodItem, swappedItem: FoodItem): string {
+  const difference = getShownNutrients(item).kcal - getShownNutrients(swappedItem).kcal;
+  return difference === 0 ? t("food.swap.sameCalories") : formatSignedNumber(difference);
+}
+
+export function CandidateRow({ item, useCount, swappedItem, onSelect, onChooseAmount }: CandidateRowProps): ReactNode {
+  const styles = useStyleSheet();
+  if (!hasValidAmount(item)) {
+    return (
+      <View style={[styles.row, styles.invalidRow]}>
+        <FoodLabel item={item} details={item.detail} />
+        <Text variant="caption" color="error" align="right" style={styles.numbers}>
+          {formatAmountRangeError()}
+        </Text>
+      </View>
+    );
+  }
+
+  const food = describeItem(item);
+  const details = joinDetails([
+    item.detail,
+    item.userEdited && t("food.edited"),
+    useCount > 0 && t("food.search.useCount", { count: useCount }),
+  ]);
+  const difference = swappedItem && formatKcalDifference(item, swappedItem);
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={swappedItem ? joinDetails([t("food.swap.swapTo", { food }), difference], ", ") : food}
+        accessibilityHint={swappedItem ? undefined : t("food.search.chooseAmountHint")}
+        onPress={swappedItem ? onSelect : onChooseAmount}
+        style={styles.content}
+      >
+        <FoodLabel item={item} details={details} />
+        <View style={styles.numbers}>
+          <Figure variant="body" value={formatNumber(getShownNutrients(item).kcal)} unit={t("food.units.kcal")} />
+          <Text variant="caption" color="secondaryText" align="right" numberOfLines={2}>
+            {joinDetails([item.grams !== swappedItem?.grams && formatItemAmount(item), difference])}
+          </Text>
+        </View>
+      </Touchable>
+      {!swappedItem && <AddButton label={t("food.search.addFood", { food })} onPress={onSelect} />}
+    </View>
+  );
+}
+
+const useStyleSheet = createStyleSheetHook(colors => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.raised,
+  },
+  invalidRow: { paddingVertical: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 58,
+    paddingVertical: spacing.sm,
+  },
+  numbers: { maxWidth: "42%", alignItems: "flex-end", gap: 2 },
+}));

@@ -1,0 +1,1 @@
+export { FoodDayScreen } from "./ui/FoodDayScreen";
