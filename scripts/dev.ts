@@ -16,6 +16,7 @@ const { result } = concurrently(
   [
     { name: "firebase", command: `firebase emulators:start ${FIREBASE_OPTIONS}` },
     { name: "smtp", command: "tsx functions/dev/smtp/main.ts" },
+    { name: "products", command: "tsx mobile/dev/open-food-facts/main.ts" },
     // Expo keeps the terminal, for its QR code and keyboard commands.
     { name: "expo", command: "expo start dev --dev-client --scheme steadyplate --port 8081", cwd: "mobile", raw: true },
   ].map(command => ({ ...command, env: OFFLINE_ENVIRONMENT })),

@@ -6,8 +6,11 @@ import { createRemoteServices } from "@/app/services/createRemoteServices";
 import { createRuntimeServices } from "@/app/services/createRuntimeServices";
 import type { Services } from "@/shared/services";
 
+import { createDevAppleSignIn } from "./apple/createDevAppleSignIn";
+import { createDevBilling } from "./billing/createDevBilling";
 import { DEV_HOST } from "./devHost";
 import { loadPlatform } from "./loadPlatform";
+import { readOpenFoodFactsSettings } from "./open-food-facts/readOpenFoodFactsSettings";
 
 const PROJECT_ID = "demo-steadyplate";
 /** As configured in firebase.dev.json. */
@@ -26,9 +29,13 @@ export function createDevServices(): Services {
   connectFirestoreEmulator(firestore, DEV_HOST, EMULATOR_PORTS.firestore);
   const functionsUrl = `http://${DEV_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 
-  return {
+  const services = {
     ...runtimeServices,
     ...platform.createDeviceServices(),
-    ...createRemoteServices({ firebaseAuth, firestore, functionsUrl }, runtimeServices),
+    ...createRemoteServices(
+      { firebaseAuth, firestore, functionsUrl, openFoodFactsSettings: readOpenFoodFactsSettings() },
+      runtimeServices,
+    ),
   };
+  return { ...services, appleSignIn: createDevAppleSignIn(services), billing: createDevBilling(services) };
 }

@@ -1,11 +1,15 @@
 import { createFoodCatalog } from "@steadyplate/food-catalog";
 
-import { createFakeAuth } from "./fakes/createFakeAuth";
+import { createFakeAppleSignIn, createFakeAuth } from "./fakes/createFakeAuth";
+import { createFakeBilling } from "./fakes/createFakeBilling";
 import { createFakeCloudFunctions } from "./fakes/createFakeCloudFunctions";
+import { createFakeDocumentPicker } from "./fakes/createFakeDocumentPicker";
 import { createFakeFileServices } from "./fakes/createFakeFileServices";
 import { createFakeHealthStore } from "./fakes/createFakeHealthStore";
 import { createFakeHomeWidget } from "./fakes/createFakeHomeWidget";
 import { createFakeNotifications } from "./fakes/createFakeNotifications";
+import { createFakeOpenFoodFacts } from "./fakes/createFakeOpenFoodFacts";
+import { createFakePartnerServices } from "./fakes/createFakePartnerServices";
 import { createFakeSubscriptionSource } from "./fakes/createFakeSubscriptionSource";
 import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
 import { createFakeDeviceAuth, createFakeScreenPrivacy } from "./fakes/deviceSecurityFakes";
@@ -17,6 +21,7 @@ import {
   createFakeDialogs,
   createFakeNetwork,
 } from "./fakes/systemFakes";
+import { FakeVideoEncoder, FakeVideoPlayer } from "./fakes/videoFakes";
 
 const foodCatalog = createFoodCatalog();
 let idCount = 0;
@@ -28,11 +33,14 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
   return {
     appLifecycle: createFakeAppLifecycle(),
     auth: createFakeAuth(userId),
+    appleSignIn: createFakeAppleSignIn(),
+    billing: createFakeBilling(),
     clock,
     cloudFunctions: createFakeCloudFunctions(network),
     crashReporter: createCallRecorder("reportError"),
     DateTimePicker: FakeDateTimePicker,
     dialogs: createFakeDialogs(),
+    documentPicker: createFakeDocumentPicker(),
     externalLinks: createCallRecorder("openUrl", "openAppSettings"),
     foodCatalog,
     haptics: createCallRecorder("playSelection", "playSuccess"),
@@ -40,6 +48,8 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     homeWidget: createFakeHomeWidget(),
     idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
     notifications: createFakeNotifications(),
+    openFoodFacts: createFakeOpenFoodFacts(network),
+    ...createFakePartnerServices(network),
     ...createFakeFileServices(),
     deviceAuth: createFakeDeviceAuth(),
     screenPrivacy: createFakeScreenPrivacy(),
@@ -47,5 +57,7 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     storageProvider: createMemoryStorageProvider(),
     subscriptionSource: createFakeSubscriptionSource(),
     systemAppearance: createCallRecorder("setColorScheme"),
+    VideoEncoder: FakeVideoEncoder,
+    VideoPlayer: FakeVideoPlayer,
   };
 }

@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
@@ -32,6 +33,14 @@ export async function typeText(label: string | RegExp, text: string) {
   await advanceTimers();
 }
 
-export function openTab(name: string) {
-  return pressControl(name, /button|tab/);
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByLabelText(name));
+  await advanceTimers();
+}
+
+/** On iOS the segments are drawn by one native view, so they cannot be queried by role. */
+export async function selectSegment(label: string) {
+  const control = screen.UNSAFE_getAllByType(SegmentedControl).findLast(({ props }) => props.values.includes(label));
+  fireEvent(control, "change", { nativeEvent: { selectedSegmentIndex: control.props.values.indexOf(label) } });
+  await advanceTimers();
 }

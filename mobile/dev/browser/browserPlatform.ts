@@ -5,9 +5,11 @@ import type { DeviceServices } from "@/shared/services/services";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserDeviceAuth, browserScreenPrivacy } from "./browserDeviceSecurity";
+import { browserDocumentPicker } from "./browserDocumentPicker";
 import { browserFileSharing, browserTemporaryFiles } from "./browserFiles";
 import { browserHomeWidget } from "./browserHomeWidget";
 import { browserNetwork } from "./browserNetwork";
+import { browserBackgroundTasks, browserTextSharing } from "./browserPartnerServices";
 import { createBrowserHealthStore } from "./createBrowserHealthStore";
 import { createBrowserNotifications } from "./createBrowserNotifications";
 import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
@@ -15,14 +17,22 @@ import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
 // @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// react-native-web ignores the thumbColor of a switch that is on.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  '<style>div:has(+ input[role="switch"]) { background: #F9FAFB !important }</style>',
+);
+
 export function createAuthPersistence(): Persistence {
   return browserLocalPersistence;
 }
 
 export function createDeviceServices(): DeviceServices {
   return {
+    backgroundTasks: browserBackgroundTasks,
     DateTimePicker: BrowserDateTimePicker,
     dialogs: { requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
+    documentPicker: browserDocumentPicker,
     network: browserNetwork,
     notifications: createBrowserNotifications(),
     deviceAuth: browserDeviceAuth,
@@ -32,6 +42,7 @@ export function createDeviceServices(): DeviceServices {
     photoStore: createBrowserPhotoStore(),
     screenPrivacy: browserScreenPrivacy,
     temporaryFiles: browserTemporaryFiles,
+    textSharing: browserTextSharing,
     systemAppearance: {
       setColorScheme: scheme =>
         document.documentElement.style.setProperty("color-scheme", scheme === "system" ? "light dark" : scheme),

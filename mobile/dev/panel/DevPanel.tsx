@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
-import { type Services,useServices } from "@/shared/services";
+import { type Services, useServices } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 
 import { signInTestAccount, subscribeCurrentUser } from "./devActions";

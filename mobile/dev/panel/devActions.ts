@@ -11,6 +11,7 @@ import {
 } from "../../../functions/dev/contracts";
 import { seedTestPartnersContract } from "../../../functions/dev/partners/seedTestPartnersContract";
 import { seedSampleData } from "../sample-data/seedSampleData";
+import { seedSamplePhotos } from "../sample-data/seedSamplePhotos";
 
 const SAMPLE_DAY_COUNT = 122;
 const YEAR_MS = 365 * 86_400_000;
@@ -19,10 +20,12 @@ export async function signInTestAccount(services: Services, account: TestAccount
   const { auth, clock, cloudFunctions } = services;
   const isSubscriber = account === "subscriber";
   const { customToken } = await cloudFunctions.callFunction(signInTestAccountContract, { account });
-  seedSampleData(createAccountStores(TEST_USER_IDS[account], services), services, {
+  const stores = createAccountStores(TEST_USER_IDS[account], services);
+  seedSampleData(stores, services, {
     dayCount: SAMPLE_DAY_COUNT,
     isSubscriber,
   });
+  if (isSubscriber) await seedSamplePhotos(stores, services);
   await auth.signInWithCustomToken(customToken);
   if (isSubscriber) await cloudFunctions.callFunction(seedTestPartnersContract, { timeZone: clock.getTimeZone() });
 }

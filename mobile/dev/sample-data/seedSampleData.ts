@@ -6,9 +6,9 @@ import {
   createTargetsStore,
   selectProfile,
 } from "@/entities/profile";
-import { createWeighInStore, type WeighIn } from "@/entities/weight";
+import { createRestartAnsweredStore, createWeighInStore, type WeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
-import { addDays, type CalendarDate,getIsoWeekStart, toDayIndex, toLocalInstant } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, getIsoWeekStart, toDayIndex, toLocalInstant } from "@/shared/lib/calendarDate";
 import { roundTo } from "@/shared/lib/numbers";
 import type { Services } from "@/shared/services";
 
@@ -98,6 +98,7 @@ export function seedSampleData(
         : date === getIsoWeekStart(date),
     );
   stores.getStore(createWeighInStore).getState().saveItems(weighIns);
+  stores.getStore(createRestartAnsweredStore).getState().setValue(true);
   if (!isSubscriber) return;
 
   const entries = dates.flatMap(date =>

@@ -1,18 +1,23 @@
-import { startSubscriptionSync } from "@/features/purchase-subscription";
+import { suspendDuringDeletion } from "@/features/delete-account";
+import { startPurchaseRecovery, startSubscriptionSync } from "@/features/purchase-subscription";
+import { startTemporaryFileCleanup } from "@/features/record-progress-photo";
 import { startReminderScheduling } from "@/features/schedule-reminders";
 import { startHealthSync } from "@/features/sync-health";
+import { startVaultLock } from "@/features/unlock-vault";
 import { startWidgetUpdates } from "@/features/update-native-widgets";
-import type { AccountStores, AccountTask } from "@/shared/account";
-import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
-import type { Services } from "@/shared/services";
+import type { AccountTask } from "@/shared/account";
+import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 
 const ACCOUNT_TASKS: AccountTask[] = [
   startSubscriptionSync,
+  startPurchaseRecovery,
   startReminderScheduling,
   startHealthSync,
   startWidgetUpdates,
+  startTemporaryFileCleanup,
+  startVaultLock,
 ];
 
-export function startAccountTasks(stores: AccountStores, services: Services): Unsubscribe {
-  return combineUnsubscribes(...ACCOUNT_TASKS.map(startTask => startTask(stores, services)));
-}
+export const startAccountTasks: AccountTask = suspendDuringDeletion((stores, services) =>
+  combineUnsubscribes(...ACCOUNT_TASKS.map(startTask => startTask(stores, services))),
+);

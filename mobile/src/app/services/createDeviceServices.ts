@@ -3,19 +3,24 @@ import { Appearance } from "react-native";
 import { createExpoNetwork } from "@/shared/adapters/createExpoNetwork";
 import { createExpoNotifications } from "@/shared/adapters/createExpoNotifications";
 import { createScreenPrivacy } from "@/shared/adapters/createScreenPrivacy";
+import { expoBackgroundTasks } from "@/shared/adapters/expoBackgroundTasks";
 import { expoDeviceAuth } from "@/shared/adapters/expoDeviceAuth";
+import { expoDocumentPicker } from "@/shared/adapters/expoDocumentPicker";
 import { expoPhotoStore } from "@/shared/adapters/expoPhotoStore";
 import { expoFileSharing, expoTemporaryFiles } from "@/shared/adapters/expoTemporaryFiles";
 import { createHealthStore } from "@/shared/adapters/health/createHealthStore";
 import { createHomeWidget } from "@/shared/adapters/home-widget/createHomeWidget";
 import { NativeDateTimePicker } from "@/shared/adapters/NativeDateTimePicker";
 import { nativeDialogs } from "@/shared/adapters/nativeDialogs";
+import { nativeTextSharing } from "@/shared/adapters/nativeTextSharing";
 import type { DeviceServices } from "@/shared/services/services";
 
 export function createDeviceServices(): DeviceServices {
   return {
+    backgroundTasks: expoBackgroundTasks,
     DateTimePicker: NativeDateTimePicker,
     dialogs: nativeDialogs,
+    documentPicker: expoDocumentPicker,
     network: createExpoNetwork(),
     notifications: createExpoNotifications(),
     deviceAuth: expoDeviceAuth,
@@ -25,6 +30,7 @@ export function createDeviceServices(): DeviceServices {
     photoStore: expoPhotoStore,
     screenPrivacy: createScreenPrivacy(),
     temporaryFiles: expoTemporaryFiles,
+    textSharing: nativeTextSharing,
     systemAppearance: {
       setColorScheme: scheme => Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme),
     },

@@ -4,7 +4,9 @@ import type { Firestore } from "firebase/firestore";
 import { createCrashReporter } from "@/shared/adapters/createCrashReporter";
 import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunctions";
 import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
+import { createPartnerDatabase } from "@/shared/adapters/firebase/createPartnerDatabase";
 import { createSubscriptionSource } from "@/shared/adapters/firebase/createSubscriptionSource";
+import { createOpenFoodFacts, type OpenFoodFactsSettings } from "@/shared/adapters/open-food-facts/createOpenFoodFacts";
 import type { RemoteServices, RuntimeServices } from "@/shared/services/services";
 
 import { openDeviceStorage } from "../openDeviceStorage";
@@ -13,16 +15,25 @@ interface RemoteEndpoints {
   firebaseAuth: FirebaseAuth;
   firestore: Firestore;
   functionsUrl: string;
+  openFoodFactsSettings: OpenFoodFactsSettings;
 }
 
-export function createRemoteServices(endpoints: RemoteEndpoints, { storageProvider }: RuntimeServices): RemoteServices {
-  const { firebaseAuth, firestore, functionsUrl } = endpoints;
+export function createRemoteServices(
+  endpoints: RemoteEndpoints,
+  { clock, storageProvider }: RuntimeServices,
+): RemoteServices {
+  const { firebaseAuth, firestore, functionsUrl, openFoodFactsSettings } = endpoints;
   // Crash reports carry no ID token, so they cannot be linked to an account.
-  const crashReporter = createCrashReporter(createCloudFunctions(functionsUrl, { getIdToken: async () => null }));
+  const crashReporter = createCrashReporter(
+    createCloudFunctions(functionsUrl, { getIdToken: async () => null }),
+    storageProvider,
+  );
   const auth = createFirebaseAuth(firebaseAuth, openDeviceStorage({ storageProvider, crashReporter }));
   return {
     auth,
     cloudFunctions: createCloudFunctions(functionsUrl, auth),
+    openFoodFacts: createOpenFoodFacts(openFoodFactsSettings, clock),
+    partnerDatabase: createPartnerDatabase(firestore),
     subscriptionSource: createSubscriptionSource(firestore, crashReporter),
     crashReporter,
   };

@@ -7,6 +7,8 @@ import { expoHaptics } from "@/shared/adapters/expoHaptics";
 import { expoImages } from "@/shared/adapters/expoImages";
 import { nativeAppLifecycle } from "@/shared/adapters/nativeAppLifecycle";
 import { systemClock } from "@/shared/adapters/systemClock";
+import { ExpoVideoPlayer } from "@/shared/adapters/video/ExpoVideoPlayer";
+import { WebViewVideoEncoder } from "@/shared/adapters/video/WebViewVideoEncoder";
 import type { RuntimeServices } from "@/shared/services/services";
 
 export function createRuntimeServices(): RuntimeServices {
@@ -19,5 +21,7 @@ export function createRuntimeServices(): RuntimeServices {
     idGenerator: { createId: randomUUID },
     images: expoImages,
     storageProvider: createMmkvStorageProvider(),
+    VideoEncoder: WebViewVideoEncoder,
+    VideoPlayer: ExpoVideoPlayer,
   };
 }

@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { type StoreApi,useStore } from "zustand";
+import { type StoreApi, useStore } from "zustand";
 
 import type { AccountStores, StoreFactory } from "./createAccountStores";
 

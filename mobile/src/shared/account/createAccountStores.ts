@@ -8,7 +8,7 @@ export interface AccountStores {
   userId: string;
   /** Returns this account's instance of a store, which is created on first use. */
   getStore<Store>(createStore: StoreFactory<Store>): Store;
-  /** Deletes everything that the stores have persisted. */
+  /** Deletes everything that the stores have persisted, and discards the later writes of requests in flight. */
   clearStorage(): void;
 }
 
@@ -17,7 +17,14 @@ export function createAccountStores(
   { storageProvider, crashReporter }: Pick<Services, "storageProvider" | "crashReporter">,
 ): AccountStores {
   const keyValueStorage = storageProvider.openStorage(`account-${userId}`);
-  const storage = createRecordStorage(keyValueStorage, crashReporter.reportError);
+  const recordStorage = createRecordStorage(keyValueStorage, crashReporter.reportError);
+  let isCleared = false;
+  const storage: RecordStorage = {
+    ...recordStorage,
+    writeRecord: (key, value) => {
+      if (!isCleared) recordStorage.writeRecord(key, value);
+    },
+  };
   const storesByFactory = new Map<StoreFactory<unknown>, unknown>();
 
   function getStore<Store>(createStore: StoreFactory<Store>): Store {
@@ -25,5 +32,10 @@ export function createAccountStores(
     return storesByFactory.get(createStore) as Store;
   }
 
-  return { userId, getStore, clearStorage: () => keyValueStorage.clearAll() };
+  function clearStorage(): void {
+    isCleared = true;
+    keyValueStorage.clearAll();
+  }
+
+  return { userId, getStore, clearStorage };
 }

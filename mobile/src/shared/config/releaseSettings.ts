@@ -1,6 +1,8 @@
 export interface ReleaseSettings {
   firebaseOptions: { apiKey: string; appId: string; projectId: string };
   functionsUrl: string;
+  appleServicesId: string;
+  contactEmail: string;
 }
 
 function requireSetting(variableName: string, value: string | undefined): string {
@@ -17,5 +19,7 @@ export function readReleaseSettings(): ReleaseSettings {
       projectId: requireSetting("EXPO_PUBLIC_FIREBASE_PROJECT_ID", process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
     },
     functionsUrl: requireSetting("EXPO_PUBLIC_FUNCTIONS_URL", process.env.EXPO_PUBLIC_FUNCTIONS_URL),
+    appleServicesId: requireSetting("EXPO_PUBLIC_APPLE_SERVICES_ID", process.env.EXPO_PUBLIC_APPLE_SERVICES_ID),
+    contactEmail: requireSetting("EXPO_PUBLIC_CONTACT_EMAIL", process.env.EXPO_PUBLIC_CONTACT_EMAIL),
   };
 }

@@ -1,4 +1,4 @@
 export { subscribeToDateChange, subscribeToForeground, useClockValue, useCurrentDate } from "./clockSubscription";
 export { CloudFunctionError, ConnectionError } from "./errors";
 export type { Services } from "./services";
-export { ServicesContext, useCurrentUser, useServices } from "./servicesContext";
+export { ServicesContext, useCurrentUser, useIsOnline, useServices } from "./servicesContext";

@@ -1,24 +1,33 @@
 import type { FoodCatalog } from "@steadyplate/food-catalog";
 import type { ComponentType } from "react";
 
-import type { Auth } from "./auth";
+import type { AppleSignIn, Auth } from "./auth";
+import type { BackgroundTasks } from "./backgroundTasks";
+import type { Billing } from "./billing";
 import type { CloudFunctions } from "./cloudFunctions";
 import type { DeviceAuth, ScreenPrivacy } from "./deviceSecurity";
+import type { DocumentPicker } from "./documentPicker";
 import type { FileSharing, Images, TemporaryFiles } from "./files";
 import type { HealthStore } from "./healthStore";
 import type { HomeWidget } from "./homeWidget";
 import type { Notifications } from "./notifications";
+import type { OpenFoodFacts } from "./openFoodFacts";
+import type { PartnerDatabase } from "./partnerDatabase";
 import type { PhotoStore } from "./photoStore";
 import type { StorageProvider } from "./storageProvider";
 import type { SubscriptionSource } from "./subscriptionSource";
 import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
 import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
+import type { TextSharing } from "./textSharing";
+import type { VideoEncoderProps, VideoPlayerProps } from "./video";
 
 /** Services that talk to a server. */
 export interface RemoteServices {
   auth: Auth;
   cloudFunctions: CloudFunctions;
   crashReporter: CrashReporter;
+  openFoodFacts: OpenFoodFacts;
+  partnerDatabase: PartnerDatabase;
   subscriptionSource: SubscriptionSource;
 }
 
@@ -32,12 +41,16 @@ export interface RuntimeServices {
   idGenerator: IdGenerator;
   images: Images;
   storageProvider: StorageProvider;
+  VideoEncoder: ComponentType<VideoEncoderProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }
 
 /** Services of iOS and Android. */
 export interface DeviceServices {
+  backgroundTasks: BackgroundTasks;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   dialogs: Dialogs;
+  documentPicker: DocumentPicker;
   network: Network;
   notifications: Notifications;
   deviceAuth: DeviceAuth;
@@ -47,7 +60,14 @@ export interface DeviceServices {
   photoStore: PhotoStore;
   screenPrivacy: ScreenPrivacy;
   temporaryFiles: TemporaryFiles;
+  textSharing: TextSharing;
   systemAppearance: SystemAppearance;
 }
 
-export type Services = RemoteServices & RuntimeServices & DeviceServices;
+/** Services that need a developer account with Apple or Google. */
+interface VendorServices {
+  appleSignIn: AppleSignIn;
+  billing: Billing;
+}
+
+export type Services = RemoteServices & RuntimeServices & DeviceServices & VendorServices;

@@ -15,3 +15,8 @@ export function useCurrentUser(): AuthUser | null {
   const { auth } = useServices();
   return useSyncExternalStore(auth.subscribe, auth.getCurrentUser);
 }
+
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}

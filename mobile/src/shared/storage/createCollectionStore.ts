@@ -2,6 +2,7 @@ import type { ZodType } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { groupItems } from "../lib/groupItems";
+import type { Unsubscribe } from "../lib/subscriptions";
 import type { RecordStorage } from "./recordStorage";
 
 interface CollectionDefinition<Item> {
@@ -15,10 +16,17 @@ interface CollectionDefinition<Item> {
   getSortKey?(item: Item): string;
 }
 
+interface CollectionChange<Item> {
+  savedItems: readonly Item[];
+  deletedItems: readonly Item[];
+}
+
 export interface CollectionState<Item> {
   definition: CollectionDefinition<Item>;
   /** The write that produced this state, for subscribers. */
-  lastChange: { savedItems: readonly Item[]; deletedItems: readonly Item[] };
+  lastChange: CollectionChange<Item>;
+  /** Calls `listener` before each write reaches storage, for a write-ahead log. An error in it fails the write. */
+  subscribeBeforeWrite(listener: (change: CollectionChange<Item>) => void): Unsubscribe;
   /** Returns the names in ascending order. */
   listPartitionNames(): readonly string[];
   /** Reads a partition on first use. The array keeps its identity until the partition changes. */
@@ -37,6 +45,7 @@ export function createCollectionStore<Item>(
   const { itemSchema, getPartitionName, getItemKey, getSortKey = getItemKey } = definition;
   const keyPrefix = `${definition.name}/`;
   const partitions = new Map<string, readonly Item[]>();
+  const beforeWriteListeners = new Set<(change: CollectionChange<Item>) => void>();
   let partitionNames: string[] | null = null;
 
   function listPartitionNames(): string[] {
@@ -69,22 +78,30 @@ export function createCollectionStore<Item>(
   return createStore(set => ({
     definition,
     lastChange: { savedItems: [], deletedItems: [] },
+    subscribeBeforeWrite: listener => {
+      beforeWriteListeners.add(listener);
+      return () => beforeWriteListeners.delete(listener);
+    },
     listPartitionNames,
     getPartition,
     saveItems: items => {
       // Validating here fails the save, where validating only on read would lose the item at the next start.
       const savedItems = items.map(item => itemSchema.parse(item));
+      const change = { savedItems, deletedItems: [] };
+      beforeWriteListeners.forEach(listener => listener(change));
       for (const [partitionName, group] of groupItems(savedItems, getPartitionName)) {
         const uniqueItems = new Map(group.map(item => [getItemKey(item), item])).values();
         writePartition(partitionName, [...listOtherItems(partitionName, group), ...uniqueItems]);
       }
-      set({ lastChange: { savedItems, deletedItems: [] } });
+      set({ lastChange: change });
     },
     deleteItems: deletedItems => {
+      const change = { savedItems: [], deletedItems };
+      beforeWriteListeners.forEach(listener => listener(change));
       for (const [partitionName, group] of groupItems(deletedItems, getPartitionName)) {
         writePartition(partitionName, listOtherItems(partitionName, group));
       }
-      set({ lastChange: { savedItems: [], deletedItems } });
+      set({ lastChange: change });
     },
   }));
 }

@@ -33,8 +33,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const controlColor = useControlColor();
-  const contentColor = CONTENT_COLORS[variant];
-  const backgroundColor = variant === "primary" ? colors.accent : controlColor;
+  const contentColor = isDisabled ? "secondaryText" : CONTENT_COLORS[variant];
+  const backgroundColor = variant === "primary" && !isDisabled ? colors.accent : controlColor;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -56,7 +56,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  // A disabled button changes its colours instead of fading, so that its label stays readable.
+  button: { opacity: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   filled: { minHeight: 52, borderRadius: radii.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   label: { flexShrink: 1 },
 });

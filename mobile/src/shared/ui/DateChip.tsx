@@ -1,7 +1,7 @@
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { formatDayLabel } from "../i18n";
-import { type CalendarDate,toCalendarDate, toLocalInstant } from "../lib/calendarDate";
+import { type CalendarDate, toCalendarDate, toLocalInstant } from "../lib/calendarDate";
 import { useCurrentDate, useServices } from "../services";
 import { Chip } from "./Chip";
 
@@ -9,15 +9,17 @@ interface DateChipProps {
   /** Names the date for screen readers and in the picker. */
   title: string;
   date: CalendarDate;
+  /** Replaces the default text of the date. */
+  label?: string;
   onChange: (date: CalendarDate) => void;
 }
 
 /** Shows a date, and opens the system picker for today or a past date. */
-export function DateChip({ title, date, onChange }: DateChipProps): ReactNode {
+export function DateChip({ title, date, label: customLabel, onChange }: DateChipProps): ReactNode {
   const { DateTimePicker } = useServices();
   const currentDate = useCurrentDate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const label = formatDayLabel(date, currentDate);
+  const label = customLabel ?? formatDayLabel(date, currentDate);
   return (
     <>
       <Chip

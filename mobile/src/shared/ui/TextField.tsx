@@ -40,7 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(ContainerContext).isSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
-  const focusColor = isFocused ? colors.accent : backgroundColor;
+  const focusColor = isFocused ? colors.secondaryText : backgroundColor;
 
   return (
     <View style={[styles.container, containerStyle]}>

@@ -14,9 +14,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
       role="button"
       style={({ pressed }) => [
         styles.base,
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -32,3 +32,4 @@ export { useRunSave } from "./useRunSave";
 export { WrapRow } from "./WrapRow";
 export { Advisories } from "./Advisories";
 export { FieldError } from "./FieldError";
+export { LegalLinks } from "./LegalLinks";

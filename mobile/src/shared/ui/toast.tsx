@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { t } from "../i18n";
 import { Button } from "./Button";
-import { Icon } from "./Icon";
+import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
@@ -13,6 +13,8 @@ import { radii, spacing } from "./theme/measures";
 interface ToastContent {
   message: string;
   isError?: boolean;
+  /** Replaces the success or error icon. */
+  icon?: IconName;
   /** Use "top" where the bottom position would cover the control that the user presses next. */
   position?: "top" | "bottom";
   action?: { label: string; onPress: () => void };
@@ -32,11 +34,15 @@ export function showUndoToast(message: string, onUndo: () => void, position?: To
   showToast({ message, position, action: { label: t("common.undo"), onPress: onUndo } });
 }
 
-function ToastMessage({ message, isError, action }: ToastContent): ReactNode {
+function ToastMessage({ message, isError, icon, action }: ToastContent): ReactNode {
   const styles = useStyleSheet();
   return (
     <View style={styles.toast}>
-      <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "error" : "success"} />
+      {icon ? (
+        <Icon name={icon} color="accentText" />
+      ) : (
+        <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "error" : "success"} />
+      )}
       <Text variant="detail" style={styles.message}>
         {message}
       </Text>
