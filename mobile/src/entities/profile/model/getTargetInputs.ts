@@ -1,4 +1,4 @@
-import { type CalendarDate,getYear } from "@/shared/lib/calendarDate";
+import { type CalendarDate, getYear } from "@/shared/lib/calendarDate";
 
 import type { TargetInputs } from "./calculateTargets";
 import type { Plan } from "./planStore";

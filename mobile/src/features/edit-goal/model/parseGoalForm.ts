@@ -12,7 +12,7 @@ import {
   type WeightUnit,
 } from "@/shared/lib/weightUnits";
 
-import { CM_PER_INCH, type GoalAnswers, type GoalFormValues,INCHES_PER_FOOT } from "./goalAnswers";
+import { CM_PER_INCH, type GoalAnswers, type GoalFormValues, INCHES_PER_FOOT } from "./goalAnswers";
 
 export type GoalFieldName = keyof GoalFormValues;
 type GoalFormErrors = Partial<Record<GoalFieldName, string>>;

@@ -9,7 +9,7 @@ import {
   type Targets,
 } from "@/entities/profile";
 import type { AccountStores } from "@/shared/account";
-import { type CalendarDate,getYear } from "@/shared/lib/calendarDate";
+import { type CalendarDate, getYear } from "@/shared/lib/calendarDate";
 import { roundTo } from "@/shared/lib/numbers";
 import { formatWeight, type WeightUnit } from "@/shared/lib/weightUnits";
 

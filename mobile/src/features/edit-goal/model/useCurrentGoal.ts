@@ -1,4 +1,4 @@
-import { getEffectiveItem, getTargetInputs, type Plan,usePlans, useProfile } from "@/entities/profile";
+import { getEffectiveItem, getTargetInputs, type Plan, usePlans, useProfile } from "@/entities/profile";
 import { createWeighInStore, getCurrentWeightKg, selectRecentWeighIns } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 import { useCurrentDate } from "@/shared/services";

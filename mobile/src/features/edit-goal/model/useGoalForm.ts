@@ -2,7 +2,7 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { useState } from "react";
 
 import { getDefaultRateKg, type GoalAnswers, type GoalFormValues } from "./goalAnswers";
-import { type GoalFieldName,parseGoalForm } from "./parseGoalForm";
+import { type GoalFieldName, parseGoalForm } from "./parseGoalForm";
 
 export interface GoalForm {
   values: GoalFormValues;

@@ -6,7 +6,7 @@ import { formatNumber } from "@/shared/lib/numbers";
 import { formatRate } from "@/shared/lib/weightUnits";
 import { RadioRow, RowGroup } from "@/shared/ui";
 
-import { type GoalAnswers,listWeeklyRatesKg } from "../model/goalAnswers";
+import { type GoalAnswers, listWeeklyRatesKg } from "../model/goalAnswers";
 import type { GoalForm } from "../model/useGoalForm";
 
 function describeRate(answers: GoalAnswers): string {

@@ -1,6 +1,6 @@
 import type { Nutrients } from "@steadyplate/food-catalog";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import {
   calculateTargets,

@@ -8,7 +8,7 @@ export const onboarding = {
     unit: { title: "Which units?", subtitle: "You can change this later in Settings." },
     body: { title: "About you", subtitle: "These estimate the energy your body uses at rest." },
     activity: { title: "How active are you?", subtitle: "If you’re between two, choose the lower." },
-    goal: { title: "What’s your goal?", subtitle: "Your plan starts from this weight." },
+    goal: { title: "What’s your goal?", subtitle: "Your plan starts from your current weight." },
     rate: { title: "How fast?", subtitle: "A slower pace is easier to keep up." },
     targets: { title: "Your daily targets", subtitle: "A starting point. You can change them at any time." },
   },

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { createEmptyFormValues, type GoalFieldName, type GoalForm,saveGoal, useGoalForm } from "@/features/edit-goal";
+import { createEmptyFormValues, type GoalFieldName, type GoalForm, saveGoal, useGoalForm } from "@/features/edit-goal";
 import { useAccountStores } from "@/shared/account";
 import { useCurrentDate } from "@/shared/services";
 import { useRunSave } from "@/shared/ui";

@@ -5,7 +5,7 @@ import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 import { Button, IconButton, MIN_TOUCH_SIZE, ProgressBar, Screen, spacing, Text, useHardwareBack } from "@/shared/ui";
 
-import { type OnboardingStep,useOnboarding } from "../model/useOnboarding";
+import { type OnboardingStep, useOnboarding } from "../model/useOnboarding";
 import { StepContent } from "./StepContent";
 
 const NEXT_LABELS: Partial<Record<OnboardingStep, string>> = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ActivityField, BodyFields, GoalFields, type GoalForm,RateField } from "@/features/edit-goal";
+import { ActivityField, BodyFields, GoalFields, type GoalForm, RateField } from "@/features/edit-goal";
 import { TargetsWorking } from "@/features/edit-targets";
 import { t } from "@/shared/i18n";
 import { WEIGHT_UNITS } from "@/shared/lib/weightUnits";

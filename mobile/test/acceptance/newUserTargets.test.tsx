@@ -1,0 +1,16 @@
+import { screen } from "@testing-library/react-native";
+
+import { answerGoalSteps, answerProfileSteps } from "../answerOnboarding";
+import { createTestServices } from "../createTestServices";
+import { renderApp } from "../renderApp";
+
+test("acceptance 1: onboarding shows the targets with their working", async () => {
+  await renderApp(createTestServices());
+  await answerProfileSteps();
+  await answerGoalSteps();
+
+  expect(screen.getByText("1,403")).toBeOnTheScreen();
+  for (const workingText of ["1,420", "1,420 × 1.375", "1,953", "−550", "112 g", "39 g", "151 g"]) {
+    expect(screen.getByText(workingText)).toBeOnTheScreen();
+  }
+});
