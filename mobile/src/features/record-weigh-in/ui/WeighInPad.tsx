@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
 import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { useCurrentDate } from "@/shared/services";
 import { Button, DateChip, IconButton, Screen, ScreenHeader, spacing, Text } from "@/shared/ui";
 
 import { useWeighInPad } from "../model/useWeighInPad";
@@ -12,6 +13,8 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
   const pad = useWeighInPad(editedDate);
   const isEditing = editedDate !== null;
   const value = pad.text || "0";
+  const isToday = pad.date === useCurrentDate();
+  const dateLabel = isToday ? t("weight.pad.today", { date: formatDate(pad.date, "d MMMM") }) : undefined;
   return (
     <Screen
       isScrollable={false}
@@ -35,7 +38,7 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
               {formatDate(pad.date, "EEEE d MMMM yyyy")}
             </Text>
           ) : (
-            <DateChip title={t("weight.pad.date")} date={pad.date} onChange={pad.selectDate} />
+            <DateChip title={t("weight.pad.date")} label={dateLabel} date={pad.date} onChange={pad.selectDate} />
           )}
           <View>
             <View

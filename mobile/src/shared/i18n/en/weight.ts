@@ -73,6 +73,7 @@ export const weight = {
   pad: {
     editTitle: "Edit weigh-in",
     date: "Date",
+    today: "Today, {{date}}",
     value: "Weight: {{value}} {{unit}}",
     decimalMark: "Decimal mark",
     deleteDigit: "Delete digit",

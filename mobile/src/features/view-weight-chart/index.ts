@@ -1,0 +1,3 @@
+export { useWeightProgress } from "./model/useWeightProgress";
+export { WeightChart } from "./ui/WeightChart";
+export { WeightSparkline } from "./ui/WeightSparkline";

@@ -1,0 +1,99 @@
+import { getEffectiveItem, type Plan } from "@/entities/profile";
+import {
+  getCurrentWeightKg,
+  listWeighInsBetween,
+  type Reading,
+  RECENT_AVERAGE_DAY_COUNT,
+  type WeighIn,
+  type WeightProgress,
+} from "@/entities/weight";
+import { addDays, type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
+import type { CollectionState } from "@/shared/storage";
+
+import {
+  type ChartPeriod,
+  type ChartSample,
+  type Polylines,
+  sampleByDay,
+  sampleByPeriod,
+  type SampledReadings,
+} from "./chartSamples";
+import { buildPlanLines } from "./planLines";
+
+export const CHART_RANGES = ["30d", "90d", "1y", "all"] as const;
+export type ChartRange = (typeof CHART_RANGES)[number];
+
+interface ChartWindow {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  resolution: "day" | ChartPeriod;
+}
+
+export interface ChartSeries extends ChartWindow, SampledReadings {
+  planLines: Polylines;
+  currentPlan: Plan;
+  readingCount: number;
+  /** The last day that has a reading, a trend or an average, at every resolution. */
+  latestSample: ChartSample | null;
+  /** The trend, else the reading, at each end. Null with fewer than two readings in the range. */
+  change: { startKg: number; endKg: number } | null;
+}
+
+const RANGE_DAY_COUNTS = { "30d": 30, "90d": 90, "1y": 365 };
+const MIN_ALL_DAY_COUNT = 7;
+const MAX_DAILY_DAY_COUNT = 366;
+const MAX_WEEKLY_DAY_COUNT = 731;
+
+/** Thirty days hold too few readings for a user who weighs in once a week. */
+export function getDefaultRange({ estimate }: WeightProgress): ChartRange {
+  return estimate.kind === "average" ? "90d" : "30d";
+}
+
+export function getChartWindow(
+  state: CollectionState<WeighIn>,
+  plans: readonly Plan[],
+  range: ChartRange,
+  endDate: CalendarDate,
+): ChartWindow {
+  if (range !== "all") return { startDate: addDays(endDate, 1 - RANGE_DAY_COUNTS[range]), endDate, resolution: "day" };
+  const [firstYear] = state.listPartitionNames();
+  const firstWeighIn = firstYear === undefined ? undefined : state.getPartition(firstYear)[0];
+  const startDate = [firstWeighIn?.date, plans[0]?.startDate].reduce<CalendarDate>(
+    (earliestDate, date) => (date !== undefined && date < earliestDate ? date : earliestDate),
+    addDays(endDate, 1 - MIN_ALL_DAY_COUNT),
+  );
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  if (dayCount <= MAX_DAILY_DAY_COUNT) return { startDate, endDate, resolution: "day" };
+  return { startDate, endDate, resolution: dayCount <= MAX_WEEKLY_DAY_COUNT ? "week" : "month" };
+}
+
+function calculateChange(
+  history: readonly Reading[],
+  [firstReading, secondReading]: readonly Reading[],
+  endDate: CalendarDate,
+): ChartSeries["change"] {
+  if (firstReading === undefined || secondReading === undefined) return null;
+  const startKg = getCurrentWeightKg(history, firstReading.date);
+  const endKg = getCurrentWeightKg(history, endDate);
+  return startKg === null || endKg === null ? null : { startKg, endKg };
+}
+
+export function buildChartSeries(
+  state: CollectionState<WeighIn>,
+  plans: readonly Plan[],
+  { startDate, endDate, resolution }: ChartWindow,
+): ChartSeries {
+  const history = listWeighInsBetween(state, addDays(startDate, -RECENT_AVERAGE_DAY_COUNT), endDate);
+  const readings = history.filter(reading => reading.date >= startDate);
+  return {
+    startDate,
+    endDate,
+    resolution,
+    ...(resolution === "day" ? sampleByDay(history, startDate, endDate) : sampleByPeriod(readings, resolution)),
+    planLines: buildPlanLines(plans, startDate, endDate),
+    currentPlan: getEffectiveItem(plans, endDate),
+    readingCount: readings.length,
+    latestSample: sampleByDay(history, readings.at(-1)?.date ?? endDate, endDate).samples.at(-1) ?? null,
+    change: calculateChange(history, readings, endDate),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Plan } from "@/entities/profile";
+import { calculatePlannedWeightKg, type Reading } from "@/entities/weight";
+import { type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
+
+import type { Polylines } from "./chartSamples";
+
+/** Returns both ends of the plan's line, and the two days between which it reaches the goal and levels out. */
+function listPlanVertices(plan: Plan, firstDayIndex: number, lastDayIndex: number): Reading[] {
+  const goalDayCount = (Math.abs(plan.goalWeightKg - plan.startWeightKg) / plan.ratePerWeekKg) * 7;
+  const goalDayIndex = toDayIndex(plan.startDate) + Math.floor(goalDayCount);
+  const cornerDayIndexes = [goalDayIndex, goalDayIndex + 1].filter(
+    dayIndex => dayIndex > firstDayIndex && dayIndex < lastDayIndex,
+  );
+  return [firstDayIndex, ...cornerDayIndexes, lastDayIndex]
+    .map(fromDayIndex)
+    .map(date => ({ date, weightKg: calculatePlannedWeightKg(plan, date) }));
+}
+
+/** Returns one line for each plan, from its start to the day before the next plan, limited to the range. */
+export function buildPlanLines(plans: readonly Plan[], startDate: CalendarDate, endDate: CalendarDate): Polylines {
+  return plans.flatMap((plan, index) => {
+    const nextPlan = plans[index + 1];
+    const firstDayIndex = Math.max(toDayIndex(plan.startDate), toDayIndex(startDate));
+    const lastDayIndex = Math.min(nextPlan ? toDayIndex(nextPlan.startDate) - 1 : Infinity, toDayIndex(endDate));
+    return firstDayIndex <= lastDayIndex ? [listPlanVertices(plan, firstDayIndex, lastDayIndex)] : [];
+  });
+}

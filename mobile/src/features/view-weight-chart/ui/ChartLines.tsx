@@ -1,0 +1,91 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart, type lineDataItem } from "react-native-gifted-charts";
+
+import { countDaysBetween } from "@/shared/lib/calendarDate";
+import { convertFromKg } from "@/shared/lib/weightUnits";
+import { useColors } from "@/shared/ui";
+
+import type { ChartSeries } from "../model/buildChartSeries";
+import type { Polylines } from "../model/chartSamples";
+import { type ChartScale, PLOT_INSET } from "../model/createChartScale";
+import { LINE_STYLES } from "./lineStyles";
+
+function getDotRadius(dotCount: number): number {
+  if (dotCount > 150) return 1.5;
+  return dotCount > 31 ? 2.25 : 3;
+}
+
+/** Memoized, so that moving the cursor does not redraw the series. */
+export const ChartLines = memo(function ChartLines({
+  series,
+  scale,
+}: {
+  series: ChartSeries;
+  scale: ChartScale;
+}): ReactNode {
+  const colors = useColors();
+  const { axis, unit } = scale;
+  const { plan, average, trend } = LINE_STYLES;
+
+  function convertToData(polylines: Polylines): lineDataItem[] {
+    return polylines.flatMap((points, lineIndex) => {
+      const items = points.map(({ date, weightKg }) => ({
+        x: countDaysBetween(series.startDate, date),
+        value: Math.max(convertFromKg(weightKg, unit) - axis.minimum, 0),
+        // Without a label, the library prints `x` under each point of the first series.
+        label: " ",
+      }));
+      // An item without a value breaks the line.
+      return lineIndex === 0 ? items : [{ ...items[0], value: undefined }, ...items];
+    });
+  }
+
+  return (
+    <View testID="chart-lines" style={styles.layer}>
+      <LineChart
+        data={convertToData(series.planLines)}
+        color1={colors[plan.color]}
+        thickness1={plan.width}
+        strokeDashArray1={plan.dashPattern}
+        zIndex1={1}
+        hideDataPoints1
+        data2={convertToData(series.averageLines)}
+        color2={colors[average.color]}
+        thickness2={average.width}
+        strokeLinecap2="round"
+        zIndex2={2}
+        hideDataPoints2
+        data3={convertToData(series.trendLines)}
+        color3={colors[trend.color]}
+        thickness3={trend.width}
+        strokeLinecap3="round"
+        zIndex3={3}
+        hideDataPoints3
+        // The library draws dots only with its last series, and only while that series has points.
+        data4={convertToData([series.dots])}
+        color4="transparent"
+        dataPointsColor4={series.resolution === "day" ? `${colors.secondaryText}C0` : colors.trend}
+        dataPointsRadius4={getDotRadius(series.dots.length)}
+        interpolateMissingValues={false}
+        width={scale.width}
+        xOffset={0}
+        xScale={scale.dayWidth}
+        initialSpacing={PLOT_INSET}
+        endSpacing={PLOT_INSET}
+        height={scale.height - 2 * PLOT_INSET}
+        maxValue={axis.maximum - axis.minimum}
+        // The library draws `maxValue` one point above this margin.
+        yAxisExtraHeight={PLOT_INSET + 1}
+        overflowBottom={PLOT_INSET}
+        hideAxesAndRules
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        disableScroll
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, overflow: "hidden", pointerEvents: "none" } });

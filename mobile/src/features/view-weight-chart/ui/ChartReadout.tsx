@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "@/shared/i18n";
+import type { WeightUnit } from "@/shared/lib/weightUnits";
+import { Figure, Icon, spacing, Text, Touchable } from "@/shared/ui";
+
+import type { SampleDescription } from "../model/describeChart";
+
+interface ChartReadoutProps {
+  /** Null when the range has no reading. */
+  description: SampleDescription | null;
+  unit: WeightUnit;
+  /** Set while a sample is selected. */
+  onClear?: () => void;
+}
+
+export function ChartReadout({ description, unit, onClear }: ChartReadoutProps): ReactNode {
+  return (
+    <View style={styles.readout}>
+      <Text variant="detail" color="secondaryText" style={styles.title}>
+        {description?.title ?? t("weight.chart.emptyRange")}
+      </Text>
+      <View style={styles.values}>
+        <Figure value={description?.value ?? "–"} unit={unit} unitColor="text" />
+        <View style={styles.details}>
+          {description?.details.map(({ label, value }) => (
+            <Text key={label} variant="detail" color="secondaryText" align="right">
+              {label}{" "}
+              <Text variant="detail" weight="bold" style={styles.detailValue}>
+                {value}
+              </Text>
+            </Text>
+          ))}
+        </View>
+      </View>
+      {onClear && (
+        <Touchable aria-label={t("weight.readout.clear")} onPress={onClear} style={styles.clearButton}>
+          <Icon name="close-circle" color="secondaryText" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding keeps the whole touch target of the clear button inside this view.
+  readout: { marginTop: -spacing.md, paddingTop: spacing.md },
+  title: { paddingRight: spacing.xl },
+  values: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  details: { flex: 1 },
+  detailValue: { fontVariant: ["tabular-nums"] },
+  clearButton: { position: "absolute", top: 0, right: 0, alignItems: "flex-end" },
+});

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from "react";
+
+import { usePlans, useWeightUnit } from "@/entities/profile";
+import type { WeightProgress } from "@/entities/weight";
+import { t } from "@/shared/i18n";
+import { SegmentedPicker } from "@/shared/ui";
+
+import { CHART_RANGES, type ChartRange, getDefaultRange } from "../model/buildChartSeries";
+import { useChartSeries } from "../model/useChartSeries";
+import { ChartLegend } from "./ChartLegend";
+import { ChartTiles } from "./ChartTiles";
+import { InteractiveChart } from "./InteractiveChart";
+
+const RANGE_OPTIONS = CHART_RANGES.map(range => ({ value: range, label: t(`weight.range.${range}`) }));
+
+export function WeightChart({ progress }: { progress: WeightProgress }): ReactNode {
+  const [range, setRange] = useState<ChartRange>(getDefaultRange(progress));
+  const series = useChartSeries(range);
+  const plans = usePlans();
+  const unit = useWeightUnit();
+  return (
+    <>
+      <SegmentedPicker options={RANGE_OPTIONS} value={range} onChange={setRange} />
+      <InteractiveChart key={range} series={series} plans={plans} unit={unit} />
+      <ChartLegend series={series} />
+      <ChartTiles range={range} change={series.change} progress={progress} unit={unit} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  formatArrival,
+  GOAL_DIRECTIONS,
+  MAINTAIN_MARGIN_KG,
+  PLAN_MARGIN_KG,
+  type WeightProgress,
+} from "@/entities/weight";
+import { formatDayLabel, t } from "@/shared/i18n";
+import { roundTo } from "@/shared/lib/numbers";
+import { formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+
+/** A smaller difference is displayed as 0.0 kg. */
+const MIN_VISIBLE_DIFFERENCE_KG = 0.05;
+
+function formatDistance(differenceKg: number, unit: WeightUnit): { distance: string } {
+  return { distance: formatWeight(roundTo(Math.abs(differenceKg), 3), unit) };
+}
+
+function describeMaintainReason({ status, planDifferenceKg }: WeightProgress, unit: WeightUnit): string {
+  if (status === "onPace" || Math.abs(planDifferenceKg) < MIN_VISIBLE_DIFFERENCE_KG) {
+    return t("today.reason.nearGoal", formatDistance(MAINTAIN_MARGIN_KG, unit));
+  }
+  return t(
+    planDifferenceKg > 0 ? "today.reason.aboveGoal" : "today.reason.belowGoal",
+    formatDistance(planDifferenceKg, unit),
+  );
+}
+
+function describeReason(progress: WeightProgress, unit: WeightUnit): string {
+  const { plan, status, planDifferenceKg, weeklySlopeKg } = progress;
+  if (plan.goalType === "maintain") return describeMaintainReason(progress, unit);
+  if (status === "goalReached") return t("today.reason.reached", { weight: formatWeight(plan.goalWeightKg, unit) });
+  if (status === "wrongDirection" && weeklySlopeKg !== null) {
+    return t(weeklySlopeKg > 0 ? "today.reason.rising" : "today.reason.falling", formatDistance(weeklySlopeKg, unit));
+  }
+  if (Math.abs(planDifferenceKg) < MIN_VISIBLE_DIFFERENCE_KG) return t("today.reason.onPlan");
+  if (planDifferenceKg * GOAL_DIRECTIONS[plan.goalType] > 0) {
+    return t("today.reason.ahead", formatDistance(planDifferenceKg, unit));
+  }
+  if (status === "onPace") return t("today.reason.nearPlan", formatDistance(PLAN_MARGIN_KG, unit));
+  return t("today.reason.behind", formatDistance(planDifferenceKg, unit));
+}
+
+/** Names the banner's figure and gives the reason for its status, such as "7-day trend · 0.7 kg behind plan". */
+export function describeEstimate(progress: WeightProgress, unit: WeightUnit): string {
+  const { kind, date } = progress.estimate;
+  const label = t(`today.estimate.${kind}`);
+  if (kind === "startWeight") return label;
+  return `${label} · ${kind === "reading" ? formatDayLabel(date, progress.date) : describeReason(progress, unit)}`;
+}
+
+/** Says how to get a trend, or returns null when there is one. */
+export function describeNextStep(progress: WeightProgress, isSubscriber: boolean): string | null {
+  if (progress.status !== "insufficientData") return null;
+  if (progress.latestReading === null) return t("today.banner.firstMessage");
+  const message = t("today.banner.missingReadings", { count: progress.missingReadingCount });
+  return isSubscriber || progress.estimate.kind === "average" ? message : `${message} ${t("today.banner.weeklyNote")}`;
+}
+
+export function listBannerFacts(progress: WeightProgress, unit: WeightUnit): { label: string; value: string }[] {
+  const { plan, date, latestReading } = progress;
+  const todayFact = {
+    label: t("common.today"),
+    value: latestReading?.date === date ? formatWeight(latestReading.weightKg, unit) : t("today.banner.notWeighed"),
+  };
+  const goalDistance = formatWeight(progress.goalDistanceKg, unit);
+  if (plan.goalType === "maintain") {
+    const minimum = formatWeightValue(plan.goalWeightKg - MAINTAIN_MARGIN_KG, unit);
+    const maximum = formatWeight(plan.goalWeightKg + MAINTAIN_MARGIN_KG, unit);
+    return [
+      todayFact,
+      { label: t("today.banner.fromGoal"), value: goalDistance },
+      { label: t("today.banner.range"), value: `${minimum}–${maximum}` },
+    ];
+  }
+  return [
+    todayFact,
+    { label: t("today.banner.toGoal"), value: goalDistance },
+    { label: t("weight.arrival.label"), value: formatArrival(progress.arrival, date) },
+  ];
+}

@@ -1,0 +1,128 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { PaceStatus, WeightProgress } from "@/entities/weight";
+import { WeightSparkline } from "@/features/view-weight-chart";
+import { t } from "@/shared/i18n";
+import { formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+import {
+  type ColorRole,
+  Figure,
+  Icon,
+  type IconName,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useColors,
+  WrapRow,
+} from "@/shared/ui";
+
+import { describeEstimate, describeNextStep, listBannerFacts } from "../model/describeProgress";
+
+type BannerColors = Record<"background" | "text" | "accent" | "detail", ColorRole>;
+
+const POSITIVE_COLORS: BannerColors = {
+  background: "positiveBanner",
+  text: "onDark",
+  accent: "positiveBannerAccent",
+  detail: "positiveBannerAccent",
+};
+const NEGATIVE_COLORS: BannerColors = {
+  background: "negativeBanner",
+  text: "onDark",
+  accent: "negativeBannerAccent",
+  detail: "negativeBannerAccent",
+};
+const NEUTRAL_COLORS: BannerColors = { background: "surface", text: "text", accent: "trend", detail: "secondaryText" };
+
+const APPEARANCES: Record<PaceStatus, BannerColors & { icon: IconName }> = {
+  insufficientData: { ...NEUTRAL_COLORS, icon: "hourglass-outline" },
+  onPace: { ...POSITIVE_COLORS, icon: "checkmark-circle" },
+  goalReached: { ...POSITIVE_COLORS, icon: "trophy" },
+  behindPlan: { ...NEGATIVE_COLORS, icon: "alert-circle" },
+  wrongDirection: { ...NEGATIVE_COLORS, icon: "alert-circle" },
+  outOfRange: { ...NEGATIVE_COLORS, icon: "alert-circle" },
+};
+
+/** The minimum widths of today's weight, the goal distance and the arrival, at the default text size. */
+const FACT_WIDTHS = [68, 64, 104];
+
+interface StatusBannerProps {
+  progress: WeightProgress;
+  unit: WeightUnit;
+  isSubscriber: boolean;
+  onPress: () => void;
+  /** An action for the current status. */
+  children?: ReactNode;
+}
+
+export function StatusBanner({ progress, unit, isSubscriber, onPress, children }: StatusBannerProps): ReactNode {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
+  const isNewUser = progress.latestReading === null;
+  const nextStep = describeNextStep(progress, isSubscriber);
+  return (
+    <View testID="status-banner" style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Touchable accessibilityHint={t("today.banner.hint")} onPress={onPress} hitSlop={spacing.lg}>
+        <View style={styles.row}>
+          <Icon name={isNewUser ? "sunny-outline" : icon} size={18} color={accent} />
+          <Text weight="semibold" color={accent} style={styles.fill}>
+            {isNewUser ? t("today.banner.firstTitle") : t(`weight.status.${progress.status}`)}
+          </Text>
+          <Icon name="chevron-forward" size={18} color={detail} />
+        </View>
+        <View style={styles.row}>
+          <Figure
+            value={formatWeightValue(progress.estimate.weightKg, unit)}
+            unit={unit}
+            color={text}
+            unitColor={text}
+          />
+          <View style={styles.fill}>
+            <WeightSparkline progress={progress} color={accent} />
+          </View>
+        </View>
+        <Text variant="detail" color={detail}>
+          {describeEstimate(progress, unit)}
+        </Text>
+        {nextStep !== null && (
+          <Text variant="detail" color={text} style={styles.nextStep}>
+            {nextStep}
+          </Text>
+        )}
+      </Touchable>
+      <View style={[styles.divider, { backgroundColor: colors[detail] }]} />
+      <WrapRow>
+        {listBannerFacts(progress, unit).map(({ label, value }, index) => {
+          const width = (FACT_WIDTHS[index] ?? 0) * fontScale;
+          return (
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              style={{ flexGrow: width, flexBasis: width }}
+            >
+              <Text variant="caption" color={detail}>
+                {label}
+              </Text>
+              <Text weight="semibold" color={text}>
+                {value}
+              </Text>
+            </View>
+          );
+        })}
+      </WrapRow>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  nextStep: { marginTop: spacing.sm },
+  divider: { height: 1, opacity: 0.25 },
+});

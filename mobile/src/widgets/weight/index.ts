@@ -1,0 +1,1 @@
+export { WeightScreen } from "./ui/WeightScreen";
