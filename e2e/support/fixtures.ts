@@ -1,19 +1,27 @@
 import path from "node:path";
 
-import { expect, type Page,test as baseTest } from "@playwright/test";
+import { expect, type Page, test as baseTest } from "@playwright/test";
 
 export { expect };
 
 /** Accepts confirmations, and fails on an uncaught error in the page. */
+async function runWithPage(page: Page, runTest) {
+  const pageErrors = [];
+  page.on("pageerror", error => pageErrors.push(error.stack));
+  page.on("dialog", dialog => dialog.accept());
+  // Without this, Fast Refresh reloads the page when a file is saved during a run.
+  await page.routeWebSocket(/:8081\/(hot|message)/, () => undefined);
+  await runTest(page);
+  expect(pageErrors).toEqual([]);
+}
+
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
-    const pageErrors = [];
-    page.on("pageerror", error => pageErrors.push(error.stack));
-    page.on("dialog", dialog => dialog.accept());
-    // Without this, Fast Refresh reloads the page when a file is saved during a run.
-    await page.routeWebSocket(/:8081\/(hot|message)/, () => undefined);
-    await runTest(page);
-    expect(pageErrors).toEqual([]);
+  page: ({ page }, runTest) => runWithPage(page, runTest),
+  /** A second phone, with storage of its own. */
+  secondPage: async ({ browser }, runTest) => {
+    const context = await browser.newContext();
+    await runWithPage(await context.newPage(), runTest);
+    await context.close();
   },
 });
 

@@ -11,6 +11,7 @@ import { createFakeNotifications } from "./fakes/createFakeNotifications";
 import { createFakeOpenFoodFacts } from "./fakes/createFakeOpenFoodFacts";
 import { createFakePartnerServices } from "./fakes/createFakePartnerServices";
 import { createFakeSubscriptionSource } from "./fakes/createFakeSubscriptionSource";
+import { createFakeSyncDatabase } from "./fakes/createFakeSyncDatabase";
 import { createMemoryStorageProvider } from "./fakes/createMemoryStorageProvider";
 import { createFakeDeviceAuth, createFakeScreenPrivacy } from "./fakes/deviceSecurityFakes";
 import { FakeDateTimePicker } from "./fakes/FakeDateTimePicker";
@@ -56,6 +57,7 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     network,
     storageProvider: createMemoryStorageProvider(),
     subscriptionSource: createFakeSubscriptionSource(),
+    syncDatabase: createFakeSyncDatabase(network),
     systemAppearance: createCallRecorder("setColorScheme"),
     VideoEncoder: FakeVideoEncoder,
     VideoPlayer: FakeVideoPlayer,

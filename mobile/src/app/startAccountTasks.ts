@@ -1,7 +1,10 @@
+import { startGroupListener } from "@/entities/group";
 import { suspendDuringDeletion } from "@/features/delete-account";
+import { startPartnerPublishing } from "@/features/publish-shared-days";
 import { startPurchaseRecovery, startSubscriptionSync } from "@/features/purchase-subscription";
 import { startTemporaryFileCleanup } from "@/features/record-progress-photo";
 import { startReminderScheduling } from "@/features/schedule-reminders";
+import { startNudgeListener } from "@/features/send-nudge";
 import { startHealthSync } from "@/features/sync-health";
 import { startVaultLock } from "@/features/unlock-vault";
 import { startWidgetUpdates } from "@/features/update-native-widgets";
@@ -16,6 +19,9 @@ const ACCOUNT_TASKS: AccountTask[] = [
   startWidgetUpdates,
   startTemporaryFileCleanup,
   startVaultLock,
+  startGroupListener,
+  startPartnerPublishing,
+  startNudgeListener,
 ];
 
 export const startAccountTasks: AccountTask = suspendDuringDeletion((stores, services) =>

@@ -6,6 +6,7 @@ import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunc
 import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
 import { createPartnerDatabase } from "@/shared/adapters/firebase/createPartnerDatabase";
 import { createSubscriptionSource } from "@/shared/adapters/firebase/createSubscriptionSource";
+import { createSyncDatabase } from "@/shared/adapters/firebase/createSyncDatabase";
 import { createOpenFoodFacts, type OpenFoodFactsSettings } from "@/shared/adapters/open-food-facts/createOpenFoodFacts";
 import type { RemoteServices, RuntimeServices } from "@/shared/services/services";
 
@@ -35,6 +36,7 @@ export function createRemoteServices(
     openFoodFacts: createOpenFoodFacts(openFoodFactsSettings, clock),
     partnerDatabase: createPartnerDatabase(firestore),
     subscriptionSource: createSubscriptionSource(firestore, crashReporter),
+    syncDatabase: createSyncDatabase(firestore),
     crashReporter,
   };
 }

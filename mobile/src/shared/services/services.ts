@@ -16,6 +16,7 @@ import type { PartnerDatabase } from "./partnerDatabase";
 import type { PhotoStore } from "./photoStore";
 import type { StorageProvider } from "./storageProvider";
 import type { SubscriptionSource } from "./subscriptionSource";
+import type { SyncDatabase } from "./syncDatabase";
 import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
 import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
 import type { TextSharing } from "./textSharing";
@@ -29,6 +30,7 @@ export interface RemoteServices {
   openFoodFacts: OpenFoodFacts;
   partnerDatabase: PartnerDatabase;
   subscriptionSource: SubscriptionSource;
+  syncDatabase: SyncDatabase;
 }
 
 /** Services of the Expo runtime. */
