@@ -1,8 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { DeleteAccountRow } from "@/features/delete-account";
+import { RestorePurchasesRow, SubscriptionRow } from "@/features/purchase-subscription";
 import { RemindersRow } from "@/features/schedule-reminders";
+import { SignOutRow } from "@/features/sign-in";
 import { HealthSyncRow } from "@/features/sync-health";
+import { ExportFoodLogRow, ExportWeighInsRow } from "@/features/transfer-csv";
 import { t } from "@/shared/i18n";
 import { ListRow, RowGroup, Screen, ScreenHeader, SectionLabel } from "@/shared/ui";
 
@@ -23,6 +27,16 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel label={t("settings.sections.data")} />
       <RowGroup>
         <HealthSyncRow />
+        <ListRow icon="download-outline" title={t("csv.importTitle")} onPress={() => router.navigate("/import-csv")} />
+        <ExportWeighInsRow />
+        <ExportFoodLogRow />
+      </RowGroup>
+      <SectionLabel label={t("settings.sections.account")} />
+      <RowGroup>
+        <SubscriptionRow />
+        <RestorePurchasesRow />
+        <SignOutRow />
+        <DeleteAccountRow />
       </RowGroup>
       <RowGroup>
         <ListRow

@@ -1,0 +1,105 @@
+import { screen } from "@testing-library/react-native";
+
+import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
+import { addDays } from "@/shared/lib/calendarDate";
+
+import { createTestAccount, openStores } from "../../../../test/createTestAccount";
+import { pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
+
+function readWeights(services) {
+  const weighIns = selectAllWeighIns(openStores(services).getStore(createWeighInStore).getState());
+  return Object.fromEntries(weighIns.map(({ date, weightKg }) => [date, weightKg]));
+}
+
+async function previewFile(text, { weights, documentOverrides } = {}) {
+  const { services } = createTestAccount({ weights, isSubscriber: false });
+  services.documentPicker.setFile(text, documentOverrides);
+  await renderApp(services, "/import-csv");
+  await pressControl("Choose a file");
+  return services;
+}
+
+test("the preview shows the date range before anything is saved", async () => {
+  const services = await previewFile("date,weight,unit\n2026-03-04,70.2,kg\n2026-03-15,69.8,kg");
+  expect(screen.getByLabelText("First · 4 Mar 2026: 70.2 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Last · 15 Mar 2026: 69.8 kg")).toBeOnTheScreen();
+  expect(readWeights(services)).toEqual({});
+});
+
+test("an assumed unit can be changed", async () => {
+  const services = await previewFile("date,weight\n2026-03-04,150");
+  await selectSegment("Pounds");
+  await pressControl("Import 1 weigh-in");
+  expect(readWeights(services)).toEqual({ "2026-03-04": 68.039 });
+});
+
+test("an ambiguous date order is asked about", async () => {
+  const services = await previewFile("date,weight\n03/04/2026,70");
+  await pressControl("3 April 2026");
+  await pressControl("Import 1 weigh-in");
+  expect(readWeights(services)).toEqual({ "2026-04-03": 70 });
+});
+
+test("a stored date keeps its reading", async () => {
+  const services = await previewFile("date,weight\n2026-03-04,80\n2026-03-05,81", { weights: { "2026-03-04": 70 } });
+  await pressControl("Import 1 weigh-in");
+  expect(readWeights(services)).toEqual({ "2026-03-04": 70, "2026-03-05": 81 });
+});
+
+test("undo removes only the imported readings", async () => {
+  const services = await previewFile("date,weight\n2026-03-04,80\n2026-03-05,81", { weights: { "2026-03-04": 70 } });
+  await pressControl("Import 1 weigh-in");
+  await pressControl("Undo import");
+  expect(readWeights(services)).toEqual({ "2026-03-04": 70 });
+});
+
+test("a file over 5 MB is refused without being read", async () => {
+  const readText = jest.fn();
+  await previewFile("", { documentOverrides: { byteCount: 6_000_000, readText } });
+  expect(screen.getByText(/over 5 MB/)).toBeOnTheScreen();
+  expect(readText).not.toHaveBeenCalled();
+});
+
+test("a file that cannot be decoded is refused with the remedy", async () => {
+  await previewFile("", { documentOverrides: { readText: () => Promise.reject(new Error("Invalid UTF-8")) } });
+  expect(screen.getByText(/save it as CSV \(UTF-8\)/)).toBeOnTheScreen();
+});
+
+test("the picked copy is deleted", async () => {
+  const services = await previewFile("date,weight\n2026-03-04,70");
+  expect(services.temporaryFiles.deletedUris).toContain("file:///cache/weights.csv");
+});
+
+describe("an export of 1,500 days", () => {
+  const weights = Object.fromEntries(
+    Array.from({ length: 1500 }, (_, index) => [addDays("2022-01-01", index), (700 + (index % 50)) / 10]),
+  );
+  let csvText;
+
+  beforeEach(async () => {
+    const { services } = createTestAccount({ weights });
+    await renderApp(services, "/settings");
+    await pressControl("Export weigh-ins, CSV");
+    csvText = services.fileSharing.sharedFiles[0].contents;
+    screen.unmount();
+  });
+
+  test("restores the same readings in an empty account", async () => {
+    const services = await previewFile(csvText);
+    await pressControl("Import 1,500 weigh-ins");
+    expect(readWeights(services)).toEqual(weights);
+  });
+
+  test("has nothing new for an account that already holds it", async () => {
+    await previewFile(csvText, { weights });
+    expect(screen.getByText("This file has nothing new to import.")).toBeOnTheScreen();
+  });
+});
+
+test("an export to a full disk shows the failure", async () => {
+  const { services } = createTestAccount({ weights: { "2026-03-04": 70 } });
+  services.temporaryFiles.remainingWriteCount = 0;
+  await renderApp(services, "/settings");
+  await pressControl("Export weigh-ins, CSV");
+  expect(screen.getByText(/The export didn’t work/)).toBeOnTheScreen();
+});

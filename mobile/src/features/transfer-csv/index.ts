@@ -1,0 +1,2 @@
+export { ExportFoodLogRow, ExportWeighInsRow } from "./ui/ExportRows";
+export { ImportCsvScreen } from "./ui/ImportCsvScreen";

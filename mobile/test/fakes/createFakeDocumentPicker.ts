@@ -1,0 +1,15 @@
+export function createFakeDocumentPicker() {
+  let document = null;
+  return {
+    pickDocument: async () => document,
+    setFile: (text: string, overrides = {}) => {
+      document = {
+        uri: "file:///cache/weights.csv",
+        name: "weights.csv",
+        byteCount: text.length,
+        readText: async () => text,
+        ...overrides,
+      };
+    },
+  };
+}
