@@ -1,1 +1,50 @@
-export const barcode = {} as const;
+export const barcode = {
+  title: "Scan barcode",
+  open: "Find by barcode",
+  hint: "Hold the barcode inside the box",
+  lookingUp: "Looking it up…",
+  cameraFailed: "The camera didn’t start. You can type the number instead.",
+  torchOn: "Turn torch on",
+  torchOff: "Turn torch off",
+  zoom: "Zoom",
+  autoZoom: "Auto zoom",
+  changeZoom: "Change zoom",
+  deniedMessage: "Allow the camera in Settings to scan packets, or type the number printed under the barcode.",
+  typed: {
+    open: "Type the number",
+    subtitle: "It’s printed under the bars",
+    field: "Barcode number",
+    submit: "Look up",
+    invalidLength: "Enter all 8, 12 or 13 digits, including any at the edges.",
+    invalidCheckDigit: "That isn’t a valid barcode. Check each digit against the packet.",
+  },
+  manual: {
+    unknown: "We don’t know this barcode yet. Copy the numbers from the packet once, and we’ll remember it.",
+    incomplete: "Open Food Facts is missing some details. Fill in the empty fields from the packet.",
+  },
+  failure: {
+    subtitle: "Barcode {{barcode}}",
+    offline: {
+      title: "Needs connection",
+      barcodeMessage: "New barcodes are looked up online. Foods you’ve scanned before work offline.",
+      searchMessage: "Searching packaged foods needs connection. Your foods and everyday foods work offline.",
+    },
+    busy: {
+      title: "Open Food Facts is busy",
+      barcodeMessage: "Try again in a minute, or copy the numbers from the packet.",
+      searchMessage: "Open Food Facts is busy. Try again in a minute.",
+    },
+  },
+  search: {
+    loading: "Searching Open Food Facts…",
+    noMatch: "No packaged food matches “{{query}}”. Try the brand name, or scan the barcode.",
+    unnamedProduct: "Unnamed product",
+    addDetails: "Add details",
+    addDetailsFor: "Add details for {{product}}",
+  },
+  attribution: "Product data from Open Food Facts (ODbL)",
+  locked: {
+    title: "Scan packets with a subscription",
+    message: "Point the camera at a barcode to log a packaged food in seconds.",
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const SAMPLE_SERVER_PORT = 8095;

@@ -1,0 +1,90 @@
+import {
+  createFoodItem,
+  type Food,
+  type FoodItem,
+  isValidItemGrams,
+  mapNutrients,
+  MAX_FOOD_NAME_LENGTH,
+  MAX_PER_100G,
+  NUTRIENT_KEYS,
+  type Nutrients,
+  type Portion,
+  selectOwnFood,
+} from "@/entities/food";
+import type { PackagedProduct } from "@/shared/services/openFoodFacts";
+import type { CollectionState } from "@/shared/storage";
+
+import type { FoodPrefill } from "../../model/manualFood";
+import { parseBarcode } from "./barcodes";
+
+export type ProductPrefill = FoodPrefill & { barcode: string };
+
+/** A food that can be logged, or what is known of a product that the user must complete. */
+export type ProductMatch = { food: Food; prefill?: undefined } | { food?: undefined; prefill: ProductPrefill };
+
+const DEFAULT_GRAMS = 100;
+/** The nutrients of a liquid are per 100 ml, so 1 ml counts as 1 g whatever the density. */
+const MILLILITRE: Portion = { label: "ml", grams: 1 };
+
+function createBarcodeFoodKey(barcode: string): string {
+  return `barcode:${barcode}`;
+}
+
+function hasAllNutrients(per100g: Partial<Nutrients>): per100g is Nutrients {
+  return NUTRIENT_KEYS.every(key => per100g[key] !== undefined);
+}
+
+function listPortions({ servingSize = 0, packSize = 0, isLiquid }: PackagedProduct): Portion[] {
+  const portions = [{ label: "serving", grams: servingSize }];
+  if (packSize !== servingSize) portions.push({ label: "pack", grams: packSize });
+  if (isLiquid) portions.push(MILLILITRE);
+  return portions.filter(portion => isValidItemGrams(portion.grams));
+}
+
+/** An impossible nutrient counts as missing. The brand stands in for a missing name when nothing else is missing. */
+export function convertProduct(product: PackagedProduct): ProductMatch {
+  const barcode = parseBarcode(product.barcode).candidates?.[0] ?? product.barcode;
+  const name = product.name.slice(0, MAX_FOOD_NAME_LENGTH);
+  const brand = product.brand.slice(0, MAX_FOOD_NAME_LENGTH);
+  const portions = listPortions(product);
+  const per100g = mapNutrients(key => {
+    const value = product.per100g[key];
+    return value !== undefined && value <= MAX_PER_100G[key] ? value : undefined;
+  });
+
+  if (!hasAllNutrients(per100g) || (name === "" && brand === "")) {
+    return { prefill: { barcode, name, detail: brand, per100g, portions } };
+  }
+  const names = name === "" ? { name: brand, detail: "" } : { name, detail: brand };
+  return { food: { foodKey: createBarcodeFoodKey(barcode), barcode, ...names, per100g, portions } };
+}
+
+export function findStoredFood(ownFoods: CollectionState<Food>, barcodes: readonly string[]): Food | null {
+  return barcodes.map(barcode => selectOwnFood(ownFoods, createBarcodeFoodKey(barcode))).find(Boolean) ?? null;
+}
+
+/** Splits search results, one for each barcode. A stored food replaces its result, so that corrections apply. */
+export function splitSearchResults(
+  products: readonly PackagedProduct[],
+  ownFoods: CollectionState<Food>,
+): { foods: Food[]; prefills: ProductPrefill[] } {
+  const matchesByBarcode = new Map<string, ProductMatch>();
+  for (const product of products) {
+    const candidates = parseBarcode(product.barcode).candidates ?? ([product.barcode] as const);
+    if (matchesByBarcode.has(candidates[0])) continue;
+    const food = findStoredFood(ownFoods, candidates);
+    matchesByBarcode.set(candidates[0], food ? { food } : convertProduct(product));
+  }
+  const matches = [...matchesByBarcode.values()];
+  return {
+    foods: matches.flatMap(({ food }) => food ?? []),
+    prefills: matches.flatMap(({ prefill }) => prefill ?? []),
+  };
+}
+
+/** Returns one serving, expressed in grams or millilitres so that a custom amount needs no change of unit. */
+export function createScannedItem(food: Food): FoodItem {
+  const grams = food.portions.find(({ label }) => label === "serving")?.grams ?? DEFAULT_GRAMS;
+  const serving = food.portions.find(({ label }) => label === MILLILITRE.label) ?? null;
+  return createFoodItem(food, { grams, serving }, "barcode");
+}

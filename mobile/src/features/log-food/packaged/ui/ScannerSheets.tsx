@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+
+import { t } from "@/shared/i18n";
+import { Button, Notice, Sheet } from "@/shared/ui";
+
+import { ManualFoodSheet } from "../../ui/ManualFoodSheet";
+import { ServingSheet } from "../../ui/ServingSheet";
+import type { BarcodeScanner } from "../model/useBarcodeScanner";
+import { Attribution } from "./Attribution";
+import { FAILURE_ICONS } from "./failureIcons";
+import { TypedBarcodeSheet } from "./TypedBarcodeSheet";
+
+interface ScannerSheetsProps {
+  scanner: BarcodeScanner;
+  /** Shown above the Add button of the serving picker and of manual entry. */
+  children: ReactNode;
+}
+
+export function ScannerSheets({ scanner, children }: ScannerSheetsProps): ReactNode {
+  const { sheet, isLookingUp, lookUpBarcode, openManualEntry, addItem, resumeScanning } = scanner;
+  if (sheet === null) return null;
+  switch (sheet.name) {
+    case "typedEntry":
+      return <TypedBarcodeSheet isLookingUp={isLookingUp} onSubmit={lookUpBarcode} onClose={resumeScanning} />;
+    case "serving":
+      return (
+        <ServingSheet item={sheet.item} onAdd={addItem} onClose={resumeScanning}>
+          {children}
+          {sheet.hasAttribution && <Attribution />}
+        </ServingSheet>
+      );
+    case "manualEntry":
+      return (
+        <ManualFoodSheet prefill={sheet.prefill} message={sheet.message} onAdd={addItem} onClose={resumeScanning}>
+          {children}
+        </ManualFoodSheet>
+      );
+    case "failure": {
+      const { failureKind, candidates } = sheet;
+      const [barcode] = candidates;
+      return (
+        <Sheet
+          title={t(`barcode.failure.${failureKind}.title`)}
+          subtitle={t("barcode.failure.subtitle", { barcode })}
+          onClose={resumeScanning}
+        >
+          <Notice icon={FAILURE_ICONS[failureKind]} message={t(`barcode.failure.${failureKind}.barcodeMessage`)} />
+          <Button label={t("common.retry")} isLoading={isLookingUp} onPress={() => lookUpBarcode(candidates)} />
+          <Button
+            variant="secondary"
+            label={t("food.search.enterManually")}
+            isDisabled={isLookingUp}
+            onPress={() => openManualEntry({ barcode })}
+          />
+        </Sheet>
+      );
+    }
+  }
+}

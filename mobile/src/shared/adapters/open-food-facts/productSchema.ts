@@ -1,0 +1,80 @@
+import * as z from "zod";
+
+import type { PackagedProduct } from "../../services/openFoodFacts";
+
+const KJ_PER_KCAL = 4.184;
+const VOLUME_PATTERN = /\d\s*(ml|cl|l)\b/i;
+const LANGUAGE_PREFIX_PATTERN = /^[a-z]{2}:/;
+
+const textSchema = z.string().trim().catch("");
+// `z.coerce.number()` would read null and "" as 0.
+const numericTextSchema = z
+  .string()
+  .regex(/^\d+(\.\d+)?$/)
+  .transform(Number);
+const amountSchema = z.union([z.number().nonnegative(), numericTextSchema]).optional().catch(undefined);
+const sizeSchema = amountSchema.transform(size => (size === 0 ? undefined : size));
+
+/** A malformed field counts as absent. */
+export const productSchema = z.object({
+  code: textSchema,
+  product_name: textSchema,
+  product_name_en: textSchema,
+  generic_name: textSchema,
+  /** Comma-separated names, or in search hits an array of tags such as "xx:brand". */
+  brands: z.union([z.string().transform(names => names.split(",")), z.array(z.string())]).catch([]),
+  nutriments: z.record(z.string(), amountSchema).catch({}),
+  nutrition_data_per: textSchema,
+  serving_size: textSchema,
+  serving_quantity: sizeSchema,
+  serving_quantity_unit: textSchema,
+  product_quantity: sizeSchema,
+  product_quantity_unit: textSchema,
+});
+type ProductFields = z.infer<typeof productSchema>;
+
+function readNutrients({ nutriments }: ProductFields, keySuffix: string, factor = 1): PackagedProduct["per100g"] {
+  function readValue(name: string, divisor = 1): number | undefined {
+    const value = nutriments[name + keySuffix];
+    return value === undefined ? undefined : (value * factor) / divisor;
+  }
+  return {
+    kcal: readValue("energy-kcal") ?? readValue("energy-kj", KJ_PER_KCAL) ?? readValue("energy", KJ_PER_KCAL),
+    proteinG: readValue("proteins"),
+    carbsG: readValue("carbohydrates"),
+    fatG: readValue("fat"),
+  };
+}
+
+function readPer100g(fields: ProductFields): PackagedProduct["per100g"] {
+  const candidates = [readNutrients(fields, "_100g")];
+  if (fields.serving_quantity !== undefined) {
+    candidates.push(readNutrients(fields, "_serving", 100 / fields.serving_quantity));
+  }
+  // Prepared values include added water or milk, so they apply to the product as sold only when they are all 0.
+  const prepared = readNutrients(fields, "_prepared_100g");
+  if (Object.values(prepared).every(value => value === 0)) candidates.push(prepared);
+  return candidates.find(nutrients => Object.values(nutrients).some(value => value !== undefined)) ?? {};
+}
+
+function checkIsLiquid(fields: ProductFields): boolean {
+  if (fields.nutrition_data_per === "100ml") return true;
+  if (fields.serving_quantity === undefined) return fields.product_quantity_unit === "ml";
+  return fields.serving_quantity_unit === ""
+    ? VOLUME_PATTERN.test(fields.serving_size)
+    : fields.serving_quantity_unit === "ml";
+}
+
+export function convertProductFields(fields: ProductFields): PackagedProduct {
+  const isLiquid = checkIsLiquid(fields);
+  return {
+    barcode: fields.code,
+    name: fields.product_name || fields.product_name_en || fields.generic_name,
+    brand: fields.brands[0]?.replace(LANGUAGE_PREFIX_PATTERN, "").trim() ?? "",
+    per100g: readPer100g(fields),
+    isLiquid,
+    servingSize: fields.serving_quantity,
+    // Ice cream is sold in millilitres and labelled in grams; a pack size in the other unit would give wrong totals.
+    packSize: fields.product_quantity_unit === (isLiquid ? "ml" : "g") ? fields.product_quantity : undefined,
+  };
+}
