@@ -1,0 +1,77 @@
+import type { SharedWeightDocument } from "@steadyplate/contracts/groups";
+
+import type { AccountStores } from "@/shared/account";
+import { getIsoWeekStart } from "@/shared/lib/calendarDate";
+import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
+import { type Services, subscribeToForeground } from "@/shared/services";
+
+import { createKeyedSubscriptions } from "./createKeyedSubscriptions";
+import { createGroupStore, findGroup, listPartners, saveGroups, saveMemberships, saveSharedDays } from "./groupStore";
+import { createObserver, retryListeners, subscribeWithRetry } from "./listenerStatus";
+import { getDateInTimeZone } from "./memberWeek";
+
+/** The account task that keeps the list of groups current. */
+export function startGroupListener(stores: AccountStores, services: Services): Unsubscribe {
+  return combineUnsubscribes(
+    subscribeWithRetry(stores, () =>
+      services.partnerDatabase.subscribeToGroups(
+        stores.userId,
+        createObserver(stores, services, records => saveGroups(stores, records)),
+      ),
+    ),
+    subscribeToForeground(services, () => retryListeners(stores)),
+  );
+}
+
+/**
+ * Keeps a group's stored memberships and week current. Partners' weights go only to `onWeight`, never to storage.
+ * It receives null as soon as a partner's membership stops listing the user, and on unsubscribing.
+ */
+export function subscribeToGroupDetails(
+  stores: AccountStores,
+  services: Services,
+  groupId: string,
+  onWeight: (partnerId: string, weight: SharedWeightDocument | null) => void,
+): Unsubscribe {
+  const { clock, partnerDatabase } = services;
+  const setStartDates = createKeyedSubscriptions(startDate =>
+    partnerDatabase.subscribeToSharedDays(
+      groupId,
+      startDate,
+      createObserver(stores, services, sharedDays => saveSharedDays(stores, groupId, sharedDays)),
+    ),
+  );
+  const setSharingPartnerIds = createKeyedSubscriptions(userId =>
+    combineUnsubscribes(
+      partnerDatabase.subscribeToSharedWeight(
+        { groupId, userId },
+        createObserver(stores, services, weight => onWeight(userId, weight)),
+      ),
+      () => onWeight(userId, null),
+    ),
+  );
+
+  function updateSubscriptions(): void {
+    const group = findGroup(stores, groupId);
+    const partners = group ? listPartners(group, stores.userId) : [];
+    const weekStarts = partners.map(({ timeZone }) => getIsoWeekStart(getDateInTimeZone(clock.getTimeMs(), timeZone)));
+    // One query from the earliest Monday covers every partner's own week.
+    setStartDates(weekStarts.sort().slice(0, 1));
+    setSharingPartnerIds(
+      partners.filter(partner => partner.weightViewerIds.includes(stores.userId)).map(partner => partner.userId),
+    );
+  }
+
+  return subscribeWithRetry(stores, () => {
+    updateSubscriptions();
+    return combineUnsubscribes(
+      stores.getStore(createGroupStore).subscribe(updateSubscriptions),
+      partnerDatabase.subscribeToMemberships(
+        groupId,
+        createObserver(stores, services, memberships => saveMemberships(stores, groupId, memberships)),
+      ),
+      () => setStartDates([]),
+      () => setSharingPartnerIds([]),
+    );
+  });
+}

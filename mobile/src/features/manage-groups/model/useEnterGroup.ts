@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { findMembership, listGroups, useGroups } from "@/entities/group";
+import { useAccountStores } from "@/shared/account";
+import { useServices } from "@/shared/services";
+import { useUnsavedChangesGuard } from "@/shared/ui";
+
+const GROUP_LISTENER_TIMEOUT_MS = 5000;
+
+/** Returns the name that the user had in their newest group when the form opened. */
+export function useDefaultDisplayName(): string {
+  const stores = useAccountStores();
+  const [displayName] = useState(
+    () =>
+      listGroups(stores)
+        .flatMap(group => findMembership(group, stores.userId) ?? [])
+        .at(-1)?.displayName ?? "",
+  );
+  return displayName;
+}
+
+/** Replaces the form with the created or joined group once the listener has it, or closes the form after a timeout. */
+export function useEnterGroup(groupId: string | undefined, hasUnsavedChanges: boolean): void {
+  const { haptics } = useServices();
+  const leaveForm = useUnsavedChangesGuard(hasUnsavedChanges);
+  const isGroupKnown = useGroups()?.some(group => group.id === groupId) ?? false;
+
+  const finishRequest = useEffectEvent(() => {
+    haptics.playSuccess();
+    leaveForm();
+    if (isGroupKnown) router.push(`/groups/${groupId}`);
+  });
+  useEffect(() => {
+    if (groupId === undefined) return;
+    const timeoutId = setTimeout(() => finishRequest(), isGroupKnown ? 0 : GROUP_LISTENER_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [groupId, isGroupKnown]);
+}

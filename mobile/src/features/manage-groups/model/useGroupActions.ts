@@ -1,0 +1,78 @@
+import { leaveGroupContract, removeGroupMemberContract, renewJoinCodeContract } from "@steadyplate/contracts/groups";
+import { useMutation } from "@tanstack/react-query";
+
+import { getGroupTitle, type Group, listGroups, saveGroups } from "@/entities/group";
+import { useAccountStores } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import { useServices } from "@/shared/services";
+import type { Membership } from "@/shared/services/partnerDatabase";
+import type { Confirmation } from "@/shared/services/systemUi";
+import { showToast } from "@/shared/ui";
+
+import { describeGroupError } from "./describeGroupError";
+
+interface GroupAction {
+  isPending: boolean;
+  runAction: () => Promise<void>;
+}
+
+function useGroupAction(confirmation: Confirmation | null, sendRequest: () => Promise<unknown>): GroupAction {
+  const { dialogs } = useServices();
+  const { mutate, isPending } = useMutation({
+    mutationFn: sendRequest,
+    onError: error => showToast({ message: describeGroupError(error), isError: true }),
+  });
+  async function runAction(): Promise<void> {
+    if (confirmation === null || (await dialogs.requestConfirmation(confirmation))) mutate();
+  }
+  return { isPending, runAction };
+}
+
+/** Asks first when `validCode` would stop working. */
+export function useRenewCode(groupId: string, validCode: string | null): GroupAction {
+  const { cloudFunctions } = useServices();
+  const confirmation =
+    validCode === null
+      ? null
+      : {
+          title: t("partners.invitation.renewTitle"),
+          message: t("partners.invitation.renewMessage", { code: validCode }),
+          confirmLabel: t("partners.invitation.renew"),
+        };
+  return useGroupAction(confirmation, () => cloudFunctions.callFunction(renewJoinCodeContract, { groupId }));
+}
+
+export function useRemoveMember(groupId: string, { userId, displayName: name }: Membership): GroupAction {
+  const { cloudFunctions } = useServices();
+  const confirmation = {
+    title: t("partners.members.removeTitle", { name }),
+    message: t("partners.members.removeMessage"),
+    confirmLabel: t("partners.members.remove"),
+    isDestructive: true,
+  };
+  return useGroupAction(confirmation, async () => {
+    await cloudFunctions.callFunction(removeGroupMemberContract, { groupId, memberId: userId });
+    showToast({ message: t("partners.members.removed", { name }) });
+  });
+}
+
+export function useLeaveGroup(group: Group, onLeft: () => void): GroupAction {
+  const { cloudFunctions } = useServices();
+  const stores = useAccountStores();
+  const groupTitle = getGroupTitle(group, stores.userId);
+  const confirmation = {
+    title: t("partners.leave.title", { groupTitle }),
+    message: t("partners.leave.message"),
+    confirmLabel: t("partners.leave.confirm"),
+    isDestructive: true,
+  };
+  return useGroupAction(confirmation, async () => {
+    await cloudFunctions.callFunction(leaveGroupContract, { groupId: group.id });
+    onLeft();
+    saveGroups(
+      stores,
+      listGroups(stores).filter(({ id }) => id !== group.id),
+    );
+    showToast({ message: t("partners.leave.done", { groupTitle }) });
+  });
+}

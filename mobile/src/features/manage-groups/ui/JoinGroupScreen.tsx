@@ -1,0 +1,74 @@
+import { joinGroupContract } from "@steadyplate/contracts/groups";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { t } from "@/shared/i18n";
+import { useServices } from "@/shared/services";
+import { Button, Screen, ScreenHeader, TextField } from "@/shared/ui";
+
+import { describeGroupError } from "../model/describeGroupError";
+import { displayNameValidators, joinCodeValidators } from "../model/fieldValidators";
+import { useDefaultDisplayName, useEnterGroup } from "../model/useEnterGroup";
+import { DisplayNameField } from "./DisplayNameField";
+import { VisibilitySummary } from "./VisibilitySummary";
+
+export function JoinGroupScreen(): ReactNode {
+  const { clock, cloudFunctions } = useServices();
+  const displayNameRef = useRef<TextInput>(null);
+  const request = useMutation({
+    mutationFn: (values: { code: string; displayName: string }) =>
+      cloudFunctions.callFunction(joinGroupContract, { ...values, timeZone: clock.getTimeZone() }),
+  });
+  const form = useForm({
+    defaultValues: { code: "", displayName: useDefaultDisplayName() },
+    validationLogic: revalidateLogic(),
+    onSubmit: ({ value }) => request.mutate(value),
+  });
+  useEnterGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
+
+  function getRequestError(code: string): string | null {
+    return request.isError && request.variables.code === code ? describeGroupError(request.error) : null;
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("partners.add.join.title")} />}
+      footer={
+        <Button
+          label={t("partners.form.join")}
+          isLoading={request.isPending || request.isSuccess}
+          onPress={form.handleSubmit}
+        />
+      }
+    >
+      <form.Field name="code" validators={joinCodeValidators}>
+        {({ state, handleChange }) => (
+          <TextField
+            label={t("partners.form.code")}
+            placeholder="······"
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            value={state.value}
+            error={state.meta.errors[0] ?? getRequestError(state.value)}
+            onChangeText={handleChange}
+            onSubmitEditing={() => displayNameRef.current?.focus()}
+            style={styles.code}
+          />
+        )}
+      </form.Field>
+      <form.Field name="displayName" validators={displayNameValidators}>
+        {field => <DisplayNameField ref={displayNameRef} field={field} />}
+      </form.Field>
+      <VisibilitySummary />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 64, fontSize: 30, fontWeight: "700", letterSpacing: 8, textAlign: "center" },
+});

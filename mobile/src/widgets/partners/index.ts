@@ -1,0 +1,2 @@
+export { GroupScreen } from "./ui/GroupScreen";
+export { PartnersScreen } from "./ui/PartnersScreen";

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+
+import { createListenerStatusStore, retryListeners } from "@/entities/group";
+import { useHasRefusedPartnerWrite, usePendingPartnerWriteCount } from "@/features/publish-shared-days";
+import { useAccountStore, useAccountStores } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import { useIsOnline } from "@/shared/services";
+import { Notice } from "@/shared/ui";
+
+/** Says why the screen may be out of date, or why partners may not have the user's changes. */
+export function ConnectionNotice(): ReactNode {
+  const stores = useAccountStores();
+  const isOnline = useIsOnline();
+  const hasListenerFailed = useAccountStore(createListenerStatusStore, state => state.hasFailed);
+  const hasPendingWrite = usePendingPartnerWriteCount() > 0;
+  const hasRefusedWrite = useHasRefusedPartnerWrite();
+
+  if (!isOnline) {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        message={hasPendingWrite ? t("partners.offlineWithChanges") : t("partners.offline")}
+      />
+    );
+  }
+  if (hasListenerFailed) {
+    return (
+      <Notice
+        isError
+        message={t("partners.loadFailed")}
+        action={{ label: t("common.retry"), onPress: () => retryListeners(stores) }}
+      />
+    );
+  }
+  return hasRefusedWrite && <Notice icon="sync-outline" message={t("partners.queue.refusedNotice")} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { MemberWeek } from "@/entities/group";
+import { t } from "@/shared/i18n";
+import { Figure, RowGroup, spacing, Text } from "@/shared/ui";
+
+import type { MemberSummary } from "../model/useMemberSummaries";
+import { Avatar } from "./Avatar";
+import { ScoreBar } from "./ScoreBar";
+
+function describeScoreParts({ pacePoints, checkInPoints }: MemberWeek): string {
+  if (pacePoints > 0) return t("partners.score.parts", { pacePoints, checkInPoints });
+  return checkInPoints > 0 ? t("partners.score.checkInsOnly") : t("partners.score.noCheckIns");
+}
+
+export function Leaderboard({ members }: { members: MemberSummary[] }): ReactNode {
+  const rankedMembers = [...members].sort((first, second) => second.week.totalPoints - first.week.totalPoints);
+  return (
+    <RowGroup>
+      {rankedMembers.map(({ membership, label, week, status }) => (
+        <View key={membership.userId} accessible style={styles.row}>
+          <Avatar name={membership.displayName} isCheckedIn={status !== "notCheckedIn"} />
+          <View style={styles.content}>
+            <View style={styles.line}>
+              <View style={styles.texts}>
+                <Text weight="semibold" numberOfLines={2}>
+                  {label}
+                </Text>
+                <Text variant="caption" color="secondaryText">
+                  {describeScoreParts(week)}
+                </Text>
+              </View>
+              <Figure variant="title" value={String(week.totalPoints)} />
+            </View>
+            <ScoreBar week={week} />
+          </View>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flex: 1, gap: spacing.sm, paddingBottom: spacing.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import type { SharedWeightDocument } from "@steadyplate/contracts/groups";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useWeightUnit } from "@/entities/profile";
+import { NudgeButton } from "@/features/send-nudge";
+import { t } from "@/shared/i18n";
+import { type CalendarDate, formatDate, getYear } from "@/shared/lib/calendarDate";
+import { formatWeight } from "@/shared/lib/weightUnits";
+import { Figure, spacing, Text } from "@/shared/ui";
+
+import type { MemberSummary } from "../model/useMemberSummaries";
+import { Avatar } from "./Avatar";
+import { WeekTicks } from "./WeekTicks";
+
+function SharedWeight({ weight, localDate }: { weight: SharedWeightDocument; localDate: CalendarDate }): ReactNode {
+  const datePattern = getYear(weight.date) === getYear(localDate) ? "d MMM" : "d MMM yyyy";
+  return (
+    <View accessible>
+      <Text weight="semibold" align="right">
+        {formatWeight(weight.weightKg, useWeightUnit())}
+      </Text>
+      <Text variant="caption" color="secondaryText" align="right">
+        {weight.date === localDate ? t("common.today") : formatDate(weight.date, datePattern)}
+      </Text>
+    </View>
+  );
+}
+
+export function MemberRow({ member, currentDate }: { member: MemberSummary; currentDate: CalendarDate }): ReactNode {
+  const { membership, isCurrentUser, label, week, weight } = member;
+  const isDue = member.status === "notCheckedIn";
+  const status = t(`partners.member.${member.status}`);
+  return (
+    <View role="listitem" aria-label={label} style={styles.row}>
+      <Avatar name={membership.displayName} isCheckedIn={!isDue} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <View accessible style={styles.identity}>
+            <Text weight="semibold" numberOfLines={2}>
+              {label}
+            </Text>
+            <Text variant="detail" color={isDue ? "secondaryText" : "success"}>
+              {week.localDate === currentDate
+                ? status
+                : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "EEEE") })}
+            </Text>
+          </View>
+          {weight && <SharedWeight weight={weight} localDate={week.localDate} />}
+          {isDue && !isCurrentUser && <NudgeButton partner={membership} partnerDate={week.localDate} />}
+        </View>
+        <View style={[styles.line, styles.weekLine]}>
+          <WeekTicks name={label} week={week} />
+          <Figure variant="detail" value={String(week.totalPoints)} unit={t("partners.score.shortUnit")} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flex: 1, gap: spacing.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  weekLine: { justifyContent: "space-between", columnGap: spacing.xs },
+});

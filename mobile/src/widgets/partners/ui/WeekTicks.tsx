@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { MemberWeek } from "@/entities/group";
+import { t } from "@/shared/i18n";
+import { formatDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { createStyleSheetHook, Icon, radii, Text } from "@/shared/ui";
+
+export function WeekTicks({ name, week: { checkInDates, localDate } }: { name: string; week: MemberWeek }): ReactNode {
+  const styles = useStyleSheet();
+  const weekdays = checkInDates.map(date => formatDate(date, "EEEE")).join(", ");
+  const label = weekdays
+    ? t("partners.member.checkInDays", { name, weekdays })
+    : t("partners.member.noCheckInDays", { name });
+  return (
+    <View accessible role="img" aria-label={label} style={styles.week}>
+      {listIsoWeekDates(localDate).map(date =>
+        checkInDates.includes(date) ? (
+          <View key={date} style={[styles.day, styles.checkedDay]}>
+            <Icon name="checkmark" size={14} color="page" />
+          </View>
+        ) : (
+          <View
+            key={date}
+            style={[styles.day, date < localDate && styles.pastDay, date === localDate && styles.currentDay]}
+          >
+            <Text
+              variant="caption"
+              color={date === localDate ? "text" : "secondaryText"}
+              allowFontScaling={false}
+              style={styles.letter}
+            >
+              {formatDate(date, "EEEEE")}
+            </Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const useStyleSheet = createStyleSheetHook(colors => ({
+  week: { flexDirection: "row", justifyContent: "space-between", flexGrow: 1, flexBasis: 148, maxWidth: 176 },
+  day: { width: 20, height: 20, alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
+  checkedDay: { backgroundColor: colors.success },
+  pastDay: { backgroundColor: colors.raised },
+  currentDay: { borderWidth: 1, borderColor: colors.accentText },
+  letter: { fontSize: 11 },
+}));
