@@ -1,8 +1,12 @@
-export { deleteAllPhotoFiles } from "./model/photoFiles";
+export { deleteAllPhotoFiles, deleteProgressPhoto, getThumbnailPath, saveProgressPhoto } from "./model/photoFiles";
+export { useGetPhotoSource, usePosePhotos } from "./model/photoHooks";
+export { formatPose, parsePose, POSE_OPTIONS } from "./model/poses";
 export {
   createProgressPhotoStore,
+  type Pose,
   POSES,
-  selectAllPhotos,
-  selectHasPhoto,
   type ProgressPhoto,
+  selectHasPhoto,
+  selectPhoto,
+  selectReferencePhoto,
 } from "./model/progressPhotoStore";

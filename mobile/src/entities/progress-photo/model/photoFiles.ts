@@ -1,4 +1,68 @@
+import type { AccountStores } from "@/shared/account";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
+import type { Services } from "@/shared/services";
 import type { PhotoStore } from "@/shared/services/photoStore";
+
+import { createProgressPhotoStore, type Pose, type ProgressPhoto, selectPhoto } from "./progressPhotoStore";
+
+const THUMBNAIL_OPTIONS = { maxSidePx: 480, quality: 0.75 };
+
+export function getThumbnailPath(localPath: string): string {
+  return `thumbnail-${localPath}`;
+}
+
+async function deletePhotoFiles(photoStore: PhotoStore, userId: string, localPath: string): Promise<void> {
+  await photoStore.deletePhoto(userId, localPath);
+  await photoStore.deletePhoto(userId, getThumbnailPath(localPath));
+}
+
+async function putPhotoFiles(services: Services, userId: string, localPath: string, sourceUri: string): Promise<void> {
+  const { images, photoStore, temporaryFiles } = services;
+  const thumbnail = await images.encodeJpeg(sourceUri, THUMBNAIL_OPTIONS);
+  try {
+    await photoStore.putPhoto(userId, localPath, sourceUri);
+    await photoStore.putPhoto(userId, getThumbnailPath(localPath), thumbnail.uri);
+  } finally {
+    temporaryFiles.deleteFile(thumbnail.uri);
+  }
+}
+
+/**
+ * Stores a copy of the image at `uri`, in place of any photo with the same `date` and `pose`.
+ * The record is written after the files, so a failure leaves no new record or file, and keeps the earlier photo.
+ */
+export async function saveProgressPhoto(
+  stores: AccountStores,
+  services: Services,
+  { date, pose, uri, aspectRatio, alignment }: AlignedImageSource & { date: CalendarDate; pose: Pose },
+): Promise<void> {
+  const { crashReporter, idGenerator, photoStore } = services;
+  const store = stores.getStore(createProgressPhotoStore);
+  const replacedPhoto = selectPhoto(store.getState(), date, pose);
+  const id = idGenerator.createId();
+  const localPath = `${id}.jpg`;
+  try {
+    await putPhotoFiles(services, stores.userId, localPath, uri);
+    store.getState().saveItems([{ ...alignment, id, date, pose, localPath, aspectRatio }]);
+  } catch (error) {
+    await deletePhotoFiles(photoStore, stores.userId, localPath).catch(crashReporter.reportError);
+    throw error;
+  }
+  if (replacedPhoto !== null) {
+    await deletePhotoFiles(photoStore, stores.userId, replacedPhoto.localPath).catch(crashReporter.reportError);
+  }
+}
+
+/** Deletes the record last, so that a failure never leaves a file that the user cannot see and delete again. */
+export async function deleteProgressPhoto(
+  stores: AccountStores,
+  photoStore: PhotoStore,
+  photo: ProgressPhoto,
+): Promise<void> {
+  await deletePhotoFiles(photoStore, stores.userId, photo.localPath);
+  stores.getStore(createProgressPhotoStore).getState().deleteItems([photo]);
+}
 
 /** Deletes every photo and thumbnail of an account, also those that no record refers to. */
 export async function deleteAllPhotoFiles(photoStore: PhotoStore, userId: string): Promise<void> {

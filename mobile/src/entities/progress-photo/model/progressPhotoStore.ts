@@ -2,6 +2,8 @@ import { calendarDateSchema } from "@steadyplate/contracts/primitives";
 import * as z from "zod";
 
 import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { groupItems } from "@/shared/lib/groupItems";
+import { FRAME_ASPECT_RATIO } from "@/shared/lib/photoAlignment";
 import {
   type CollectionState,
   type CollectionStore,
@@ -12,6 +14,7 @@ import {
 } from "@/shared/storage";
 
 export const POSES = ["front", "side", "back"] as const;
+export type Pose = (typeof POSES)[number];
 
 const progressPhotoSchema = z.object({
   id: z.string(),
@@ -19,6 +22,8 @@ const progressPhotoSchema = z.object({
   pose: z.enum(POSES),
   /** Relative to the account's photo directory, whose absolute path changes with app updates. */
   localPath: z.string(),
+  /** The image's width divided by its height. */
+  aspectRatio: z.number().positive().default(FRAME_ASPECT_RATIO),
   offsetX: z.number(),
   offsetY: z.number(),
   scale: z.number(),
@@ -39,9 +44,49 @@ export function createProgressPhotoStore(storage: RecordStorage): CollectionStor
   });
 }
 
-/** Returns every photo, oldest first. */
-export const selectAllPhotos = memoizeSelector(listAllItems<ProgressPhoto>);
+const NO_PHOTOS: ProgressPhoto[] = [];
+
+const selectPhotosByPose = memoizeSelector((state: CollectionState<ProgressPhoto>) =>
+  groupItems(listAllItems(state), photo => photo.pose),
+);
+
+/** Returns the photos of `pose`, oldest first. */
+export function selectPosePhotos(state: CollectionState<ProgressPhoto>, pose: Pose): ProgressPhoto[] {
+  return selectPhotosByPose(state).get(pose) ?? NO_PHOTOS;
+}
+
+export function selectPhoto(
+  state: CollectionState<ProgressPhoto>,
+  date: CalendarDate,
+  pose: Pose,
+): ProgressPhoto | null {
+  return state.getPartition(getMonth(date)).find(photo => photo.date === date && photo.pose === pose) ?? null;
+}
 
 export function selectHasPhoto(state: CollectionState<ProgressPhoto>, date: CalendarDate): boolean {
   return state.getPartition(getMonth(date)).some(photo => photo.date === date);
+}
+
+/**
+ * Returns the photo to line a photo up with: the last other one of its `pose` up to its `date`, else the next one.
+ * It reads only the months between the two. An unsaved photo has no `id`.
+ */
+export function selectReferencePhoto(
+  state: CollectionState<ProgressPhoto>,
+  { id, date, pose }: { id?: string; date: CalendarDate; pose: Pose },
+): ProgressPhoto | null {
+  function listCandidates(month: string): ProgressPhoto[] {
+    return state.getPartition(month).filter(photo => photo.pose === pose && photo.id !== id);
+  }
+
+  const months = state.listPartitionNames();
+  for (const month of months.filter(name => name <= getMonth(date)).reverse()) {
+    const earlierPhoto = listCandidates(month).findLast(photo => photo.date <= date);
+    if (earlierPhoto) return earlierPhoto;
+  }
+  for (const month of months.filter(name => name >= getMonth(date))) {
+    const [laterPhoto] = listCandidates(month);
+    if (laterPhoto) return laterPhoto;
+  }
+  return null;
 }

@@ -1,0 +1,89 @@
+import { captureScreen, expect, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
+
+test("vault, viewer and realign", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await captureScreen(page, "photos-locked");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-grid");
+  await getText(page, "Side").click();
+  await getButton(page, /^Side photo/)
+    .nth(1)
+    .click();
+  await captureScreen(page, "photos-viewer");
+  await getButton(page, "Realign").click();
+  await getButton(page, "Rotate right").click({ clickCount: 3 });
+  await captureScreen(page, "photos-realign");
+});
+
+test("compare and timelapse", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await getButton(page, "Compare").click();
+  await captureScreen(page, "photos-compare");
+  await page.goBack();
+  await getButton(page, "Timelapse").click();
+  await captureScreen(page, "photos-timelapse");
+  await getButton(page, "Export video").click();
+  await expect(getButton(page, "Share or save video")).toBeVisible();
+  await captureScreen(page, "photos-video");
+
+  // Decoding that never finishes holds the export on its progress screen.
+  await page.evaluate(() => {
+    const decodeImage = createImageBitmap;
+    let decodeCount = 0;
+    window.createImageBitmap = blob =>
+      ++decodeCount < 6 ? decodeImage(blob) : new Promise((_, reject) => (window.rejectDecoding = reject));
+  });
+  await getButton(page, "Back").click();
+  await getButton(page, "Export video").click();
+  await expect(getText(page, /^Photo 6 of/)).toBeVisible();
+  await captureScreen(page, "photos-encoding");
+  await page.evaluate(() => window.rejectDecoding(new Error("Decoding failed")));
+  await captureScreen(page, "photos-export-failed");
+});
+
+test("check-in camera", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Take photos").click();
+  await expect(getButton(page, "Take photo")).toBeEnabled();
+  await captureScreen(page, "photos-camera");
+  await getButton(page, "Take photo").click();
+  await expect(getButton(page, "Retake")).toBeVisible();
+  await captureScreen(page, "photos-align");
+  await getButton(page, "Save front photo").click();
+  await getButton(page, "Self-timer: off").click();
+  await getButton(page, "Self-timer: 3 seconds").click();
+  await getButton(page, "Take photo").click();
+  await captureScreen(page, "photos-countdown");
+});
+
+test("empty states", async ({ page }) => {
+  await signInTestAccount(page, "Free user");
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-empty");
+  await getButton(page, "Take photos").click();
+  await captureScreen(page, "photos-free-check-in");
+  await page.goto("/vault/compare");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-compare-empty");
+  await page.goto("/vault/photo");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-missing");
+});
+
+test("camera denied", async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: "denied" });
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("Permission denied", "NotAllowedError"));
+  });
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Take photos").click();
+  await expect(getButton(page, "Open Settings")).toBeVisible();
+  await captureScreen(page, "photos-camera-denied");
+});

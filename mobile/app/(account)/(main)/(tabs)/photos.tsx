@@ -1,0 +1,1 @@
+export { PhotoVaultScreen as default } from "@/widgets/photo-vault";

@@ -1,0 +1,1 @@
+export { PhotoComparison } from "./ui/PhotoComparison";

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { t } from "@/shared/i18n";
+import { DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
+import { DateChip } from "@/shared/ui";
+
+import type { CheckIn } from "../model/useCheckIn";
+import type { PhotoDraft } from "../model/usePhotoDraft";
+import { AlignmentEditor } from "./AlignmentEditor";
+import type { Overlay } from "./FrameGuides";
+
+interface DraftEditorProps {
+  checkIn: CheckIn;
+  draft: PhotoDraft;
+  overlay: Overlay;
+}
+
+export function DraftEditor({ checkIn, draft, overlay }: DraftEditorProps): ReactNode {
+  return (
+    <AlignmentEditor
+      title={<DateChip title={t("photos.checkIn.date")} date={draft.date} onChange={checkIn.setDraftDate} />}
+      source={{ ...draft, alignment: DEFAULT_ALIGNMENT }}
+      overlay={overlay}
+      saveLabel={t(`photos.align.save.${checkIn.pose}`)}
+      isSaving={checkIn.isSaving}
+      onSave={alignment => checkIn.saveDraft(draft, alignment)}
+      onRetake={checkIn.discardDraft}
+    />
+  );
+}

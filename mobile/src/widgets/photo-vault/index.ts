@@ -1,0 +1,6 @@
+export { CheckInScreen } from "./ui/CheckInScreen";
+export { CompareScreen } from "./ui/CompareScreen";
+export { PhotoScreen } from "./ui/PhotoScreen";
+export { PhotoVaultScreen } from "./ui/PhotoVaultScreen";
+export { RealignScreen } from "./ui/RealignScreen";
+export { TimelapseScreen } from "./ui/TimelapseScreen";
