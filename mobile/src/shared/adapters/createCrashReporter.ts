@@ -1,52 +1,50 @@
-import {
-  type CrashReport,
-  crashReportSchema,
-  MAX_STACK_FRAME_COUNT,
-  reportCrashContract,
-  stackFrameSchema,
-} from "@steadyplate/contracts/crashReport";
-import Constants from "expo-constants";
-import { Platform } from "react-native";
-import { parse as parseStack } from "stacktrace-parser";
+import { type CrashReport, crashReportSchema, reportCrashContract } from "@steadyplate/contracts/crashReport";
 
+import { CloudFunctionError } from "../services";
 import type { CloudFunctions } from "../services/cloudFunctions";
+import type { StorageProvider } from "../services/storageProvider";
 import type { CrashReporter } from "../services/system";
+import { createRecordStorage } from "../storage";
+import { createCrashReport } from "./createCrashReport";
 
-const MAX_REPORTS_PER_LAUNCH = 10;
+const MAX_STORED_REPORT_COUNT = 10;
+const MAX_NEW_REPORTS_PER_LAUNCH = 10;
+const STORAGE_KEY = "unsentReports";
 
-function extractStackFrames(error: Error): CrashReport["stackFrames"] {
-  // The message can quote user content, including text shaped like a stack frame.
-  return parseStack((error.stack ?? "").replace(error.message, ""))
-    .slice(0, MAX_STACK_FRAME_COUNT)
-    .flatMap(
-      frame =>
-        stackFrameSchema.safeParse({
-          functionName: frame.methodName.split(" ").at(-1),
-          fileName: frame.file?.split(/[?&]/)[0]?.split("/").filter(Boolean).at(-1)?.split(" ").at(-1),
-          lineNumber: frame.lineNumber,
-          columnNumber: frame.column,
-        }).data ?? [],
-    );
-}
+/** Reporting a failure of the reporter would loop. */
+function ignoreError(): void {}
 
-function createCrashReport(error: unknown): CrashReport {
-  const isError = error instanceof Error;
-  return {
-    errorClass: crashReportSchema.shape.errorClass.catch("Error").parse(isError ? error.name : typeof error),
-    stackFrames: isError ? extractStackFrames(error) : [],
-    appVersion: Constants.expoConfig?.version ?? "0",
-    osName: Platform.OS,
-    osVersion: String(Platform.Version),
-  };
-}
+/** Stores each report before sending it, because a fatal error ends the process. The next launch sends what is left. */
+export function createCrashReporter(cloudFunctions: CloudFunctions, storageProvider: StorageProvider): CrashReporter {
+  const storage = createRecordStorage(storageProvider.openStorage("crash-reports"), ignoreError);
+  let unsentReports = storage.readList(STORAGE_KEY, crashReportSchema);
+  let newReportCount = 0;
 
-export function createCrashReporter(cloudFunctions: CloudFunctions): CrashReporter {
-  let reportCount = 0;
-  return {
-    reportError: error => {
-      if (++reportCount > MAX_REPORTS_PER_LAUNCH) return;
-      // A report that cannot be delivered is dropped: reporting that failure would loop.
-      cloudFunctions.callFunction(reportCrashContract, createCrashReport(error)).catch(() => undefined);
-    },
-  };
+  function saveUnsentReports(reports: CrashReport[]): void {
+    unsentReports = reports.slice(-MAX_STORED_REPORT_COUNT);
+    try {
+      storage.writeRecord(STORAGE_KEY, unsentReports);
+    } catch {
+      // On a full disk the report is still sent.
+    }
+  }
+
+  async function sendReport(report: CrashReport): Promise<void> {
+    try {
+      await cloudFunctions.callFunction(reportCrashContract, report);
+    } catch (error) {
+      const isInvalidReport = error instanceof CloudFunctionError && error.status === "INVALID_ARGUMENT";
+      if (!isInvalidReport) return;
+    }
+    saveUnsentReports(unsentReports.filter(unsentReport => unsentReport !== report));
+  }
+
+  async function saveAndSendReport(error: unknown): Promise<void> {
+    const report = createCrashReport(error);
+    saveUnsentReports([...unsentReports, report]);
+    if (++newReportCount <= MAX_NEW_REPORTS_PER_LAUNCH) await sendReport(report);
+  }
+
+  unsentReports.forEach(report => void sendReport(report));
+  return { reportError: error => void saveAndSendReport(error).catch(ignoreError) };
 }

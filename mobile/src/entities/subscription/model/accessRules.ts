@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate,getIsoWeekStart, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, getIsoWeekStart, listIsoWeekDates } from "@/shared/lib/calendarDate";
 
 type PaidFeature = "foodLog" | "barcode" | "mealScan";
 /** Why an action opens the paywall. */

@@ -1,6 +1,6 @@
-import { isSubscriptionActive, type Subscription,subscriptionSchema } from "@steadyplate/contracts/subscription";
+import { isSubscriptionActive, type Subscription, subscriptionSchema } from "@steadyplate/contracts/subscription";
 
-import { type AccountStores,useAccountStore } from "@/shared/account";
+import { type AccountStores, useAccountStore } from "@/shared/account";
 import { useClockValue } from "@/shared/services";
 import type { Clock } from "@/shared/services/system";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";

@@ -1,8 +1,10 @@
 import { t } from "@/shared/i18n";
 import { CloudFunctionError, ConnectionError } from "@/shared/services";
+import { AccountMismatchError } from "@/shared/services/auth";
 
 export function describeSignInError(error: Error): string {
   if (error instanceof ConnectionError) return t("signIn.errors.connection");
+  if (error instanceof AccountMismatchError) return t("signIn.errors.appleAccountMismatch");
   const { reason, remainingAttemptCount } = error instanceof CloudFunctionError ? error.details : {};
   switch (reason) {
     case "wrongCode":

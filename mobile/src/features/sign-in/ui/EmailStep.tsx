@@ -1,11 +1,11 @@
 import { emailSchema } from "@steadyplate/contracts/emailSignIn";
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { t } from "@/shared/i18n";
 import { Button, Screen, ScreenHeader, Text, TextField, useHardwareBack } from "@/shared/ui";
 
 import { describeSignInError } from "../model/describeSignInError";
-import { type SentCode,useRequestCode } from "../model/useRequestCode";
+import { type SentCode, useRequestCode } from "../model/useRequestCode";
 
 interface EmailStepProps {
   email: string;
@@ -19,7 +19,13 @@ export function EmailStep({ email, onChangeEmail, onSent, onBack }: EmailStepPro
   const [refusedEmail, setRefusedEmail] = useState<string | null>(null);
   useHardwareBack(onBack);
 
+  function changeEmail(text: string): void {
+    if (request.isError) request.reset();
+    onChangeEmail(text);
+  }
+
   function submitEmail(): void {
+    if (request.isPending) return;
     const result = emailSchema.safeParse(email);
     if (result.success) request.mutate(result.data);
     else setRefusedEmail(email);
@@ -50,7 +56,7 @@ export function EmailStep({ email, onChangeEmail, onSent, onBack }: EmailStepPro
         error={
           refusedEmail === email ? t("signIn.errors.invalidEmail") : request.error && describeSignInError(request.error)
         }
-        onChangeText={onChangeEmail}
+        onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
       />
     </Screen>

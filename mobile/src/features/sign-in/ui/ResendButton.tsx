@@ -1,4 +1,4 @@
-import { type ReactNode,useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";

@@ -2,11 +2,23 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
-import { Button, ListRow, Logo, RowGroup, Screen, spacing, Text } from "@/shared/ui";
+import { useServices } from "@/shared/services";
+import { Button, LegalLinks, ListRow, Logo, RowGroup, Screen, spacing, Text } from "@/shared/ui";
+
+import { AppleButton } from "./AppleButton";
 
 export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): ReactNode {
+  const { auth } = useServices();
   return (
-    <Screen footer={<Button icon="mail-outline" label={t("signIn.withEmail")} onPress={onChooseEmail} />}>
+    <Screen
+      footer={
+        <>
+          <AppleButton onAuthorized={authorization => auth.signInWithApple(authorization)} />
+          <Button variant="secondary" icon="mail-outline" label={t("signIn.withEmail")} onPress={onChooseEmail} />
+          <LegalLinks />
+        </>
+      }
+    >
       <View style={styles.brand}>
         <Logo size={88} />
         <Text role="heading" variant="figure">

@@ -1,32 +1,64 @@
 import { FirebaseError } from "firebase/app";
-import { type Auth as FirebaseAuth,onAuthStateChanged, signInWithCustomToken, signOut } from "firebase/auth";
+import {
+  type Auth as FirebaseAuth,
+  type OAuthCredential,
+  OAuthProvider,
+  onAuthStateChanged,
+  reauthenticateWithCredential,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+  type User,
+} from "firebase/auth";
 import * as z from "zod";
 
 import { ConnectionError } from "../../services";
-import type { Auth } from "../../services/auth";
+import { AccountMismatchError, type AppleAuthorization, type Auth, type AuthUser } from "../../services/auth";
 import { createValueStore, type RecordStorage } from "../../storage";
 
-const userSchema = z.object({ id: z.string(), email: z.string().nullable() }).nullable();
+const APPLE_PROVIDER_ID = "apple.com";
+
+const userSchema = z.object({ id: z.string(), email: z.string().nullable(), isLinkedToApple: z.boolean() }).nullable();
+
+function convertUser({ uid, email, providerData }: User): AuthUser {
+  return { id: uid, email, isLinkedToApple: providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID) };
+}
+
+function createAppleCredential({ idToken, rawNonce }: AppleAuthorization): OAuthCredential {
+  return new OAuthProvider(APPLE_PROVIDER_ID).credential({ idToken, rawNonce });
+}
 
 function rethrowAuthError(error: unknown): never {
-  const isNetworkError = error instanceof FirebaseError && error.code === "auth/network-request-failed";
-  throw isNetworkError ? new ConnectionError("Firebase Authentication is unreachable") : error;
+  const code = error instanceof FirebaseError ? error.code : null;
+  if (code === "auth/network-request-failed") throw new ConnectionError("Firebase Authentication is unreachable");
+  if (code === "auth/user-mismatch") throw new AccountMismatchError("The credential is not the current user's");
+  throw error;
 }
 
 /** Firebase reports the restored user only after a network request, so the last user is also kept in `storage`. */
 export function createFirebaseAuth(firebaseAuth: FirebaseAuth, storage: RecordStorage): Auth {
   const userStore = createValueStore(storage, { key: "currentUser", schema: userSchema, defaultValue: null });
-  onAuthStateChanged(firebaseAuth, user => userStore.getState().setValue(user && { id: user.uid, email: user.email }));
+  onAuthStateChanged(firebaseAuth, user => userStore.getState().setValue(user && convertUser(user)));
+
+  async function getFirebaseUser(): Promise<User | null> {
+    await firebaseAuth.authStateReady();
+    return firebaseAuth.currentUser;
+  }
 
   return {
     getCurrentUser: () => userStore.getState().value,
     subscribe: userStore.subscribe,
-    getIdToken: async () => {
-      await firebaseAuth.authStateReady();
-      return (await firebaseAuth.currentUser?.getIdToken().catch(rethrowAuthError)) ?? null;
-    },
+    getIdToken: async () => (await getFirebaseUser())?.getIdToken().catch(rethrowAuthError) ?? null,
     signInWithCustomToken: async customToken => {
       await signInWithCustomToken(firebaseAuth, customToken).catch(rethrowAuthError);
+    },
+    signInWithApple: async authorization => {
+      await signInWithCredential(firebaseAuth, createAppleCredential(authorization)).catch(rethrowAuthError);
+    },
+    reauthenticateWithApple: async authorization => {
+      const user = await getFirebaseUser();
+      if (user === null) throw new Error("reauthenticateWithApple requires a signed-in user");
+      await reauthenticateWithCredential(user, createAppleCredential(authorization)).catch(rethrowAuthError);
     },
     signOut: () => signOut(firebaseAuth),
   };

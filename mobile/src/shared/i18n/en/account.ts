@@ -1,1 +1,27 @@
-export const account = {} as const;
+export const account = {
+  terms: "Terms",
+  privacy: "Privacy",
+  signOut: {
+    label: "Sign out",
+    title: "Sign out?",
+    message: "Your data stays on this phone, ready for when you sign in again. Other accounts can’t see it.",
+  },
+  deletion: {
+    label: "Delete account",
+    title: "This can’t be undone",
+    message: "To keep your weigh-ins, export them from Settings first.",
+    contentsLabel: "What gets deleted",
+    account: "Your account",
+    log: { title: "Everything you logged", detail: "Weigh-ins, meals and goals, here and in the cloud" },
+    photos: { title: "Progress photos", detail: "Every photo kept in the app on this phone" },
+    partners: { title: "What partners see", detail: "You leave every pair and group" },
+    billing: "Deleting your account doesn’t cancel a subscription. Store billing continues until you cancel it there.",
+    manageSubscription: "Manage subscription",
+    submit: "Delete my account",
+    inProgress: "Deleting your account…",
+    confirmation: { title: "Delete your account?", message: "Your account, log and photos will be gone for good." },
+    done: "Your account was deleted",
+    filesRemain: "Your account was deleted, but some of its data is still on this phone. Delete the app to remove it.",
+    appleUnavailable: "We couldn’t reach Apple to finish. Please try again in a moment.",
+  },
+} as const;

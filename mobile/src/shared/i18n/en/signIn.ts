@@ -5,6 +5,7 @@ export const signIn = {
     trend: "See if your weight trend is on pace",
     photos: "Keep progress photos private on your phone",
   },
+  withApple: "Continue with Apple",
   withEmail: "Continue with email",
   email: {
     title: "What’s your email?",
@@ -20,7 +21,14 @@ export const signIn = {
     resend: "Send a new code",
     resendCountdown: "Send a new code in {{seconds}} s",
   },
+  reauthentication: {
+    title: "Confirm it’s you",
+    appleMessage: "Sign in with Apple once more, and we’ll delete your account.",
+    emailMessage: "We’ll send a code to {{email}}. Enter it to delete your account.",
+    submit: "Confirm and delete",
+  },
   errors: {
+    appleAccountMismatch: "That Apple Account isn’t the one you use with Steadyplate. Please try again.",
     invalidEmail: "Enter an address like name@example.com.",
     connection: "We couldn’t reach Steadyplate. Check your connection and try again.",
     dailyLimitReached: "That’s too many codes for one day. Please try again tomorrow.",

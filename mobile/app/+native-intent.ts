@@ -1,0 +1,1 @@
+export { filterAppleRedirect as redirectSystemPath } from "@/features/sign-in";

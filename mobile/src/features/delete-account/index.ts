@@ -1,0 +1,4 @@
+export { suspendDuringDeletion } from "./model/suspendDuringDeletion";
+export { useAccountDeletion } from "./model/useAccountDeletion";
+export { DeleteAccountRow } from "./ui/DeleteAccountRow";
+export { DeletionSummaryScreen } from "./ui/DeletionSummaryScreen";

@@ -1,0 +1,39 @@
+import { isSubscriptionActive, type Subscription } from "@steadyplate/contracts/subscription";
+
+import { t } from "@/shared/i18n";
+import { formatDate, toCalendarDate } from "@/shared/lib/calendarDate";
+
+interface SubscriptionDescription {
+  title: string;
+  detail: string;
+  /** True when the store still holds the subscription, so the next step is there and not on the paywall. */
+  isManagedInStore: boolean;
+}
+
+type SubscriptionPhase =
+  "free" | "ended" | "trial" | "renews" | "ends" | "gracePeriod" | "onHold" | "paused" | "awaitingRenewal";
+
+export function getSubscriptionPhase(subscription: Subscription | null, currentTimeMs: number): SubscriptionPhase {
+  if (subscription === null || subscription.status === "none") return "free";
+  const { status, renewal } = subscription;
+  const isActive = isSubscriptionActive(subscription, currentTimeMs);
+
+  if (renewal === "paymentFailed") return isActive ? "gracePeriod" : "onHold";
+  if (renewal === "cancelled") return isActive ? "ends" : "ended";
+  if (status === "expired") return renewal === "automatic" ? "paused" : "ended";
+  if (!isActive) return "awaitingRenewal";
+  return status === "trial" ? "trial" : "renews";
+}
+
+export function describeSubscription(
+  subscription: Subscription | null,
+  phase: SubscriptionPhase,
+): SubscriptionDescription {
+  const date = subscription ? formatDate(toCalendarDate(subscription.expiresAt), "d MMM yyyy") : "";
+  const detail = t(`paywall.status.phases.${phase}`, { date });
+  if (subscription === null || phase === "free" || phase === "ended") {
+    return { title: t("paywall.status.freePlan"), detail, isManagedInStore: false };
+  }
+  const title = t("paywall.status.paidPlan", { plan: t(`paywall.plans.${subscription.plan}`) });
+  return { title, detail, isManagedInStore: true };
+}

@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { createSubscriptionStore } from "@/entities/subscription";
+import { useAccountStore } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import { useClockValue, useServices } from "@/shared/services";
+import { ListRow } from "@/shared/ui";
+
+import { describeSubscription, getSubscriptionPhase } from "../model/describeSubscription";
+
+export function SubscriptionRow(): ReactNode {
+  const { billing, externalLinks } = useServices();
+  const subscription = useAccountStore(createSubscriptionStore, state => state.value);
+  const phase = useClockValue(clock => getSubscriptionPhase(subscription, clock.getTimeMs()));
+  const { title, detail, isManagedInStore } = describeSubscription(subscription, phase);
+  return (
+    <ListRow
+      icon="sparkles-outline"
+      title={title}
+      detail={detail}
+      value={t(isManagedInStore ? "paywall.status.manage" : "paywall.status.seePlans")}
+      onPress={() => (isManagedInStore ? externalLinks.openUrl(billing.managementUrl) : router.navigate("/paywall"))}
+    />
+  );
+}

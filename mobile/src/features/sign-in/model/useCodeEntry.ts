@@ -1,0 +1,61 @@
+import { EMAIL_CODE_LENGTH, verifyEmailCodeContract } from "@steadyplate/contracts/emailSignIn";
+import { useMutation } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+
+import { CloudFunctionError, useServices } from "@/shared/services";
+
+import { describeSignInError } from "./describeSignInError";
+import { type SentCode, useRequestCode } from "./useRequestCode";
+
+interface CodeEntry {
+  code: string;
+  errorMessage: string | null;
+  isVerifying: boolean;
+  isResending: boolean;
+  changeCode: (text: string) => void;
+  submitCode: () => void;
+  resendCode: () => void;
+}
+
+export function useCodeEntry(email: string, onSent: (sentCode: SentCode) => void, onSignedIn?: () => void): CodeEntry {
+  const { auth, cloudFunctions } = useServices();
+  const [code, setCode] = useState("");
+  // A code is single-use, so a retry after a network error reuses the token that it gave.
+  const customTokenRef = useRef<string | null>(null);
+  const resend = useRequestCode(onSent);
+  const verification = useMutation({
+    mutationFn: async (enteredCode: string) => {
+      customTokenRef.current ??= (
+        await cloudFunctions.callFunction(verifyEmailCodeContract, { email, code: enteredCode })
+      ).customToken;
+      await auth.signInWithCustomToken(customTokenRef.current);
+    },
+    onError: error => {
+      if (error instanceof CloudFunctionError && error.details.reason === "wrongCode") setCode("");
+    },
+  });
+  const error = resend.error ?? verification.error;
+
+  function verifyCode(enteredCode: string): void {
+    resend.reset();
+    // A callback passed to mutate is skipped once the user has left the step.
+    verification.mutate(enteredCode, { onSuccess: () => onSignedIn?.() });
+  }
+
+  function changeCode(text: string): void {
+    if (verification.isPending) return;
+    const digits = text.replace(/\D/g, "").slice(0, EMAIL_CODE_LENGTH);
+    setCode(digits);
+    if (digits.length === EMAIL_CODE_LENGTH && digits !== code) verifyCode(digits);
+  }
+
+  return {
+    code,
+    errorMessage: error && describeSignInError(error),
+    isVerifying: verification.isPending,
+    isResending: resend.isPending,
+    changeCode,
+    submitCode: () => verifyCode(code),
+    resendCode: () => resend.mutate(email),
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+
+import { t } from "@/shared/i18n";
+import { useCurrentUser, useServices } from "@/shared/services";
+import { ListRow } from "@/shared/ui";
+
+export function SignOutRow(): ReactNode {
+  const { auth, dialogs } = useServices();
+  const email = useCurrentUser()?.email ?? undefined;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t("account.signOut.title"),
+      message: t("account.signOut.message"),
+      confirmLabel: t("account.signOut.label"),
+    });
+    if (isConfirmed) await auth.signOut();
+  }
+
+  return <ListRow icon="log-out-outline" title={t("account.signOut.label")} detail={email} onPress={confirmSignOut} />;
+}
