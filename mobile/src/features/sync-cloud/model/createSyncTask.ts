@@ -1,0 +1,83 @@
+import { type AccountTask, createTaskRunner } from "@/shared/account";
+import { combineUnsubscribes } from "@/shared/lib/subscriptions";
+import { ConnectionError, subscribeToForeground } from "@/shared/services";
+
+import { deleteCloudCopy } from "./deleteCloudCopy";
+import { resetSync } from "./syncActions";
+import { syncRecords } from "./syncRecords";
+import { createSyncRun, type SyncRun } from "./syncRun";
+import { createSyncRunStore } from "./syncRunStore";
+import { getSyncState, updateReplica, updateSyncState } from "./syncStateStore";
+import { trackChanges } from "./trackChanges";
+
+type NotifyUser = (event: "deleted" | "deletedRemotely" | "failed") => void;
+
+const MIN_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+async function executeRun(run: SyncRun, notifyUser: NotifyUser): Promise<void> {
+  const { stores, services } = run;
+  const { mode } = getSyncState(stores);
+  if (!services.network.isOnline()) throw new ConnectionError("The phone is offline");
+
+  if (mode === "deleting") {
+    await deleteCloudCopy(run);
+    notifyUser("deleted");
+  } else if ((await syncRecords(run)) === "deletedRemotely") {
+    resetSync(stores, { isDeletedRemotely: true });
+    notifyUser("deletedRemotely");
+  } else {
+    updateReplica(stores, { lastSyncedAt: services.clock.getTimeMs() });
+    updateSyncState(stores, { isFailureNotified: false });
+    stores.getStore(createSyncRunStore).setState({ status: "succeeded", progress: null });
+  }
+}
+
+function handleFailure({ stores, services }: SyncRun, error: unknown, notifyUser: NotifyUser): void {
+  const status = error instanceof ConnectionError ? "offline" : "failed";
+  stores.getStore(createSyncRunStore).setState({ status, progress: null });
+  if (status === "offline" || getSyncState(stores).isFailureNotified) return;
+  services.crashReporter.reportError(error);
+  updateSyncState(stores, { isFailureNotified: true });
+  // The restore screen shows its own failure.
+  if (getSyncState(stores).mode !== "restoring") notifyUser("failed");
+}
+
+/** The task runs at launch, on resume, on reconnection, after a save and on request. It retries with backoff. */
+export function createSyncTask(notifyUser: NotifyUser): AccountTask {
+  return (stores, services) => {
+    const runStore = stores.getStore(createSyncRunStore);
+    let retryDelayMs = MIN_RETRY_DELAY_MS;
+    let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    const runner = createTaskRunner(services, async signal => {
+      clearTimeout(retryTimeoutId);
+      if (getSyncState(stores).mode === "off") return;
+      const run = createSyncRun(stores, services, signal);
+      runStore.setState({ status: "running" });
+      try {
+        await executeRun(run, notifyUser);
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+      } catch (error) {
+        if (run.isCancelled()) return;
+        if (services.network.isOnline()) {
+          retryTimeoutId = setTimeout(runner.scheduleRun, retryDelayMs);
+          retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+        }
+        handleFailure(run, error, notifyUser);
+      }
+    });
+
+    runner.scheduleRun();
+    return combineUnsubscribes(
+      runner.stop,
+      () => clearTimeout(retryTimeoutId),
+      trackChanges(stores, runner.scheduleRun),
+      subscribeToForeground(services, runner.scheduleRun),
+      services.network.subscribe(runner.scheduleRun),
+      runStore.subscribe((state, previousState) => {
+        if (state.requestCount !== previousState.requestCount) runner.scheduleRun();
+      }),
+    );
+  };
+}

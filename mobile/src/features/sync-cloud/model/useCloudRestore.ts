@@ -1,0 +1,93 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+
+import { useIsOnboarded } from "@/entities/profile";
+import { type AccountStores, useAccountStore, useAccountStores } from "@/shared/account";
+import { t } from "@/shared/i18n";
+import { ConnectionError, type Services, useServices } from "@/shared/services";
+import { showToast } from "@/shared/ui";
+
+import { readHead } from "./cloudHead";
+import { requestSync, resetSync, setSyncMode, startRestore } from "./syncActions";
+import { createSyncRunStore, type SyncProgress } from "./syncRunStore";
+import { createSyncStateStore, getSyncState } from "./syncStateStore";
+
+interface CloudRestore {
+  step: "checking" | "checkFailed" | "running" | "interrupted" | "finished";
+  progress: SyncProgress | null;
+  /** Whether enough has been restored to open the app without onboarding. */
+  isOnboarded: boolean;
+  retryRestore(): void;
+  skipRestore(): void;
+}
+
+/** True until a restore has finished, which is later than the arrival of the profile, plan and targets. */
+export function useIsRestoring(): boolean {
+  return useAccountStore(createSyncStateStore, state => state.value.mode === "restoring");
+}
+
+/** False on a phone where the user has switched sync off, because a restore would switch it on. */
+function canStartRestore(stores: AccountStores): boolean {
+  const { mode, replica } = getSyncState(stores);
+  return mode === "on" || replica === null;
+}
+
+/** Returns whether the account has a cloud copy. */
+async function restoreIfCopyExists(stores: AccountStores, services: Services, signal: AbortSignal): Promise<boolean> {
+  if (!services.network.isOnline()) throw new ConnectionError("The phone is offline");
+  const head = await readHead(services.syncDatabase.openRecords(stores.userId));
+  const hasCopy = head !== null && !head.isDeleted;
+  if (hasCopy && !signal.aborted) startRestore(stores, head.copyId);
+  return hasCopy;
+}
+
+/** Sync is off during onboarding, so that its answers cannot replace the profile in the cloud. */
+function endRestore(stores: AccountStores, isOnboarded: boolean): void {
+  if (isOnboarded) setSyncMode(stores, "on");
+  else resetSync(stores);
+}
+
+export function useCloudRestore(): CloudRestore {
+  const stores = useAccountStores();
+  const services = useServices();
+  const isOnboarded = useIsOnboarded();
+  const isRestoring = useIsRestoring();
+  const { status, progress } = useAccountStore(createSyncRunStore, state => state);
+  const [isCheckEnabled, setIsCheckEnabled] = useState(() => canStartRestore(stores));
+  const { isSuccess, isFetching, refetch } = useQuery({
+    queryKey: ["cloudRestore"],
+    queryFn: ({ signal }) => restoreIfCopyExists(stores, services, signal),
+    enabled: isCheckEnabled,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  function getStep(): CloudRestore["step"] {
+    if (isRestoring) return status === "offline" || status === "failed" ? "interrupted" : "running";
+    if (!isCheckEnabled || isSuccess) return "finished";
+    return isFetching ? "checking" : "checkFailed";
+  }
+  const step = getStep();
+
+  useEffect(() => {
+    if (step === "checkFailed") return services.network.subscribe(() => void refetch());
+  }, [step, services, refetch]);
+
+  const isRestored = isRestoring && status === "succeeded";
+  useEffect(() => {
+    if (!isRestored) return;
+    endRestore(stores, isOnboarded);
+    if (isOnboarded) showToast({ message: t("sync.toast.restored") });
+  }, [isRestored, isOnboarded, stores]);
+
+  return {
+    step,
+    progress,
+    isOnboarded,
+    retryRestore: () => (isRestoring ? requestSync(stores) : void refetch()),
+    skipRestore: () => {
+      setIsCheckEnabled(false);
+      endRestore(stores, isOnboarded);
+    },
+  };
+}

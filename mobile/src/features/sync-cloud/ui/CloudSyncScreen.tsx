@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+
+import { t } from "@/shared/i18n";
+import { formatNumber } from "@/shared/lib/numbers";
+import {
+  Button,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+  Sheet,
+  SwitchRow,
+  Text,
+} from "@/shared/ui";
+
+import { useSyncControls } from "../model/useSyncControls";
+import { useSyncSummary } from "../model/useSyncSummary";
+import { SyncStatusCard } from "./SyncStatusCard";
+
+export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: number }): ReactNode {
+  const { status, progress, isOn, isDeleting, hasCloudCopy, hasSkippedRecords, lastSyncLabel, pendingCount } =
+    useSyncSummary();
+  const controls = useSyncControls();
+  const totalPendingCount = pendingCount + partnerPendingCount;
+
+  return (
+    <Screen header={<ScreenHeader title={t("sync.title")} />}>
+      <SyncStatusCard status={status} progress={progress} />
+      {hasSkippedRecords && <Notice message={t("sync.skipped")} />}
+      <RowGroup>
+        <SwitchRow title={t("sync.toggle")} isOn={isOn} isDisabled={isDeleting} onChange={controls.toggleSync} />
+        {(isOn || hasCloudCopy) && <ListRow title={t("sync.lastSync")} value={lastSyncLabel ?? t("sync.notYet")} />}
+        {(isOn || totalPendingCount > 0) && (
+          <ListRow
+            title={t("sync.pending")}
+            detail={partnerPendingCount > 0 ? t("sync.partnerPending", { count: partnerPendingCount }) : undefined}
+            value={totalPendingCount > 0 ? formatNumber(totalPendingCount) : t("sync.noPending")}
+          />
+        )}
+      </RowGroup>
+      {isOn && (
+        <Button
+          variant="secondary"
+          icon="sync-outline"
+          label={t("sync.syncNow")}
+          isLoading={status === "running" || progress !== null}
+          onPress={controls.syncNow}
+        />
+      )}
+      {status === "off" && (
+        <Text variant="detail" color="secondaryText">
+          {t("sync.mergeHint")}
+        </Text>
+      )}
+
+      <SectionLabel label={t("sync.scope.section")} />
+      <RowGroup>
+        <ListRow icon="lock-closed-outline" title={t("sync.scope.logTitle")} detail={t("sync.scope.logDetail")} />
+        <ListRow icon="eye-off-outline" title={t("sync.scope.photosTitle")} detail={t("sync.scope.photosDetail")} />
+      </RowGroup>
+
+      {hasCloudCopy && (
+        <>
+          <SectionLabel label={t("sync.copySection")} />
+          <RowGroup>
+            {isOn ? (
+              <ListRow
+                icon="cloud-download-outline"
+                title={t("sync.downloadAgain")}
+                detail={t("sync.downloadAgainDetail")}
+                onPress={controls.downloadEverything}
+              />
+            ) : (
+              <ListRow
+                icon="trash-outline"
+                title={t("sync.deleteCopy.action")}
+                isDestructive
+                onPress={controls.deleteCloudCopy}
+              />
+            )}
+          </RowGroup>
+        </>
+      )}
+
+      {controls.isTurnOffSheetOpen && (
+        <Sheet title={t("sync.turnOff.title")} onClose={controls.closeTurnOffSheet}>
+          <Text color="secondaryText">{t("sync.turnOff.message")}</Text>
+          <Button label={t("sync.turnOff.keep")} onPress={controls.keepCloudCopy} />
+          <Button variant="destructive" label={t("sync.turnOff.delete")} onPress={controls.deleteCloudCopy} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
