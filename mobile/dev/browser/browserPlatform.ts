@@ -17,6 +17,11 @@ import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
 // @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// A browser scrolls to a field that takes the focus while its sheet is still sliding in, which displaces the sheet.
+HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};
+
 // react-native-web ignores the thumbColor of a switch that is on.
 document.head.insertAdjacentHTML(
   "beforeend",

@@ -5,6 +5,7 @@ import { startPurchaseRecovery, startSubscriptionSync } from "@/features/purchas
 import { startTemporaryFileCleanup } from "@/features/record-progress-photo";
 import { startReminderScheduling } from "@/features/schedule-reminders";
 import { startNudgeListener } from "@/features/send-nudge";
+import { startCloudSync } from "@/features/sync-cloud";
 import { startHealthSync } from "@/features/sync-health";
 import { startVaultLock } from "@/features/unlock-vault";
 import { startWidgetUpdates } from "@/features/update-native-widgets";
@@ -12,6 +13,8 @@ import type { AccountTask } from "@/shared/account";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 
 const ACCOUNT_TASKS: AccountTask[] = [
+  // First, so that it tracks the writes of the other tasks.
+  startCloudSync,
   startSubscriptionSync,
   startPurchaseRecovery,
   startReminderScheduling,

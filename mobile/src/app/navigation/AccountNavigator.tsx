@@ -2,19 +2,21 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useIsOnboarded } from "@/entities/profile";
+import { useIsRestoring } from "@/features/sync-cloud";
 import { useCurrentUser } from "@/shared/services";
 
 import { AccountProvider } from "../providers/AccountProvider";
 import { ScreenStack } from "./ScreenStack";
 
 function OnboardingGuard(): ReactNode {
-  const isOnboarded = useIsOnboarded();
+  const isRestoring = useIsRestoring();
+  const isReady = useIsOnboarded() && !isRestoring;
   return (
     <ScreenStack>
-      <Stack.Protected guard={isOnboarded}>
+      <Stack.Protected guard={isReady}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
+      <Stack.Protected guard={!isReady}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </ScreenStack>

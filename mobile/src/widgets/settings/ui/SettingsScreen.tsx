@@ -2,9 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { DeleteAccountRow } from "@/features/delete-account";
+import { usePendingPartnerWriteCount } from "@/features/publish-shared-days";
 import { RestorePurchasesRow, SubscriptionRow } from "@/features/purchase-subscription";
 import { RemindersRow } from "@/features/schedule-reminders";
 import { SignOutRow } from "@/features/sign-in";
+import { CloudSyncRow } from "@/features/sync-cloud";
 import { HealthSyncRow } from "@/features/sync-health";
 import { ExportFoodLogRow, ExportWeighInsRow } from "@/features/transfer-csv";
 import { t } from "@/shared/i18n";
@@ -14,6 +16,7 @@ import { PlanRows } from "./PlanRows";
 import { AppearanceRow, UnitRow } from "./PreferenceRows";
 
 export function SettingsScreen(): ReactNode {
+  const partnerPendingCount = usePendingPartnerWriteCount();
   return (
     <Screen header={<ScreenHeader title={t("settings.title")} />}>
       <SectionLabel label={t("settings.sections.plan")} />
@@ -26,6 +29,7 @@ export function SettingsScreen(): ReactNode {
       </RowGroup>
       <SectionLabel label={t("settings.sections.data")} />
       <RowGroup>
+        <CloudSyncRow partnerPendingCount={partnerPendingCount} />
         <HealthSyncRow />
         <ListRow icon="download-outline" title={t("csv.importTitle")} onPress={() => router.navigate("/import-csv")} />
         <ExportWeighInsRow />
