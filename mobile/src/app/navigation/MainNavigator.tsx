@@ -2,7 +2,7 @@ import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
 import { createPaywallRequestStore } from "@/entities/subscription";
-import { useAccountStores } from "@/shared/account";
+import { useAccountStore } from "@/shared/account";
 import { useServices } from "@/shared/services";
 
 import { ScreenStack } from "./ScreenStack";
@@ -13,14 +13,10 @@ export function MainNavigator(): ReactNode {
   const { notifications } = useServices();
   useEffect(() => notifications.subscribeToTaps(route => router.navigate(route)), [notifications]);
 
-  const paywallRequestStore = useAccountStores().getStore(createPaywallRequestStore);
-  useEffect(
-    () =>
-      paywallRequestStore.subscribe(({ request }) => {
-        if (request !== null) router.navigate("/paywall");
-      }),
-    [paywallRequestStore],
-  );
+  const paywallRequest = useAccountStore(createPaywallRequestStore, state => state.request);
+  useEffect(() => {
+    if (paywallRequest !== null) router.navigate("/paywall");
+  }, [paywallRequest]);
 
   return (
     <ScreenStack modalRouteNames={MODAL_ROUTE_NAMES}>
