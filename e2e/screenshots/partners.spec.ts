@@ -1,0 +1,69 @@
+import { captureScreen, expect, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
+import { createPair, signUpAndOpenPartners, submitJoinForm } from "../support/partners";
+
+test("partners with a pair and a group", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Partners");
+  await expect(getText(page, "68.4 kg")).toBeVisible();
+  await expect(getText(page, "3 of 5 checked in today")).toBeVisible();
+  await captureScreen(page, "partners-tab");
+
+  await getButton(page, "How the score works").click();
+  await captureScreen(page, "partners-score");
+  await getButton(page, "Close").click();
+  await getButton(page, "Add partners").click();
+  await captureScreen(page, "partners-add");
+  await getButton(page, "Close").click();
+  await getButton(page, "Turn on notifications").scrollIntoViewIfNeeded();
+  await captureScreen(page, "partners-tab-group");
+
+  await getButton(page, /^Saturday run club/).click();
+  await captureScreen(page, "partners-group");
+  await getText(page, "You · Owner").scrollIntoViewIfNeeded();
+  await captureScreen(page, "partners-group-members");
+  await getButton(page, "Change your name").click();
+  await captureScreen(page, "partners-rename");
+});
+
+test("partners from the first invitation", async ({ page, secondPage }) => {
+  test.slow();
+  await Promise.all([signUpAndOpenPartners(page), signUpAndOpenPartners(secondPage)]);
+  await captureScreen(page, "partners-empty");
+  await getButton(page, "Create a group").click();
+  await getButton(page, "Create group").click();
+  await captureScreen(page, "partners-create");
+  await getButton(page, "Back").click();
+  const code = await createPair(page, "Sam");
+  await captureScreen(page, "partners-invitation");
+  await getButton(page, "Back").click();
+  await captureScreen(page, "partners-waiting");
+
+  const longName = "Maximiliana Featherstonehaugh-Villanueva";
+  await getButton(secondPage, "Join with a code").click();
+  await captureScreen(secondPage, "partners-join");
+  await submitJoinForm(secondPage, "ZZZZ22", longName);
+  await expect(getText(secondPage, /^That code is wrong/)).toBeVisible();
+  await captureScreen(secondPage, "partners-join-error");
+  await submitJoinForm(secondPage, code, longName);
+  await expect(secondPage.getByRole("switch")).toBeVisible();
+  await getButton(secondPage, "Back").click();
+  await getButton(secondPage, "Nudge Sam").click();
+  await expect(getButton(page, "Weigh in now")).toBeVisible();
+  await Promise.all([captureScreen(page, "partners-nudged"), captureScreen(secondPage, "partners-nudge-sent")]);
+
+  await page.context().setOffline(true);
+  await getButton(page, /^You and Maximiliana/).click();
+  await page.getByRole("switch").click();
+  await captureScreen(page, "partners-offline");
+  await page.context().setOffline(false);
+
+  await getButton(secondPage, /^You and Sam/).click();
+  await getButton(page, `Remove ${longName}`).click();
+  await expect(getButton(secondPage, "Go to Partners")).toBeVisible();
+  await captureScreen(secondPage, "partners-removed");
+
+  await page.clock.setFixedTime(Date.now() + 8 * 86_400_000);
+  await getButton(page, "Back").click();
+  await getButton(page, /^You and a friend/).click();
+  await captureScreen(page, "partners-code-expired");
+});

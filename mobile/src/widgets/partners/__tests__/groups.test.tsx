@@ -1,0 +1,186 @@
+import { createGroupContract, joinGroupContract, leaveGroupContract, removeGroupMemberContract, renewJoinCodeContract } from "@steadyplate/contracts/groups";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createFakeDocuments } from "../../../../test/fakes/createFakePartnerServices";
+import { CODE_EXPIRES_AT, createGroupDocuments, readStoredText, writeCheckIn, writeGroup } from "../../../../test/partnerFixtures";
+import { advanceTimers, pressControl, typeText } from "../../../../test/renderApp";
+import { applyChange, refuseCalls, renderPartners } from "./renderPartners";
+
+const CLUB = { id: "club", kind: "group", name: "Run club", members: { sam: {}, maya: {} } };
+
+async function openForm(buttonName) {
+  const documents = createFakeDocuments();
+  const services = await renderPartners(documents);
+  await pressControl(buttonName);
+  return { documents, services };
+}
+
+async function openClub(fields) {
+  const documents = createGroupDocuments({ ...CLUB, ...fields });
+  const services = await renderPartners(documents);
+  await pressControl(/^Run club/);
+  return { documents, services };
+}
+
+async function submitJoinForm(code) {
+  await typeText("Invitation code", code);
+  await typeText("Your name", "Sam");
+  await pressControl("Join");
+}
+
+describe("creating", () => {
+  test("opens the new group with its code, without asking to discard the form", async () => {
+    const { documents, services } = await openForm("Create a group");
+    services.cloudFunctions.setHandler(createGroupContract, ({ kind, name }) => {
+      writeGroup(documents, { id: "club", kind, name, members: { sam: {} } });
+      return { groupId: "club", code: "K7MPQ2", codeExpiresAt: CODE_EXPIRES_AT };
+    });
+    await typeText("Group name", "Walkers");
+    await typeText("Your name", "Sam");
+    await pressControl("Create group");
+    expect(await screen.findByRole("img", { name: "Code K 7 M P Q 2" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Walkers" })).toBeOnTheScreen();
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  test("asks for a missing name", async () => {
+    await openForm("Add a friend");
+    await pressControl("Get a code");
+    expect(screen.getByText("Enter a name of up to 40 characters.")).toBeOnTheScreen();
+  });
+
+  test("offline, says so and keeps the typed name", async () => {
+    const { services } = await openForm("Add a friend");
+    await applyChange(() => services.network.setOnline(false));
+    await typeText("Your name", "Sam");
+    await pressControl("Get a code");
+    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Sam");
+  });
+});
+
+describe("joining", () => {
+  test("says what partners see", async () => {
+    await openForm("Join with a code");
+    expect(screen.getAllByText(/name and check-in ticks|how far your week was from your plan|only if you share it/)).toHaveLength(3);
+  });
+
+  test("accepts a code in lower case with a space, and starts with sharing off", async () => {
+    const { documents, services } = await openForm("Join with a code");
+    services.cloudFunctions.setHandler(joinGroupContract, () => {
+      writeGroup(documents, { members: { maya: {}, sam: {} } });
+      return { groupId: "pair" };
+    });
+    await submitJoinForm("k7m pq2");
+    expect(await screen.findByRole("switch", { name: "Share with Maya" })).not.toBeChecked();
+  });
+
+  test("refuses a malformed code without using up an attempt", async () => {
+    const { services } = await openForm("Join with a code");
+    await submitJoinForm("K7MPQ0");
+    expect(screen.getByText(/A code has 6 letters and digits/)).toBeOnTheScreen();
+    expect(services.cloudFunctions.calls.map(call => call.name)).not.toContain("joinGroup");
+  });
+
+  test.each([
+    [{ reason: "codeNotFound" }, /wrong or no longer valid/],
+    [{ reason: "codeExpired" }, /That code has expired/],
+    [{ reason: "groupFull" }, /is full/],
+    [{ reason: "tooManyGroups" }, /already in 10 pairs and groups/],
+    [{ reason: "tooManyAttempts", retryAfterSeconds: 1450 }, /Try again in 25 minutes/],
+  ])("explains the refusal %j", async (details, expectedMessage) => {
+    const { services } = await openForm("Join with a code");
+    refuseCalls(services, joinGroupContract, details);
+    await submitJoinForm("K7MPQ2");
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
+
+describe("a group's screen", () => {
+  test("ranks the members and gives the parts of each score", async () => {
+    const { documents } = await openClub();
+    await applyChange(() => writeCheckIn(documents, { groupId: "club", scorePoints: 97 }));
+    const descriptions = screen.getAllByText(/^Pace \d|^No check-ins yet/).map(text => text.props.children);
+    expect(descriptions).toEqual(["Pace 92 + check-ins 5", "No check-ins yet"]);
+  });
+
+  test("shares the code with its expiry", async () => {
+    const { services } = await openClub();
+    await pressControl("Share code");
+    expect(services.textSharing.calls).toEqual([["shareText", expect.stringMatching(/K7MPQ2.*14 January/)]]);
+  });
+
+  test("lets the owner replace an expired code", async () => {
+    const { documents, services } = await openClub({ code: null, codeExpiresAt: null });
+    services.cloudFunctions.setHandler(renewJoinCodeContract, ({ groupId }) => {
+      const invitation = { code: "NEW234", codeExpiresAt: CODE_EXPIRES_AT };
+      documents.updateDocument(`groups/${groupId}`, invitation);
+      return { groupId, ...invitation };
+    });
+    await pressControl("Get a new code");
+    expect(screen.getByRole("img", { name: "Code N E W 2 3 4" })).toBeOnTheScreen();
+  });
+
+  test("offers a member neither an expired code nor the owner's actions", async () => {
+    await openClub({ members: { maya: {}, sam: {} }, codeExpiresAt: 1 });
+    expect(screen.getByText("Ask the group’s owner for a new one.")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Share code|Get a new code|Remove/ })).toBeNull();
+  });
+
+  test("lets the owner remove a member, after saying that the code is replaced", async () => {
+    const { documents, services } = await openClub();
+    services.cloudFunctions.setHandler(removeGroupMemberContract, ({ groupId, memberId }) => {
+      documents.updateDocument(`groups/${groupId}`, { memberIds: ["sam", "maya"].filter(id => id !== memberId) });
+      return null;
+    });
+    await pressControl("Remove Maya");
+    expect(services.dialogs.confirmations[0].message).toMatch(/code is replaced/);
+    expect(screen.queryByText("Maya")).toBeNull();
+  });
+
+  test("leaving returns to the tab and deletes what the phone stored about the group", async () => {
+    const { documents, services } = await openClub();
+    await applyChange(() => writeCheckIn(documents, { groupId: "club" }));
+    services.cloudFunctions.setHandler(leaveGroupContract, () => null);
+    await pressControl("Leave group");
+    expect(screen.getByRole("heading", { name: "Steadier together" })).toBeOnTheScreen();
+    expect(readStoredText(services)).not.toMatch(/maya|club/i);
+  });
+
+  test("stays in the group when leaving is not confirmed", async () => {
+    const { services } = await openClub();
+    services.dialogs.answer = false;
+    await pressControl("Leave group");
+    expect(services.cloudFunctions.calls.map(call => call.name)).not.toContain("leaveGroup");
+  });
+
+  test("tells a member who has been removed", async () => {
+    const { documents } = await openClub();
+    await applyChange(() => documents.updateDocument("groups/club", { memberIds: ["maya"] }));
+    expect(screen.getByRole("heading", { name: "You’re not in this group" })).toBeOnTheScreen();
+  });
+
+  test("publishes a new display name", async () => {
+    const { documents } = await openClub();
+    await pressControl("Change your name");
+    await typeText("Your name", " Samantha ");
+    await pressControl("Save");
+    expect(documents.getDocument("groups/club/memberships/sam").displayName).toBe("Samantha");
+  });
+
+  test("shows sharing that was switched off offline as pending until it is sent", async () => {
+    const { services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
+    await applyChange(() => services.network.setOnline(false));
+    fireEvent(screen.getByRole("switch", { name: "Share with Maya", checked: true }), "valueChange", false);
+    await advanceTimers();
+    expect(screen.getByText("Will stop once this is sent")).toBeOnTheScreen();
+    await applyChange(() => services.network.setOnline(true));
+    expect(screen.getByText("Can’t see your weight")).toBeOnTheScreen();
+  });
+
+  test("says when a partner still sees the weight through another group", async () => {
+    const { documents } = await openClub();
+    await applyChange(() => writeGroup(documents, { members: { sam: { weightViewerIds: ["maya"] }, maya: {} } }));
+    expect(screen.getByText("Off here, but still on in “You and Maya”")).toBeOnTheScreen();
+  });
+});
