@@ -15,6 +15,7 @@ import type { ChartScale } from "./createChartScale";
 
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6];
+const MIN_LABEL_GAP = 12;
 const MIN_MONTH_DAY_COUNT = 28;
 /** From this length on, January is labelled with its year. */
 const MIN_YEAR_LABEL_DAY_COUNT = 180;
@@ -44,7 +45,7 @@ function listMonthTicks({ startDate, endDate }: ChartSeries, monthStep: number):
 
 /** Returns the densest calendar ticks whose centred labels neither overlap nor start left of the plot. */
 export function listDateTicks(series: ChartSeries, scale: ChartScale, labelWidth: number): DateTick[] {
-  const minDayStep = labelWidth / scale.dayWidth;
+  const minDayStep = (labelWidth + MIN_LABEL_GAP) / scale.dayWidth;
   const minMonthStep = minDayStep / MIN_MONTH_DAY_COUNT;
   const dayStep = DAY_STEPS.find(step => step >= minDayStep);
   const monthStep = MONTH_STEPS.find(step => step >= minMonthStep) ?? Math.ceil(minMonthStep / 12) * 12;

@@ -2,13 +2,11 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart, type lineDataItem } from "react-native-gifted-charts";
 
-import { countDaysBetween } from "@/shared/lib/calendarDate";
-import { convertFromKg } from "@/shared/lib/weightUnits";
 import { useColors } from "@/shared/ui";
 
 import type { ChartSeries } from "../model/buildChartSeries";
 import type { Polylines } from "../model/chartSamples";
-import { type ChartScale, PLOT_INSET } from "../model/createChartScale";
+import type { ChartScale } from "../model/createChartScale";
 import { LINE_STYLES } from "./lineStyles";
 
 function getDotRadius(dotCount: number): number {
@@ -16,7 +14,10 @@ function getDotRadius(dotCount: number): number {
   return dotCount > 31 ? 2.25 : 3;
 }
 
-/** Memoized, so that moving the cursor does not redraw the series. */
+/**
+ * Passes coordinates from `scale` to the library, so that the series, axes and cursor agree.
+ * Memoized, so that moving the cursor does not redraw the series.
+ */
 export const ChartLines = memo(function ChartLines({
   series,
   scale,
@@ -25,14 +26,13 @@ export const ChartLines = memo(function ChartLines({
   scale: ChartScale;
 }): ReactNode {
   const colors = useColors();
-  const { axis, unit } = scale;
   const { plan, average, trend } = LINE_STYLES;
 
   function convertToData(polylines: Polylines): lineDataItem[] {
     return polylines.flatMap((points, lineIndex) => {
       const items = points.map(({ date, weightKg }) => ({
-        x: countDaysBetween(series.startDate, date),
-        value: Math.max(convertFromKg(weightKg, unit) - axis.minimum, 0),
+        x: scale.getX(date),
+        value: scale.height - scale.getY(weightKg),
         // Without a label, the library prints `x` under each point of the first series.
         label: " ",
       }));
@@ -70,14 +70,12 @@ export const ChartLines = memo(function ChartLines({
         interpolateMissingValues={false}
         width={scale.width}
         xOffset={0}
-        xScale={scale.dayWidth}
-        initialSpacing={PLOT_INSET}
-        endSpacing={PLOT_INSET}
-        height={scale.height - 2 * PLOT_INSET}
-        maxValue={axis.maximum - axis.minimum}
+        xScale={1}
+        initialSpacing={0}
+        height={scale.height}
+        maxValue={scale.height}
         // The library draws `maxValue` one point above this margin.
-        yAxisExtraHeight={PLOT_INSET + 1}
-        overflowBottom={PLOT_INSET}
+        yAxisExtraHeight={1}
         hideAxesAndRules
         yAxisLabelWidth={0}
         yAxisThickness={0}

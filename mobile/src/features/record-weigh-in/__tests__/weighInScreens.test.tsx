@@ -1,0 +1,220 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createProgressPhotoStore } from "@/entities/progress-photo";
+import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
+import { toCalendarDate } from "@/shared/lib/calendarDate";
+
+import { createTestAccount, openStores } from "../../../../test/createTestAccount";
+import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+import { setTimeZone } from "../../../../test/setTimeZone";
+import { saveWeight, typeWeight } from "../../../../test/weighInActions";
+
+async function openRoute(url, { photoDate, ...account } = {}) {
+  const { services, stores } = createTestAccount(account);
+  if (photoDate) {
+    const photo = { id: "photo", pose: "front", localPath: "a.jpg", offsetX: 0, offsetY: 0, scale: 1, rotationDeg: 0 };
+    stores
+      .getStore(createProgressPhotoStore)
+      .getState()
+      .saveItems([{ ...photo, date: photoDate }]);
+  }
+  return { services, app: await renderApp(services, url) };
+}
+
+async function openPad(account) {
+  const result = await openRoute("/", account);
+  await pressControl("Weigh in");
+  return result;
+}
+
+function readWeights(services) {
+  const weighIns = selectAllWeighIns(openStores(services).getStore(createWeighInStore).getState());
+  return Object.fromEntries(weighIns.map(({ date, weightKg }) => [date, weightKg]));
+}
+
+describe("the pad", () => {
+  test("starts with the last reading in the user's unit", async () => {
+    await openPad({ profile: { unit: "lb" }, weights: { "2027-01-06": 68.039 } });
+    expect(screen.getByLabelText("Weight: 150.0 lb")).toBeOnTheScreen();
+  });
+
+  test("saves the typed weight and returns to Today", async () => {
+    const { services, app } = await openPad();
+    await saveWeight("70.2");
+    expect(readWeights(services)).toEqual({ "2027-01-07": 70.2 });
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("stores a morning in Auckland under the local date", async () => {
+    setTimeZone("Pacific/Auckland");
+    const { services } = await openPad({ time: "2027-03-10T07:00" });
+    await saveWeight("70");
+    expect(readWeights(services)).toEqual({ "2027-03-10": 70 });
+    expect(screen.getByLabelText("Today: 70.0 kg")).toBeOnTheScreen();
+  });
+
+  test("saves to the new day after a night in the background", async () => {
+    const { services } = await openPad({ time: "2027-01-07T23:50" });
+    act(() => services.appLifecycle.setState("background"));
+    services.clock.setTime("2027-01-08T07:00");
+    act(() => services.appLifecycle.setState("active"));
+    await saveWeight("70");
+    expect(readWeights(services)).toEqual({ "2027-01-08": 70 });
+  });
+
+  test("offers no future date", async () => {
+    await openPad();
+    await pressControl(/^Date: /);
+    expect(toCalendarDate(screen.getByTestId("date-time-picker").props.maximumDate)).toBe("2027-01-07");
+  });
+
+  test("refuses a weight outside the range and names the limits", async () => {
+    const { services } = await openPad({ profile: { unit: "lb" } });
+    await saveWeight("900");
+    expect(screen.getByRole("alert")).toHaveTextContent("Enter a weight from 44.1 to 881.8 lb.");
+    expect(readWeights(services)).toEqual({});
+  });
+
+  test.each([
+    [true, 71],
+    [false, 70],
+  ])("answering %p to the replace question leaves %p kg", async (answer, expectedKg) => {
+    const { services } = await openPad({ weights: { "2027-01-07": 70 } });
+    services.dialogs.answer = answer;
+    await saveWeight("71");
+    expect(services.dialogs.confirmations).toMatchObject([{ message: "71.0 kg will replace 70.0 kg." }]);
+    expect(readWeights(services)).toEqual({ "2027-01-07": expectedKg });
+  });
+
+  test("does not save a large jump that the user declines", async () => {
+    const { services } = await openPad({ time: "2027-01-02T07:00", weights: { "2026-12-30": 70 } });
+    services.dialogs.answer = false;
+    await saveWeight("79");
+    expect(services.dialogs.confirmations).toMatchObject([{ title: "Is 79.0 kg right?" }]);
+    expect(readWeights(services)).toEqual({ "2026-12-30": 70 });
+  });
+
+  test("asks once when Save is pressed twice", async () => {
+    const { services } = await openPad({ weights: { "2027-01-07": 70 } });
+    await typeWeight("71");
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    await advanceTimers();
+    expect(services.dialogs.confirmations).toHaveLength(1);
+  });
+
+  test("keeps the typed weight when the user declines to discard it", async () => {
+    const { services } = await openPad();
+    services.dialogs.answer = false;
+    await typeWeight("71");
+    await pressControl("Close");
+    expect(screen.getByLabelText("Weight: 71 kg")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed weight when storage fails", async () => {
+    const { services } = await openPad();
+    jest.spyOn(services.storageProvider.openStorage("account-user-1"), "set").mockImplementation(() => {
+      throw new Error("No space left on device");
+    });
+    await saveWeight("71");
+    expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Weight: 71 kg")).toBeOnTheScreen();
+  });
+
+  test("offers the photos of the saved date", async () => {
+    const { app } = await openPad();
+    await saveWeight("70", "2027-01-06");
+    await pressControl("Add photos");
+    expect(app.getPathnameWithParams()).toBe("/check-in?date=2027-01-06");
+  });
+
+  test("offers no photos when the date has one", async () => {
+    await openPad({ photoDate: "2027-01-07" });
+    await saveWeight("70");
+    expect(screen.getByText("Saved 70.0 kg")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Add photos" })).toBeNull();
+  });
+});
+
+describe("the free tier", () => {
+  const usedWeek = { isSubscriber: false, weights: { "2027-01-04": 70 } };
+
+  test("the week's first weigh-in returns to Today", async () => {
+    const { app } = await openPad({ isSubscriber: false, weights: { "2027-01-03": 70 } });
+    await saveWeight("70");
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("an ISO week spans the new year", async () => {
+    const { app } = await openPad({ isSubscriber: false, time: "2027-01-02T08:00", weights: { "2026-12-29": 70 } });
+    expect(app.getPathname()).toBe("/paywall");
+  });
+
+  test.each(["/weigh-in", "/weigh-in?date=2027-01-07", "/weigh-in?date=invalid"])("%s opens the paywall", async url => {
+    const { app } = await openRoute(url, usedWeek);
+    expect(app.getPathname()).toBe("/paywall");
+  });
+
+  test("the pad stays locked after the paywall closes", async () => {
+    await openRoute("/weigh-in", usedWeek);
+    await pressControl("Close");
+    expect(screen.getByRole("heading", { name: "This week’s check-in is done" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  });
+
+  test("a second date in a past week opens the paywall", async () => {
+    const { services, app } = await openPad({ isSubscriber: false, weights: { "2026-12-29": 70 } });
+    await saveWeight("70", "2026-12-30");
+    expect(app.getPathname()).toBe("/paywall");
+    expect(readWeights(services)).toEqual({ "2026-12-29": 70 });
+  });
+
+  test.each([
+    ["2027-01-05", "/"],
+    ["2027-01-07", "/paywall"],
+  ])("with a photo on 2027-01-05, a weight for %s leads to %s", async (date, expectedPath) => {
+    const { app } = await openPad({ isSubscriber: false, photoDate: "2027-01-05" });
+    await saveWeight("70", date);
+    expect(app.getPathname()).toBe(expectedPath);
+  });
+
+  test("editing a stored reading is free", async () => {
+    const { services } = await openRoute("/weigh-in?date=2027-01-04", usedWeek);
+    await saveWeight("71");
+    expect(readWeights(services)).toEqual({ "2027-01-04": 71 });
+  });
+});
+
+describe("the history", () => {
+  const weights = { "2026-12-31": 68.039, "2027-01-06": 69 };
+
+  test("shows an edited reading", async () => {
+    await openRoute("/weight-history", { weights });
+    await pressControl("Yesterday, 69.0 kg");
+    await saveWeight("69.4");
+    expect(screen.getByRole("button", { name: "Yesterday, 69.4 kg" })).toBeOnTheScreen();
+  });
+
+  test("an unchanged reading keeps its stored precision", async () => {
+    const { services } = await openRoute("/weight-history", { weights });
+    await pressControl("31 Dec 2026, 68.0 kg");
+    await pressControl("Save");
+    expect(readWeights(services)).toEqual(weights);
+  });
+
+  test("deletes a reading from its editor", async () => {
+    const { services, app } = await openRoute("/weight-history", { weights });
+    await pressControl("Yesterday, 69.0 kg");
+    await pressControl("Delete weigh-in");
+    expect(readWeights(services)).toEqual({ "2026-12-31": 68.039 });
+    expect(app.getPathname()).toBe("/weight-history");
+  });
+
+  test("Undo restores a deleted reading", async () => {
+    const { services } = await openRoute("/weight-history", { weights: { "2027-01-06": 69 } });
+    await pressControl("Delete weigh-in, Yesterday");
+    expect(screen.getByText("No weigh-ins yet")).toBeOnTheScreen();
+    await pressControl("Undo");
+    expect(readWeights(services)).toEqual({ "2027-01-06": 69 });
+  });
+});

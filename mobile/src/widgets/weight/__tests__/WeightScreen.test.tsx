@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { LineChart } from "react-native-gifted-charts";
+import { Circle, Path } from "react-native-svg";
+
+import { createTestAccount } from "../../../../test/createTestAccount";
+import { advanceTimers, openTab, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
+import { setTimeZone } from "../../../../test/setTimeZone";
+import { saveWeight } from "../../../../test/weighInActions";
+import { createLinearWeights, createPlan, indexWeightsByDate } from "../../../../test/weightFixtures";
+
+const FALLING_WEIGHTS = createLinearWeights(100, 69.7, -0.7);
+
+/** The default plan's weight today is 70 kg. */
+function openChart(weights, plan = {}) {
+  return renderApp(
+    createTestAccount({ plan: createPlan(plan), weights: indexWeightsByDate(weights) }).services,
+    "/weight",
+  );
+}
+
+function listShapes(type) {
+  return within(screen.getByTestId("chart-lines")).UNSAFE_queryAllByType(type);
+}
+
+async function dragToFirstDay() {
+  act(() =>
+    fireGestureHandler(getByGestureTestId("chart-drag"), [{ x: 200 }, { x: 100 }, { x: 50 }, { x: 0 }, { x: 0 }]),
+  );
+  await advanceTimers();
+}
+
+test("the first weigh-in replaces the empty state with one dot", async () => {
+  await openChart([]);
+  expect(screen.getByText("Your chart starts here")).toBeOnTheScreen();
+  await pressControl("Weigh in");
+  await saveWeight("70");
+  expect(listShapes(Circle)).toHaveLength(1);
+});
+
+test("dots are spaced by date", async () => {
+  await openChart({ 0: 69, 1: 70, 21: 71 });
+  const [firstX, secondX, thirdX] = listShapes(Circle).map(circle => circle.props.cx);
+  expect((secondX - firstX) / (thirdX - secondX)).toBeCloseTo(20);
+});
+
+test("two readings between gaps give two dots and numeric paths", async () => {
+  await openChart({ 10: 69, 20: 70 });
+  expect(listShapes(Circle)).toHaveLength(2);
+  expect(
+    listShapes(Path)
+      .map(path => path.props.d)
+      .join(" "),
+  ).toMatch(/^[ML\d. ]+$/);
+});
+
+test("readings around the spring clock change give trend 70.0, streak 3 and three dots", async () => {
+  setTimeZone("Europe/Berlin");
+  const weights = { "2026-03-28": 70, "2026-03-29": 71, "2026-03-30": 69 };
+  await renderApp(createTestAccount({ time: "2026-03-30T07:00", plan: { startDate: "2026-03-28" }, weights }).services);
+  expect(screen.getByLabelText("Weigh-in streak: 3 days")).toBeOnTheScreen();
+  await openTab("Weight");
+  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: /^Trend · Today: 70\.0 kg/ });
+  expect(listShapes(Circle)).toHaveLength(3);
+});
+
+test("the tiles describe the selected range", async () => {
+  await openChart(FALLING_WEIGHTS);
+  await selectSegment("90d");
+  expect(screen.getByLabelText("Change in 90 days: −8.9 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Current pace: −0.7 kg a week")).toBeOnTheScreen();
+  expect(screen.getByLabelText("To goal (65.0 kg): 5.0 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Arrival: Late February")).toBeOnTheScreen();
+});
+
+test("the legend names the monthly means of a long history", async () => {
+  await openChart({ 0: 70, 1000: 80 });
+  await selectSegment("All");
+  expect(screen.getByText("Monthly averages")).toBeOnTheScreen();
+});
+
+test.each([
+  [69, 1],
+  [65, 0],
+])("a goal of %i kg has %i lines on an axis from 69 kg", async (goalWeightKg, lineCount) => {
+  await openChart([69.5, 70, 70], { goalWeightKg });
+  expect(screen.queryAllByText(/^Goal \d/)).toHaveLength(lineCount);
+});
+
+describe("selection", () => {
+  test("a drag shows the day's trend, reading and plan", async () => {
+    await openChart(FALLING_WEIGHTS, { startDate: "2026-12-09", startWeightKg: 73 });
+    await dragToFirstDay();
+    expect(screen.getByRole("slider")).toHaveAccessibilityValue({
+      text: "Trend · 9 Dec 2026: 72.9 kg, Reading: 72.6 kg, Plan: 73.0 kg",
+    });
+  });
+
+  test("a day before the first plan has no planned weight", async () => {
+    await openChart(FALLING_WEIGHTS);
+    await dragToFirstDay();
+    expect(screen.queryByText(/^Plan \d/)).toBeNull();
+  });
+
+  test("a drag does not render the series again", async () => {
+    await openChart(FALLING_WEIGHTS);
+    const { props } = screen.UNSAFE_getByType(LineChart);
+    await dragToFirstDay();
+    expect(screen.getByText("Trend · 9 Dec 2026")).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(LineChart).props).toBe(props);
+  });
+
+  test("Back to latest clears the selection", async () => {
+    await openChart(FALLING_WEIGHTS);
+    await dragToFirstDay();
+    await pressControl("Back to latest");
+    expect(screen.getByText("Trend · Today")).toBeOnTheScreen();
+  });
+});
+
+describe("screen readers", () => {
+  test("get a summary", async () => {
+    await openChart(FALLING_WEIGHTS);
+    expect(screen.getByRole("slider")).toHaveAccessibleName(
+      "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 72.9 kg to 70.0 kg.",
+    );
+  });
+
+  test("step through the readings", async () => {
+    await openChart(FALLING_WEIGHTS);
+    fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+    expect(screen.getByText("Trend · Yesterday")).toBeOnTheScreen();
+  });
+});
+
+test("a restart is offered while the user is behind, and moves the plan to the trend", async () => {
+  await openChart([72, 72, 72]);
+  await pressControl("Restart plan from my trend");
+  expect(screen.getByText("Plan 72.0")).toBeOnTheScreen();
+  expect(screen.queryByText("Restart plan from my trend")).toBeNull();
+});
+
+test.each([
+  ["Goal", "/goal"],
+  ["History", "/weight-history"],
+])("%s opens %s", async (label, expectedPath) => {
+  const app = await openChart([70]);
+  await pressControl(label);
+  expect(app.getPathname()).toBe(expectedPath);
+});
