@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     minHeight: 60,
     paddingHorizontal: spacing.lg,
