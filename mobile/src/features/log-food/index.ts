@@ -2,12 +2,14 @@ export { describeItem, formatItemAmount, formatKcal, formatRemainingKcal, joinDe
 export { useDayProgress } from "./model/useDayProgress";
 export { useFoodAccess } from "./model/useFoodAccess";
 export { useFoodLog } from "./model/useFoodLog";
+export { ScanBarcodeScreen } from "./packaged/ui/ScanBarcodeScreen";
 export { AddButton } from "./ui/AddButton";
 export { FoodEditorSheet } from "./ui/FoodEditorSheet";
 export { FoodLabel } from "./ui/FoodLabel";
 export { DaySummaryCard } from "./ui/log/DaySummaryCard";
 export { EntryEditorSheet } from "./ui/log/EntryEditorSheet";
 export { FoodActionBar } from "./ui/log/FoodActionBar";
+export { LockedTargetsCard } from "./ui/log/LockedTargetsCard";
 export { LogFoodSheet } from "./ui/log/LogFoodSheet";
 export { ReadOnlyNotice } from "./ui/log/ReadOnlyNotice";
 export { RelogChips } from "./ui/log/RelogChips";

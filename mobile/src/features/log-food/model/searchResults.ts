@@ -38,6 +38,8 @@ export interface FoodCandidate {
   useCount: number;
 }
 
+export type LocalResults = Record<"alternatives" | "yourFoods" | "everydayFoods", SearchableFood[]>;
+
 /** Returns the recent foods in rank order, then the own foods that were not logged recently. */
 export function listUserFoods(recentFoods: readonly RecentFood[], ownFoods: readonly Food[]): SearchableFood[] {
   const recentKeys = new Set(recentFoods.map(({ lastEntry }) => lastEntry.foodKey));
@@ -56,11 +58,23 @@ function excludeFoods<Kind extends Food>(foods: readonly Kind[], excludedFoods: 
   return foods.filter(food => !excludedFoods.some(excludedFood => isSameFood(food, excludedFood)));
 }
 
+/** Moves each uncooked food after the cooked foods of the same name, unless the best match is uncooked. */
+function sortCookedFirst(foods: readonly Food[]): readonly Food[] {
+  if (foods[0]?.isUncooked) return foods;
+  return foods
+    .map((food, index) => {
+      const lastCookedIndex = foods.findLastIndex(({ name, isUncooked }) => name === food.name && !isUncooked);
+      return { food, sortIndex: food.isUncooked ? Math.max(index, lastCookedIndex + 0.5) : index };
+    })
+    .sort((first, second) => first.sortIndex - second.sortIndex)
+    .map(({ food }) => food);
+}
+
 /** Returns the offline sections of the result list. No food appears twice. */
 export function searchLocalFoods(
   { catalog, query, swappedItem }: FoodSearchRequest,
   userFoods: readonly SearchableFood[],
-): Record<"alternatives" | "yourFoods" | "everydayFoods", SearchableFood[]> {
+): LocalResults {
   if (swappedItem !== undefined && parseFoodQuery(query).foodName === "") {
     const alternatives = catalog
       .getAlternatives({ id: getCatalogFoodId(swappedItem), name: swappedItem.name })
@@ -68,7 +82,7 @@ export function searchLocalFoods(
     return { alternatives, yourFoods: excludeFoods(userFoods, [swappedItem, ...alternatives]), everydayFoods: [] };
   }
   const yourFoods = searchOwnFoods(userFoods, query);
-  const everydayFoods = excludeFoods(catalog.searchFoods(query).map(convertCatalogFood), yourFoods);
+  const everydayFoods = excludeFoods(sortCookedFirst(catalog.searchFoods(query).map(convertCatalogFood)), yourFoods);
   return { alternatives: [], yourFoods, everydayFoods };
 }
 
@@ -91,13 +105,9 @@ function createCandidateItem({ catalog, query, swappedItem }: FoodSearchRequest,
 
 /**
  * Gives `food` the first amount that exists: the one in the query, the grams of the swapped item, the last one
- * logged, or a typical serving.
+ * logged, or a typical serving. Returns null when the amount is outside the limits.
  */
-export function createCandidate(request: FoodSearchRequest, food: SearchableFood): FoodCandidate {
-  return { item: createCandidateItem(request, food), useCount: food.usage?.useCount ?? 0 };
-}
-
-/** An amount in the query can be outside the limits. */
-export function hasValidAmount({ grams }: FoodItem): boolean {
-  return grams !== null && isValidItemGrams(grams);
+export function createCandidate(request: FoodSearchRequest, food: SearchableFood): FoodCandidate | null {
+  const item = createCandidateItem(request, food);
+  return item.grams !== null && isValidItemGrams(item.grams) ? { item, useCount: food.usage?.useCount ?? 0 } : null;
 }

@@ -5,7 +5,7 @@ import type { MealTarget } from "@/entities/food";
 import { getFeatureLockReason, useIsSubscriber, useRunWhenUnlocked } from "@/entities/subscription";
 
 const SCANNER_PATHS = { barcode: "/scan-barcode", mealScan: "/scan-meal" } as const;
-export type ScannerKind = keyof typeof SCANNER_PATHS;
+type ScannerKind = keyof typeof SCANNER_PATHS;
 
 /** For a free user, each action opens the paywall first. */
 interface FoodAccess {

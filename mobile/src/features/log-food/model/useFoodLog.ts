@@ -1,11 +1,17 @@
-import { createFoodEntryStore, type FoodEntry, type FoodItem, type MealTarget } from "@/entities/food";
+import {
+  createFoodEntryStore,
+  type FoodEntry,
+  type FoodItem,
+  getShownNutrients,
+  type MealTarget,
+} from "@/entities/food";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useServices } from "@/shared/services";
 import { showUndoToast, useRunSave } from "@/shared/ui";
 
-import { formatMealTarget } from "./formatFood";
+import { formatKcal, formatMealTarget } from "./formatFood";
 import { applyLogChange, createEditedEntry, createEntries, type LogChange, type LogTarget } from "./logChanges";
 
 /** Each action returns false when the write failed, after showing the failure. */
@@ -15,6 +21,12 @@ interface FoodLogActions {
   logItemsWithUndo(items: readonly FoodItem[], target: LogTarget): boolean;
   updateEntryWithUndo(entry: FoodEntry, item: FoodItem, target: MealTarget): boolean;
   deleteEntryWithUndo(entry: FoodEntry): boolean;
+}
+
+function summarizeItems(items: readonly FoodItem[]): string {
+  const [item] = items;
+  if (item === undefined || items.length > 1) return t("food.foodCount", { count: items.length });
+  return item.grams === null ? formatKcal(getShownNutrients(item).kcal) : item.name;
 }
 
 function formatUpdateMessage(before: FoodEntry, after: FoodEntry, currentDate: CalendarDate): string {
@@ -44,8 +56,7 @@ export function useFoodLog(): FoodLogActions {
   return {
     saveChange,
     logItemsWithUndo: (items, target) => {
-      const [firstItem] = items;
-      const name = firstItem && items.length === 1 ? firstItem.name : t("food.foodCount", { count: items.length });
+      const name = summarizeItems(items);
       const meal = formatMealTarget(target, services.clock.getCurrentDate());
       const change = { before: [], after: createEntries(services, items, target) };
       return saveChangeWithUndo(change, t("food.toasts.added", { name, meal }));

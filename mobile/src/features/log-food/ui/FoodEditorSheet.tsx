@@ -22,8 +22,8 @@ interface FoodEditorProps {
   onSave: (item: FoodItem) => boolean;
   /** Must unmount the sheet. */
   onDelete: () => void;
-  /** Shown above the buttons. */
-  children?: ReactNode;
+  /** Renders the content above the buttons for the item as edited so far. */
+  renderFooter?: (item: FoodItem) => ReactNode;
 }
 
 function FoodEditor({
@@ -32,7 +32,7 @@ function FoodEditor({
   onSave,
   onDelete,
   onEdit,
-  children,
+  renderFooter,
 }: FoodEditorProps & { onEdit: () => void }): ReactNode {
   const { draft, updateDraft, submitDraft } = useItemDraft(item, { onEdit, onSubmit: onSave });
   const [isSwapOpen, setIsSwapOpen] = useState(false);
@@ -58,8 +58,14 @@ function FoodEditor({
           />
         ))}
       </NutrientFieldGroup>
-      <Button variant="secondary" icon="swap-horizontal" label={t("food.swap.open")} onPress={openSwap} />
-      {children}
+      <Button
+        variant="secondary"
+        icon="swap-horizontal"
+        label={t("food.swap.open")}
+        isDisabled={errors.amount !== null}
+        onPress={openSwap}
+      />
+      {renderFooter?.(draft.item)}
       <SheetActions
         primary={{ label: t("common.save"), onPress: submitDraft }}
         destructive={{ label: t("common.delete"), onPress: onDelete }}
@@ -72,7 +78,7 @@ function FoodEditor({
 }
 
 interface FoodEditorSheetProps extends FoodEditorProps {
-  /** True when `children` hold unsaved changes. */
+  /** True when the footer holds unsaved changes. */
   hasOtherChanges?: boolean;
   onClose: () => void;
 }

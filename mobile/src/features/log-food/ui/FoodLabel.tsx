@@ -12,7 +12,7 @@ export function FoodLabel({ item, details }: { item: FoodItem; details: string }
   return (
     <View style={styles.container}>
       <WrapRow style={styles.nameRow}>
-        <Text weight="medium" numberOfLines={3} style={styles.name}>
+        <Text weight="medium" style={styles.name}>
           {item.name}
         </Text>
         {listItemWarnings(item).map(warning => (

@@ -4,7 +4,16 @@ import { useWindowDimensions, View } from "react-native";
 
 import type { NutrientKey } from "@/entities/food";
 import { t } from "@/shared/i18n";
-import { createStyleSheetHook, MIN_TOUCH_SIZE, radii, spacing, Text, useColors, WrapRow } from "@/shared/ui";
+import {
+  createStyleSheetHook,
+  FieldError,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  Text,
+  useColors,
+  WrapRow,
+} from "@/shared/ui";
 
 import { NUMBER_INPUT_PROPS } from "./numberInputProps";
 import { NUTRIENT_COLORS } from "./nutrientColors";
@@ -65,11 +74,7 @@ export function NutrientFieldGroup({ error, children }: { error?: string | null;
   return (
     <View style={styles.group}>
       <WrapRow>{children}</WrapRow>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="detail" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

@@ -55,10 +55,12 @@ export function DayCell({ date, hasWeekday = false, selectedDate, currentDate, o
         {formatDate(date, "d")}
       </Text>
       <View style={styles.progress}>
-        <View style={styles.bar}>
-          <ProgressBar fraction={totals.kcal / targets.kcal} color={isOverTarget ? "error" : "text"} height={3} />
-        </View>
-        {isOverTarget && <Icon name="caret-up" size={8} color="error" />}
+        <ProgressBar fraction={totals.kcal / targets.kcal} color={isOverTarget ? "error" : "text"} height={3} />
+        {isOverTarget && (
+          <View style={styles.overTargetMark}>
+            <Icon name="caret-up" size={12} color="error" />
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -75,6 +77,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderColor: "transparent",
   },
   selectedCell: { borderColor: colors.accent },
-  progress: { flexDirection: "row", alignItems: "center", width: 24, height: 10 },
-  bar: { flex: 1 },
+  progress: { width: 24, marginTop: spacing.xs, marginBottom: 3 },
+  overTargetMark: { position: "absolute", top: -8, alignSelf: "center" },
 }));

@@ -31,9 +31,5 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode
     </Touchable>
   );
   if (onDelete === undefined) return row;
-  return (
-    <SwipeToDelete testID={`entry-${entry.id}`} onDelete={onDelete}>
-      {row}
-    </SwipeToDelete>
-  );
+  return <SwipeToDelete onDelete={onDelete}>{row}</SwipeToDelete>;
 }

@@ -11,7 +11,8 @@ import {
   useDayProgress,
   useFoodAccess,
 } from "@/features/log-food";
-import { Screen } from "@/shared/ui";
+import { t } from "@/shared/i18n";
+import { Button, EmptyState, Screen } from "@/shared/ui";
 
 import { FoodDayHeader } from "./FoodDayHeader";
 import { MealSection } from "./MealSection";
@@ -32,7 +33,12 @@ export function FoodDayScreen(): ReactNode {
         footer={<FoodActionBar date={date} />}
       >
         <DaySummaryCard progress={progress} emphasis="consumed" />
-        {isReadOnly && <ReadOnlyNotice hasEntries={progress.hasEntries} />}
+        {isReadOnly && progress.hasEntries && <ReadOnlyNotice />}
+        {isReadOnly && !progress.hasEntries && (
+          <EmptyState icon="lock-closed-outline" title={t("food.locked.title")} message={t("food.locked.invitation")}>
+            <Button label={t("food.locked.seePlans")} onPress={runWhenEditable} />
+          </EmptyState>
+        )}
         {MEAL_SLOTS.map(slot => (
           <MealSection
             key={slot}

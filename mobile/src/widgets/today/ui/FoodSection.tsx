@@ -5,6 +5,7 @@ import { useSelectedFoodDate } from "@/entities/food";
 import {
   DaySummaryCard,
   formatRemainingKcal,
+  LockedTargetsCard,
   ReadOnlyNotice,
   RelogChips,
   useDayProgress,
@@ -25,6 +26,7 @@ export function FoodSection(): ReactNode {
     router.navigate("/food");
   }
 
+  if (isReadOnly && !progress.hasEntries) return <LockedTargetsCard targets={progress.targets} />;
   return (
     <>
       <Touchable
@@ -34,7 +36,7 @@ export function FoodSection(): ReactNode {
       >
         <DaySummaryCard progress={progress} emphasis="remaining" />
       </Touchable>
-      {isReadOnly ? <ReadOnlyNotice hasEntries={progress.hasEntries} /> : <RelogChips date={currentDate} />}
+      {isReadOnly ? <ReadOnlyNotice /> : <RelogChips date={currentDate} />}
     </>
   );
 }

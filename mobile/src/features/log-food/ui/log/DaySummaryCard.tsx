@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   remainingRow: { alignItems: "baseline", justifyContent: "space-between", rowGap: 0 },
   statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  macros: { marginTop: spacing.sm, columnGap: spacing.md },
+  macros: { marginTop: spacing.sm },
   macro: { flexGrow: 1, gap: 2 },
   macroBar: { marginTop: "auto", paddingTop: 2 },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useCurrentMealSlot, useMealTarget } from "@/entities/food";
 import { t } from "@/shared/i18n";
@@ -12,6 +12,8 @@ import { ManualFoodSheet } from "../ManualFoodSheet";
 import { QuickAddSheet } from "../QuickAddSheet";
 import { SlotChips } from "../SlotChips";
 import { LogFoodSheet } from "./LogFoodSheet";
+
+const MIN_FULL_LABEL_WIDTH = 350;
 
 type SheetName = "search" | "quickAdd" | "manualEntry";
 
@@ -34,6 +36,7 @@ function LogFormSheet({ FormSheet, date, onClose }: LogFormSheetProps): ReactNod
 /** Search, barcode, quick add and manual entry, all logging to `date`. */
 export function FoodActionBar({ date }: { date: CalendarDate }): ReactNode {
   const styles = useStyleSheet();
+  const { width, fontScale } = useWindowDimensions();
   const slot = useCurrentMealSlot();
   const { isReadOnly, runWhenEditable, openScanner } = useFoodAccess();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
@@ -45,7 +48,7 @@ export function FoodActionBar({ date }: { date: CalendarDate }): ReactNode {
       <Touchable aria-label={t("food.actions.search")} onPress={() => openSheet("search")} style={styles.searchButton}>
         <Icon name={isReadOnly ? "lock-closed-outline" : "search"} color="secondaryText" />
         <Text color="secondaryText" numberOfLines={1} style={styles.searchLabel}>
-          {t("food.actions.search")}
+          {width / fontScale < MIN_FULL_LABEL_WIDTH ? t("food.actions.searchShort") : t("food.actions.search")}
         </Text>
       </Touchable>
       <IconButton

@@ -46,7 +46,7 @@ export function LogFoodSheet({ date, slot, onClose }: LogFoodSheetProps): ReactN
       totalSuffix={formatRemainingKcal(remainingKcal)}
       onAdd={logItem}
       onUndoAdd={() => saveChange({ before: addedEntriesRef.current.splice(-1), after: [] })}
-      onScan={kind => openScanner(kind, target)}
+      onScanMeal={() => openScanner("mealScan", target)}
       onClose={onClose}
     >
       <SlotChips slot={target.slot} onChange={setSlot} />

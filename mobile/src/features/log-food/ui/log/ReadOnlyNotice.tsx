@@ -5,12 +5,12 @@ import { Notice } from "@/shared/ui";
 
 import { useFoodAccess } from "../../model/useFoodAccess";
 
-export function ReadOnlyNotice({ hasEntries }: { hasEntries: boolean }): ReactNode {
+export function ReadOnlyNotice(): ReactNode {
   const { runWhenEditable } = useFoodAccess();
   return (
     <Notice
       icon="lock-closed-outline"
-      message={hasEntries ? t("food.locked.readOnly") : t("food.locked.invitation")}
+      message={t("food.locked.readOnly")}
       action={{ label: t("food.locked.seePlans"), onPress: runWhenEditable }}
     />
   );

@@ -5,8 +5,10 @@ import {
   copyLoggedItem,
   createFoodEntryStore,
   createOwnFoodStore,
+  type Food,
   listRelogSuggestions,
   type MealTarget,
+  type RecentFood,
   useCurrentMealSlot,
 } from "@/entities/food";
 import { useAccountStore } from "@/shared/account";
@@ -15,11 +17,17 @@ import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
 import { Chip, SectionLabel, spacing, Text, Touchable, WrapRow } from "@/shared/ui";
 
-import { formatItemAmount } from "../../model/formatFood";
+import { formatItemAmount, joinDetails } from "../../model/formatFood";
 import { useFoodLog } from "../../model/useFoodLog";
 import { SlotChips } from "../SlotChips";
 
 const CHIP_COUNT = 6;
+
+/** Adds the detail where two suggestions share a name, as raw and cooked rice do. */
+function formatChipLabel({ name, detail }: Food, suggestions: readonly RecentFood[]): string {
+  const isAmbiguous = suggestions.filter(({ lastEntry }) => lastEntry.name === name).length > 1;
+  return joinDetails([name, isAmbiguous && detail]);
+}
 
 function MealRelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
   const [slot, setSlot] = useState(initialSlot);
@@ -60,8 +68,11 @@ function MealRelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
           <Chip
             key={lastEntry.foodKey}
             icon="add"
-            label={lastEntry.name}
-            accessibilityLabel={t("food.relog.logFood", { name: lastEntry.name, amount: formatItemAmount(lastEntry) })}
+            label={formatChipLabel(lastEntry, suggestions)}
+            accessibilityLabel={t("food.relog.logFood", {
+              name: formatChipLabel(lastEntry, suggestions),
+              amount: formatItemAmount(lastEntry),
+            })}
             onPress={() => logItemsWithUndo([copyLoggedItem(lastEntry)], { date, slot })}
           />
         ))}

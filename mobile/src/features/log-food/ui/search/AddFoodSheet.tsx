@@ -6,7 +6,6 @@ import { t } from "@/shared/i18n";
 import { Button, createStyleSheetHook, Icon, MIN_TOUCH_SIZE, Sheet, spacing, Text, WrapRow } from "@/shared/ui";
 
 import { formatKcal, joinDetails } from "../../model/formatFood";
-import type { ScannerKind } from "../../model/useFoodAccess";
 import { ManualFoodSheet } from "../ManualFoodSheet";
 import { QuickAddSheet } from "../QuickAddSheet";
 import { FoodSearch } from "./FoodSearch";
@@ -24,8 +23,8 @@ interface AddFoodSheetProps {
   onAdd: (item: FoodItem) => boolean;
   /** Removes the last item that `onAdd` stored and that is not yet removed. */
   onUndoAdd: () => void;
-  /** When set, the sheet also leads to the meal and barcode scanners. */
-  onScan?: (kind: ScannerKind) => void;
+  /** When set, the sheet also leads to the meal scanner. */
+  onScanMeal?: () => void;
   onClose: () => void;
   /** Shown at the top of the list. */
   children?: ReactNode;
@@ -39,7 +38,7 @@ export function AddFoodSheet({
   totalSuffix,
   onAdd,
   onUndoAdd,
-  onScan,
+  onScanMeal,
   onClose,
   children,
 }: AddFoodSheetProps): ReactNode {
@@ -65,28 +64,11 @@ export function AddFoodSheet({
 
   const shortcuts = (
     <WrapRow>
-      {onScan && (
-        <>
-          <ShortcutTile
-            icon="camera-outline"
-            label={t("food.search.shortcuts.scanMeal")}
-            onPress={() => onScan("mealScan")}
-          />
-          <ShortcutTile
-            icon="barcode-outline"
-            label={t("food.search.shortcuts.scanBarcode")}
-            onPress={() => onScan("barcode")}
-          />
-        </>
-      )}
-      <ShortcutTile
-        icon="flash-outline"
-        label={t("food.search.shortcuts.quickAdd")}
-        onPress={() => setOpenForm("quickAdd")}
-      />
+      {onScanMeal && <ShortcutTile icon="camera-outline" label={t("food.actions.scanMeal")} onPress={onScanMeal} />}
+      <ShortcutTile icon="flash-outline" label={t("food.actions.quickAdd")} onPress={() => setOpenForm("quickAdd")} />
       <ShortcutTile
         icon="create-outline"
-        label={t("food.search.shortcuts.manualEntry")}
+        label={t("food.actions.manualEntry")}
         onPress={() => setOpenForm("manualEntry")}
       />
     </WrapRow>

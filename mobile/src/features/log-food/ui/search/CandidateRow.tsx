@@ -7,8 +7,7 @@ import { formatNumber, formatSignedNumber } from "@/shared/lib/numbers";
 import { createStyleSheetHook, Figure, spacing, Text, Touchable } from "@/shared/ui";
 
 import { describeItem, formatItemAmount, joinDetails } from "../../model/formatFood";
-import { formatAmountRangeError } from "../../model/inputErrors";
-import { type FoodCandidate, hasValidAmount } from "../../model/searchResults";
+import type { FoodCandidate } from "../../model/searchResults";
 import { AddButton } from "../AddButton";
 import { FoodLabel } from "../FoodLabel";
 
@@ -27,17 +26,6 @@ function formatKcalDifference(item: FoodItem, swappedItem: FoodItem): string {
 
 export function CandidateRow({ item, useCount, swappedItem, onSelect, onChooseAmount }: CandidateRowProps): ReactNode {
   const styles = useStyleSheet();
-  if (!hasValidAmount(item)) {
-    return (
-      <View style={[styles.row, styles.invalidRow]}>
-        <FoodLabel item={item} details={item.detail} />
-        <Text variant="caption" color="error" align="right" style={styles.numbers}>
-          {formatAmountRangeError()}
-        </Text>
-      </View>
-    );
-  }
-
   const food = describeItem(item);
   const details = joinDetails([
     item.detail,
@@ -74,7 +62,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.raised,
   },
-  invalidRow: { paddingVertical: spacing.sm },
   content: {
     flex: 1,
     flexDirection: "row",
@@ -83,5 +70,5 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     minHeight: 58,
     paddingVertical: spacing.sm,
   },
-  numbers: { maxWidth: "42%", alignItems: "flex-end", gap: 2 },
+  numbers: { maxWidth: "36%", alignItems: "flex-end", gap: 2 },
 }));

@@ -1,29 +1,29 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { parseFoodQuery } from "@steadyplate/food-catalog";
 import { type ReactNode, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { type FoodItem, MAX_FOOD_NAME_LENGTH, type MealSlot } from "@/entities/food";
 import { t } from "@/shared/i18n";
-import { useServices } from "@/shared/services";
-import { Button, EmptyState, IconButton, Notice, spacing, TextField } from "@/shared/ui";
+import { Button, EmptyState, IconButton, Notice, SectionLabel, spacing, TextField } from "@/shared/ui";
 
-import { createCandidate, type SearchableFood, searchLocalFoods } from "../../model/searchResults";
+import type { SearchableFood } from "../../model/searchResults";
+import { useFoodSearch } from "../../model/useFoodSearch";
 import { useOwnFoods } from "../../model/useOwnFoods";
-import { useUserFoods } from "../../model/useUserFoods";
+import { PackagedFoodResults } from "../../packaged/ui/PackagedFoodResults";
+import { ScanBarcodeButton } from "../../packaged/ui/ScanBarcodeButton";
 import { ManualFoodSheet } from "../ManualFoodSheet";
 import { ServingSheet } from "../ServingSheet";
 import { CandidateRow } from "./CandidateRow";
 import { ResultSection } from "./ResultSection";
 
 const SECTIONS = [
-  { name: "alternatives", icon: "swap-horizontal" },
-  { name: "yourFoods", icon: "time-outline" },
-  { name: "everydayFoods", icon: "leaf-outline" },
+  { name: "alternatives", icon: "swap-horizontal", rowCount: 8 },
+  // Three matches leave room for the best catalog match above the keyboard.
+  { name: "yourFoods", icon: "time-outline", rowCount: 3 },
+  { name: "everydayFoods", icon: "leaf-outline", rowCount: 6 },
 ] as const;
-const INITIAL_ROW_COUNT = 8;
-/** Leaves room for the best catalog match above the keyboard. */
-const INITIAL_USER_MATCH_COUNT = 3;
+const RECENT_FOOD_ROW_COUNT = 10;
 
 interface FoodSearchProps {
   /** Ranks the user's foods. */
@@ -42,21 +42,23 @@ interface FoodSearchProps {
 
 /** The content of the sheet that adds and swaps foods. */
 export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts, footer }: FoodSearchProps): ReactNode {
-  const { foodCatalog } = useServices();
   const { storePackagedFood } = useOwnFoods();
   const listRef = useRef<BottomSheetScrollViewMethods>(null);
   const [query, setQuery] = useState("");
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [servingItem, setServingItem] = useState<FoodItem | null>(null);
   const [isManualOpen, setIsManualOpen] = useState(false);
-
-  const { foodName } = parseFoodQuery(query);
-  const request = { catalog: foodCatalog, query, swappedItem };
-  const results = searchLocalFoods(request, useUserFoods(slot));
-  const hasResults = SECTIONS.some(({ name }) => results[name].length > 0);
+  const { foodName, results, hasResults, amountError, getCandidate } = useFoodSearch(query, slot, swappedItem);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
+    if (parseFoodQuery(nextQuery).foodName !== foodName) setIsSubmitted(false);
     if (nextQuery !== query) listRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function submitQuery(): void {
+    Keyboard.dismiss();
+    setIsSubmitted(true);
   }
 
   function selectItem(item: FoodItem): boolean {
@@ -66,7 +68,8 @@ export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts,
   }
 
   function renderFood(food: SearchableFood): ReactNode {
-    const candidate = createCandidate(request, food);
+    const candidate = getCandidate(food);
+    if (candidate === null) return null;
     return (
       <CandidateRow
         key={food.foodKey}
@@ -91,9 +94,13 @@ export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts,
         returnKeyType="search"
         maxLength={MAX_FOOD_NAME_LENGTH}
         value={query}
+        error={amountError}
         onChangeText={changeQuery}
+        onSubmitEditing={submitQuery}
         trailing={
-          query !== "" && (
+          query === "" ? (
+            <ScanBarcodeButton swappedItem={swappedItem} onAdd={selectItem} />
+          ) : (
             <IconButton
               icon="close-circle"
               color="secondaryText"
@@ -107,13 +114,13 @@ export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts,
       <BottomSheetScrollView ref={listRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {listHeader}
         {query === "" && shortcuts}
-        {SECTIONS.map(({ name, icon }) => (
+        {SECTIONS.map(({ name, icon, rowCount }) => (
           <ResultSection
             key={name}
             label={t(`food.search.${name}`)}
             icon={icon}
-            foods={results[name]}
-            initialRowCount={name === "yourFoods" && foodName !== "" ? INITIAL_USER_MATCH_COUNT : INITIAL_ROW_COUNT}
+            foods={amountError ? [] : results[name]}
+            initialRowCount={name === "yourFoods" && foodName === "" ? RECENT_FOOD_ROW_COUNT : rowCount}
             query={foodName}
             renderFood={renderFood}
           />
@@ -125,9 +132,20 @@ export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts,
             message={t("food.search.firstUseMessage")}
           />
         )}
-        {foodName !== "" && (
+        {foodName !== "" && !amountError && (
           <>
             {!hasResults && <Notice icon="search" message={t("food.search.noMatch", { query: foodName })} />}
+            <SectionLabel icon="cube-outline" label={t("food.search.packagedFoods")} />
+            {isSubmitted ? (
+              <PackagedFoodResults
+                query={foodName}
+                renderFood={renderFood}
+                swappedItem={swappedItem}
+                onAdd={selectItem}
+              />
+            ) : (
+              <Button variant="secondary" label={t("food.search.searchPackagedFoods")} onPress={submitQuery} />
+            )}
             <Button
               variant="link"
               icon="create-outline"

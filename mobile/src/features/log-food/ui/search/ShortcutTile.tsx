@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { createStyleSheetHook, Icon, type IconName, radii, spacing, Text, Touchable } from "@/shared/ui";
 
-const MIN_TILE_WIDTH = 64;
+const MIN_TILE_WIDTH = 84;
 
 interface ShortcutTileProps {
   icon: IconName;

@@ -1,0 +1,110 @@
+import fc from "fast-check";
+
+import { createCaloriesOnlyItem, isValidItemGrams, MAX_PER_100G, NUTRIENT_KEYS, OUNCE } from "@/entities/food";
+
+import { createTestItem, WHITE_RICE } from "../../../../../test/foodFixtures";
+import {
+  createItemDraft,
+  getDraftErrors,
+  getNutrientText,
+  isDraftValid,
+  multiplyAmount,
+  selectUnit,
+  setNutrientText,
+  setQuantityText,
+} from "../itemDraft";
+
+const [CUP] = WHITE_RICE.portions;
+const riceDraft = createItemDraft(createTestItem());
+
+test.each(["70,2", "70.2"])("reads the amount %s and keeps the typed text", text => {
+  expect(setQuantityText(riceDraft, text)).toMatchObject({ quantityText: text, item: { grams: 70.2 } });
+});
+
+test("reads a nutrient with a decimal comma", () => {
+  expect(setNutrientText(riceDraft, "proteinG", "13,5").item.per100g.proteinG).toBe(9);
+});
+
+test("a change of amount does not mark the item as edited", () => {
+  expect(setQuantityText(riceDraft, "200").item.userEdited).toBe(false);
+});
+
+test("a change of amount rescales a typed nutrient", () => {
+  expect(getNutrientText(setQuantityText(setNutrientText(riceDraft, "kcal", "300"), "50"), "kcal")).toBe("100");
+});
+
+test("selecting ounces converts the text and keeps the grams", () => {
+  expect(selectUnit(riceDraft, OUNCE)).toMatchObject({ quantityText: "5.29", item: { grams: 150 } });
+});
+
+test("selecting a household serving gives one of it", () => {
+  expect(selectUnit(riceDraft, CUP)).toMatchObject({ quantityText: "1", item: { grams: 158 } });
+});
+
+test("selecting the current unit keeps the typed quantity", () => {
+  const draft = setQuantityText(selectUnit(riceDraft, CUP), "1,5");
+
+  expect(selectUnit(draft, CUP).item.grams).toBe(237);
+});
+
+test("offers the item's own serving beside ounces and the food's portions", () => {
+  const { units } = createItemDraft(createTestItem({ serving: { label: "bowl", grams: 227 } }));
+
+  expect(units.map(({ label }) => label)).toEqual(["oz", "cup", "bowl"]);
+});
+
+test.each([
+  ["", "Enter a number, like 150 or 1.5."],
+  ["-5", "Enter a number, like 150 or 1.5."],
+  ["0", "Use an amount from 0.1 g to 5,000 g."],
+  ["5001", "Use an amount from 0.1 g to 5,000 g."],
+])("refuses the amount %j", (text, expectedError) => {
+  expect(getDraftErrors(setQuantityText(riceDraft, text)).amount).toBe(expectedError);
+});
+
+test("refuses more protein than the food weighs", () => {
+  expect(getDraftErrors(setNutrientText(riceDraft, "proteinG", "151")).proteinG).toMatch(/at most 150 g in 150 g/);
+});
+
+test("an emptied nutrient is an error, not 0", () => {
+  expect(isDraftValid(setNutrientText(riceDraft, "fatG", ""))).toBe(false);
+});
+
+test("a calories-only item is valid without an amount", () => {
+  expect(isDraftValid(setNutrientText(createItemDraft(createCaloriesOnlyItem("Quick add", 1)), "kcal", "2100"))).toBe(
+    true,
+  );
+});
+
+test("halving and then doubling restores the grams in any unit", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 5_000 }), fc.constantFrom(null, OUNCE, CUP), (grams, serving) => {
+      const draft = createItemDraft(createTestItem({ grams, serving }));
+      expect(multiplyAmount(multiplyAmount(draft, 0.5), 2)).toEqual(draft);
+    }),
+    { seed: 1 },
+  );
+});
+
+test("no sequence of edits gives a valid draft outside the limits", () => {
+  const textArbitrary = fc.oneof(fc.string(), fc.nat(200).map(String), fc.nat(6_000).map(String));
+  const editArbitrary = fc.oneof(
+    textArbitrary.map(text => draft => setQuantityText(draft, text)),
+    fc.tuple(fc.constantFrom(...NUTRIENT_KEYS), textArbitrary).map(
+      ([key, text]) =>
+        draft =>
+          setNutrientText(draft, key, text),
+    ),
+    fc.constantFrom(null, OUNCE, CUP).map(unit => draft => selectUnit(draft, unit)),
+    fc.constantFrom(0.5, 2).map(factor => draft => multiplyAmount(draft, factor)),
+  );
+  fc.assert(
+    fc.property(fc.array(editArbitrary), edits => {
+      const draft = edits.reduce((currentDraft, applyEdit) => applyEdit(currentDraft), riceDraft);
+      fc.pre(isDraftValid(draft));
+      expect(isValidItemGrams(draft.item.grams)).toBe(true);
+      for (const key of NUTRIENT_KEYS) expect(draft.item.per100g[key]).toBeLessThan(MAX_PER_100G[key] + 0.001);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
