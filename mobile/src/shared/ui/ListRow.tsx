@@ -81,7 +81,7 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowP
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          accessibilityLabel={content.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}
