@@ -2,6 +2,7 @@ import { parseFoodQuery } from "./amounts";
 import { decodeFood, findFoodIndex, loadCatalogData } from "./search/catalogData";
 import { findAlternatives } from "./search/findAlternatives";
 import { findBestMatch } from "./search/findBestMatch";
+import { orderCookedFirst } from "./search/orderCookedFirst";
 import { rankFoods } from "./search/rankFoods";
 import { interpretQuery } from "./text/interpretQuery";
 import type { FoodCatalog } from "./types";
@@ -16,9 +17,10 @@ export function createFoodCatalog(): FoodCatalog {
       const { foodName } = parseFoodQuery(query);
       if (foodName === "") return [];
       const data = loadCatalogData();
-      return rankFoods(data, interpretQuery(data.vocabulary, foodName))
+      const foods = rankFoods(data, interpretQuery(data.vocabulary, foodName))
         .slice(0, limit)
         .map(({ foodIndex }) => decodeFood(data, foodIndex));
+      return orderCookedFirst(foods);
     },
 
     matchFood(foodName) {

@@ -85,3 +85,10 @@ describe("searchFoods", () => {
     );
   });
 });
+
+test("every cooked form of a food comes before its uncooked forms", () => {
+  const variants = createFoodCatalog()
+    .searchFoods("brown rice")
+    .filter(food => food.name === "Brown rice");
+  expect(variants.findIndex(food => food.isUncooked)).toBe(variants.findLastIndex(food => !food.isUncooked) + 1);
+});
