@@ -32,6 +32,10 @@ import { rethrowFirestoreError } from "./rethrowFirestoreError";
 /** After a concurrent commit aborts the first attempt, the second reads the changed head and writes nothing. */
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
 
+class HeadMismatchError extends Error {
+  override name = "HeadMismatchError";
+}
+
 function parseRecord(snapshot: DocumentSnapshot): SyncRecord {
   return { id: snapshot.id, ...syncRecordDocumentSchema.parse(snapshot.data()) };
 }
@@ -47,14 +51,14 @@ function openRecords(firestore: Firestore, userId: string): SyncRecords {
     return query(orderedRecords, startAfter(new Timestamp(seconds, nanoseconds), cursor.id));
   }
 
-  async function applyCommit(transaction: Transaction, commit: SyncCommit): Promise<boolean> {
+  async function applyCommit(transaction: Transaction, commit: SyncCommit): Promise<void> {
     const head = await transaction.get(headReference);
-    if ((head.get("payload") ?? null) !== commit.expectedHeadPayload) return false;
+    // Returning instead would commit an empty transaction, which another phone's next commit could abort.
+    if ((head.get("payload") ?? null) !== commit.expectedHeadPayload) throw new HeadMismatchError();
     commit.writes?.forEach(({ id, kind, payload }) =>
       transaction.set(doc(records, id), { kind, payload, updatedAt: serverTimestamp() }),
     );
     commit.deletedIds?.forEach(id => transaction.delete(doc(records, id)));
-    return true;
   }
 
   // Offline, `getDoc` and `getDocs` would answer from the empty cache, which looks like an empty cloud.
@@ -73,8 +77,9 @@ function openRecords(firestore: Firestore, userId: string): SyncRecords {
       return snapshot.data().count;
     },
     commitRecords: commit =>
-      runTransaction(firestore, transaction => applyCommit(transaction, commit), TRANSACTION_OPTIONS).catch(
-        rethrowFirestoreError,
+      runTransaction(firestore, transaction => applyCommit(transaction, commit), TRANSACTION_OPTIONS).then(
+        () => true,
+        error => (error instanceof HeadMismatchError ? false : rethrowFirestoreError(error)),
       ),
   };
 }

@@ -1,0 +1,41 @@
+import { openCloudSync, toggleSync } from "../support/cloudSync";
+import { expect, getButton, getText, test } from "../support/fixtures";
+import { signInWithEmail, signUp } from "../support/signUp";
+
+test("a synced log appears on a second phone, until the cloud copy is deleted", async ({ page, secondPage }) => {
+  test.slow();
+  const email = await signUp(page);
+
+  await test.step("sync is turned on", async () => {
+    await openCloudSync(page);
+    await toggleSync(page);
+    await expect(getText(page, "Up to date")).toBeVisible();
+  });
+
+  await test.step("a weigh-in made offline syncs when the connection returns", async () => {
+    await page.goto("/");
+    await getButton(page, "Weigh in").click();
+    await page.context().setOffline(true);
+    for (const name of ["6", "8", "Decimal mark", "4", "Save"]) await getButton(page, name).click();
+    await openCloudSync(page);
+    await expect(getText(page, "Waiting for a connection")).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(getText(page, "Up to date")).toBeVisible();
+  });
+
+  await test.step("a second phone skips onboarding and shows the weigh-in", async () => {
+    // The server refuses a second code for the same address until its cooldown has passed.
+    await expect(() => signInWithEmail(secondPage, email)).toPass();
+    await expect(getButton(secondPage, "Settings")).toBeVisible();
+    await expect(getText(secondPage, /68\.4/).first()).toBeVisible();
+  });
+
+  await test.step("deleting the copy on the second phone turns sync off on the first", async () => {
+    await openCloudSync(secondPage);
+    await toggleSync(secondPage);
+    await getButton(secondPage, "Turn off and delete copy").click();
+    await expect(getText(secondPage, "Only on this phone")).toBeVisible();
+    await getButton(page, "Sync now").click();
+    await expect(getText(page, "Cloud copy deleted")).toBeVisible();
+  });
+});

@@ -1,0 +1,95 @@
+import { openCloudSync, toggleSync } from "../support/cloudSync";
+import { captureScreen, expect, getButton, getText, test } from "../support/fixtures";
+import { signInWithEmail, signUp } from "../support/signUp";
+
+const COMMIT_URL = /documents:commit/;
+const COUNT_URL = /:runAggregationQuery/;
+const LISTEN_URL = /Listen\/channel/;
+
+async function importWeighIns(page, dayCount) {
+  const rows = Array.from({ length: dayCount }, (_, index) => {
+    const date = new Date(Date.now() - (index + 1) * 86_400_000).toISOString().slice(0, 10);
+    return `${date},70.${index % 10},kg`;
+  });
+  await page.goto("/import-csv");
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Choose a file").click();
+  const buffer = Buffer.from(["date,weight,unit", ...rows].join("\n"));
+  await (await fileChooser).setFiles({ name: "weights.csv", mimeType: "text/csv", buffer });
+  await getButton(page, `Import ${dayCount} weigh-ins`).click();
+  await expect(getButton(page, "Undo import")).toBeVisible();
+  await page.goto("/");
+}
+
+async function captureState(page, text, name) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, `sync-${name}`);
+}
+
+test("cloud sync and restore", async ({ page, secondPage }) => {
+  test.slow();
+  const email = await signUp(page);
+  await importWeighIns(page, 900);
+  await openCloudSync(page);
+  await captureState(page, "Only on this phone", "off");
+
+  await test.step("first upload", async () => {
+    let finishCapture;
+    const captureFinished = new Promise(resolve => (finishCapture = resolve));
+    let commitCount = 0;
+    await page.route(COMMIT_URL, async route => {
+      if (++commitCount <= 3) return route.continue();
+      await captureFinished;
+      await route.fulfill({ status: 403, json: { error: { status: "PERMISSION_DENIED", message: "Denied" } } });
+    });
+    await toggleSync(page);
+    await captureState(page, /^400 of/, "uploading");
+    finishCapture();
+    await captureState(page, "Sync didn’t finish", "failed");
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+
+    await page.context().setOffline(true);
+    await captureState(page, "Waiting for a connection", "offline");
+    await getButton(page, "Back").click();
+    await getButton(page, /^Cloud sync/).evaluate(row => row.scrollIntoView({ block: "center" }));
+    await captureScreen(page, "sync-settings-row");
+    await getButton(page, /^Cloud sync/).click();
+    await page.context().setOffline(false);
+    await captureState(page, "Up to date", "on");
+  });
+
+  await test.step("restore", async () => {
+    await secondPage.route(LISTEN_URL, () => undefined);
+    await expect(() => signInWithEmail(secondPage, email)).toPass();
+    await captureState(secondPage, "Checking your account…", "restore-checking");
+    await captureState(secondPage, "Can’t check for your log", "restore-offline");
+    await secondPage.unrouteAll({ behavior: "ignoreErrors" });
+
+    // The count follows the first page, so the second page is the one that never arrives.
+    await secondPage.route(COUNT_URL, async route => {
+      await secondPage.route(LISTEN_URL, () => undefined);
+      await route.continue();
+    });
+    await secondPage.reload();
+    await captureState(secondPage, /^200 of/, "restore-running");
+    await secondPage.reload();
+    await captureState(secondPage, "Restore paused", "restore-paused");
+    await secondPage.unrouteAll({ behavior: "ignoreErrors" });
+    await secondPage.reload();
+    await captureState(secondPage, "Your log is back, and cloud sync is on.", "restore-done");
+  });
+
+  await test.step("switching off", async () => {
+    await toggleSync(page);
+    await captureState(page, "Turn off sync?", "turn-off");
+    await getButton(page, "Turn off and keep copy").click();
+    await captureState(page, "Sync is off", "paused");
+    await page.context().setOffline(true);
+    await getButton(page, "Delete cloud copy").click();
+    await captureState(page, "Deletion isn’t finished", "deletion-pending");
+    await page.context().setOffline(false);
+    await expect(getText(page, "Only on this phone")).toBeVisible();
+    await secondPage.goto("/cloud-sync");
+    await captureState(secondPage, "Cloud copy deleted", "deleted-remotely");
+  });
+});

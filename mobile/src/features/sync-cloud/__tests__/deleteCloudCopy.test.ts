@@ -1,0 +1,78 @@
+import {
+  createWeightHistory,
+  disconnectAfterReplies,
+  getCloudWeights,
+  listCloudRecords,
+} from "../../../../test/syncFixtures";
+import { startPhone, startSyncedPhones } from "./syncPhones";
+
+const DATE = "2027-01-08";
+const weights = createWeightHistory(450);
+
+test("deletes every record and keeps the phone's data", async () => {
+  const { server, first } = await startSyncedPhones({ weights });
+  await first.setMode("deleting");
+  expect(listCloudRecords(server)).toEqual([]);
+  expect([first.getMode(), first.getWeights(), first.notifications]).toEqual(["off", weights, ["deleted"]]);
+});
+
+test("another phone turns sync off, keeps its data and uploads nothing", async () => {
+  const { server, first, second } = await startSyncedPhones({ weights });
+  await first.setMode("deleting");
+  await second.saveWeight(DATE, 68);
+  expect(listCloudRecords(server)).toEqual([]);
+  expect([second.getMode(), second.notifications]).toEqual(["off", ["deletedRemotely"]]);
+  expect(second.getWeights()).toEqual({ ...weights, [DATE]: 68 });
+});
+
+test("an upload that read the head before the deletion leaves no record", async () => {
+  const { server, first, second } = await startSyncedPhones();
+  second.services.syncDatabase.onReply = jest.fn().mockImplementationOnce(() => first.setMode("deleting"));
+  await second.saveWeight(DATE, 68);
+  expect(listCloudRecords(server)).toEqual([]);
+});
+
+test("an interrupted deletion resumes after a restart", async () => {
+  const { server, first } = await startSyncedPhones({ weights });
+  disconnectAfterReplies(first.services, "commitRecords", 1);
+  await first.setMode("deleting");
+  expect(listCloudRecords(server)).not.toEqual([]);
+
+  first.restartApp();
+  await first.setOnline(true);
+  expect(listCloudRecords(server)).toEqual([]);
+});
+
+test("a new copy holds nothing of a half-deleted one, and survives the resumed deletion", async () => {
+  const { server, first } = await startSyncedPhones({ weights });
+  disconnectAfterReplies(first.services, "commitRecords", 1);
+  await first.setMode("deleting");
+  await startPhone(server, { weights: { [DATE]: 68 } }).setMode("on");
+  await first.setOnline(true);
+  expect(getCloudWeights(server)).toEqual({ [DATE]: 68 });
+});
+
+test("turning sync on after a deletion uploads everything again", async () => {
+  const { server, first } = await startSyncedPhones({ weights });
+  await first.setMode("deleting");
+  await first.setMode("on");
+  expect(getCloudWeights(server)).toEqual(weights);
+});
+
+test("a phone that missed the deletion does not sync with the new copy", async () => {
+  const { first, second } = await startSyncedPhones();
+  await first.setMode("deleting");
+  await first.setMode("on");
+  await second.syncNow();
+  expect(second.getMode()).toBe("off");
+});
+
+test("deleting during a first upload stops the upload", async () => {
+  const { server } = await startSyncedPhones();
+  const phone = startPhone(server, { weights });
+  phone.services.syncDatabase.onReply = methodName => {
+    if (methodName === "commitRecords" && phone.getMode() === "on") void phone.setMode("deleting");
+  };
+  await phone.setMode("on");
+  expect([listCloudRecords(server), phone.getPendingCount()]).toEqual([[], 0]);
+});
