@@ -9,7 +9,7 @@ async function startApp(initialUrl, accountOptions) {
 }
 
 async function enableReminder(name) {
-  fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+  fireEvent(await screen.findByLabelText(name), "valueChange", true);
   await advanceTimers();
 }
 
@@ -70,11 +70,24 @@ test.each([
   expect(app.getPathname()).toBe(expectedPathname);
 });
 
-test.each(["/weigh-in", "/food"])("a tap that starts the app opens %s", async route => {
+test("a meal reminder opens today although the Food tab showed another date", async () => {
+  const { notifications } = await startApp("/food");
+  await pressControl(/Wednesday/);
+  expect(screen.getByRole("button", { name: /Wednesday/, selected: true })).toBeOnTheScreen();
+  act(() => notifications.tapNotification({ route: "/log-meal" }));
+  await advanceTimers();
+  expect(screen.getByRole("button", { name: /Thursday/, selected: true })).toBeOnTheScreen();
+});
+
+test.each([
+  ["/weigh-in", "/weigh-in"],
+  ["/log-meal", "/food"],
+  ["/partners", "/partners"],
+])("a tap with the route %s that starts the app opens %s", async (route, expectedPathname) => {
   const { services } = createTestAccount();
   services.notifications.tapNotification({ route });
   const app = await renderApp(services);
-  expect(app.getPathname()).toBe(route);
+  expect(app.getPathname()).toBe(expectedPathname);
 });
 
 test.each(["denied", "undetermined"])(

@@ -39,7 +39,7 @@ export function planReminders(input: PlannerInput): ScheduledNotification[] {
     const content = {
       title: t(`reminders.notifications.${kind}.title`),
       body: t(`reminders.notifications.${kind}.body`),
-      route: kind === "morning" ? "/weigh-in" : "/food",
+      route: kind === "morning" ? "/weigh-in" : "/log-meal",
     };
     for (let dayOffset = 0; dayOffset < dayCount; dayOffset++) {
       const date = addDays(currentDate, dayOffset);

@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
 
-const getSwitch = () => screen.getByRole("switch", { name: /Apple Health|Health Connect/ });
+const getSwitch = () => screen.getByLabelText(/^(Apple Health|Health Connect)$/);
+// The native switch names its state `value` on iOS and `on` on Android.
+const isSwitchOn = () => getSwitch().props.value ?? getSwitch().props.on;
 
 async function enableSync(healthStoreFields) {
   const { services } = createTestAccount({ weights: { "2027-01-06": 70.4 } });
@@ -20,7 +22,7 @@ async function enableSync(healthStoreFields) {
 
 test("turning sync on writes the existing weigh-ins", async () => {
   const { healthStore } = await enableSync();
-  expect(getSwitch()).toBeChecked();
+  expect(isSwitchOn()).toBe(true);
   expect(healthStore.samples).toMatchObject([{ weightKg: 70.4 }]);
 });
 
@@ -36,7 +38,7 @@ test.each([
   ["healthConnect", "updateRequired", /Install or update Health Connect/],
 ])("with %s %s, the switch turns off with an explanation", async (provider, promptResult, expectedMessage) => {
   await enableSync({ provider, promptResult });
-  expect(getSwitch()).not.toBeChecked();
+  expect(isSwitchOn()).toBe(false);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
@@ -52,7 +54,7 @@ test("the switch turns off with an explanation when access is revoked later", as
   healthStore.access = "denied";
   act(() => appLifecycle.setState("active"));
   await advanceTimers();
-  expect(getSwitch()).not.toBeChecked();
+  expect(isSwitchOn()).toBe(false);
   expect(screen.getByText(/Sync is off because/)).toBeOnTheScreen();
 });
 

@@ -37,4 +37,4 @@ export function HealthSyncRow(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

@@ -5,9 +5,9 @@ export const health = {
   progress_other: "Saving {{formattedCount}} weigh-ins…",
   denied: {
     healthKit:
-      "Sync is off because Steadyplate isn’t allowed to save weight. In Health, tap your picture, then Apps, then Steadyplate, and allow Weight. Then turn this on again.",
+      "Sync is off because Steadyplate isn’t allowed to save weight. Allow it in Health under your profile › Apps, then turn this on again.",
     healthConnect:
-      "Sync is off because Steadyplate isn’t allowed to read and write weight. Allow both under App permissions in Health Connect. Then turn this on again.",
+      "Sync is off because Steadyplate isn’t allowed to read and write weight. Allow both under App permissions in Health Connect, then turn this on again.",
   },
   unavailable: "{{name}} isn’t available on this phone.",
   updateRequired: "Install or update {{name}}, then turn this on again.",

@@ -7,7 +7,7 @@ export const reminders = {
   timeTitle: "{{name}} time",
   weightSection: "Weight",
   weightHint: "Skipped once you’ve weighed in that day.",
-  weeklyWeightHint: "Skipped for the rest of the week once you’ve checked in.",
+  weeklyWeightHint: "Pauses until Monday once you’ve checked in.",
   mealSection: "Meals",
   mealHint: "Skipped if you logged food in the hour before.",
   lockedMealHint: "Meal reminders come with the food log, which needs a subscription.",

@@ -1,0 +1,1 @@
+export { MealReminderRedirect as default } from "@/features/schedule-reminders";
