@@ -1,5 +1,6 @@
+import "./emulatePhoneBehavior";
+
 import { browserLocalPersistence, type Persistence } from "firebase/auth";
-import { TextInput } from "react-native";
 
 import type { DeviceServices } from "@/shared/services/services";
 
@@ -13,20 +14,6 @@ import { browserBackgroundTasks, browserTextSharing } from "./browserPartnerServ
 import { createBrowserHealthStore } from "./createBrowserHealthStore";
 import { createBrowserNotifications } from "./createBrowserNotifications";
 import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
-
-// @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
-// A browser scrolls to a field that takes the focus while its sheet is still sliding in, which displaces the sheet.
-HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
-};
-
-// react-native-web ignores the thumbColor of a switch that is on.
-document.head.insertAdjacentHTML(
-  "beforeend",
-  '<style>div:has(+ input[role="switch"]) { background: #F9FAFB !important }</style>',
-);
 
 export function createAuthPersistence(): Persistence {
   return browserLocalPersistence;
