@@ -42,6 +42,11 @@ test("compare and timelapse", async ({ page }) => {
   await captureScreen(page, "photos-encoding");
   await page.evaluate(() => window.rejectDecoding(new Error("Decoding failed")));
   await captureScreen(page, "photos-export-failed");
+
+  await getButton(page, /^To:/).click();
+  await page.getByLabel("To", { exact: true }).fill("2020-01-01");
+  await getButton(page, "Done").click();
+  await captureScreen(page, "photos-range-empty");
 });
 
 test("check-in camera", async ({ page }) => {
@@ -70,9 +75,38 @@ test("empty states", async ({ page }) => {
   await page.goto("/vault/compare");
   await getButton(page, "Unlock photos").click();
   await captureScreen(page, "photos-compare-empty");
+  await page.goto("/vault/timelapse");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-timelapse-empty");
   await page.goto("/vault/photo");
   await getButton(page, "Unlock photos").click();
   await captureScreen(page, "photos-missing");
+});
+
+test("phone without a lock", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("deviceLock", "off"));
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-no-lock");
+  await getButton(page, "Take photos").click();
+  await getButton(page, "Show last photo").click();
+  await captureScreen(page, "photos-camera-locked");
+});
+
+test("failed authentication and unavailable camera", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await page.evaluate(() => {
+    window.confirm = () => {
+      throw new Error("Authentication failed");
+    };
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("Camera in use", "NotReadableError"));
+  });
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-unlock-failed");
+  await getButton(page, "Take photos").click();
+  await captureScreen(page, "photos-camera-unavailable");
 });
 
 test("camera denied", async ({ page }) => {

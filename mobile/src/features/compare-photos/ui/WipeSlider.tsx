@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { t } from "@/shared/i18n";
+import { clamp } from "@/shared/lib/numbers";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
 import { createStyleSheetHook, Icon, MIN_TOUCH_SIZE, radii, spacing } from "@/shared/ui";
 import { CameraButton } from "@/shared/ui/camera";
@@ -29,7 +30,7 @@ export function WipeSlider({ before, after, frameWidth }: WipeSliderProps): Reac
   const pan = Gesture.Pan()
     .withTestId("wipe-pan")
     .activeOffsetX([-4, 4])
-    .onUpdate(event => position.set(clamp(event.x / frameWidth, 0, 1)))
+    .onUpdate(event => position.set(Math.min(Math.max(event.x / frameWidth, 0), 1)))
     .onEnd(() => scheduleOnRN(setSettledPosition, position.get()));
 
   // Two opposite translations move the clipping edge without a layout pass.
@@ -100,10 +101,11 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     left: -1,
     width: 2,
     alignItems: "center",
-    justifyContent: "center",
     backgroundColor: colors.onDark,
   },
   handle: {
+    // Below the waist, which is what people compare.
+    top: "68%",
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: "center",

@@ -45,7 +45,6 @@ export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay:
           label={hasTimer ? t("photos.checkIn.timerOn", { seconds: timerSeconds }) : t("photos.checkIn.timerOff")}
           text={hasTimer ? t("photos.checkIn.timerSeconds", { seconds: timerSeconds }) : undefined}
           isActive={hasTimer}
-          isDisabled={isBusy}
           onPress={cycleTimer}
         />
       }

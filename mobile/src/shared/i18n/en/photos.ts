@@ -47,7 +47,7 @@ export const photos = {
     flip: "Flip camera",
     skip: "Skip",
     unlockOverlay: "Show last photo",
-    cameraDenied: "Allow the camera in Settings to take progress photos, or add ones you already have.",
+    cameraDenied: "Allow the camera in Settings, or add each pose from the photos you already have.",
     cameraUnavailable: "The camera isn’t available. You can still choose a photo from your library.",
     captureFailed: "That photo couldn’t be taken. Check that your phone has free space, then try again.",
     replaceTitle: "Replace this photo?",
@@ -58,13 +58,13 @@ export const photos = {
     saved_other: "{{count}} photos saved",
     limitTitle: "One check-in a week is free",
     limitMessage:
-      "That week’s check-in is on {{date}}. You can still add its photos, or subscribe to check in every day.",
+      "Your check-in for the week is on {{date}}. You can still add its photos, or subscribe to check in every day.",
     seePlans: "See plans",
     useOpenDate: "Add photos to {{date}}",
   },
   align: {
     save: { front: "Save front photo", side: "Save side photo", back: "Save back photo" },
-    hint: "Drag, pinch and twist to line up",
+    hint: "Drag, pinch or twist",
     move: "Move",
     zoom: "Zoom",
     rotate: "Rotate",
@@ -113,7 +113,7 @@ export const photos = {
     encodingProgress: "Photo {{position}} of {{total}}. Keep Steadyplate open.",
     video: "Timelapse video",
     ready: "Your video is ready",
-    readyMessage: "A copy that you share or save is outside the photo lock.",
+    readyMessage: "Copies that you share or save aren’t locked.",
     share: "Share or save video",
     shareFailed: "The video couldn’t be shared. Please try again.",
     failures: {

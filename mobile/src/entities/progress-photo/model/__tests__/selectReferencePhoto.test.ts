@@ -1,0 +1,41 @@
+import { createTestAccount, openStores } from "../../../../../test/createTestAccount";
+import { saveTestPhotos } from "../../../../../test/progressPhotos";
+import { createProgressPhotoStore, selectPhoto, selectReferencePhoto } from "../progressPhotoStore";
+
+let services;
+let state;
+
+beforeEach(async () => {
+  const account = createTestAccount();
+  await saveTestPhotos(account, ["2026-08-10", "2026-11-02", "2026-11-20"]);
+  await saveTestPhotos(account, ["2027-01-04"], { pose: "side" });
+  services = account.services;
+  state = openStores(services).getStore(createProgressPhotoStore).getState();
+});
+
+it.each([
+  ["2027-01-07", "2026-11-20"],
+  ["2026-11-20", "2026-11-20"],
+  ["2026-11-01", "2026-08-10"],
+  ["2026-08-01", "2026-08-10"],
+  ["2025-01-01", "2026-08-10"],
+])("lines a new photo of %s up with the photo of %s", (date, expectedDate) => {
+  expect(selectReferencePhoto(state, { date, pose: "front" }).date).toBe(expectedDate);
+});
+
+it.each([
+  ["2026-11-20", "2026-11-02"],
+  ["2026-08-10", "2026-11-02"],
+])("does not line the stored photo of %s up with itself", (date, expectedDate) => {
+  expect(selectReferencePhoto(state, selectPhoto(state, date, "front")).date).toBe(expectedDate);
+});
+
+it("returns null for a pose without photos", () => {
+  expect(selectReferencePhoto(state, { date: "2027-01-07", pose: "back" })).toBeNull();
+});
+
+it("does not read the months before the result", () => {
+  const getString = jest.spyOn(services.storageProvider.openStorage("account-user-1"), "getString");
+  selectReferencePhoto(state, { date: "2027-01-07", pose: "side" });
+  expect(getString).toHaveBeenCalledTimes(1);
+});
