@@ -11,8 +11,8 @@ export const barcode = {
   changeZoom: "Change zoom",
   deniedMessage: "Allow the camera in Settings to scan packets, or type the number printed under the barcode.",
   typed: {
-    open: "Type the number",
-    subtitle: "It’s printed under the bars",
+    open: "Type barcode",
+    subtitle: "The number is printed under the bars",
     field: "Barcode number",
     submit: "Look up",
     invalidLength: "Enter all 8, 12 or 13 digits, including any at the edges.",

@@ -1,0 +1,77 @@
+import { installBarcodeDetector, scanBarcode } from "../support/barcodeDetector";
+import { captureScreen, expect, getButton, getText, signInTestAccount, test } from "../support/fixtures";
+
+const SAMPLE_SERVER_URL = /:8095\//;
+
+test.beforeEach(({ page }) => installBarcodeDetector(page));
+
+async function captureWhenShown(page, text, name) {
+  await getText(page, text).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+/** Captures the loading, offline and busy states of the request that `sendRequest` starts, then lets it succeed. */
+async function captureRequestStates(page, namePrefix, sendRequest) {
+  await page.route(SAMPLE_SERVER_URL, () => undefined);
+  await sendRequest();
+  await captureWhenShown(page, /…$/, `${namePrefix}-loading`);
+  await captureWhenShown(page, /needs connection/i, `${namePrefix}-offline`);
+  await page.route(SAMPLE_SERVER_URL, route => route.fulfill({ status: 429 }));
+  await getButton(page, "Try again").click();
+  await captureWhenShown(page, /is busy/, `${namePrefix}-busy`);
+  await page.unrouteAll();
+  await getButton(page, "Try again").click();
+}
+
+async function closeScannerSheet(page) {
+  await getButton(page, "Close").last().click();
+  await expect(getButton(page, "Close")).toHaveCount(1);
+}
+
+test("barcode scanner", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await getButton(page, "Scan barcode").click();
+  await captureWhenShown(page, /inside the box/, "barcode-scanning");
+  await captureRequestStates(page, "barcode", () => scanBarcode(page, "2000000000022"));
+  await captureWhenShown(page, "Oat drink", "barcode-hit");
+  await closeScannerSheet(page);
+  await scanBarcode(page, "2000000000039");
+  await captureWhenShown(page, /missing some details/, "barcode-incomplete");
+  await closeScannerSheet(page);
+
+  await getButton(page, "Type barcode").click();
+  await page.getByLabel("Barcode number").fill("2000000000061");
+  await getButton(page, "Look up").click();
+  await captureWhenShown(page, /valid barcode/, "barcode-typed");
+  await page.getByLabel("Barcode number").fill("2000000000060");
+  await getButton(page, "Look up").click();
+  await captureWhenShown(page, /know this barcode/, "barcode-miss");
+});
+
+test("barcode scanner without camera access", async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: "denied" });
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("Permission denied"));
+  });
+  await signInTestAccount(page, "Subscriber");
+  await getButton(page, "Scan barcode").click();
+  await captureWhenShown(page, "Camera access is off", "barcode-denied");
+});
+
+test("barcode scanner without a subscription", async ({ page }) => {
+  await signInTestAccount(page, "Free user");
+  await page.goto("/scan-barcode");
+  await captureWhenShown(page, "See plans", "barcode-locked");
+});
+
+test("packaged food search", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await getButton(page, "Search foods").click();
+  const submitButton = getButton(page, "Search Open Food Facts");
+  await page.getByLabel("Food to search for").fill("millbrook");
+  await captureRequestStates(page, "packaged", () => submitButton.click());
+  await captureWhenShown(page, /ODbL/, "packaged-results");
+  await page.getByLabel("Food to search for").fill("zorvik");
+  await submitButton.click();
+  await captureWhenShown(page, /^No packaged food/, "packaged-empty");
+});
