@@ -71,10 +71,7 @@ export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
     wasInBackground,
     isPreparing,
     capturePhoto: takePicture =>
-      prepareDraft(
-        async () => ({ uri: (await takePicture()).uri, captureDate: null }),
-        t("photos.checkIn.captureFailed"),
-      ),
+      prepareDraft(async () => ({ uri: (await takePicture()).uri, captureDate: null }), t("camera.captureFailed")),
     importPhoto: () => prepareDraft(images.pickImage, t("camera.importFailed")),
     setDraftDate: date => setDraft(draft && { ...draft, date }),
     discardDraft: () => setDraft(null),

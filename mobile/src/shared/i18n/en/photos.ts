@@ -49,7 +49,6 @@ export const photos = {
     unlockOverlay: "Show last photo",
     cameraDenied: "Allow the camera in Settings, or add each pose from the photos you already have.",
     cameraUnavailable: "The camera isn’t available. You can still choose a photo from your library.",
-    captureFailed: "That photo couldn’t be taken. Check that your phone has free space, then try again.",
     replaceTitle: "Replace this photo?",
     replaceMessage: "{{date}} already has a photo of this pose. The old one will be deleted.",
     replace: "Replace",

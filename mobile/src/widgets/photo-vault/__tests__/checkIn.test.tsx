@@ -125,7 +125,7 @@ describe("camera", () => {
     await renderWithPhotos("/check-in", []);
     cameraMock.picture = new Error("Capture failed");
     await pressControl("Take photo");
-    expect(screen.getByText(/couldn’t be taken/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t take that photo/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
   });
 
