@@ -13,7 +13,14 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        "Steadyplate adds a timelapse to your library only when you choose Save Video.",
+    },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#111827" },

@@ -7,6 +7,7 @@ import { createFakeDocumentPicker } from "./fakes/createFakeDocumentPicker";
 import { createFakeFileServices } from "./fakes/createFakeFileServices";
 import { createFakeHealthStore } from "./fakes/createFakeHealthStore";
 import { createFakeHomeWidget } from "./fakes/createFakeHomeWidget";
+import { createFakeMealCamera } from "./fakes/createFakeMealCamera";
 import { createFakeNotifications } from "./fakes/createFakeNotifications";
 import { createFakeOpenFoodFacts } from "./fakes/createFakeOpenFoodFacts";
 import { createFakePartnerServices } from "./fakes/createFakePartnerServices";
@@ -47,6 +48,7 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     haptics: createCallRecorder("playSelection", "playSuccess"),
     healthStore: createFakeHealthStore(),
     homeWidget: createFakeHomeWidget(),
+    MealCamera: createFakeMealCamera(),
     idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
     notifications: createFakeNotifications(),
     openFoodFacts: createFakeOpenFoodFacts(network),

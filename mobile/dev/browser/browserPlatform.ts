@@ -2,6 +2,7 @@ import "./emulatePhoneBehavior";
 
 import { browserLocalPersistence, type Persistence } from "firebase/auth";
 
+import { ExpoMealCamera } from "@/shared/adapters/meal-camera/ExpoMealCamera";
 import type { DeviceServices } from "@/shared/services/services";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
@@ -31,6 +32,7 @@ export function createDeviceServices(): DeviceServices {
     fileSharing: browserFileSharing,
     healthStore: createBrowserHealthStore(),
     homeWidget: browserHomeWidget,
+    MealCamera: ExpoMealCamera,
     photoStore: createBrowserPhotoStore(),
     screenPrivacy: browserScreenPrivacy,
     temporaryFiles: browserTemporaryFiles,

@@ -10,6 +10,7 @@ import { expoPhotoStore } from "@/shared/adapters/expoPhotoStore";
 import { expoFileSharing, expoTemporaryFiles } from "@/shared/adapters/expoTemporaryFiles";
 import { createHealthStore } from "@/shared/adapters/health/createHealthStore";
 import { createHomeWidget } from "@/shared/adapters/home-widget/createHomeWidget";
+import { NativeMealCamera } from "@/shared/adapters/meal-camera/NativeMealCamera";
 import { NativeDateTimePicker } from "@/shared/adapters/NativeDateTimePicker";
 import { nativeDialogs } from "@/shared/adapters/nativeDialogs";
 import { nativeTextSharing } from "@/shared/adapters/nativeTextSharing";
@@ -27,6 +28,7 @@ export function createDeviceServices(): DeviceServices {
     fileSharing: expoFileSharing,
     healthStore: createHealthStore(),
     homeWidget: createHomeWidget(),
+    MealCamera: NativeMealCamera,
     photoStore: expoPhotoStore,
     screenPrivacy: createScreenPrivacy(),
     temporaryFiles: expoTemporaryFiles,

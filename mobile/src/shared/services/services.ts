@@ -10,6 +10,7 @@ import type { DocumentPicker } from "./documentPicker";
 import type { FileSharing, Images, TemporaryFiles } from "./files";
 import type { HealthStore } from "./healthStore";
 import type { HomeWidget } from "./homeWidget";
+import type { MealCameraProps } from "./mealCamera";
 import type { Notifications } from "./notifications";
 import type { OpenFoodFacts } from "./openFoodFacts";
 import type { PartnerDatabase } from "./partnerDatabase";
@@ -59,6 +60,7 @@ export interface DeviceServices {
   fileSharing: FileSharing;
   healthStore: HealthStore;
   homeWidget: HomeWidget;
+  MealCamera: ComponentType<MealCameraProps>;
   photoStore: PhotoStore;
   screenPrivacy: ScreenPrivacy;
   temporaryFiles: TemporaryFiles;
