@@ -53,7 +53,7 @@ export const csv = {
       invalidWeight: "Weight isn’t a number",
       splitWeight: "A comma splits the weight in two",
       unknownUnit: "Unit isn’t kg or lb",
-      weightOutOfRange: "Weight outside 20 to 400 kg (44 to 882 lb)",
+      weightOutOfRange: "Outside 20–400 kg (44–882 lb)",
       laterReading: "Not the day’s earliest reading",
       otherMeasurement: "Not a weight measurement",
       otherPerson: "Someone else’s reading",
