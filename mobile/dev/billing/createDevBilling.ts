@@ -12,7 +12,7 @@ const PERIOD_DAYS = { week: 7, month: 30, year: 365 };
 const RECEIPT_KEY = "receipt";
 
 /** In a browser, `localStorage["dev.billingScenario"]` selects the scenario. */
-function isScenario(scenario: "unavailable" | "unreachable" | "declined" | "pending"): boolean {
+function isScenario(scenario: "loading" | "unavailable" | "unreachable" | "declined" | "pending"): boolean {
   return globalThis.localStorage?.getItem("dev.billingScenario") === scenario;
 }
 
@@ -40,6 +40,7 @@ export function createDevBilling({
   return {
     managementUrl: unavailableBilling.managementUrl,
     getOffers: async () => {
+      if (isScenario("loading")) await new Promise(() => undefined);
       if (isScenario("unreachable")) throw new ConnectionError("The dev store is unreachable");
       return isScenario("unavailable") ? [] : [createOffer("week"), createOffer("month"), createOffer("year")];
     },

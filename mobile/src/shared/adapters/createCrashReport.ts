@@ -8,14 +8,16 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { parse as parseStack } from "stacktrace-parser";
 
-/** Hermes writes a location as "address at {path}", and Metro as a URL with a query. */
+/** `location` is a file path, or a URL with a query. */
 function getBaseName(location: string | null): string | undefined {
-  return location?.split(/[?&]/)[0]?.split(/[/ ]/).filter(Boolean).at(-1);
+  return location?.split(/[?&]/)[0]?.split("/").filter(Boolean).at(-1);
 }
 
 function extractStackFrames(error: Error): CrashReport["stackFrames"] {
   // The message can quote user content, including text shaped like a stack frame.
-  return parseStack((error.stack ?? "").replace(error.message, ""))
+  const frameLines = (error.stack ?? "").replace(error.message, "");
+  // The parser would read the prefix of Hermes's bytecode locations as part of the function name.
+  return parseStack(frameLines.replaceAll("(address at ", "("))
     .flatMap(
       frame =>
         stackFrameSchema.safeParse({

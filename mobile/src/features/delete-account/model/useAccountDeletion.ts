@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { CloudFunctionError, ConnectionError, useCurrentUser, useServices } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 
-import { deleteAccount } from "./deleteAccount";
+import { deleteLocalData, deleteServerData } from "./deleteAccountData";
 
 export interface AccountDeletion {
   isDeleting: boolean;
@@ -41,15 +42,23 @@ export function useAccountDeletion(): AccountDeletion {
   const stores = useAccountStores();
   const services = useServices();
   const isLinkedToApple = useCurrentUser()?.isLinkedToApple ?? false;
+  const resultRef = useRef<"done" | "filesRemain" | null>(null);
   const deletion = useMutation({
-    mutationFn: (appleAuthorizationCode: string | undefined) => deleteAccount(stores, services, appleAuthorizationCode),
-    onSuccess: ({ isLocalDataDeleted }) =>
-      showToast({
-        message: t(isLocalDataDeleted ? "account.deletion.done" : "account.deletion.filesRemain"),
-        isError: !isLocalDataDeleted,
-        position: "top",
-      }),
+    mutationFn: async (appleAuthorizationCode: string | undefined) => {
+      await deleteServerData(stores, services, appleAuthorizationCode);
+      resultRef.current = (await deleteLocalData(stores, services)) ? "done" : "filesRemain";
+      await services.auth.signOut();
+    },
   });
+
+  // Signing out clears every toast and unmounts this screen, so the result is shown after that.
+  useEffect(
+    () => () => {
+      const result = resultRef.current;
+      if (result) showToast({ message: t(`account.deletion.${result}`), isError: result !== "done", position: "top" });
+    },
+    [],
+  );
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await services.dialogs.requestConfirmation({

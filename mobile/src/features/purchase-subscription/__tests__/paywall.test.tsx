@@ -83,6 +83,16 @@ describe("offers", () => {
     expect(await screen.findAllByRole("radio")).toHaveLength(3);
   });
 
+  test("an unanswered request for offers does not block the next visit", async () => {
+    const services = createFreeAccount();
+    jest.spyOn(services.billing, "getOffers").mockReturnValueOnce(new Promise(() => undefined));
+    await renderApp(services);
+    await pressControl("Weigh in");
+    await pressControl("Close");
+    await pressControl("Weigh in");
+    expect(await screen.findAllByRole("radio")).toHaveLength(3);
+  });
+
   test.each(["Terms", "Privacy"])("the %s link opens its page", async linkName => {
     const app = await renderApp(createFreeAccount(), "/paywall");
     await pressControl(linkName, "link");
@@ -177,6 +187,15 @@ describe("a purchase", () => {
     act(() => services.network.setOnline(true));
     await advanceTimers();
     expect(checkAccess(services)).toBe(true);
+  });
+
+  test("that is unverified is kept when a restore finds nothing", async () => {
+    const services = createFreeAccount();
+    setVerificationResult(services, new ConnectionError());
+    await purchaseDefaultPlan(services);
+    services.billing.status = { state: "none" };
+    await pressControl("Restore purchases");
+    expect(await screen.findByText(/Your purchase is safe/)).toBeVisible();
   });
 
   test("that is approved in the background unlocks on resume", async () => {

@@ -86,6 +86,16 @@ test("a record that the server marked as expired is not verified again", async (
   expect(services.cloudFunctions.calls).toHaveLength(1);
 });
 
+test("a late reply does not overwrite a newer record", async () => {
+  const { services, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
+  services.cloudFunctions.setHandler(refreshSubscriptionContract, () => {
+    services.subscriptionSource.emitSubscription(ACTIVE_SUBSCRIPTION);
+    return { subscription: { ...ENDING_TRIAL, status: "expired" } };
+  });
+  await advanceToExpiry();
+  expect(checkAccess()).toBe(true);
+});
+
 test("a stopped task stores nothing", async () => {
   const { services, stopSync, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
   stopSync();

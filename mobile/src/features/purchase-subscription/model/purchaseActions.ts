@@ -4,7 +4,7 @@ import type { AccountStores } from "@/shared/account";
 import type { Services } from "@/shared/services";
 import type { Offer } from "@/shared/services/billing";
 
-import { processPurchaseStatus, setOpenPurchase, type VerificationOutcome } from "./openPurchase";
+import { checkOpenPurchase, processPurchaseStatus, setOpenPurchase, type VerificationOutcome } from "./openPurchase";
 
 export type PurchaseOutcome = VerificationOutcome | "cancelled" | "failed" | "offline" | "unexpected";
 
@@ -24,5 +24,8 @@ export async function purchasePlan(
 }
 
 export async function restorePurchases(stores: AccountStores, services: Services): Promise<PurchaseOutcome> {
-  return processPurchaseStatus(stores, services, await services.billing.restorePurchases());
+  const status = await services.billing.restorePurchases();
+  // An unverified receipt can come from another store account, so an empty result must not discard it.
+  if (status.state === "none") return (await checkOpenPurchase(stores, services)) ?? "notFound";
+  return processPurchaseStatus(stores, services, status);
 }

@@ -34,7 +34,8 @@ export const startSubscriptionSync: AccountTask = (stores, services) => {
     if (remainingMs > 0) return;
 
     const { subscription } = await cloudFunctions.callFunction(refreshSubscriptionContract, {}, { signal });
-    if (!signal.aborted) saveSubscription(subscription);
+    // A record that arrived during the request, such as a new purchase, can be newer than the reply.
+    if (!signal.aborted && subscriptionStore.getState().value === storedSubscription) saveSubscription(subscription);
   });
 
   runner.scheduleRun();

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useId, useState } from "react";
 
 import { useAccountStore } from "@/shared/account";
 import { useServices } from "@/shared/services";
@@ -13,8 +13,10 @@ import { usePurchaseAction } from "./usePurchaseAction";
 export interface Paywall {
   offersStatus: "pending" | "error" | "success";
   offers: Offer[];
+  /** Undefined while a purchase is incomplete, so that the user cannot pay twice. */
   selectedOffer: Offer | undefined;
-  /** The state of the open purchase, or else the result of the last action. */
+  incompletePurchaseState: "pending" | "unverified" | null;
+  /** The result of the last action, unless it left the purchase incomplete. */
   outcome: PurchaseOutcome | null;
   isBusy: boolean;
   isRestoring: boolean;
@@ -25,28 +27,32 @@ export interface Paywall {
   checkOpenPurchase: () => void;
 }
 
+function isIncomplete(state: string | null | undefined): state is "pending" | "unverified" {
+  return state === "pending" || state === "unverified";
+}
+
 export function usePaywall(): Paywall {
   const { billing, haptics } = useServices();
-  // Prices and free week eligibility can change, so offers are not cached between visits.
-  const offersQuery = useQuery({ queryKey: ["offers"], queryFn: () => billing.getOffers(), gcTime: 0 });
+  // Each visit has its own query: prices and eligibility change, and an earlier request can still be unanswered.
+  const visitId = useId();
+  const offersQuery = useQuery({ queryKey: ["offers", visitId], queryFn: () => billing.getOffers(), gcTime: 0 });
   const offers = sortOffers(offersQuery.data ?? []);
   const [selectedPlan, setSelectedPlan] = useState<Offer["plan"] | null>(null);
   const openPurchaseState = useAccountStore(createOpenPurchaseStore, state => state.value?.state);
   const action = usePurchaseAction();
 
-  function getOutcome(): PurchaseOutcome | null {
-    // A purchase is also unverified during its first verification, which is no failure.
-    if (action.isPending && action.variables !== checkOpenPurchase) return null;
-    if (openPurchaseState === "pending" || openPurchaseState === "unverified") return openPurchaseState;
-    const isOutdated = action.data === "pending" || action.data === "unverified";
-    return isOutdated ? null : (action.data ?? null);
-  }
+  // A purchase is also unverified during its first verification, which is no failure.
+  const isFirstAttempt = action.isPending && action.variables !== checkOpenPurchase;
+  const incompletePurchaseState = isIncomplete(openPurchaseState) && !isFirstAttempt ? openPurchaseState : null;
 
   return {
     offersStatus: offersQuery.status,
     offers,
-    selectedOffer: offers.find(({ plan }) => plan === selectedPlan) ?? offers[0],
-    outcome: getOutcome(),
+    selectedOffer: incompletePurchaseState
+      ? undefined
+      : (offers.find(({ plan }) => plan === selectedPlan) ?? offers[0]),
+    incompletePurchaseState,
+    outcome: isIncomplete(action.data) ? null : (action.data ?? null),
     isBusy: action.isPending,
     isRestoring: action.isPending && action.variables === restorePurchases,
     selectPlan: plan => {

@@ -33,9 +33,9 @@ export function PaywallArtwork(): ReactNode {
       </G>
       <G transform="translate(234 30) rotate(8 38 30)">
         <Rect width={76} height={60} rx={14} fill={colors.surface} />
-        <Path d="M13 18c11 0 10 15 21 13s12 11 27 11" stroke={colors.trend} strokeWidth={3} />
-        <Circle cx={61} cy={42} r={4.5} fill={colors.trend} />
-        <Path d="M17 27h.1M28 20h.1M35 40h.1M47 29h.1" stroke={colors.secondaryText} strokeWidth={3.5} />
+        <Path d="M13 18h50M13 31h50M13 44h50" stroke={colors.raised} strokeWidth={1.5} />
+        <Path d="M14 17l12 13 10-5 13 14 13 3" stroke={colors.trend} strokeWidth={2.5} strokeLinejoin="round" />
+        <Path d="M14 17h.1M26 30h.1M36 25h.1M49 39h.1M62 42h.1" stroke={colors.trend} strokeWidth={6} />
       </G>
     </Svg>
   );

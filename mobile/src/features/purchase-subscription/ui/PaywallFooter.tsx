@@ -11,8 +11,10 @@ const NEUTRAL_OUTCOMES: PurchaseOutcome[] = ["subscribed", "cancelled", "notFoun
 
 function PrimaryAction({ paywall }: { paywall: Paywall }): ReactNode {
   const { selectedOffer, offersStatus, isBusy, isRestoring } = paywall;
-  if (offersStatus === "pending")
-    return <Button label={t("paywall.subscribe")} isDisabled onPress={paywall.reloadOffers} />;
+  if (paywall.incompletePurchaseState) {
+    return <Button label={t("paywall.checkAgain")} isLoading={isBusy} onPress={paywall.checkOpenPurchase} />;
+  }
+  if (offersStatus === "pending") return null;
   if (offersStatus === "error") return <Button label={t("common.retry")} onPress={paywall.reloadOffers} />;
   if (!selectedOffer) return <Button variant="secondary" label={t("paywall.continueFree")} onPress={navigateBack} />;
 
@@ -35,15 +37,6 @@ function PrimaryAction({ paywall }: { paywall: Paywall }): ReactNode {
 
 export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactNode {
   const { outcome } = paywall;
-  // An open purchase replaces the purchase button, so that the user cannot pay twice.
-  if (outcome === "pending" || outcome === "unverified") {
-    return (
-      <>
-        <Notice icon="time-outline" message={t(`paywall.outcomes.${outcome}`)} />
-        <Button label={t("paywall.checkAgain")} isLoading={paywall.isBusy} onPress={paywall.checkOpenPurchase} />
-      </>
-    );
-  }
   return (
     <>
       {outcome && <Notice isError={!NEUTRAL_OUTCOMES.includes(outcome)} message={t(`paywall.outcomes.${outcome}`)} />}

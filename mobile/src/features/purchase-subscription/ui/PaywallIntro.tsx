@@ -1,3 +1,4 @@
+import { MAX_SCANS_PER_DAY } from "@steadyplate/contracts/mealAnalysis";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -36,7 +37,7 @@ export function PaywallIntro({ lockReason }: { lockReason: LockReason | null }):
           <View key={reason} style={styles.benefit}>
             <Icon name={icon} size={18} color="accentText" />
             <Text variant="detail" weight={reason === lockReason ? "bold" : "regular"} style={styles.benefitText}>
-              {t(`paywall.benefits.${reason}`)}
+              {t(`paywall.benefits.${reason}`, { maxScanCount: MAX_SCANS_PER_DAY })}
             </Text>
           </View>
         ))}

@@ -10,8 +10,11 @@ import { PlanOption } from "./PlanOption";
 
 export function PlanList({ paywall }: { paywall: Paywall }): ReactNode {
   const colors = useColors();
-  const { offers, offersStatus, selectedOffer, isBusy, selectPlan } = paywall;
+  const { offers, offersStatus, selectedOffer, incompletePurchaseState, isBusy, selectPlan } = paywall;
 
+  if (incompletePurchaseState) {
+    return <Notice icon="time-outline" message={t(`paywall.outcomes.${incompletePurchaseState}`)} />;
+  }
   if (offersStatus === "pending") {
     return (
       <Card style={styles.placeholder}>

@@ -3,17 +3,18 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { ConnectionError, useServices } from "@/shared/services";
 import type { AppleAuthorization } from "@/shared/services/auth";
 
-/** Opens Sign in with Apple. After a cancellation the mutation succeeds without calling `onAuthorized`. */
+/** Opens Sign in with Apple. After a cancellation the result is null and `signIn` is not called. */
 export function useAppleAuthorization(
-  onAuthorized: (authorization: AppleAuthorization) => Promise<void>,
-): UseMutationResult<void, Error, void> {
+  signIn: (authorization: AppleAuthorization) => Promise<void>,
+): UseMutationResult<AppleAuthorization | null, Error, void> {
   const { appleSignIn, network } = useServices();
   return useMutation({
     mutationFn: async () => {
       const authorization = await appleSignIn.requestAuthorization();
-      if (authorization) await onAuthorized(authorization);
+      if (authorization) await signIn(authorization);
       // Closing a page that failed to load is also reported as a cancellation.
       else if (!network.isOnline()) throw new ConnectionError("Sign in with Apple is unreachable");
+      return authorization;
     },
   });
 }

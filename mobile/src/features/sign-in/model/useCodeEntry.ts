@@ -45,8 +45,10 @@ export function useCodeEntry(email: string, onSent: (sentCode: SentCode) => void
   function changeCode(text: string): void {
     if (verification.isPending) return;
     const digits = text.replace(/\D/g, "").slice(0, EMAIL_CODE_LENGTH);
+    if (digits === code) return;
     setCode(digits);
-    if (digits.length === EMAIL_CODE_LENGTH && digits !== code) verifyCode(digits);
+    if (digits.length === EMAIL_CODE_LENGTH) verifyCode(digits);
+    else verification.reset();
   }
 
   return {

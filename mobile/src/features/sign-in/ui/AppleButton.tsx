@@ -17,12 +17,19 @@ const BUTTON_COLORS = {
 
 interface AppleButtonProps {
   /** A rejection is shown above the button. */
-  onAuthorized: (authorization: AppleAuthorization) => Promise<void>;
+  signIn: (authorization: AppleAuthorization) => Promise<void>;
+  /** Not called once the user has left the screen. */
+  onSignedIn?: (authorizationCode: string) => void;
 }
 
-export function AppleButton({ onAuthorized }: AppleButtonProps): ReactNode {
+export function AppleButton({ signIn, onSignedIn }: AppleButtonProps): ReactNode {
   const { backgroundColor, color } = BUTTON_COLORS[use(ColorSchemeContext)];
-  const { error, isPending, mutate: requestAuthorization } = useAppleAuthorization(onAuthorized);
+  const { error, isPending, mutate } = useAppleAuthorization(signIn);
+
+  function requestAuthorization(): void {
+    mutate(undefined, { onSuccess: authorization => authorization && onSignedIn?.(authorization.authorizationCode) });
+  }
+
   return (
     <>
       {error && <Notice isError message={describeSignInError(error)} />}
@@ -30,7 +37,7 @@ export function AppleButton({ onAuthorized }: AppleButtonProps): ReactNode {
         aria-label={t("signIn.withApple")}
         aria-busy={isPending}
         disabled={isPending}
-        onPress={() => requestAuthorization()}
+        onPress={requestAuthorization}
         style={[styles.button, { backgroundColor }]}
       >
         {isPending ? (

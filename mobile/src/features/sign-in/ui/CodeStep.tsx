@@ -46,6 +46,7 @@ export function CodeStep({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
+        placeholder={"–".repeat(EMAIL_CODE_LENGTH)}
         selectTextOnFocus
         value={entry.code}
         error={entry.errorMessage}

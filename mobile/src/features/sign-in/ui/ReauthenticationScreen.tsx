@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 
 import { t } from "@/shared/i18n";
 import { useCurrentUser, useServices } from "@/shared/services";
-import type { AppleAuthorization } from "@/shared/services/auth";
 import { Button, EmptyState, Notice, Screen, ScreenHeader, useHardwareBack } from "@/shared/ui";
 
 import { describeSignInError } from "../model/describeSignInError";
@@ -24,11 +23,6 @@ export function ReauthenticationScreen({ method, onReauthenticated, onBack }: Re
   const request = useRequestCode(setSentCode);
   useHardwareBack(onBack, sentCode === null);
 
-  async function reauthenticateWithApple(authorization: AppleAuthorization): Promise<void> {
-    await auth.reauthenticateWithApple(authorization);
-    onReauthenticated(authorization.authorizationCode);
-  }
-
   if (sentCode) {
     return (
       <CodeStep
@@ -46,7 +40,10 @@ export function ReauthenticationScreen({ method, onReauthenticated, onBack }: Re
       header={<ScreenHeader title={t("account.deletion.label")} onBack={onBack} />}
       footer={
         method === "apple" ? (
-          <AppleButton onAuthorized={reauthenticateWithApple} />
+          <AppleButton
+            signIn={authorization => auth.reauthenticateWithApple(authorization)}
+            onSignedIn={onReauthenticated}
+          />
         ) : (
           <>
             {request.error && <Notice isError message={describeSignInError(request.error)} />}

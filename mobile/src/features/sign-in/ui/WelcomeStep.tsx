@@ -13,7 +13,7 @@ export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): R
     <Screen
       footer={
         <>
-          <AppleButton onAuthorized={authorization => auth.signInWithApple(authorization)} />
+          <AppleButton signIn={authorization => auth.signInWithApple(authorization)} />
           <Button variant="secondary" icon="mail-outline" label={t("signIn.withEmail")} onPress={onChooseEmail} />
           <LegalLinks />
         </>

@@ -9,7 +9,7 @@ export const account = {
   deletion: {
     label: "Delete account",
     title: "This can’t be undone",
-    message: "To keep your weigh-ins, export them from Settings first.",
+    message: "To keep your weigh-ins and food log, export them from Settings first.",
     contentsLabel: "What gets deleted",
     account: "Your account",
     log: { title: "Everything you logged", detail: "Weigh-ins, meals and goals, here and in the cloud" },

@@ -8,7 +8,7 @@ export const paywall = {
   },
   benefits: {
     foodLog: "Food log with calories and macros",
-    mealScan: "20 meal scans a day",
+    mealScan: "{{maxScanCount}} meal scans a day",
     barcode: "Barcode scanning",
     checkInLimit: "Daily weigh-ins and photos",
   },
@@ -22,8 +22,8 @@ export const paywall = {
   loadingOffers: "Loading plans",
   timeline: {
     label: "How the free week works",
-    start: "Everything unlocks. You pay nothing.",
-    cancel: "Cancel before this day and you won’t be charged.",
+    start: "Everything unlocks, free for 7 days.",
+    cancel: "Cancel before this day to pay nothing.",
     charge: "Your plan starts at {{periodPrice}}.",
   },
   free: {
@@ -35,8 +35,8 @@ export const paywall = {
     "Payment goes through your store account. The plan renews automatically unless you cancel there at least 24 hours before it ends.",
   startTrial: "Start my free week",
   subscribe: "Subscribe",
-  trialSummary: "7 days free, then {{periodPrice}}. Cancel any time.",
-  paidSummary: "{{periodPrice}}, starting today. Cancel any time.",
+  trialSummary: "7 days free, then {{periodPrice}}. Cancel\u00a0any\u00a0time.",
+  paidSummary: "{{periodPrice}}, starting today. Cancel\u00a0any\u00a0time.",
   restore: "Restore purchases",
   restoreShort: "Restore",
   unavailable: "Purchases are unavailable in this version of Steadyplate. Everything in the free plan still works.",

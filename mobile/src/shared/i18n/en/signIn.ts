@@ -1,9 +1,9 @@
 export const signIn = {
-  tagline: "Know what you eat. See where you’re heading.",
+  tagline: "Know what you eat.\nSee where you’re heading.",
   benefits: {
-    meals: "Log a meal from a photo or a few words",
-    trend: "See if your weight trend is on pace",
-    photos: "Keep progress photos private on your phone",
+    meals: "Log a meal from a photo",
+    trend: "Follow your weight trend",
+    photos: "Keep your photos private",
   },
   withApple: "Continue with Apple",
   withEmail: "Continue with email",

@@ -172,6 +172,19 @@ describe("when the server needs a recent sign-in", () => {
     expect(listDeletionRequests(services)).toHaveLength(1);
   });
 
+  test("going back while Apple's authorization is checked deletes nothing", async () => {
+    const services = createAccount(createRefusal("appleAuthorizationRequired"));
+    let completeCheck;
+    services.auth.reauthenticateWithApple = () => new Promise(resolve => (completeCheck = resolve));
+    await requestDeletion(services);
+    await pressControl("Continue with Apple");
+    await pressControl("Back");
+    await screen.findByText("This can’t be undone");
+    completeCheck();
+    await advanceTimers();
+    expect(listDeletionRequests(services)).toHaveLength(1);
+  });
+
   test("going back returns to the summary without an error", async () => {
     await requestDeletion(createAccount(createRefusal("recentSignInRequired")));
     await screen.findByText("Confirm it’s you");

@@ -1,6 +1,6 @@
 /**
  * Loads Firebase's React Native build, the only one that has `getReactNativePersistence`.
- * @jest-environment-options {"customExportConditions": ["react-native"]}
+ * @jest-environment-options {"customExportConditions": ["react-native", "browser"]}
  */
 import { randomUUID } from "node:crypto";
 
@@ -18,7 +18,10 @@ function deleteApps() {
   return Promise.all(getApps().map(deleteApp));
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 afterAll(deleteApps);
 
 /** Passing the `storageProvider` of an earlier launch restarts that phone. */
@@ -44,6 +47,8 @@ function createAppleAuthorization(appleUserId = randomUUID()) {
 }
 
 function disconnectNetwork() {
+  // Firebase leaves its timeout running after a failed request, which would keep the test process alive.
+  jest.useFakeTimers();
   jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("Network request failed"));
 }
 
@@ -67,8 +72,7 @@ describe("after a restart", () => {
   test("offline with an expired ID token, the user stays signed in", async () => {
     const { storageProvider, userId } = await startSignedInApp();
     disconnectNetwork();
-    const nextDayMs = Date.now() + 86_400_000;
-    jest.spyOn(Date, "now").mockReturnValue(nextDayMs);
+    jest.setSystemTime(Date.now() + 86_400_000);
     const { auth } = await startApp(storageProvider);
     await expect(auth.getIdToken()).rejects.toThrow(ConnectionError);
     expect(auth.getCurrentUser().id).toBe(userId);

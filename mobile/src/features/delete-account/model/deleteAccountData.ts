@@ -10,7 +10,7 @@ import { createIsDeletingStore } from "./suspendDuringDeletion";
 /** Years of synced records take longer to delete than the default timeout allows. */
 const DELETION_TIMEOUT_MS = 120_000;
 
-async function deleteServerData(
+export async function deleteServerData(
   stores: AccountStores,
   { auth, cloudFunctions }: Services,
   appleAuthorizationCode: string | undefined,
@@ -31,7 +31,7 @@ async function deleteServerData(
 }
 
 /** Returns false when some data remains. */
-async function deleteLocalData(stores: AccountStores, services: Services): Promise<boolean> {
+export async function deleteLocalData(stores: AccountStores, services: Services): Promise<boolean> {
   try {
     stores.clearStorage();
     await deleteAllPhotoFiles(services.photoStore, stores.userId);
@@ -41,16 +41,4 @@ async function deleteLocalData(stores: AccountStores, services: Services): Promi
     services.crashReporter.reportError(error);
     return false;
   }
-}
-
-/** Deletes the account on the server and then on the phone, and signs out. A rejection leaves the phone's data intact. */
-export async function deleteAccount(
-  stores: AccountStores,
-  services: Services,
-  appleAuthorizationCode?: string,
-): Promise<{ isLocalDataDeleted: boolean }> {
-  await deleteServerData(stores, services, appleAuthorizationCode);
-  const isLocalDataDeleted = await deleteLocalData(stores, services);
-  await services.auth.signOut();
-  return { isLocalDataDeleted };
 }

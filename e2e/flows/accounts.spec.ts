@@ -1,0 +1,94 @@
+import { readSignInCode } from "../support/devLog";
+import { expect, getButton, getText, openTab, test } from "../support/fixtures";
+import { refuseNextCall } from "../support/refuseNextCall";
+import { completeOnboarding, signUp } from "../support/signUp";
+
+const FIRESTORE_URL = "http://127.0.0.1:8080/v1/projects/demo-steadyplate/databases/(default)/documents";
+const AUTH_URL = "http://127.0.0.1:9099/identitytoolkit.googleapis.com/v1/projects/demo-steadyplate";
+/** The emulators' documented administrator token. */
+const ADMIN_HEADERS = { Authorization: "Bearer owner" };
+
+async function findUserId(request, email) {
+  const response = await request.post(`${AUTH_URL}/accounts:lookup`, {
+    headers: ADMIN_HEADERS,
+    data: { email: [email] },
+  });
+  return (await response.json()).users?.[0].localId;
+}
+
+async function hasSubscriptionDocument(request, userId) {
+  return (await request.get(`${FIRESTORE_URL}/subscriptions/${userId}`, { headers: ADMIN_HEADERS })).ok();
+}
+
+function readLocalStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test("a free user subscribes on the paywall and logs food", async ({ page }) => {
+  await signUp(page);
+  await openTab(page, "Food");
+  await getButton(page, "Search foods").click();
+  await expect(getText(page, "The food log comes with a subscription.")).toBeVisible();
+  await getButton(page, "Start my free week").click();
+
+  await page.getByLabel("Food to search for").fill("100 g banana");
+  await getButton(page, /^Add Banana/)
+    .first()
+    .click();
+  await getButton(page, "Done").click();
+
+  await page.reload();
+  await expect(getText(page, /^Banana/).first()).toBeVisible();
+  await expect(getButton(page, "See plans")).toHaveCount(0);
+});
+
+test("deleting an account clears the server and the phone", async ({ page, request }) => {
+  const email = await signUp(page);
+  const userId = await findUserId(request, email);
+  await getButton(page, "Dev: Upgrade").click();
+  await getButton(page, "Settings").click();
+  await expect(getButton(page, "Yearly plan, Manage")).toBeVisible();
+  expect(await hasSubscriptionDocument(request, userId)).toBe(true);
+  expect(await readLocalStorage(page)).toContain(userId);
+
+  // The server asks for a new sign-in only after five minutes.
+  await refuseNextCall(page, "deleteAccount", "recentSignInRequired");
+  await getButton(page, "Delete account").click();
+  await getButton(page, "Delete my account").click();
+  const signUpCode = readSignInCode(email);
+  await getButton(page, "Send code").click();
+  await expect.poll(() => readSignInCode(email)).not.toBe(signUpCode);
+  await page.getByLabel("Code", { exact: true }).fill(readSignInCode(email));
+
+  await expect(getText(page, "Your account was deleted")).toBeVisible();
+  expect(await findUserId(request, email)).toBeUndefined();
+  expect(await hasSubscriptionDocument(request, userId)).toBe(false);
+  expect(await readLocalStorage(page)).not.toContain(userId);
+});
+
+test("an Apple user signs out and returns to Today", async ({ page }) => {
+  await page.goto("/");
+  await getButton(page, "Continue with Apple").click();
+  await completeOnboarding(page);
+  await getButton(page, "Settings").click();
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Continue with Apple").click();
+  await expect(getButton(page, "Settings")).toBeVisible();
+});
+
+test("a render error reaches the crash function without its message", async ({ page }) => {
+  await signUp(page);
+  await page.evaluate(() => {
+    // The paywall creates a NumberFormat for its prices.
+    Intl.NumberFormat = function () {
+      throw new RangeError("anna@example.com");
+    };
+  });
+  const responsePromise = page.waitForResponse(/reportCrash/);
+  await getButton(page, "Scan meal").click();
+
+  const response = await responsePromise;
+  expect(response.status()).toBe(200);
+  expect(response.request().postData()).toMatch(/RangeError.*describeMonthlyPrice/);
+  expect(response.request().postData()).not.toContain("anna");
+});
