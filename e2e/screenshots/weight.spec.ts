@@ -43,7 +43,7 @@ const CASES = {
     plans: [createPlan(340, "lose", 88, 74, 0.25)],
     weighIns: [...createWeighIns([340, 88], [210, 82]), ...createWeighIns([80, 81], [0, 76])],
   },
-  "empty-range": { plans: [LOSE_PLAN], weighIns: createWeighIns([89, 82], [60, 80]) },
+  "empty-range": { range: "30d", plans: [LOSE_PLAN], weighIns: createWeighIns([89, 82], [60, 80]) },
   "before-plan": {
     range: "All",
     plans: [LOSE_PLAN],
@@ -95,6 +95,11 @@ const CASES = {
 /** Replaces the account's records in local storage, where MMKV keeps them in a browser, and restarts the app. */
 async function loadCase(page, { account = "Subscriber", unit = "kg", isRestartAnswered = true, plans, weighIns }) {
   await signInTestAccount(page, account);
+  if (account === "Subscriber") {
+    await page.waitForFunction(() => Object.keys(localStorage).some(key => key.endsWith("\\subscription")));
+  }
+  // Keeps these records out of the test account's shared days, and its nudges out of the screenshots.
+  await page.route(/google\.firestore|\/databases\//, route => route.abort());
   await page.evaluate(
     ({ unit, isRestartAnswered, plans, weighIns }) => {
       const keys = Object.keys(localStorage);

@@ -21,4 +21,5 @@ test("acceptance 3: Weigh in opens the paywall for a free user with a weigh-in t
   await pressControl("Weigh in");
 
   expect(app.getPathname()).toBe("/paywall");
+  expect(screen.getByText("The free plan has one check-in a week.")).toBeOnTheScreen();
 });

@@ -13,13 +13,7 @@ export {
 export { calculateMeanReading, findLatestReading, type Reading } from "./model/readings";
 export { createRestartAnsweredStore, isRestartOfferDue } from "./model/restartOffer";
 export { summarizeProgress, type WeightProgress } from "./model/summarizeProgress";
-export {
-  calculateRecentAverage,
-  calculateSmoothedWeight,
-  calculateTrendKg,
-  getCurrentWeightKg,
-  RECENT_AVERAGE_DAY_COUNT,
-} from "./model/trend";
+export { calculateSmoothedWeight, calculateTrendKg, getCurrentWeightKg, RECENT_AVERAGE_DAY_COUNT } from "./model/trend";
 export {
   createWeighInStore,
   listWeighInsBetween,

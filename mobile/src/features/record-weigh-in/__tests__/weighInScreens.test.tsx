@@ -1,10 +1,11 @@
+import { getStoreAccountTokenContract, verifyPurchaseContract } from "@steadyplate/contracts/subscription";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import { toCalendarDate } from "@/shared/lib/calendarDate";
 
-import { createTestAccount, openStores } from "../../../../test/createTestAccount";
+import { ACTIVE_SUBSCRIPTION, createTestAccount, openStores } from "../../../../test/createTestAccount";
 import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
 import { setTimeZone } from "../../../../test/setTimeZone";
 import { saveWeight, typeWeight } from "../../../../test/weighInActions";
@@ -25,6 +26,15 @@ async function openPad(account) {
   const result = await openRoute("/", account);
   await pressControl("Weigh in");
   return result;
+}
+
+async function purchaseSubscription({ cloudFunctions }) {
+  cloudFunctions.setHandler(getStoreAccountTokenContract, () => ({
+    accountToken: "3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b",
+  }));
+  cloudFunctions.setHandler(verifyPurchaseContract, () => ({ subscription: ACTIVE_SUBSCRIPTION }));
+  await pressControl("Start my free week");
+  await advanceTimers(500);
 }
 
 function readWeights(services) {
@@ -176,6 +186,22 @@ describe("the free tier", () => {
     const { app } = await openPad({ isSubscriber: false, photoDate: "2027-01-05" });
     await saveWeight("70", date);
     expect(app.getPathname()).toBe(expectedPath);
+  });
+
+  test("a purchase unlocks the pad of a deep link", async () => {
+    const { services, app } = await openRoute("/weigh-in", usedWeek);
+    await purchaseSubscription(services);
+    await saveWeight("71");
+    expect(readWeights(services)).toEqual({ "2027-01-04": 70, "2027-01-07": 71 });
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("a purchase completes a locked save", async () => {
+    const { services, app } = await openPad({ isSubscriber: false, photoDate: "2027-01-05" });
+    await saveWeight("71");
+    await purchaseSubscription(services);
+    expect(readWeights(services)).toEqual({ "2027-01-07": 71 });
+    expect(app.getPathname()).toBe("/");
   });
 
   test("editing a stored reading is free", async () => {

@@ -33,7 +33,7 @@ export interface ChartSeries extends ChartWindow, SampledReadings {
   planLines: Polylines;
   currentPlan: Plan;
   readingCount: number;
-  /** The last day that has a reading, a trend or an average, at every resolution. */
+  /** The last day that has a reading or a trend, at every resolution. */
   latestSample: ChartSample | null;
   /** The trend, else the reading, at each end. Null with fewer than two readings in the range. */
   change: { startKg: number; endKg: number } | null;
@@ -45,8 +45,15 @@ const MAX_DAILY_DAY_COUNT = 366;
 const MAX_WEEKLY_DAY_COUNT = 731;
 
 /** Thirty days hold too few readings for a user who weighs in once a week. */
-export function getDefaultRange({ estimate }: WeightProgress): ChartRange {
+export function getRecentRange({ estimate }: WeightProgress): "30d" | "90d" {
   return estimate.kind === "average" ? "90d" : "30d";
+}
+
+/** Returns the shortest range, from the recent one on, that includes the latest reading. */
+export function getInitialRange(progress: WeightProgress): ChartRange {
+  const readingAgeDays = countDaysBetween(progress.latestReading?.date ?? progress.date, progress.date);
+  const ranges = [getRecentRange(progress), "90d", "1y"] as const;
+  return ranges.find(range => readingAgeDays < RANGE_DAY_COUNTS[range]) ?? "all";
 }
 
 export function getChartWindow(

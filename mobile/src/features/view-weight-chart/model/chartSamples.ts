@@ -41,7 +41,7 @@ function listSmoothedPoints(samples: readonly ChartSample[]): Reading[] {
 }
 
 /**
- * Samples each reading's date, and `endDate` while it has a trend or an average, so that no line runs into a gap.
+ * Samples each reading's date, and `endDate` while it has a trend, so that no line runs into a gap.
  * `history` also holds the readings before `startDate`, which the first samples need.
  */
 export function sampleByDay(
@@ -54,7 +54,7 @@ export function sampleByDay(
     return { date, readingKg: weightKg, smoothed: calculateSmoothedWeight(history, date) };
   });
   const endSample = { date: endDate, readingKg: null, smoothed: calculateSmoothedWeight(history, endDate) };
-  if (samples.at(-1)?.date !== endDate && endSample.smoothed !== null) samples.push(endSample);
+  if (samples.at(-1)?.date !== endDate && endSample.smoothed?.kind === "trend") samples.push(endSample);
 
   const runs = splitIntoRuns(samples, (previous, next) => previous.smoothed?.kind === next.smoothed?.kind);
   const trendRuns = runs.filter(run => run[0]?.smoothed?.kind === "trend");

@@ -13,6 +13,8 @@ const MAX_AXIS_STEP = 200;
 const MAX_SECTION_COUNT = 6;
 /** In the user's unit. It gives a flat series at least two sections. */
 const MIN_AXIS_SPAN = 1.5;
+/** Keeps both edges of the maintain range inside the axis. */
+const MAINTAIN_AXIS_MARGIN_KG = MAINTAIN_MARGIN_KG + 0.1;
 
 /** All values are in the user's unit. */
 interface WeightAxis {
@@ -37,7 +39,10 @@ export interface ChartScale {
 function listPlottedWeightsKg({ dots, trendLines, averageLines, planLines, currentPlan }: ChartSeries): number[] {
   const weightsKg = [dots, ...trendLines, ...averageLines, ...planLines].flat().map(point => point.weightKg);
   if (currentPlan.goalType === "maintain") {
-    weightsKg.push(currentPlan.goalWeightKg - MAINTAIN_MARGIN_KG, currentPlan.goalWeightKg + MAINTAIN_MARGIN_KG);
+    weightsKg.push(
+      currentPlan.goalWeightKg - MAINTAIN_AXIS_MARGIN_KG,
+      currentPlan.goalWeightKg + MAINTAIN_AXIS_MARGIN_KG,
+    );
   }
   return weightsKg.length > 0 ? weightsKg : [currentPlan.startWeightKg];
 }

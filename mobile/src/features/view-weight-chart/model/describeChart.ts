@@ -24,15 +24,19 @@ export function describeSample(
   sample: ChartSample,
   { plans, unit, currentDate }: { plans: readonly Plan[]; unit: WeightUnit; currentDate: CalendarDate },
 ): SampleDescription {
-  const { date, readingKg, smoothed } = sample;
-  const plan = plans.findLast(({ startDate }) => startDate <= date);
+  const { readingKg, smoothed } = sample;
+  const planDate = smoothed?.date ?? sample.date;
+  const plan = plans.findLast(({ startDate }) => startDate <= planDate);
   const details = [];
   if (smoothed !== null && readingKg !== null) {
     details.push({ label: t("weight.readout.readingLabel"), value: formatWeightValue(readingKg, unit) });
   }
   if (plan !== undefined) {
-    const value = formatWeightValue(calculatePlannedWeightKg(plan, date), unit);
-    details.push({ label: t("weight.readout.planLabel"), value });
+    const value = formatWeightValue(calculatePlannedWeightKg(plan, planDate), unit);
+    details.push({
+      label: t(smoothed?.kind === "average" ? "weight.readout.averagePlanLabel" : "weight.readout.planLabel"),
+      value,
+    });
   }
   const weightKg = smoothed?.weightKg ?? readingKg;
   return {

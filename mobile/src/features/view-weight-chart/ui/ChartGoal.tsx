@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type TextStyle, View } from "react-native";
 
 import { MAINTAIN_MARGIN_KG } from "@/entities/weight";
 import { t } from "@/shared/i18n";
@@ -11,6 +11,17 @@ import type { ChartSeries } from "../model/buildChartSeries";
 import type { ChartScale } from "../model/createChartScale";
 import { MAX_LABEL_SCALE } from "./ChartAxes";
 import { MAINTAIN_RANGE_OPACITY } from "./lineStyles";
+
+const LABEL_ALIGNMENTS = ["left", "center", "right"] as const;
+const LABEL_CLEARANCE = 24;
+
+/** Returns the first third of the plot in which no reading is near the goal line. */
+function getLabelAlignment({ dots }: ChartSeries, scale: ChartScale, goalY: number): TextStyle["textAlign"] {
+  const occupiedIndexes = dots
+    .filter(dot => Math.abs(scale.getY(dot.weightKg) - goalY) < LABEL_CLEARANCE)
+    .map(dot => Math.floor((scale.getX(dot.date) / scale.width) * LABEL_ALIGNMENTS.length));
+  return LABEL_ALIGNMENTS.find((_, index) => !occupiedIndexes.includes(index)) ?? "left";
+}
 
 /** Draws the range of a maintain plan, or the line of another goal when the axis includes it. */
 export function ChartGoal({ series, scale }: { series: ChartSeries; scale: ChartScale }): ReactNode {
@@ -34,7 +45,11 @@ export function ChartGoal({ series, scale }: { series: ChartSeries; scale: Chart
         weight="medium"
         color="success"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={top > scale.height / 2 ? styles.labelAbove : styles.labelBelow}
+        style={[
+          styles.label,
+          top > scale.height / 2 ? styles.labelAbove : styles.labelBelow,
+          { textAlign: getLabelAlignment(series, scale, top) },
+        ]}
       >
         {t("weight.chart.goal", { weight: formatWeight(goalWeightKg, scale.unit) })}
       </Text>
@@ -45,6 +60,7 @@ export function ChartGoal({ series, scale }: { series: ChartSeries; scale: Chart
 const useStyleSheet = createStyleSheetHook(colors => ({
   range: { position: "absolute", backgroundColor: colors.success, opacity: MAINTAIN_RANGE_OPACITY },
   line: { position: "absolute", height: 1, marginTop: -0.5, backgroundColor: colors.success },
-  labelAbove: { position: "absolute", bottom: 3 },
-  labelBelow: { position: "absolute", top: 3 },
+  label: { position: "absolute", left: 0, right: 0 },
+  labelAbove: { bottom: 3 },
+  labelBelow: { top: 3 },
 }));

@@ -41,6 +41,7 @@ function LineLegendItem({ name }: { name: keyof typeof LINE_STYLES }): ReactNode
 export function ChartLegend({ series }: { series: ChartSeries }): ReactNode {
   const colors = useColors();
   const isDaily = series.resolution === "day";
+  const hasPlanLine = series.planLines.some(points => points[0]?.date !== points.at(-1)?.date);
   return (
     <WrapRow style={styles.legend}>
       {series.dots.length > 0 && (
@@ -50,7 +51,7 @@ export function ChartLegend({ series }: { series: ChartSeries }): ReactNode {
       )}
       {isDaily && series.trendLines.length > 0 && <LineLegendItem name="trend" />}
       {series.averageLines.length > 0 && <LineLegendItem name="average" />}
-      <LineLegendItem name="plan" />
+      {hasPlanLine && <LineLegendItem name="plan" />}
       {series.currentPlan.goalType === "maintain" && (
         <LegendItem label={t("weight.legend.maintainRange")}>
           <Rect width={12} height={12} rx={2} fill={colors.success} opacity={2 * MAINTAIN_RANGE_OPACITY} />

@@ -81,6 +81,8 @@ export const ChartLines = memo(function ChartLines({
         yAxisThickness={0}
         xAxisThickness={0}
         disableScroll
+        // The library runs its animation timers also without `isAnimated`.
+        animationDuration={0}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import type { WeightProgress } from "@/entities/weight";
 import { t } from "@/shared/i18n";
 import { SegmentedPicker } from "@/shared/ui";
 
-import { CHART_RANGES, type ChartRange, getDefaultRange } from "../model/buildChartSeries";
+import { CHART_RANGES, type ChartRange, getInitialRange } from "../model/buildChartSeries";
 import { useChartSeries } from "../model/useChartSeries";
 import { ChartLegend } from "./ChartLegend";
 import { ChartTiles } from "./ChartTiles";
@@ -13,8 +13,9 @@ import { InteractiveChart } from "./InteractiveChart";
 
 const RANGE_OPTIONS = CHART_RANGES.map(range => ({ value: range, label: t(`weight.range.${range}`) }));
 
-export function WeightChart({ progress }: { progress: WeightProgress }): ReactNode {
-  const [range, setRange] = useState<ChartRange>(getDefaultRange(progress));
+/** `notice` is shown between the legend and the tiles. */
+export function WeightChart({ progress, notice }: { progress: WeightProgress; notice: ReactNode }): ReactNode {
+  const [range, setRange] = useState<ChartRange>(getInitialRange(progress));
   const series = useChartSeries(range);
   const plans = usePlans();
   const unit = useWeightUnit();
@@ -23,6 +24,7 @@ export function WeightChart({ progress }: { progress: WeightProgress }): ReactNo
       <SegmentedPicker options={RANGE_OPTIONS} value={range} onChange={setRange} />
       <InteractiveChart key={range} series={series} plans={plans} unit={unit} />
       <ChartLegend series={series} />
+      {notice}
       <ChartTiles range={range} change={series.change} progress={progress} unit={unit} />
     </>
   );

@@ -5,7 +5,7 @@ import type { Reading, WeightProgress } from "@/entities/weight";
 import { countDaysBetween } from "@/shared/lib/calendarDate";
 import { type ColorRole, useColors } from "@/shared/ui";
 
-import { getDefaultRange } from "../model/buildChartSeries";
+import { getRecentRange } from "../model/buildChartSeries";
 import type { Polylines } from "../model/chartSamples";
 import { buildPlanLines } from "../model/planLines";
 import { useChartSeries } from "../model/useChartSeries";
@@ -18,7 +18,7 @@ const MIN_SPAN_KG = 2;
 /** A decorative line of recent weights that starts at the first reading. It shrinks to fit its container. */
 export function WeightSparkline({ progress, color }: { progress: WeightProgress; color: ColorRole }): ReactNode {
   const stroke = useColors()[color];
-  const { dots, trendLines, averageLines, latestSample, endDate } = useChartSeries(getDefaultRange(progress));
+  const { dots, trendLines, averageLines, latestSample, endDate } = useChartSeries(getRecentRange(progress));
   const startDate = dots[0]?.date;
   if (startDate === undefined || dots.length < 2) return null;
 

@@ -28,6 +28,7 @@ export const weight = {
     month: "Average · {{date}}",
     readingLabel: "Reading",
     planLabel: "Plan",
+    averagePlanLabel: "Plan then",
     clear: "Back to latest",
   },
   legend: {

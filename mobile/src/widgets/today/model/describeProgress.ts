@@ -7,17 +7,18 @@ import {
 } from "@/entities/weight";
 import { formatDayLabel, t } from "@/shared/i18n";
 import { roundTo } from "@/shared/lib/numbers";
-import { formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+import { convertFromKg, formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
 
-/** A smaller difference is displayed as 0.0 kg. */
-const MIN_VISIBLE_DIFFERENCE_KG = 0.05;
+function isDisplayedAsZero(differenceKg: number, unit: WeightUnit): boolean {
+  return roundTo(convertFromKg(Math.abs(differenceKg), unit), 1) === 0;
+}
 
 function formatDistance(differenceKg: number, unit: WeightUnit): { distance: string } {
   return { distance: formatWeight(roundTo(Math.abs(differenceKg), 3), unit) };
 }
 
 function describeMaintainReason({ status, planDifferenceKg }: WeightProgress, unit: WeightUnit): string {
-  if (status === "onPace" || Math.abs(planDifferenceKg) < MIN_VISIBLE_DIFFERENCE_KG) {
+  if (status === "onPace" || isDisplayedAsZero(planDifferenceKg, unit)) {
     return t("today.reason.nearGoal", formatDistance(MAINTAIN_MARGIN_KG, unit));
   }
   return t(
@@ -33,7 +34,7 @@ function describeReason(progress: WeightProgress, unit: WeightUnit): string {
   if (status === "wrongDirection" && weeklySlopeKg !== null) {
     return t(weeklySlopeKg > 0 ? "today.reason.rising" : "today.reason.falling", formatDistance(weeklySlopeKg, unit));
   }
-  if (Math.abs(planDifferenceKg) < MIN_VISIBLE_DIFFERENCE_KG) return t("today.reason.onPlan");
+  if (isDisplayedAsZero(planDifferenceKg, unit)) return t("today.reason.onPlan");
   if (planDifferenceKg * GOAL_DIRECTIONS[plan.goalType] > 0) {
     return t("today.reason.ahead", formatDistance(planDifferenceKg, unit));
   }
@@ -46,7 +47,8 @@ export function describeEstimate(progress: WeightProgress, unit: WeightUnit): st
   const { kind, date } = progress.estimate;
   const label = t(`today.estimate.${kind}`);
   if (kind === "startWeight") return label;
-  return `${label} · ${kind === "reading" ? formatDayLabel(date, progress.date) : describeReason(progress, unit)}`;
+  if (kind === "reading") return `${label} · ${formatDayLabel(date, progress.date)}`;
+  return [label, describeReason(progress, unit)].join(kind === "average" ? "\n" : " · ");
 }
 
 /** Says how to get a trend, or returns null when there is one. */

@@ -45,8 +45,8 @@ const APPEARANCES: Record<PaceStatus, BannerColors & { icon: IconName }> = {
   outOfRange: { ...NEGATIVE_COLORS, icon: "alert-circle" },
 };
 
-/** The minimum widths of today's weight, the goal distance and the arrival, at the default text size. */
-const FACT_WIDTHS = [68, 64, 104];
+/** At the default text size. With less room, the last fact moves to its own row. */
+const MIN_LAST_FACT_WIDTH = 96;
 
 interface StatusBannerProps {
   progress: WeightProgress;
@@ -59,7 +59,7 @@ interface StatusBannerProps {
 
 export function StatusBanner({ progress, unit, isSubscriber, onPress, children }: StatusBannerProps): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const lastFactStyle = { flexGrow: 1, flexBasis: MIN_LAST_FACT_WIDTH * useWindowDimensions().fontScale };
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
   const nextStep = describeNextStep(progress, isSubscriber);
@@ -94,25 +94,22 @@ export function StatusBanner({ progress, unit, isSubscriber, onPress, children }
         )}
       </Touchable>
       <View style={[styles.divider, { backgroundColor: colors[detail] }]} />
-      <WrapRow>
-        {listBannerFacts(progress, unit).map(({ label, value }, index) => {
-          const width = (FACT_WIDTHS[index] ?? 0) * fontScale;
-          return (
-            <View
-              key={label}
-              accessible
-              aria-label={`${label}: ${value}`}
-              style={{ flexGrow: width, flexBasis: width }}
-            >
-              <Text variant="caption" color={detail}>
-                {label}
-              </Text>
-              <Text weight="semibold" color={text}>
-                {value}
-              </Text>
-            </View>
-          );
-        })}
+      <WrapRow style={styles.facts}>
+        {listBannerFacts(progress, unit).map(({ label, value }, index, facts) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            style={index === facts.length - 1 && lastFactStyle}
+          >
+            <Text variant="caption" color={detail}>
+              {label}
+            </Text>
+            <Text weight="semibold" color={text}>
+              {value}
+            </Text>
+          </View>
+        ))}
       </WrapRow>
       {children}
     </View>
@@ -124,5 +121,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
   nextStep: { marginTop: spacing.sm },
+  facts: { columnGap: spacing.xl },
   divider: { height: 1, opacity: 0.25 },
 });

@@ -73,6 +73,24 @@ test("the tiles describe the selected range", async () => {
   expect(screen.getByLabelText("Arrival: Late February")).toBeOnTheScreen();
 });
 
+test("the chart opens on a range that includes the latest reading", async () => {
+  await openChart({ 100: 70 });
+  expect(screen.getByText("Change in a year")).toBeOnTheScreen();
+});
+
+test("a range without readings says so", async () => {
+  await openChart({ 100: 70 });
+  await selectSegment("30d");
+  expect(screen.getByText("No weigh-ins in this range")).toBeOnTheScreen();
+});
+
+test("a weekly average is shown with the plan at its mean date", async () => {
+  await openChart({ 0: 70, 7: 70.5, 14: 71 });
+  expect(screen.getByRole("slider")).toHaveAccessibilityValue({
+    text: "Average of last 3 · Today: 70.5 kg, Reading: 70.0 kg, Plan then: 70.5 kg",
+  });
+});
+
 test("the legend names the monthly means of a long history", async () => {
   await openChart({ 0: 70, 1000: 80 });
   await selectSegment("All");

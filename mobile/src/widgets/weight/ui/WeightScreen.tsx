@@ -30,13 +30,12 @@ export function WeightScreen(): ReactNode {
   return (
     <Screen isTab header={<TabHeader title={t("common.tabs.weight")} trailing={hasReadings && headerActions} />}>
       {hasReadings ? (
-        <WeightChart progress={progress} />
+        <WeightChart progress={progress} notice={<PlanNotice progress={progress} />} />
       ) : (
         <EmptyState icon="analytics-outline" title={t("weight.empty.title")} message={t("weight.empty.message")}>
           <Button label={t("weight.weighIn")} onPress={openPad} />
         </EmptyState>
       )}
-      <PlanNotice progress={progress} />
       <RowGroup>
         <ListRow
           icon="flag-outline"
