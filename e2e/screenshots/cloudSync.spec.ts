@@ -56,6 +56,8 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await getButton(page, /^Cloud sync/).click();
     await page.context().setOffline(false);
     await captureState(page, "Up to date", "on");
+    await getButton(page, "Download everything again").scrollIntoViewIfNeeded();
+    await captureScreen(page, "sync-on-end");
   });
 
   await test.step("restore", async () => {
@@ -77,6 +79,20 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await secondPage.unrouteAll({ behavior: "ignoreErrors" });
     await secondPage.reload();
     await captureState(secondPage, "Your log is back, and cloud sync is on.", "restore-done");
+  });
+
+  await test.step("a record from a newer version", async () => {
+    await secondPage.route(COMMIT_URL, route =>
+      route.continue({ postData: route.request().postData().replaceAll("profile", "workouts") }),
+    );
+    await getButton(secondPage, "Settings").click();
+    await getButton(secondPage, /^Units/).click();
+    const commitResponse = secondPage.waitForResponse(COMMIT_URL);
+    await secondPage.getByRole("radio", { name: "Pounds", exact: true }).click();
+    await commitResponse;
+    await getButton(page, "Sync now").click();
+    await getText(page, "Up to date").scrollIntoViewIfNeeded();
+    await captureState(page, /Update the app/, "skipped");
   });
 
   await test.step("switching off", async () => {

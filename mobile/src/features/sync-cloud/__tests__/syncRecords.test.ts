@@ -86,7 +86,7 @@ describe("first sync", () => {
   });
 
   test("reports download progress for each page", async () => {
-    const { server } = await startSyncedPhones({ weights: createWeightHistory(496) });
+    const { server } = await startSyncedPhones({ weights: createWeightHistory(497) });
     const phone = startPhone(server);
     const progress = recordProgress(phone, "downloading");
     await phone.setMode("on");

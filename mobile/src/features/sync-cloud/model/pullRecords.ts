@@ -87,7 +87,8 @@ export async function pullRecords(run: SyncRun): Promise<void> {
     if (page.length < BATCH_SIZE) return;
 
     doneCount += page.length;
-    totalCount ??= doneCount + (await cloud.countRecords(cursor));
+    // The head record is not one of the user's items.
+    totalCount ??= doneCount + (await cloud.countRecords(cursor)) - 1;
     run.reportProgress({ phase: "downloading", doneCount, totalCount: Math.max(totalCount, doneCount) });
   }
 }

@@ -76,8 +76,9 @@ export function useCloudRestore(): CloudRestore {
   const isRestored = isRestoring && status === "succeeded";
   useEffect(() => {
     if (!isRestored) return;
+    const isComplete = isOnboarded && getSyncState(stores).replica?.skippedInVersion === null;
     endRestore(stores, isOnboarded);
-    if (isOnboarded) showToast({ message: t("sync.toast.restored") });
+    showToast({ message: t(isComplete ? "sync.toast.restored" : "sync.toast.partlyRestored"), isError: !isComplete });
   }, [isRestored, isOnboarded, stores]);
 
   return {

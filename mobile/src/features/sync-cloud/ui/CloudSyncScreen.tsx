@@ -61,27 +61,20 @@ export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: 
         <ListRow icon="eye-off-outline" title={t("sync.scope.photosTitle")} detail={t("sync.scope.photosDetail")} />
       </RowGroup>
 
-      {hasCloudCopy && (
-        <>
-          <SectionLabel label={t("sync.copySection")} />
-          <RowGroup>
-            {isOn ? (
-              <ListRow
-                icon="cloud-download-outline"
-                title={t("sync.downloadAgain")}
-                detail={t("sync.downloadAgainDetail")}
-                onPress={controls.downloadEverything}
-              />
-            ) : (
-              <ListRow
-                icon="trash-outline"
-                title={t("sync.deleteCopy.action")}
-                isDestructive
-                onPress={controls.deleteCloudCopy}
-              />
-            )}
-          </RowGroup>
-        </>
+      {isOn && lastSyncLabel !== null && (
+        <Notice
+          icon="cloud-download-outline"
+          message={t("sync.downloadAgainHint")}
+          action={{ label: t("sync.downloadAgain"), onPress: controls.downloadEverything }}
+        />
+      )}
+      {!isOn && hasCloudCopy && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t("sync.deleteCopy.action")}
+          onPress={controls.deleteCloudCopy}
+        />
       )}
 
       {controls.isTurnOffSheetOpen && (

@@ -19,11 +19,11 @@ export const sync = {
   status: {
     off: {
       title: "Only on this phone",
-      message: "Turn on sync to keep a private copy, and to get your log back on a new phone.",
+      message: "Turn on sync to keep a private copy that you can restore on a new phone.",
     },
     paused: {
       title: "Sync is off",
-      message: "Your cloud copy is kept. Changes you make now are sent if you turn sync back on.",
+      message: "Your cloud copy is kept, and catches up if you turn sync back on.",
     },
     deletedRemotely: {
       title: "Cloud copy deleted",
@@ -59,9 +59,8 @@ export const sync = {
   },
   mergeHint:
     "If you already have a cloud copy, it’s merged with this phone’s log. Where both have a profile, or a weigh-in for the same day, the cloud’s is kept.",
-  copySection: "Cloud copy",
   downloadAgain: "Download everything again",
-  downloadAgainDetail: "If something is missing on this phone",
+  downloadAgainHint: "Is something missing on this phone?",
   turnOff: {
     title: "Turn off sync?",
     message:
@@ -77,6 +76,7 @@ export const sync = {
   },
   toast: {
     restored: "Your log is back, and cloud sync is on.",
+    partlyRestored: "Only part of your log could be restored. Your cloud copy is unchanged. Check for an app update.",
     deleted: "Cloud copy deleted.",
     deletedRemotely: "Sync is off: the cloud copy was deleted from another phone.",
     failed: "Cloud sync didn’t finish. Your changes are safe on this phone.",
@@ -84,7 +84,7 @@ export const sync = {
   restore: {
     checking: "Checking your account…",
     running: { title: "Welcome back", message: "Restoring your log from your cloud copy." },
-    photosHint: "Progress photos aren’t part of the cloud copy.",
+    photosHint: "Progress photos aren’t included.",
     checkFailed: {
       title: "Can’t check for your log",
       message: "If you’ve used cloud sync before, get online and try again to restore your log.",
@@ -96,6 +96,6 @@ export const sync = {
     continueAsNew: "Set up as new",
     continueAsNewHint: "Any cloud copy stays as it is. Turn on cloud sync in Settings to bring it in later.",
     continuePartial: "Continue for now",
-    continuePartialHint: "Some weigh-ins and meals will be missing until the restore finishes in the background.",
+    continuePartialHint: "Some weigh-ins and meals will be missing until you’re back online and the restore finishes.",
   },
 } as const;
