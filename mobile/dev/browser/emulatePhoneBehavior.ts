@@ -3,10 +3,14 @@ import { TextInput } from "react-native";
 // @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-// A browser scrolls to a field that takes the focus while its sheet is still sliding in, which displaces the sheet.
-HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
-};
+// A browser scrolls a clipped container to a focused field while its sheet is sliding in, which displaces the sheet.
+window.addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
+  },
+  { capture: true },
+);
 
 // react-native-web ignores the thumbColor of a switch that is on.
 document.head.insertAdjacentHTML(

@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
 
 import { t } from "../i18n";
 import { useServices } from "../services";
@@ -55,6 +56,11 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   useEffect(() => modalRef.current?.present(), []);
   useHardwareBack(requestClose);
+
+  // A toast at the top would cover the header, with its action over the close button.
+  useEffect(() => {
+    if (isFullHeight) Toast.hide();
+  }, [isFullHeight]);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard(dialogs))) onClose();
