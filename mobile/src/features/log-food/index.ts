@@ -1,7 +1,16 @@
-export { describeItem, formatItemAmount, formatKcal, formatRemainingKcal, joinDetails } from "./model/formatFood";
+export {
+  describeItem,
+  formatItemAmount,
+  formatKcal,
+  formatMealTarget,
+  formatRemainingKcal,
+  joinDetails,
+  listItemWarnings,
+} from "./model/formatFood";
 export { useDayProgress } from "./model/useDayProgress";
 export { useFoodAccess } from "./model/useFoodAccess";
 export { useFoodLog } from "./model/useFoodLog";
+export { useSheetSubmit } from "./model/useSheetSubmit";
 export { ScanBarcodeScreen } from "./packaged/ui/ScanBarcodeScreen";
 export { AddButton } from "./ui/AddButton";
 export { FoodEditorSheet } from "./ui/FoodEditorSheet";
@@ -15,5 +24,6 @@ export { ReadOnlyNotice } from "./ui/log/ReadOnlyNotice";
 export { RelogChips } from "./ui/log/RelogChips";
 export { MacroLine } from "./ui/MacroLine";
 export { AddFoodSheet } from "./ui/search/AddFoodSheet";
+export { SwapFoodSheet } from "./ui/search/SwapFoodSheet";
 export { SlotChips } from "./ui/SlotChips";
 export { WarningBadge } from "./ui/WarningBadge";

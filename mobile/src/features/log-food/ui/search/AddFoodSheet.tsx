@@ -15,6 +15,7 @@ interface AddFoodSheetProps {
   title: string;
   /** Ranks the user's foods. */
   slot: MealSlot;
+  initialQuery?: string;
   /** The items of the meal so far, for the running total. */
   mealItems: readonly FoodItem[];
   /** Follows the running total. */
@@ -34,6 +35,7 @@ interface AddFoodSheetProps {
 export function AddFoodSheet({
   title,
   slot,
+  initialQuery,
   mealItems,
   totalSuffix,
   onAdd,
@@ -92,7 +94,14 @@ export function AddFoodSheet({
       subtitle={joinDetails([...(mealItems.length > 0 ? mealTotal : []), totalSuffix])}
       onClose={onClose}
     >
-      <FoodSearch slot={slot} onSelect={addItem} listHeader={children} shortcuts={shortcuts} footer={footer} />
+      <FoodSearch
+        slot={slot}
+        initialQuery={initialQuery}
+        onSelect={addItem}
+        listHeader={children}
+        shortcuts={shortcuts}
+        footer={footer}
+      />
       {openForm === "quickAdd" && <QuickAddSheet onAdd={addItem} onClose={() => setOpenForm(null)} />}
       {openForm === "manualEntry" && <ManualFoodSheet onAdd={addItem} onClose={() => setOpenForm(null)} />}
     </Sheet>

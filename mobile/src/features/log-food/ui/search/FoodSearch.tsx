@@ -28,6 +28,7 @@ const RECENT_FOOD_ROW_COUNT = 10;
 interface FoodSearchProps {
   /** Ranks the user's foods. */
   slot: MealSlot;
+  initialQuery?: string;
   /** The item to replace, when swapping. */
   swappedItem?: FoodItem;
   /** Returns whether the item was stored. The query is then cleared. */
@@ -41,10 +42,18 @@ interface FoodSearchProps {
 }
 
 /** The content of the sheet that adds and swaps foods. */
-export function FoodSearch({ slot, swappedItem, onSelect, listHeader, shortcuts, footer }: FoodSearchProps): ReactNode {
+export function FoodSearch({
+  slot,
+  initialQuery = "",
+  swappedItem,
+  onSelect,
+  listHeader,
+  shortcuts,
+  footer,
+}: FoodSearchProps): ReactNode {
   const { storePackagedFood } = useOwnFoods();
   const listRef = useRef<BottomSheetScrollViewMethods>(null);
-  const [query, setQuery] = useState("");
+  const [query, setQuery] = useState(initialQuery);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [servingItem, setServingItem] = useState<FoodItem | null>(null);
   const [isManualOpen, setIsManualOpen] = useState(false);

@@ -1,0 +1,51 @@
+import { expect, getButton, getText, openTab, test } from "../support/fixtures";
+import { importPlatePhoto, signUpSubscriber, typeDescription } from "../support/mealScan";
+
+test.beforeEach(async ({ page }) => {
+  await signUpSubscriber(page);
+  await getButton(page, "Scan meal").click();
+});
+
+test("a typed description goes through a swap to the day's totals", async ({ page }) => {
+  await typeDescription(page, "150 g white rice and 140 g chicken breast");
+  await getButton(page, "Estimate meal").click();
+  await expect(page.getByLabel("Meal total: 426 kcal")).toBeVisible();
+
+  await getButton(page, "Swap White rice").click();
+  await getButton(page, /^Swap to Brown rice, Long-grain, cooked/).click();
+  await expect(getText(page, "987 kcal left after this meal")).toBeVisible();
+  await page.getByRole("radio", { name: "Dinner" }).click();
+  await getButton(page, "Save to dinner").click();
+  await openTab(page, "Food");
+
+  await expect(getButton(page, "Brown rice, Long-grain, cooked, 150 g, 185 kcal")).toBeVisible();
+  await expect(getText(page, "Dinner · 416 kcal")).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "Calories: 416 of 1,403 kcal" })).toBeVisible();
+});
+
+test("a photo is logged with the shutter and Save, and uses one scan", async ({ page }) => {
+  await getButton(page, "Take photo").click();
+  await getButton(page, /^Save to /).click();
+  await expect(getText(page, /^3 foods added to /)).toBeVisible();
+
+  await getButton(page, "Scan meal").click();
+
+  await expect(getText(page, "19 scans left today")).toBeVisible();
+});
+
+test("a library photo is downscaled before it is sent", async ({ page }) => {
+  await importPlatePhoto(page);
+  const request = page.waitForRequest("**/analyzeMeal");
+
+  await getButton(page, "Estimate meal").click();
+
+  const imageSize = await page.evaluate(
+    async base64 => {
+      const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
+      await image.decode();
+      return [image.width, image.height];
+    },
+    (await request).postDataJSON().data.imageBase64,
+  );
+  expect(imageSize).toEqual([1024, 768]);
+});

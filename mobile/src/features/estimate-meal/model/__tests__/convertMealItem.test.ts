@@ -1,0 +1,46 @@
+import { createFoodCatalog } from "@steadyplate/food-catalog";
+import fc from "fast-check";
+
+import { getShownNutrients } from "@/entities/food";
+
+import { convertMealItem } from "../convertMealItem";
+
+const catalog = createFoodCatalog();
+const MEAL_ITEM = {
+  name: "Steamed rice",
+  grams: 150,
+  kcal: 195,
+  p: 4,
+  c: 42,
+  f: 0,
+  assumptions: "",
+  roughGuess: false,
+};
+
+test("a catalog match keeps the server's name and gains household portions", () => {
+  const item = convertMealItem(catalog, { ...MEAL_ITEM, catalogFoodId: "20045" }, "scan");
+
+  expect(item).toMatchObject({ name: "Steamed rice", foodKey: "usda:20045" });
+  expect(item.portions).toContainEqual({ label: "cup", grams: 158 });
+});
+
+test("an id that the phone's catalog lacks is treated as no match", () => {
+  const item = convertMealItem(catalog, { ...MEAL_ITEM, catalogFoodId: "00000" }, "scan");
+
+  expect(item).toMatchObject({ foodKey: "name:steamed rice", portions: [] });
+});
+
+test("an item shows the server's totals for any amount", () => {
+  const totalsArbitrary = fc.record({ kcal: fc.nat(9000), p: fc.nat(500), c: fc.nat(500), f: fc.nat(500) });
+  const property = fc.property(totalsArbitrary, fc.double({ min: 0.1, max: 5000, noNaN: true }), (totals, grams) => {
+    const item = convertMealItem(catalog, { ...MEAL_ITEM, ...totals, grams }, "text");
+
+    expect(getShownNutrients(item)).toEqual({
+      kcal: totals.kcal,
+      proteinG: totals.p,
+      carbsG: totals.c,
+      fatG: totals.f,
+    });
+  });
+  fc.assert(property, { seed: 1 });
+});

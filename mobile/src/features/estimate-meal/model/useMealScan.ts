@@ -1,0 +1,89 @@
+import { useState } from "react";
+
+import { t } from "@/shared/i18n";
+import { useIsOnline, useServices } from "@/shared/services";
+import type { MealCameraHandle } from "@/shared/services/mealCamera";
+
+import type { AnalysisFailure } from "./analysisFailure";
+import type { InputMode, MealInput, MealPhoto } from "./mealInput";
+import { useRemainingScanCount } from "./scanQuotaStore";
+import { type MealAnalysis, useMealAnalysis } from "./useMealAnalysis";
+import { useMealPhoto } from "./useMealPhoto";
+
+export interface MealScan extends MealAnalysis {
+  mode: InputMode;
+  photo: MealPhoto | null;
+  isPreparingPhoto: boolean;
+  note: string;
+  description: string;
+  /** What the current mode would send, or null while that is empty. */
+  input: MealInput | null;
+  /** True when either mode holds a photo or text. */
+  hasUnsavedInput: boolean;
+  remainingScanCount: number;
+  /** Why the last request failed, or why the next one would. */
+  failure: AnalysisFailure | null;
+  selectMode: (mode: InputMode) => void;
+  setNote: (note: string) => void;
+  setDescription: (description: string) => void;
+  /** Sends the photo at once. */
+  capturePhoto: (camera: MealCameraHandle) => void;
+  /** Shows the photo first, because the picker has no preview and a wrong photo must not be sent. */
+  importPhoto: () => void;
+  retakePhoto: () => void;
+}
+
+/** Holds a meal from the first photo or word until its estimate arrives. */
+export function useMealScan(): MealScan {
+  const { images } = useServices();
+  const isOnline = useIsOnline();
+  const remainingScanCount = useRemainingScanCount();
+  const { analysis, analyzeMeal, skipAnalysis, resetAnalysis } = useMealAnalysis();
+  const { photo, isPreparing, preparePhoto, cancelPreparation, discardPhoto } = useMealPhoto();
+  const [mode, setMode] = useState<InputMode>("photo");
+  const [note, setNote] = useState("");
+  const [description, setDescription] = useState("");
+
+  function getInput(): MealInput | null {
+    if (mode === "photo") return photo && { mode, photo, note: note.trim() };
+    return description.trim() === "" ? null : { mode, description: description.trim() };
+  }
+
+  function getFailure(): AnalysisFailure | null {
+    if (remainingScanCount === 0) return "scanLimitReached";
+    if (analysis.status === "failed") return analysis.failure;
+    return isOnline ? null : "needsConnection";
+  }
+
+  return {
+    analysis,
+    analyzeMeal,
+    skipAnalysis,
+    resetAnalysis,
+    mode,
+    photo,
+    isPreparingPhoto: isPreparing,
+    note,
+    description,
+    input: getInput(),
+    hasUnsavedInput: photo !== null || (note + description).trim() !== "",
+    remainingScanCount,
+    failure: getFailure(),
+    setNote,
+    setDescription,
+    selectMode: nextMode => {
+      cancelPreparation();
+      resetAnalysis();
+      setMode(nextMode);
+    },
+    capturePhoto: async camera => {
+      const capturedPhoto = await preparePhoto(camera.capturePhoto, t("camera.captureFailed"));
+      if (capturedPhoto) analyzeMeal({ mode: "photo", photo: capturedPhoto, note: note.trim() });
+    },
+    importPhoto: () => preparePhoto(images.pickImage, t("camera.importFailed")),
+    retakePhoto: () => {
+      resetAnalysis();
+      discardPhoto();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { t } from "@/shared/i18n";
+import { Button, Card, Screen, ScreenHeader, spacing, Text, useColors, useHardwareBack } from "@/shared/ui";
+
+import type { MealInput } from "../model/mealInput";
+import { MealImage } from "./MealImage";
+
+const SLOW_REPLY_THRESHOLD_MS = 10_000;
+
+export function AnalyzingStep({ input, onCancel }: { input: MealInput; onCancel: () => void }): ReactNode {
+  const colors = useColors();
+  const [isSlow, setIsSlow] = useState(false);
+  const statusText = isSlow ? t("meal.analysis.slow") : t("meal.analysis.working");
+  useHardwareBack(onCancel);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsSlow(true), SLOW_REPLY_THRESHOLD_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  const footer = (
+    <>
+      <Card accessible role="progressbar" aria-label={statusText} aria-live="polite" style={styles.banner}>
+        <ActivityIndicator aria-hidden color={colors.accentText} />
+        <Text variant="detail" weight="medium" style={styles.status}>
+          {statusText}
+        </Text>
+      </Card>
+      <Button variant="link" label={t("common.cancel")} onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader isModal title={t("meal.analysis.title")} />} footer={footer}>
+      {input.mode === "photo" ? (
+        <MealImage uri={input.photo.uri} style={styles.photo} />
+      ) : (
+        <View style={styles.description}>
+          <Text variant="subtitle" weight="medium" align="center">
+            {t("meal.quotation", { text: input.description })}
+          </Text>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flexGrow: 1, minHeight: 140 },
+  description: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.lg },
+  banner: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  status: { flexShrink: 1 },
+});

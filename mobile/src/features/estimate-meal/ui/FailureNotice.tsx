@@ -1,0 +1,37 @@
+import { MAX_SCANS_PER_DAY } from "@steadyplate/contracts/mealAnalysis";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { useRunWhenUnlocked } from "@/entities/subscription";
+import { t } from "@/shared/i18n";
+import { type IconName, Notice } from "@/shared/ui";
+
+import type { AnalysisFailure } from "../model/analysisFailure";
+
+const FAILURE_ICONS: Partial<Record<AnalysisFailure, IconName>> = {
+  needsConnection: "cloud-offline-outline",
+  scanLimitReached: "moon-outline",
+  subscriptionRequired: "lock-closed-outline",
+  estimatorTimeout: "time-outline",
+};
+
+interface FailureNoticeProps {
+  failure: AnalysisFailure;
+  onDescribe: () => void;
+  onSearchFoods: () => void;
+}
+
+/** Explains a failure, with another way to log the meal. */
+export function FailureNotice({ failure, onDescribe, onSearchFoods }: FailureNoticeProps): ReactNode {
+  const runWhenUnlocked = useRunWhenUnlocked();
+  const message = t(`meal.failures.${failure}`, { limit: MAX_SCANS_PER_DAY });
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  function getAction(): { label: string; onPress: () => void } {
+    if (failure === "photoNotSupported") return { label: t("meal.describeInstead"), onPress: onDescribe };
+    if (failure !== "subscriptionRequired") return { label: t("food.actions.search"), onPress: onSearchFoods };
+    return { label: t("food.locked.seePlans"), onPress: () => runWhenUnlocked("mealScan", () => undefined) };
+  }
+
+  return <Notice isError icon={FAILURE_ICONS[failure]} message={message} action={getAction()} />;
+}

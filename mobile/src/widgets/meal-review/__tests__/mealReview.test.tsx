@@ -1,0 +1,259 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+import { readStoredEntries, typeFoodQuery } from "../../../../test/foodActions";
+import {
+  createAnalysisResponse,
+  queryReviewHeading,
+  startMealScan,
+  submitDescription,
+} from "../../../../test/mealScanActions";
+import { advanceTimers, pressControl, typeText } from "../../../../test/renderApp";
+
+async function openReview(options = {}) {
+  const context = await startMealScan(options);
+  await pressControl("Take photo");
+  return context;
+}
+
+function getMealTotal(kcal: number) {
+  return screen.getByLabelText(`Meal total: ${kcal} kcal`);
+}
+
+function getItemCard(name: string) {
+  return screen.getByRole("button", { name: new RegExp(`^${name}, `) });
+}
+
+async function swapRice() {
+  await pressControl("Swap White rice");
+  await pressControl(/^Swap to Brown rice, Long-grain, cooked/);
+}
+
+async function addFirstResult(name: string) {
+  fireEvent.press(screen.getAllByRole("button", { name: new RegExp(`^Add ${name}`) })[0]);
+  await advanceTimers();
+}
+
+describe("the estimate", () => {
+  test("a card shows the amount, calories, macros, assumptions and badge", async () => {
+    await openReview();
+
+    const card = within(getItemCard("Broccoli"));
+
+    for (const text of ["85 g", "87", "P 2", "C 6", "F 8", "With some oil", "Rough guess"]) {
+      expect(card.getByText(text)).toBeVisible();
+    }
+  });
+
+  test.each([
+    [2000, "1,487 kcal left after this meal"],
+    [513, "0 kcal left after this meal"],
+    [413, "100 over target after this meal"],
+  ])("with a target of %i kcal it says: %s", async (kcal, expectedText) => {
+    await openReview({ targets: { kcal } });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});
+
+describe("corrections", () => {
+  test("a swap takes two taps and recalculates the total", async () => {
+    await openReview();
+
+    await swapRice();
+
+    expect(getItemCard("Brown rice")).toHaveAccessibleName(/150 g, 185 kcal$/);
+    expect(getMealTotal(503)).toBeVisible();
+  });
+
+  test("undoing a swap restores the estimate and its assumptions", async () => {
+    await openReview();
+    await swapRice();
+
+    await pressControl("Undo");
+
+    expect(within(getItemCard("White rice")).getByText("Boiled")).toBeVisible();
+  });
+
+  test("the editor shows the meal's and the day's totals as the amount is typed", async () => {
+    await openReview();
+    await pressControl(/^White rice, /);
+
+    await typeText("Amount", "300");
+
+    expect(screen.getByText("Meal total: 708 kcal · Day: 1,292 kcal left")).toBeVisible();
+  });
+
+  test("an overwritten number is saved as the user's", async () => {
+    const { services } = await openReview();
+
+    await pressControl(/^White rice, /);
+    await typeText("Calories", "300");
+    await pressControl("Save");
+    await pressControl("Save to lunch");
+
+    expect(readStoredEntries(services)[0]).toMatchObject({ grams: 150, per100g: { kcal: 200 }, userEdited: true });
+  });
+
+  test("a swipe removes a food from the total", async () => {
+    await openReview();
+
+    fireEvent(getItemCard("Chicken breast"), "swipeableOpen");
+
+    expect(getMealTotal(282)).toBeVisible();
+  });
+
+  test("undo restores a deleted food at its index", async () => {
+    const { services } = await openReview();
+    await pressControl(/^Chicken breast, /);
+    await pressControl("Delete");
+
+    await pressControl("Undo");
+    await pressControl("Save to lunch");
+
+    expect(readStoredEntries(services).map(entry => entry.name)).toEqual(["White rice", "Chicken breast", "Broccoli"]);
+  });
+
+  test("a meal without foods cannot be saved", async () => {
+    await openReview();
+
+    for (const name of ["White rice", "Chicken breast", "Broccoli"]) fireEvent(getItemCard(name), "swipeableOpen");
+
+    expect(screen.getByRole("button", { name: "Save to lunch" })).toBeDisabled();
+  });
+
+  test("a missed food joins the meal, and is not logged before Save", async () => {
+    const { services } = await openReview();
+
+    await pressControl("Add a food");
+    await typeFoodQuery("100g banana");
+    await addFirstResult("Banana");
+    await pressControl("Done");
+
+    expect(getMealTotal(602)).toBeVisible();
+    expect(readStoredEntries(services)).toEqual([]);
+  });
+});
+
+describe("an unmatched phrase", () => {
+  beforeEach(async () => {
+    await openReview({ handleRequest: () => createAnalysisResponse({ unmatchedPhrases: ["100g bananna"] }) });
+    await pressControl("Find “100g bananna”");
+  });
+
+  test("opens search with its words", () => {
+    expect(screen.getByLabelText("Food to search for")).toHaveDisplayValue("100g bananna");
+  });
+
+  test("disappears once a food is added for it", async () => {
+    await addFirstResult("Banana");
+    await pressControl("Done");
+
+    expect(screen.queryByText("100g bananna")).toBeNull();
+  });
+
+  test("returns when that addition is undone", async () => {
+    await addFirstResult("Banana");
+    await pressControl("Undo");
+    await pressControl("Close");
+
+    expect(screen.getByText("100g bananna")).toBeVisible();
+    expect(getMealTotal(513)).toBeVisible();
+  });
+});
+
+describe("saving", () => {
+  test("a photo's entries keep the note, assumptions and badge", async () => {
+    const { services } = await startMealScan();
+    await typeText("Note (optional)", "stir-fried");
+    await pressControl("Take photo");
+
+    await pressControl("Save to lunch");
+
+    expect(readStoredEntries(services)[2]).toMatchObject({
+      origin: "scan",
+      note: "stir-fried",
+      assumptions: "With some oil",
+      roughGuess: true,
+    });
+  });
+
+  test("a description's entries go to the chosen slot", async () => {
+    const { services } = await startMealScan();
+    await submitDescription();
+
+    await pressControl("Dinner", "radio");
+    await pressControl("Save to dinner");
+
+    expect(readStoredEntries(services)[0]).toMatchObject({ origin: "text", slot: "dinner" });
+  });
+
+  test("a scan opened from a past day's slot goes to that day and slot", async () => {
+    const { services } = await startMealScan({ url: "/food" });
+    await pressControl(/^Wednesday /);
+    await pressControl("Add to breakfast");
+    fireEvent.press(screen.getAllByRole("button", { name: "Scan meal" }).at(-1));
+    await pressControl("Take photo");
+
+    await pressControl("Save to breakfast · Yesterday");
+
+    expect(readStoredEntries(services, "2027-01-06").map(entry => entry.slot)).toEqual(Array(3).fill("breakfast"));
+    expect(readStoredEntries(services)).toEqual([]);
+  });
+
+  test("invalid route parameters mean the current meal", async () => {
+    const { services } = await openReview({ url: "/scan-meal?date=2027-13-45&slot=brunch" });
+
+    await pressControl("Save to lunch");
+
+    expect(readStoredEntries(services)).toHaveLength(3);
+  });
+
+  test("a double tap logs the meal once", async () => {
+    const { services } = await openReview();
+    const saveButton = screen.getByRole("button", { name: "Save to lunch" });
+
+    await act(async () => [1, 2].forEach(() => fireEvent.press(saveButton)));
+
+    expect(readStoredEntries(services)).toHaveLength(3);
+  });
+
+  test("a subscription that expires during Review does not lose the meal", async () => {
+    const { services } = await openReview();
+
+    services.clock.setTime("2099-06-01T12:00");
+    await advanceTimers(60_000);
+
+    expect(getMealTotal(513)).toBeVisible();
+  });
+});
+
+describe("leaving", () => {
+  test.each(["Back", "Discard meal"])("%s asks first, and declining keeps the corrections", async buttonName => {
+    const { services } = await openReview();
+    await swapRice();
+    services.dialogs.answer = false;
+
+    await pressControl(buttonName);
+
+    expect(services.dialogs.confirmations).toHaveLength(1);
+    expect(getMealTotal(503)).toBeVisible();
+  });
+
+  test("Back returns to the description", async () => {
+    await startMealScan();
+    await submitDescription("two eggs");
+
+    await pressControl("Back");
+
+    expect(screen.getByLabelText("What did you eat?")).toHaveDisplayValue("two eggs");
+  });
+
+  test("Save closes the screen without asking", async () => {
+    const { services } = await openReview();
+
+    await pressControl("Save to lunch");
+
+    expect(services.dialogs.confirmations).toEqual([]);
+    expect(queryReviewHeading()).toBeNull();
+  });
+});

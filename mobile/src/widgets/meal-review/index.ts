@@ -1,0 +1,1 @@
+export { ScanMealScreen } from "./ui/ScanMealScreen";

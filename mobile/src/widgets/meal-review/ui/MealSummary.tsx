@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Nutrients } from "@/entities/food";
+import { MealImage, type MealInput } from "@/features/estimate-meal";
+import { formatKcal, formatRemainingKcal, MacroLine } from "@/features/log-food";
+import { t } from "@/shared/i18n";
+import { formatNumber } from "@/shared/lib/numbers";
+import { Card, Figure, Icon, spacing, Text } from "@/shared/ui";
+
+const TILE_SIZE = 104;
+
+interface MealSummaryProps {
+  input: MealInput | null;
+  totals: Nutrients;
+  /** Of the day's target, once the meal is saved. Negative when over target. */
+  remainingKcal: number;
+}
+
+export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps): ReactNode {
+  const isOverTarget = remainingKcal < 0;
+  return (
+    <View style={styles.summary}>
+      {input?.mode === "photo" && <MealImage uri={input.photo.uri} style={styles.tile} />}
+      {input?.mode === "description" && (
+        <Card style={styles.tile}>
+          <Text variant="caption" color="secondaryText" align="center" numberOfLines={5} maxFontSizeMultiplier={1.3}>
+            {t("meal.quotation", { text: input.description })}
+          </Text>
+        </Card>
+      )}
+      <View style={styles.totals}>
+        <View accessible aria-live="polite" aria-label={t("meal.review.total", { kcal: formatKcal(totals.kcal) })}>
+          <Figure value={formatNumber(totals.kcal)} unit={t("food.units.kcal")} unitColor="text" />
+        </View>
+        <MacroLine nutrients={totals} />
+        <View style={styles.remaining}>
+          {isOverTarget && <Icon name="arrow-up-circle" size={16} color="error" />}
+          <Text variant="detail" color={isOverTarget ? "error" : "secondaryText"} style={styles.totals}>
+            {t("meal.review.afterMeal", { remaining: formatRemainingKcal(remainingKcal) })}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.lg, marginBottom: spacing.xs },
+  tile: { width: TILE_SIZE, minHeight: TILE_SIZE, justifyContent: "center", padding: spacing.sm },
+  totals: { flexShrink: 1 },
+  remaining: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.xs },
+});
