@@ -5,7 +5,7 @@ test("partners with a pair and a group", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await openTab(page, "Partners");
   await expect(getText(page, "68.4 kg")).toBeVisible();
-  await expect(getText(page, "3 of 5 checked in today")).toBeVisible();
+  await expect(getText(page, "2 of 4 checked in today")).toBeVisible();
   await captureScreen(page, "partners-tab");
 
   await getButton(page, "How the score works").click();
@@ -66,4 +66,13 @@ test("partners from the first invitation", async ({ page, secondPage }) => {
   await getButton(page, "Back").click();
   await getButton(page, /^You and a friend/).click();
   await captureScreen(page, "partners-code-expired");
+});
+
+test("partners before the first reply", async ({ page }) => {
+  await page.route(/google\.firestore/, route => route.abort());
+  await signInTestAccount(page, "Free user");
+  await openTab(page, "Partners");
+  await captureScreen(page, "partners-loading");
+  await page.context().setOffline(true);
+  await captureScreen(page, "partners-never-loaded");
 });

@@ -33,7 +33,7 @@ test("acceptance 9: with sharing on, the partner also sees the weight", async ()
   await enterWeight();
   await openTab("Partners");
   await pressControl(/^You and Maya/);
-  fireEvent(screen.getByRole("switch", { name: "Share with Maya" }), "valueChange", true);
+  fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", true);
   await advanceTimers();
 
   await openPartnerView(documents);

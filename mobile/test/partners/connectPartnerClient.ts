@@ -44,7 +44,8 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
   let stores;
 
   const getState = createStore => stores.getStore(createStore).getState();
-  const findMember = (groupId, memberId) => findGroup(stores, groupId) && findMembership(findGroup(stores, groupId), memberId);
+  const findMember = (groupId, memberId) =>
+    findGroup(stores, groupId) && findMembership(findGroup(stores, groupId), memberId);
 
   const client = {
     services,
@@ -72,14 +73,19 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
       services.network.setOnline(isOnline);
     },
     saveWeight(weightKg) {
-      getState(createWeighInStore).saveItems([{ date: services.clock.getCurrentDate(), weightKg, source: "manual", createdAt: 0 }]);
+      getState(createWeighInStore).saveItems([
+        { date: services.clock.getCurrentDate(), weightKg, source: "manual", createdAt: 0 },
+      ]);
     },
     setWeightAccess(groupId, { userId: viewerId }, hasAccess) {
       const [joinedAt, viewerJoinedAt] = [userId, viewerId].map(memberId => findMember(groupId, memberId).joinedAt);
-      getState(createMembershipEditStore).saveItems([{ kind: "weightAccess", groupId, joinedAt, viewerId, viewerJoinedAt, hasAccess }]);
+      getState(createMembershipEditStore).saveItems([
+        { kind: "weightAccess", groupId, joinedAt, viewerId, viewerJoinedAt, hasAccess },
+      ]);
     },
     listSharedDays: groupId => getState(createSharedDayStore).value[groupId] ?? [],
-    readWeightDocument: (groupId, partner) => getDocFromServer(doc(firestore, "groups", groupId, "sharedWeights", partner.userId)),
+    readWeightDocument: (groupId, partner) =>
+      getDocFromServer(doc(firestore, "groups", groupId, "sharedWeights", partner.userId)),
     waitForMember: (groupId, member) => waitUntil(() => findMember(groupId, member.userId)),
     async waitForQueueLength(expectedLength) {
       await setTimeout();

@@ -49,9 +49,12 @@ function createCountingDatabase(database) {
 
 // docs/partners.md quotes these counts.
 test("a Thursday in a pair and a group of five costs the documented reads and writes", async () => {
-  const connectMember = (name, weights) => connectPartnerClient(name, { time: TIME, weights: { ...EARLIER_WEIGHTS, ...weights } });
+  const connectMember = (name, weights) =>
+    connectPartnerClient(name, { time: TIME, weights: { ...EARLIER_WEIGHTS, ...weights } });
   const [sam, ...dueMembers] = await Promise.all(["Sam", "Priya", "Tomás"].map(name => connectMember(name)));
-  const [maya, ...checkedInMembers] = await Promise.all(["Maya", "Jonas", "Aiko"].map(name => connectMember(name, { "2027-01-07": 70 })));
+  const [maya, ...checkedInMembers] = await Promise.all(
+    ["Maya", "Jonas", "Aiko"].map(name => connectMember(name, { "2027-01-07": 70 })),
+  );
   const { groupId: pairId } = await createGroupOf([sam, maya]);
   const { groupId: clubId } = await createGroupOf([sam, ...dueMembers, ...checkedInMembers]);
   sam.setWeightAccess(pairId, maya, true);
@@ -64,7 +67,8 @@ test("a Thursday in a pair and a group of five costs the documented reads and wr
 
   expect({
     backgroundRuns: await measureUsage(async () => {
-      for (let runIndex = 0; runIndex < BACKGROUND_RUN_COUNT; runIndex++) await sam.services.backgroundTasks.runRegisteredTasks();
+      for (let runIndex = 0; runIndex < BACKGROUND_RUN_COUNT; runIndex++)
+        await sam.services.backgroundTasks.runRegisteredTasks();
     }),
     firstLaunch: await measureUsage(sam.launchApp),
     weighIn: await measureUsage(() => {

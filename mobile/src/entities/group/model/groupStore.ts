@@ -71,6 +71,7 @@ export function saveGroups(stores: AccountStores, records: GroupRecord[]): void 
 }
 
 export function saveMemberships(stores: AccountStores, groupId: string, memberships: Membership[]): void {
+  if (findGroup(stores, groupId) === undefined) return;
   const groups = listGroups(stores).map(group => (group.id === groupId ? { ...group, memberships } : group));
   stores.getStore(createGroupStore).getState().setValue(groups);
 }

@@ -7,6 +7,8 @@ export const MAX_PACE_POINTS = 100;
 export const POINTS_PER_CHECK_IN = 5;
 export const MAX_CHECK_IN_POINTS = 7 * POINTS_PER_CHECK_IN;
 
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export interface MemberWeek {
   /** The member's own current date, which also decides their ISO week. */
   localDate: CalendarDate;
@@ -19,7 +21,10 @@ export interface MemberWeek {
 
 /** Returns the date of the instant `timeMs` in the IANA zone `timeZone`. */
 export function getDateInTimeZone(timeMs: number, timeZone: string): CalendarDate {
-  const dateFormat = new Intl.DateTimeFormat("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" });
+  const dateFormat =
+    dateFormatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" });
+  dateFormatsByTimeZone.set(timeZone, dateFormat);
   const [month, day, year] = dateFormat.format(timeMs).split("/");
   return `${year}-${month}-${day}`;
 }

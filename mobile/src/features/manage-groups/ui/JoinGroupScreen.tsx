@@ -47,10 +47,11 @@ export function JoinGroupScreen(): ReactNode {
         {({ state, handleChange }) => (
           <TextField
             label={t("partners.form.code")}
-            placeholder="······"
+            placeholder={t("partners.form.codePlaceholder")}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
+            maxFontSizeMultiplier={1.4}
             enterKeyHint="next"
             submitBehavior="submit"
             value={state.value}
@@ -70,5 +71,5 @@ export function JoinGroupScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 64, fontSize: 30, fontWeight: "700", letterSpacing: 8, textAlign: "center" },
+  code: { minHeight: 64, fontSize: 30, fontWeight: "600", letterSpacing: 8, textAlign: "center" },
 });

@@ -1,4 +1,4 @@
-import { createMembershipEditStore, listGroups, selectMembershipEdits } from "@/entities/group";
+import { createGroupStore, createMembershipEditStore, selectMembershipEdits } from "@/entities/group";
 import type { AccountStores } from "@/shared/account";
 import { type CalendarDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
 import type { Clock } from "@/shared/services/system";
@@ -27,9 +27,10 @@ function dropLeftGroups(stores: AccountStores, groupIds: string[]): void {
  * It compares state instead of following events, so a save that the app did not outlive is queued at the next start.
  */
 export function enqueueChanges(stores: AccountStores, clock: Clock): number {
+  const groups = stores.getStore(createGroupStore).getState().value;
   // A new phone can learn its groups before onboarding or private sync has stored a plan.
-  if (listPlans(stores).length === 0) return 0;
-  const groupIds = listGroups(stores).map(group => group.id);
+  if (groups === null || listPlans(stores).length === 0) return 0;
+  const groupIds = groups.map(group => group.id);
   dropLeftGroups(stores, groupIds);
 
   const targets = groupIds.flatMap(groupId => listTargets(groupId, clock.getCurrentDate()));

@@ -53,7 +53,8 @@ export function calculateWeeklyScore(
   const checkInDates = listWeekDatesThrough(date).filter(
     weekDate => findLatestReading(weighIns, weekDate)?.date === weekDate,
   );
-  const pace = checkInDates.flatMap(checkInDate => comparePace(weighIns, plans, checkInDate) ?? []).at(-1) ?? null;
+  const paceDate = checkInDates.findLast(checkInDate => calculateTrendKg(weighIns, checkInDate) !== null);
+  const pace = paceDate === undefined ? null : comparePace(weighIns, plans, paceDate);
   const pacePoints = pace === null ? 0 : calculatePacePoints(pace);
   const checkInPoints = checkInDates.length * POINTS_PER_CHECK_IN;
   return {

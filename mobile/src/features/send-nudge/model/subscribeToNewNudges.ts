@@ -9,14 +9,18 @@ import { type Services, subscribeToDateChange } from "@/shared/services";
 import { NUDGE_TASK_NAME } from "./nudgeBackgroundTask";
 import {
   checkHasGroups,
-  type ReceivedNudge,
   getNudgeableDate,
   presentNudgeNotifications,
+  type ReceivedNudge,
   receiveNudges,
 } from "./receivedNudges";
 
 /** Listens for today's nudges until the user weighs in, and keeps the background task registered while in a group. */
-export function subscribeToNewNudges(stores: AccountStores, services: Services, showInApp: (nudges: ReceivedNudge[]) => void): Unsubscribe {
+export function subscribeToNewNudges(
+  stores: AccountStores,
+  services: Services,
+  showInApp: (nudges: ReceivedNudge[]) => void,
+): Unsubscribe {
   async function announceNudges(documents: NudgeDocument[]): Promise<void> {
     const nudges = await receiveNudges(stores, services, documents);
     if (services.appLifecycle.getState() === "background") await presentNudgeNotifications(services, nudges);

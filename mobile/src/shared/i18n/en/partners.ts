@@ -27,9 +27,11 @@ export const partners = {
   group: {
     pairTitle: "You and {{name}}",
     unnamedPairTitle: "You and a friend",
-    checkedInCount: "{{checkedInCount}} of {{memberCount}} checked in today",
+    checkedInCount: "{{checkedInCount}} of {{partnerCount}} checked in today",
+    weightShared: "You share your weight",
+    weightPrivate: "Your weight isn’t shared here",
     memberCount: "{{memberCount}} members",
-    waiting: "Nobody has joined yet. Share your code.",
+    waiting: "Just you for now. Invite someone.",
     openHint: "Scores, weight sharing and invitations",
     unavailable: {
       title: "You’re not in this group",
@@ -101,6 +103,7 @@ export const partners = {
     groupNamePlaceholder: "For example, Sunday walkers",
     groupNameError: "Enter a group name of up to 40 characters.",
     code: "Invitation code",
+    codePlaceholder: "ABC234",
     codeError: "A code has 6 letters and digits, and never I, O, 0 or 1.",
     createIntroduction: "You’ll get a code to share. It works for {{dayCount}} days.",
     create: { pair: "Get a code", group: "Create group" },
@@ -132,7 +135,7 @@ export const partners = {
     renewMessage: "{{code}} will stop working. Everyone who has joined stays.",
   },
   sharing: {
-    title: "Your weight",
+    title: "Who sees your weight",
     toggle: "Share with {{name}}",
     on: "Sees your latest weigh-in",
     off: "Can’t see your weight",

@@ -1,8 +1,20 @@
-import { createGroupContract, joinGroupContract, leaveGroupContract, removeGroupMemberContract, renewJoinCodeContract } from "@steadyplate/contracts/groups";
+import {
+  createGroupContract,
+  joinGroupContract,
+  leaveGroupContract,
+  removeGroupMemberContract,
+  renewJoinCodeContract,
+} from "@steadyplate/contracts/groups";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeDocuments } from "../../../../test/fakes/createFakePartnerServices";
-import { CODE_EXPIRES_AT, createGroupDocuments, readStoredText, writeCheckIn, writeGroup } from "../../../../test/partnerFixtures";
+import {
+  CODE_EXPIRES_AT,
+  createGroupDocuments,
+  readStoredText,
+  writeCheckIn,
+  writeGroup,
+} from "../../../../test/partnerFixtures";
 import { advanceTimers, pressControl, typeText } from "../../../../test/renderApp";
 import { applyChange, refuseCalls, renderPartners } from "./renderPartners";
 
@@ -62,7 +74,9 @@ describe("creating", () => {
 describe("joining", () => {
   test("says what partners see", async () => {
     await openForm("Join with a code");
-    expect(screen.getAllByText(/name and check-in ticks|how far your week was from your plan|only if you share it/)).toHaveLength(3);
+    expect(
+      screen.getAllByText(/name and check-in ticks|how far your week was from your plan|only if you share it/),
+    ).toHaveLength(3);
   });
 
   test("accepts a code in lower case with a space, and starts with sharing off", async () => {
@@ -72,7 +86,7 @@ describe("joining", () => {
       return { groupId: "pair" };
     });
     await submitJoinForm("k7m pq2");
-    expect(await screen.findByRole("switch", { name: "Share with Maya" })).not.toBeChecked();
+    expect(await screen.findByText("Can’t see your weight")).toBeOnTheScreen();
   });
 
   test("refuses a malformed code without using up an attempt", async () => {
@@ -171,7 +185,7 @@ describe("a group's screen", () => {
   test("shows sharing that was switched off offline as pending until it is sent", async () => {
     const { services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
     await applyChange(() => services.network.setOnline(false));
-    fireEvent(screen.getByRole("switch", { name: "Share with Maya", checked: true }), "valueChange", false);
+    fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
     await advanceTimers();
     expect(screen.getByText("Will stop once this is sent")).toBeOnTheScreen();
     await applyChange(() => services.network.setOnline(true));

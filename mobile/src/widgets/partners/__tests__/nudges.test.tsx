@@ -106,7 +106,9 @@ describe("the background task", () => {
     writeNudge();
     await services.backgroundTasks.runRegisteredTasks();
     await services.backgroundTasks.runRegisteredTasks();
-    expect(presentNotification.mock.calls).toMatchObject([[{ channel: "nudges", title: "Maya nudged you", route: "/partners" }]]);
+    expect(presentNotification.mock.calls).toMatchObject([
+      [{ channel: "nudges", title: "Maya nudged you", route: "/partners" }],
+    ]);
   });
 
   test("skips a nudge that the app has shown", async () => {

@@ -3,7 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { addDays } from "@/shared/lib/calendarDate";
 
 import { createFakeDocuments } from "../../../../test/fakes/createFakePartnerServices";
-import { createGroupDocuments, createPartnerAccount, readStoredText, writeCheckIn } from "../../../../test/partnerFixtures";
+import {
+  createGroupDocuments,
+  createPartnerAccount,
+  readStoredText,
+  writeCheckIn,
+} from "../../../../test/partnerFixtures";
 import { advanceTimers, openTab, pressControl, renderApp } from "../../../../test/renderApp";
 import { applyChange, renderPartners } from "./renderPartners";
 
@@ -31,10 +36,10 @@ test("a first visit offline says that it needs a connection", async () => {
 });
 
 test("a partner's check-in appears while the tab is open", async () => {
-  const documents = createGroupDocuments();
+  const documents = createGroupDocuments({ kind: "group", name: "Club", members: { sam: {}, maya: {}, aiko: {} } });
   await renderPartners(documents);
   await applyChange(() => writeCheckIn(documents));
-  expect(screen.getByRole("button", { name: "You and Maya, 1 of 2 checked in today" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Club, 1 of 2 checked in today" })).toBeOnTheScreen();
 });
 
 test("today and this week are each partner's own", async () => {

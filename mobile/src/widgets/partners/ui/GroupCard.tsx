@@ -8,19 +8,24 @@ import { t } from "@/shared/i18n";
 import { Icon, RowGroup, spacing, Text, Touchable } from "@/shared/ui";
 
 import { type MemberSummary, useMemberSummaries } from "../model/useMemberSummaries";
-import { MemberRow } from "./MemberRow";
+import { PartnerRow } from "./PartnerRow";
 
-function describeGroup(memberCount: number, loadedMembers: MemberSummary[]): string {
+function describeGroup({ kind, memberIds }: Group, loadedMembers: MemberSummary[]): string {
+  const memberCount = memberIds.length;
   if (memberCount === 1) return t("partners.group.waiting");
   if (loadedMembers.length < memberCount) return t("partners.group.memberCount", { memberCount });
-  const checkedInCount = loadedMembers.filter(member => member.week.isCheckedInToday).length;
-  return t("partners.group.checkedInCount", { checkedInCount, memberCount });
+  if (kind === "pair") {
+    const isShared = loadedMembers.some(member => member.isCurrentUser && member.membership.weightViewerIds.length > 0);
+    return isShared ? t("partners.group.weightShared") : t("partners.group.weightPrivate");
+  }
+  const checkedInCount = loadedMembers.filter(member => !member.isCurrentUser && member.week.isCheckedInToday).length;
+  return t("partners.group.checkedInCount", { checkedInCount, partnerCount: memberCount - 1 });
 }
 
 export function GroupCard({ group, ownWeek }: { group: Group; ownWeek: MemberWeek }): ReactNode {
   const members = useMemberSummaries(group, ownWeek);
   const title = getGroupTitle(group, useAccountStores().userId);
-  const description = describeGroup(group.memberIds.length, members);
+  const description = describeGroup(group, members);
   return (
     <RowGroup>
       <Touchable
@@ -39,9 +44,10 @@ export function GroupCard({ group, ownWeek }: { group: Group; ownWeek: MemberWee
         </View>
         <Icon name="chevron-forward" color="accentText" />
       </Touchable>
-      {members.length > 1 &&
-        members.map(member => (
-          <MemberRow key={member.membership.userId} member={member} currentDate={ownWeek.localDate} />
+      {members
+        .filter(member => !member.isCurrentUser)
+        .map(member => (
+          <PartnerRow key={member.membership.userId} member={member} currentDate={ownWeek.localDate} />
         ))}
     </RowGroup>
   );

@@ -8,6 +8,7 @@ import { Card, type ColorRole, Figure, radii, spacing, Text, useColors, WrapRow 
 
 import { ScoreBar } from "./ScoreBar";
 import { ScoreInfoButton } from "./ScoreInfoButton";
+import { WeekTicks } from "./WeekTicks";
 
 interface ScorePartProps {
   label: string;
@@ -52,6 +53,14 @@ export function OwnScoreCard({ score }: { score: WeeklyScore }): ReactNode {
           maxPoints={MAX_CHECK_IN_POINTS}
         />
       </WrapRow>
+      <WrapRow style={styles.parts}>
+        <WeekTicks name={t("partners.member.you")} week={score} />
+        {score.isCheckedInToday && (
+          <Text variant="detail" color="success">
+            {t("partners.member.checkedIn")}
+          </Text>
+        )}
+      </WrapRow>
       {score.pace === null && (
         <Text variant="detail" color="secondaryText">
           {score.checkInPoints === 0 ? t("partners.score.startsWithCheckIn") : t("partners.score.needsTrends")}
@@ -64,7 +73,7 @@ export function OwnScoreCard({ score }: { score: WeeklyScore }): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start" },
   total: { flex: 1, marginVertical: -spacing.xs },
-  parts: { justifyContent: "space-between" },
+  parts: { alignItems: "center", justifyContent: "space-between" },
   part: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", gap: spacing.xs },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
 });

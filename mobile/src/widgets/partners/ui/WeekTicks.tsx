@@ -40,10 +40,18 @@ export function WeekTicks({ name, week: { checkInDates, localDate } }: { name: s
 }
 
 const useStyleSheet = createStyleSheetHook(colors => ({
-  week: { flexDirection: "row", justifyContent: "space-between", flexGrow: 1, flexBasis: 148, maxWidth: 176 },
-  day: { width: 20, height: 20, alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
+  week: { flexDirection: "row", gap: 3, flexGrow: 1, flexBasis: 140, maxWidth: 172 },
+  day: {
+    flex: 1,
+    aspectRatio: 1,
+    borderWidth: 1,
+    borderColor: "transparent",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
   checkedDay: { backgroundColor: colors.success },
   pastDay: { backgroundColor: colors.raised },
-  currentDay: { borderWidth: 1, borderColor: colors.accentText },
-  letter: { fontSize: 11 },
+  currentDay: { borderColor: colors.accentText },
+  letter: { fontSize: 11, lineHeight: 14 },
 }));

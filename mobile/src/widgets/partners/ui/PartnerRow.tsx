@@ -27,8 +27,8 @@ function SharedWeight({ weight, localDate }: { weight: SharedWeightDocument; loc
   );
 }
 
-export function MemberRow({ member, currentDate }: { member: MemberSummary; currentDate: CalendarDate }): ReactNode {
-  const { membership, isCurrentUser, label, week, weight } = member;
+export function PartnerRow({ member, currentDate }: { member: MemberSummary; currentDate: CalendarDate }): ReactNode {
+  const { membership, label, week, weight } = member;
   const isDue = member.status === "notCheckedIn";
   const status = t(`partners.member.${member.status}`);
   return (
@@ -47,11 +47,13 @@ export function MemberRow({ member, currentDate }: { member: MemberSummary; curr
             </Text>
           </View>
           {weight && <SharedWeight weight={weight} localDate={week.localDate} />}
-          {isDue && !isCurrentUser && <NudgeButton partner={membership} partnerDate={week.localDate} />}
+          {isDue && <NudgeButton partner={membership} partnerDate={week.localDate} />}
         </View>
         <View style={[styles.line, styles.weekLine]}>
           <WeekTicks name={label} week={week} />
-          <Figure variant="detail" value={String(week.totalPoints)} unit={t("partners.score.shortUnit")} />
+          <View style={styles.points}>
+            <Figure variant="detail" value={String(week.totalPoints)} unit={t("partners.score.shortUnit")} />
+          </View>
         </View>
       </View>
     </View>
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  points: { minWidth: 60, alignItems: "flex-end" },
   weekLine: { justifyContent: "space-between", columnGap: spacing.xs },
 });
