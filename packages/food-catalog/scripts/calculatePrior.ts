@@ -16,7 +16,7 @@ const PENALTY_PER_WORD = 0.04;
 const DESCRIPTION_PENALTIES: [pattern: RegExp, penalty: number][] = [
   [/industrial|USDA Commodity|school lunch|mechanically|manufacturing|carcass|human/i, 3],
   [/separable fat|(external|seam|subcutaneous|intermuscular) fat|skin only|, skin\b/i, 3],
-  [/imitation|substitute|meatless|condensed$|undiluted|powder$/i, 1.5],
+  [/imitation|substitute|meatless|condensed$|undiluted|powder$|dehydrated|^egg, .*dried/i, 1.5],
   [/imported|australian|new zealand|added solution|giblets|ultraviolet|sprouted|leaves|leafy tips/i, 1],
   [/\b(dried|dehydrated|dry$|concentrate)/i, 0.8],
   [/\b(low|reduced|less|lower)[ -](sodium|salt|fat|calorie|sugar)|(fat|sugar|gluten)[ -]free|dietary|no sugar/i, 0.8],

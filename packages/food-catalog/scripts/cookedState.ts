@@ -23,5 +23,5 @@ export function isUncooked({ description, foodGroupCode }: UsdaFood): boolean {
   if (foodGroupCode === FOOD_GROUPS.cereals) return /\bdry\b/i.test(description);
   if (foodGroupCode !== FOOD_GROUPS.fruits && /\buncooked\b/.test(description)) return true;
   const isEatenCooked = GROUPS_EATEN_COOKED.includes(foodGroupCode) || FOODS_EATEN_COOKED.test(description);
-  return isEatenCooked && /\braw\b/.test(description);
+  return isEatenCooked && /\braw\b|^Egg, .*\bdried\b/.test(description);
 }
