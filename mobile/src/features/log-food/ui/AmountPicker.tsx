@@ -73,5 +73,5 @@ export function AmountPicker({ draft, onChange, onSubmit, autoFocus }: AmountPic
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   input: { fontSize: 20, fontWeight: "700" },
-  multipliers: { flexDirection: "row", marginHorizontal: spacing.xs },
+  multipliers: { flexDirection: "row", gap: spacing.sm, marginHorizontal: spacing.xs },
 });

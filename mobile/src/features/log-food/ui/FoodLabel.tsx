@@ -8,7 +8,7 @@ import { listItemWarnings } from "../model/formatFood";
 import { WarningBadge } from "./WarningBadge";
 
 /** The leading part of a food's row: its name, its warnings and a line of details. */
-export function FoodLabel({ item, details }: { item: FoodItem; details: string }): ReactNode {
+export function FoodLabel({ item, details }: { item: FoodItem; details?: string }): ReactNode {
   return (
     <View style={styles.container}>
       <WrapRow style={styles.nameRow}>
@@ -19,7 +19,7 @@ export function FoodLabel({ item, details }: { item: FoodItem; details: string }
           <WarningBadge key={warning} label={warning} />
         ))}
       </WrapRow>
-      {details !== "" && (
+      {details !== undefined && (
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
           {details}
         </Text>

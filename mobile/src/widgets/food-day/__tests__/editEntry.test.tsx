@@ -37,7 +37,7 @@ describe("swap", () => {
 
     expect(screen.getByText("Keeps your 150 g · now 195 kcal")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^Swap to Brown rice, Long-grain, cooked/ })).toHaveTextContent(
-      /185kcal−10$/,
+      /185kcal.*−10$/,
     );
   });
 

@@ -6,7 +6,7 @@ import { t } from "@/shared/i18n";
 import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
 import { createStyleSheetHook, Icon, ProgressBar, radii, spacing, Text, Touchable } from "@/shared/ui";
 
-/** Seven columns leave no room for larger text. */
+/** The fixed header and its seven columns have no room for larger text. */
 export const MAX_FONT_SCALE = 1.3;
 
 export interface DaySelectionProps {

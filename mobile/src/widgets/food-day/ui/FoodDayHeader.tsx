@@ -8,6 +8,7 @@ import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate, useServices } from "@/shared/services";
 import { Icon, IconButton, spacing, Text, Touchable } from "@/shared/ui";
 
+import { MAX_FONT_SCALE } from "./DayCell";
 import { MonthSheet } from "./MonthSheet";
 import { WeekStrip } from "./WeekStrip";
 
@@ -37,7 +38,13 @@ export function FoodDayHeader({ date, onSelectDate }: FoodDayHeaderProps): React
         <View style={styles.side}>
           {date !== currentDate && (
             <Touchable aria-label={t("food.day.goToToday")} onPress={() => selectDate(currentDate)}>
-              <Text variant="detail" weight="semibold" color="accentText" align="center">
+              <Text
+                variant="detail"
+                weight="semibold"
+                color="accentText"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {t("common.today")}
               </Text>
             </Touchable>
@@ -48,7 +55,7 @@ export function FoodDayHeader({ date, onSelectDate }: FoodDayHeaderProps): React
           onPress={() => setIsMonthOpen(true)}
           style={styles.monthButton}
         >
-          <Text variant="heading" align="center" style={styles.month}>
+          <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.month}>
             {month}
           </Text>
           <Icon name="chevron-down" size={18} />

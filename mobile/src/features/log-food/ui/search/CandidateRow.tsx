@@ -41,10 +41,15 @@ export function CandidateRow({ item, useCount, swappedItem, onSelect, onChooseAm
         onPress={swappedItem ? onSelect : onChooseAmount}
         style={styles.content}
       >
-        <FoodLabel item={item} details={details} />
-        <View style={styles.numbers}>
+        <View style={styles.nameLine}>
+          <FoodLabel item={item} />
           <Figure variant="body" value={formatNumber(getShownNutrients(item).kcal)} unit={t("food.units.kcal")} />
-          <Text variant="caption" color="secondaryText" align="right" numberOfLines={2}>
+        </View>
+        <View style={styles.detailLine}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.details}>
+            {details}
+          </Text>
+          <Text variant="caption" color="secondaryText" align="right" style={styles.amount}>
             {joinDetails([item.grams !== swappedItem?.grams && formatItemAmount(item), difference])}
           </Text>
         </View>
@@ -62,13 +67,9 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.raised,
   },
-  content: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: 58,
-    paddingVertical: spacing.sm,
-  },
-  numbers: { maxWidth: "36%", alignItems: "flex-end", gap: 2 },
+  content: { flex: 1, gap: 2, minHeight: 58, paddingVertical: spacing.sm },
+  nameLine: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  detailLine: { flexDirection: "row", gap: spacing.md },
+  details: { flex: 1 },
+  amount: { maxWidth: "55%" },
 }));
