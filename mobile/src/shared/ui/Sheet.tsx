@@ -7,7 +7,6 @@ import {
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast from "react-native-toast-message";
 
 import { t } from "../i18n";
 import { useServices } from "../services";
@@ -17,6 +16,7 @@ import { confirmDiscard, useHardwareBack } from "./navigation";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
+import { hideToast } from "./toast";
 
 const SHEET_CONTAINER = { isSurface: true, isSheet: true };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -59,7 +59,7 @@ export function Sheet({
 
   // A toast at the top would cover the header, with its action over the close button.
   useEffect(() => {
-    if (isFullHeight) Toast.hide();
+    if (isFullHeight) hideToast();
   }, [isFullHeight]);
 
   async function requestClose(): Promise<void> {

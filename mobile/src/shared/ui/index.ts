@@ -26,7 +26,7 @@ export { TextField } from "./TextField";
 export type { ColorRole } from "./theme/colors";
 export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
 export { MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
-export { showToast, showUndoToast, ToastHost } from "./toast";
+export { hideToast, showToast, showUndoToast, ToastHost } from "./toast";
 export { Touchable } from "./Touchable";
 export { useRunSave } from "./useRunSave";
 export { WrapRow } from "./WrapRow";

@@ -30,6 +30,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showUndoToast(message: string, onUndo: () => void, position?: ToastContent["position"]): void {
   showToast({ message, position, action: { label: t("common.undo"), onPress: onUndo } });
 }
