@@ -6,7 +6,13 @@ const SAMPLE_SERVER_URL = /:8095\//;
 test.beforeEach(({ page }) => installBarcodeDetector(page));
 
 async function captureWhenShown(page, text, name) {
-  await getText(page, text).last().scrollIntoViewIfNeeded();
+  // The capture resizes the viewport, which would move the text out of view.
+  await getText(page, text)
+    .last()
+    .evaluate(element => {
+      window.onresize = () => setTimeout(() => element.scrollIntoView({ block: "center", container: "nearest" }), 400);
+      window.onresize();
+    });
   await captureScreen(page, name);
 }
 
@@ -68,10 +74,10 @@ test("packaged food search", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await getButton(page, "Search foods").click();
   const submitButton = getButton(page, "Search Open Food Facts");
-  await page.getByLabel("Food to search for").fill("millbrook");
-  await captureRequestStates(page, "packaged", () => submitButton.click());
-  await captureWhenShown(page, /ODbL/, "packaged-results");
   await page.getByLabel("Food to search for").fill("zorvik");
-  await submitButton.click();
+  await captureRequestStates(page, "packaged", () => submitButton.click());
   await captureWhenShown(page, /^No packaged food/, "packaged-empty");
+  await page.getByLabel("Food to search for").fill("brown rice");
+  await submitButton.click();
+  await captureWhenShown(page, /ODbL/, "packaged-results");
 });

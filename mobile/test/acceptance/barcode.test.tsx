@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { submitManualFood } from "../foodActions";
+import { createPackagedProduct } from "../fakes/createFakeOpenFoodFacts";
+import { readStoredEntries, submitManualFood } from "../foodActions";
+import { startMealScan } from "../mealScanActions";
 import { pressControl, typeText } from "../renderApp";
 import { KNOWN_BARCODE, renderWithProduct, scanBarcode, UNKNOWN_BARCODE } from "../scanBarcode";
 
@@ -44,4 +46,18 @@ test("a barcode with a custom amount takes 3 actions from Today", async () => {
     { name: "Hazelnut spread", grams: 30, origin: "barcode", date: "2027-01-07", slot: "lunch" },
   ]);
   expect(app.getPathname()).toBe("/");
+});
+
+test("a scanned product joins a Review draft, and is logged only with the meal", async () => {
+  const { services } = await startMealScan({ url: "/food" });
+  services.openFoodFacts.products.push(createPackagedProduct());
+  for (const label of ["Scan meal", "Take photo", "Add a food", "Find by barcode"]) await pressControl(label);
+  await scanBarcode(KNOWN_BARCODE);
+  await pressControl("Add");
+  await pressControl("Done");
+  expect(readStoredEntries(services)).toEqual([]);
+
+  await pressControl("Save to lunch");
+  const loggedNames = readStoredEntries(services).map(entry => entry.name);
+  expect(loggedNames).toEqual(expect.arrayContaining(["White rice", "Hazelnut spread"]));
 });

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { roundTo } from "../../lib/numbers";
 import type { PackagedProduct } from "../../services/openFoodFacts";
 
 const KJ_PER_KCAL = 4.184;
@@ -34,12 +35,13 @@ export const productSchema = z.object({
 type ProductFields = z.infer<typeof productSchema>;
 
 function readNutrients({ nutriments }: ProductFields, keySuffix: string, factor = 1): PackagedProduct["per100g"] {
-  function readValue(name: string, divisor = 1): number | undefined {
+  function readValue(name: string): number | undefined {
     const value = nutriments[name + keySuffix];
-    return value === undefined ? undefined : (value * factor) / divisor;
+    return value === undefined ? undefined : value * factor;
   }
+  const kilojoules = readValue("energy-kj") ?? readValue("energy");
   return {
-    kcal: readValue("energy-kcal") ?? readValue("energy-kj", KJ_PER_KCAL) ?? readValue("energy", KJ_PER_KCAL),
+    kcal: readValue("energy-kcal") ?? (kilojoules === undefined ? undefined : roundTo(kilojoules / KJ_PER_KCAL, 1)),
     proteinG: readValue("proteins"),
     carbsG: readValue("carbohydrates"),
     fatG: readValue("fat"),

@@ -19,14 +19,14 @@ export const barcode = {
     invalidCheckDigit: "That isn’t a valid barcode. Check each digit against the packet.",
   },
   manual: {
-    unknown: "We don’t know this barcode yet. Copy the numbers from the packet once, and we’ll remember it.",
+    unknown: "We don’t know this barcode yet. Enter it once and we’ll remember it.",
     incomplete: "Open Food Facts is missing some details. Fill in the empty fields from the packet.",
   },
   failure: {
     subtitle: "Barcode {{barcode}}",
     offline: {
       title: "Needs connection",
-      barcodeMessage: "New barcodes are looked up online. Foods you’ve scanned before work offline.",
+      barcodeMessage: "New barcodes are looked up online. Foods you’ve logged before work offline.",
       searchMessage: "Searching packaged foods needs connection. Your foods and everyday foods work offline.",
     },
     busy: {

@@ -87,6 +87,7 @@ describe("barcode button", () => {
     const { app, listEntries } = await openSwapSheet();
     await pressControl("Find by barcode");
     await scanBarcode(KNOWN_BARCODE);
+    await advanceTimers(300);
     expect(listEntries()).toMatchObject([{ name: "Hazelnut spread", grams: 150, origin: "barcode" }]);
     expect(app.getPathname()).toBe("/food");
   });
@@ -96,6 +97,7 @@ describe("barcode button", () => {
     await pressControl("Find by barcode");
     await scanBarcode(UNKNOWN_BARCODE);
     await submitManualFood();
+    await advanceTimers(300);
     expect(listEntries()).toMatchObject([{ barcode: UNKNOWN_BARCODE, grams: 150 }]);
   });
 

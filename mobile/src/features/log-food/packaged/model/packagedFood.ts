@@ -37,7 +37,7 @@ function hasAllNutrients(per100g: Partial<Nutrients>): per100g is Nutrients {
 function listPortions({ servingSize = 0, packSize = 0, isLiquid }: PackagedProduct): Portion[] {
   const portions = [{ label: "serving", grams: servingSize }];
   if (packSize !== servingSize) portions.push({ label: "pack", grams: packSize });
-  if (isLiquid) portions.push(MILLILITRE);
+  if (isLiquid) portions.unshift(MILLILITRE);
   return portions.filter(portion => isValidItemGrams(portion.grams));
 }
 

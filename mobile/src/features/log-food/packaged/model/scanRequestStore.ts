@@ -6,7 +6,7 @@ import type { FoodItem } from "@/entities/food";
 export interface ScanRequest {
   /** The item to replace, whose grams the packaged food takes. */
   swappedItem?: FoodItem;
-  /** Returns whether the item was stored. */
+  /** Returns whether the item was accepted. */
   onAdd: (item: FoodItem) => boolean;
 }
 

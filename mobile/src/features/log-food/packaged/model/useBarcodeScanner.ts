@@ -53,8 +53,7 @@ export function useBarcodeScanner({ swappedItem, onAdd }: ScanRequest): BarcodeS
     if (!food) return openManualEntry(prefill, t("barcode.manual.incomplete"));
     if (!swappedItem?.grams)
       return setSheet({ name: "serving", item: createScannedItem(food), hasAttribution: !isStored });
-    const item: FoodItem = { ...swapFood(swappedItem, food), origin: "barcode" };
-    if (!addItem(item)) setSheet({ name: "serving", item });
+    addItem({ ...swapFood(swappedItem, food), origin: "barcode" });
   }
 
   function lookUpBarcode(candidates: BarcodeCandidates): void {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
@@ -8,14 +8,14 @@ import { Icon, spacing, Text, Touchable } from "@/shared/ui";
 const SITE_URL = "https://world.openfoodfacts.org";
 
 /** The credit and link that the Open Database Licence requires. */
-export function Attribution(): ReactNode {
+export function Attribution({ style }: { style?: ViewStyle }): ReactNode {
   const { externalLinks } = useServices();
   return (
     <Touchable
       role="link"
       aria-label={t("barcode.attribution")}
       onPress={() => void externalLinks.openUrl(SITE_URL)}
-      style={styles.link}
+      style={[styles.link, style]}
     >
       <Text variant="caption" color="secondaryText" align="center" style={styles.text}>
         {t("barcode.attribution")}

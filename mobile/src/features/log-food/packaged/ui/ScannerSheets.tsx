@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { t } from "@/shared/i18n";
-import { Button, Notice, Sheet } from "@/shared/ui";
+import { Button, Notice, Sheet, spacing } from "@/shared/ui";
 
 import { ManualFoodSheet } from "../../ui/ManualFoodSheet";
 import { ServingSheet } from "../../ui/ServingSheet";
@@ -26,7 +27,7 @@ export function ScannerSheets({ scanner, children }: ScannerSheetsProps): ReactN
       return (
         <ServingSheet item={sheet.item} onAdd={addItem} onClose={resumeScanning}>
           {children}
-          {sheet.hasAttribution && <Attribution />}
+          {sheet.hasAttribution && <Attribution style={styles.attribution} />}
         </ServingSheet>
       );
     case "manualEntry":
@@ -57,3 +58,6 @@ export function ScannerSheets({ scanner, children }: ScannerSheetsProps): ReactN
     }
   }
 }
+
+// The link's touch area replaces the gaps around it, which leaves more room for the keyboard.
+const styles = StyleSheet.create({ attribution: { marginVertical: -spacing.md } });
