@@ -1,3 +1,6 @@
+import { lightFormat } from "date-fns/lightFormat";
+
+import { createTestEntry } from "../../mobile/test/foodFixtures";
 import { captureScreen, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
 
 const LONG_NAME = "Slow-roasted Mediterranean vegetable and halloumi flatbreads";
@@ -114,4 +117,14 @@ test("free user", async ({ page }) => {
   await captureScreen(page, "food-today-locked");
   await openTab(page, "Food");
   await captureScreen(page, "food-day-locked");
+
+  const entry = createTestEntry({ date: lightFormat(new Date(), "yyyy-MM-dd") });
+  await page.evaluate(entry => {
+    const profileKey = Object.keys(localStorage).find(key => key.endsWith("profile/current"));
+    const entriesKey = profileKey.replace("profile/current", `foodEntries/${entry.date}`);
+    localStorage.setItem(entriesKey, JSON.stringify({ version: 1, value: [entry] }));
+  }, entry);
+  await page.reload();
+  await getButton(page, /^White rice/).waitFor();
+  await captureScreen(page, "food-day-read-only");
 });

@@ -72,6 +72,15 @@ describe("search", () => {
     expect(readStoredEntries(services)).toHaveLength(1);
   });
 
+  test("opening it hides the toast that would cover its header", async () => {
+    await startFoodApp("/food", { foodEntries: [createTestEntry()] });
+    await pressControl(/^Log White rice again/);
+
+    await pressControl("Search foods");
+
+    expect(screen.queryByText("White rice added to lunch")).toBeNull();
+  });
+
   test("the meal can be changed in the sheet", async () => {
     const services = await searchFood("banana");
 
