@@ -1,8 +1,7 @@
-import path from "node:path";
-
 import { expect, type Page, test as baseTest } from "@playwright/test";
 
 export { expect };
+export { captureScreen } from "./captureScreen";
 
 /** Accepts confirmations, and fails on an uncaught error in the page. */
 async function runWithPage(page: Page, runTest) {
@@ -44,30 +43,4 @@ export async function signInTestAccount(page: Page, account: "Subscriber" | "Fre
   await page.goto("/");
   await getButton(page, `Dev: ${account}`).click();
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
-}
-
-const EXTRA_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 430, height: 880 },
-];
-
-/** Writes `screenshots/{name}.{dark,light,320,430}.png`, without the dev panel. */
-export async function captureScreen(page: Page, name: string) {
-  const defaultViewport = page.viewportSize();
-  const panelHeight = (await page.getByTestId("dev-panel").boundingBox()).height;
-
-  async function captureVariant(variantName, colorScheme, viewport) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
-    // Sheets and transitions animate from JavaScript, which Playwright cannot finish early.
-    await page.waitForTimeout(600);
-    await page.screenshot({
-      path: path.resolve(__dirname, `../../screenshots/${name}.${variantName}.png`),
-      clip: { x: 0, y: panelHeight, width: viewport.width, height: viewport.height - panelHeight },
-    });
-  }
-
-  await captureVariant("light", "light", defaultViewport);
-  for (const viewport of EXTRA_VIEWPORTS) await captureVariant(viewport.width, "dark", viewport);
-  await captureVariant("dark", "dark", defaultViewport);
 }
