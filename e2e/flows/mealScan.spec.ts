@@ -1,6 +1,12 @@
 import { expect, getButton, getText, openTab, test } from "../support/fixtures";
 import { importPlatePhoto, signUpSubscriber, typeDescription } from "../support/mealScan";
 
+async function takePhoto(page) {
+  // In a browser, expo-camera reports that it is ready before its video has a frame.
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await getButton(page, "Take photo").click();
+}
+
 test.beforeEach(async ({ page }) => {
   await signUpSubscriber(page);
   await getButton(page, "Scan meal").click();
@@ -24,13 +30,25 @@ test("a typed description goes through a swap to the day's totals", async ({ pag
 });
 
 test("a photo is logged with the shutter and Save, and uses one scan", async ({ page }) => {
-  await getButton(page, "Take photo").click();
+  await takePhoto(page);
   await getButton(page, /^Save to /).click();
   await expect(getText(page, /^3 foods added to /)).toBeVisible();
 
   await getButton(page, "Scan meal").click();
 
   await expect(getText(page, "19 scans left today")).toBeVisible();
+});
+
+test("a swipe removes a food without opening its editor, and undo restores it", async ({ page }) => {
+  await takePhoto(page);
+  const card = getButton(page, /^Chicken breast, /);
+
+  await card.dragTo(card, { sourcePosition: { x: 280, y: 20 }, targetPosition: { x: 60, y: 20 }, steps: 12 });
+  await expect(page.getByLabel("Meal total: 223 kcal")).toBeVisible();
+  await getButton(page, "Undo").click();
+
+  await expect(page.getByLabel("Meal total: 454 kcal")).toBeVisible();
+  await expect(getButton(page, "Swap food")).toHaveCount(0);
 });
 
 test("a library photo is downscaled before it is sent", async ({ page }) => {

@@ -19,20 +19,18 @@ export function AnalyzingStep({ input, onCancel }: { input: MealInput; onCancel:
     return () => clearTimeout(timeoutId);
   }, []);
 
-  const footer = (
-    <>
-      <Card accessible role="progressbar" aria-label={statusText} aria-live="polite" style={styles.banner}>
-        <ActivityIndicator aria-hidden color={colors.accentText} />
-        <Text variant="detail" weight="medium" style={styles.status}>
-          {statusText}
-        </Text>
-      </Card>
-      <Button variant="link" label={t("common.cancel")} onPress={onCancel} />
-    </>
-  );
-
+  // Cancel is at the top, where the second tap of a double tap on the shutter or on Estimate cannot reach it.
   return (
-    <Screen header={<ScreenHeader isModal title={t("meal.analysis.title")} />} footer={footer}>
+    <Screen header={<ScreenHeader isModal title={t("meal.analysis.title")} />}>
+      <Card style={styles.banner}>
+        <View accessible role="progressbar" aria-label={statusText} aria-live="polite" style={styles.progress}>
+          <ActivityIndicator aria-hidden color={colors.accentText} />
+          <Text variant="detail" weight="medium" style={styles.status}>
+            {statusText}
+          </Text>
+        </View>
+        <Button variant="link" label={t("common.cancel")} onPress={onCancel} />
+      </Card>
       {input.mode === "photo" ? (
         <MealImage uri={input.photo.uri} style={styles.photo} />
       ) : (
@@ -49,6 +47,7 @@ export function AnalyzingStep({ input, onCancel }: { input: MealInput; onCancel:
 const styles = StyleSheet.create({
   photo: { flexGrow: 1, minHeight: 140 },
   description: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.lg },
-  banner: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  banner: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
+  progress: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   status: { flexShrink: 1 },
 });

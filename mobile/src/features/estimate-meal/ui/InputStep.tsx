@@ -57,7 +57,7 @@ export function InputStep({ scan }: { scan: MealScan }): ReactNode {
       <Text variant="caption" color="secondaryText" align="center" style={styles.footnote}>
         {t("meal.scansLeft", { count: remainingScanCount })}
         {"\n"}
-        {t("meal.privacy")}
+        {t(`meal.privacy.${mode}`)}
       </Text>
     </Screen>
   );

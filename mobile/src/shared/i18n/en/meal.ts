@@ -5,14 +5,14 @@ export const meal = {
   scansLeft_other: "{{count}} scans left today",
   estimate: "Estimate meal",
   describeInstead: "Describe it instead",
-  privacy: "What you send is used only for the estimate, and isn’t kept.",
+  privacy: { photo: "We don’t keep your photo.", description: "We don’t keep your description." },
   quotation: "“{{text}}”",
   camera: {
     hint: "Fit the whole plate in the frame",
     offline: "Meal scans need a connection",
     unavailable: "The camera isn’t available. Choose a photo, or describe your meal.",
     deniedMessage:
-      "Allow the camera in Settings to photograph your meals. You can still choose a photo or describe one.",
+      "Allow the camera in Settings to photograph your meals. You can still choose a photo or describe what you ate.",
     shutter: "Take photo",
     flashOn: "Turn flash on",
     flashOff: "Turn flash off",
@@ -21,7 +21,7 @@ export const meal = {
     label: "Your meal photo",
     retake: "Retake",
   },
-  note: { label: "Note (optional)", placeholder: "Add a note, like “fried in butter”" },
+  note: { label: "Note (optional)", placeholder: "Add a note, like “fried in oil”" },
   description: {
     label: "What did you eat?",
     placeholder: "Two eggs, a slice of toast with butter and 200 ml orange juice",
@@ -30,7 +30,7 @@ export const meal = {
   },
   analysis: {
     title: "Analysing",
-    working: "Finding the foods and their portions…",
+    working: "Finding foods and portions…",
     slow: "Still working. This can take up to a minute.",
   },
   failures: {

@@ -5,8 +5,8 @@ import { CloudFunctionError } from "@/shared/services";
 import { readStoredEntries, typeFoodQuery } from "../../../../test/foodActions";
 import {
   createAnalysisResponse,
-  createScanQuota,
   createDeferred,
+  createScanQuota,
   listAnalysisRequests,
   queryReviewHeading,
   startMealScan,

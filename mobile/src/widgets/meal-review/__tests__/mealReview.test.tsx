@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { createPackagedProduct } from "../../../../test/fakes/createFakeOpenFoodFacts";
 import { readStoredEntries, typeFoodQuery } from "../../../../test/foodActions";
 import {
   createAnalysisResponse,
@@ -8,6 +9,7 @@ import {
   submitDescription,
 } from "../../../../test/mealScanActions";
 import { advanceTimers, pressControl, typeText } from "../../../../test/renderApp";
+import { KNOWN_BARCODE, scanBarcode } from "../../../../test/scanBarcode";
 
 async function openReview(options = {}) {
   const context = await startMealScan(options);
@@ -72,6 +74,18 @@ describe("corrections", () => {
     await pressControl("Undo");
 
     expect(within(getItemCard("White rice")).getByText("Boiled")).toBeVisible();
+  });
+
+  test("a food is swapped by barcode without losing the meal", async () => {
+    const { services } = await openReview();
+    services.openFoodFacts.products.push(createPackagedProduct());
+
+    await pressControl("Swap White rice");
+    await pressControl("Find by barcode");
+    await scanBarcode(KNOWN_BARCODE);
+    await advanceTimers(300);
+
+    expect(getItemCard("Hazelnut spread")).toHaveAccessibleName(/150 g, 809 kcal$/);
   });
 
   test("the editor shows the meal's and the day's totals as the amount is typed", async () => {
@@ -215,6 +229,19 @@ describe("saving", () => {
     await act(async () => [1, 2].forEach(() => fireEvent.press(saveButton)));
 
     expect(readStoredEntries(services)).toHaveLength(3);
+  });
+
+  test("with a full disk, the estimate arrives and a failed save keeps it", async () => {
+    const { services } = await startMealScan();
+    jest.spyOn(services.storageProvider.openStorage("account-user-1"), "set").mockImplementation(() => {
+      throw new Error("Storage is full");
+    });
+    await pressControl("Take photo");
+
+    await pressControl("Save to lunch");
+
+    expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
+    expect(getMealTotal(513)).toBeVisible();
   });
 
   test("a subscription that expires during Review does not lose the meal", async () => {

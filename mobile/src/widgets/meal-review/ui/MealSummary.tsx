@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Nutrients } from "@/entities/food";
 import { MealImage, type MealInput } from "@/features/estimate-meal";
@@ -9,6 +9,8 @@ import { formatNumber } from "@/shared/lib/numbers";
 import { Card, Figure, Icon, spacing, Text } from "@/shared/ui";
 
 const TILE_SIZE = 104;
+/** On a narrower screen, a four-digit total at full size does not fit beside the tile. */
+const MIN_FULL_SIZE_WIDTH = 360;
 
 interface MealSummaryProps {
   input: MealInput | null;
@@ -18,6 +20,7 @@ interface MealSummaryProps {
 }
 
 export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps): ReactNode {
+  const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const isOverTarget = remainingKcal < 0;
   return (
     <View style={styles.summary}>
@@ -31,12 +34,21 @@ export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps):
       )}
       <View style={styles.totals}>
         <View accessible aria-live="polite" aria-label={t("meal.review.total", { kcal: formatKcal(totals.kcal) })}>
-          <Figure value={formatNumber(totals.kcal)} unit={t("food.units.kcal")} unitColor="text" />
+          <Figure
+            variant={isCompact ? "figure" : "largeFigure"}
+            value={formatNumber(totals.kcal)}
+            unit={t("food.units.kcal")}
+            unitColor="text"
+          />
         </View>
         <MacroLine nutrients={totals} />
         <View style={styles.remaining}>
           {isOverTarget && <Icon name="arrow-up-circle" size={16} color="error" />}
-          <Text variant="detail" color={isOverTarget ? "error" : "secondaryText"} style={styles.totals}>
+          <Text
+            variant={isCompact ? "caption" : "detail"}
+            color={isOverTarget ? "error" : "secondaryText"}
+            style={styles.totals}
+          >
             {t("meal.review.afterMeal", { remaining: formatRemainingKcal(remainingKcal) })}
           </Text>
         </View>

@@ -6,7 +6,17 @@ import type { MealEstimate } from "@/features/estimate-meal";
 import { formatMealTarget, SlotChips, useDayProgress, useFoodLog, useSheetSubmit } from "@/features/log-food";
 import { t } from "@/shared/i18n";
 import { useCurrentDate, useServices } from "@/shared/services";
-import { Button, IconButton, navigateBack, Notice, Screen, ScreenHeader, spacing, useHardwareBack } from "@/shared/ui";
+import {
+  Button,
+  hideToast,
+  IconButton,
+  navigateBack,
+  Notice,
+  Screen,
+  ScreenHeader,
+  spacing,
+  useHardwareBack,
+} from "@/shared/ui";
 
 import { useMealDraft } from "../model/useMealDraft";
 import { MealSummary } from "./MealSummary";
@@ -36,6 +46,12 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
   const totals = sumShownNutrients(draft.items);
   const saveItems = useSheetSubmit((items: FoodItem[]) => logItemsWithUndo(items, { ...target, note }), onSaved);
   useHardwareBack(confirmBack, sheetRequest === null);
+
+  function openSheet(request: SheetRequest): void {
+    // The toast's Undo would cover the sheet's close button.
+    hideToast();
+    setSheetRequest(request);
+  }
 
   async function confirmBack(): Promise<void> {
     if (isEstimateSkipped && draft.items.length === 0) return onDiscardEstimate();
@@ -73,7 +89,7 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
         {draft.unmatchedPhrases.length > 0 && (
           <UnmatchedPhrasesCard
             phrases={draft.unmatchedPhrases}
-            onSearch={phrase => setSheetRequest({ kind: "add", phrase })}
+            onSearch={phrase => openSheet({ kind: "add", phrase })}
           />
         )}
         <View style={styles.list}>
@@ -81,8 +97,8 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
             <ReviewItemCard
               key={row.id}
               item={row.item}
-              onEdit={() => setSheetRequest({ kind: "edit", row })}
-              onSwap={() => setSheetRequest({ kind: "swap", row })}
+              onEdit={() => openSheet({ kind: "edit", row })}
+              onSwap={() => openSheet({ kind: "swap", row })}
               onRemove={() => draft.removeRowWithUndo(row)}
             />
           ))}
@@ -91,7 +107,7 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
             variant="link"
             icon="add"
             label={t("meal.review.addFood")}
-            onPress={() => setSheetRequest({ kind: "add" })}
+            onPress={() => openSheet({ kind: "add" })}
             style={styles.addButton}
           />
         </View>
