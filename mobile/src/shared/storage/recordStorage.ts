@@ -17,6 +17,8 @@ export interface RecordStorage {
   writeRecord(key: string, value: unknown): void;
   removeRecord(key: string): void;
   listKeys(prefix: string): string[];
+  /** Returns whether a read has ever found the record at `key`, or one of its items, unreadable. */
+  hasUnreadableBackup(key: string): boolean;
 }
 
 class UnreadableRecordError extends Error {
@@ -37,6 +39,10 @@ export function createRecordStorage(storage: KeyValueStorage, reportError: (erro
     const backupPrefix = `${UNREADABLE_KEY_PREFIX}${key}/`;
     storage.set(backupPrefix + listKeys(backupPrefix).length, storage.getString(key) ?? "");
     reportError(new UnreadableRecordError(`Record "${key}" does not match format version ${FORMAT_VERSION}`));
+  }
+
+  function hasUnreadableBackup(key: string): boolean {
+    return listKeys(`${UNREADABLE_KEY_PREFIX}${key}/`).length > 0;
   }
 
   function readRecord<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
@@ -61,5 +67,5 @@ export function createRecordStorage(storage: KeyValueStorage, reportError: (erro
     return items;
   }
 
-  return { readRecord, readList, writeRecord, removeRecord: key => storage.remove(key), listKeys };
+  return { readRecord, readList, writeRecord, removeRecord: key => storage.remove(key), listKeys, hasUnreadableBackup };
 }
