@@ -1,6 +1,5 @@
 import { MAX_SCANS_PER_DAY } from "@steadyplate/contracts/mealAnalysis";
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactNode } from "react";
 
 import { useRunWhenUnlocked } from "@/entities/subscription";
 import { t } from "@/shared/i18n";
@@ -25,7 +24,6 @@ interface FailureNoticeProps {
 export function FailureNotice({ failure, onDescribe, onSearchFoods }: FailureNoticeProps): ReactNode {
   const runWhenUnlocked = useRunWhenUnlocked();
   const message = t(`meal.failures.${failure}`, { limit: MAX_SCANS_PER_DAY });
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
 
   function getAction(): { label: string; onPress: () => void } {
     if (failure === "photoNotSupported") return { label: t("meal.describeInstead"), onPress: onDescribe };
