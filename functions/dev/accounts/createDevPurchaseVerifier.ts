@@ -8,13 +8,11 @@ export function createDevPurchaseVerifier(clock: Clock): PurchaseVerifier {
     const purchase = parseDevReceipt(receipt);
     if (purchase === null) throw createSubscriptionError("invalidReceipt", "receipt is not a dev receipt");
     if (purchase.state === "pending") throw createSubscriptionError("purchasePending", "state is pending");
-    return {
-      ...purchase,
-      state: purchase.expiresAt > clock.getTimeMs() ? purchase.state : "expired",
-      renewal: purchase.state === "gracePeriod" ? "paymentFailed" : "automatic",
-      lookupKey: receipt,
-      reportedAt: clock.getTimeMs(),
-    };
+    const report = { ...purchase, lookupKey: receipt, reportedAt: clock.getTimeMs() };
+    if (purchase.state === "refunded") return { ...report, state: "refunded", renewal: "cancelled" };
+    if (purchase.expiresAt <= clock.getTimeMs()) return { ...report, state: "expired", renewal: "cancelled" };
+    const renewal = purchase.state === "gracePeriod" ? "paymentFailed" : "automatic";
+    return { ...report, state: purchase.state, renewal };
   }
   return { verifyReceipt, fetchPurchase: verifyReceipt };
 }

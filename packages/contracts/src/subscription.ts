@@ -16,10 +16,12 @@ export type Subscription = z.infer<typeof subscriptionSchema>;
 /** `subscriptions/{userId}`, written only by the server. */
 export const subscriptionDocumentSchema = subscriptionSchema.extend({ expiresAt: timestampSchema });
 
+export function hasPaidStatus({ status }: Subscription): boolean {
+  return status === "trial" || status === "active";
+}
+
 export function isSubscriptionActive(subscription: Subscription | null, currentTimeMs: number): boolean {
-  if (subscription === null) return false;
-  const hasPaidStatus = subscription.status === "trial" || subscription.status === "active";
-  return hasPaidStatus && subscription.expiresAt > currentTimeMs;
+  return subscription !== null && hasPaidStatus(subscription) && subscription.expiresAt > currentTimeMs;
 }
 
 /** The product id of each plan, the same in App Store Connect and the Play Console. */

@@ -34,6 +34,11 @@ const STATUS_BY_STATE: Record<Purchase["state"], Subscription["status"]> = {
   replaced: "expired",
 };
 
+/** A store can record a renewal after `expiresAt`. The status stays for a day, so that the phone keeps checking. */
+function isRenewalPending({ renewal, expiresAt }: Subscription, currentTimeMs: number): boolean {
+  return renewal === "automatic" && currentTimeMs - expiresAt < millisecondsInDay;
+}
+
 /** Returns the active subscription that lasts longest, or else the one that ended last. */
 export function selectSubscription(purchases: Purchase[], currentTimeMs: number): Subscription | null {
   const subscriptions = purchases
@@ -43,7 +48,10 @@ export function selectSubscription(purchases: Purchase[], currentTimeMs: number)
   const [latestSubscription] = subscriptions;
   if (latestSubscription === undefined) return null;
   const activeSubscription = subscriptions.find(subscription => isSubscriptionActive(subscription, currentTimeMs));
-  return activeSubscription ?? { ...latestSubscription, status: "expired" };
+  if (activeSubscription !== undefined) return activeSubscription;
+  return isRenewalPending(latestSubscription, currentTimeMs)
+    ? latestSubscription
+    : { ...latestSubscription, status: "expired" };
 }
 
 /** Returns when to ask the store again: at expiry for a renewal, and daily for a refund or a recovered payment. */

@@ -8,4 +8,9 @@ export {
   type LockReason,
 } from "./model/accessRules";
 export { createPaywallRequestStore, useRunWhenUnlocked } from "./model/paywallRequestStore";
-export { checkIsSubscriber, createSubscriptionStore, useIsSubscriber } from "./model/subscriptionStore";
+export {
+  checkIsSubscriber,
+  createSubscriptionStore,
+  createUnconfirmedExpiryStore,
+  useIsSubscriber,
+} from "./model/subscriptionStore";

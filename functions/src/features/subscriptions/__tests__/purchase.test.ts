@@ -1,4 +1,5 @@
 import { isSubscriptionActive } from "@steadyplate/contracts/subscription";
+import { millisecondsInHour } from "date-fns/constants";
 import fc from "fast-check";
 
 import { getNextCheckTimeMs, purchaseDocumentSchema, selectSubscription } from "../purchase";
@@ -32,6 +33,23 @@ test("the subscription ends with the paid purchase that lasts longest", () => {
   });
   fc.assert(property, OPTIONS);
 });
+
+test.each([
+  [23, "automatic", "active"],
+  [24, "automatic", "expired"],
+  [0, "cancelled", "expired"],
+])(
+  "an active purchase %i hours past its expiry with renewal %s has the status %s",
+  (hourCount, renewal, expectedStatus) => {
+    const purchase = {
+      state: "active",
+      plan: "week",
+      renewal,
+      expiresAt: CURRENT_TIME_MS - hourCount * millisecondsInHour,
+    };
+    expect(selectSubscription([purchase], CURRENT_TIME_MS).status).toBe(expectedStatus);
+  },
+);
 
 test("a paid purchase is checked again in the future, no later than its expiry", () => {
   const property = fc.property(purchaseArbitrary.filter(isPaid), purchase => {

@@ -1,3 +1,5 @@
+import { hasPaidStatus, isSubscriptionActive, type Subscription } from "@steadyplate/contracts/subscription";
+
 import { addDays, type CalendarDate, getIsoWeekStart, listIsoWeekDates } from "@/shared/lib/calendarDate";
 
 type PaidFeature = "foodLog" | "barcode" | "mealScan";
@@ -8,6 +10,17 @@ export interface CheckInHistory {
   isSubscriber: boolean;
   hasWeighIn: (date: CalendarDate) => boolean;
   hasPhoto: (date: CalendarDate) => boolean;
+}
+
+/** A record that renews automatically grants access past its expiry, until the renewal check fails for that expiry. */
+export function hasPaidAccess(
+  subscription: Subscription | null,
+  unconfirmedExpiryMs: number | null,
+  currentTimeMs: number,
+): boolean {
+  if (isSubscriptionActive(subscription, currentTimeMs)) return true;
+  if (subscription === null || !hasPaidStatus(subscription)) return false;
+  return subscription.renewal === "automatic" && subscription.expiresAt !== unconfirmedExpiryMs;
 }
 
 export function getFeatureLockReason(isSubscriber: boolean, feature: PaidFeature): LockReason | null {

@@ -44,7 +44,7 @@ export function DeletionSummaryScreen({ deletion }: { deletion: AccountDeletion 
         icon="card-outline"
         message={t("account.deletion.billing")}
         action={{
-          label: t("account.deletion.manageSubscription"),
+          label: t("account.manageSubscription"),
           onPress: () => externalLinks.openUrl(billing.managementUrl),
         }}
       />

@@ -6,8 +6,14 @@ import { ACTIVE_SUBSCRIPTION, createTestAccount, openStores } from "../../../../
 import { startSubscriptionSync } from "../model/startSubscriptionSync";
 
 const MINUTE_MS = 60_000;
+const CLOCK_STEP_MS = 15_000;
 const EXPIRY_TIME = "2027-01-07T13:00";
-const ENDING_TRIAL = { status: "trial", plan: "year", expiresAt: new Date(EXPIRY_TIME).getTime() };
+const ENDING_TRIAL = {
+  status: "trial",
+  plan: "year",
+  renewal: "automatic",
+  expiresAt: new Date(EXPIRY_TIME).getTime(),
+};
 
 jest.useFakeTimers();
 afterEach(jest.clearAllTimers);
@@ -18,14 +24,21 @@ async function startSync(storedSubscription, refreshedSubscription = ACTIVE_SUBS
   services.cloudFunctions.setHandler(refreshSubscriptionContract, () => ({ subscription: refreshedSubscription }));
   const stopSync = startSubscriptionSync(stores, services);
   await jest.advanceTimersByTimeAsync(0);
+
+  async function advanceTime(durationMs) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+      services.clock.setTime(services.clock.getTimeMs() + CLOCK_STEP_MS);
+      await jest.advanceTimersByTimeAsync(CLOCK_STEP_MS);
+    }
+  }
+
   return {
     services,
     stopSync,
+    advanceTime,
+    readSubscription: () => openStores(services).getStore(createSubscriptionStore).getState().value,
     checkAccess: () => checkIsSubscriber(openStores(services), services.clock),
-    advanceToExpiry: () => {
-      services.clock.setTime(EXPIRY_TIME);
-      return jest.advanceTimersByTimeAsync(30 * MINUTE_MS);
-    },
+    advanceToExpiry: () => advanceTime(30 * MINUTE_MS),
   };
 }
 
@@ -47,19 +60,19 @@ test("no request is sent before the expiry", async () => {
   expect(services.cloudFunctions.calls).toEqual([]);
 });
 
-test("a renewing user keeps access at the expiry", async () => {
-  const { advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
+test("the renewed record is stored at the expiry", async () => {
+  const { advanceToExpiry, readSubscription } = await startSync(ENDING_TRIAL);
   await advanceToExpiry();
-  expect(checkAccess()).toBe(true);
+  expect(readSubscription()).toEqual(ACTIVE_SUBSCRIPTION);
 });
 
 test("an expiry that passed in the background is verified on resume", async () => {
-  const { services, checkAccess } = await startSync(ENDING_TRIAL);
+  const { services, readSubscription } = await startSync(ENDING_TRIAL);
   services.appLifecycle.setState("background");
   services.clock.setTime("2027-01-08T07:00");
   services.appLifecycle.setState("active");
   await jest.advanceTimersByTimeAsync(0);
-  expect(checkAccess()).toBe(true);
+  expect(readSubscription()).toEqual(ACTIVE_SUBSCRIPTION);
 });
 
 test("an expiry that passed offline is verified when the connection returns", async () => {
@@ -72,11 +85,46 @@ test("an expiry that passed offline is verified when the connection returns", as
   expect(checkAccess()).toBe(true);
 });
 
-test("a record that the store has not renewed yet is verified again every five minutes", async () => {
-  const { services, advanceToExpiry } = await startSync(ENDING_TRIAL, ENDING_TRIAL);
+test("access continues while the renewal check is unanswered", async () => {
+  const { services, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
+  services.cloudFunctions.setHandler(refreshSubscriptionContract, () => new Promise(() => undefined));
   await advanceToExpiry();
-  await jest.advanceTimersByTimeAsync(11 * MINUTE_MS);
-  expect(services.cloudFunctions.calls).toHaveLength(3);
+  expect(checkAccess()).toBe(true);
+});
+
+test("a cancelled subscription ends at its expiry without a reply", async () => {
+  const { services, advanceToExpiry, checkAccess } = await startSync({ ...ENDING_TRIAL, renewal: "cancelled" });
+  services.cloudFunctions.setHandler(refreshSubscriptionContract, () => new Promise(() => undefined));
+  await advanceToExpiry();
+  expect(checkAccess()).toBe(false);
+});
+
+test("a reply with the status expired ends access", async () => {
+  const { advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL, { ...ENDING_TRIAL, status: "expired" });
+  await advanceToExpiry();
+  expect(checkAccess()).toBe(false);
+});
+
+describe("a record that the server has not renewed yet", () => {
+  test.each([
+    [59, true],
+    [65, false],
+  ])("grants access %i minutes after its expiry: %s", async (minuteCount, expected) => {
+    const { advanceToExpiry, advanceTime, checkAccess } = await startSync(ENDING_TRIAL, ENDING_TRIAL);
+    await advanceToExpiry();
+    await advanceTime(minuteCount * MINUTE_MS);
+    expect(checkAccess()).toBe(expected);
+  });
+
+  test.each([
+    [2, 15_000],
+    [17, 60 * MINUTE_MS],
+  ])("is verified %i times in the first %i ms", async (expectedCallCount, durationMs) => {
+    const { services, advanceToExpiry, advanceTime } = await startSync(ENDING_TRIAL, ENDING_TRIAL);
+    await advanceToExpiry();
+    await advanceTime(durationMs);
+    expect(services.cloudFunctions.calls).toHaveLength(expectedCallCount);
+  });
 });
 
 test("a record that the server marked as expired is not verified again", async () => {
@@ -97,9 +145,9 @@ test("a late reply does not overwrite a newer record", async () => {
 });
 
 test("a stopped task stores nothing", async () => {
-  const { services, stopSync, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
+  const { services, stopSync, advanceToExpiry, readSubscription } = await startSync(ENDING_TRIAL);
   stopSync();
   services.subscriptionSource.emitSubscription(ACTIVE_SUBSCRIPTION);
   await advanceToExpiry();
-  expect(checkAccess()).toBe(false);
+  expect(readSubscription()).toEqual(ENDING_TRIAL);
 });

@@ -10,7 +10,7 @@ interface SubscriptionDescription {
   isManagedInStore: boolean;
 }
 
-type SubscriptionPhase =
+export type SubscriptionPhase =
   "free" | "ended" | "trial" | "renews" | "ends" | "gracePeriod" | "onHold" | "paused" | "awaitingRenewal";
 
 export function getSubscriptionPhase(subscription: Subscription | null, currentTimeMs: number): SubscriptionPhase {

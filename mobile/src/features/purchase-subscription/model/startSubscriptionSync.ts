@@ -1,13 +1,24 @@
-import { refreshSubscriptionContract, type Subscription } from "@steadyplate/contracts/subscription";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { hasPaidStatus, refreshSubscriptionContract, type Subscription } from "@steadyplate/contracts/subscription";
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { shallow } from "zustand/vanilla/shallow";
 
-import { createSubscriptionStore } from "@/entities/subscription";
+import { createSubscriptionStore, createUnconfirmedExpiryStore } from "@/entities/subscription";
 import { type AccountTask, createTaskRunner } from "@/shared/account";
+import { clamp } from "@/shared/lib/numbers";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 import { subscribeToForeground } from "@/shared/services";
 
-const RETRY_DELAY_MS = 5 * millisecondsInMinute;
+const MIN_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
+/** Covers a phone clock that is ahead of the server's, a late renewal and a short outage. */
+const RENEWAL_TOLERANCE_MS = millisecondsInHour;
+
+function getCheckDelayMs(remainingMs: number): number {
+  // A delay over 2^31 - 1 ms overflows setTimeout, so a distant expiry is checked daily.
+  if (remainingMs > 0) return Math.min(remainingMs, millisecondsInDay);
+  // The delay equals the time since the expiry, so it doubles with each retry.
+  return clamp(-remainingMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+}
 
 /** Keeps the stored subscription equal to the server's, and has the server verify it again at its expiry. */
 export const startSubscriptionSync: AccountTask = (stores, services) => {
@@ -23,19 +34,22 @@ export const startSubscriptionSync: AccountTask = (stores, services) => {
   const runner = createTaskRunner(services, async signal => {
     clearTimeout(timeoutId);
     const storedSubscription = subscriptionStore.getState().value;
-    if (storedSubscription?.status !== "trial" && storedSubscription?.status !== "active") return;
+    if (storedSubscription === null || !hasPaidStatus(storedSubscription)) return;
 
     const remainingMs = storedSubscription.expiresAt - clock.getTimeMs();
-    // A delay over 2^31 - 1 ms overflows setTimeout, so a distant expiry is checked daily.
-    timeoutId = setTimeout(
-      runner.scheduleRun,
-      remainingMs > 0 ? Math.min(remainingMs, millisecondsInDay) : RETRY_DELAY_MS,
-    );
+    timeoutId = setTimeout(runner.scheduleRun, getCheckDelayMs(remainingMs));
     if (remainingMs > 0) return;
 
-    const { subscription } = await cloudFunctions.callFunction(refreshSubscriptionContract, {}, { signal });
-    // A record that arrived during the request, such as a new purchase, can be newer than the reply.
-    if (!signal.aborted && subscriptionStore.getState().value === storedSubscription) saveSubscription(subscription);
+    try {
+      const { subscription } = await cloudFunctions.callFunction(refreshSubscriptionContract, {}, { signal });
+      // A record that arrived during the request, such as a new purchase, can be newer than the reply.
+      if (!signal.aborted && subscriptionStore.getState().value === storedSubscription) saveSubscription(subscription);
+    } finally {
+      // This has no effect on a renewed record, whose expiresAt differs.
+      if (!signal.aborted && (!network.isOnline() || -remainingMs >= RENEWAL_TOLERANCE_MS)) {
+        stores.getStore(createUnconfirmedExpiryStore).getState().setValue(storedSubscription.expiresAt);
+      }
+    }
   });
 
   runner.scheduleRun();

@@ -6,6 +6,7 @@ import { Button, Card, IconButton, LegalLinks, navigateBack, Screen, SectionLabe
 
 import { usePaywall } from "../model/usePaywall";
 import { usePaywallRequest } from "../model/usePaywallRequest";
+import { ExistingPlanNotice } from "./ExistingPlanNotice";
 import { PaywallFooter } from "./PaywallFooter";
 import { PaywallIntro } from "./PaywallIntro";
 import { PlanList } from "./PlanList";
@@ -32,6 +33,7 @@ export function PaywallScreen(): ReactNode {
       }
       footer={<PaywallFooter paywall={paywall} />}
     >
+      <ExistingPlanNotice />
       <PaywallIntro lockReason={lockReason} />
       <PlanList paywall={paywall} />
       {selectedOffer?.hasFreeWeek && <TrialTimeline offer={selectedOffer} />}

@@ -4,15 +4,16 @@ import type { ReactNode } from "react";
 import { createSubscriptionStore } from "@/entities/subscription";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { useClockValue, useServices } from "@/shared/services";
+import { useServices } from "@/shared/services";
 import { ListRow } from "@/shared/ui";
 
-import { describeSubscription, getSubscriptionPhase } from "../model/describeSubscription";
+import { describeSubscription } from "../model/describeSubscription";
+import { useSubscriptionPhase } from "../model/useSubscriptionPhase";
 
 export function SubscriptionRow(): ReactNode {
   const { billing, externalLinks } = useServices();
   const subscription = useAccountStore(createSubscriptionStore, state => state.value);
-  const phase = useClockValue(clock => getSubscriptionPhase(subscription, clock.getTimeMs()));
+  const phase = useSubscriptionPhase();
   const { title, detail, isManagedInStore } = describeSubscription(subscription, phase);
   return (
     <ListRow

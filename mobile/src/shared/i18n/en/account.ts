@@ -1,10 +1,13 @@
 export const account = {
   terms: "Terms",
   privacy: "Privacy",
+  manageSubscription: "Manage subscription",
   signOut: {
     label: "Sign out",
     title: "Sign out?",
     message: "Your data stays on this phone, ready for when you sign in again. Other accounts can’t see it.",
+    pendingMessage:
+      "Some changes haven’t reached your partners, and won’t until you sign in here again. That includes any weight sharing you just switched off. Your data stays on this phone.",
   },
   deletion: {
     label: "Delete account",
@@ -16,7 +19,6 @@ export const account = {
     photos: { title: "Progress photos", detail: "Every photo kept in the app on this phone" },
     partners: { title: "What partners see", detail: "You leave every pair and group" },
     billing: "Deleting your account doesn’t cancel a subscription. Store billing continues until you cancel it there.",
-    manageSubscription: "Manage subscription",
     submit: "Delete my account",
     inProgress: "Deleting your account…",
     confirmation: { title: "Delete your account?", message: "Your account, log and photos will be gone for good." },

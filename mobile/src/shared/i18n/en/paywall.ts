@@ -42,6 +42,12 @@ export const paywall = {
   unavailable: "Purchases are unavailable in this version of Steadyplate. Everything in the free plan still works.",
   continueFree: "Continue with the free plan",
   offersFailed: "We couldn’t load the plans. Check your connection and try again.",
+  existingPlan: {
+    awaitingRenewal:
+      "We couldn’t confirm your renewal yet. Check your connection, and everything unlocks once it’s confirmed. There’s no need to subscribe again.",
+    onHold: "Your subscription is on hold because a payment failed. Update your payment method to carry on with it.",
+    paused: "Your subscription is paused. You can resume it in the store.",
+  },
   checkAgain: "Check again",
   outcomes: {
     subscribed: "Your subscription is active",
