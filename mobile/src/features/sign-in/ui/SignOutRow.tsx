@@ -4,14 +4,14 @@ import { t } from "@/shared/i18n";
 import { useCurrentUser, useServices } from "@/shared/services";
 import { ListRow } from "@/shared/ui";
 
-export function SignOutRow(): ReactNode {
+export function SignOutRow({ hasPendingPartnerWrites }: { hasPendingPartnerWrites: boolean }): ReactNode {
   const { auth, dialogs } = useServices();
   const email = useCurrentUser()?.email ?? undefined;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: t("account.signOut.title"),
-      message: t("account.signOut.message"),
+      message: t(hasPendingPartnerWrites ? "account.signOut.pendingMessage" : "account.signOut.message"),
       confirmLabel: t("account.signOut.label"),
     });
     if (isConfirmed) await auth.signOut();
