@@ -14,6 +14,7 @@ const SECRET_NAMES = [
   "APPLE_SIGN_IN_PRIVATE_KEY",
   "APP_STORE_PRIVATE_KEY",
   "GOOGLE_PLAY_TOKEN_KEY",
+  "MEAL_MODEL_API_KEY",
 ];
 
 setGlobalOptions({ secrets: SECRET_NAMES.map(name => defineSecret(name)) });
