@@ -52,8 +52,14 @@ service cloud.firestore {
           && data.updatedAt == request.time;
       }
 
+      // An ID token outlives its account by up to an hour. Every other client write requires a membership.
+      function isAccountDeleted() {
+        let markerPath = /databases/$(database)/documents/deletionMarkers/$(hashing.sha256(userId).toHexString().lower());
+        return exists(markerPath) && get(markerPath).data.expiresAt > request.time;
+      }
+
       allow read, delete: if isOwner(userId);
-      allow create, update: if isOwner(userId) && isValidRecord(request.resource.data);
+      allow create, update: if isOwner(userId) && isValidRecord(request.resource.data) && !isAccountDeleted();
     }
 
     match /groups/{groupId} {

@@ -88,7 +88,11 @@ function meterRecords(records, usage) {
     commitRecords: async commit => {
       const isCommitted = await records.commitRecords(commit);
       usage.readCount++;
-      if (isCommitted) usage.writeCount += commit.writes?.length ?? 0;
+      if (isCommitted && commit.writes) {
+        usage.writeCount += commit.writes.length;
+        // The security rules read the deletion marker once for each request.
+        usage.readCount++;
+      }
       return isCommitted;
     },
   };

@@ -1,6 +1,6 @@
 import type { CallableContract } from "@steadyplate/contracts/callable";
 import type { DecodedIdToken } from "firebase-admin/auth";
-import { HttpsError, onCall, type CallableFunction, type CallableOptions } from "firebase-functions/https";
+import { type CallableFunction, type CallableOptions, HttpsError, onCall } from "firebase-functions/https";
 
 import type { Logger } from "./coreServices";
 

@@ -1,5 +1,5 @@
 import { timestampSchema } from "@steadyplate/contracts/primitives";
-import { type DocumentReference, type Firestore, Timestamp } from "firebase-admin/firestore";
+import { type DocumentReference, type Firestore, Timestamp, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import * as z from "zod";
 
@@ -25,6 +25,13 @@ function getRateLimitReference(firestore: Firestore, limit: RateLimit, subject: 
   return firestore.collection("rateLimits").doc(`${limit.name}_${"userId" in subject ? subject.userId : subject.key}`);
 }
 
+async function readWindow(
+  transaction: Transaction,
+  reference: DocumentReference,
+): Promise<z.infer<typeof windowSchema> | undefined> {
+  return windowSchema.optional().parse((await transaction.get(reference)).data());
+}
+
 /** Counts one call, or throws `resource-exhausted` with the details `{ reason, retryAfterSeconds }`. */
 export async function consumeRateLimit(
   { firestore, clock }: RateLimitServices,
@@ -33,7 +40,7 @@ export async function consumeRateLimit(
 ): Promise<void> {
   const reference = getRateLimitReference(firestore, limit, subject);
   await firestore.runTransaction(async transaction => {
-    const storedWindow = windowSchema.optional().parse((await transaction.get(reference)).data());
+    const storedWindow = await readWindow(transaction, reference);
     const currentTimeMs = clock.getTimeMs();
     const { count, expiresAt } =
       storedWindow !== undefined && storedWindow.expiresAt > currentTimeMs
@@ -58,7 +65,7 @@ export async function releaseRateLimit(
 ): Promise<void> {
   const reference = getRateLimitReference(firestore, limit, subject);
   await firestore.runTransaction(async transaction => {
-    const storedWindow = windowSchema.optional().parse((await transaction.get(reference)).data());
+    const storedWindow = await readWindow(transaction, reference);
     if (storedWindow !== undefined && storedWindow.count > 0) {
       transaction.update(reference, { count: storedWindow.count - 1 });
     }

@@ -1,13 +1,16 @@
+import { HEAD_RECORD_ID } from "@steadyplate/contracts/syncRecords";
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { createDevAccountAdapters } from "../../dev/accounts/createDevAccountAdapters";
 import { createDevReceipt } from "../../dev/contracts";
 import { createAccountDeletionFunctions } from "../../src/features/account-deletion";
-import { deleteOrphanedRecords } from "../../src/features/account-deletion/deleteUserDocuments";
 import { hashEmail } from "../../src/features/email-sign-in/emailCodeStore";
+import { createGroupFunctions } from "../../src/features/groups";
 import { createSubscriptionFunctions } from "../../src/features/subscriptions";
 import { expectRefusal } from "../accounts/expectRefusal";
-import { createAuthUser, createIsolatedFirestore, dumpDatabase } from "../accounts/helpers";
+import { dumpDatabase } from "../accounts/helpers";
 import { createTestCoreServices, createUserId, firestore, runCallable } from "../emulators";
-import { createPartnerServer, readSubcollection, shareWeight, writeSharedDay } from "../groups/groupFixtures";
+import { createPartnerServer, PROFILE, readSubcollection, shareWeight, writeSharedDay } from "../groups/groupFixtures";
 import { DELETED_STATE, INTACT_STATE, setUpAccount } from "./setUpAccount";
 
 afterEach(() => jest.restoreAllMocks());
@@ -110,11 +113,39 @@ test("succeeds again after a lost response, without a recent sign-in", async () 
   await expect(account.deleteAccount()).resolves.toEqual({});
 });
 
-test("the daily sweep deletes only the records of a deleted Auth user", async () => {
-  const services = { ...createTestCoreServices(), firestore: createIsolatedFirestore() };
-  const paths = [(await createAuthUser()).userId, createUserId()].map(userId => `users/${userId}/records/profile`);
-  for (const path of paths) await services.firestore.doc(path).set({ kind: "profile" });
-  await deleteOrphanedRecords(services);
-  const { docs } = await services.firestore.collectionGroup("records").get();
-  expect(docs.map(({ ref }) => ref.path)).toEqual([paths[0]]);
+test("an interrupted deletion leaves no head record", async () => {
+  const account = await setUpAccount();
+  const headReference = firestore.doc(`users/${account.userId}/records/${HEAD_RECORD_ID}`);
+  await headReference.set({ kind: "head" });
+  jest.spyOn(firestore, "recursiveDelete").mockRejectedValueOnce(new Error("Deadline exceeded"));
+  await expect(account.deleteAccount()).rejects.toThrow();
+  expect((await headReference.get()).exists).toBe(false);
+});
+
+describe("the unexpired ID token of a deleted account", () => {
+  test.each([
+    ["createGroup", { ...PROFILE, kind: "pair" }],
+    ["joinGroup", { ...PROFILE, code: "ABC234" }],
+    ["getStoreAccountToken", {}],
+    ["refreshSubscription", {}],
+    [
+      "verifyPurchase",
+      createDevReceipt({ purchaseId: createUserId(), plan: "year", state: "active", expiresAt: 4e12 }),
+    ],
+  ])("creates no document through %s", async (functionName, request) => {
+    const { userId, services, deleteAccount } = await setUpAccount(createDevAccountAdapters());
+    const callable = { ...createGroupFunctions(services), ...createSubscriptionFunctions(services) }[functionName];
+    await deleteAccount();
+    await expect(runCallable(callable, userId, request)).rejects.toHaveProperty("code", "unauthenticated");
+    expect((await dumpDatabase()).includes(userId)).toBe(false);
+  });
+});
+
+test("an account whose deletion failed can create a group again after 90 minutes", async () => {
+  const { userId, services, deleteAccount } = await setUpAccount();
+  jest.spyOn(firestore, "recursiveDelete").mockRejectedValueOnce(new Error("Deadline exceeded"));
+  await expect(deleteAccount()).rejects.toThrow();
+  services.clock.advanceTime(90 * millisecondsInMinute);
+  const { createGroup } = createGroupFunctions(services);
+  await expect(runCallable(createGroup, userId, { ...PROFILE, kind: "pair" })).resolves.toHaveProperty("code");
 });

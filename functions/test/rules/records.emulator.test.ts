@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { MAX_SYNC_PAYLOAD_BYTES, syncRecordDocumentSchema } from "@steadyplate/contracts/syncRecords";
 import {
@@ -67,6 +69,20 @@ test.each(Object.keys(RECORD))("denies a record without %s", fieldName =>
 test("denies an update that keeps the previous updatedAt", async () => {
   await writeAsServer({ [PATH]: { ...RECORD, updatedAt: new Date(0) } });
   await assertFails(updateDoc(getReference("owner", PATH), { payload: null }));
+});
+
+describe("a deletion marker", () => {
+  const MARKER_PATH = `deletionMarkers/${createHash("sha256").update("owner").digest("hex")}`;
+
+  test("denies a write", async () => {
+    await writeAsServer({ [MARKER_PATH]: { expiresAt: new Date("2099-01-01") } });
+    await assertFails(writeRecord(RECORD));
+  });
+
+  test("allows a write once it has expired", async () => {
+    await writeAsServer({ [MARKER_PATH]: { expiresAt: new Date(0) } });
+    await assertSucceeds(writeRecord(RECORD));
+  });
 });
 
 test("denies a query across all users' records", () =>

@@ -8,6 +8,7 @@ describe.each([
 });
 
 describe.each([
+  "deletionMarkers",
   "emailCodes",
   "joinCodes",
   "purchases",

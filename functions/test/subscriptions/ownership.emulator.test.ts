@@ -1,6 +1,6 @@
 import { createSubscriptionFunctions, deleteSubscriptionData } from "../../src/features/subscriptions";
 import { expectRefusal } from "../accounts/expectRefusal";
-import { auth, createTestCoreServices, runCallable } from "../emulators";
+import { createTestCoreServices, runCallable } from "../emulators";
 import { createCustomer } from "./createCustomer";
 import { startAppStore } from "./startAppStore";
 
@@ -51,11 +51,6 @@ test("lets another account restore the purchase of a deleted account", async () 
   await deleteSubscriptionData(services, buyer.userId);
   await stranger.verifyPurchase(storeReceipt);
   expect(await stranger.hasAccess()).toBe(true);
-});
-
-test("refuses the unexpired ID token of a deleted account", async () => {
-  await auth.deleteUser(buyer.userId);
-  await expect(buyer.verifyPurchase(appStore.setPurchase())).rejects.toHaveProperty("code", "unauthenticated");
 });
 
 test("refuses a signed-out caller", async () => {

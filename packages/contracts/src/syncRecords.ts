@@ -3,6 +3,9 @@ import * as z from "zod";
 /** The limit on `payload` in UTF-8 bytes, which firestore.rules enforces. */
 export const MAX_SYNC_PAYLOAD_BYTES = 16_384;
 
+/** Every commit rewrites this record. Its id sorts after all other ids, so it is always last in cursor order. */
+export const HEAD_RECORD_ID = "~head";
+
 /** `users/{userId}/records/{recordId}`, which only its owner can read or write. */
 export const syncRecordDocumentSchema = z.object({
   kind: z.string().min(1).max(32),

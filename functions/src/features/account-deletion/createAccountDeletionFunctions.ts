@@ -1,14 +1,10 @@
 import { deleteAccountContract } from "@steadyplate/contracts/accountDeletion";
-import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
 import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
 import { deleteAccount } from "./deleteAccount";
-import { deleteOrphanedRecords } from "./deleteUserDocuments";
 import type { AccountDeletionServices } from "./services";
 
-export function createAccountDeletionFunctions(
-  services: AccountDeletionServices,
-): Record<string, Callable<unknown> | ScheduleFunction> {
+export function createAccountDeletionFunctions(services: AccountDeletionServices): Record<string, Callable<unknown>> {
   return {
     [deleteAccountContract.name]: createAuthenticatedCallable({
       contract: deleteAccountContract,
@@ -19,8 +15,5 @@ export function createAccountDeletionFunctions(
         return {};
       },
     }),
-    deleteOrphanedRecords: onSchedule({ schedule: "every 24 hours", timeoutSeconds: 540 }, () =>
-      deleteOrphanedRecords(services),
-    ),
   };
 }

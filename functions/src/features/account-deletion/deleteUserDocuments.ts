@@ -1,27 +1,23 @@
+import { HEAD_RECORD_ID } from "@steadyplate/contracts/syncRecords";
+
 import type { CoreServices } from "../../shared/coreServices";
+import { writeDeletionMarker } from "../../shared/deletionMarker";
 import { deleteRateLimits } from "../../shared/rateLimit";
 import { deletePartnerData } from "../groups";
 import { deleteSubscriptionData } from "../subscriptions";
 
-/** The limit of `auth.getUsers`. */
-const USER_BATCH_SIZE = 100;
-
-export async function deleteUserDocuments(services: CoreServices, userId: string): Promise<void> {
-  const { firestore } = services;
-  await deletePartnerData(services, userId);
-  await firestore.recursiveDelete(firestore.collection("users").doc(userId));
-  await deleteSubscriptionData(services, userId);
-  await firestore.collection("scanQuotas").doc(userId).delete();
-  await deleteRateLimits(services, { userId });
+async function deleteSyncRecords({ firestore }: CoreServices, userId: string): Promise<void> {
+  const records = firestore.collection("users").doc(userId).collection("records");
+  // Deleted first, so that after a failure no phone reports the partly deleted copy as up to date.
+  await records.doc(HEAD_RECORD_ID).delete();
+  await firestore.recursiveDelete(records);
 }
 
-/** A second phone's ID token stays valid for up to an hour after deletion, so its private sync can write again. */
-export async function deleteOrphanedRecords(services: CoreServices): Promise<void> {
-  const userIds = (await services.firestore.collection("users").listDocuments()).map(({ id }) => id);
-  for (let startIndex = 0; startIndex < userIds.length; startIndex += USER_BATCH_SIZE) {
-    const identifiers = userIds.slice(startIndex, startIndex + USER_BATCH_SIZE).map(uid => ({ uid }));
-    for (const identifier of (await services.auth.getUsers(identifiers)).notFound) {
-      if ("uid" in identifier) await deleteUserDocuments(services, identifier.uid);
-    }
-  }
+export async function deleteUserDocuments(services: CoreServices, userId: string): Promise<void> {
+  await writeDeletionMarker(services, userId);
+  await deletePartnerData(services, userId);
+  await deleteSyncRecords(services, userId);
+  await deleteSubscriptionData(services, userId);
+  await services.firestore.collection("scanQuotas").doc(userId).delete();
+  await deleteRateLimits(services, { userId });
 }

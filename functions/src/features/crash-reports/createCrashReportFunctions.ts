@@ -1,25 +1,17 @@
-import { type CrashReport, type CrashReportErrorReason, reportCrashContract } from "@steadyplate/contracts/crashReport";
+import { type CrashReportErrorReason, reportCrashContract } from "@steadyplate/contracts/crashReport";
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { type Callable, type Caller, createPublicCallable } from "../../shared/createCallable";
+import { type Callable, createPublicCallable } from "../../shared/createCallable";
 import { consumeRateLimit, type RateLimit } from "../../shared/rateLimit";
 
-const ACCOUNT_LIMIT: RateLimit = {
+/** All callers share one limit, because telling them apart would require storing user ids or IP addresses. */
+const REPORT_LIMIT: RateLimit = {
   name: "crashReports",
-  maxCount: 10,
+  maxCount: 100,
   windowMs: millisecondsInHour,
   reason: "rateLimited" satisfies CrashReportErrorReason,
 };
-
-/** Signed-out callers share one limit, because telling them apart would require storing IP addresses. */
-const SIGNED_OUT_LIMIT: RateLimit = { ...ACCOUNT_LIMIT, maxCount: 100 };
-
-async function logCrashReport(services: CoreServices, report: CrashReport, caller: Caller | null): Promise<void> {
-  if (caller === null) await consumeRateLimit(services, SIGNED_OUT_LIMIT, { key: "signedOut" });
-  else await consumeRateLimit(services, ACCOUNT_LIMIT, { userId: caller.userId });
-  services.logger.logError("App crash", report);
-}
 
 export function createCrashReportFunctions(services: CoreServices): Record<string, Callable<unknown>> {
   return {
@@ -27,8 +19,9 @@ export function createCrashReportFunctions(services: CoreServices): Record<strin
       contract: reportCrashContract,
       logger: services.logger,
       options: { maxInstances: 1 },
-      handleRequest: async (report, caller) => {
-        await logCrashReport(services, report, caller);
+      handleRequest: async report => {
+        await consumeRateLimit(services, REPORT_LIMIT, { key: "allCallers" });
+        services.logger.logError("App crash", report);
         return {};
       },
     }),

@@ -2,12 +2,18 @@ import type { CreateGroupRequest, Invitation } from "@steadyplate/contracts/grou
 import { Timestamp } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
+import { assertAccountNotDeleted } from "../../shared/deletionMarker";
 import { createMembershipData } from "./createMembershipData";
 import { getMembershipReference } from "./groupDocuments";
 import { assertBelowGroupLimit, runJoinTransaction } from "./groupLimit";
 import { reserveJoinCode } from "./joinCodes";
 
-export function createGroup(services: CoreServices, userId: string, request: CreateGroupRequest): Promise<Invitation> {
+export async function createGroup(
+  services: CoreServices,
+  userId: string,
+  request: CreateGroupRequest,
+): Promise<Invitation> {
+  await assertAccountNotDeleted(services, userId);
   const { firestore, clock } = services;
   const groupReference = firestore.collection("groups").doc();
 

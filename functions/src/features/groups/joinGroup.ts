@@ -8,6 +8,7 @@ import { millisecondsInHour } from "date-fns/constants";
 import type { HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
+import { assertAccountNotDeleted } from "../../shared/deletionMarker";
 import { consumeRateLimit, type RateLimit, releaseRateLimit } from "../../shared/rateLimit";
 import { createMembershipData } from "./createMembershipData";
 import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
@@ -36,6 +37,7 @@ async function findGroupId(services: CoreServices, userId: string, code: string)
 }
 
 export async function joinGroup(services: CoreServices, userId: string, request: JoinGroupRequest): Promise<GroupKey> {
+  await assertAccountNotDeleted(services, userId);
   const { firestore, clock } = services;
   const groupId = await findGroupId(services, userId, request.code);
   const groupReference = getGroupReference(firestore, groupId);

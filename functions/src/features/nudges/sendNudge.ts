@@ -7,7 +7,7 @@ import {
   Timestamp,
   type Transaction,
 } from "firebase-admin/firestore";
-import { type FunctionsErrorCode,HttpsError } from "firebase-functions/https";
+import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { getLocalDate } from "../../shared/getLocalDate";

@@ -6,10 +6,10 @@ import {
   verifyPurchaseContract,
 } from "@steadyplate/contracts/subscription";
 import { millisecondsInHour } from "date-fns/constants";
-import { HttpsError } from "firebase-functions/https";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
 import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
+import { assertAccountNotDeleted } from "../../shared/deletionMarker";
 import { consumeRateLimit, type RateLimit } from "../../shared/rateLimit";
 import { getOrCreateAccountToken } from "./accountTokens";
 import { createSubscriptionError } from "./createSubscriptionError";
@@ -27,9 +27,7 @@ const REQUEST_LIMIT: RateLimit = {
 };
 
 async function authorizeRequest(services: SubscriptionServices, userId: string): Promise<void> {
-  // An ID token stays valid for up to an hour after deletion, and a deleted account must not claim a purchase.
-  const { notFound } = await services.auth.getUsers([{ uid: userId }]);
-  if (notFound.length > 0) throw new HttpsError("unauthenticated", "The ID token belongs to a deleted account");
+  await assertAccountNotDeleted(services, userId);
   await consumeRateLimit(services, REQUEST_LIMIT, { userId });
 }
 

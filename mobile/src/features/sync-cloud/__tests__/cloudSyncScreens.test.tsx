@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { answerGoalSteps, answerProfileSteps } from "../../../../test/answerOnboarding";
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
 import { createTestServices } from "../../../../test/createTestServices";
+import { createGroupDocuments, createPartnerAccount } from "../../../../test/partnerFixtures";
 import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
 import {
   createSyncServices,
@@ -115,6 +116,19 @@ describe("the cloud sync screen", () => {
     await renderApp(services, "/weigh-in");
     await saveWeight("69.5");
     expect(screen.getByText(/^Cloud sync didn’t finish/)).toBeOnTheScreen();
+  });
+
+  test("counts a partner update as pending until it is sent", async () => {
+    const { services } = createPartnerAccount(createGroupDocuments());
+    await renderApp(services, "/weigh-in");
+    act(() => services.network.setOnline(false));
+    await saveWeight("69.5");
+    await pressControl("Settings");
+    await pressControl("Cloud sync, Off");
+    expect(screen.getByText("Includes 1 partner update")).toBeOnTheScreen();
+
+    await reconnect(services);
+    expect(screen.queryByText("Pending changes")).toBeNull();
   });
 });
 
