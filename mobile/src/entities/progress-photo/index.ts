@@ -1,4 +1,10 @@
-export { deleteAllPhotoFiles, deleteProgressPhoto, getThumbnailPath, saveProgressPhoto } from "./model/photoFiles";
+export {
+  deleteAllPhotoFiles,
+  deleteOrphanedPhotoFiles,
+  deleteProgressPhoto,
+  getThumbnailPath,
+  saveProgressPhoto,
+} from "./model/photoFiles";
 export { useGetPhotoSource, usePosePhotos } from "./model/photoHooks";
 export { formatPose, parsePose, POSE_OPTIONS } from "./model/poses";
 export {

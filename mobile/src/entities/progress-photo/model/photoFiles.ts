@@ -4,7 +4,15 @@ import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
 import type { Services } from "@/shared/services";
 import type { PhotoStore } from "@/shared/services/photoStore";
 
-import { createProgressPhotoStore, type Pose, type ProgressPhoto, selectPhoto } from "./progressPhotoStore";
+import { createPendingFileStore, PENDING_FILE_PARTITION_NAME, type PendingFile } from "./pendingFileStore";
+import {
+  createProgressPhotoStore,
+  createUnreadablePartitionCheck,
+  type Pose,
+  POSES,
+  type ProgressPhoto,
+  selectPhoto,
+} from "./progressPhotoStore";
 
 const THUMBNAIL_OPTIONS = { maxSidePx: 480, quality: 0.75 };
 
@@ -28,6 +36,28 @@ async function putPhotoFiles(services: Services, userId: string, localPath: stri
   }
 }
 
+function hasRecord(stores: AccountStores, { date, localPath }: PendingFile): boolean {
+  const photoState = stores.getStore(createProgressPhotoStore).getState();
+  return POSES.some(pose => selectPhoto(photoState, date, pose)?.localPath === localPath);
+}
+
+/** Deletes each of `files` that has no record, and then removes `files` from the log. */
+async function resolvePendingFiles(stores: AccountStores, photoStore: PhotoStore, files: PendingFile[]): Promise<void> {
+  for (const file of files) {
+    if (!hasRecord(stores, file)) await deletePhotoFiles(photoStore, stores.userId, file.localPath);
+  }
+  stores.getStore(createPendingFileStore).getState().deleteItems(files);
+}
+
+/** Deletes the files that interrupted saves left without a record. It must not run during a save. */
+export function deleteOrphanedPhotoFiles(stores: AccountStores, photoStore: PhotoStore): Promise<void> {
+  const isPartitionUnreadable = stores.getStore(createUnreadablePartitionCheck);
+  const pendingFiles = stores.getStore(createPendingFileStore).getState().getPartition(PENDING_FILE_PARTITION_NAME);
+  // An unreadable partition may hold the file's record. hasRecord comes first, because its read is what detects one.
+  const resolvableFiles = pendingFiles.filter(file => hasRecord(stores, file) || !isPartitionUnreadable(file.date));
+  return resolvePendingFiles(stores, photoStore, resolvableFiles);
+}
+
 /**
  * Stores a copy of the image at `uri`, in place of any photo with the same `date` and `pose`.
  * The record is written after the files, so a failure leaves no new record or file, and keeps the earlier photo.
@@ -42,15 +72,13 @@ export async function saveProgressPhoto(
   const replacedPhoto = selectPhoto(store.getState(), date, pose);
   const id = idGenerator.createId();
   const localPath = `${id}.jpg`;
+  const pendingFiles = replacedPhoto === null ? [{ date, localPath }] : [{ date, localPath }, replacedPhoto];
+  stores.getStore(createPendingFileStore).getState().saveItems(pendingFiles);
   try {
     await putPhotoFiles(services, stores.userId, localPath, uri);
     store.getState().saveItems([{ ...alignment, id, date, pose, localPath, aspectRatio }]);
-  } catch (error) {
-    await deletePhotoFiles(photoStore, stores.userId, localPath).catch(crashReporter.reportError);
-    throw error;
-  }
-  if (replacedPhoto !== null) {
-    await deletePhotoFiles(photoStore, stores.userId, replacedPhoto.localPath).catch(crashReporter.reportError);
+  } finally {
+    await resolvePendingFiles(stores, photoStore, pendingFiles).catch(crashReporter.reportError);
   }
 }
 

@@ -13,6 +13,8 @@ import {
   type RecordStorage,
 } from "@/shared/storage";
 
+const COLLECTION_NAME = "progressPhotos";
+
 export const POSES = ["front", "side", "back"] as const;
 export type Pose = (typeof POSES)[number];
 
@@ -37,11 +39,16 @@ function getMonth(date: CalendarDate): string {
 
 export function createProgressPhotoStore(storage: RecordStorage): CollectionStore<ProgressPhoto> {
   return createCollectionStore(storage, {
-    name: "progressPhotos",
+    name: COLLECTION_NAME,
     itemSchema: progressPhotoSchema,
     getPartitionName: photo => getMonth(photo.date),
     getItemKey: photo => `${photo.date}_${photo.pose}`,
   });
+}
+
+/** Returns a function that tells whether the partition of `date` has lost records to a failed read. */
+export function createUnreadablePartitionCheck(storage: RecordStorage): (date: CalendarDate) => boolean {
+  return date => storage.hasUnreadableBackup(`${COLLECTION_NAME}/${getMonth(date)}`);
 }
 
 const NO_PHOTOS: ProgressPhoto[] = [];
@@ -68,7 +75,7 @@ export function selectHasPhoto(state: CollectionState<ProgressPhoto>, date: Cale
 }
 
 /**
- * Returns the photo to line a photo up with: the last other one of its `pose` up to its `date`, else the next one.
+ * Returns the alignment reference of a photo: the last other one of its `pose` up to its `date`, else the next one.
  * It reads only the months between the two. An unsaved photo has no `id`.
  */
 export function selectReferencePhoto(

@@ -1,8 +1,12 @@
+import { deleteOrphanedPhotoFiles } from "@/entities/progress-photo";
 import { type AccountTask, createTaskRunner } from "@/shared/account";
 
-/** Deletes the camera files, picked images and exports that an earlier session left in the cache directory. */
-export const startTemporaryFileCleanup: AccountTask = (_stores, services) => {
-  const runner = createTaskRunner(services, async () => services.temporaryFiles.deleteLeftoverFiles());
+/** Deletes the camera files, picked images, exports and unsaved photos that an earlier run of the app left. */
+export const startTemporaryFileCleanup: AccountTask = (stores, services) => {
+  const runner = createTaskRunner(services, async () => {
+    services.temporaryFiles.deleteLeftoverFiles();
+    await deleteOrphanedPhotoFiles(stores, services.photoStore);
+  });
   runner.scheduleRun();
   return runner.stop;
 };

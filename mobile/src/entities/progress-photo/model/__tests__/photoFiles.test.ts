@@ -1,6 +1,7 @@
-import { createTestAccount } from "../../../../../test/createTestAccount";
+import { createTestAccount, openStores } from "../../../../../test/createTestAccount";
 import { readStoredPhotos, saveTestPhotos } from "../../../../../test/progressPhotos";
-import { deleteAllPhotoFiles, deleteProgressPhoto } from "../photoFiles";
+import { deleteAllPhotoFiles, deleteOrphanedPhotoFiles, deleteProgressPhoto } from "../photoFiles";
+import { createProgressPhotoStore } from "../progressPhotoStore";
 
 const DATE = "2027-01-04";
 
@@ -40,11 +41,62 @@ describe("saveProgressPhoto", () => {
 
   it("changes nothing when the record cannot be written", async () => {
     const account = await createAccountWithPhoto();
-    account.services.storageProvider.openStorage("account-user-1").set = () => {
+    const photoState = account.stores.getStore(createProgressPhotoStore).getState();
+    photoState.subscribeBeforeWrite(() => {
       throw new Error("Storage is full");
-    };
+    });
     await expect(saveTestPhotos(account, [DATE])).rejects.toThrow("Storage is full");
     await expectOnlyPhoto(account.services, account.photo);
+  });
+});
+
+describe("deleteOrphanedPhotoFiles", () => {
+  /** Starts replacing the photo, and stops after the first call of `methodName`, as a terminated process would. */
+  async function interruptReplacement(methodName: string) {
+    const account = await createAccountWithPhoto();
+    const { services, stores } = account;
+    await new Promise(resolve => {
+      const runAndSuspend = (...parameters) =>
+        new Promise(() => services.photoStore[methodName](...parameters).then(resolve));
+      const photoStore = { ...services.photoStore, [methodName]: runAndSuspend };
+      void saveTestPhotos({ stores, services: { ...services, photoStore } }, [DATE]);
+    });
+    return account;
+  }
+
+  function deleteAtNextStart(services) {
+    return deleteOrphanedPhotoFiles(openStores(services), services.photoStore);
+  }
+
+  it.each([
+    ["a new photo whose record was never written", "putPhoto"],
+    ["a replaced photo", "deletePhoto"],
+  ])("deletes the files of %s", async (_, methodName) => {
+    const { services } = await interruptReplacement(methodName);
+    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(3);
+    await deleteAtNextStart(services);
+    const [{ localPath }] = readStoredPhotos(services);
+    expect(await services.photoStore.listPhotos("user-1")).toEqual([localPath, `thumbnail-${localPath}`]);
+  });
+
+  it.each([
+    ["is truncated", text => text.slice(0, -5)],
+    ["has a later format version", text => text.replace('"version":1', '"version":2')],
+    ["has an invalid item", text => text.replace('"front"', '"top"')],
+  ])("deletes no file, at any start, of a partition that %s", async (_, corruptText) => {
+    const { services } = await interruptReplacement("deletePhoto");
+    const storage = services.storageProvider.openStorage("account-user-1");
+    storage.set("progressPhotos/2027-01", corruptText(storage.getString("progressPhotos/2027-01")));
+    await deleteAtNextStart(services);
+    await deleteAtNextStart(services);
+    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(3);
+  });
+
+  it("reads no photo records after a completed save", async () => {
+    const { services } = await createAccountWithPhoto();
+    const getString = jest.spyOn(services.storageProvider.openStorage("account-user-1"), "getString");
+    await deleteAtNextStart(services);
+    expect(getString.mock.calls).toEqual([["pendingPhotoFiles/all"]]);
   });
 });
 

@@ -19,14 +19,14 @@ it.each([
   ["2026-11-01", "2026-08-10"],
   ["2026-08-01", "2026-08-10"],
   ["2025-01-01", "2026-08-10"],
-])("lines a new photo of %s up with the photo of %s", (date, expectedDate) => {
+])("aligns a new photo of %s with the photo of %s", (date, expectedDate) => {
   expect(selectReferencePhoto(state, { date, pose: "front" }).date).toBe(expectedDate);
 });
 
 it.each([
   ["2026-11-20", "2026-11-02"],
   ["2026-08-10", "2026-11-02"],
-])("does not line the stored photo of %s up with itself", (date, expectedDate) => {
+])("does not align the stored photo of %s with itself", (date, expectedDate) => {
   expect(selectReferencePhoto(state, selectPhoto(state, date, "front")).date).toBe(expectedDate);
 });
 
