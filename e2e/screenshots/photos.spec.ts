@@ -1,4 +1,14 @@
+import type { Page } from "@playwright/test";
+
 import { captureScreen, expect, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
+
+/** react-native-web derives AppState from the document's visibility. */
+function setVisibilityState(page: Page, visibilityState: "hidden" | "visible") {
+  return page.evaluate(value => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, visibilityState);
+}
 
 test("vault, viewer and realign", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
@@ -53,7 +63,7 @@ test("check-in camera", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await openTab(page, "Photos");
   await getButton(page, "Take photos").click();
-  await expect(getButton(page, "Take photo")).toBeEnabled();
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
   await captureScreen(page, "photos-camera");
   await getButton(page, "Take photo").click();
   await expect(getButton(page, "Retake")).toBeVisible();
@@ -117,4 +127,74 @@ test("camera denied", async ({ page }) => {
   await getButton(page, "Take photos").click();
   await expect(getButton(page, "Open Settings")).toBeVisible();
   await captureScreen(page, "photos-camera-denied");
+});
+
+test("stopped exports and the app switcher", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await getButton(page, "Timelapse").click();
+  await page.evaluate(() => void (window.createImageBitmap = () => new Promise(() => undefined)));
+  await getButton(page, "Export video").click();
+  await setVisibilityState(page, "hidden");
+  await captureScreen(page, "photos-app-switcher");
+  await setVisibilityState(page, "visible");
+  await getButton(page, "Unlock photos").click();
+  await expect(getText(page, /^The export stopped/)).toBeVisible();
+  await captureScreen(page, "photos-export-interrupted");
+
+  await page.addInitScript(() => delete window.VideoEncoder);
+  await page.reload();
+  await getButton(page, "Unlock photos").click();
+  await getButton(page, "Export video").click();
+  await expect(getText(page, /can’t make videos yet/)).toBeVisible();
+  await captureScreen(page, "photos-export-unsupported");
+});
+
+test("unreadable files", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Unlock photos").click();
+  await expect(getButton(page, "Timelapse")).toBeVisible();
+  await page.evaluate(() => caches.delete("progress-photos"));
+  await page.reload();
+  await getButton(page, "Unlock photos").click();
+  await captureScreen(page, "photos-unreadable-grid");
+  await getButton(page, /^Front photo/)
+    .first()
+    .click();
+  await captureScreen(page, "photos-unreadable-viewer");
+  await getButton(page, "Back").click();
+  await getButton(page, "Timelapse").click();
+  await getButton(page, "Export video").click();
+  await expect(getText(page, /^The photo from/)).toBeVisible();
+  await captureScreen(page, "photos-export-unreadable");
+});
+
+test("check-in failures", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  await getButton(page, "Take photos").click();
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await getButton(page, "Take photo").click();
+  await expect(getButton(page, "Retake")).toBeVisible();
+  await setVisibilityState(page, "hidden");
+  await setVisibilityState(page, "visible");
+  await captureScreen(page, "photos-draft-locked");
+
+  await getButton(page, "Unlock photos").click();
+  await page.evaluate(() => void (Cache.prototype.put = () => Promise.reject(new Error("Quota exceeded"))));
+  await getButton(page, "Save front photo").click();
+  await expect(getText(page, /^This photo wasn’t saved/)).toBeVisible();
+  await captureScreen(page, "photos-full-disk");
+
+  await getButton(page, "Retake").click();
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => {
+      throw new Error("Capture failed");
+    };
+  });
+  await getButton(page, "Take photo").click();
+  await expect(getText(page, /couldn’t take that photo/)).toBeVisible();
+  await captureScreen(page, "photos-capture-failed");
 });

@@ -64,7 +64,14 @@ export function ComparisonSummary({ pair, activeSide, onSelectSide }: Comparison
               onPress={() => onSelectSide(side)}
               style={[styles.side, side === activeSide && styles.activeSide]}
             >
-              <Text variant="caption" color="secondaryText">{`${sideText} · ${weightText}`}</Text>
+              <View style={styles.sideHeader}>
+                <Text variant="caption" color="secondaryText">
+                  {sideText}
+                </Text>
+                <Text variant="caption" color="secondaryText">
+                  {weightText}
+                </Text>
+              </View>
               <Text weight="semibold">{dateText}</Text>
             </Touchable>
           );
@@ -86,5 +93,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  sideHeader: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
   activeSide: { borderColor: colors.accentText },
 }));

@@ -61,7 +61,7 @@ export function PhotoSelector({ photos, selectedPhoto, onSelect }: PhotoSelector
 const useStyleSheet = createStyleSheetHook(colors => ({
   list: { marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
-  item: { alignItems: "center", gap: 2, marginRight: spacing.xs },
+  item: { alignItems: "center", gap: 2, marginRight: spacing.sm },
   outline: { padding: 2, borderWidth: 2, borderRadius: radii.control, borderColor: "transparent" },
   selectedOutline: { borderColor: colors.accentText },
   thumbnail: { borderRadius: radii.tile },

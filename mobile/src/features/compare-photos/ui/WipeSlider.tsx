@@ -53,7 +53,8 @@ export function WipeSlider({ before, after, frameWidth }: WipeSliderProps): Reac
       <GestureDetector gesture={pan}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not set the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t("photos.compare.slider")}
           aria-valuemin={0}
           aria-valuemax={100}

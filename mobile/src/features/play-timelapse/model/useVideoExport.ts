@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { useGetPhotoSource } from "@/entities/progress-photo";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
+import { formatDate } from "@/shared/lib/calendarDate";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
 import { useServices } from "@/shared/services";
 import type { BinaryFileWriter } from "@/shared/services/files";
@@ -13,7 +14,7 @@ import { showToast } from "@/shared/ui";
 import type { Timelapse } from "./useTimelapse";
 
 type ExportState =
-  | { status: "idle"; failure?: "failed" | "unsupported" | "interrupted" }
+  | { status: "idle"; failureMessage?: string }
   | { status: "encoding"; file: BinaryFileWriter }
   | { status: "ready"; file: BinaryFileWriter; videoUri: string };
 
@@ -42,9 +43,11 @@ export function useVideoExport({ pose, photos, photosPerSecond }: Timelapse): Vi
   const file = state.status === "idle" ? null : state.file;
   useEffect(() => (file ? () => temporaryFiles.deleteFile(file.getUri()) : undefined), [file, temporaryFiles]);
 
-  useBackgroundListener(() => {
-    if (state.status === "encoding") setState({ status: "idle", failure: "interrupted" });
-  });
+  /** Does nothing unless an export is running, so the first failure is the one shown. */
+  function failExport(failureMessage: string): void {
+    setState(currentState => (currentState.status === "encoding" ? { status: "idle", failureMessage } : currentState));
+  }
+  useBackgroundListener(() => failExport(t("photos.timelapse.failures.interrupted")));
 
   function startExport(): void {
     setFrameIndex(0);
@@ -52,7 +55,7 @@ export function useVideoExport({ pose, photos, photosPerSecond }: Timelapse): Vi
       setState({ status: "encoding", file: fileSharing.createBinaryFile(`steadyplate-${pose}-timelapse.mp4`) });
     } catch (error) {
       crashReporter.reportError(error);
-      setState({ status: "idle", failure: "failed" });
+      setState({ status: "idle", failureMessage: t("photos.timelapse.failures.failed") });
     }
   }
 
@@ -60,13 +63,16 @@ export function useVideoExport({ pose, photos, photosPerSecond }: Timelapse): Vi
     const photo = photos[index];
     if (photo === undefined) throw new RangeError(`index ${index} is outside the ${photos.length} photos`);
     setFrameIndex(index);
-    const base64 = await photoStore.getPhoto(userId, photo.localPath);
+    const base64 = await photoStore.getPhoto(userId, photo.localPath).catch(error => {
+      failExport(t("photos.timelapse.failures.unreadable", { date: formatDate(photo.date, "d MMMM yyyy") }));
+      throw error;
+    });
     return { ...getPhotoSource(photo), uri: `data:image/jpeg;base64,${base64}` };
   }
 
   function handleFinish(result: EncodingResult): void {
     if (file === null) return;
-    if (result !== "completed") return setState({ status: "idle", failure: result });
+    if (result !== "completed") return failExport(t(`photos.timelapse.failures.${result}`));
     haptics.playSuccess();
     setState({ status: "ready", file, videoUri: file.getUri() });
   }

@@ -44,9 +44,7 @@ export function TimelapseEditor({
       footer={
         isPlayable && (
           <>
-            {state.status === "idle" && state.failure && (
-              <Notice isError message={t(`photos.timelapse.failures.${state.failure}`)} />
-            )}
+            {state.status === "idle" && state.failureMessage && <Notice isError message={state.failureMessage} />}
             <Button icon="film-outline" label={t("photos.timelapse.export")} onPress={startExport} />
           </>
         )

@@ -17,7 +17,7 @@ function createCameraSettingsStore(storage: RecordStorage): ValueStore<CameraSet
   });
 }
 
-/** The settings are persisted, because photos line up best when they are taken the same way each time. */
+/** The settings are persisted, because photos align best when they are taken the same way each time. */
 export function useCameraSettings(): CameraSettings & { flipCamera: () => void; cycleTimer: () => void } {
   const { value, setValue } = useAccountStore(createCameraSettingsStore, state => state);
   const runSave = useRunSave();

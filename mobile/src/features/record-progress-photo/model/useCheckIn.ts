@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 
 import {
   createProgressPhotoStore,
+  formatPose,
   type Pose,
   POSES,
   type ProgressPhoto,
@@ -12,11 +13,11 @@ import {
 import { getCheckInLockReason, useRunWhenUnlocked } from "@/entities/subscription";
 import { useAccountStore, useAccountStores } from "@/shared/account";
 import { formatDayLabel, t } from "@/shared/i18n";
-import { type CalendarDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
-import type { Alignment } from "@/shared/lib/photoAlignment";
-import { useCurrentDate, useServices } from "@/shared/services";
+import { type CalendarDate, formatDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { useServices } from "@/shared/services";
 import { showToast, useUnsavedChangesGuard } from "@/shared/ui";
 
+import { useCheckInDate } from "./useCheckInDate";
 import { useCheckInHistory } from "./useCheckInHistory";
 import { type PhotoDraft, type PhotoDraftState, usePhotoDraft } from "./usePhotoDraft";
 
@@ -33,10 +34,9 @@ export interface CheckIn extends PhotoDraftState {
   selectPose: (pose: Pose) => void;
   /** Goes to the next pose, or closes the screen after the last one. */
   advancePose: () => void;
-  saveDraft: (draft: PhotoDraft, alignment: Alignment) => void;
+  saveDraft: (draft: PhotoDraft) => void;
 }
 
-/** Without `requestedDate`, or with a future one, the check-in follows the current date. */
 export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
   const services = useServices();
   const stores = useAccountStores();
@@ -44,17 +44,27 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
   const history = useCheckInHistory();
   const photoState = useAccountStore(createProgressPhotoStore, state => state);
 
-  const currentDate = useCurrentDate();
-  const [selectedDate, selectDate] = useState(requestedDate);
-  const date = selectedDate !== undefined && selectedDate < currentDate ? selectedDate : currentDate;
-  const completedPoses = POSES.filter(pose => selectPhoto(photoState, date, pose) !== null);
-  const [pose, selectPose] = useState(() => POSES.find(candidate => !completedPoses.includes(candidate)) ?? POSES[0]);
+  function hasPhoto(photoDate: CalendarDate, photoPose: Pose): boolean {
+    return selectPhoto(photoState, photoDate, photoPose) !== null;
+  }
+
+  function findMissingPose(photoDate: CalendarDate): Pose | undefined {
+    return POSES.find(candidate => !hasPhoto(photoDate, candidate));
+  }
+
+  const [date, setDate] = useCheckInDate(requestedDate);
+  const [pose, selectPose] = useState(() => findMissingPose(date) ?? POSES[0]);
   const unlockedDates = listIsoWeekDates(date).filter(weekDate => getCheckInLockReason(history, weekDate) === null);
 
   const draftState = usePhotoDraft(date);
   const leaveScreen = useUnsavedChangesGuard(draftState.draft !== null);
   const [isSaving, setIsSaving] = useState(false);
   const savedCountRef = useRef(0);
+
+  function selectDate(newDate: CalendarDate): void {
+    setDate(newDate);
+    if (hasPhoto(newDate, pose)) selectPose(findMissingPose(newDate) ?? pose);
+  }
 
   function advancePose(): void {
     const nextPose = POSES[POSES.indexOf(pose) + 1];
@@ -63,24 +73,34 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
     leaveScreen();
   }
 
+  /** A photo of another date, such as an old library photo, does not complete this check-in's pose. */
+  function handleSaved(photoDate: CalendarDate): void {
+    if (photoDate === date) {
+      savedCountRef.current += 1;
+      advancePose();
+    } else {
+      const parameters = { pose: formatPose(pose), date: formatDate(photoDate, "d MMMM yyyy") };
+      showToast({ message: t("photos.checkIn.savedToOtherDate", parameters), position: "top" });
+    }
+  }
+
   function confirmReplacement(photoDate: CalendarDate): Promise<boolean> {
     return services.dialogs.requestConfirmation({
       title: t("photos.checkIn.replaceTitle"),
-      message: t("photos.checkIn.replaceMessage", { date: formatDayLabel(photoDate, currentDate) }),
+      message: t("photos.checkIn.replaceMessage", { date: formatDayLabel(photoDate, services.clock.getCurrentDate()) }),
       confirmLabel: t("photos.checkIn.replace"),
       isDestructive: true,
     });
   }
 
-  async function saveDraft(draft: PhotoDraft, alignment: Alignment): Promise<void> {
+  async function saveDraft(draft: PhotoDraft): Promise<void> {
     setIsSaving(true);
     try {
-      if (selectPhoto(photoState, draft.date, pose) !== null && !(await confirmReplacement(draft.date))) return;
-      await saveProgressPhoto(stores, services, { ...draft, pose, alignment });
-      savedCountRef.current += 1;
+      if (hasPhoto(draft.date, pose) && !(await confirmReplacement(draft.date))) return;
+      await saveProgressPhoto(stores, services, { ...draft, pose, alignment: draftState.draftAlignment.get() });
       services.haptics.playSuccess();
       draftState.discardDraft();
-      advancePose();
+      handleSaved(draft.date);
     } catch (error) {
       services.crashReporter.reportError(error);
       showToast({ message: t("photos.checkIn.saveFailed"), isError: true, position: "top" });
@@ -93,14 +113,13 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
     ...draftState,
     date,
     pose,
-    completedPoses,
+    completedPoses: POSES.filter(candidate => hasPhoto(date, candidate)),
     referencePhoto: selectReferencePhoto(photoState, { date: draftState.draft?.date ?? date, pose }),
     usedDate: unlockedDates.includes(date) ? null : (unlockedDates.at(-1) ?? null),
     isSaving,
     selectDate,
     selectPose,
     advancePose,
-    saveDraft: (draft, alignment) =>
-      runWhenUnlocked(getCheckInLockReason(history, draft.date), () => void saveDraft(draft, alignment)),
+    saveDraft: draft => runWhenUnlocked(getCheckInLockReason(history, draft.date), () => void saveDraft(draft)),
   };
 }

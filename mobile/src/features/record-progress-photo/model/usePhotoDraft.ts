@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from "react";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { type Alignment, DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
 import { useServices } from "@/shared/services";
 import type { PickedImage } from "@/shared/services/files";
 import { useBackgroundListener } from "@/shared/services/useBackgroundListener";
@@ -18,7 +20,9 @@ export interface PhotoDraft {
 
 export interface PhotoDraftState {
   draft: PhotoDraft | null;
-  /** Whether the app has been in the background since the draft's photo was taken or picked. */
+  /** Held here because locking the vault unmounts the editor. */
+  draftAlignment: SharedValue<Alignment>;
+  /** Whether the app has been in the background since the shutter was pressed or the picker closed. */
   wasInBackground: boolean;
   isPreparing: boolean;
   capturePhoto: (takePicture: () => Promise<{ uri: string }>) => void;
@@ -31,6 +35,7 @@ export interface PhotoDraftState {
 export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
   const { clock, crashReporter, images, temporaryFiles } = useServices();
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
+  const draftAlignment = useSharedValue(DEFAULT_ALIGNMENT);
   const [isPreparing, setIsPreparing] = useState(false);
   const [wasInBackground, setWasInBackground] = useState(false);
   useBackgroundListener(() => setWasInBackground(true));
@@ -45,7 +50,7 @@ export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
   }, []);
 
   async function createDraft({ uri: sourceUri, captureDate }: PickedImage): Promise<void> {
-    setWasInBackground(false);
+    draftAlignment.set(DEFAULT_ALIGNMENT);
     const { uri, width, height } = await images
       .encodeJpeg(sourceUri, PHOTO_OPTIONS)
       .finally(() => temporaryFiles.deleteFile(sourceUri));
@@ -66,13 +71,23 @@ export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
     setIsPreparing(false);
   }
 
+  function capturePhoto(takePicture: () => Promise<{ uri: string }>): Promise<void> {
+    setWasInBackground(false);
+    return prepareDraft(async () => ({ uri: (await takePicture()).uri, captureDate: null }), t("camera.captureFailed"));
+  }
+
+  // Android's picker sends the app to the background, which must not lock the picked photo.
+  function importPhoto(): Promise<void> {
+    return prepareDraft(() => images.pickImage().finally(() => setWasInBackground(false)), t("camera.importFailed"));
+  }
+
   return {
     draft,
+    draftAlignment,
     wasInBackground,
     isPreparing,
-    capturePhoto: takePicture =>
-      prepareDraft(async () => ({ uri: (await takePicture()).uri, captureDate: null }), t("camera.captureFailed")),
-    importPhoto: () => prepareDraft(images.pickImage, t("camera.importFailed")),
+    capturePhoto,
+    importPhoto,
     setDraftDate: date => setDraft(draft && { ...draft, date }),
     discardDraft: () => setDraft(null),
   };

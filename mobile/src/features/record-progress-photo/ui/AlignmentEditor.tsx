@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 
 import { t } from "@/shared/i18n";
 import {
@@ -19,25 +19,25 @@ import { MovableImage } from "./MovableImage";
 
 interface AlignmentEditorProps {
   title: ReactNode;
-  /** Editing starts from `source.alignment`. */
-  source: AlignedImageSource;
+  source: Omit<AlignedImageSource, "alignment">;
+  alignment: SharedValue<Alignment>;
   overlay: Overlay;
   saveLabel: string;
   isSaving?: boolean;
-  onSave: (alignment: Alignment) => void;
+  onSave: () => void;
   onRetake?: () => void;
 }
 
 export function AlignmentEditor({
   title,
   source,
+  alignment,
   overlay,
   saveLabel,
   isSaving,
   onSave,
   onRetake,
 }: AlignmentEditorProps): ReactNode {
-  const alignment = useSharedValue(source.alignment);
   return (
     <CameraLayout
       title={title}
@@ -57,12 +57,7 @@ export function AlignmentEditor({
                 style={styles.retake}
               />
             )}
-            <Button
-              label={saveLabel}
-              isLoading={isSaving}
-              onPress={() => onSave(alignment.get())}
-              style={styles.save}
-            />
+            <Button label={saveLabel} isLoading={isSaving} onPress={onSave} style={styles.save} />
           </WrapRow>
         </>
       }

@@ -1,4 +1,5 @@
 import { CameraView } from "expo-camera";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -13,10 +14,11 @@ import { useCountdown } from "../model/useCountdown";
 import { FrameGuides, type Overlay } from "./FrameGuides";
 import { PoseSteps } from "./PoseSteps";
 
-/** The preview has the shape of the stored frame, so that what lines up here also lines up in the saved photo. */
+/** The preview has the aspect ratio of the stored frame, so that the overlay aligns with the saved photo too. */
 export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay: Overlay }): ReactNode {
   const styles = useStyleSheet();
   const colors = useColors();
+  const isFocused = useIsFocused();
   const cameraRef = useRef<CameraView>(null);
   const [cameraStatus, setCameraStatus] = useState<"starting" | "ready" | "unavailable">("starting");
   const { facing, timerSeconds, flipCamera, cycleTimer } = useCameraSettings();
@@ -79,15 +81,17 @@ export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay:
       <PhotoViewport minHeight={0}>
         {frameWidth => (
           <>
-            <CameraView
-              ref={cameraRef}
-              facing={facing}
-              mirror={facing === "front"}
-              ratio="4:3"
-              onCameraReady={() => setCameraStatus("ready")}
-              onMountError={() => setCameraStatus("unavailable")}
-              style={StyleSheet.absoluteFill}
-            />
+            {isFocused && (
+              <CameraView
+                ref={cameraRef}
+                facing={facing}
+                mirror={facing === "front"}
+                ratio="4:3"
+                onCameraReady={() => setCameraStatus("ready")}
+                onMountError={() => setCameraStatus("unavailable")}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
             <FrameGuides overlay={overlay} frameWidth={frameWidth} />
             <PhotoCaption
               edge="top"

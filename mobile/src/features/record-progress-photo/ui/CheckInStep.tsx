@@ -14,9 +14,7 @@ import { WeeklyLimitScreen } from "./WeeklyLimitScreen";
 /** Renders the screen for the current state of `checkIn`. */
 export function CheckInStep({ checkIn, overlay }: { checkIn: CheckIn; overlay: Overlay }): ReactNode {
   if (checkIn.draft !== null) return <DraftEditor checkIn={checkIn} draft={checkIn.draft} overlay={overlay} />;
-  if (checkIn.usedDate !== null) {
-    return <WeeklyLimitScreen date={checkIn.date} usedDate={checkIn.usedDate} onSelectDate={checkIn.selectDate} />;
-  }
+  if (checkIn.usedDate !== null) return <WeeklyLimitScreen checkIn={checkIn} usedDate={checkIn.usedDate} />;
   return (
     <CameraPermissionGate
       title={t("photos.checkIn.title")}

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
 import { t } from "@/shared/i18n";
-import { DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
 import { DateChip } from "@/shared/ui";
 
 import type { CheckIn } from "../model/useCheckIn";
@@ -19,11 +18,12 @@ export function DraftEditor({ checkIn, draft, overlay }: DraftEditorProps): Reac
   return (
     <AlignmentEditor
       title={<DateChip title={t("photos.checkIn.date")} date={draft.date} onChange={checkIn.setDraftDate} />}
-      source={{ ...draft, alignment: DEFAULT_ALIGNMENT }}
+      source={draft}
+      alignment={checkIn.draftAlignment}
       overlay={overlay}
       saveLabel={t(`photos.align.save.${checkIn.pose}`)}
       isSaving={checkIn.isSaving}
-      onSave={alignment => checkIn.saveDraft(draft, alignment)}
+      onSave={() => checkIn.saveDraft(draft)}
       onRetake={checkIn.discardDraft}
     />
   );

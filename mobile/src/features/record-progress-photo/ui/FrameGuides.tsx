@@ -7,7 +7,7 @@ import { createStyleSheetHook, spacing } from "@/shared/ui";
 import { CameraButton } from "@/shared/ui/camera";
 import { AlignedImage } from "@/shared/ui/photo";
 
-/** The photo to line up with. While the vault is locked, there is only the means to unlock it. */
+/** The reference photo, or a callback that unlocks the vault while it is locked. Null without a reference photo. */
 export type Overlay = { photo: ProgressPhoto } | { onUnlock: () => void } | null;
 
 /** Draws a grid of thirds and the overlay over a frame, with the overlay's button. */

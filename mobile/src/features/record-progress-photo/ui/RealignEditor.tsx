@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useSharedValue } from "react-native-reanimated";
 
 import {
   createProgressPhotoStore,
@@ -8,7 +9,6 @@ import {
 } from "@/entities/progress-photo";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import type { Alignment } from "@/shared/lib/photoAlignment";
 import { navigateBack, useRunSave } from "@/shared/ui";
 
 import { AlignmentEditor } from "./AlignmentEditor";
@@ -18,15 +18,18 @@ export function RealignEditor({ photo }: { photo: ProgressPhoto }): ReactNode {
   const getPhotoSource = useGetPhotoSource();
   const photoState = useAccountStore(createProgressPhotoStore, state => state);
   const referencePhoto = selectReferencePhoto(photoState, photo);
+  const source = getPhotoSource(photo);
+  const alignment = useSharedValue(source.alignment);
 
-  function saveAlignment(alignment: Alignment): void {
-    if (runSave(() => photoState.saveItems([{ ...photo, ...alignment }]))) navigateBack();
+  function saveAlignment(): void {
+    if (runSave(() => photoState.saveItems([{ ...photo, ...alignment.get() }]))) navigateBack();
   }
 
   return (
     <AlignmentEditor
       title={t("photos.viewer.realign")}
-      source={getPhotoSource(photo)}
+      source={source}
+      alignment={alignment}
       overlay={referencePhoto && { photo: referencePhoto }}
       saveLabel={t("common.save")}
       onSave={saveAlignment}

@@ -1,24 +1,29 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { type Pose, POSE_OPTIONS } from "@/entities/progress-photo";
 import { useRunWhenUnlocked } from "@/entities/subscription";
 import { t } from "@/shared/i18n";
 import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
-import { Button, DateChip, EmptyState, Screen, ScreenHeader } from "@/shared/ui";
+import { Button, Chip, DateChip, EmptyState, Screen, ScreenHeader, Text, WrapRow } from "@/shared/ui";
 
-interface WeeklyLimitScreenProps {
-  date: CalendarDate;
-  usedDate: CalendarDate;
-  onSelectDate: (date: CalendarDate) => void;
-}
+import type { CheckIn } from "../model/useCheckIn";
 
 /** Replaces the camera, so that a free user does not pose for a photo that cannot be saved. */
-export function WeeklyLimitScreen({ date, usedDate, onSelectDate }: WeeklyLimitScreenProps): ReactNode {
+export function WeeklyLimitScreen({ checkIn, usedDate }: { checkIn: CheckIn; usedDate: CalendarDate }): ReactNode {
+  const { date, selectDate } = checkIn;
   const runWhenUnlocked = useRunWhenUnlocked();
+
+  function importPose(pose: Pose): void {
+    if (checkIn.isPreparing) return;
+    checkIn.selectPose(pose);
+    checkIn.importPhoto();
+  }
+
   return (
     <Screen header={<ScreenHeader title={t("photos.checkIn.title")} isModal />}>
       <View style={styles.date}>
-        <DateChip title={t("photos.checkIn.date")} date={date} onChange={onSelectDate} />
+        <DateChip title={t("photos.checkIn.date")} date={date} onChange={selectDate} />
       </View>
       <EmptyState
         icon="body-outline"
@@ -27,16 +32,30 @@ export function WeeklyLimitScreen({ date, usedDate, onSelectDate }: WeeklyLimitS
       >
         <Button
           label={t("photos.checkIn.seePlans")}
-          onPress={() => runWhenUnlocked("checkInLimit", () => onSelectDate(date))}
+          onPress={() => runWhenUnlocked("checkInLimit", () => selectDate(date))}
         />
         <Button
           variant="secondary"
-          label={t("photos.checkIn.useOpenDate", { date: formatDate(usedDate, "EEEE") })}
-          onPress={() => onSelectDate(usedDate)}
+          label={t("photos.checkIn.addToUsedDate", { date: formatDate(usedDate, "EEEE") })}
+          onPress={() => selectDate(usedDate)}
         />
       </EmptyState>
+      <Text variant="detail" color="secondaryText" align="center">
+        {t("photos.checkIn.importOlder")}
+      </Text>
+      <WrapRow style={styles.poses}>
+        {POSE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            icon="images-outline"
+            label={label}
+            accessibilityLabel={t("photos.checkIn.importPose", { pose: label })}
+            onPress={() => importPose(value)}
+          />
+        ))}
+      </WrapRow>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ date: { alignItems: "center" } });
+const styles = StyleSheet.create({ date: { alignItems: "center" }, poses: { justifyContent: "center" } });

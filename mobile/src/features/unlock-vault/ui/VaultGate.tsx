@@ -36,7 +36,7 @@ export function LockedScreen({ header, isTab, secondaryAction }: LockedScreenPro
   );
 }
 
-/** Mounts `children` only while the vault is unlocked. State that must outlive a lock belongs in the parent. */
+/** Mounts `children` only while the vault is unlocked. State that must persist across a lock belongs in the parent. */
 export function VaultGate({ children, ...lockedScreenProps }: LockedScreenProps & { children: ReactNode }): ReactNode {
   const { isUnlocked } = useVault();
   // The cover stays mounted on locking, because the system can take its snapshot before the locked screen is drawn.

@@ -4,6 +4,7 @@ export const photos = {
   takePhotos: "Take photos",
   noWeighIn: "No weigh-in",
   unreadable: "This photo couldn’t be opened",
+  unreadableCaption: "Can’t open",
   vault: {
     lockedTitle: "Your photos are locked",
     lockedMessage: "They stay on this phone, outside your camera roll, and lock again whenever you leave the app.",
@@ -46,6 +47,7 @@ export const photos = {
     timerSeconds: "{{seconds}}s",
     flip: "Flip camera",
     skip: "Skip",
+    discardLockedDraft: "Discard photo and retake",
     unlockOverlay: "Show last photo",
     cameraDenied: "Allow the camera in Settings, or add each pose from the photos you already have.",
     cameraUnavailable: "The camera isn’t available. You can still choose a photo from your library.",
@@ -55,11 +57,14 @@ export const photos = {
     saveFailed: "This photo wasn’t saved. Free up some space on your phone, then try again.",
     saved_one: "{{count}} photo saved",
     saved_other: "{{count}} photos saved",
+    savedToOtherDate: "{{pose}} photo saved to {{date}}",
     limitTitle: "One check-in a week is free",
     limitMessage:
       "Your check-in for the week is on {{date}}. You can still add its photos, or subscribe to check in every day.",
     seePlans: "See plans",
-    useOpenDate: "Add photos to {{date}}",
+    importOlder: "Or add an older photo from your library",
+    importPose: "{{pose}} photo from your library",
+    addToUsedDate: "Add photos to {{date}}",
   },
   align: {
     save: { front: "Save front photo", side: "Save side photo", back: "Save back photo" },
@@ -117,6 +122,7 @@ export const photos = {
     shareFailed: "The video couldn’t be shared. Please try again.",
     failures: {
       failed: "The video couldn’t be made. Check that your phone has free space, then try again.",
+      unreadable: "The photo from {{date}} couldn’t be opened. Delete it or choose other dates, then export again.",
       unsupported:
         "This phone can’t make videos yet. A system update may add that, and the timelapse still plays here.",
       interrupted: "The export stopped when you left Steadyplate. Keep the app open and export again.",

@@ -110,13 +110,14 @@ describe("compare", () => {
     ["a button", () => pressControl("Show more of the before photo"), 100],
     [
       "a screen reader",
-      () => fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } }),
+      () =>
+        fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } }),
       40,
     ],
   ])("moves the divider with %s", async (_, moveDivider, expectedPercentage) => {
     await renderUnlocked("/vault/compare", DATES);
     await moveDivider();
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: expectedPercentage });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: expectedPercentage });
   });
 
   it("asks for a second photo", async () => {

@@ -46,3 +46,13 @@ export async function backgroundAndResume({ appLifecycle }) {
   await act(async () => appLifecycle.setState("background"));
   await act(async () => appLifecycle.setState("active"));
 }
+
+export async function takeAndSavePhoto() {
+  await pressControl("Take photo");
+  await pressControl(/^Save \w+ photo$/);
+}
+
+export async function importPhoto(services, captureDate: string | null) {
+  services.images.pickedImage = { uri: "file:///cache/picked.jpg", captureDate };
+  await pressControl("Choose from library");
+}

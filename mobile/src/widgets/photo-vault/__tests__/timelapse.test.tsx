@@ -145,6 +145,15 @@ describe("export", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
   });
 
+  it("explains an unreadable photo, although the encoder then reports a failure too", async () => {
+    const services = await renderTimelapse();
+    services.photoStore.getPhoto = () => Promise.reject(new Error("ENOENT"));
+    await pressControl("Export video");
+    const { readFrame, onFinish } = getEncoderProps();
+    await act(() => readFrame(0).catch(() => onFinish("failed")));
+    expect(screen.getByRole("alert")).toHaveTextContent(/5 October 2026 couldn’t be opened/);
+  });
+
   it("explains a full disk", async () => {
     const services = await renderTimelapse();
     services.temporaryFiles.remainingWriteCount = 0;

@@ -8,6 +8,7 @@ import { addDays } from "@/shared/lib/calendarDate";
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
 import { openTab, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
+import { loadFormatVersion1 } from "../../../../test/stored-data/storedDataFixtures";
 import {
   backgroundAndResume,
   listMountedImages,
@@ -146,6 +147,13 @@ describe("viewer", () => {
     await renderUnlocked("/vault/photo?pose=top&date=2027-13-45", DATES);
     expect(screen.getByText("This photo isn’t here")).toBeOnTheScreen();
   });
+});
+
+it("deletes the file of an interrupted save at start", async () => {
+  const { services } = loadFormatVersion1();
+  await services.photoStore.putPhoto("user-1", "interrupted.jpg", "source");
+  await renderApp(services, "/photos");
+  expect(await services.photoStore.listPhotos("user-1")).toEqual([]);
 });
 
 it("deletes leftover temporary files at start", async () => {

@@ -4,7 +4,7 @@ import { CheckInStep, useCheckIn } from "@/features/record-progress-photo";
 import { AppSwitcherCover, LockedScreen, useVault } from "@/features/unlock-vault";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { ScreenHeader, showToast } from "@/shared/ui";
+import { Button, ScreenHeader, showToast } from "@/shared/ui";
 
 /**
  * Taking a photo works while the vault is locked. Seeing a stored photo as the overlay needs it unlocked,
@@ -29,7 +29,12 @@ export function CheckInScreen({ date }: { date: CalendarDate | undefined }): Rea
   return (
     <AppSwitcherCover>
       {draft !== null && wasInBackground && !isUnlocked ? (
-        <LockedScreen header={<ScreenHeader title={t("photos.checkIn.title")} isModal />} />
+        <LockedScreen
+          header={<ScreenHeader title={t("photos.checkIn.title")} isModal />}
+          secondaryAction={
+            <Button variant="secondary" label={t("photos.checkIn.discardLockedDraft")} onPress={checkIn.discardDraft} />
+          }
+        />
       ) : (
         <CheckInStep checkIn={checkIn} overlay={overlay} />
       )}

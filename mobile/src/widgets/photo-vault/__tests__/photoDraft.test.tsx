@@ -1,0 +1,115 @@
+import { screen } from "@testing-library/react-native";
+import { useState } from "react";
+
+import { cameraMock } from "../../../../test/cameraMock";
+import { readStoredPhotos } from "../../../../test/progressPhotos";
+import { pressControl } from "../../../../test/renderApp";
+import {
+  backgroundAndResume,
+  importPhoto,
+  listMountedImages,
+  renderWithPhotos,
+  takeAndSavePhoto,
+} from "./photoScreenHelpers";
+
+// Unlike the real hook, Reanimated's mock returns a new shared value on each render.
+beforeEach(() => {
+  const reanimated = jest.requireMock("react-native-reanimated");
+  const createSharedValue = reanimated.useSharedValue;
+  jest.spyOn(reanimated, "useSharedValue").mockImplementation(function useSharedValue(initialValue) {
+    return useState(() => createSharedValue(initialValue))[0];
+  });
+});
+afterEach(() => jest.restoreAllMocks());
+
+function resolveOnResume({ appLifecycle }, value) {
+  return new Promise(resolve => appLifecycle.subscribe(state => state === "active" && resolve(value)));
+}
+
+describe("unsaved photo", () => {
+  it.each(["Save front photo", "Retake", "Close"])("leaves no temporary file after %s", async buttonName => {
+    const services = await renderWithPhotos("/photos", []);
+    await pressControl("Take photos");
+    await importPhoto(services, null);
+    expect(services.temporaryFiles.files.size).toBe(1);
+    await pressControl(buttonName);
+    expect(services.temporaryFiles.files.size).toBe(0);
+  });
+
+  it("is stored re-encoded, not as the camera's original", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    await takeAndSavePhoto();
+    const base64 = await services.photoStore.getPhoto("user-1", readStoredPhotos(services)[0].localPath);
+    expect(atob(base64)).toContain("JPEG of 1600 px");
+    expect(services.temporaryFiles.deletedUris).toContain(cameraMock.picture.uri);
+  });
+
+  it("is locked in the background, and kept for after unlocking", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    await pressControl("Take photo");
+    await backgroundAndResume(services);
+    expect(listMountedImages()).toHaveLength(0);
+    await pressControl("Unlock photos");
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)).toHaveLength(1);
+  });
+
+  it("is locked when the app was left while the camera was still capturing it", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    cameraMock.picture = resolveOnResume(services, cameraMock.picture);
+    await pressControl("Take photo");
+    await backgroundAndResume(services);
+    expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
+    expect(listMountedImages()).toHaveLength(0);
+  });
+
+  it("keeps its alignment while it is locked", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    await pressControl("Take photo");
+    await pressControl("Rotate right");
+    await backgroundAndResume(services);
+    await pressControl("Unlock photos");
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)).toMatchObject([{ rotationDeg: 1 }]);
+  });
+
+  it("does not inherit the alignment of the previous one", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    await pressControl("Take photo");
+    await pressControl("Rotate right");
+    await pressControl("Retake");
+    await takeAndSavePhoto();
+    expect(readStoredPhotos(services)).toMatchObject([{ rotationDeg: 0 }]);
+  });
+
+  it("can be retaken after the background on a phone without a lock", async () => {
+    const services = await renderWithPhotos("/check-in", [], { authResult: "noDeviceLock" });
+    await pressControl("Take photo");
+    await backgroundAndResume(services);
+    await pressControl("Discard photo and retake");
+    await takeAndSavePhoto();
+    expect(readStoredPhotos(services)).toHaveLength(1);
+  });
+
+  it("is not locked by Android's picker, which sends the app to the background", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    services.images.pickedImage = resolveOnResume(services, services.images.pickedImage);
+    await pressControl("Choose from library");
+    await backgroundAndResume(services);
+    expect(screen.getByRole("button", { name: "Save front photo" })).toBeOnTheScreen();
+  });
+
+  it("is kept on a full disk, and saves once there is space", async () => {
+    const services = await renderWithPhotos("/check-in", []);
+    await pressControl("Take photo");
+    services.temporaryFiles.remainingWriteCount = 2;
+    await pressControl("Save front photo");
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+    expect(readStoredPhotos(services)).toEqual([]);
+
+    services.temporaryFiles.remainingWriteCount = Infinity;
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)).toHaveLength(1);
+    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(2);
+  });
+});
