@@ -1,5 +1,5 @@
 import { captureScreen, expect, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
-import { createPair, signUpAndOpenPartners, submitJoinForm } from "../support/partners";
+import { createPair, createPairAcrossTimeZones, signUpAndOpenPartners, submitJoinForm } from "../support/partners";
 
 test("partners with a pair and a group", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
@@ -75,4 +75,43 @@ test("partners before the first reply", async ({ page }) => {
   await captureScreen(page, "partners-loading");
   await page.context().setOffline(true);
   await captureScreen(page, "partners-never-loaded");
+});
+
+test("a free partner in another time zone", async ({ page, secondPage }) => {
+  test.slow();
+  await createPairAcrossTimeZones(page, secondPage);
+  await getButton(page, "Back").click();
+  await expect(getText(page, /^Not yet today · \w+day\sthere$/)).toBeVisible();
+  await captureScreen(page, "partners-time-zone");
+
+  await secondPage.goto("/check-in");
+  await expect(secondPage.locator("video")).toHaveJSProperty("readyState", 4);
+  await getButton(secondPage, "Take photo").click();
+  await getButton(secondPage, "Save front photo").click();
+  await expect(getText(page, /^Done for this week/)).toBeVisible();
+  await captureScreen(page, "partners-done-for-week");
+});
+
+test("a full group", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Partners");
+  await getButton(page, /^Saturday run club/).click();
+  await expect(getText(page, "You · Owner")).toBeVisible();
+
+  // The added members exist only in this page's stored copy, so the shared test account is unchanged.
+  await page.route(/google\.firestore/, route => route.abort());
+  await page.addInitScript(() => {
+    const key = Object.keys(localStorage).find(name => name.endsWith("groups"));
+    const record = JSON.parse(localStorage[key]);
+    const group = record.value.find(({ kind }) => kind === "group");
+    for (const displayName of ["Jonas", "Lena", "Omar", "Ruth", "Wei"]) {
+      group.memberIds.push(displayName);
+      const membership = { weightViewerIds: [], timeZone: "UTC", role: "member", joinedAt: Date.now() };
+      group.memberships.push({ ...membership, userId: displayName, displayName });
+    }
+    localStorage[key] = JSON.stringify(record);
+  });
+  await page.reload();
+  await getText(page, /^This group is full/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "partners-group-full");
 });

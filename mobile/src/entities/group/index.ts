@@ -14,7 +14,7 @@ export {
   saveMembership,
   useGroups,
 } from "./model/groupStore";
-export { createListenerStatusStore, createObserver, retryListeners, subscribeWithRetry } from "./model/listenerStatus";
+export { createListenerStatusStore, createObserver, reopenListeners, subscribeWithRetry } from "./model/listenerStatus";
 export {
   applyMembershipEdit,
   createMembershipEditStore,

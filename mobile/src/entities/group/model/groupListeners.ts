@@ -7,7 +7,7 @@ import { type Services, subscribeToForeground } from "@/shared/services";
 
 import { createKeyedSubscriptions } from "./createKeyedSubscriptions";
 import { createGroupStore, findGroup, listPartners, saveGroups, saveMemberships, saveSharedDays } from "./groupStore";
-import { createObserver, retryListeners, subscribeWithRetry } from "./listenerStatus";
+import { createListenerStatusStore, createObserver, reopenListeners, subscribeWithRetry } from "./listenerStatus";
 import { getDateInTimeZone } from "./memberWeek";
 
 /** The account task that keeps the list of groups current. */
@@ -19,7 +19,9 @@ export function startGroupListener(stores: AccountStores, services: Services): U
         createObserver(stores, services, records => saveGroups(stores, records)),
       ),
     ),
-    subscribeToForeground(services, () => retryListeners(stores)),
+    subscribeToForeground(services, () => {
+      if (stores.getStore(createListenerStatusStore).getState().hasFailed) reopenListeners(stores);
+    }),
   );
 }
 

@@ -5,9 +5,14 @@ import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscription
 import type { Services } from "@/shared/services";
 import type { Observer } from "@/shared/services/partnerDatabase";
 
-/** Whether a partner listener has failed. Firestore does not reopen a failed listener. */
-export function createListenerStatusStore(): StoreApi<{ hasFailed: boolean }> {
-  return createStore<{ hasFailed: boolean }>(() => ({ hasFailed: false }));
+interface ListenerStatus {
+  /** Whether a partner listener has failed. Firestore does not reopen a failed listener. */
+  hasFailed: boolean;
+  reopenCount: number;
+}
+
+export function createListenerStatusStore(): StoreApi<ListenerStatus> {
+  return createStore<ListenerStatus>(() => ({ hasFailed: false, reopenCount: 0 }));
 }
 
 export function createObserver<Value>(
@@ -24,16 +29,19 @@ export function createObserver<Value>(
   };
 }
 
-export function retryListeners(stores: AccountStores): void {
-  stores.getStore(createListenerStatusStore).setState({ hasFailed: false });
+/** Makes each listener report its current value again, changed or not. */
+export function reopenListeners(stores: AccountStores): void {
+  stores
+    .getStore(createListenerStatusStore)
+    .setState(state => ({ hasFailed: false, reopenCount: state.reopenCount + 1 }));
 }
 
-/** Calls `subscribe` now, and again when `retryListeners` follows a failure. */
+/** Calls `subscribe` now, and again after each `reopenListeners`. */
 export function subscribeWithRetry(stores: AccountStores, subscribe: () => Unsubscribe): Unsubscribe {
   let unsubscribe = subscribe();
   return combineUnsubscribes(
     stores.getStore(createListenerStatusStore).subscribe((state, previousState) => {
-      if (state.hasFailed || !previousState.hasFailed) return;
+      if (state.reopenCount === previousState.reopenCount) return;
       unsubscribe();
       unsubscribe = subscribe();
     }),

@@ -1,7 +1,7 @@
 import { leaveGroupContract, removeGroupMemberContract, renewJoinCodeContract } from "@steadyplate/contracts/groups";
 import { useMutation } from "@tanstack/react-query";
 
-import { getGroupTitle, type Group, listGroups, saveGroups } from "@/entities/group";
+import { getGroupTitle, type Group, listGroups, reopenListeners, saveGroups } from "@/entities/group";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
@@ -73,6 +73,8 @@ export function useLeaveGroup(group: Group, onLeft: () => void): GroupAction {
       stores,
       listGroups(stores).filter(({ id }) => id !== group.id),
     );
+    // A listener that misses this removal would see no change after a rejoin, and never restore the group.
+    reopenListeners(stores);
     showToast({ message: t("partners.leave.done", { groupTitle }) });
   });
 }

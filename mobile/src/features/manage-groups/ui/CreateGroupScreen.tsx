@@ -11,7 +11,8 @@ import { Button, Notice, Screen, ScreenHeader, Text, TextField } from "@/shared/
 
 import { describeGroupError } from "../model/describeGroupError";
 import { displayNameValidators, groupNameValidators } from "../model/fieldValidators";
-import { useDefaultDisplayName, useEnterGroup } from "../model/useEnterGroup";
+import { useDefaultDisplayName } from "../model/useDefaultDisplayName";
+import { useNavigateToGroup } from "../model/useNavigateToGroup";
 import { DisplayNameField } from "./DisplayNameField";
 import { VisibilitySummary } from "./VisibilitySummary";
 
@@ -30,7 +31,7 @@ export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode 
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => request.mutate(value),
   });
-  useEnterGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
+  useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
 
   return (
     <Screen

@@ -11,7 +11,13 @@ import { Button, Card, createStyleSheetHook, Notice, radii, SectionLabel, showTo
 import { useRenewCode } from "../model/useGroupActions";
 import { useOwnMembership } from "../model/useOwnMembership";
 
-function ValidCode({ code, expiresAt, isPrimary }: { code: string; expiresAt: number; isPrimary: boolean }): ReactNode {
+interface ValidCodeProps {
+  code: string;
+  expiresAt: number;
+  variant: "primary" | "secondary";
+}
+
+function ValidCode({ code, expiresAt, variant }: ValidCodeProps): ReactNode {
   const styles = useStyleSheet();
   const { crashReporter, textSharing } = useServices();
 
@@ -41,12 +47,7 @@ function ValidCode({ code, expiresAt, isPrimary }: { code: string; expiresAt: nu
       <Text variant="detail" color="secondaryText" align="center">
         {t("partners.invitation.expiry", { time: format(expiresAt, "EEE d MMMM, HH:mm") })}
       </Text>
-      <Button
-        variant={isPrimary ? "primary" : "secondary"}
-        icon="share-outline"
-        label={t("partners.invitation.share")}
-        onPress={shareCode}
-      />
+      <Button variant={variant} icon="share-outline" label={t("partners.invitation.share")} onPress={shareCode} />
     </>
   );
 }
@@ -58,6 +59,7 @@ export function InvitationSection({ group }: { group: Group }): ReactNode {
   const validCode = useClockValue(clock => expiresAt > clock.getTimeMs()) ? group.code : null;
   const renewal = useRenewCode(group.id, validCode);
   const memberCount = group.memberIds.length;
+  const mainVariant = memberCount === 1 ? "primary" : "secondary";
 
   if (memberCount >= MAX_MEMBER_COUNTS[group.kind]) {
     return (
@@ -78,11 +80,11 @@ export function InvitationSection({ group }: { group: Group }): ReactNode {
             </Text>
           </View>
         ) : (
-          <ValidCode code={validCode} expiresAt={expiresAt} isPrimary={memberCount === 1} />
+          <ValidCode code={validCode} expiresAt={expiresAt} variant={mainVariant} />
         )}
         {isOwner && (
           <Button
-            variant={validCode === null ? "secondary" : "link"}
+            variant={validCode === null ? mainVariant : "link"}
             label={t("partners.invitation.renew")}
             isLoading={renewal.isPending}
             onPress={renewal.runAction}

@@ -10,7 +10,8 @@ import { Button, Screen, ScreenHeader, TextField } from "@/shared/ui";
 
 import { describeGroupError } from "../model/describeGroupError";
 import { displayNameValidators, joinCodeValidators } from "../model/fieldValidators";
-import { useDefaultDisplayName, useEnterGroup } from "../model/useEnterGroup";
+import { useDefaultDisplayName } from "../model/useDefaultDisplayName";
+import { useNavigateToGroup } from "../model/useNavigateToGroup";
 import { DisplayNameField } from "./DisplayNameField";
 import { VisibilitySummary } from "./VisibilitySummary";
 
@@ -26,7 +27,7 @@ export function JoinGroupScreen(): ReactNode {
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => request.mutate(value),
   });
-  useEnterGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
+  useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
 
   function getRequestError(code: string): string | null {
     return request.isError && request.variables.code === code ? describeGroupError(request.error) : null;

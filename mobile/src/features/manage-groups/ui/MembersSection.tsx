@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { type Group, listPartners } from "@/entities/group";
 import { t } from "@/shared/i18n";
 import type { Membership } from "@/shared/services/partnerDatabase";
-import { Button, IconButton, ListRow, RowGroup, SectionLabel } from "@/shared/ui";
+import { IconButton, ListRow, RowGroup, SectionLabel } from "@/shared/ui";
 
-import { useLeaveGroup, useRemoveMember } from "../model/useGroupActions";
+import { useRemoveMember } from "../model/useGroupActions";
 import { useOwnMembership } from "../model/useOwnMembership";
 import { RenameSheet } from "./RenameSheet";
 
@@ -18,19 +18,6 @@ function RemoveMemberButton({ groupId, member }: { groupId: string; member: Memb
       color="secondaryText"
       label={label}
       isDisabled={isPending}
-      onPress={runAction}
-    />
-  );
-}
-
-export function LeaveGroupButton({ group, onLeft }: { group: Group; onLeft: () => void }): ReactNode {
-  const { isPending, runAction } = useLeaveGroup(group, onLeft);
-  return (
-    <Button
-      variant="destructive"
-      icon="exit-outline"
-      label={t(`partners.leave.${group.kind}`)}
-      isLoading={isPending}
       onPress={runAction}
     />
   );

@@ -1,16 +1,27 @@
+import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 
 import { getEditedMembership, getGroupTitle, type Group, listPartners, useGroups } from "@/entities/group";
 import { t } from "@/shared/i18n";
+import type { Membership } from "@/shared/services/partnerDatabase";
 import { RowGroup, SectionLabel, SwitchRow } from "@/shared/ui";
 
 import { useOwnMembership } from "../model/useOwnMembership";
+
+/** Display names are not unique, so a repeated name gets the joining time, which only the server writes. */
+function getSwitchTitle({ displayName: name, joinedAt }: Membership, partners: Membership[]): string {
+  const sameNameCount = partners.filter(({ displayName }) => displayName.toLowerCase() === name.toLowerCase()).length;
+  return sameNameCount > 1
+    ? t("partners.sharing.toggleWithJoinTime", { name, time: format(joinedAt, "d MMM, HH:mm") })
+    : t("partners.sharing.toggle", { name });
+}
 
 export function WeightSharingSection({ group }: { group: Group }): ReactNode {
   const groups = useGroups();
   const { membership, pendingEdits, saveEdit } = useOwnMembership(group);
   if (membership === undefined) return null;
   const { userId, joinedAt, weightViewerIds } = membership;
+  const partners = listPartners(group, userId);
 
   function describeAccess(viewerId: string, isOn: boolean): string {
     const isPending = pendingEdits.some(
@@ -31,13 +42,14 @@ export function WeightSharingSection({ group }: { group: Group }): ReactNode {
     <>
       <SectionLabel label={t("partners.sharing.title")} icon="scale-outline" />
       <RowGroup>
-        {listPartners(group, userId).map(({ userId: viewerId, joinedAt: viewerJoinedAt, displayName }) => {
+        {partners.map(partner => {
+          const { userId: viewerId, joinedAt: viewerJoinedAt } = partner;
           const isOn = weightViewerIds.includes(viewerId);
           return (
             <SwitchRow
               key={viewerId}
               icon={isOn ? "eye-outline" : "lock-closed-outline"}
-              title={t("partners.sharing.toggle", { name: displayName })}
+              title={getSwitchTitle(partner, partners)}
               detail={describeAccess(viewerId, isOn)}
               isOn={isOn}
               onChange={hasAccess =>

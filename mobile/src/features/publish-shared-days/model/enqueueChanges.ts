@@ -15,7 +15,7 @@ function listTargets(groupId: string, currentDate: CalendarDate): DocumentTarget
   ];
 }
 
-function dropLeftGroups(stores: AccountStores, groupIds: string[]): void {
+function deleteWritesOfFormerGroups(stores: AccountStores, groupIds: string[]): void {
   updateQueue(stores, { items: readQueue(stores).items.filter(item => groupIds.includes(item.target.groupId)) });
   const editState = stores.getStore(createMembershipEditStore).getState();
   const obsoleteEdits = selectMembershipEdits(editState).filter(edit => !groupIds.includes(edit.groupId));
@@ -24,14 +24,14 @@ function dropLeftGroups(stores: AccountStores, groupIds: string[]): void {
 
 /**
  * Queues each document that differs from what the server last accepted, and returns the count of new items.
- * It compares state instead of following events, so a save that the app did not outlive is queued at the next start.
+ * It compares state instead of following events, so a save just before a crash is queued at the next start.
  */
 export function enqueueChanges(stores: AccountStores, clock: Clock): number {
   const groups = stores.getStore(createGroupStore).getState().value;
   // A new phone can learn its groups before onboarding or private sync has stored a plan.
   if (groups === null || listPlans(stores).length === 0) return 0;
   const groupIds = groups.map(group => group.id);
-  dropLeftGroups(stores, groupIds);
+  deleteWritesOfFormerGroups(stores, groupIds);
 
   const targets = groupIds.flatMap(groupId => listTargets(groupId, clock.getCurrentDate()));
   const targetKeys = new Set(targets.map(getTargetKey));

@@ -25,17 +25,19 @@ async function sendEdit(stores: AccountStores, database: PartnerDatabase, edit: 
   return true;
 }
 
-/** Sends revocations first, so that the refusal of another edit cannot delay one. */
+/** Revocations come first, so that the refusal of another edit cannot delay one. */
+function findNextEdit(stores: AccountStores, groupId: string): MembershipEdit | undefined {
+  const edits = listPendingEdits(stores, groupId);
+  return edits.find(isRevocation) ?? edits[0];
+}
+
 export async function sendMembershipEdits(
   stores: AccountStores,
   database: PartnerDatabase,
   groupId: string,
   signal: AbortSignal,
 ): Promise<void> {
-  for (;;) {
-    const edits = listPendingEdits(stores, groupId);
-    const edit = edits.find(isRevocation) ?? edits[0];
-    if (edit === undefined) return;
+  for (let edit = findNextEdit(stores, groupId); edit; edit = findNextEdit(stores, groupId)) {
     const isApplied = await sendEdit(stores, database, edit);
     if (signal.aborted) return;
 

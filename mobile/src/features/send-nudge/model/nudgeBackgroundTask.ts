@@ -1,7 +1,9 @@
 import { createAccountStores } from "@/shared/account";
 import { ConnectionError, type Services } from "@/shared/services";
 
-import { getNudgeableDate, presentNudgeNotifications, receiveNudges } from "./receivedNudges";
+import { getNudgeableDate } from "./nudgeableDate";
+import { presentNudgeNotifications } from "./nudgeNotifications";
+import { receiveNudges } from "./receivedNudges";
 
 export const NUDGE_TASK_NAME = "fetch-nudges";
 

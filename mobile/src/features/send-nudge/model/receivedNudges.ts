@@ -1,13 +1,14 @@
 import type { NudgeDocument } from "@steadyplate/contracts/nudges";
+import { useCallback, useSyncExternalStore } from "react";
 import * as z from "zod";
 
 import { findMembership, listGroups } from "@/entities/group";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
-import { type AccountStores, useAccountStore } from "@/shared/account";
+import { type AccountStores, useAccountStore, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { type Services, useCurrentDate } from "@/shared/services";
+import { type Services, useServices } from "@/shared/services";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
+
+import { getNudgeableDate, subscribeToNudgeableDate } from "./nudgeableDate";
 
 const receivedNudgeSchema = z.object({ fromUserId: z.string(), senderName: z.string(), date: z.string() });
 export type ReceivedNudge = z.infer<typeof receivedNudgeSchema>;
@@ -22,21 +23,16 @@ function createStoredNudgeReader(storage: RecordStorage): () => ReceivedNudge[] 
   return () => createReceivedNudgeStore(storage).getState().value;
 }
 
+/** Returns today's nudges while they can still prompt a check-in. */
 export function useReceivedNudges(): ReceivedNudge[] {
-  const currentDate = useCurrentDate();
-  return useAccountStore(createReceivedNudgeStore, state => state.value).filter(nudge => nudge.date === currentDate);
-}
-
-export function checkHasGroups(stores: AccountStores): boolean {
-  return listGroups(stores).length > 0;
-}
-
-/** Returns today while a nudge can still prompt a check-in. Nudges of any other date are stale. */
-export function getNudgeableDate(stores: AccountStores, { clock }: Services): CalendarDate | null {
-  const date = clock.getCurrentDate();
-  return checkHasGroups(stores) && selectWeighIn(stores.getStore(createWeighInStore).getState(), date) === null
-    ? date
-    : null;
+  const stores = useAccountStores();
+  const services = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToNudgeableDate(stores, services, listener),
+    [stores, services],
+  );
+  const date = useSyncExternalStore(subscribe, () => getNudgeableDate(stores, services));
+  return useAccountStore(createReceivedNudgeStore, state => state.value).filter(nudge => nudge.date === date);
 }
 
 /** Resolves to null when the sender is in none of the stored groups, such as one who joined while the app was closed. */
@@ -82,16 +78,4 @@ export function describeNudges(nudges: ReceivedNudge[]): string {
   if (nudges.length === 1) return t("partners.nudge.fromOne", { name });
   if (nudges.length === 2) return t("partners.nudge.fromTwo", { name, secondName });
   return t("partners.nudge.fromMany", { name, otherCount: nudges.length - 1 });
-}
-
-export async function presentNudgeNotifications({ notifications }: Services, nudges: ReceivedNudge[]): Promise<void> {
-  for (const nudge of nudges) {
-    await notifications.presentNotification({
-      id: `nudge/${nudge.fromUserId}`,
-      channel: "nudges",
-      title: describeNudges([nudge]),
-      body: t("partners.nudge.prompt"),
-      route: "/partners",
-    });
-  }
 }

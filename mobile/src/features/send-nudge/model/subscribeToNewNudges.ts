@@ -1,21 +1,22 @@
 import type { NudgeDocument } from "@steadyplate/contracts/nudges";
 
-import { createGroupStore, createKeyedSubscriptions, createObserver, subscribeWithRetry } from "@/entities/group";
-import { createWeighInStore } from "@/entities/weight";
+import {
+  createGroupStore,
+  createKeyedSubscriptions,
+  createObserver,
+  listGroups,
+  subscribeWithRetry,
+} from "@/entities/group";
 import { type AccountStores, createTaskRunner } from "@/shared/account";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
-import { type Services, subscribeToDateChange } from "@/shared/services";
+import type { Services } from "@/shared/services";
 
+import { getNudgeableDate, subscribeToNudgeableDate } from "./nudgeableDate";
 import { NUDGE_TASK_NAME } from "./nudgeBackgroundTask";
-import {
-  checkHasGroups,
-  getNudgeableDate,
-  presentNudgeNotifications,
-  type ReceivedNudge,
-  receiveNudges,
-} from "./receivedNudges";
+import { dismissNudgeNotifications, presentNudgeNotifications } from "./nudgeNotifications";
+import { type ReceivedNudge, receiveNudges } from "./receivedNudges";
 
-/** Listens for today's nudges until the user weighs in, and keeps the background task registered while in a group. */
+/** Listens for today's nudges while a check-in is due, and keeps the background task registered while in a group. */
 export function subscribeToNewNudges(
   stores: AccountStores,
   services: Services,
@@ -28,8 +29,9 @@ export function subscribeToNewNudges(
   }
 
   const registration = createTaskRunner(services, () =>
-    services.backgroundTasks.setTaskRegistered(NUDGE_TASK_NAME, checkHasGroups(stores)),
+    services.backgroundTasks.setTaskRegistered(NUDGE_TASK_NAME, listGroups(stores).length > 0),
   );
+  const dismissal = createTaskRunner(services, () => dismissNudgeNotifications(services));
   const setDates = createKeyedSubscriptions(date =>
     services.partnerDatabase.subscribeToNudges(
       stores.userId,
@@ -43,18 +45,18 @@ export function subscribeToNewNudges(
   function updateSubscription(): void {
     const date = getNudgeableDate(stores, services);
     setDates(date === null ? [] : [date]);
+    if (date === null) dismissal.scheduleRun();
   }
 
   registration.scheduleRun();
   return combineUnsubscribes(
     stores.getStore(createGroupStore).subscribe(registration.scheduleRun),
-    stores.getStore(createGroupStore).subscribe(updateSubscription),
-    stores.getStore(createWeighInStore).subscribe(updateSubscription),
-    subscribeToDateChange(services, updateSubscription),
+    subscribeToNudgeableDate(stores, services, updateSubscription),
     subscribeWithRetry(stores, () => {
       updateSubscription();
       return () => setDates([]);
     }),
     registration.stop,
+    dismissal.stop,
   );
 }

@@ -46,7 +46,7 @@ export const partners = {
     checkedIn: "Checked in",
     notCheckedIn: "Not yet today",
     doneForWeek: "Done for this week",
-    localDay: "{{status}} · {{weekday}} there",
+    localDay: "{{status}} · {{weekday}}\u00a0there",
     checkInDays: "{{name}}: checked in on {{weekdays}}",
     noCheckInDays: "{{name}}: no check-ins this week",
   },
@@ -70,8 +70,8 @@ export const partners = {
         "Your trend’s change since Sunday is compared with your plan’s. Each {{weight}} of difference, faster or slower, takes off a point.",
       checkInTitle: "Check-ins, up to {{maxPoints}}",
       checkInDetail: "Each day you weigh in adds {{points}} points, whatever the scale says.",
-      trendChange: "Your trend changed",
-      plannedChange: "Your plan changed",
+      trendChange: "Trend change",
+      plannedChange: "Planned change",
     },
   },
   nudge: {
@@ -137,10 +137,11 @@ export const partners = {
   sharing: {
     title: "Who sees your weight",
     toggle: "Share with {{name}}",
+    toggleWithJoinTime: "Share with {{name}} (joined {{time}})",
     on: "Sees your latest weigh-in",
     off: "Can’t see your weight",
     pendingOn: "Will start once this is sent",
-    pendingOff: "Will stop once this is sent",
+    pendingOff: "Still sees your last shared weight until this is sent",
     otherGroup: "Off here, but still on in “{{groupTitle}}”",
   },
   members: {

@@ -6,6 +6,7 @@ import {
   renewJoinCodeContract,
 } from "@steadyplate/contracts/groups";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createFakeDocuments } from "../../../../test/fakes/createFakePartnerServices";
 import {
@@ -155,10 +156,21 @@ describe("a group's screen", () => {
   test("leaving returns to the tab and deletes what the phone stored about the group", async () => {
     const { documents, services } = await openClub();
     await applyChange(() => writeCheckIn(documents, { groupId: "club" }));
-    services.cloudFunctions.setHandler(leaveGroupContract, () => null);
+    services.cloudFunctions.setHandler(leaveGroupContract, () => {
+      documents.updateDocument("groups/club", { memberIds: ["maya"] });
+      return null;
+    });
     await pressControl("Leave group");
     expect(screen.getByRole("heading", { name: "Steadier together" })).toBeOnTheScreen();
     expect(readStoredText(services)).not.toMatch(/maya|club/i);
+  });
+
+  test("shows a rejoined group although its listener never reported the removal", async () => {
+    const { services } = await openClub();
+    // After leaving and rejoining, the group's document is the same as before.
+    services.cloudFunctions.setHandler(leaveGroupContract, () => null);
+    await pressControl("Leave group");
+    expect(screen.getByRole("button", { name: /^Run club/ })).toBeOnTheScreen();
   });
 
   test("stays in the group when leaving is not confirmed", async () => {
@@ -187,9 +199,28 @@ describe("a group's screen", () => {
     await applyChange(() => services.network.setOnline(false));
     fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
     await advanceTimers();
-    expect(screen.getByText("Will stop once this is sent")).toBeOnTheScreen();
+    expect(screen.getByText(/^Still sees your last shared weight/)).toBeOnTheScreen();
     await applyChange(() => services.network.setOnline(true));
     expect(screen.getByText("Can’t see your weight")).toBeOnTheScreen();
+  });
+
+  test("warns before a sign-out that would leave a revocation unsent", async () => {
+    const { services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
+    await applyChange(() => services.network.setOnline(false));
+    fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
+    await applyChange(() => router.navigate("/settings"));
+    services.dialogs.answer = false;
+    await pressControl(/^Sign out/);
+    expect(services.dialogs.confirmations).toMatchObject([{ message: expect.stringContaining("weight sharing") }]);
+  });
+
+  test("distinguishes the sharing switches of two partners with the same name", async () => {
+    const maya = { joinedAt: new Date("2027-01-04T08:00").getTime() };
+    const otherMaya = { displayName: "Maya", joinedAt: new Date("2027-01-06T19:30").getTime() };
+    const { documents } = await openClub({ members: { sam: {}, maya, otherMaya } });
+    fireEvent(screen.getByLabelText("Share with Maya (joined 4 Jan, 08:00)"), "valueChange", true);
+    await advanceTimers();
+    expect(documents.getDocument("groups/club/memberships/sam").weightViewerIds).toEqual(["maya"]);
   });
 
   test("says when a partner still sees the weight through another group", async () => {

@@ -67,6 +67,11 @@ describe("sending", () => {
 });
 
 describe("receiving in the app", () => {
+  async function weighInFromCard() {
+    for (const buttonName of ["Weigh in now", "7", "0", "Save"]) await pressControl(buttonName);
+    await openTab("Partners");
+  }
+
   test("a nudge shows at once on another screen, and leads to the weigh-in pad", async () => {
     await renderPartners(documents, { route: "/targets" });
     await applyChange(writeNudge);
@@ -82,6 +87,21 @@ describe("receiving in the app", () => {
     await renderPartners(documents);
     await advanceTimers(7000);
     expect(screen.getByText("Maya and Jonas nudged you")).toBeOnTheScreen();
+  });
+
+  test("a weigh-in removes the nudge's card", async () => {
+    writeNudge();
+    await renderPartners(documents);
+    await weighInFromCard();
+    expect(screen.queryByRole("button", { name: "Weigh in now" })).toBeNull();
+  });
+
+  test("a weigh-in dismisses the nudge's notification", async () => {
+    writeNudge();
+    const { notifications } = await renderPartners(documents);
+    notifications.presented = [{ id: "nudge/maya" }, { id: "other" }];
+    await weighInFromCard();
+    expect(notifications.presented).toEqual([{ id: "other" }]);
   });
 
   test("a nudge that arrives while the app is in the background becomes a notification", async () => {
@@ -131,6 +151,7 @@ describe("the background task", () => {
   test.each([
     ["from yesterday", { date: "2027-01-06" }, {}],
     ["after the user has weighed in", {}, { weights: { "2027-01-07": 70 } }],
+    ["that would lead a free user to the paywall", {}, { isSubscriber: false, weights: { "2027-01-06": 70 } }],
   ])("drops a nudge %s", async (_, nudge, accountOptions) => {
     const { services, presentNotification } = await launchApp(accountOptions);
     screen.unmount();

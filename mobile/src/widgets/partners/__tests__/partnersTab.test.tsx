@@ -52,6 +52,21 @@ test("today and this week are each partner's own", async () => {
   expect(screen.getByRole("button", { name: /^Nudge/ })).toHaveAccessibleName("Nudge Aiko");
 });
 
+test("on Monday morning, the leaderboard says whose score is still last week's", async () => {
+  const documents = createGroupDocuments({ members: { sam: {}, maya: { timeZone: "Pacific/Honolulu" } } });
+  writeCheckIn(documents, { date: "2027-01-10", scorePoints: 95 });
+  await renderPartners(documents, { route: "/groups/pair", time: "2027-01-11T09:00Z" });
+  expect(screen.getByText("Pace 90 + check-ins 5 · Sunday there")).toBeOnTheScreen();
+});
+
+test("a free partner can be nudged again when Monday starts while the tab is open", async () => {
+  const documents = createGroupDocuments({ members: { sam: {}, maya: { nextCheckInDate: "2027-01-11" } } });
+  const { clock } = await renderPartners(documents, { time: "2027-01-10T23:59" });
+  clock.setTime("2027-01-11T00:00");
+  await advanceTimers(60_000);
+  expect(screen.getByRole("button", { name: "Nudge Maya" })).toBeOnTheScreen();
+});
+
 test("a shared weight is shown in the user's own unit", async () => {
   await renderPartners(createSharingDocuments(), { profile: { unit: "lb" } });
   expect(screen.getByText("150.8 lb")).toBeOnTheScreen();
@@ -118,6 +133,6 @@ test("the score's explanation shows the user's own working", async () => {
   const weights = Object.fromEntries(Array.from({ length: 11 }, (_, index) => [addDays("2027-01-07", -index), 70]));
   await renderPartners(createGroupDocuments(), { weights, plan: { startDate: "2026-12-28", ratePerWeekKg: 0.7 } });
   await pressControl("How the score works");
-  expect(screen.getByLabelText("Your trend changed: 0.00 kg")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Your plan changed: −0.40 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Trend change: 0.00 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Planned change: −0.40 kg")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { createListenerStatusStore, retryListeners } from "@/entities/group";
+import { createListenerStatusStore, reopenListeners } from "@/entities/group";
 import { useHasRefusedPartnerWrite, usePendingPartnerWriteCount } from "@/features/publish-shared-days";
 import { useAccountStore, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
@@ -28,7 +28,7 @@ export function ConnectionNotice(): ReactNode {
       <Notice
         isError
         message={t("partners.loadFailed")}
-        action={{ label: t("common.retry"), onPress: () => retryListeners(stores) }}
+        action={{ label: t("common.retry"), onPress: () => reopenListeners(stores) }}
       />
     );
   }

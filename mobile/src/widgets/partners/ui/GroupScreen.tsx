@@ -30,7 +30,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
             label={t("partners.score.title")}
             trailing={<ScoreInfoButton score={score} />}
           />
-          <Leaderboard members={members} />
+          <Leaderboard members={members} currentDate={score.localDate} />
           <WeightSharingSection group={group} />
         </>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { MemberWeek } from "@/entities/group";
 import { t } from "@/shared/i18n";
+import { type CalendarDate, formatDate, getIsoWeekStart } from "@/shared/lib/calendarDate";
 import { Figure, RowGroup, spacing, Text } from "@/shared/ui";
 
 import type { MemberSummary } from "../model/useMemberSummaries";
@@ -14,7 +15,21 @@ function describeScoreParts({ pacePoints, checkInPoints }: MemberWeek): string {
   return checkInPoints > 0 ? t("partners.score.checkInsOnly") : t("partners.score.noCheckIns");
 }
 
-export function Leaderboard({ members }: { members: MemberSummary[] }): ReactNode {
+/** Around Monday, the score of a member in another time zone belongs to a different ISO week than `currentDate`. */
+function describeWeek(week: MemberWeek, currentDate: CalendarDate): string {
+  const status = describeScoreParts(week);
+  return getIsoWeekStart(week.localDate) === getIsoWeekStart(currentDate)
+    ? status
+    : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "EEEE") });
+}
+
+export function Leaderboard({
+  members,
+  currentDate,
+}: {
+  members: MemberSummary[];
+  currentDate: CalendarDate;
+}): ReactNode {
   const rankedMembers = [...members].sort((first, second) => second.week.totalPoints - first.week.totalPoints);
   return (
     <RowGroup>
@@ -28,7 +43,7 @@ export function Leaderboard({ members }: { members: MemberSummary[] }): ReactNod
                   {label}
                 </Text>
                 <Text variant="caption" color="secondaryText">
-                  {describeScoreParts(week)}
+                  {describeWeek(week, currentDate)}
                 </Text>
               </View>
               <Figure variant="title" value={String(week.totalPoints)} />

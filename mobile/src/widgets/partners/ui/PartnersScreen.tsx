@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { createListenerStatusStore, type Group, retryListeners, useGroups } from "@/entities/group";
+import { createListenerStatusStore, type Group, reopenListeners, useGroups } from "@/entities/group";
 import { useWeeklyScore } from "@/features/publish-shared-days";
 import { NudgePermissionNotice, ReceivedNudgeCard } from "@/features/send-nudge";
 import { useAccountStore, useAccountStores } from "@/shared/account";
@@ -32,7 +32,7 @@ function FirstLoadState(): ReactNode {
   if (hasFailed) {
     return (
       <EmptyState icon="alert-circle-outline" title={t("common.crash.title")} message={t("partners.loadFailed")}>
-        <Button label={t("common.retry")} onPress={() => retryListeners(stores)} />
+        <Button label={t("common.retry")} onPress={() => reopenListeners(stores)} />
       </EmptyState>
     );
   }
@@ -47,7 +47,7 @@ function GroupList({ groups }: { groups: Group[] }): ReactNode {
   return (
     <>
       <ConnectionNotice />
-      {!score.isCheckedInToday && <ReceivedNudgeCard />}
+      <ReceivedNudgeCard />
       <OwnScoreCard score={score} />
       {groups.map(group => (
         <GroupCard key={group.id} group={group} ownWeek={score} />

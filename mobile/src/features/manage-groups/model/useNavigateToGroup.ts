@@ -1,27 +1,14 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 
-import { findMembership, listGroups, useGroups } from "@/entities/group";
-import { useAccountStores } from "@/shared/account";
+import { useGroups } from "@/entities/group";
 import { useServices } from "@/shared/services";
 import { useUnsavedChangesGuard } from "@/shared/ui";
 
 const GROUP_LISTENER_TIMEOUT_MS = 5000;
 
-/** Returns the name that the user had in their newest group when the form opened. */
-export function useDefaultDisplayName(): string {
-  const stores = useAccountStores();
-  const [displayName] = useState(
-    () =>
-      listGroups(stores)
-        .flatMap(group => findMembership(group, stores.userId) ?? [])
-        .at(-1)?.displayName ?? "",
-  );
-  return displayName;
-}
-
 /** Replaces the form with the created or joined group once the listener has it, or closes the form after a timeout. */
-export function useEnterGroup(groupId: string | undefined, hasUnsavedChanges: boolean): void {
+export function useNavigateToGroup(groupId: string | undefined, hasUnsavedChanges: boolean): void {
   const { haptics } = useServices();
   const leaveForm = useUnsavedChangesGuard(hasUnsavedChanges);
   const isGroupKnown = useGroups()?.some(group => group.id === groupId) ?? false;
