@@ -1,3 +1,3 @@
 export { createAppleSignInFunctions } from "./createAppleSignInFunctions";
 export { createAppleSignInAdapters, readAppleSignInSettings } from "./releaseAdapters";
-export type { AppleGrant, AppleSignInAdapters } from "./services";
+export type { AppleSignInAdapters } from "./services";

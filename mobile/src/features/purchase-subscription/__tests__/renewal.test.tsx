@@ -72,4 +72,10 @@ describe("the paywall", () => {
     await pressControl("Manage subscription");
     expect(services.externalLinks.calls).toEqual([["openUrl", services.billing.managementUrl]]);
   });
+
+  test("shows the plans on request while a subscription is on hold", async () => {
+    await renderApp(createTrialAccount({ status: "expired", renewal: "paymentFailed" }), "/paywall");
+    await pressControl("See plans");
+    expect(await screen.findAllByRole("radio")).toHaveLength(3);
+  });
 });

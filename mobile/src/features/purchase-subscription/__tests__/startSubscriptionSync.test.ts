@@ -14,6 +14,7 @@ const ENDING_TRIAL = {
   renewal: "automatic",
   expiresAt: new Date(EXPIRY_TIME).getTime(),
 };
+const EXPIRED_TRIAL = { ...ENDING_TRIAL, status: "expired", renewal: "cancelled" };
 
 jest.useFakeTimers();
 afterEach(jest.clearAllTimers);
@@ -100,7 +101,7 @@ test("a cancelled subscription ends at its expiry without a reply", async () => 
 });
 
 test("a reply with the status expired ends access", async () => {
-  const { advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL, { ...ENDING_TRIAL, status: "expired" });
+  const { advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL, EXPIRED_TRIAL);
   await advanceToExpiry();
   expect(checkAccess()).toBe(false);
 });
@@ -128,17 +129,30 @@ describe("a record that the server has not renewed yet", () => {
 });
 
 test("a record that the server marked as expired is not verified again", async () => {
-  const { services, advanceToExpiry } = await startSync(ENDING_TRIAL, { ...ENDING_TRIAL, status: "expired" });
+  const { services, advanceToExpiry } = await startSync(ENDING_TRIAL, EXPIRED_TRIAL);
   await advanceToExpiry();
   await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
   expect(services.cloudFunctions.calls).toHaveLength(1);
+});
+
+test.each([
+  ["on hold", "paymentFailed"],
+  ["paused", "automatic"],
+])("a subscription that is %s is verified again on resume", async (_name, renewal) => {
+  const suspendedSubscription = { ...EXPIRED_TRIAL, renewal };
+  const { services, checkAccess } = await startSync(suspendedSubscription, suspendedSubscription);
+  services.appLifecycle.setState("background");
+  services.cloudFunctions.setHandler(refreshSubscriptionContract, () => ({ subscription: ACTIVE_SUBSCRIPTION }));
+  services.appLifecycle.setState("active");
+  await jest.advanceTimersByTimeAsync(0);
+  expect(checkAccess()).toBe(true);
 });
 
 test("a late reply does not overwrite a newer record", async () => {
   const { services, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
   services.cloudFunctions.setHandler(refreshSubscriptionContract, () => {
     services.subscriptionSource.emitSubscription(ACTIVE_SUBSCRIPTION);
-    return { subscription: { ...ENDING_TRIAL, status: "expired" } };
+    return { subscription: EXPIRED_TRIAL };
   });
   await advanceToExpiry();
   expect(checkAccess()).toBe(true);

@@ -13,6 +13,11 @@ const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 /** Covers a phone clock that is ahead of the server's, a late renewal and a short outage. */
 const RENEWAL_TOLERANCE_MS = millisecondsInHour;
 
+/** True for a subscription that is on hold or paused. */
+function isSuspended({ status, renewal }: Subscription): boolean {
+  return status === "expired" && (renewal === "paymentFailed" || renewal === "automatic");
+}
+
 function getCheckDelayMs(remainingMs: number): number {
   // A delay over 2^31 - 1 ms overflows setTimeout, so a distant expiry is checked daily.
   if (remainingMs > 0) return Math.min(remainingMs, millisecondsInDay);
@@ -31,19 +36,27 @@ export const startSubscriptionSync: AccountTask = (stores, services) => {
     if (!shallow(value, subscription)) setValue(subscription);
   }
 
+  async function refreshSubscription(signal: AbortSignal): Promise<void> {
+    const previousSubscription = subscriptionStore.getState().value;
+    const { subscription } = await cloudFunctions.callFunction(refreshSubscriptionContract, {}, { signal });
+    // A record that arrived during the request, such as a new purchase, can be newer than the reply.
+    if (!signal.aborted && subscriptionStore.getState().value === previousSubscription) saveSubscription(subscription);
+  }
+
   const runner = createTaskRunner(services, async signal => {
     clearTimeout(timeoutId);
     const storedSubscription = subscriptionStore.getState().value;
-    if (storedSubscription === null || !hasPaidStatus(storedSubscription)) return;
+    if (storedSubscription === null) return;
+    // The user may have resumed the subscription in the store, which the server checks only daily.
+    if (isSuspended(storedSubscription)) return refreshSubscription(signal);
+    if (!hasPaidStatus(storedSubscription)) return;
 
     const remainingMs = storedSubscription.expiresAt - clock.getTimeMs();
     timeoutId = setTimeout(runner.scheduleRun, getCheckDelayMs(remainingMs));
     if (remainingMs > 0) return;
 
     try {
-      const { subscription } = await cloudFunctions.callFunction(refreshSubscriptionContract, {}, { signal });
-      // A record that arrived during the request, such as a new purchase, can be newer than the reply.
-      if (!signal.aborted && subscriptionStore.getState().value === storedSubscription) saveSubscription(subscription);
+      await refreshSubscription(signal);
     } finally {
       // This has no effect on a renewed record, whose expiresAt differs.
       if (!signal.aborted && (!network.isOnline() || -remainingMs >= RENEWAL_TOLERANCE_MS)) {

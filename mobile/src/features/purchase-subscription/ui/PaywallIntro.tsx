@@ -15,15 +15,15 @@ const BENEFITS = [
   { reason: "checkInLimit", icon: "analytics-outline" },
 ] as const;
 
-/** On a shorter window the artwork would push the plans out of view. */
+/** On a shorter window, or with larger text, the artwork would push the plans out of view. */
 const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 760;
 
 export function PaywallIntro({ lockReason }: { lockReason: LockReason | null }): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const reasonKey = lockReason ?? "none";
   return (
     <View style={styles.container}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && <PaywallArtwork />}
+      {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && <PaywallArtwork />}
       <View style={styles.titles}>
         <Text role="heading" variant="title" align="center">
           {t(`paywall.reasons.${reasonKey}.title`)}

@@ -1,61 +1,16 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
 
-import { t } from "@/shared/i18n";
-import { Button, Card, IconButton, LegalLinks, navigateBack, Screen, SectionLabel, spacing, Text } from "@/shared/ui";
-
-import { usePaywall } from "../model/usePaywall";
 import { usePaywallRequest } from "../model/usePaywallRequest";
-import { ExistingPlanNotice } from "./ExistingPlanNotice";
-import { PaywallFooter } from "./PaywallFooter";
-import { PaywallIntro } from "./PaywallIntro";
-import { PlanList } from "./PlanList";
-import { TrialTimeline } from "./TrialTimeline";
+import { useSubscriptionPhase } from "../model/useSubscriptionPhase";
+import { ExistingPlanScreen } from "./ExistingPlanScreen";
+import { OffersScreen } from "./OffersScreen";
 
 export function PaywallScreen(): ReactNode {
   const lockReason = usePaywallRequest();
-  const paywall = usePaywall();
-  const { selectedOffer } = paywall;
-  return (
-    <Screen
-      header={
-        <View style={styles.header}>
-          <IconButton isFilled icon="close" label={t("common.close")} onPress={navigateBack} />
-          <Button
-            variant="link"
-            label={t("paywall.restoreShort")}
-            accessibilityLabel={t("paywall.restore")}
-            isDisabled={paywall.isBusy}
-            isLoading={paywall.isRestoring}
-            onPress={paywall.restorePurchases}
-          />
-        </View>
-      }
-      footer={<PaywallFooter paywall={paywall} />}
-    >
-      <ExistingPlanNotice />
-      <PaywallIntro lockReason={lockReason} />
-      <PlanList paywall={paywall} />
-      {selectedOffer?.hasFreeWeek && <TrialTimeline offer={selectedOffer} />}
-      <SectionLabel label={t("paywall.free.label")} />
-      <Card>
-        <Text variant="detail">{t("paywall.free.message")}</Text>
-      </Card>
-      {selectedOffer && (
-        <Text variant="caption" color="secondaryText" align="center">
-          {t("paywall.renewalTerms")}
-        </Text>
-      )}
-      <LegalLinks />
-    </Screen>
-  );
+  const phase = useSubscriptionPhase();
+  const [areOffersRequested, setAreOffersRequested] = useState(false);
+  if (!areOffersRequested && (phase === "awaitingRenewal" || phase === "onHold" || phase === "paused")) {
+    return <ExistingPlanScreen phase={phase} onShowOffers={() => setAreOffersRequested(true)} />;
+  }
+  return <OffersScreen lockReason={lockReason} />;
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-});

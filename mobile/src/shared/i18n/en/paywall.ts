@@ -43,10 +43,17 @@ export const paywall = {
   continueFree: "Continue with the free plan",
   offersFailed: "We couldn’t load the plans. Check your connection and try again.",
   existingPlan: {
-    awaitingRenewal:
-      "We couldn’t confirm your renewal yet. Check your connection, and everything unlocks once it’s confirmed. There’s no need to subscribe again.",
-    onHold: "Your subscription is on hold because a payment failed. Update your payment method to carry on with it.",
-    paused: "Your subscription is paused. You can resume it in the store.",
+    title: "Subscription",
+    awaitingRenewal: {
+      title: "Waiting to confirm your renewal",
+      message: "Check your connection. Everything unlocks once it’s confirmed, so there’s no need to subscribe again.",
+    },
+    onHold: {
+      title: "Your subscription is on hold",
+      message:
+        "The last payment didn’t go through. Update your payment method in the store to unlock everything again.",
+    },
+    paused: { title: "Your subscription is paused", message: "Resume it in the store to unlock everything again." },
   },
   checkAgain: "Check again",
   outcomes: {

@@ -19,7 +19,7 @@ export const signIn = {
     label: "Code",
     submit: "Sign in",
     resend: "Send a new code",
-    resendCountdown: "Send a new code in {{seconds}} s",
+    resendCountdown: "Send a new code in {{seconds}}\u00a0s",
   },
   reauthentication: {
     title: "Confirm it’s you",
