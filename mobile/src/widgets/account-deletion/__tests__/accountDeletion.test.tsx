@@ -7,6 +7,7 @@ import { checkIsSubscriber } from "@/entities/subscription";
 import { CloudFunctionError, ConnectionError } from "@/shared/services";
 
 import { ACTIVE_SUBSCRIPTION, createTestAccount, openStores } from "../../../../test/createTestAccount";
+import { createTestServices } from "../../../../test/createTestServices";
 import { PURCHASED_STATUS } from "../../../../test/fakes/createFakeBilling";
 import { advanceTimers, pressControl, renderApp, typeText } from "../../../../test/renderApp";
 
@@ -56,6 +57,15 @@ test("nothing is deleted without a confirmation", async () => {
 test("deletion ends at sign-in with a confirmation message", async () => {
   const app = await requestDeletion(createAccount());
   expect(app.getPathname()).toBe("/sign-in");
+  expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
+});
+
+test("an account that has not completed onboarding can be deleted", async () => {
+  const services = createTestServices();
+  services.cloudFunctions.setHandler(deleteAccountContract, () => ({}));
+  await renderApp(services);
+  await pressControl("Delete account");
+  await pressControl("Delete my account");
   expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
 });
 
