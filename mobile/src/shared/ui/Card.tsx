@@ -1,4 +1,4 @@
-import { type ReactNode,use } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { ContainerContext, useControlColor } from "./containerContext";

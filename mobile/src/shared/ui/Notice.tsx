@@ -6,6 +6,7 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
+import { useErrorAnnouncement } from "./useErrorAnnouncement";
 
 interface NoticeProps {
   message: string;
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** An inline explanation or error, with the next action. */
 export function Notice({ message, isError = false, icon, action }: NoticeProps): ReactNode {
   const styles = useStyleSheet();
+  useErrorAnnouncement(isError ? message : null);
   const defaultIcon = isError ? "alert-circle-outline" : "information-circle-outline";
   return (
     <View style={styles.notice}>

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardSafeView } from "./KeyboardSafeView";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { spacing } from "./theme/measures";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -20,19 +22,20 @@ interface ScreenProps {
 export function Screen({ header, footer, isTab = false, isScrollable = true, children }: ScreenProps): ReactNode {
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardSafeView style={styles.fill}>
         {header}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </View>
   );
 }

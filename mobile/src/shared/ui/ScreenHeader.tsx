@@ -38,6 +38,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   trailing: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -1,5 +1,5 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
-import { type ReactNode,use } from "react";
+import { type ReactNode, use } from "react";
 
 import { ColorSchemeContext, useColors } from "./theme/colorSchemeContext";
 import { MIN_TOUCH_SIZE, textStyles } from "./theme/measures";

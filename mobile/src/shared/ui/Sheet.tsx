@@ -4,19 +4,21 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../i18n";
 import { useServices } from "../services";
 import { ContainerContext } from "./containerContext";
+import { createSheetContainer } from "./createSheetContainer";
 import { IconButton } from "./IconButton";
 import { confirmDiscard, useHardwareBack } from "./navigation";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
 import { hideToast } from "./toast";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 
 const SHEET_CONTAINER = { isSurface: true, isSheet: true };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -41,7 +43,10 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <Backdrop {...props} pressBehavior="none" />;
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/**
+ * A bottom sheet that is open while it is mounted. `children` reach it through a portal one commit late, so the value
+ * of a text field must be state inside them: a late value resets the native text and cursor at each keystroke.
+ */
 export function Sheet({
   title,
   subtitle,
@@ -54,8 +59,21 @@ export function Sheet({
   const { dialogs } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  useEffect(() => modalRef.current?.present(), []);
+  const [container] = useState(createSheetContainer);
+  const scrollProps = useFocusedInputScroll();
   useHardwareBack(requestClose);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // dismiss() forces the closing animation, which the keyboard event would otherwise cancel.
+      modal?.dismiss();
+      Keyboard.dismiss();
+      container.scheduleRemoval();
+    };
+  }, [container]);
 
   // A toast at the top would cover the header, with its action over the close button.
   useEffect(() => {
@@ -99,6 +117,7 @@ export function Sheet({
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enablePanDownToClose={!hasUnsavedChanges}
+      containerComponent={container.Component}
       backdropComponent={hasUnsavedChanges ? InertBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
@@ -106,12 +125,16 @@ export function Sheet({
     >
       <ContainerContext value={SHEET_CONTAINER}>
         {isFullHeight ? (
-          <View aria-modal style={[styles.fill, { paddingBottom: insets.bottom }]}>
+          <View onAccessibilityEscape={requestClose} style={[styles.fill, { paddingBottom: insets.bottom }]}>
             {header}
             {children}
           </View>
         ) : (
-          <BottomSheetScrollView aria-modal keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            {...scrollProps}
+            onAccessibilityEscape={requestClose}
+            keyboardShouldPersistTaps="handled"
+          >
             {header}
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
           </BottomSheetScrollView>

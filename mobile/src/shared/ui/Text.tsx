@@ -21,6 +21,8 @@ export function Text({ variant = "body", color = "text", weight, align, style, .
     <NativeText
       // Titles and figures scale less than body text, as in the system's own text styles.
       maxFontSizeMultiplier={variantStyle.fontSize >= 24 ? 1.4 : 2}
+      // React Native maps aria-live on View, but not on Text.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },

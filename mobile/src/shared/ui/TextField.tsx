@@ -1,10 +1,11 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactNode, type Ref, use, useState } from "react";
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
+import { t } from "../i18n";
 import { ContainerContext, useControlColor } from "./containerContext";
 import { FieldError } from "./FieldError";
 import { Icon, type IconName } from "./Icon";
+import { SheetTextInput } from "./SheetTextInput";
 import { Text } from "./Text";
 import { useColors } from "./theme/colorSchemeContext";
 import { radii, spacing, textStyles } from "./theme/measures";
@@ -38,8 +39,7 @@ export function TextField({
   const colors = useColors();
   const backgroundColor = useControlColor();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = use(ContainerContext).isSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const Input = use(ContainerContext).isSheet ? SheetTextInput : TextInput;
   const focusColor = isFocused ? colors.secondaryText : backgroundColor;
 
   return (
@@ -59,6 +59,8 @@ export function TextField({
         {icon && <Icon name={icon} color="secondaryText" />}
         <Input
           aria-label={label}
+          // Adds a button above the number pads of iOS, which have no return key.
+          inputAccessoryViewButtonLabel={t("common.done")}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
@@ -21,9 +21,11 @@ interface ToastContent {
 }
 
 export function showToast(content: ToastContent): void {
+  // After a failure the keyboard stays open, and on Android it would cover a toast at the bottom.
+  const defaultPosition = content.isError && Keyboard.isVisible() ? "top" : "bottom";
   Toast.show({
     type: "message",
-    position: content.position ?? "bottom",
+    position: content.position ?? defaultPosition,
     props: content,
     visibilityTime: content.action || content.isError ? 6000 : 3000,
   });
@@ -91,5 +93,5 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     backgroundColor: colors.page,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));

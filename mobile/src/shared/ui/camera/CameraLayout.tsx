@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../i18n";
+import { KeyboardSafeView } from "../KeyboardSafeView";
 import { navigateBack } from "../navigation";
 import { Text } from "../Text";
 import { ColorSchemeContext, useColors } from "../theme/colorSchemeContext";
@@ -42,7 +43,7 @@ export function CameraLayout({
       <View style={[styles.fill, { backgroundColor: colors.cameraBackground }]}>
         {isFocused && <StatusBar style="light" />}
         {isFocused && <View style={StyleSheet.absoluteFill}>{preview}</View>}
-        <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { marginBottom: insets.bottom }]}>
+        <KeyboardSafeView style={[styles.overlay, { marginBottom: insets.bottom }]}>
           <View style={[styles.header, { marginTop: insets.top }]}>
             <CameraButton icon="close" label={t("common.close")} onPress={onClose} />
             <View style={styles.title}>
@@ -60,7 +61,7 @@ export function CameraLayout({
           </View>
           <View style={styles.overlay}>{children}</View>
           <View style={styles.footer}>{footer}</View>
-        </KeyboardAvoidingView>
+        </KeyboardSafeView>
       </View>
     </ColorSchemeContext>
   );
