@@ -72,6 +72,7 @@ const config: ExpoConfig = {
       },
     ],
     "react-native-health-connect",
+    ["./plugins/withHealthPrivacyLink.ts", { url: "steadyplate://privacy" }],
     // The Health Connect client requires API level 26.
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     [

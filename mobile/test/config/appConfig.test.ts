@@ -25,15 +25,15 @@ function listAndroidPermissions({ isRemoved }) {
 describe("iOS", () => {
   const purposeKeys = Object.keys(infoPlist).filter(key => key.endsWith("UsageDescription"));
 
-  test.each(["Camera", "FaceID", "HealthShare", "HealthUpdate", "PhotoLibrary"])(
+  test.each(["Camera", "FaceID", "HealthShare", "HealthUpdate", "PhotoLibrary", "PhotoLibraryAdd"])(
     "has its own %s purpose string",
     name => {
       expect(infoPlist[`NS${name}UsageDescription`]).toMatch(/^Steadyplate /);
     },
   );
 
-  test("has no purpose string for the microphone, location or saving to the photo library", () => {
-    expect(purposeKeys.filter(key => /Microphone|Location|PhotoLibraryAdd|Tracking/.test(key))).toEqual([]);
+  test("has no purpose string for the microphone, location or tracking", () => {
+    expect(purposeKeys.filter(key => /Microphone|Location|Tracking/.test(key))).toEqual([]);
   });
 
   test("is entitled to HealthKit, the widget's app group and notifications only", () => {

@@ -8,6 +8,8 @@ import { useServices } from "@/shared/services";
 import { ScreenStack } from "./ScreenStack";
 
 const MODAL_ROUTE_NAMES = ["weigh-in", "scan-barcode", "scan-meal", "check-in", "paywall"];
+/** From iOS 26 a swipe anywhere goes back, which would take the horizontal drags of these screens. */
+const DRAG_ROUTE_NAMES = ["vault/align", "vault/compare", "vault/photo"];
 
 export function MainNavigator(): ReactNode {
   const { notifications } = useServices();
@@ -21,6 +23,9 @@ export function MainNavigator(): ReactNode {
   return (
     <ScreenStack modalRouteNames={MODAL_ROUTE_NAMES}>
       <Stack.Screen name="(tabs)" />
+      {DRAG_ROUTE_NAMES.map(name => (
+        <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
+      ))}
     </ScreenStack>
   );
 }

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useCurrentUser } from "@/shared/services";
@@ -14,6 +15,7 @@ import { useClearDeviceOnSignOut } from "./useClearDeviceOnSignOut";
 export function RootNavigator(): ReactNode {
   const user = useCurrentUser();
   useClearDeviceOnSignOut();
+  useEffect(() => hideSplashScreen(), []);
   return (
     <GestureHandlerRootView>
       <AppearanceProvider>

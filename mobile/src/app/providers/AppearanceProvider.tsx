@@ -1,13 +1,24 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useState } from "react";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, use, useEffect, useMemo, useState } from "react";
 import { useColorScheme } from "react-native";
 import { useStore } from "zustand";
 
 import { AppearanceContext, createAppearanceStore } from "@/entities/preferences";
 import { useServices } from "@/shared/services";
-import { ColorSchemeContext } from "@/shared/ui";
+import { ColorSchemeContext, useColors } from "@/shared/ui";
 
 import { openDeviceStorage } from "../openDeviceStorage";
+
+/** Colours the native views behind the screens, which are visible during transitions. */
+function NavigationThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const baseTheme = use(ColorSchemeContext) === "dark" ? DarkTheme : DefaultTheme;
+  const background = useColors().page;
+  const theme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }), [baseTheme, background]);
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  return <ThemeProvider value={theme}>{children}</ThemeProvider>;
+}
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
@@ -21,7 +32,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
     <AppearanceContext value={appearanceStore}>
       <ColorSchemeContext value={scheme}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        {children}
+        <NavigationThemeProvider>{children}</NavigationThemeProvider>
       </ColorSchemeContext>
     </AppearanceContext>
   );

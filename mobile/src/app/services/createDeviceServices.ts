@@ -11,6 +11,7 @@ import { expoFileSharing, expoTemporaryFiles } from "@/shared/adapters/expoTempo
 import { createHealthStore } from "@/shared/adapters/health/createHealthStore";
 import { createHomeWidget } from "@/shared/adapters/home-widget/createHomeWidget";
 import { NativeMealCamera } from "@/shared/adapters/meal-camera/NativeMealCamera";
+import { nativeAppLifecycle } from "@/shared/adapters/nativeAppLifecycle";
 import { NativeDateTimePicker } from "@/shared/adapters/NativeDateTimePicker";
 import { nativeDialogs } from "@/shared/adapters/nativeDialogs";
 import { nativeTextSharing } from "@/shared/adapters/nativeTextSharing";
@@ -22,7 +23,7 @@ export function createDeviceServices(): DeviceServices {
     DateTimePicker: NativeDateTimePicker,
     dialogs: nativeDialogs,
     documentPicker: expoDocumentPicker,
-    network: createExpoNetwork(),
+    network: createExpoNetwork(nativeAppLifecycle),
     notifications: createExpoNotifications(),
     deviceAuth: expoDeviceAuth,
     fileSharing: expoFileSharing,

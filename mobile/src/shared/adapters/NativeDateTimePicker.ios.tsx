@@ -1,5 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { t } from "../i18n";

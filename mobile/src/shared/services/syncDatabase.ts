@@ -1,7 +1,6 @@
 import type { SyncRecordDocument } from "@steadyplate/contracts/syncRecords";
 
-/** Every commit rewrites this record. Its id sorts after all other ids, so it is always last in cursor order. */
-export const HEAD_RECORD_ID = "~head";
+export { HEAD_RECORD_ID } from "@steadyplate/contracts/syncRecords";
 
 export type SyncRecord = SyncRecordDocument & { id: string };
 export type SyncCursor = Pick<SyncRecord, "updatedAt" | "id">;
