@@ -11,6 +11,8 @@ test("goal and targets", async ({ page }) => {
   await page.goto("/goal");
   await expect(page.getByLabel("Goal weight")).toBeVisible();
   await captureScreen(page, "goal");
+  await getButton(page, "Restart plan from my trend").evaluate(element => element.scrollIntoView({ block: "center" }));
+  await captureScreen(page, "goal-restart");
   await page.getByLabel("Goal weight").fill("50");
   await getButton(page, "Save").click();
   await captureScreen(page, "goal-refused");
@@ -21,4 +23,13 @@ test("goal and targets", async ({ page }) => {
   await getText(page, "Manual").click();
   await page.getByRole("textbox", { name: "Calories" }).fill("2200");
   await captureScreen(page, "targets-manual");
+});
+
+test("onboarding in pounds with missing answers", async ({ page }) => {
+  await signInWithEmail(page, createEmail());
+  await getButton(page, "I understand").click();
+  await page.getByRole("radio", { name: "Pounds" }).click();
+  await getButton(page, "Continue").click();
+  await getButton(page, "Continue").click();
+  await captureScreen(page, "onboarding-errors");
 });

@@ -22,6 +22,9 @@ test("settings and about", async ({ page }) => {
   await captureScreen(page, "about");
   await getButton(page, "Privacy").click();
   await captureScreen(page, "privacy");
+  await getButton(page, "Back").click();
+  await getButton(page, /^Terms/).click();
+  await captureScreen(page, "terms");
 });
 
 test("CSV import", async ({ page }) => {

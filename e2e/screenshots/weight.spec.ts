@@ -76,6 +76,12 @@ const CASES = {
     weighIns: createWeighIns([89, 77], [0, 71.5]),
   },
   weekly: { account: "Free user", plans: [LOSE_PLAN], weighIns: createWeighIns([86, 82], [2, 76], { dayStep: 7 }) },
+  "weekly-goal-reached": {
+    account: "Free user",
+    plans: [createPlan(89, "lose", 77, 72, 0.5)],
+    weighIns: createWeighIns([86, 77], [2, 71], { dayStep: 7 }),
+  },
+  "dated-tomorrow": { plans: [createPlan(-1, "lose", 70, 65, 0.5)], weighIns: createWeighIns([-1, 70], [-1, 70]) },
   "restart-offer": {
     isRestartAnswered: false,
     plans: [createPlan(8, "lose", 80, 72, 0.5)],
@@ -164,4 +170,20 @@ test("the empty history", async ({ page }) => {
   await loadCase(page, CASES["no-readings"]);
   await page.goto("/weight-history");
   await captureScreen(page, "weight-history-empty");
+});
+
+test.describe("with a decimal comma", () => {
+  test.use({ locale: "de-DE" });
+
+  test("Today, the pad, the chart and the working", async ({ page }) => {
+    await loadCase(page, CASES["on-pace"]);
+    await captureScreen(page, "comma-today");
+    await openTab(page, "Weight");
+    await captureScreen(page, "comma-weight");
+    await getButton(page, "Weigh in").click();
+    await captureScreen(page, "comma-weigh-in");
+    await page.goto("/targets");
+    await getText(page, "25% of your calories").scrollIntoViewIfNeeded();
+    await captureScreen(page, "comma-targets");
+  });
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import { toLocalInstant } from "@/shared/lib/calendarDate";
 
+import { openStores } from "./createTestAccount";
 import { pressControl } from "./renderApp";
 
 export async function typeWeight(text: string) {
@@ -16,4 +18,10 @@ export async function saveWeight(text: string, date?: string) {
   }
   await typeWeight(text);
   await pressControl("Save");
+}
+
+/** Returns the stored weights in kilograms, keyed by date. */
+export function readWeights(services) {
+  const weighIns = selectAllWeighIns(openStores(services).getStore(createWeighInStore).getState());
+  return Object.fromEntries(weighIns.map(({ date, weightKg }) => [date, weightKg]));
 }

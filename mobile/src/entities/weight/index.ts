@@ -1,4 +1,5 @@
 export { calculateStreak } from "./model/calculateStreak";
+export { getCurrentWeight, type WeightEstimate } from "./model/currentWeight";
 export { findJumpReference, JUMP_DAY_COUNT } from "./model/findJumpReference";
 export { formatArrival } from "./model/formatArrival";
 export { formatWeightChange } from "./model/formatWeightChange";
@@ -13,9 +14,10 @@ export {
 export { calculateMeanReading, findLatestReading, type Reading } from "./model/readings";
 export { createRestartAnsweredStore, isRestartOfferDue } from "./model/restartOffer";
 export { summarizeProgress, type WeightProgress } from "./model/summarizeProgress";
-export { calculateSmoothedWeight, calculateTrendKg, getCurrentWeightKg, RECENT_AVERAGE_DAY_COUNT } from "./model/trend";
+export { calculateSmoothedWeight, calculateTrendKg, RECENT_AVERAGE_DAY_COUNT } from "./model/trend";
 export {
   createWeighInStore,
+  getYearKey,
   listWeighInsBetween,
   selectAllWeighIns,
   selectRecentWeighIns,

@@ -26,10 +26,12 @@ export interface TargetCalculation {
 export const CALORIE_FLOORS = { f: 1200, m: 1500 };
 export const SEX_OFFSETS_KCAL = { f: -161, m: 5 };
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
+export const KCAL_PER_BODY_KG = 7700;
+export const RESTING_KCAL_PER_CM = 6.25;
+export const PROTEIN_G_PER_KG = 1.6;
 const ACTIVITY_FACTORS = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 };
 const GOAL_SIGNS = { lose: -1, maintain: 0, gain: 1 };
-const DAILY_KCAL_PER_WEEKLY_KG = 7700 / 7;
-const PROTEIN_G_PER_KG = 1.6;
+const DAILY_KCAL_PER_WEEKLY_KG = KCAL_PER_BODY_KG / 7;
 const FAT_KCAL_FRACTION = 0.25;
 const MIN_CARBS_G = 50;
 
@@ -43,7 +45,7 @@ export function calculateTargets({
   goalType,
   ratePerWeekKg,
 }: TargetInputs): TargetCalculation {
-  const restingKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + SEX_OFFSETS_KCAL[sex];
+  const restingKcal = 10 * weightKg + RESTING_KCAL_PER_CM * heightCm - 5 * age + SEX_OFFSETS_KCAL[sex];
   const activityFactor = ACTIVITY_FACTORS[activity];
   const maintenanceKcal = restingKcal * activityFactor;
   const goalAdjustmentKcal = GOAL_SIGNS[goalType] * ratePerWeekKg * DAILY_KCAL_PER_WEEKLY_KG;

@@ -1,14 +1,16 @@
 import { type CalendarDate, getYear } from "@/shared/lib/calendarDate";
+import { roundTo } from "@/shared/lib/numbers";
+import { convertFromKg, convertToKg } from "@/shared/lib/weightUnits";
 
 import type { TargetInputs } from "./calculateTargets";
 import type { Plan } from "./planStore";
 import type { Profile } from "./profileStore";
 
-/** `currentWeightKg` is null before the first weigh-in, and the plan's start weight applies. */
+/** Rounds `weightKg` to its displayed value, so that the Goal and Targets screens calculate the same targets. */
 export function getTargetInputs(
-  { sex, birthYear, heightCm, activity }: Profile,
+  { unit, sex, birthYear, heightCm, activity }: Profile,
   plan: Plan,
-  currentWeightKg: number | null,
+  weightKg: number,
   currentDate: CalendarDate,
 ): TargetInputs {
   return {
@@ -16,7 +18,7 @@ export function getTargetInputs(
     age: getYear(currentDate) - birthYear,
     heightCm,
     activity,
-    weightKg: currentWeightKg ?? plan.startWeightKg,
+    weightKg: convertToKg(roundTo(convertFromKg(weightKg, unit), 1), unit),
     goalType: plan.goalType,
     ratePerWeekKg: plan.ratePerWeekKg,
   };

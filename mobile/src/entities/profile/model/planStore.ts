@@ -4,7 +4,7 @@ import * as z from "zod";
 import { useAccountStore } from "@/shared/account";
 import type { CollectionStore, RecordStorage } from "@/shared/storage";
 
-import { createHistoryStore, selectHistory } from "./datedHistory";
+import { createHistoryStore, getLatestItem, selectHistory } from "./datedHistory";
 
 export const GOAL_TYPES = ["lose", "maintain", "gain"] as const;
 
@@ -25,4 +25,8 @@ export function createPlanStore(storage: RecordStorage): CollectionStore<Plan> {
 /** Returns every plan, oldest first. */
 export function usePlans(): readonly Plan[] {
   return useAccountStore(createPlanStore, selectHistory);
+}
+
+export function useCurrentPlan(): Plan {
+  return getLatestItem(usePlans());
 }

@@ -3,9 +3,10 @@ import * as z from "zod";
 
 import { useAccountStore } from "@/shared/account";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { useCurrentDate } from "@/shared/services";
 import type { CollectionStore, RecordStorage } from "@/shared/storage";
 
-import { createHistoryStore, getEffectiveItem, selectHistory } from "./datedHistory";
+import { createHistoryStore, getEffectiveItem, getLatestItem, selectHistory } from "./datedHistory";
 
 const targetsSchema = z.object({
   startDate: calendarDateSchema,
@@ -22,5 +23,7 @@ export function createTargetsStore(storage: RecordStorage): CollectionStore<Targ
 }
 
 export function useTargets(date: CalendarDate): Targets {
-  return useAccountStore(createTargetsStore, state => getEffectiveItem(selectHistory(state), date));
+  const history = useAccountStore(createTargetsStore, selectHistory);
+  const currentDate = useCurrentDate();
+  return date < currentDate ? getEffectiveItem(history, date) : getLatestItem(history);
 }

@@ -1,12 +1,8 @@
-import { createReadings, CURRENT_DATE, getPastDate } from "../../../../test/weightFixtures";
+import { createPlan, createReadings, CURRENT_DATE, getPastDate } from "../../../../test/weightFixtures";
 import { calculateStreak } from "../model/calculateStreak";
+import { getCurrentWeight } from "../model/currentWeight";
 import { findJumpReference } from "../model/findJumpReference";
-import {
-  calculateRecentAverage,
-  calculateTrendKg,
-  countMissingTrendReadings,
-  getCurrentWeightKg,
-} from "../model/trend";
+import { calculateRecentAverage, calculateTrendKg, countMissingTrendReadings } from "../model/trend";
 
 describe("calculateTrendKg", () => {
   test.each([
@@ -23,13 +19,14 @@ describe("calculateTrendKg", () => {
   });
 });
 
-describe("getCurrentWeightKg", () => {
+describe("getCurrentWeight", () => {
   test.each([
     ["the trend", [69, 71, 70], 70],
     ["the latest reading without a trend", { 10: 69, 20: 70 }, 69],
-    ["null without readings", [], null],
-  ])("returns %s", (_, weights, expected) => {
-    expect(getCurrentWeightKg(createReadings(weights), CURRENT_DATE)).toBe(expected);
+    ["the start weight when the latest reading precedes the plan", { 400: 95 }, 71],
+    ["the start weight without readings", [], 71],
+  ])("returns %s", (_, weights, expectedKg) => {
+    expect(getCurrentWeight(createReadings(weights), createPlan(), CURRENT_DATE).weightKg).toBe(expectedKg);
   });
 });
 

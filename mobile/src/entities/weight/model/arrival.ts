@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
 
-import { getPaceStatus, GOAL_DIRECTIONS, type WeightPlan } from "./pace";
+import { GOAL_DIRECTIONS, isGoalReached, type WeightPlan } from "./pace";
 import { type Reading, TOLERANCE_KG } from "./readings";
-import { calculateTrendChangeKg, calculateTrendKg } from "./trend";
+import { calculateSmoothedWeight, calculateTrendChangeKg, calculateTrendKg } from "./trend";
 
 export type Arrival =
   | { kind: "date"; date: CalendarDate }
@@ -19,7 +19,8 @@ export function calculateWeeklyPaceKg(weighIns: readonly Reading[], date: Calend
 
 export function estimateArrival(weighIns: readonly Reading[], plan: WeightPlan, date: CalendarDate): Arrival {
   if (plan.goalType === "maintain") return { kind: "maintaining" };
-  if (getPaceStatus(weighIns, plan, date) === "goalReached") return { kind: "reached" };
+  const smoothedWeight = calculateSmoothedWeight(weighIns, date);
+  if (smoothedWeight !== null && isGoalReached(plan, smoothedWeight.weightKg)) return { kind: "reached" };
   const trendKg = calculateTrendKg(weighIns, date);
   const weeklyPaceKg = calculateWeeklyPaceKg(weighIns, date);
   if (trendKg === null || weeklyPaceKg === null) return { kind: "insufficientData" };

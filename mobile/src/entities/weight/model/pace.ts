@@ -35,6 +35,11 @@ export function calculateWeeklySlopeKg(weighIns: readonly Reading[], date: Calen
   return calculateTrendChangeKg(weighIns, date, SLOPE_DAY_COUNT);
 }
 
+/** `plan` must be a lose or gain plan. */
+export function isGoalReached(plan: WeightPlan, weightKg: number): boolean {
+  return (plan.goalWeightKg - weightKg) * GOAL_DIRECTIONS[plan.goalType] <= TOLERANCE_KG;
+}
+
 export function getPaceStatus(weighIns: readonly Reading[], plan: WeightPlan, date: CalendarDate): PaceStatus {
   const trendKg = calculateTrendKg(weighIns, date);
   if (trendKg === null) return "insufficientData";
@@ -42,9 +47,8 @@ export function getPaceStatus(weighIns: readonly Reading[], plan: WeightPlan, da
     return Math.abs(trendKg - plan.goalWeightKg) <= MAINTAIN_MARGIN_KG + TOLERANCE_KG ? "onPace" : "outOfRange";
   }
 
+  if (isGoalReached(plan, trendKg)) return "goalReached";
   const direction = GOAL_DIRECTIONS[plan.goalType];
-  const remainingKg = (plan.goalWeightKg - trendKg) * direction;
-  if (remainingKg <= TOLERANCE_KG) return "goalReached";
   const behindPlanKg = (calculatePlannedWeightKg(plan, date) - trendKg) * direction;
   if (behindPlanKg > PLAN_MARGIN_KG + TOLERANCE_KG) return "behindPlan";
   const opposingSlopeKg = -(calculateWeeklySlopeKg(weighIns, date) ?? 0) * direction;

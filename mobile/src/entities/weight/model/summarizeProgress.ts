@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 
 import { type Arrival, calculateWeeklyPaceKg, estimateArrival } from "./arrival";
+import { getCurrentWeight, type WeightEstimate } from "./currentWeight";
 import {
   calculatePlannedWeightKg,
   calculateWeeklySlopeKg,
@@ -11,10 +12,6 @@ import {
 } from "./pace";
 import { findLatestReading, type Reading } from "./readings";
 import { calculateSmoothedWeight, countMissingTrendReadings } from "./trend";
-
-interface WeightEstimate extends Reading {
-  kind: "trend" | "average" | "reading" | "startWeight";
-}
 
 export interface WeightProgress {
   date: CalendarDate;
@@ -33,15 +30,6 @@ export interface WeightProgress {
   missingReadingCount: number;
 }
 
-function estimateWeight(weighIns: readonly Reading[], plan: WeightPlan, date: CalendarDate): WeightEstimate {
-  const smoothedWeight = calculateSmoothedWeight(weighIns, date);
-  if (smoothedWeight !== null) return smoothedWeight;
-  const reading = findLatestReading(weighIns, date);
-  return reading !== null && reading.date >= plan.startDate
-    ? { kind: "reading", date: reading.date, weightKg: reading.weightKg }
-    : { kind: "startWeight", date: plan.startDate, weightKg: plan.startWeightKg };
-}
-
 function calculateGoalDistanceKg(plan: WeightPlan, weightKg: number): number {
   const differenceKg = plan.goalWeightKg - weightKg;
   if (plan.goalType === "maintain") return Math.abs(differenceKg);
@@ -49,7 +37,7 @@ function calculateGoalDistanceKg(plan: WeightPlan, weightKg: number): number {
 }
 
 export function summarizeProgress(weighIns: readonly Reading[], plan: WeightPlan, date: CalendarDate): WeightProgress {
-  const estimate = estimateWeight(weighIns, plan, date);
+  const estimate = calculateSmoothedWeight(weighIns, date) ?? getCurrentWeight(weighIns, plan, date);
   return {
     date,
     plan,

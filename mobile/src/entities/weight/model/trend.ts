@@ -1,12 +1,6 @@
 import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
 
-import {
-  calculateMeanKg,
-  calculateMeanReading,
-  findLatestReading,
-  listReadingsInWindow,
-  type Reading,
-} from "./readings";
+import { calculateMeanKg, calculateMeanReading, listReadingsInWindow, type Reading } from "./readings";
 
 const TREND_DAY_COUNT = 7;
 export const RECENT_AVERAGE_DAY_COUNT = 28;
@@ -27,11 +21,6 @@ export function calculateTrendChangeKg(
   const trendKg = calculateTrendKg(weighIns, date);
   const earlierTrendKg = calculateTrendKg(weighIns, addDays(date, -dayCount));
   return trendKg === null || earlierTrendKg === null ? null : trendKg - earlierTrendKg;
-}
-
-/** Returns the trend on `date`, else the latest reading on or before it, else null. */
-export function getCurrentWeightKg(weighIns: readonly Reading[], date: CalendarDate): number | null {
-  return calculateTrendKg(weighIns, date) ?? findLatestReading(weighIns, date)?.weightKg ?? null;
 }
 
 /** Returns how many daily weigh-ins from `date` on complete a trend, allowing for readings that leave the window. */

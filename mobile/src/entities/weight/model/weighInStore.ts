@@ -22,7 +22,8 @@ const weighInSchema = z.object({
 });
 export type WeighIn = z.infer<typeof weighInSchema>;
 
-function getYear(date: CalendarDate): string {
+/** Returns the name of the partition that holds `date`. */
+export function getYearKey(date: CalendarDate): string {
   return date.slice(0, 4);
 }
 
@@ -30,13 +31,13 @@ export function createWeighInStore(storage: RecordStorage): CollectionStore<Weig
   return createCollectionStore(storage, {
     name: "weighIns",
     itemSchema: weighInSchema,
-    getPartitionName: weighIn => getYear(weighIn.date),
+    getPartitionName: weighIn => getYearKey(weighIn.date),
     getItemKey: weighIn => weighIn.date,
   });
 }
 
 export function selectWeighIn(state: CollectionState<WeighIn>, date: CalendarDate): WeighIn | null {
-  return state.getPartition(getYear(date)).find(weighIn => weighIn.date === date) ?? null;
+  return state.getPartition(getYearKey(date)).find(weighIn => weighIn.date === date) ?? null;
 }
 
 /** Returns the weigh-ins from `startDate` to `endDate` inclusive, oldest first. It reads only those years. */
@@ -47,7 +48,7 @@ export function listWeighInsBetween(
 ): WeighIn[] {
   return state
     .listPartitionNames()
-    .filter(year => year >= getYear(startDate) && year <= getYear(endDate))
+    .filter(year => year >= getYearKey(startDate) && year <= getYearKey(endDate))
     .flatMap(state.getPartition)
     .filter(({ date }) => date >= startDate && date <= endDate);
 }

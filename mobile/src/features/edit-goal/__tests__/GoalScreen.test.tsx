@@ -1,9 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPlanStore, createTargetsStore, selectHistory } from "@/entities/profile";
+import {
+  createPlanStore,
+  createProfileStore,
+  createTargetsStore,
+  selectHistory,
+  selectProfile,
+} from "@/entities/profile";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
-import { pressControl, renderApp, typeText } from "../../../../test/renderApp";
+import { pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
 
 const WEIGHTS = { "2027-01-05": 69, "2027-01-06": 68, "2027-01-07": 70 };
 
@@ -86,4 +92,71 @@ test("declining to discard keeps the typed goal", async () => {
   await typeText("Goal weight", "62");
   await pressControl("Back");
   expect(screen.getByLabelText("Goal weight")).toHaveDisplayValue("62");
+});
+
+test("a new goal does not start from an imported reading that precedes the plan", async () => {
+  const { readPlans } = await openGoalScreen({ weights: { "2025-03-10": 95 } });
+
+  await typeText("Goal weight", "62");
+  await pressControl("Save");
+
+  expect(readPlans().at(-1).startWeightKg).toBe(70);
+});
+
+test("without a trend, the plan restarts from the last weigh-in", async () => {
+  const { readPlans } = await openGoalScreen({ weights: { "2027-01-05": 69.4 } });
+
+  await pressControl("Restart plan from my last weigh-in");
+
+  expect(readPlans().at(-1).startWeightKg).toBe(69.4);
+});
+
+test("returning to the stored goal type restores the stored rate", async () => {
+  await openGoalScreen({ plan: { ratePerWeekKg: 0.25 } });
+
+  await selectSegment("Maintain");
+  await selectSegment("Lose");
+
+  expect(screen.getByRole("radio", { name: "0.25 kg a week" })).toBeChecked();
+});
+
+test("a rate stored in another unit stays listed after a preset is selected", async () => {
+  await openGoalScreen({ profile: { unit: "lb" } });
+
+  await pressControl("0.5 lb a week", "radio");
+
+  expect(screen.getByRole("radio", { name: "1.1 lb a week" })).toBeOnTheScreen();
+});
+
+test("saving in pounds keeps a height that was entered in centimetres", async () => {
+  const { services } = await openGoalScreen({ profile: { unit: "lb", heightCm: 166 } });
+
+  await pressControl("Very active", "radio");
+  await pressControl("Save");
+
+  expect(selectProfile(openStores(services).getStore(createProfileStore).getState()).heightCm).toBe(166);
+});
+
+describe("after a change of time zone moves the date before the latest plan", () => {
+  async function openWithPlanDatedTomorrow() {
+    const { services, stores } = createTestAccount({ weights: WEIGHTS });
+    const planState = stores.getStore(createPlanStore).getState();
+    planState.saveItems([{ ...selectHistory(planState)[0], startDate: "2027-01-08", goalWeightKg: 62 }]);
+    return openGoalScreen({ services });
+  }
+
+  test("that plan stays current", async () => {
+    await openWithPlanDatedTomorrow();
+
+    expect(screen.getByLabelText("Goal weight")).toHaveDisplayValue("62");
+  });
+
+  test("a new goal replaces that plan", async () => {
+    const { readPlans } = await openWithPlanDatedTomorrow();
+
+    await typeText("Goal weight", "63");
+    await pressControl("Save");
+
+    expect(readPlans().map(plan => plan.goalWeightKg)).toEqual([65, 63]);
+  });
 });

@@ -39,6 +39,16 @@ export function getDefaultRateKg(goalType: Plan["goalType"], unit: WeightUnit): 
   return listWeeklyRatesKg(goalType, unit)[1] ?? 0;
 }
 
+/** Returns the goal weight and rate of `defaultValues` when it has this `goalType` and `unit`, else those of a new goal. */
+export function getDefaultGoal(
+  defaultValues: GoalFormValues,
+  goalType: Plan["goalType"],
+  unit: WeightUnit,
+): Pick<GoalFormValues, "goalWeight" | "ratePerWeekKg"> {
+  if (goalType === defaultValues.goalType && unit === defaultValues.unit) return defaultValues;
+  return { goalWeight: "", ratePerWeekKg: getDefaultRateKg(goalType, unit) };
+}
+
 export function createEmptyFormValues(unit: WeightUnit): GoalFormValues {
   return {
     unit,

@@ -3,8 +3,8 @@ import {
   createPlanStore,
   createProfileStore,
   createTargetsStore,
-  getEffectiveItem,
   type Plan,
+  saveLatestItem,
   selectHistory,
   type Targets,
 } from "@/entities/profile";
@@ -43,8 +43,8 @@ export function saveGoal(
     .getState()
     .saveItems([{ unit, sex, birthYear: getYear(currentDate) - age, heightCm, activity }]);
 
-  const planState = stores.getStore(createPlanStore).getState();
-  const plans = selectHistory(planState);
+  const planStore = stores.getStore(createPlanStore);
+  const latestPlan = selectHistory(planStore.getState()).at(-1);
   const plan = {
     goalType,
     goalWeightKg,
@@ -52,14 +52,14 @@ export function saveGoal(
     startDate: currentDate,
     startWeightKg: weightKg,
   };
-  if (isNewStartWeight || plans.length === 0 || !isSameGoal(plan, getEffectiveItem(plans, currentDate), unit)) {
-    planState.saveItems([plan]);
+  if (isNewStartWeight || latestPlan === undefined || !isSameGoal(plan, latestPlan, unit)) {
+    saveLatestItem(planStore, plan);
   }
 
-  const targetsState = stores.getStore(createTargetsStore).getState();
-  const latestTargets = selectHistory(targetsState).at(-1);
+  const targetsStore = stores.getStore(createTargetsStore);
+  const latestTargets = selectHistory(targetsStore.getState()).at(-1);
   if (latestTargets?.source === "manual") return latestTargets;
   const targets: Targets = { startDate: currentDate, kcal, proteinG, carbsG, fatG, source: "formula" };
-  targetsState.saveItems([targets]);
+  saveLatestItem(targetsStore, targets);
   return targets;
 }

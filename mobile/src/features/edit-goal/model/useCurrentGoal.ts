@@ -1,19 +1,17 @@
-import { getEffectiveItem, getTargetInputs, type Plan, usePlans, useProfile } from "@/entities/profile";
-import { createWeighInStore, getCurrentWeightKg, selectRecentWeighIns } from "@/entities/weight";
+import { getTargetInputs, type Plan, useCurrentPlan, useProfile } from "@/entities/profile";
+import { createWeighInStore, getCurrentWeight, selectRecentWeighIns, type WeightEstimate } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 import { useCurrentDate } from "@/shared/services";
 
 import type { GoalAnswers } from "./goalAnswers";
 
-export function useCurrentGoal(): { plan: Plan; answers: GoalAnswers; hasWeighIns: boolean } {
+export function useCurrentGoal(): { plan: Plan; answers: GoalAnswers; weightKind: WeightEstimate["kind"] } {
   const currentDate = useCurrentDate();
   const profile = useProfile();
-  const plan = getEffectiveItem(usePlans(), currentDate);
-  const currentWeightKg = getCurrentWeightKg(useAccountStore(createWeighInStore, selectRecentWeighIns), currentDate);
-  const inputs = getTargetInputs(profile, plan, currentWeightKg, currentDate);
-  return {
-    plan,
-    answers: { ...inputs, unit: profile.unit, goalWeightKg: plan.goalWeightKg },
-    hasWeighIns: currentWeightKg !== null,
-  };
+  const plan = useCurrentPlan();
+  const weighIns = useAccountStore(createWeighInStore, selectRecentWeighIns);
+  const { weightKg, kind } = getCurrentWeight(weighIns, plan, currentDate);
+  const inputs = getTargetInputs(profile, plan, weightKg, currentDate);
+
+  return { plan, answers: { ...inputs, unit: profile.unit, goalWeightKg: plan.goalWeightKg }, weightKind: kind };
 }

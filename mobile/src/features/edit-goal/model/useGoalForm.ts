@@ -1,11 +1,12 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import { useState } from "react";
 
-import { getDefaultRateKg, type GoalAnswers, type GoalFormValues } from "./goalAnswers";
+import { getDefaultGoal, getDefaultRateKg, type GoalAnswers, type GoalFormValues } from "./goalAnswers";
 import { type GoalFieldName, parseGoalForm } from "./parseGoalForm";
 
 export interface GoalForm {
   values: GoalFormValues;
+  defaultValues: GoalFormValues;
   /** Null while a field is invalid. */
   answers: GoalAnswers | null;
   hasChanges: boolean;
@@ -37,6 +38,7 @@ export function useGoalForm(defaultValues: GoalFormValues): GoalForm {
 
   return {
     values,
+    defaultValues,
     answers,
     hasChanges,
     getError: fieldName => (validatedFieldNames.includes(fieldName) ? errors[fieldName] : undefined),
@@ -55,8 +57,8 @@ export function useGoalForm(defaultValues: GoalFormValues): GoalForm {
     },
     setGoalType: goalType => {
       if (goalType === values.goalType) return;
-      const goalWeight = goalType === defaultValues.goalType ? defaultValues.goalWeight : "";
-      setValues({ goalType, goalWeight, ratePerWeekKg: getDefaultRateKg(goalType, values.unit) });
+      const { goalWeight, ratePerWeekKg } = getDefaultGoal(defaultValues, goalType, values.unit);
+      setValues({ goalType, goalWeight, ratePerWeekKg });
     },
     validateFields: (fieldNames = listFieldNames(values)) => {
       setValidatedFieldNames(fieldNames);

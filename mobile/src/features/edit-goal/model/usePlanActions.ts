@@ -1,7 +1,7 @@
-import { createPlanStore, createTargetsStore, selectHistory } from "@/entities/profile";
+import { createPlanStore, createTargetsStore, saveLatestItem, selectHistory } from "@/entities/profile";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { formatNumber, roundTo } from "@/shared/lib/numbers";
+import { formatNumber } from "@/shared/lib/numbers";
 import { formatWeight } from "@/shared/lib/weightUnits";
 import { useCurrentDate } from "@/shared/services";
 import type { CollectionStore } from "@/shared/storage";
@@ -29,12 +29,12 @@ export function usePlanActions(): { restartPlan(): void; switchToMaintain(): voi
   const runSave = useRunSave();
   const { plan, answers } = useCurrentGoal();
   const planStore = stores.getStore(createPlanStore);
-  const weightKg = roundTo(answers.weightKg, 3);
+  const { weightKg } = answers;
 
   function restartPlan(): void {
     const restorePlans = captureHistory(planStore);
     runSave(() => {
-      planStore.getState().saveItems([{ ...plan, startDate: currentDate, startWeightKg: weightKg }]);
+      saveLatestItem(planStore, { ...plan, startDate: currentDate, startWeightKg: weightKg });
       showUndoToast(t("goal.restarted", { weight: formatWeight(weightKg, answers.unit) }), () => runSave(restorePlans));
     });
   }
@@ -46,7 +46,7 @@ export function usePlanActions(): { restartPlan(): void; switchToMaintain(): voi
     runSave(() => {
       const { kcal } = saveGoal(
         stores,
-        { ...answers, goalType: "maintain", ratePerWeekKg: 0, weightKg, goalWeightKg },
+        { ...answers, goalType: "maintain", ratePerWeekKg: 0, goalWeightKg },
         { currentDate },
       );
       showUndoToast(t("goal.saved", { kcal: formatNumber(kcal) }), () => restoreFunctions.forEach(runSave));

@@ -31,7 +31,8 @@ export function GoalScreen(): ReactNode {
   const currentDate = useCurrentDate();
   const runSave = useRunSave();
   const { restartPlan } = usePlanActions();
-  const { answers: storedAnswers, hasWeighIns } = useCurrentGoal();
+  const { answers: storedAnswers, weightKind } = useCurrentGoal();
+  const hasWeighIns = weightKind !== "startWeight";
   const storedValues = toFormValues(storedAnswers);
   const form = useGoalForm(storedValues);
   const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
@@ -43,8 +44,12 @@ export function GoalScreen(): ReactNode {
     // The invalid field can be scrolled out of view.
     if (firstError) showToast({ message: firstError, isError: true });
     if (answers === null) return;
+    // The form rounds to whole inches, which must not change a height that was entered in centimetres.
+    const isSameHeight =
+      form.values.height === storedValues.height && form.values.heightInches === storedValues.heightInches;
+    const changedAnswers = isSameHeight ? { ...answers, heightCm: storedAnswers.heightCm } : answers;
     runSave(() => {
-      const { kcal } = saveGoal(stores, answers, {
+      const { kcal } = saveGoal(stores, changedAnswers, {
         currentDate,
         isNewStartWeight: form.values.weight !== storedValues.weight,
       });
@@ -71,7 +76,12 @@ export function GoalScreen(): ReactNode {
         </Text>
       )}
       {hasWeighIns && hasRate && !form.hasChanges && (
-        <Button variant="secondary" icon="refresh" label={t("goal.restart")} onPress={restartPlan} />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={weightKind === "trend" ? t("weight.plan.restart") : t("goal.restartFromReading")}
+          onPress={restartPlan}
+        />
       )}
       <SectionLabel icon="person-outline" label={t("goal.sections.body")} />
       <BodyFields form={form} />

@@ -6,7 +6,7 @@ import { formatNumber } from "@/shared/lib/numbers";
 import { formatRate } from "@/shared/lib/weightUnits";
 import { RadioRow, RowGroup } from "@/shared/ui";
 
-import { type GoalAnswers, listWeeklyRatesKg } from "../model/goalAnswers";
+import { getDefaultGoal, type GoalAnswers, listWeeklyRatesKg } from "../model/goalAnswers";
 import type { GoalForm } from "../model/useGoalForm";
 
 function describeRate(answers: GoalAnswers): string {
@@ -18,9 +18,10 @@ function describeRate(answers: GoalAnswers): string {
 }
 
 export function RateField({ form }: { form: GoalForm }): ReactNode {
-  const { values, answers, setValues } = form;
+  const { values, defaultValues, answers, setValues } = form;
   // A stored rate is not a preset after a change of unit, or when the calorie floor lowered it.
-  const ratesKg = [...new Set([...listWeeklyRatesKg(values.goalType, values.unit), values.ratePerWeekKg])].sort(
+  const storedRateKg = getDefaultGoal(defaultValues, values.goalType, values.unit).ratePerWeekKg;
+  const ratesKg = [...new Set([...listWeeklyRatesKg(values.goalType, values.unit), storedRateKg])].sort(
     (first, second) => first - second,
   );
   return (

@@ -43,6 +43,41 @@ test("choosing the formula replaces manual targets", async () => {
 test("the working states the floor and the rate that it allows", async () => {
   await openTargetsScreen({ plan: { ratePerWeekKg: 1 }, targets: { source: "formula" } });
   expect(
-    screen.getByText("We never set a target under 1,200 kcal, so your plan uses 0.68 kg a week."),
+    screen.getByText("We never set a target under 1,200 kcal, which limits your pace to 0.68 kg a week."),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ["an imported reading that precedes the plan", { "2025-03-10": 95 }],
+  ["the undisplayed decimals of the trend", { "2027-01-05": 70.04, "2027-01-06": 70.05, "2027-01-07": 70.055 }],
+])("the formula ignores %s", async (_, weights) => {
+  const { readTargets } = await openTargetsScreen({ weights, targets: { source: "formula" } });
+
+  await pressControl("Save");
+
+  expect(readTargets().at(-1).kcal).toBe(1403);
+});
+
+describe("after a change of time zone moves the date before the latest targets", () => {
+  async function openWithTargetsDatedTomorrow() {
+    const { services, stores } = createTestAccount();
+    const targetsState = stores.getStore(createTargetsStore).getState();
+    targetsState.saveItems([{ ...selectHistory(targetsState)[0], startDate: "2027-01-08", kcal: 1900 }]);
+    return openTargetsScreen({ services });
+  }
+
+  test("those targets stay current", async () => {
+    await openWithTargetsDatedTomorrow();
+
+    expect(screen.getByLabelText("Calories")).toHaveDisplayValue("1900");
+  });
+
+  test("new targets replace them", async () => {
+    const { readTargets } = await openWithTargetsDatedTomorrow();
+
+    await typeText("Calories", "1800");
+    await pressControl("Save");
+
+    expect(readTargets().map(targets => targets.kcal)).toEqual([2000, 1800]);
+  });
 });

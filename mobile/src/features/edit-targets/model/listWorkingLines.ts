@@ -1,4 +1,11 @@
-import { calculateTargets, SEX_OFFSETS_KCAL, type TargetInputs } from "@/entities/profile";
+import {
+  calculateTargets,
+  KCAL_PER_BODY_KG,
+  PROTEIN_G_PER_KG,
+  RESTING_KCAL_PER_CM,
+  SEX_OFFSETS_KCAL,
+  type TargetInputs,
+} from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { formatDecimalInput, formatNumber, formatSignedNumber } from "@/shared/lib/numbers";
 import { formatRate, type WeightUnit } from "@/shared/lib/weightUnits";
@@ -19,6 +26,7 @@ export function listCalorieLines(inputs: TargetInputs, unit: WeightUnit): Workin
       detail: t("goal.targets.working.restingDetail", {
         weightKg: formatDecimalInput(inputs.weightKg),
         heightCm: formatDecimalInput(inputs.heightCm),
+        kcalPerCm: formatNumber(RESTING_KCAL_PER_CM, 2),
         age: inputs.age,
         offset: formatSignedNumber(SEX_OFFSETS_KCAL[inputs.sex]).replace(/^./, "$& "),
       }),
@@ -38,7 +46,10 @@ export function listCalorieLines(inputs: TargetInputs, unit: WeightUnit): Workin
   if (inputs.goalType !== "maintain") {
     lines.push({
       title: t(`goal.targets.working.${inputs.goalType}`, { rate: formatRate(inputs.ratePerWeekKg, unit) }),
-      detail: t("goal.targets.working.goalDetail", { rateKg: formatDecimalInput(inputs.ratePerWeekKg, 3) }),
+      detail: t("goal.targets.working.goalDetail", {
+        rateKg: formatDecimalInput(inputs.ratePerWeekKg, 3),
+        kcalPerKg: formatNumber(KCAL_PER_BODY_KG),
+      }),
       value: formatSignedNumber(formulaKcal - Math.round(result.maintenanceKcal)),
     });
   }
@@ -58,9 +69,10 @@ export function listCalorieLines(inputs: TargetInputs, unit: WeightUnit): Workin
 
 export function listMacroLines(inputs: TargetInputs): WorkingLine[] {
   const { proteinG, fatG, carbsG, isProteinReduced } = calculateTargets(inputs);
+  const gramsPerKg = formatNumber(PROTEIN_G_PER_KG, 1);
   const proteinDetail = isProteinReduced
-    ? t("goal.targets.working.proteinReducedDetail")
-    : t("goal.targets.working.proteinDetail");
+    ? t("goal.targets.working.proteinReducedDetail", { gramsPerKg })
+    : t("goal.targets.working.proteinDetail", { gramsPerKg });
   return [
     { title: t("goal.targets.fields.proteinG"), detail: proteinDetail, value: `${proteinG} g` },
     { title: t("goal.targets.fields.fatG"), detail: t("goal.targets.working.fatDetail"), value: `${fatG} g` },

@@ -5,14 +5,14 @@ import { type ReactNode, useState } from "react";
 import {
   calculateTargets,
   createTargetsStore,
-  getEffectiveItem,
   getTargetInputs,
-  usePlans,
+  saveLatestItem,
+  useCurrentPlan,
   useProfile,
   useTargets,
 } from "@/entities/profile";
-import { createWeighInStore, getCurrentWeightKg, selectRecentWeighIns } from "@/entities/weight";
-import { useAccountStore } from "@/shared/account";
+import { createWeighInStore, getCurrentWeight, selectRecentWeighIns } from "@/entities/weight";
+import { useAccountStore, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { formatNumber } from "@/shared/lib/numbers";
 import { useCurrentDate } from "@/shared/services";
@@ -42,11 +42,12 @@ const FIELD_NAMES = ["kcal", "proteinG", "carbsG", "fatG"] as const;
 export function TargetsScreen(): ReactNode {
   const currentDate = useCurrentDate();
   const profile = useProfile();
-  const weightKg = getCurrentWeightKg(useAccountStore(createWeighInStore, selectRecentWeighIns), currentDate);
-  const inputs = getTargetInputs(profile, getEffectiveItem(usePlans(), currentDate), weightKg, currentDate);
+  const plan = useCurrentPlan();
+  const { weightKg } = getCurrentWeight(useAccountStore(createWeighInStore, selectRecentWeighIns), plan, currentDate);
+  const inputs = getTargetInputs(profile, plan, weightKg, currentDate);
   const formulaTargets = calculateTargets(inputs);
   const targets = useTargets(currentDate);
-  const saveItems = useAccountStore(createTargetsStore, state => state.saveItems);
+  const targetsStore = useAccountStores().getStore(createTargetsStore);
   const runSave = useRunSave();
   const [source, setSource] = useState(targets.source);
 
@@ -66,7 +67,8 @@ export function TargetsScreen(): ReactNode {
   const leaveAfterSave = useUnsavedChangesGuard(source === "manual" && !isDefaultValue);
 
   function saveAndLeave({ kcal, proteinG, carbsG, fatG }: Nutrients): void {
-    if (!runSave(() => saveItems([{ startDate: currentDate, kcal, proteinG, carbsG, fatG, source }]))) return;
+    const changedTargets = { startDate: currentDate, kcal, proteinG, carbsG, fatG, source };
+    if (!runSave(() => saveLatestItem(targetsStore, changedTargets))) return;
     showToast({ message: t("goal.targets.saved") });
     leaveAfterSave();
   }

@@ -7,13 +7,12 @@ import {
   type WeighIn,
 } from "@/entities/weight";
 import { t } from "@/shared/i18n";
-import { addDays, formatDate } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
 import { formatWeight, type WeightUnit } from "@/shared/lib/weightUnits";
 import type { Confirmation } from "@/shared/services/systemUi";
 import type { CollectionState } from "@/shared/storage";
 
-function describeJump(state: CollectionState<WeighIn>, entry: Reading, unit: WeightUnit): string | null {
-  const weighIns = listWeighInsBetween(state, addDays(entry.date, -JUMP_DAY_COUNT), entry.date);
+function describeJump(weighIns: readonly Reading[], entry: Reading, unit: WeightUnit): string | null {
   const reference = findJumpReference(weighIns, entry);
   if (reference === null) return null;
   return t("weight.pad.jumpMessage", {
@@ -27,12 +26,14 @@ function describeJump(state: CollectionState<WeighIn>, entry: Reading, unit: Wei
 export function getSaveConfirmation(
   state: CollectionState<WeighIn>,
   entry: Reading,
-  { unit, isEditing }: { unit: WeightUnit; isEditing: boolean },
+  { unit, editedDate }: { unit: WeightUnit; editedDate: CalendarDate | null },
 ): Confirmation | null {
   const weight = formatWeight(entry.weightKg, unit);
-  const jumpMessage = describeJump(state, entry, unit);
+  const recentWeighIns = listWeighInsBetween(state, addDays(entry.date, -JUMP_DAY_COUNT), entry.date);
+  const otherWeighIns = recentWeighIns.filter(({ date }) => date !== editedDate);
+  const jumpMessage = describeJump(otherWeighIns, entry, unit);
   const storedWeighIn = selectWeighIn(state, entry.date);
-  if (storedWeighIn !== null && !isEditing) {
+  if (storedWeighIn !== null && entry.date !== editedDate) {
     const previousWeight = formatWeight(storedWeighIn.weightKg, unit);
     const replaceMessage = t("weight.pad.replaceMessage", { weight, previousWeight });
     return {

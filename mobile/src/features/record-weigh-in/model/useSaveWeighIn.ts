@@ -5,6 +5,7 @@ import { useWeightUnit } from "@/entities/profile";
 import { createWeighInStore, type Reading, selectWeighIn } from "@/entities/weight";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { formatWeight } from "@/shared/lib/weightUnits";
 import { useServices } from "@/shared/services";
 import { showToast, useRunSave } from "@/shared/ui";
@@ -13,7 +14,10 @@ import { getSaveConfirmation } from "./getSaveConfirmation";
 import { useCheckInHistory } from "./useCheckInHistory";
 
 /** Returns a function that confirms and stores an entry. It ignores calls during a confirmation and after a save. */
-export function useSaveWeighIn(isEditing: boolean, onSaved: () => void): (entry: Reading) => Promise<void> {
+export function useSaveWeighIn(
+  editedDate: CalendarDate | null,
+  onSaved: () => void,
+): (entry: Reading) => Promise<void> {
   const { clock, dialogs } = useServices();
   const store = useAccountStores().getStore(createWeighInStore);
   const { hasPhoto } = useCheckInHistory();
@@ -22,12 +26,18 @@ export function useSaveWeighIn(isEditing: boolean, onSaved: () => void): (entry:
   const isSubmittedRef = useRef(false);
 
   async function storeEntry(entry: Reading): Promise<boolean> {
-    const storedWeighIn = selectWeighIn(store.getState(), entry.date);
+    const state = store.getState();
+    const storedWeighIn = selectWeighIn(state, entry.date);
+    const movedWeighIn = editedDate === null || editedDate === entry.date ? null : selectWeighIn(state, editedDate);
     // An unchanged reading keeps its source and its three stored decimals.
-    if (storedWeighIn && formatWeight(storedWeighIn.weightKg, unit) === formatWeight(entry.weightKg, unit)) return true;
-    const confirmation = getSaveConfirmation(store.getState(), entry, { unit, isEditing });
+    const isChanged =
+      !storedWeighIn || formatWeight(storedWeighIn.weightKg, unit) !== formatWeight(entry.weightKg, unit);
+    const confirmation = isChanged ? getSaveConfirmation(state, entry, { unit, editedDate }) : null;
     if (confirmation !== null && !(await dialogs.requestConfirmation(confirmation))) return false;
-    return runSave(() => store.getState().saveItems([{ ...entry, source: "manual", createdAt: clock.getTimeMs() }]));
+    return runSave(() => {
+      if (isChanged) state.saveItems([{ ...entry, source: "manual", createdAt: clock.getTimeMs() }]);
+      if (movedWeighIn !== null) state.deleteItems([movedWeighIn]);
+    });
   }
 
   function showSavedToast({ date, weightKg }: Reading): void {
@@ -37,7 +47,7 @@ export function useSaveWeighIn(isEditing: boolean, onSaved: () => void): (entry:
     };
     showToast({
       message: t("weight.pad.saved", { weight: formatWeight(weightKg, unit) }),
-      action: isEditing || hasPhoto(date) ? undefined : photosAction,
+      action: editedDate !== null || hasPhoto(date) ? undefined : photosAction,
     });
   }
 

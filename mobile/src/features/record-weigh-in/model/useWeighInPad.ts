@@ -1,11 +1,16 @@
 import { useState } from "react";
 
 import { usePlans, useWeightUnit } from "@/entities/profile";
-import { getCheckInLockReason, useRunWhenUnlocked } from "@/entities/subscription";
+import {
+  type CheckInHistory,
+  getCheckInLockReason,
+  type LockReason,
+  useRunWhenUnlocked,
+} from "@/entities/subscription";
 import { createWeighInStore, selectWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
 import {
   formatWeight,
   formatWeightValue,
@@ -34,6 +39,17 @@ interface WeighInPadState {
   deleteEntry: () => void;
 }
 
+/** A reading that moves from `editedDate` no longer uses the free check-in of that date. */
+function getSaveLockReason(
+  history: CheckInHistory,
+  date: CalendarDate,
+  editedDate: CalendarDate | null,
+): LockReason | null {
+  if (date === editedDate) return null;
+  const hasWeighIn = (weekDate: CalendarDate): boolean => weekDate !== editedDate && history.hasWeighIn(weekDate);
+  return getCheckInLockReason({ ...history, hasWeighIn }, date);
+}
+
 /** `editedDate` is the date of the stored reading to edit, or null for a new weigh-in. */
 export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState {
   const { haptics } = useServices();
@@ -44,19 +60,22 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   const [selectedDate, selectDate] = useState(editedDate);
   const [typedText, setTypedText] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const leavePad = useUnsavedChangesGuard(Boolean(typedText));
-  const saveWeighIn = useSaveWeighIn(editedDate !== null, leavePad);
+  const leavePad = useUnsavedChangesGuard(Boolean(typedText) || (editedDate !== null && selectedDate !== editedDate));
+  const saveWeighIn = useSaveWeighIn(editedDate, leavePad);
   const deleteWeighIn = useDeleteWeighIn();
   const runWhenUnlocked = useRunWhenUnlocked();
 
   const date = selectedDate ?? currentDate;
-  const lockReason = getCheckInLockReason(useCheckInHistory(), date);
-  const prefill = getPadPrefill(weighInState, usePlans(), { date, currentDate });
+  const lockReason = getSaveLockReason(useCheckInHistory(), date, editedDate);
+  const prefill = getPadPrefill(weighInState, usePlans(), { date: editedDate ?? date, currentDate });
   const prefillText = formatWeightValue(prefill.weightKg, unit);
   const text = typedText ?? prefillText;
 
   function getHint(): string {
     if (lockReason !== null) return t("weight.pad.lockedDate");
+    if (editedDate !== null && date !== editedDate) {
+      return t("weight.pad.movedFrom", { date: formatDate(editedDate, "d MMMM") });
+    }
     return typedText === null ? t(`weight.pad.prefill.${prefill.source}`) : "";
   }
 
@@ -77,7 +96,7 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   }
 
   function deleteEntry(): void {
-    const weighIn = selectWeighIn(weighInState, date);
+    const weighIn = selectWeighIn(weighInState, editedDate ?? date);
     if (weighIn !== null && deleteWeighIn(weighIn)) leavePad();
   }
 

@@ -33,13 +33,7 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.display}>
-          {isEditing ? (
-            <Text weight="medium" align="center">
-              {formatDate(pad.date, "EEEE d MMMM yyyy")}
-            </Text>
-          ) : (
-            <DateChip title={t("weight.pad.date")} label={dateLabel} date={pad.date} onChange={pad.selectDate} />
-          )}
+          <DateChip title={t("weight.pad.date")} label={dateLabel} date={pad.date} onChange={pad.selectDate} />
           <View>
             <View
               accessible

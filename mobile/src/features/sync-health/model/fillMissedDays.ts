@@ -1,12 +1,12 @@
 import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
 import { checkIsSubscriber } from "@/entities/subscription";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, getYearKey, selectWeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
 import { addDays, toLocalInstant } from "@/shared/lib/calendarDate";
 import type { Services } from "@/shared/services";
 import type { StoredWeightSample } from "@/shared/services/healthStore";
 
-import { createDeletedDateStore, getYear } from "./healthSyncStores";
+import { createDeletedDateStore } from "./healthSyncStores";
 import { planHealthFill } from "./planHealthFill";
 
 /** Health Connect shows other apps' records from 30 days before the permission was granted. */
@@ -24,7 +24,8 @@ export function fillMissedDays(stores: AccountStores, { clock }: Services, sampl
     isSubscriber: checkIsSubscriber(stores, clock),
     hasWeighIn: date => selectWeighIn(weighInState, date) !== null,
     hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
-    wasDeleted: date => stores.getStore(createDeletedDateStore).getState().getPartition(getYear(date)).includes(date),
+    wasDeleted: date =>
+      stores.getStore(createDeletedDateStore).getState().getPartition(getYearKey(date)).includes(date),
   });
   if (weighIns.length > 0) weighInState.saveItems(weighIns);
 }

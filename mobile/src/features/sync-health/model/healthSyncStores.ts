@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { getYearKey } from "@/entities/weight";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import {
   type CollectionStore,
@@ -30,7 +31,7 @@ export function createDeletedDateStore(storage: RecordStorage): CollectionStore<
   return createCollectionStore(storage, {
     name: "healthDeletedDates",
     itemSchema: z.string(),
-    getPartitionName: getYear,
+    getPartitionName: getYearKey,
     getItemKey: date => date,
   });
 }
@@ -38,8 +39,4 @@ export function createDeletedDateStore(storage: RecordStorage): CollectionStore<
 /** Holds the result of the last run. It is not persisted. */
 export function createSyncResultStore(): StoreApi<{ result: SyncResult | null }> {
   return createStore<{ result: SyncResult | null }>(() => ({ result: null }));
-}
-
-export function getYear(date: CalendarDate): string {
-  return date.slice(0, 4);
 }

@@ -1,10 +1,10 @@
-import { createWeighInStore, selectAllWeighIns, type WeighIn } from "@/entities/weight";
+import { createWeighInStore, getYearKey, selectAllWeighIns, type WeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
 import { addDays, type CalendarDate, toLocalInstant } from "@/shared/lib/calendarDate";
 import type { Services } from "@/shared/services";
 import { listAllItems } from "@/shared/storage";
 
-import { createDeletedDateStore, createPendingDateStore, getYear } from "./healthSyncStores";
+import { createDeletedDateStore, createPendingDateStore } from "./healthSyncStores";
 import { planHealthWrites } from "./planHealthWrites";
 
 /** A sample written in another time zone can lie outside its date in the current one. */
@@ -37,7 +37,7 @@ export async function writeNextBatch(
   const pendingDates = pendingStore.getState().value;
   const lastDate = pendingDates.at(-1);
   if (lastDate === undefined) return false;
-  const year = getYear(lastDate);
+  const year = getYearKey(lastDate);
   const dates = pendingDates.filter(date => date.startsWith(year));
 
   const storedSamples = await healthStore.readSamples(

@@ -1,15 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
-import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import { addDays } from "@/shared/lib/calendarDate";
 
-import { createTestAccount, openStores } from "../../../../test/createTestAccount";
+import { createTestAccount } from "../../../../test/createTestAccount";
 import { pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
-
-function readWeights(services) {
-  const weighIns = selectAllWeighIns(openStores(services).getStore(createWeighInStore).getState());
-  return Object.fromEntries(weighIns.map(({ date, weightKg }) => [date, weightKg]));
-}
+import { readWeights, saveWeight } from "../../../../test/weighInActions";
 
 async function previewFile(text, { weights, documentOverrides } = {}) {
   const { services } = createTestAccount({ weights, isSubscriber: false });
@@ -44,6 +40,14 @@ test("a stored date keeps its reading", async () => {
   const services = await previewFile("date,weight\n2026-03-04,80\n2026-03-05,81", { weights: { "2026-03-04": 70 } });
   await pressControl("Import 1 weigh-in");
   expect(readWeights(services)).toEqual({ "2026-03-04": 70, "2026-03-05": 81 });
+});
+
+test("a date that is stored while the preview is open counts as skipped", async () => {
+  await previewFile("date,weight\n2027-01-06,70\n2027-01-07,71");
+  act(() => router.navigate("/weigh-in"));
+  await saveWeight("70");
+  await pressControl("Import 2 weigh-ins");
+  expect(screen.getByText("1 imported, 1 skipped")).toBeOnTheScreen();
 });
 
 test("undo removes only the imported readings", async () => {

@@ -1,8 +1,8 @@
 import { t } from "@/shared/i18n";
-import { type CalendarDate,formatDate } from "@/shared/lib/calendarDate";
+import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
 
 import { CsvImportError } from "./CsvImportError";
-import { type DateOrder,listPossibleOrders, parseDateText } from "./parseDateCell";
+import { type DateOrder, listPossibleOrders, parseDateText } from "./parseDateCell";
 
 interface DatedLine {
   lineNumber: number;

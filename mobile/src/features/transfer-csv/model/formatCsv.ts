@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { type FoodEntry,getShownNutrients } from "@/entities/food";
+import { type FoodEntry, getShownNutrients } from "@/entities/food";
 import type { WeighIn } from "@/entities/weight";
 import { roundTo } from "@/shared/lib/numbers";
 import { convertFromKg, convertToKg, type WeightUnit } from "@/shared/lib/weightUnits";

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate,toCalendarDate } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, toCalendarDate } from "@/shared/lib/calendarDate";
 
 export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 

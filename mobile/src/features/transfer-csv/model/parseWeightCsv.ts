@@ -3,11 +3,11 @@ import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
 import type { WeightUnit } from "@/shared/lib/weightUnits";
 
-import { type CsvAnswers,CsvImportError } from "./CsvImportError";
+import { type CsvAnswers, CsvImportError } from "./CsvImportError";
 import { detectDateOrder } from "./detectDateOrder";
-import { type DateCell, type DateOrder,parseDateText, resolveReadingTime, splitDateCell } from "./parseDateCell";
+import { type DateCell, type DateOrder, parseDateText, resolveReadingTime, splitDateCell } from "./parseDateCell";
 import { parseRowWeight, type RowWeight, type WeightSkipReason } from "./parseRowWeight";
-import { type CsvRow,readCsvRows } from "./readCsvRows";
+import { type CsvRow, readCsvRows } from "./readCsvRows";
 
 export const MAX_CSV_BYTE_COUNT = 5_000_000;
 const MAX_PERSON_CHOICE_COUNT = 10;

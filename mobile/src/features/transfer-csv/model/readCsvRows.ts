@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { t } from "@/shared/i18n";
 
 import { CsvImportError } from "./CsvImportError";
-import { type Columns,findColumns, findUnit, isDateHeader } from "./findColumns";
+import { type Columns, findColumns, findUnit, isDateHeader } from "./findColumns";
 
 export interface CsvRow {
   lineNumber: number;

@@ -10,7 +10,7 @@ import { showToast, useRunSave } from "@/shared/ui";
 
 import { CsvImportError } from "./CsvImportError";
 import { type CsvOptions, MAX_CSV_BYTE_COUNT, type ParsedWeightCsv, type SkippedRow } from "./parseWeightCsv";
-import { planImport } from "./planImport";
+import { planImport, skipStoredDates } from "./planImport";
 
 interface CsvFile {
   name: string;
@@ -72,12 +72,15 @@ export function useCsvImport(): CsvImport {
     }
   }
 
-  function saveImport({ weighIns, skippedRows }: ParsedWeightCsv): void {
+  function saveImport(plan: ParsedWeightCsv): void {
     // Sync or the health store can add a date while the preview is open.
-    const storedDates = new Set(selectAllWeighIns(weighInStore.getState()).map(({ date }) => date));
-    const savedWeighIns = weighIns
-      .filter(({ date }) => !storedDates.has(date))
-      .map(({ date, weightKg }): WeighIn => ({ date, weightKg, source: "import", createdAt: clock.getTimeMs() }));
+    const { weighIns, skippedRows } = skipStoredDates(plan, selectAllWeighIns(weighInStore.getState()));
+    const savedWeighIns = weighIns.map(({ date, weightKg }): WeighIn => ({
+      date,
+      weightKg,
+      source: "import",
+      createdAt: clock.getTimeMs(),
+    }));
     if (runSave(() => weighInStore.getState().saveItems(savedWeighIns)))
       setState({ step: "summary", savedWeighIns, skippedRows });
   }

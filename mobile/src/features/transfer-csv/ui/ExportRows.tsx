@@ -1,4 +1,4 @@
-import { type ReactNode,useState } from "react";
+import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { createFoodEntryStore } from "@/entities/food";
@@ -7,7 +7,7 @@ import { createWeighInStore } from "@/entities/weight";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
-import { type CollectionStore,listAllItems } from "@/shared/storage";
+import { type CollectionStore, listAllItems } from "@/shared/storage";
 import { ListRow, showToast } from "@/shared/ui";
 
 import { formatFoodCsv, formatWeightCsv } from "../model/formatCsv";

@@ -1,6 +1,6 @@
-import { getEffectiveItem, type Plan } from "@/entities/profile";
+import { getLatestItem, type Plan } from "@/entities/profile";
 import {
-  getCurrentWeightKg,
+  calculateTrendKg,
   listWeighInsBetween,
   type Reading,
   RECENT_AVERAGE_DAY_COUNT,
@@ -76,13 +76,15 @@ export function getChartWindow(
 
 function calculateChange(
   history: readonly Reading[],
-  [firstReading, secondReading]: readonly Reading[],
+  [firstReading, ...laterReadings]: readonly Reading[],
   endDate: CalendarDate,
 ): ChartSeries["change"] {
-  if (firstReading === undefined || secondReading === undefined) return null;
-  const startKg = getCurrentWeightKg(history, firstReading.date);
-  const endKg = getCurrentWeightKg(history, endDate);
-  return startKg === null || endKg === null ? null : { startKg, endKg };
+  const lastReading = laterReadings.at(-1);
+  if (firstReading === undefined || lastReading === undefined) return null;
+  return {
+    startKg: calculateTrendKg(history, firstReading.date) ?? firstReading.weightKg,
+    endKg: calculateTrendKg(history, endDate) ?? lastReading.weightKg,
+  };
 }
 
 export function buildChartSeries(
@@ -98,7 +100,7 @@ export function buildChartSeries(
     resolution,
     ...(resolution === "day" ? sampleByDay(history, startDate, endDate) : sampleByPeriod(readings, resolution)),
     planLines: buildPlanLines(plans, startDate, endDate),
-    currentPlan: getEffectiveItem(plans, endDate),
+    currentPlan: getLatestItem(plans),
     readingCount: readings.length,
     latestSample: sampleByDay(history, readings.at(-1)?.date ?? endDate, endDate).samples.at(-1) ?? null,
     change: calculateChange(history, readings, endDate),

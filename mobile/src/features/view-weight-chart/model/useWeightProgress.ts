@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { getEffectiveItem, usePlans } from "@/entities/profile";
+import { useCurrentPlan } from "@/entities/profile";
 import { createWeighInStore, selectRecentWeighIns, summarizeProgress, type WeightProgress } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 import { useCurrentDate } from "@/shared/services";
@@ -8,6 +8,6 @@ import { useCurrentDate } from "@/shared/services";
 export function useWeightProgress(): WeightProgress {
   const weighIns = useAccountStore(createWeighInStore, selectRecentWeighIns);
   const currentDate = useCurrentDate();
-  const plan = getEffectiveItem(usePlans(), currentDate);
+  const plan = useCurrentPlan();
   return useMemo(() => summarizeProgress(weighIns, plan, currentDate), [weighIns, plan, currentDate]);
 }

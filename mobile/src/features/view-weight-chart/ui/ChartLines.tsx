@@ -9,11 +9,6 @@ import type { Polylines } from "../model/chartSamples";
 import type { ChartScale } from "../model/createChartScale";
 import { LINE_STYLES } from "./lineStyles";
 
-function getDotRadius(dotCount: number): number {
-  if (dotCount > 150) return 1.5;
-  return dotCount > 31 ? 2.25 : 3;
-}
-
 /**
  * Passes coordinates from `scale` to the library, so that the series, axes and cursor agree.
  * Memoized, so that moving the cursor does not redraw the series.
@@ -62,11 +57,6 @@ export const ChartLines = memo(function ChartLines({
         strokeLinecap3="round"
         zIndex3={3}
         hideDataPoints3
-        // The library draws dots only with its last series, and only while that series has points.
-        data4={convertToData([series.dots])}
-        color4="transparent"
-        dataPointsColor4={series.resolution === "day" ? `${colors.secondaryText}C0` : colors.trend}
-        dataPointsRadius4={getDotRadius(series.dots.length)}
         interpolateMissingValues={false}
         width={scale.width}
         xOffset={0}

@@ -23,7 +23,7 @@ export function ChartReadout({ description, unit, onClear }: ChartReadoutProps):
       </Text>
       <View style={styles.values}>
         <Figure value={description?.value ?? "–"} unit={unit} unitColor="text" />
-        <View style={styles.details}>
+        <View>
           {description?.details.map(({ label, value }) => (
             <Text key={label} variant="detail" color="secondaryText" align="right">
               {label}{" "}
@@ -47,8 +47,13 @@ const styles = StyleSheet.create({
   // The padding keeps the whole touch target of the clear button inside this view.
   readout: { marginTop: -spacing.md, paddingTop: spacing.md },
   title: { paddingRight: spacing.xl },
-  values: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  details: { flex: 1 },
+  values: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
   detailValue: { fontVariant: ["tabular-nums"] },
   clearButton: { position: "absolute", top: 0, right: 0, alignItems: "flex-end" },
 });

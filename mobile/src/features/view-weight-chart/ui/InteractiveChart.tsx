@@ -14,6 +14,7 @@ import { createChartScale } from "../model/createChartScale";
 import { describeChart, describeSample, formatSpokenSample } from "../model/describeChart";
 import { ChartAxes, LABEL_HEIGHT, MAX_LABEL_SCALE } from "./ChartAxes";
 import { ChartCursor } from "./ChartCursor";
+import { ChartDots } from "./ChartDots";
 import { ChartGoal } from "./ChartGoal";
 import { ChartLines } from "./ChartLines";
 import { ChartReadout } from "./ChartReadout";
@@ -31,10 +32,10 @@ interface InteractiveChartProps {
 
 /** Spans the screen between the gutters. A tap, a drag or a screen reader's adjust action selects a sample. */
 export function InteractiveChart({ series, plans, unit }: InteractiveChartProps): ReactNode {
-  const window = useWindowDimensions();
-  const labelScale = clamp(window.fontScale, 1, MAX_LABEL_SCALE);
-  const plotWidth = window.width - 2 * spacing.lg - WEIGHT_LABEL_WIDTH * labelScale;
-  const plotHeight = clamp(Math.round(window.height * 0.32), 180, 360);
+  const windowSize = useWindowDimensions();
+  const labelScale = clamp(windowSize.fontScale, 1, MAX_LABEL_SCALE);
+  const plotWidth = windowSize.width - 2 * spacing.lg - WEIGHT_LABEL_WIDTH * labelScale;
+  const plotHeight = clamp(Math.round(windowSize.height * 0.32), 180, 360);
   const scale = useMemo(
     () => createChartScale(series, unit, plotWidth, plotHeight),
     [series, unit, plotWidth, plotHeight],
@@ -77,7 +78,8 @@ export function InteractiveChart({ series, plans, unit }: InteractiveChartProps)
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not set the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={describeChart(series, unit)}
           aria-valuetext={description ? formatSpokenSample(description, unit) : undefined}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
@@ -86,6 +88,7 @@ export function InteractiveChart({ series, plans, unit }: InteractiveChartProps)
         >
           <ChartAxes series={series} scale={scale} labelScale={labelScale} />
           <ChartGoal series={series} scale={scale} />
+          <ChartDots series={series} scale={scale} />
           <ChartLines series={series} scale={scale} />
           {cursorSample && (
             <ChartCursor sample={cursorSample} scale={scale} isSelected={selectedSample !== undefined} />

@@ -11,6 +11,7 @@ export const today = {
     missingReadings_one: "1 more daily weigh-in starts your trend.",
     missingReadings_other: "{{count}} more daily weigh-ins start your trend.",
     weeklyNote: "Three weekly ones give you an average.",
+    lockedNote: "Your next free one is on Monday.",
     notWeighed: "Not yet",
     toGoal: "To goal",
     fromGoal: "From goal",

@@ -85,6 +85,7 @@ export const weight = {
       earlier: "Your last weight. Type to replace it.",
       startWeight: "Your starting weight. Type to replace it.",
     },
+    movedFrom: "Saving moves this weigh-in from {{date}}.",
     lockedDate: "Your free check-in for that week is on another day.",
     outOfRange: "Enter a weight from {{minimum}} to {{maximum}}.",
     replaceTitle: "Replace this day’s weigh-in?",

@@ -1,9 +1,20 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
-import { Button, IconButton, MIN_TOUCH_SIZE, ProgressBar, Screen, spacing, Text, useHardwareBack } from "@/shared/ui";
+import {
+  Button,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  ProgressBar,
+  Screen,
+  spacing,
+  Text,
+  useHardwareBack,
+  WrapRow,
+} from "@/shared/ui";
 
 import { type OnboardingStep, useOnboarding } from "../model/useOnboarding";
 import { StepContent } from "./StepContent";
@@ -34,12 +45,7 @@ export function OnboardingScreen(): ReactNode {
       </View>
     </View>
   );
-  const footer = (
-    <>
-      {isFirstStep && <Button variant="link" label={t("onboarding.signOut")} onPress={auth.signOut} />}
-      <Button label={NEXT_LABELS[step] ?? t("common.continue")} onPress={goToNextStep} />
-    </>
-  );
+  const footer = <Button label={NEXT_LABELS[step] ?? t("common.continue")} onPress={goToNextStep} />;
 
   return (
     <Screen key={step} header={header} footer={footer}>
@@ -50,6 +56,16 @@ export function OnboardingScreen(): ReactNode {
         <Text color="secondaryText">{t(`onboarding.steps.${step}.subtitle`)}</Text>
       </View>
       <StepContent step={step} form={form} />
+      {isFirstStep && (
+        <WrapRow style={styles.accountLinks}>
+          <Button variant="link" label={t("onboarding.signOut")} onPress={auth.signOut} />
+          <Button
+            variant="link"
+            label={t("account.deletion.label")}
+            onPress={() => router.navigate("/delete-account")}
+          />
+        </WrapRow>
+      )}
     </Screen>
   );
 }
@@ -58,5 +74,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   backButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   progress: { flex: 1, marginLeft: spacing.sm, marginRight: MIN_TOUCH_SIZE + spacing.sm },
+  accountLinks: { justifyContent: "center", columnGap: spacing.xl },
   titles: { gap: spacing.sm, marginBottom: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { getEffectiveItem, usePlans, useTargets, useWeightUnit } from "@/entities/profile";
+import { useCurrentPlan, useTargets, useWeightUnit } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { formatNumber } from "@/shared/lib/numbers";
 import { formatWeight } from "@/shared/lib/weightUnits";
@@ -9,22 +9,21 @@ import { useCurrentDate } from "@/shared/services";
 import { ListRow, RowGroup } from "@/shared/ui";
 
 export function PlanRows(): ReactNode {
-  const currentDate = useCurrentDate();
-  const { goalType, goalWeightKg } = getEffectiveItem(usePlans(), currentDate);
-  const { kcal } = useTargets(currentDate);
+  const { goalType, goalWeightKg } = useCurrentPlan();
+  const { kcal } = useTargets(useCurrentDate());
   const weight = formatWeight(goalWeightKg, useWeightUnit());
   return (
     <RowGroup>
       <ListRow
         icon="flag-outline"
         title={t("goal.title")}
-        value={t(`settings.goal.${goalType}`, { weight })}
+        detail={t(`weight.plan.${goalType}`, { weight })}
         onPress={() => router.navigate("/goal")}
       />
       <ListRow
         icon="pie-chart-outline"
         title={t("goal.targets.title")}
-        value={`${formatNumber(kcal)} kcal`}
+        detail={`${formatNumber(kcal)} kcal`}
         onPress={() => router.navigate("/targets")}
       />
     </RowGroup>

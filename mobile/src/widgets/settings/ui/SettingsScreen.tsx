@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
       <RowGroup>
         <SubscriptionRow />
         <RestorePurchasesRow />
-        <SignOutRow />
+        <SignOutRow hasPendingPartnerWrites={partnerPendingCount > 0} />
         <DeleteAccountRow />
       </RowGroup>
       <RowGroup>

@@ -51,6 +51,36 @@ test("weekly weigh-ins add their average and its distance from the plan", async 
   );
 });
 
+test("a weekly average is not compared with a plan that starts after its mean date", async () => {
+  await openToday({ 0: 70, 7: 70.5, 14: 71 }, { startDate: CURRENT_DATE, startWeightKg: 70 }, false);
+
+  expect(screen.getByText("Average of your last 3 weigh-ins")).toBeOnTheScreen();
+});
+
+test("a weekly average at the goal offers maintain", async () => {
+  await openToday({ 0: 64.6, 7: 65, 14: 65.2 }, {}, false);
+
+  await pressControl("Switch to maintain");
+
+  expect(screen.getByLabelText("Your range: 64.0–66.0 kg")).toBeOnTheScreen();
+});
+
+describe("once the free check-in is used", () => {
+  const weights = { 2: 70.2, 9: 70.7, 16: 71.2 };
+
+  test("the banner shows the week's reading", async () => {
+    await openToday(weights, {}, false);
+
+    expect(screen.getByLabelText("Tue 5 Jan: 70.2 kg")).toBeOnTheScreen();
+  });
+
+  test("the banner names the day of the next one", async () => {
+    await openToday(weights, {}, false);
+
+    expect(screen.getByText(/Your next free one is on Monday/)).toBeOnTheScreen();
+  });
+});
+
 test("the banner lists today's weight, the distance and the arrival", async () => {
   await openToday(createLinearWeights(21, 69.7, -0.7));
   for (const label of ["Today: 69.7 kg", "To goal: 5.0 kg", "Arrival: Late February"]) {

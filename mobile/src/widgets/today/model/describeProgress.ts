@@ -9,6 +9,14 @@ import { formatDayLabel, t } from "@/shared/i18n";
 import { roundTo } from "@/shared/lib/numbers";
 import { convertFromKg, formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
 
+/** "weekly" is a free user who can weigh in, and "locked" one who has used the week's check-in. */
+export type WeighInAllowance = "daily" | "weekly" | "locked";
+
+interface BannerFact {
+  label: string;
+  value: string;
+}
+
 function isDisplayedAsZero(differenceKg: number, unit: WeightUnit): boolean {
   return roundTo(convertFromKg(Math.abs(differenceKg), unit), 1) === 0;
 }
@@ -48,35 +56,48 @@ export function describeEstimate(progress: WeightProgress, unit: WeightUnit): st
   const label = t(`today.estimate.${kind}`);
   if (kind === "startWeight") return label;
   if (kind === "reading") return `${label} · ${formatDayLabel(date, progress.date)}`;
+  // A plan has no planned weight at a mean date before its start.
+  if (kind === "average" && date < progress.plan.startDate) return label;
   return [label, describeReason(progress, unit)].join(kind === "average" ? "\n" : " · ");
 }
 
 /** Says how to get a trend, or returns null when there is one. */
-export function describeNextStep(progress: WeightProgress, isSubscriber: boolean): string | null {
+export function describeNextStep(progress: WeightProgress, allowance: WeighInAllowance): string | null {
   if (progress.status !== "insufficientData") return null;
   if (progress.latestReading === null) return t("today.banner.firstMessage");
   const message = t("today.banner.missingReadings", { count: progress.missingReadingCount });
-  return isSubscriber || progress.estimate.kind === "average" ? message : `${message} ${t("today.banner.weeklyNote")}`;
+  if (allowance === "daily") return message;
+  if (progress.estimate.kind !== "average") return `${message} ${t("today.banner.weeklyNote")}`;
+  return allowance === "locked" ? `${message} ${t("today.banner.lockedNote")}` : message;
 }
 
-export function listBannerFacts(progress: WeightProgress, unit: WeightUnit): { label: string; value: string }[] {
-  const { plan, date, latestReading } = progress;
-  const todayFact = {
-    label: t("common.today"),
-    value: latestReading?.date === date ? formatWeight(latestReading.weightKg, unit) : t("today.banner.notWeighed"),
-  };
+/** Gives today's reading, or the week's reading while another weigh-in is locked. */
+function getReadingFact(
+  { date, latestReading }: WeightProgress,
+  unit: WeightUnit,
+  allowance: WeighInAllowance,
+): BannerFact {
+  if (latestReading !== null && (latestReading.date === date || allowance === "locked")) {
+    return { label: formatDayLabel(latestReading.date, date), value: formatWeight(latestReading.weightKg, unit) };
+  }
+  return { label: t("common.today"), value: t("today.banner.notWeighed") };
+}
+
+export function listBannerFacts(progress: WeightProgress, unit: WeightUnit, allowance: WeighInAllowance): BannerFact[] {
+  const { plan, date } = progress;
+  const readingFact = getReadingFact(progress, unit, allowance);
   const goalDistance = formatWeight(progress.goalDistanceKg, unit);
   if (plan.goalType === "maintain") {
     const minimum = formatWeightValue(plan.goalWeightKg - MAINTAIN_MARGIN_KG, unit);
     const maximum = formatWeight(plan.goalWeightKg + MAINTAIN_MARGIN_KG, unit);
     return [
-      todayFact,
+      readingFact,
       { label: t("today.banner.fromGoal"), value: goalDistance },
       { label: t("today.banner.range"), value: `${minimum}–${maximum}` },
     ];
   }
   return [
-    todayFact,
+    readingFact,
     { label: t("today.banner.toGoal"), value: goalDistance },
     { label: t("weight.arrival.label"), value: formatArrival(progress.arrival, date) },
   ];

@@ -18,7 +18,7 @@ import {
   WrapRow,
 } from "@/shared/ui";
 
-import { describeEstimate, describeNextStep, listBannerFacts } from "../model/describeProgress";
+import { describeEstimate, describeNextStep, listBannerFacts, type WeighInAllowance } from "../model/describeProgress";
 
 type BannerColors = Record<"background" | "text" | "accent" | "detail", ColorRole>;
 
@@ -51,18 +51,18 @@ const MIN_LAST_FACT_WIDTH = 96;
 interface StatusBannerProps {
   progress: WeightProgress;
   unit: WeightUnit;
-  isSubscriber: boolean;
+  allowance: WeighInAllowance;
   onPress: () => void;
   /** An action for the current status. */
   children?: ReactNode;
 }
 
-export function StatusBanner({ progress, unit, isSubscriber, onPress, children }: StatusBannerProps): ReactNode {
+export function StatusBanner({ progress, unit, allowance, onPress, children }: StatusBannerProps): ReactNode {
   const colors = useColors();
   const lastFactStyle = { flexGrow: 1, flexBasis: MIN_LAST_FACT_WIDTH * useWindowDimensions().fontScale };
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
-  const nextStep = describeNextStep(progress, isSubscriber);
+  const nextStep = describeNextStep(progress, allowance);
   return (
     <View testID="status-banner" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Touchable accessibilityHint={t("today.banner.hint")} onPress={onPress} hitSlop={spacing.lg}>
@@ -95,7 +95,7 @@ export function StatusBanner({ progress, unit, isSubscriber, onPress, children }
       </Touchable>
       <View style={[styles.divider, { backgroundColor: colors[detail] }]} />
       <WrapRow style={styles.facts}>
-        {listBannerFacts(progress, unit).map(({ label, value }, index, facts) => (
+        {listBannerFacts(progress, unit, allowance).map(({ label, value }, index, facts) => (
           <View
             key={label}
             accessible

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useWeightUnit } from "@/entities/profile";
 import { useIsSubscriber } from "@/entities/subscription";
 import { usePlanActions } from "@/features/edit-goal";
+import { useWeighInAccess } from "@/features/record-weigh-in";
 import { useWeightProgress } from "@/features/view-weight-chart";
 import { t } from "@/shared/i18n";
 import { Button } from "@/shared/ui";
@@ -15,16 +16,17 @@ export function WeightSection(): ReactNode {
   const progress = useWeightProgress();
   const unit = useWeightUnit();
   const isSubscriber = useIsSubscriber();
+  const freeAllowance = useWeighInAccess().lockReason === null ? "weekly" : "locked";
   const { restartPlan, switchToMaintain } = usePlanActions();
   return (
     <>
       <StatusBanner
         progress={progress}
         unit={unit}
-        isSubscriber={isSubscriber}
+        allowance={isSubscriber ? "daily" : freeAllowance}
         onPress={() => router.navigate("/weight")}
       >
-        {progress.status === "goalReached" && (
+        {progress.arrival.kind === "reached" && (
           <Button label={t("weight.plan.switchToMaintain")} onPress={switchToMaintain} />
         )}
       </StatusBanner>

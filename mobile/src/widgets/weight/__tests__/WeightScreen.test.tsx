@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { LineChart } from "react-native-gifted-charts";
-import { Circle, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { advanceTimers, openTab, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
@@ -19,8 +19,8 @@ function openChart(weights, plan = {}) {
   );
 }
 
-function listShapes(type) {
-  return within(screen.getByTestId("chart-lines")).UNSAFE_queryAllByType(type);
+function listDotXCoordinates() {
+  return [...screen.getByTestId("chart-dots").props.d.matchAll(/M(\S+)/g)].map(match => Number(match[1]));
 }
 
 async function dragToFirstDay() {
@@ -35,20 +35,21 @@ test("the first weigh-in replaces the empty state with one dot", async () => {
   expect(screen.getByText("Your chart starts here")).toBeOnTheScreen();
   await pressControl("Weigh in");
   await saveWeight("70");
-  expect(listShapes(Circle)).toHaveLength(1);
+  expect(listDotXCoordinates()).toHaveLength(1);
 });
 
 test("dots are spaced by date", async () => {
   await openChart({ 0: 69, 1: 70, 21: 71 });
-  const [firstX, secondX, thirdX] = listShapes(Circle).map(circle => circle.props.cx);
+  const [firstX, secondX, thirdX] = listDotXCoordinates();
   expect((secondX - firstX) / (thirdX - secondX)).toBeCloseTo(20);
 });
 
 test("two readings between gaps give two dots and numeric paths", async () => {
   await openChart({ 10: 69, 20: 70 });
-  expect(listShapes(Circle)).toHaveLength(2);
+  expect(listDotXCoordinates()).toHaveLength(2);
   expect(
-    listShapes(Path)
+    within(screen.getByTestId("chart-lines"))
+      .UNSAFE_queryAllByType(Path)
       .map(path => path.props.d)
       .join(" "),
   ).toMatch(/^[ML\d. ]+$/);
@@ -60,8 +61,8 @@ test("readings around the spring clock change give trend 70.0, streak 3 and thre
   await renderApp(createTestAccount({ time: "2026-03-30T07:00", plan: { startDate: "2026-03-28" }, weights }).services);
   expect(screen.getByLabelText("Weigh-in streak: 3 days")).toBeOnTheScreen();
   await openTab("Weight");
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: /^Trend · Today: 70\.0 kg/ });
-  expect(listShapes(Circle)).toHaveLength(3);
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: /^Trend · Today: 70\.0 kg/ });
+  expect(listDotXCoordinates()).toHaveLength(3);
 });
 
 test("the tiles describe the selected range", async () => {
@@ -86,7 +87,7 @@ test("a range without readings says so", async () => {
 
 test("a weekly average is shown with the plan at its mean date", async () => {
   await openChart({ 0: 70, 7: 70.5, 14: 71 });
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
     text: "Average of last 3 · Today: 70.5 kg, Reading: 70.0 kg, Plan then: 70.5 kg",
   });
 });
@@ -109,7 +110,7 @@ describe("selection", () => {
   test("a drag shows the day's trend, reading and plan", async () => {
     await openChart(FALLING_WEIGHTS, { startDate: "2026-12-09", startWeightKg: 73 });
     await dragToFirstDay();
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
       text: "Trend · 9 Dec 2026: 72.9 kg, Reading: 72.6 kg, Plan: 73.0 kg",
     });
   });
@@ -139,14 +140,14 @@ describe("selection", () => {
 describe("screen readers", () => {
   test("get a summary", async () => {
     await openChart(FALLING_WEIGHTS);
-    expect(screen.getByRole("slider")).toHaveAccessibleName(
+    expect(screen.getByRole("adjustable")).toHaveAccessibleName(
       "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 72.9 kg to 70.0 kg.",
     );
   });
 
   test("step through the readings", async () => {
     await openChart(FALLING_WEIGHTS);
-    fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
     expect(screen.getByText("Trend · Yesterday")).toBeOnTheScreen();
   });
 });
@@ -165,4 +166,13 @@ test.each([
   const app = await openChart([70]);
   await pressControl(label);
   expect(app.getPathname()).toBe(expectedPath);
+});
+
+test("the history stays reachable when the only reading is dated tomorrow after a change of time zone", async () => {
+  const plan = { startDate: "2027-01-08" };
+  await renderApp(createTestAccount({ plan, weights: { "2027-01-08": 70 } }).services, "/weight");
+
+  await pressControl("History");
+
+  expect(screen.getByRole("button", { name: "Fri 8 Jan, 70.0 kg" })).toBeOnTheScreen();
 });

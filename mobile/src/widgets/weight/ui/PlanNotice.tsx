@@ -20,7 +20,7 @@ export function PlanNotice({ progress }: { progress: WeightProgress }): ReactNod
       />
     );
   }
-  if (progress.status === "goalReached") {
+  if (progress.arrival.kind === "reached") {
     return (
       <Notice
         icon="trophy-outline"

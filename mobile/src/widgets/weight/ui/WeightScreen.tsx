@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useWeightUnit } from "@/entities/profile";
+import { createWeighInStore } from "@/entities/weight";
 import { useWeighInAccess } from "@/features/record-weigh-in";
 import { useWeightProgress, WeightChart } from "@/features/view-weight-chart";
+import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { formatWeight } from "@/shared/lib/weightUnits";
 import { Button, EmptyState, IconButton, ListRow, RowGroup, Screen, spacing, TabHeader } from "@/shared/ui";
@@ -15,7 +17,8 @@ export function WeightScreen(): ReactNode {
   const progress = useWeightProgress();
   const unit = useWeightUnit();
   const { openPad } = useWeighInAccess();
-  const hasReadings = progress.latestReading !== null;
+  // Unlike `progress.latestReading`, this includes a date that is still ahead after a change of time zone.
+  const hasReadings = useAccountStore(createWeighInStore, state => state.listPartitionNames().length > 0);
   const headerActions = (
     <>
       <Button
