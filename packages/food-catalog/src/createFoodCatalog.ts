@@ -2,7 +2,7 @@ import { parseFoodQuery } from "./amounts";
 import { decodeFood, findFoodIndex, loadCatalogData } from "./search/catalogData";
 import { findAlternatives } from "./search/findAlternatives";
 import { findBestMatch } from "./search/findBestMatch";
-import { orderCookedFirst } from "./search/orderCookedFirst";
+import { orderCookedFirst, REORDERED_RESULT_COUNT } from "./search/orderCookedFirst";
 import { rankFoods } from "./search/rankFoods";
 import { interpretQuery } from "./text/interpretQuery";
 import type { FoodCatalog } from "./types";
@@ -18,9 +18,9 @@ export function createFoodCatalog(): FoodCatalog {
       if (foodName === "") return [];
       const data = loadCatalogData();
       const foods = rankFoods(data, interpretQuery(data.vocabulary, foodName))
-        .slice(0, limit)
+        .slice(0, Math.max(limit, REORDERED_RESULT_COUNT))
         .map(({ foodIndex }) => decodeFood(data, foodIndex));
-      return orderCookedFirst(foods);
+      return orderCookedFirst(foods).slice(0, limit);
     },
 
     matchFood(foodName) {

@@ -19,7 +19,7 @@ const COMPANY = new RegExp(
 );
 
 const PRODUCT_NOUN =
-  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|oatmeal|pizza|pastries|drink|chips|bites|snack mix|wafers?|soymilk|grahams|pops|sticks|eclair|wafflers|crisps)$/i;
+  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|instant oatmeal|pizza|pastries|drink|chips|bites|snack mix|wafers?|soymilk|grahams|pops|sticks|eclair|wafflers|crisps)$/i;
 
 function isBrandWord(word: string): boolean {
   return /[A-Z]{3}/.test(word) && !/USDA|BBQ|DHA|VPP|NFS/.test(word);

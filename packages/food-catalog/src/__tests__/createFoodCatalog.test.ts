@@ -86,3 +86,8 @@ describe("getAlternatives", () => {
     expect(catalog.getAlternatives({ name: "White rice" }, 3)).toHaveLength(3);
   });
 });
+
+test("the alternatives to cooked oatmeal include no dry cereal", () => {
+  const alternatives = catalog.getAlternatives({ id: "08121", name: "Oatmeal" });
+  expect(alternatives.filter(food => food.per100g.kcal > 250)).toEqual([]);
+});

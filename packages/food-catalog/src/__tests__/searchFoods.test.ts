@@ -46,6 +46,7 @@ describe("searchFoods", () => {
     ["a count", "2 eggs", "Egg"],
     ["a percentage", "2% milk", "2% milk"],
     ["a brand", "big mac", "Big Mac"],
+    ["a brand that starts with a number", "7 up", "Lemon-lime soda"],
   ])("handles %s: %s", (_, query, expectedName) => {
     expect(searchNames(query, 1)).toEqual([expectedName]);
   });
@@ -58,6 +59,25 @@ describe("searchFoods", () => {
 
   it.each(["rice", "pasta", "lentils", "teff", "chicken thigh", "swordfish"])("lists cooked %s first", query => {
     expect(catalog.searchFoods(query)[0].isUncooked).toBe(false);
+  });
+
+  it.each([
+    ["2 eggs", "Scrambled eggs"],
+    ["brown rice", "Brown rice"],
+  ])("for %j, lists every cooked %j before the first uncooked food", (query, name) => {
+    const foods = catalog.searchFoods(query, 10);
+    const lastCookedIndex = foods.findLastIndex(food => food.name === name && !food.isUncooked);
+    expect(lastCookedIndex).toBeGreaterThan(0);
+    expect(foods.findIndex(food => food.isUncooked)).toBeGreaterThan(lastCookedIndex);
+  });
+
+  it("names no biscuit Oatmeal, which would give it the serving of a bowl", () => {
+    const foods = catalog.searchFoods("oatmeal").filter(food => food.name === "Oatmeal");
+    expect(new Set(foods.map(food => food.foodGroupCode))).toEqual(new Set(["0800"]));
+  });
+
+  it("lists an uncooked food before dishes that contain it", () => {
+    expect(searchNames("quinoa", 2)).toEqual(["Quinoa", "Quinoa"]);
   });
 
   it.each(["raw rice", "dry pasta", "uncooked quinoa", "raw chicken thigh"])("finds and marks %s", query => {
@@ -84,11 +104,4 @@ describe("searchFoods", () => {
       { seed: 28, examples: [["constructor __proto__", 5]] },
     );
   });
-});
-
-test("every cooked form of a food comes before its uncooked forms", () => {
-  const variants = createFoodCatalog()
-    .searchFoods("brown rice")
-    .filter(food => food.name === "Brown rice");
-  expect(variants.findIndex(food => food.isUncooked)).toBe(variants.findLastIndex(food => !food.isUncooked) + 1);
 });

@@ -99,7 +99,13 @@ function getTypicalServing(sources: PortionSources): FoodPortion {
   return findSimilarPortion(ownPortions, grams) ?? { label: "serving", grams };
 }
 
+function hasSmallItems({ item = Infinity, serving = 0 }: TypicalPortions): boolean {
+  return item * 10 < serving;
+}
+
 function weighItem(sources: PortionSources, count: number): UnitWeight {
+  // "Half the fries" is half a serving, not half of one fry.
+  if (count < 1 && hasSmallItems(sources.kind)) return { ...getTypicalServing(sources), isGuess: true };
   const portion = findItemPortion(sources);
   if (portion) return { ...portion, isGuess: false };
   // "10 pretzels" are pieces, not servings.
@@ -133,8 +139,7 @@ function weighSizedUnit({ quantity, unit, size }: FoodAmount, sources: PortionSo
   if (size === undefined) return unit === null ? weighItem(sources, quantity) : weighUnit(unit, sources);
 
   // "A large fries" is a large serving, not one large fry.
-  const { item = Infinity, serving = 0 } = sources.kind;
-  const sizedUnit = unit ?? (quantity === 1 && item * 10 < serving ? "serving" : null);
+  const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources.kind) ? "serving" : null);
   const ownPortion = sources.ownPortions.find(({ label }) => label.startsWith(size));
   if (sizedUnit === null && ownPortion) return { ...ownPortion, isGuess: false };
 

@@ -7,6 +7,7 @@ import { rankFoods } from "./rankFoods";
 
 const MAX_RELATIVES_PER_CATEGORY = 30;
 const LEADING_SAME_KIND_COUNT = 2;
+const MAX_KCAL_DIFFERENCE_PER_100G = 150;
 
 /** Returns the foods of the same USDA food group that share a category with the food, such as other cheeses. */
 function findRelatives(data: CatalogData, foodIndex: number): number[] {
@@ -24,6 +25,11 @@ function findSwapGroup({ swapGroups }: CatalogData, foodIndex: number): number[]
 
 function getMacroDistance(first: Nutrients, second: Nutrients): number {
   return Math.hypot(first.proteinG - second.proteinG, first.carbsG - second.carbsG, first.fatG - second.fatG);
+}
+
+/** False for foods of very different water content, such as oatmeal and a dry oat cereal. */
+function hasSimilarEnergy(first: Nutrients, second: Nutrients): boolean {
+  return Math.abs(first.kcal - second.kcal) <= MAX_KCAL_DIFFERENCE_PER_100G;
 }
 
 /** Returns the swap group of the generic food of the same name, of a relative, or of the food with closest macros. */
@@ -71,7 +77,9 @@ function* generateCandidates(data: CatalogData, foodIndex: number): Generator<nu
     const candidateIndex = ownGroup || hasSameState(index) ? index : findUncookedForm(data, index);
     if (candidateIndex !== undefined && (ownGroup || hasSameState(candidateIndex))) yield candidateIndex;
   }
-  yield* findRelatives(data, foodIndex).filter(hasSameState);
+  yield* findRelatives(data, foodIndex).filter(
+    index => hasSameState(index) && hasSimilarEnergy(decodeFood(data, index).per100g, source.per100g),
+  );
 }
 
 /** Returns foods with distinct names that can replace `food` at equal grams. */

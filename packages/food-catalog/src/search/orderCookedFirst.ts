@@ -1,13 +1,24 @@
+import { extractTerms } from "../text/tokenize";
 import type { CatalogFood } from "../types";
 
+/** Limits how far an uncooked food moves, so that a user who weighs food before cooking still finds it. */
+export const REORDERED_RESULT_COUNT = 6;
+
+/** True for "Egg" and "Scrambled eggs", and false for "Egg" and "Egg noodles". */
+function isSameKind(first: CatalogFood, second: CatalogFood): boolean {
+  return (
+    first.foodGroupCode === second.foodGroupCode && extractTerms(first.name).pop() === extractTerms(second.name).pop()
+  );
+}
+
 /**
- * Reorders the results that share the first result's name, so that its cooked forms precede its uncooked ones.
+ * Reorders the leading results of the first result's kind, so that its cooked forms precede its uncooked ones.
  * An uncooked first result means that the query asked for one, and keeps the order.
  */
 export function orderCookedFirst(foods: CatalogFood[]): CatalogFood[] {
   const [firstFood] = foods;
   if (firstFood === undefined || firstFood.isUncooked) return foods;
-  const variants = foods.filter(food => food.name === firstFood.name);
+  const variants = foods.slice(0, REORDERED_RESULT_COUNT).filter(food => isSameKind(food, firstFood));
   const orderedVariants = [...variants.filter(food => !food.isUncooked), ...variants.filter(food => food.isUncooked)];
-  return foods.map(food => (food.name === firstFood.name ? (orderedVariants.shift() ?? food) : food));
+  return foods.map(food => (variants.includes(food) ? (orderedVariants.shift() ?? food) : food));
 }

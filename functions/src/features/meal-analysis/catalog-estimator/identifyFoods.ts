@@ -100,7 +100,7 @@ function identifyDish(
   return { foods: [mixIngredients(foodName, ingredients)], unmatchedWords };
 }
 
-function describeFood({ food, foodName }: NamedFood, isConfident: boolean): IdentifiedFood {
+function createIdentifiedFood({ food, foodName }: NamedFood, isConfident: boolean): IdentifiedFood {
   return { food, foodName, isConfident, source: describeNutritionSource(food) };
 }
 
@@ -136,11 +136,12 @@ export function identifyFoods(foodCatalog: FoodCatalog, phrase: FoodPhrase): Ide
   if (namedDish?.unmatchedWords.length === 0) return namedDish;
 
   const match = foodName.split(" ").length > MAX_PHRASE_WORD_COUNT ? null : foodCatalog.matchFood(foodName);
-  if (match?.isConfident) return { foods: [describeFood({ food: match.food, foodName }, true)], unmatchedWords: [] };
+  if (match?.isConfident)
+    return { foods: [createIdentifiedFood({ food: match.food, foodName }, true)], unmatchedWords: [] };
 
   const dish = namedDish ?? identifyDish(foodCatalog, foodName, FILLED_DISH_RECIPES);
   if (dish) return dish;
 
   const { foods, unmatchedWords } = findClosestFoods(foodCatalog, phrase, match);
-  return { foods: foods.map(namedFood => describeFood(namedFood, false)), unmatchedWords };
+  return { foods: foods.map(namedFood => createIdentifiedFood(namedFood, false)), unmatchedWords };
 }

@@ -51,10 +51,11 @@ function groupTokens(tokens: Token[]): FoodPhrase[] {
 function removeNegatedPhrases(phrases: FoodPhrase[]): FoodPhrase[] {
   let isNegated = false;
   return phrases.flatMap(phrase => {
-    const link = phrase.separators.join(" ");
+    const separatorText = phrase.separators.join(" ");
     // In "without milk and sugar" the negation covers both; in "without milk and toast" it does not.
-    const continuesList = /^n?or$/.test(link) || (link === "and" && CONDIMENT_PATTERN.test(phrase.text));
-    isNegated = NEGATION_PATTERN.test(link) || (isNegated && continuesList);
+    const continuesList =
+      /^n?or$/.test(separatorText) || (separatorText === "and" && CONDIMENT_PATTERN.test(phrase.text));
+    isNegated = NEGATION_PATTERN.test(separatorText) || (isNegated && continuesList);
     if (!isNegated) return [phrase];
 
     // The weight in "chicken without skin 200 g" is the chicken's.

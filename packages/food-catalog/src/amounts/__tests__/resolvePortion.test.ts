@@ -32,6 +32,11 @@ test("counts whole items when the food lists only cups", () => {
   expect(resolveText("2", BANANA)).toMatchObject({ grams: 236, isGuess: false });
 });
 
+test("reads half of a food that comes in small pieces as half a serving", () => {
+  const fries = { name: "French fries", portions: [] };
+  expect(resolveText("half", fries)).toMatchObject({ grams: resolvePortion(null, fries).grams / 2, isGuess: true });
+});
+
 test("names a count after the food's own portion of the same weight", () => {
   const egg = { name: "Egg", portions: [{ label: "large", grams: 50 }] };
   expect(resolveText("2", egg).serving).toEqual({ label: "large", grams: 50 });
