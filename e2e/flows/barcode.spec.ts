@@ -15,6 +15,7 @@ test("a scanned product is logged, then swapped for another by barcode", async (
   await getButton(page, "Swap food").click();
   await getButton(page, "Find by barcode").click();
   await scanBarcode(page, "2000000000046");
+  await getButton(page, /^Swap to Microwave brown rice/).click();
   await expect(getText(page, "Swapped to Microwave brown rice")).toBeVisible();
   await expect(getButton(page, "Microwave brown rice, Millbrook, 30 g, 46 kcal")).toBeVisible();
   await expect(getButton(page, "Close")).toHaveCount(0);

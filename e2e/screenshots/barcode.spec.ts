@@ -81,3 +81,15 @@ test("packaged food search", async ({ page }) => {
   await submitButton.click();
   await captureWhenShown(page, /ODbL/, "packaged-results");
 });
+
+test("scanned swap", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await page.goto("/food");
+  await getButton(page, / g, \d+ kcal$/)
+    .first()
+    .click();
+  await getButton(page, "Swap food").click();
+  await getButton(page, "Find by barcode").click();
+  await scanBarcode(page, "2000000000046");
+  await captureWhenShown(page, "Scanned product", "barcode-swap");
+});

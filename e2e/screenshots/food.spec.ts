@@ -75,6 +75,21 @@ test("editor and swap", async ({ page }) => {
   await captureScreen(page, "food-swap-results");
 });
 
+test("meal editor and a past day", async ({ page }) => {
+  await openFoodDay(page);
+  await getButton(page, "Edit lunch").click();
+  await page.getByRole("radio", { name: "½" }).click();
+  await captureScreen(page, "food-meal-editor");
+  await getButton(page, "Close").click();
+  await getButton(page, /choose a day$/).click();
+  await getButton(page, "Previous month").click();
+  await getButton(page, /^\w+ 15 /)
+    .last()
+    .click();
+  await getButton(page, "Quick add").click();
+  await captureScreen(page, "food-quick-add-past-day");
+});
+
 test("manual entry", async ({ page }) => {
   await openFoodDay(page);
   await getButton(page, "Manual entry").click();

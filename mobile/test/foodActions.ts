@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { createFoodEntryStore } from "@/entities/food";
 
-import { createTestAccount, openStores } from "./createTestAccount";
-import { pressControl, renderApp, typeText } from "./renderApp";
+import { ACTIVE_SUBSCRIPTION, createTestAccount, openStores } from "./createTestAccount";
+import { advanceTimers, pressControl, renderApp, typeText } from "./renderApp";
 
 /** Starts the app at `url` with an account built from `accountOptions`. */
 export async function startFoodApp(url: string, accountOptions = {}) {
@@ -13,6 +13,11 @@ export async function startFoodApp(url: string, accountOptions = {}) {
 
 export function readStoredEntries(services, date = "2027-01-07") {
   return openStores(services).getStore(createFoodEntryStore).getState().getPartition(date);
+}
+
+export async function expireSubscription(services) {
+  services.clock.setTime(new Date(ACTIVE_SUBSCRIPTION.expiresAt + 1).toISOString());
+  await advanceTimers(60_000);
 }
 
 export function getCalorieBar(total: string) {

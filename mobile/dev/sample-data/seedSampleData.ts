@@ -1,4 +1,11 @@
-import { createFoodEntryStore, type FoodEntry, MEAL_SLOTS, type MealSlot } from "@/entities/food";
+import {
+  convertCatalogFood,
+  createFoodEntryStore,
+  createFoodItem,
+  type FoodEntry,
+  MEAL_SLOTS,
+  type MealSlot,
+} from "@/entities/food";
 import {
   calculateTargets,
   createPlanStore,
@@ -44,23 +51,9 @@ function createSampleMeal({ clock, foodCatalog }: SampleServices, date: Calendar
   return Object.entries(meal).map(([foodId, grams], index) => {
     const food = foodCatalog.getFood(foodId);
     if (food === null) throw new Error(`Sample food ${foodId} is not in the catalog`);
-    const { name, detail, per100g, portions } = food;
-    return {
-      id: `sample-${date}-${slot}-${index}`,
-      date,
-      slot,
-      createdAt,
-      foodKey: `usda:${foodId}`,
-      name,
-      detail,
-      per100g,
-      portions,
-      grams,
-      serving: portions.find(portion => grams % portion.grams === 0) ?? null,
-      origin: "search",
-      roughGuess: false,
-      userEdited: false,
-    };
+    const serving = food.portions.find(portion => grams % portion.grams === 0) ?? null;
+    const item = createFoodItem(convertCatalogFood(food), { grams, serving }, "search");
+    return { ...item, id: `sample-${date}-${slot}-${index}`, date, slot, createdAt };
   });
 }
 

@@ -2,11 +2,12 @@ export { convertCatalogFood, getCatalogFoodId } from "./model/catalogFoods";
 export {
   applyFoodCorrection,
   copyLoggedItem,
+  createBarcodeFoodKey,
   createCaloriesOnlyItem,
   createFoodItem,
   createNameFoodKey,
-  OUNCE,
   overwriteNutrient,
+  scaleItem,
   swapFood,
   type ItemAmount,
 } from "./model/foodItems";
@@ -38,7 +39,14 @@ export {
   useFoodEntries,
 } from "./model/foodStores";
 export { findPreviousMeal } from "./model/logHistory";
-export { useCurrentMealSlot, useMealTarget, type MealTarget } from "./model/mealTarget";
+export {
+  isSameMeal,
+  useCurrentMealSlot,
+  useMealTarget,
+  useSheetMealTarget,
+  type MealTarget,
+  type RequestedMealTarget,
+} from "./model/mealTarget";
 export {
   calculateNutrient,
   convertToPer100g,
@@ -46,5 +54,6 @@ export {
   mapNutrients,
   sumShownNutrients,
 } from "./model/nutrition";
+export { findMillilitre, findServing, isMeasuringUnit, MILLILITRE, OUNCE, SERVING_LABEL } from "./model/portions";
 export { listRecentFoods, listRelogSuggestions, type RecentFood } from "./model/recentFoods";
 export { useSelectedFoodDate } from "./model/selectedDateStore";

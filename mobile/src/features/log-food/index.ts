@@ -1,11 +1,11 @@
 export {
   describeItem,
+  describeMacros,
   formatItemAmount,
   formatKcal,
   formatMealTarget,
   formatRemainingKcal,
   joinDetails,
-  listItemWarnings,
 } from "./model/formatFood";
 export { useDayProgress } from "./model/useDayProgress";
 export { useFoodAccess } from "./model/useFoodAccess";
@@ -20,10 +20,10 @@ export { EntryEditorSheet } from "./ui/log/EntryEditorSheet";
 export { FoodActionBar } from "./ui/log/FoodActionBar";
 export { LockedTargetsCard } from "./ui/log/LockedTargetsCard";
 export { LogFoodSheet } from "./ui/log/LogFoodSheet";
+export { MealEditorSheet } from "./ui/log/MealEditorSheet";
 export { ReadOnlyNotice } from "./ui/log/ReadOnlyNotice";
 export { RelogChips } from "./ui/log/RelogChips";
 export { MacroLine } from "./ui/MacroLine";
 export { AddFoodSheet } from "./ui/search/AddFoodSheet";
 export { SwapFoodSheet } from "./ui/search/SwapFoodSheet";
 export { SlotChips } from "./ui/SlotChips";
-export { WarningBadge } from "./ui/WarningBadge";

@@ -1,9 +1,9 @@
-import { type Food, type FoodItem, foodItemSchema, type NutrientKey, type Portion } from "./foodSchemas";
-import { convertToPer100g } from "./nutrition";
+import { MIN_ITEM_GRAMS } from "./foodLimits";
+import { type Food, type FoodItem, foodItemSchema, type NutrientKey } from "./foodSchemas";
+import { convertToPer100g, mapNutrients } from "./nutrition";
+import { OUNCE } from "./portions";
 
 export type ItemAmount = Pick<FoodItem, "grams" | "serving">;
-
-export const OUNCE: Portion = { label: "oz", grams: 28.3495 };
 
 /** Copies only the fields of a `Food`, so that an item or entry passed as `food` leaves its own fields behind. */
 export function createFoodItem(food: Food, { grams, serving }: ItemAmount, origin: FoodItem["origin"]): FoodItem {
@@ -15,6 +15,10 @@ export function createFoodItem(food: Food, { grams, serving }: ItemAmount, origi
 /** Returns the key of a food that is neither in the catalog nor in the own-food store. */
 export function createNameFoodKey(name: string): string {
   return `name:${name.toLowerCase()}`;
+}
+
+export function createBarcodeFoodKey(barcode: string): string {
+  return `barcode:${barcode}`;
 }
 
 export function createCaloriesOnlyItem(name: string, kcal: number): FoodItem {
@@ -31,6 +35,12 @@ export function copyLoggedItem(entry: FoodItem): FoodItem {
 /** Sets the item's total of one nutrient. Later changes of amount scale from the new value. */
 export function overwriteNutrient(item: FoodItem, key: NutrientKey, total: number): FoodItem {
   return { ...item, per100g: { ...item.per100g, [key]: convertToPer100g(total, item.grams) }, userEdited: true };
+}
+
+/** Multiplies the item's amount by `fraction`, or its totals when it has no grams. */
+export function scaleItem(item: FoodItem, fraction: number): FoodItem {
+  if (item.grams === null) return { ...item, per100g: mapNutrients(key => item.per100g[key] * fraction) };
+  return { ...item, grams: Math.max(item.grams * fraction, MIN_ITEM_GRAMS) };
 }
 
 /** Replaces the food and keeps the grams. A household serving is dropped, since its weight depends on the food. */

@@ -1,8 +1,9 @@
 import { calendarDateSchema } from "@steadyplate/contracts/primitives";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { useClockValue, useCurrentDate } from "@/shared/services";
+import { subscribeToForeground, useClockValue, useServices } from "@/shared/services";
+import type { Clock } from "@/shared/services/system";
 
 import { MEAL_SLOTS, type MealSlot } from "./foodSchemas";
 
@@ -10,6 +11,10 @@ import { MEAL_SLOTS, type MealSlot } from "./foodSchemas";
 export interface MealTarget {
   date: CalendarDate;
   slot: MealSlot;
+}
+
+export function isSameMeal(first: MealTarget, second: MealTarget): boolean {
+  return first.date === second.date && first.slot === second.slot;
 }
 
 /** Returns the slot of `timeMs` in the phone's time zone. */
@@ -25,14 +30,42 @@ export function useCurrentMealSlot(): MealSlot {
   return useClockValue(clock => getMealSlot(clock.getTimeMs()));
 }
 
-/**
- * Holds the meal that a screen or sheet logs to. `requested` may be unchecked route parameters: a missing, invalid or
- * future date is the current date, and a missing or invalid slot is the slot at the time of mounting.
- */
-export function useMealTarget(requested: { date?: unknown; slot?: unknown }): [MealTarget, (slot: MealSlot) => void] {
-  const currentDate = useCurrentDate();
-  const currentSlot = useCurrentMealSlot();
-  const [slot, setSlot] = useState(MEAL_SLOTS.find(mealSlot => mealSlot === requested.slot) ?? currentSlot);
+/** May hold unchecked route parameters. */
+export interface RequestedMealTarget {
+  date?: unknown;
+  slot?: unknown;
+}
+
+type MealTargetState = [target: MealTarget, setSlot: (slot: MealSlot) => void];
+
+/** A missing, invalid or future value in `requested` means the current date or slot. */
+function resolveMealTarget(clock: Clock, requested: RequestedMealTarget = {}): MealTarget {
+  const currentDate = clock.getCurrentDate();
   const { data: date = currentDate } = calendarDateSchema.safeParse(requested.date);
-  return [{ date: date < currentDate ? date : currentDate, slot }, setSlot];
+  const slot = MEAL_SLOTS.find(mealSlot => mealSlot === requested.slot) ?? getMealSlot(clock.getTimeMs());
+  return { date: date < currentDate ? date : currentDate, slot };
+}
+
+/** Holds the meal that a screen logs to. It is resolved on mount, so a meal begun before midnight keeps its date. */
+export function useMealTarget(requested: RequestedMealTarget): MealTargetState {
+  const { clock } = useServices();
+  const [target, setTarget] = useState(() => resolveMealTarget(clock, requested));
+  return [target, slot => setTarget({ ...target, slot })];
+}
+
+/** Like `useMealTarget`, but a sheet that was left open changes to the current meal on resuming on a later date. */
+export function useSheetMealTarget(requested: RequestedMealTarget): MealTargetState {
+  const services = useServices();
+  const [target, setTarget] = useState(() => resolveMealTarget(services.clock, requested));
+
+  useEffect(() => {
+    let activeDate = services.clock.getCurrentDate();
+    return subscribeToForeground(services, () => {
+      const currentTarget = resolveMealTarget(services.clock);
+      if (currentTarget.date !== activeDate) setTarget(currentTarget);
+      activeDate = currentTarget.date;
+    });
+  }, [services]);
+
+  return [target, slot => setTarget({ ...target, slot })];
 }

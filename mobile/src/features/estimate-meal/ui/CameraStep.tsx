@@ -42,7 +42,7 @@ export function CameraStep({ scan }: { scan: MealScan }): ReactNode {
         }
         trailing={
           <View style={styles.scanCount}>
-            <Text variant="caption" weight="medium" color="onDark" align="center">
+            <Text variant="caption" weight="medium" color="onDark" align="center" maxFontSizeMultiplier={1.3}>
               {t("meal.scansLeft", { count: scan.remainingScanCount })}
             </Text>
           </View>

@@ -1,11 +1,13 @@
 import {
+  findMillilitre,
+  type Food,
   type FoodItem,
   getShownNutrients,
-  type ItemAmount,
+  isMeasuringUnit,
+  MACRO_KEYS,
   type MealTarget,
   type NutrientKey,
-  OUNCE,
-  type Portion,
+  type Nutrients,
 } from "@/entities/food";
 import { formatDayLabel, t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
@@ -15,8 +17,12 @@ export function formatKcal(kcal: number): string {
   return t("food.kcalAmount", { amount: formatNumber(kcal) });
 }
 
+function formatAmountNumber(amount: number): string {
+  return amount < 20 ? formatDecimalInput(amount) : formatNumber(amount);
+}
+
 export function formatGrams(grams: number): string {
-  return t("food.gramAmount", { amount: grams < 20 ? formatDecimalInput(grams) : formatNumber(grams) });
+  return t("food.gramAmount", { amount: formatAmountNumber(grams) });
 }
 
 export function formatNutrient(key: NutrientKey, total: number): string {
@@ -28,18 +34,20 @@ export function joinDetails(parts: (string | false | undefined)[], separator = "
   return parts.filter(Boolean).join(separator);
 }
 
-/** True for a unit of mass or volume, as opposed to a serving that is counted. */
-export function isMeasuringUnit({ label }: Portion): boolean {
-  return label === OUNCE.label || label === "ml";
+/** Formats `grams` of `food`, in millilitres for a packaged liquid. */
+export function formatFoodAmount(food: Food, grams: number): string {
+  return findMillilitre(food) ? t("food.millilitreAmount", { amount: formatAmountNumber(grams) }) : formatGrams(grams);
 }
 
-/** Returns "150 g", "1 cup · 158 g", "2 × slice · 64 g" or "Calories only". */
-export function formatItemAmount({ grams, serving }: ItemAmount): string {
+/** Returns "150 g", "250 ml", "1 cup · 158 g", "2 × slice · 64 g" or "Calories only". */
+export function formatItemAmount(item: FoodItem): string {
+  const { grams, serving } = item;
   if (grams === null) return t("food.caloriesOnly");
-  if (serving === null) return formatGrams(grams);
+  const amount = formatFoodAmount(item, grams);
+  if (serving === null || serving.label === findMillilitre(item)?.label) return amount;
   const quantity = formatDecimalInput(grams / serving.grams, 2);
   const separator = quantity === "1" || isMeasuringUnit(serving) ? " " : " × ";
-  return joinDetails([quantity + separator + serving.label, formatGrams(grams)]);
+  return joinDetails([quantity + separator + serving.label, amount]);
 }
 
 export function listItemWarnings({ isUncooked, roughGuess }: FoodItem): string[] {
@@ -53,6 +61,11 @@ export function describeItem(item: FoodItem): string {
     [item.name, item.detail, ...listItemWarnings(item), formatItemAmount(item), formatKcal(kcal)],
     ", ",
   );
+}
+
+/** Returns what a screen reader says for protein, carbs and fat. */
+export function describeMacros(nutrients: Nutrients): string {
+  return MACRO_KEYS.map(key => `${t(`food.nutrients.${key}`)} ${formatGrams(nutrients[key])}`).join(", ");
 }
 
 /** Returns "742 kcal left" or, for a negative value, "100 over target". */

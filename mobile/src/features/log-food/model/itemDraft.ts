@@ -1,7 +1,10 @@
 import {
   calculateNutrient,
+  findMillilitre,
   type FoodItem,
+  isMeasuringUnit,
   mapNutrients,
+  NUTRIENT_KEYS,
   type NutrientKey,
   OUNCE,
   overwriteNutrient,
@@ -9,19 +12,20 @@ import {
 } from "@/entities/food";
 import { formatDecimalInput, parseDecimalInput } from "@/shared/lib/numbers";
 
-import { isMeasuringUnit } from "./formatFood";
 import { getAmountError, getNutrientError } from "./inputErrors";
 
 /** An item that is being edited, with the text of its fields. */
 export interface ItemDraft {
   /** Reflects the last valid text of each field. */
   item: FoodItem;
-  /** The units on offer besides grams. */
-  units: Portion[];
+  /** The selectable units. Null is grams. */
+  units: (Portion | null)[];
   /** A quantity of `item.serving`, or of grams when that is null. */
   quantityText: string;
   /** The nutrients typed since the amount last changed. */
   typedNutrients: Partial<Record<NutrientKey, string>>;
+  /** Nutrients whose typed total was refused. They keep that total, unscaled, while the user corrects the amount. */
+  fixedKeys: NutrientKey[];
 }
 
 function formatQuantity(grams: number, serving: Portion | null): string {
@@ -29,19 +33,32 @@ function formatQuantity(grams: number, serving: Portion | null): string {
 }
 
 export function createItemDraft(item: FoodItem): ItemDraft {
-  const { grams, serving, portions } = item;
-  const units = [OUNCE, ...portions, ...(serving ? [serving] : [])];
+  const { grams, portions } = item;
+  const millilitre = findMillilitre(item);
+  const serving = item.serving ?? millilitre;
+  const units = [...(millilitre ? [millilitre] : [null, OUNCE]), ...portions, serving];
   return {
-    item,
-    units: [...new Map(units.map(unit => [unit.label, unit])).values()],
+    item: { ...item, serving },
+    units: [...new Map(units.map(unit => [unit?.label, unit])).values()],
     quantityText: grams === null ? "" : formatQuantity(grams, serving),
     typedNutrients: {},
+    fixedKeys: [],
   };
 }
 
 function setAmount(draft: ItemDraft, grams: number, serving: Portion | null): ItemDraft {
   const item = { ...draft.item, grams, serving };
-  return { ...draft, item, quantityText: formatQuantity(grams, serving), typedNutrients: {} };
+  const errors = getDraftErrors(draft);
+  const fixedKeys = NUTRIENT_KEYS.filter(key => errors[key] !== null || draft.fixedKeys.includes(key));
+  let nextDraft: ItemDraft = {
+    ...draft,
+    item,
+    quantityText: formatQuantity(grams, serving),
+    typedNutrients: {},
+    fixedKeys,
+  };
+  for (const key of fixedKeys) nextDraft = setNutrientText(nextDraft, key, getNutrientText(draft, key));
+  return nextDraft;
 }
 
 export function setQuantityText(draft: ItemDraft, quantityText: string): ItemDraft {
@@ -60,7 +77,7 @@ export function selectUnit(draft: ItemDraft, unit: Portion | null): ItemDraft {
 
 export function multiplyAmount(draft: ItemDraft, factor: number): ItemDraft {
   const { grams, serving } = draft.item;
-  return grams === null ? draft : setAmount(draft, grams * factor, serving);
+  return grams === null ? draft : setAmount({ ...draft, fixedKeys: [] }, grams * factor, serving);
 }
 
 export function setNutrientText(draft: ItemDraft, key: NutrientKey, text: string): ItemDraft {

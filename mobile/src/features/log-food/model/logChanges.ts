@@ -15,6 +15,12 @@ export interface LogChange {
   after: readonly FoodEntry[];
 }
 
+/** A logged entry and the item that replaces its food and amount. */
+export interface EntryEdit {
+  entry: FoodEntry;
+  item: FoodItem;
+}
+
 export function createEntries(
   { clock, idGenerator }: EntryServices,
   items: readonly FoodItem[],
@@ -33,8 +39,7 @@ export function createEntries(
 /** An entry that moves to another date gets a new id, so that an id never exists on two dates. */
 export function createEditedEntry(
   { idGenerator }: EntryServices,
-  entry: FoodEntry,
-  item: FoodItem,
+  { entry, item }: EntryEdit,
   { date, slot }: MealTarget,
 ): FoodEntry {
   const id = date === entry.date ? entry.id : idGenerator.createId();

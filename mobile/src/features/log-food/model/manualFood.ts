@@ -3,13 +3,15 @@ import * as z from "zod";
 import {
   convertToPer100g,
   createFoodItem,
+  findMillilitre,
+  findServing,
   type Food,
   type FoodItem,
   mapNutrients,
   MAX_FOOD_NAME_LENGTH,
   type NutrientKey,
   type Nutrients,
-  type Portion,
+  SERVING_LABEL,
 } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { formatDecimalInput, parseDecimalInput } from "@/shared/lib/numbers";
@@ -23,7 +25,6 @@ export interface FoodPrefill extends Partial<Pick<Food, "barcode" | "name" | "de
   eatenGrams?: number;
 }
 
-const SERVING_LABEL = "serving";
 const REFERENCE_GRAMS = 100;
 
 /** The nutrients are totals for `servingGrams`. An empty `eatenGrams` means one serving. */
@@ -66,10 +67,6 @@ function createFormValues({ name = "", per100g = {} }: FoodPrefill, servingGrams
   };
 }
 
-function findServing({ portions = [] }: FoodPrefill): Portion | undefined {
-  return portions.find(portion => portion.label === SERVING_LABEL);
-}
-
 /** Known nutrients are shown per 100 g, as on a packet. */
 export function createNewFoodValues(prefill: FoodPrefill): FoodFormValues {
   const eatenGrams = prefill.eatenGrams ?? findServing(prefill)?.grams;
@@ -106,6 +103,6 @@ export function createManualFood(foodKey: string, values: FoodFormValues, prefil
 
 export function createManualItem(food: Food, values: FoodFormValues): FoodItem {
   const grams = parseDecimalInput(values.eatenGrams) ?? readNumber(values, "servingGrams");
-  const serving = food.portions.find(portion => portion.grams === grams) ?? null;
+  const serving = food.portions.find(portion => portion.grams === grams) ?? findMillilitre(food);
   return createFoodItem(food, { grams, serving }, "manual");
 }

@@ -10,6 +10,7 @@ import {
   convertCatalogFood,
   copyLoggedItem,
   createFoodItem,
+  findServing,
   type Food,
   type FoodItem,
   getCatalogFoodId,
@@ -17,8 +18,12 @@ import {
   type ItemAmount,
   NUTRIENT_KEYS,
   type RecentFood,
+  SERVING_LABEL,
   swapFood,
 } from "@/entities/food";
+
+/** The values of an estimated item are computed from its totals, which adds floating-point error. */
+const NUTRIENT_TOLERANCE = 1e-6;
 
 /** A food that search can offer. `usage` is present when the user logged it recently. */
 export interface SearchableFood extends Food {
@@ -51,23 +56,14 @@ export function listUserFoods(recentFoods: readonly RecentFood[], ownFoods: read
 
 /** Also compares nutrients, so that a recent food with overwritten numbers does not hide the catalog's values. */
 function isSameFood(first: Food, second: Food): boolean {
-  return first.foodKey === second.foodKey && NUTRIENT_KEYS.every(key => first.per100g[key] === second.per100g[key]);
+  return (
+    first.foodKey === second.foodKey &&
+    NUTRIENT_KEYS.every(key => Math.abs(first.per100g[key] - second.per100g[key]) < NUTRIENT_TOLERANCE)
+  );
 }
 
 function excludeFoods<Kind extends Food>(foods: readonly Kind[], excludedFoods: readonly Food[]): Kind[] {
   return foods.filter(food => !excludedFoods.some(excludedFood => isSameFood(food, excludedFood)));
-}
-
-/** Moves each uncooked food after the cooked foods of the same name, unless the best match is uncooked. */
-function sortCookedFirst(foods: readonly Food[]): readonly Food[] {
-  if (foods[0]?.isUncooked) return foods;
-  return foods
-    .map((food, index) => {
-      const lastCookedIndex = foods.findLastIndex(({ name, isUncooked }) => name === food.name && !isUncooked);
-      return { food, sortIndex: food.isUncooked ? Math.max(index, lastCookedIndex + 0.5) : index };
-    })
-    .sort((first, second) => first.sortIndex - second.sortIndex)
-    .map(({ food }) => food);
 }
 
 /** Returns the offline sections of the result list. No food appears twice. */
@@ -82,7 +78,7 @@ export function searchLocalFoods(
     return { alternatives, yourFoods: excludeFoods(userFoods, [swappedItem, ...alternatives]), everydayFoods: [] };
   }
   const yourFoods = searchOwnFoods(userFoods, query);
-  const everydayFoods = excludeFoods(sortCookedFirst(catalog.searchFoods(query).map(convertCatalogFood)), yourFoods);
+  const everydayFoods = excludeFoods(catalog.searchFoods(query).map(convertCatalogFood), yourFoods);
   return { alternatives: [], yourFoods, everydayFoods };
 }
 
@@ -91,13 +87,16 @@ function resolveAmount(catalog: FoodCatalog, food: Food, typedAmount: FoodAmount
   const catalogFoodId = getCatalogFoodId(food);
   const catalogFood = catalogFoodId === undefined ? null : catalog.getFood(catalogFoodId);
   const { grams, serving } = resolvePortion(typedAmount, catalogFood ?? food);
-  return { grams, serving };
+  // A typical serving of a packaged or manual food would read as the serving on its packet.
+  const isAssumedServing = catalogFood === null && serving?.label === SERVING_LABEL && !findServing(food);
+  return { grams, serving: isAssumedServing ? null : serving };
 }
 
 function createCandidateItem({ catalog, query, swappedItem }: FoodSearchRequest, food: SearchableFood): FoodItem {
   const typedAmount = parseFoodQuery(query).amount;
-  if (typedAmount === null && swappedItem !== undefined && swappedItem.grams !== null)
+  if (typedAmount === null && swappedItem !== undefined && swappedItem.grams !== null) {
     return swapFood(swappedItem, food);
+  }
   if (food.usage === undefined) return createFoodItem(food, resolveAmount(catalog, food, typedAmount), "search");
   const lastItem = copyLoggedItem(food.usage.lastEntry);
   return typedAmount === null ? lastItem : { ...lastItem, ...resolveAmount(catalog, food, typedAmount) };

@@ -3,6 +3,7 @@ import {
   type FoodEntry,
   type FoodItem,
   getShownNutrients,
+  isSameMeal,
   type MealTarget,
 } from "@/entities/food";
 import { useAccountStores } from "@/shared/account";
@@ -12,15 +13,22 @@ import { useServices } from "@/shared/services";
 import { showUndoToast, useRunSave } from "@/shared/ui";
 
 import { formatKcal, formatMealTarget } from "./formatFood";
-import { applyLogChange, createEditedEntry, createEntries, type LogChange, type LogTarget } from "./logChanges";
+import {
+  applyLogChange,
+  createEditedEntry,
+  createEntries,
+  type EntryEdit,
+  type LogChange,
+  type LogTarget,
+} from "./logChanges";
 
 /** Each action returns false when the write failed, after showing the failure. */
 interface FoodLogActions {
   /** Shows no toast. */
   saveChange(change: LogChange): boolean;
   logItemsWithUndo(items: readonly FoodItem[], target: LogTarget): boolean;
-  updateEntryWithUndo(entry: FoodEntry, item: FoodItem, target: MealTarget): boolean;
-  deleteEntryWithUndo(entry: FoodEntry): boolean;
+  updateEntriesWithUndo(edits: readonly EntryEdit[], target: MealTarget): boolean;
+  deleteEntriesWithUndo(entries: readonly FoodEntry[]): boolean;
 }
 
 function summarizeItems(items: readonly FoodItem[]): string {
@@ -29,12 +37,13 @@ function summarizeItems(items: readonly FoodItem[]): string {
   return item.grams === null ? formatKcal(getShownNutrients(item).kcal) : item.name;
 }
 
-function formatUpdateMessage(before: FoodEntry, after: FoodEntry, currentDate: CalendarDate): string {
-  const { name } = after;
-  if (after.date !== before.date || after.slot !== before.slot) {
-    return t("food.toasts.moved", { name, meal: formatMealTarget(after, currentDate) });
+function formatUpdateMessage(edits: readonly EntryEdit[], target: MealTarget, currentDate: CalendarDate): string {
+  const name = summarizeItems(edits.map(edit => edit.item));
+  if (edits.some(({ entry }) => !isSameMeal(entry, target))) {
+    return t("food.toasts.moved", { name, meal: formatMealTarget(target, currentDate) });
   }
-  return after.foodKey === before.foodKey ? t("food.toasts.updated", { name }) : t("food.toasts.swapped", { name });
+  const isSwap = edits.some(({ entry, item }) => entry.foodKey !== item.foodKey);
+  return isSwap ? t("food.toasts.swapped", { name }) : t("food.toasts.updated", { name });
 }
 
 export function useFoodLog(): FoodLogActions {
@@ -61,12 +70,12 @@ export function useFoodLog(): FoodLogActions {
       const change = { before: [], after: createEntries(services, items, target) };
       return saveChangeWithUndo(change, t("food.toasts.added", { name, meal }));
     },
-    updateEntryWithUndo: (entry, item, target) => {
-      const editedEntry = createEditedEntry(services, entry, item, target);
-      const message = formatUpdateMessage(entry, editedEntry, services.clock.getCurrentDate());
-      return saveChangeWithUndo({ before: [entry], after: [editedEntry] }, message);
+    updateEntriesWithUndo: (edits, target) => {
+      const before = edits.map(edit => edit.entry);
+      const after = edits.map(edit => createEditedEntry(services, edit, target));
+      return saveChangeWithUndo({ before, after }, formatUpdateMessage(edits, target, services.clock.getCurrentDate()));
     },
-    deleteEntryWithUndo: entry =>
-      saveChangeWithUndo({ before: [entry], after: [] }, t("food.toasts.deleted", { name: entry.name })),
+    deleteEntriesWithUndo: entries =>
+      saveChangeWithUndo({ before: entries, after: [] }, t("food.toasts.deleted", { name: summarizeItems(entries) })),
   };
 }

@@ -1,4 +1,4 @@
-import { parseFoodQuery } from "@steadyplate/food-catalog";
+import { isMeasuredAmount, parseFoodQuery, resolvePortion } from "@steadyplate/food-catalog";
 import { useMemo } from "react";
 
 import {
@@ -7,6 +7,7 @@ import {
   type FoodItem,
   listRecentFoods,
   type MealSlot,
+  MILLILITRE,
 } from "@/entities/food";
 import { useAccountStore, useAccountStores } from "@/shared/account";
 import { useCurrentDate, useServices } from "@/shared/services";
@@ -25,6 +26,8 @@ import {
 interface FoodSearchState {
   /** The query without its amount. */
   foodName: string;
+  /** The mass or volume in the query, or else the grams of the swapped item. */
+  eatenGrams: number | undefined;
   results: LocalResults;
   hasResults: boolean;
   /** Set when the query's amount of the best result is outside the limits. */
@@ -49,8 +52,11 @@ export function useFoodSearch(query: string, slot: MealSlot, swappedItem?: FoodI
   const results = searchLocalFoods(request, useUserFoods(slot));
   const [bestFood] = Object.values(results).flat();
   const { foodName, amount } = parseFoodQuery(query);
+  const typedPortion =
+    amount && isMeasuredAmount(amount) ? resolvePortion(amount, { name: foodName, portions: [MILLILITRE] }) : null;
   return {
     foodName,
+    eatenGrams: (typedPortion ?? swappedItem)?.grams ?? undefined,
     results,
     hasResults: bestFood !== undefined,
     amountError: amount && bestFood && createCandidate(request, bestFood) === null ? formatAmountRangeError() : null,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Portion } from "@/entities/food";
+import { findMillilitre, type Food, isMeasuringUnit, type Portion } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { Button, Chip, spacing, TextField, WrapRow } from "@/shared/ui";
 
-import { formatGrams, isMeasuringUnit, joinDetails } from "../model/formatFood";
+import { formatFoodAmount, joinDetails } from "../model/formatFood";
 import { getDraftErrors, type ItemDraft, multiplyAmount, selectUnit, setQuantityText } from "../model/itemDraft";
 import { NUMBER_INPUT_PROPS } from "./numberInputProps";
 
@@ -16,17 +16,19 @@ interface AmountPickerProps {
   autoFocus?: boolean;
 }
 
-function formatUnit(unit: Portion | null): string {
+function formatUnit(food: Food, unit: Portion | null): string {
   if (unit === null) return t("food.units.grams");
-  return joinDetails([unit.label, !isMeasuringUnit(unit) && formatGrams(unit.grams)]);
+  return joinDetails([unit.label, !isMeasuringUnit(unit) && formatFoodAmount(food, unit.grams)]);
 }
 
 /** The serving picker: a quantity, its unit, and buttons that halve and double it. */
 export function AmountPicker({ draft, onChange, onSubmit, autoFocus }: AmountPickerProps): ReactNode {
-  const { grams, serving } = draft.item;
+  const { item } = draft;
+  const { grams, serving } = item;
   if (grams === null) return null;
   const error = getDraftErrors(draft).amount;
-  const gramEquivalent = error === null ? `= ${formatGrams(grams)}` : undefined;
+  const isBaseUnit = serving?.label === findMillilitre(item)?.label;
+  const equivalent = error === null ? `= ${formatFoodAmount(item, grams)}` : undefined;
   return (
     <View style={styles.container}>
       <TextField
@@ -34,7 +36,7 @@ export function AmountPicker({ draft, onChange, onSubmit, autoFocus }: AmountPic
         label={t("food.editor.amount")}
         autoFocus={autoFocus}
         value={draft.quantityText}
-        unit={serving === null ? t("food.units.grams") : gramEquivalent}
+        unit={isBaseUnit ? formatUnit(item, serving) : equivalent}
         error={error}
         onChangeText={text => onChange(setQuantityText(draft, text))}
         onSubmitEditing={onSubmit}
@@ -57,10 +59,10 @@ export function AmountPicker({ draft, onChange, onSubmit, autoFocus }: AmountPic
         }
       />
       <WrapRow role="radiogroup" aria-label={t("food.editor.unit")}>
-        {[null, ...draft.units].map(unit => (
+        {draft.units.map(unit => (
           <Chip
-            key={formatUnit(unit)}
-            label={formatUnit(unit)}
+            key={formatUnit(item, unit)}
+            label={formatUnit(item, unit)}
             isSelected={unit?.label === serving?.label}
             onPress={() => onChange(selectUnit(draft, unit))}
           />

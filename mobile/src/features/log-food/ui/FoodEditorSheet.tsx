@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard } from "react-native";
 
 import { type FoodItem, type MealSlot, NUTRIENT_KEYS } from "@/entities/food";
 import { t } from "@/shared/i18n";
@@ -38,11 +37,6 @@ function FoodEditor({
   const [isSwapOpen, setIsSwapOpen] = useState(false);
   const errors = getDraftErrors(draft);
 
-  function openSwap(): void {
-    Keyboard.dismiss();
-    setIsSwapOpen(true);
-  }
-
   return (
     <>
       {item.assumptions ? <Notice icon="sparkles" message={item.assumptions} /> : null}
@@ -58,18 +52,19 @@ function FoodEditor({
           />
         ))}
       </NutrientFieldGroup>
-      <Button
-        variant="secondary"
-        icon="swap-horizontal"
-        label={t("food.swap.open")}
-        isDisabled={errors.amount !== null}
-        onPress={openSwap}
-      />
       {renderFooter?.(draft.item)}
       <SheetActions
         primary={{ label: t("common.save"), onPress: submitDraft }}
         destructive={{ label: t("common.delete"), onPress: onDelete }}
-      />
+      >
+        <Button
+          variant="secondary"
+          icon="swap-horizontal"
+          label={t("food.swap.open")}
+          isDisabled={errors.amount !== null}
+          onPress={() => setIsSwapOpen(true)}
+        />
+      </SheetActions>
       {isSwapOpen && (
         <SwapFoodSheet item={draft.item} slot={slot} onSwap={onSave} onClose={() => setIsSwapOpen(false)} />
       )}

@@ -1,6 +1,6 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { NUTRIENT_KEYS, type Nutrients } from "@/entities/food";
 import { t } from "@/shared/i18n";
@@ -13,6 +13,8 @@ import { useSheetSubmit } from "../model/useSheetSubmit";
 import { NUMBER_INPUT_PROPS } from "./numberInputProps";
 import { NutrientField, NutrientFieldGroup } from "./NutrientField";
 import { type SheetAction, SheetActions } from "./SheetActions";
+
+const MIN_GRAMS_FIELD_WIDTH = 120;
 
 interface FoodFormSheetProps {
   title: string;
@@ -51,6 +53,7 @@ export function FoodFormSheet({
   onClose,
   children,
 }: FoodFormSheetProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const submitValues = useSheetSubmit(onSubmit, onClose);
   const form = useForm({
     defaultValues,
@@ -84,7 +87,7 @@ export function FoodFormSheet({
               if (name === "servingGrams") rescaleKnownNutrients(text);
               field.handleChange(text);
             }}
-            containerStyle={styles.gramsField}
+            containerStyle={{ flexGrow: 1, flexBasis: MIN_GRAMS_FIELD_WIDTH * fontScale }}
           />
         )}
       </form.Field>
@@ -140,5 +143,3 @@ export function FoodFormSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ gramsField: { flexGrow: 1, flexBasis: "40%" } });

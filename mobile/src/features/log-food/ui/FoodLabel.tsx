@@ -7,12 +7,18 @@ import { Text, WrapRow } from "@/shared/ui";
 import { listItemWarnings } from "../model/formatFood";
 import { WarningBadge } from "./WarningBadge";
 
+interface FoodLabelProps {
+  item: FoodItem;
+  details?: string;
+  weight?: "medium" | "semibold";
+}
+
 /** The leading part of a food's row: its name, its warnings and a line of details. */
-export function FoodLabel({ item, details }: { item: FoodItem; details?: string }): ReactNode {
+export function FoodLabel({ item, details, weight = "medium" }: FoodLabelProps): ReactNode {
   return (
     <View style={styles.container}>
       <WrapRow style={styles.nameRow}>
-        <Text weight="medium" style={styles.name}>
+        <Text weight={weight} style={styles.name}>
           {item.name}
         </Text>
         {listItemWarnings(item).map(warning => (

@@ -6,14 +6,13 @@ import { t } from "@/shared/i18n";
 import { formatNumber } from "@/shared/lib/numbers";
 import { spacing, Text, WrapRow } from "@/shared/ui";
 
-import { formatGrams } from "../model/formatFood";
+import { describeMacros } from "../model/formatFood";
 import { NUTRIENT_COLORS } from "./nutrientColors";
 
 /** Shows protein, carbs and fat as "P 4 C 42 F 0". */
 export function MacroLine({ nutrients }: { nutrients: Nutrients }): ReactNode {
-  const label = MACRO_KEYS.map(key => `${t(`food.nutrients.${key}`)} ${formatGrams(nutrients[key])}`).join(", ");
   return (
-    <WrapRow accessible aria-label={label} style={styles.row}>
+    <WrapRow accessible aria-label={describeMacros(nutrients)} style={styles.row}>
       {MACRO_KEYS.map(key => (
         <Text key={key} variant="detail" color="secondaryText">
           <Text variant="detail" weight="bold" color={NUTRIENT_COLORS[key]}>

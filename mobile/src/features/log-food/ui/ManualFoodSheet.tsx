@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import type { FoodItem } from "@/entities/food";
+import { createBarcodeFoodKey, type FoodItem } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 
@@ -30,7 +30,7 @@ export function ManualFoodSheet({ prefill = {}, message, onAdd, onClose, childre
   const { idGenerator } = useServices();
   const { saveOwnFood } = useOwnFoods();
   const [foodKey] = useState(() =>
-    prefill.barcode ? `barcode:${prefill.barcode}` : `manual:${idGenerator.createId()}`,
+    prefill.barcode ? createBarcodeFoodKey(prefill.barcode) : `manual:${idGenerator.createId()}`,
   );
 
   function addFood(values: FoodFormValues): boolean {

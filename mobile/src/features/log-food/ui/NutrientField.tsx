@@ -18,8 +18,9 @@ import {
 import { NUMBER_INPUT_PROPS } from "./numberInputProps";
 import { NUTRIENT_COLORS } from "./nutrientColors";
 
-/** Four tiles share a line from 360 points wide at the default text size, and two otherwise. */
-const MIN_SINGLE_LINE_WIDTH = 360;
+/** Four tiles share a line from 320 points wide at the default text size, and two otherwise. */
+const MIN_SINGLE_LINE_WIDTH = 320;
+const MIN_FULL_SIZE_WIDTH = 360;
 
 interface NutrientFieldProps {
   nutrientKey: NutrientKey;
@@ -36,8 +37,17 @@ export function NutrientField({ nutrientKey, text, hasError, onChangeText }: Nut
   const [isFocused, setIsFocused] = useState(false);
   const label = t(`food.nutrients.${nutrientKey}`);
   const flexBasis = width / fontScale < MIN_SINGLE_LINE_WIDTH ? "40%" : "20%";
+  const isCompact = width / fontScale < MIN_FULL_SIZE_WIDTH;
   return (
-    <View style={[styles.tile, { flexBasis }, isFocused && styles.focusedTile, hasError && styles.invalidTile]}>
+    <View
+      style={[
+        styles.tile,
+        { flexBasis },
+        isCompact && styles.compactTile,
+        isFocused && styles.focusedTile,
+        hasError && styles.invalidTile,
+      ]}
+    >
       <View aria-hidden style={styles.row}>
         {nutrientKey !== "kcal" && (
           <View style={[styles.dot, { backgroundColor: colors[NUTRIENT_COLORS[nutrientKey]] }]} />
@@ -50,13 +60,14 @@ export function NutrientField({ nutrientKey, text, hasError, onChangeText }: Nut
         <BottomSheetTextInput
           {...NUMBER_INPUT_PROPS}
           aria-label={label}
+          inputAccessoryViewButtonLabel={t("common.done")}
           value={text}
           maxFontSizeMultiplier={2}
           selectionColor={colors.accent}
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, isCompact && styles.compactInput]}
         />
         {nutrientKey !== "kcal" && (
           <Text aria-hidden variant="caption" color="secondaryText">
@@ -90,6 +101,8 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderColor: colors.raised,
     backgroundColor: colors.raised,
   },
+  compactTile: { paddingHorizontal: 6 },
+  compactInput: { fontSize: 16 },
   focusedTile: { borderColor: colors.accent },
   invalidTile: { borderColor: colors.error },
   row: { flexDirection: "row", alignItems: "center" },

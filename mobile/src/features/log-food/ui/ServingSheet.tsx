@@ -17,8 +17,8 @@ import { Button, Figure, Sheet, WrapRow } from "@/shared/ui";
 import { joinDetails, listItemWarnings } from "../model/formatFood";
 import { createItemDraft } from "../model/itemDraft";
 import { useItemDraft } from "../model/useItemDraft";
-import { useOwnFoods } from "../model/useOwnFoods";
 import { useSheetSubmit } from "../model/useSheetSubmit";
+import { useStorePackagedFood } from "../packaged/api/useStorePackagedFood";
 import { AmountPicker } from "./AmountPicker";
 import { MacroLine } from "./MacroLine";
 import { OwnFoodSheet } from "./OwnFoodSheet";
@@ -76,7 +76,7 @@ function ServingForm({ item, ownFood, onAdd, onClose, onEdit, children }: Servin
 export function ServingSheet({ item, onAdd, onClose, children }: ServingSheetProps): ReactNode {
   const [isEdited, setIsEdited] = useState(false);
   const ownFood = useAccountStore(createOwnFoodStore, state => selectOwnFood(state, item.foodKey));
-  const { storePackagedFood } = useOwnFoods();
+  const storePackagedFood = useStorePackagedFood();
   const submitItem = useSheetSubmit((sizedItem: FoodItem) => storePackagedFood(sizedItem) && onAdd(sizedItem), onClose);
   return (
     <Sheet

@@ -1,17 +1,28 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, WrapRow } from "@/shared/ui";
+import { Button, IconButton, WrapRow } from "@/shared/ui";
 
 export interface SheetAction {
   label: string;
   onPress: () => void;
 }
 
-export function SheetActions({ primary, destructive }: { primary: SheetAction; destructive?: SheetAction }): ReactNode {
+interface SheetActionsProps {
+  primary: SheetAction;
+  destructive?: SheetAction;
+  /** A button between the two. The destructive button then shows only its icon, so that one line holds all three. */
+  children?: ReactNode;
+}
+
+export function SheetActions({ primary, destructive, children }: SheetActionsProps): ReactNode {
   return (
     <WrapRow>
-      {destructive && <Button {...destructive} variant="destructive" icon="trash-outline" style={styles.destructive} />}
+      {destructive && children && <IconButton {...destructive} isFilled icon="trash-outline" color="error" />}
+      {destructive && !children && (
+        <Button {...destructive} variant="destructive" icon="trash-outline" style={styles.destructive} />
+      )}
+      {children}
       <Button {...primary} style={styles.primary} />
     </WrapRow>
   );

@@ -155,11 +155,21 @@ describe("one-tap logging", () => {
 });
 
 describe("date changes", () => {
+  async function advanceToMidnight(services) {
+    services.clock.setTime("2027-01-08T00:00");
+    await advanceTimers(60_000);
+  }
+
+  async function resumeNextMorning(services) {
+    await act(async () => services.appLifecycle.setState("background"));
+    services.clock.setTime("2027-01-08T07:00");
+    await act(async () => services.appLifecycle.setState("active"));
+  }
+
   test("the day rolls over at midnight", async () => {
     const { services } = await startFoodApp("/food", { time: "2027-01-07T23:59" });
 
-    services.clock.setTime("2027-01-08T00:00");
-    await advanceTimers(60_000);
+    await advanceToMidnight(services);
 
     expect(screen.getByRole("button", { name: /^Friday 8 January/ })).toBeSelected();
   });
@@ -170,11 +180,40 @@ describe("date changes", () => {
       foodEntries: [createPieEntry(YESTERDAY)],
     });
     await pressControl(YESTERDAY_LABEL);
-    await act(async () => services.appLifecycle.setState("background"));
-    services.clock.setTime("2027-01-08T07:00");
-    await act(async () => services.appLifecycle.setState("active"));
+    await resumeNextMorning(services);
 
     await pressControl(/^Log Pie again/);
+
+    expect(readStoredEntries(services, "2027-01-08")).toMatchObject([{ name: "Pie", slot: "breakfast" }]);
+  });
+
+  test("a meal begun before midnight keeps its date while the search sheet is open", async () => {
+    const foodEntries = [createPieEntry(YESTERDAY)];
+    const { services } = await startFoodApp("/food", { time: "2027-01-07T23:59", foodEntries });
+    await pressControl("Add to dinner");
+    await advanceToMidnight(services);
+
+    await pressControl(/^Add Pie/);
+
+    expect(readStoredEntries(services, "2027-01-07")).toMatchObject([{ name: "Pie", slot: "dinner" }]);
+  });
+
+  test("a form that is open at midnight names the day that it logs to", async () => {
+    const { services } = await startFoodApp("/food", { time: "2027-01-07T23:59" });
+    await pressControl("Quick add");
+
+    await advanceToMidnight(services);
+
+    expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+  });
+
+  test("a search sheet left open overnight logs to the new day's breakfast", async () => {
+    const foodEntries = [createPieEntry(YESTERDAY)];
+    const { services } = await startFoodApp("/food", { time: "2027-01-07T20:00", foodEntries });
+    await pressControl("Add to dinner");
+    await resumeNextMorning(services);
+
+    await pressControl(/^Add Pie/);
 
     expect(readStoredEntries(services, "2027-01-08")).toMatchObject([{ name: "Pie", slot: "breakfast" }]);
   });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createPackagedProduct } from "../../../../test/fakes/createFakeOpenFoodFacts";
 import {
+  expireSubscription,
   getCalorieBar,
   readStoredEntries,
   startFoodApp,
@@ -11,6 +12,12 @@ import {
 } from "../../../../test/foodActions";
 import { createTestEntry } from "../../../../test/foodFixtures";
 import { pressControl, typeText } from "../../../../test/renderApp";
+
+function mockFullStorage(services) {
+  return jest.spyOn(services.storageProvider.openStorage("account-user-1"), "set").mockImplementation(() => {
+    throw new Error("Storage is full");
+  });
+}
 
 describe("search", () => {
   async function searchFood(query, accountOptions) {
@@ -46,6 +53,26 @@ describe("search", () => {
     await pressControl("Undo");
 
     expect(readStoredEntries(services)).toMatchObject([{ name: "Banana" }]);
+  });
+
+  test("a failed undo can be retried", async () => {
+    const services = await searchFood("banana", { foodEntries: [createTestEntry()] });
+    await pressControl(/^Add Banana, 1 medium/);
+    const writeSpy = mockFullStorage(services);
+    await pressControl("Undo");
+    writeSpy.mockRestore();
+
+    await pressControl("Undo");
+
+    expect(readStoredEntries(services)).toMatchObject([{ name: "White rice" }]);
+  });
+
+  test("manual entry starts with the query's amount", async () => {
+    await searchFood("80g halloumi");
+
+    await pressControl("Enter it yourself");
+
+    expect(screen.getByLabelText("Amount eaten")).toHaveDisplayValue("80");
   });
 
   test("a row opens the serving picker, which takes ounces with a decimal comma", async () => {
@@ -114,6 +141,18 @@ describe("search", () => {
     ]);
   });
 
+  test("a trial that ends while the sheet is open leads to the paywall and logs nothing", async () => {
+    const { services, app } = await startFoodApp("/food");
+    await pressControl("Search foods");
+    await typeFoodQuery("banana");
+    await expireSubscription(services);
+
+    await pressControl(/^Add Banana, 1 medium/);
+
+    expect(app.getPathname()).toBe("/paywall");
+    expect(readStoredEntries(services)).toEqual([]);
+  });
+
   test("an amount over the limit cannot be added", async () => {
     await searchFood("9kg banana");
 
@@ -135,9 +174,7 @@ describe("quick add", () => {
   test("a failed save is shown and keeps the typed number", async () => {
     const { services } = await startFoodApp("/food");
     await pressControl("Quick add");
-    jest.spyOn(services.storageProvider.openStorage("account-user-1"), "set").mockImplementation(() => {
-      throw new Error("Storage is full");
-    });
+    mockFullStorage(services);
 
     await submitQuickAdd("500");
 

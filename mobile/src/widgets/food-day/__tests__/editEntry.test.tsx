@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createCaloriesOnlyItem, getShownNutrients } from "@/entities/food";
+
 import { getCalorieBar, readStoredEntries, startFoodApp, typeFoodQuery } from "../../../../test/foodActions";
 import { createTestEntry, createTestFood } from "../../../../test/foodFixtures";
 import { advanceTimers, openTab, pressControl, typeText } from "../../../../test/renderApp";
@@ -12,6 +14,12 @@ async function openEditor(entry = createTestEntry()) {
   const { services } = await startFoodApp("/food", { foodEntries });
   await pressControl(new RegExp(`^${entry.name}, `));
   return { services, foodEntries };
+}
+
+async function moveToYesterday() {
+  await pressControl("Day: Today");
+  fireEvent(screen.getByTestId("date-time-picker"), "select", new Date(2027, 0, 6));
+  await pressControl("Save");
 }
 
 describe("swap", () => {
@@ -126,12 +134,6 @@ describe("amount and numbers", () => {
 });
 
 describe("move", () => {
-  async function moveToYesterday() {
-    await pressControl("Day: Today");
-    fireEvent(screen.getByTestId("date-time-picker"), "select", new Date(2027, 0, 6));
-    await pressControl("Save");
-  }
-
   test("an entry moves to another slot", async () => {
     await openEditor();
 
@@ -181,5 +183,55 @@ describe("delete", () => {
 
     await pressControl("Undo");
     expect(readStoredEntries(services)).toEqual([entry]);
+  });
+});
+
+describe("whole meal", () => {
+  async function openMealEditor() {
+    const foodEntries = [
+      createTestEntry(SOUP),
+      createTestEntry(createCaloriesOnlyItem("Quick add", 300)),
+      createTestEntry({ ...SOUP, slot: "dinner" }),
+    ];
+    const { services } = await startFoodApp("/food", { foodEntries });
+    await pressControl("Edit lunch");
+    return { services, foodEntries };
+  }
+
+  test("eating half halves each of its entries, with or without grams", async () => {
+    const { services } = await openMealEditor();
+
+    await pressControl("½", "radio");
+    await pressControl("Save");
+
+    expect(readStoredEntries(services).map(entry => getShownNutrients(entry).kcal)).toEqual([50, 150, 100]);
+  });
+
+  test("it moves into a slot that already has entries", async () => {
+    await openMealEditor();
+
+    await pressControl("Dinner", "radio");
+    await pressControl("Save");
+
+    expect(screen.getByRole("heading", { name: "Dinner · 500 kcal" })).toBeOnTheScreen();
+  });
+
+  test("deleting it leaves the other meals", async () => {
+    const { services } = await openMealEditor();
+
+    await pressControl("Delete");
+
+    expect(readStoredEntries(services)).toMatchObject([{ slot: "dinner" }]);
+  });
+
+  test("one undo restores every entry", async () => {
+    const { services, foodEntries } = await openMealEditor();
+    await pressControl("¼", "radio");
+    await moveToYesterday();
+
+    await pressControl("Undo");
+
+    expect(readStoredEntries(services)).toEqual(foodEntries);
+    expect(readStoredEntries(services, "2027-01-06")).toEqual([]);
   });
 });

@@ -1,11 +1,19 @@
 import { type ReactNode, useState } from "react";
 
-import { type FoodEntry, MEAL_SLOTS, type MealSlot, useFoodEntries, useSelectedFoodDate } from "@/entities/food";
+import {
+  type FoodEntry,
+  MEAL_SLOTS,
+  type MealSlot,
+  type MealTarget,
+  useFoodEntries,
+  useSelectedFoodDate,
+} from "@/entities/food";
 import {
   DaySummaryCard,
   EntryEditorSheet,
   FoodActionBar,
   LogFoodSheet,
+  MealEditorSheet,
   ReadOnlyNotice,
   RelogChips,
   useDayProgress,
@@ -23,6 +31,7 @@ export function FoodDayScreen(): ReactNode {
   const progress = useDayProgress(date);
   const { isReadOnly, runWhenEditable } = useFoodAccess();
   const [searchSlot, setSearchSlot] = useState<MealSlot | null>(null);
+  const [editedMeal, setEditedMeal] = useState<MealTarget | null>(null);
   const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
 
   return (
@@ -47,12 +56,14 @@ export function FoodDayScreen(): ReactNode {
             entries={entries.filter(entry => entry.slot === slot)}
             isReadOnly={isReadOnly}
             onAdd={() => setSearchSlot(slot)}
-            onEdit={entry => runWhenEditable(() => setEditedEntry(entry))}
+            onEditEntry={entry => runWhenEditable(() => setEditedEntry(entry))}
+            onEditMeal={() => setEditedMeal({ date, slot })}
           />
         ))}
         {!isReadOnly && <RelogChips date={date} />}
       </Screen>
       {searchSlot && <LogFoodSheet date={date} slot={searchSlot} onClose={() => setSearchSlot(null)} />}
+      {editedMeal && <MealEditorSheet meal={editedMeal} onClose={() => setEditedMeal(null)} />}
       {editedEntry && (
         <EntryEditorSheet key={editedEntry.id} entry={editedEntry} onClose={() => setEditedEntry(null)} />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { type FoodEntry, type MealSlot, type MealTarget, sumShownNutrients } from "@/entities/food";
 import { AddButton, formatKcal, joinDetails, useFoodLog } from "@/features/log-food";
 import { t } from "@/shared/i18n";
-import { type IconName, RowGroup, SectionLabel, spacing } from "@/shared/ui";
+import { IconButton, type IconName, RowGroup, SectionLabel, spacing } from "@/shared/ui";
 
 import { EmptyMealRow } from "./EmptyMealRow";
 import { EntryRow } from "./EntryRow";
@@ -20,17 +20,35 @@ interface MealSectionProps extends MealTarget {
   entries: readonly FoodEntry[];
   isReadOnly: boolean;
   onAdd: () => void;
-  onEdit: (entry: FoodEntry) => void;
+  onEditEntry: (entry: FoodEntry) => void;
+  onEditMeal: () => void;
 }
 
-export function MealSection({ date, slot, entries, isReadOnly, onAdd, onEdit }: MealSectionProps): ReactNode {
-  const { deleteEntryWithUndo } = useFoodLog();
+export function MealSection({
+  date,
+  slot,
+  entries,
+  isReadOnly,
+  onAdd,
+  onEditEntry,
+  onEditMeal,
+}: MealSectionProps): ReactNode {
+  const { deleteEntriesWithUndo } = useFoodLog();
   const isEmpty = entries.length === 0;
   if (isEmpty && isReadOnly) return null;
 
-  const addButton = (
-    <View style={styles.addButton}>
-      <AddButton label={t("food.day.addToSlot", { slot: t(`food.slotsInSentence.${slot}`) })} onPress={onAdd} />
+  const slotName = t(`food.slotsInSentence.${slot}`);
+  const buttons = (
+    <View style={styles.buttons}>
+      {entries.length > 1 && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="secondaryText"
+          label={t("food.day.editMeal", { slot: slotName })}
+          onPress={onEditMeal}
+        />
+      )}
+      <AddButton label={t("food.day.addToSlot", { slot: slotName })} onPress={onAdd} />
     </View>
   );
   return (
@@ -38,7 +56,7 @@ export function MealSection({ date, slot, entries, isReadOnly, onAdd, onEdit }: 
       <SectionLabel
         icon={SLOT_ICONS[slot]}
         label={joinDetails([t(`food.slots.${slot}`), !isEmpty && formatKcal(sumShownNutrients(entries).kcal)])}
-        trailing={!isReadOnly && addButton}
+        trailing={!isReadOnly && buttons}
       />
       <RowGroup>
         {isEmpty && <EmptyMealRow date={date} slot={slot} onAdd={onAdd} />}
@@ -46,8 +64,8 @@ export function MealSection({ date, slot, entries, isReadOnly, onAdd, onEdit }: 
           <EntryRow
             key={entry.id}
             entry={entry}
-            onPress={() => onEdit(entry)}
-            onDelete={isReadOnly ? undefined : () => deleteEntryWithUndo(entry)}
+            onPress={() => onEditEntry(entry)}
+            onDelete={isReadOnly ? undefined : () => deleteEntriesWithUndo([entry])}
           />
         ))}
       </RowGroup>
@@ -55,4 +73,7 @@ export function MealSection({ date, slot, entries, isReadOnly, onAdd, onEdit }: 
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.md }, addButton: { marginVertical: -spacing.md } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  buttons: { flexDirection: "row", marginVertical: -spacing.md },
+});

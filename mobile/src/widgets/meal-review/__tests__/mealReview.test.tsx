@@ -83,7 +83,7 @@ describe("corrections", () => {
     await pressControl("Swap White rice");
     await pressControl("Find by barcode");
     await scanBarcode(KNOWN_BARCODE);
-    await advanceTimers(300);
+    await pressControl(/^Swap to Hazelnut spread/);
 
     expect(getItemCard("Hazelnut spread")).toHaveAccessibleName(/150 g, 809 kcal$/);
   });
@@ -212,6 +212,16 @@ describe("saving", () => {
 
     expect(readStoredEntries(services, "2027-01-06").map(entry => entry.slot)).toEqual(Array(3).fill("breakfast"));
     expect(readStoredEntries(services)).toEqual([]);
+  });
+
+  test("a meal in Review at midnight is saved to the day of its scan", async () => {
+    const { services } = await openReview();
+    services.clock.setTime("2027-01-08T00:01");
+    await advanceTimers(60_000);
+
+    await pressControl("Save to lunch · Yesterday");
+
+    expect(readStoredEntries(services, "2027-01-07")).toContainEqual(expect.objectContaining({ name: "White rice" }));
   });
 
   test("invalid route parameters mean the current meal", async () => {

@@ -1,15 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { type FoodItem, getShownNutrients, MACRO_KEYS } from "@/entities/food";
-import {
-  describeItem,
-  formatItemAmount,
-  joinDetails,
-  listItemWarnings,
-  MacroLine,
-  WarningBadge,
-} from "@/features/log-food";
+import { type FoodItem, getShownNutrients } from "@/entities/food";
+import { describeItem, describeMacros, FoodLabel, formatItemAmount, joinDetails, MacroLine } from "@/features/log-food";
 import { t } from "@/shared/i18n";
 import { formatNumber } from "@/shared/lib/numbers";
 import {
@@ -36,27 +29,17 @@ export function ReviewItemCard({ item, onEdit, onSwap, onRemove }: ReviewItemCar
   const styles = useStyleSheet();
   const nutrients = getShownNutrients(item);
   const footnote = joinDetails([item.userEdited && t("food.edited"), item.assumptions || item.detail]);
-  const macroTexts = MACRO_KEYS.map(
-    key => `${t(`food.nutrients.${key}`)} ${t("food.gramAmount", { amount: nutrients[key] })}`,
-  );
   return (
     <View style={styles.card}>
       <SwipeToDelete onDelete={onRemove}>
         <Touchable
           aria-label={describeItem(item)}
-          accessibilityHint={joinDetails([...macroTexts, footnote, t("food.day.editHint")], ", ")}
+          accessibilityHint={joinDetails([describeMacros(nutrients), footnote, t("food.day.editHint")], ", ")}
           onPress={onEdit}
           style={styles.content}
         >
           <View style={styles.titleRow}>
-            <WrapRow style={styles.nameRow}>
-              <Text weight="semibold" style={styles.shrinkingText}>
-                {item.name}
-              </Text>
-              {listItemWarnings(item).map(warning => (
-                <WarningBadge key={warning} label={warning} />
-              ))}
-            </WrapRow>
+            <FoodLabel item={item} weight="semibold" />
             <Figure variant="body" value={formatNumber(nutrients.kcal)} unit={t("food.units.kcal")} />
           </View>
           <WrapRow style={styles.amountRow}>
@@ -93,7 +76,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   card: { overflow: "hidden", borderRadius: radii.card },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  nameRow: { flex: 1, alignItems: "center", rowGap: spacing.xs },
   amountRow: { alignItems: "center", columnGap: spacing.md, paddingRight: spacing.xxl },
   amount: {
     flexShrink: 1,

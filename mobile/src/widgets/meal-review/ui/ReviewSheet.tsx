@@ -38,7 +38,10 @@ export function ReviewSheet({ request, draft, slot, availableKcal, onClose }: Re
           draft.addItem(item, request.phrase);
           return true;
         }}
-        onUndoAdd={draft.undoLastAddition}
+        onUndoAdd={() => {
+          draft.undoLastAddition();
+          return true;
+        }}
         onClose={onClose}
       />
     );

@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 
-import { useMealTarget } from "@/entities/food";
+import { type RequestedMealTarget, useMealTarget } from "@/entities/food";
 import { MealScanSteps, useMealScan } from "@/features/estimate-meal";
 import { useUnsavedChangesGuard } from "@/shared/ui";
 
 import { ReviewStep } from "./ReviewStep";
 
-interface ScanMealScreenProps {
-  /** Unchecked route parameters. */
-  requestedTarget: { date?: unknown; slot?: unknown };
-}
-
 /** Every step is in one route, so that the photo and the text never pass through route parameters or storage. */
-export function ScanMealScreen({ requestedTarget }: ScanMealScreenProps): ReactNode {
+export function ScanMealScreen({ requestedTarget }: { requestedTarget: RequestedMealTarget }): ReactNode {
   const scan = useMealScan();
   const [target, setSlot] = useMealTarget(requestedTarget);
   const estimate = scan.analysis.status === "finished" ? scan.analysis.estimate : null;

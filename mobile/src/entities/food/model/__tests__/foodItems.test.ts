@@ -1,8 +1,10 @@
 import fc from "fast-check";
 
 import { createTestEntry, createTestFood, createTestItem, WHITE_RICE } from "../../../../../test/foodFixtures";
-import { applyFoodCorrection, copyLoggedItem, OUNCE, overwriteNutrient, swapFood } from "../foodItems";
+import { applyFoodCorrection, copyLoggedItem, overwriteNutrient, scaleItem, swapFood } from "../foodItems";
+import { isValidItemGrams } from "../foodLimits";
 import { calculateNutrient, getShownNutrients } from "../nutrition";
+import { OUNCE } from "../portions";
 
 const BROWN_RICE = createTestFood("Brown rice", { kcal: 123 });
 const gramsArbitrary = fc.integer({ min: 1, max: 50_000 }).map(tenths => tenths / 10);
@@ -80,4 +82,13 @@ describe("applyFoodCorrection", () => {
   test("keeps an amount in grams", () => {
     expect(applyFoodCorrection(createTestItem(), correctedFood).grams).toBe(150);
   });
+});
+
+test("a fraction of any valid amount is a valid amount", () => {
+  fc.assert(
+    fc.property(gramsArbitrary, fc.constantFrom(0.25, 0.5, 0.75, 1), (grams, fraction) => {
+      expect(isValidItemGrams(scaleItem(createTestItem({ grams }), fraction).grams)).toBe(true);
+    }),
+    { seed: 1, examples: [[0.1, 0.25]] },
+  );
 });

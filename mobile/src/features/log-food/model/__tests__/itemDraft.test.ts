@@ -1,6 +1,14 @@
 import fc from "fast-check";
 
-import { createCaloriesOnlyItem, isValidItemGrams, MAX_PER_100G, NUTRIENT_KEYS, OUNCE } from "@/entities/food";
+import {
+  createCaloriesOnlyItem,
+  getShownNutrients,
+  isValidItemGrams,
+  MAX_PER_100G,
+  MILLILITRE,
+  NUTRIENT_KEYS,
+  OUNCE,
+} from "@/entities/food";
 
 import { createTestItem, WHITE_RICE } from "../../../../../test/foodFixtures";
 import {
@@ -47,10 +55,29 @@ test("selecting the current unit keeps the typed quantity", () => {
   expect(selectUnit(draft, CUP).item.grams).toBe(237);
 });
 
-test("offers the item's own serving beside ounces and the food's portions", () => {
+test("offers the item's own serving beside grams, ounces and the food's portions", () => {
   const { units } = createItemDraft(createTestItem({ serving: { label: "bowl", grams: 227 } }));
 
-  expect(units.map(({ label }) => label)).toEqual(["oz", "cup", "bowl"]);
+  expect(units).toEqual([null, OUNCE, CUP, { label: "bowl", grams: 227 }]);
+});
+
+test("a packaged liquid is edited in millilitres, without units of mass", () => {
+  const draft = createItemDraft(createTestItem({ portions: [MILLILITRE] }));
+
+  expect(draft).toMatchObject({ units: [MILLILITRE], item: { serving: MILLILITRE } });
+});
+
+describe("calories that are too high for the amount", () => {
+  const refusedDraft = ["200", "2000"].reduce((draft, text) => setNutrientText(draft, "kcal", text), riceDraft);
+  const correctedDraft = ["2", "25", "250", "2500"].reduce((draft, text) => setQuantityText(draft, text), refusedDraft);
+
+  test("apply as typed once the amount is corrected", () => {
+    expect(getShownNutrients(correctedDraft.item).kcal).toBe(2000);
+  });
+
+  test("scale when the corrected amount is halved", () => {
+    expect(getNutrientText(multiplyAmount(correctedDraft, 0.5), "kcal")).toBe("1000");
+  });
 });
 
 test.each([

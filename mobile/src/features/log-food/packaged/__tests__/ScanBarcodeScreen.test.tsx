@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { cameraMock } from "../../../../../test/cameraMock";
 import { createPackagedProduct } from "../../../../../test/fakes/createFakeOpenFoodFacts";
+import { expireSubscription } from "../../../../../test/foodActions";
 import { advanceTimers, pressControl, typeText } from "../../../../../test/renderApp";
 import { KNOWN_BARCODE, renderWithProduct, scanBarcode, UNKNOWN_BARCODE } from "../../../../../test/scanBarcode";
 import { calculateScanBox } from "../model/scanBox";
@@ -59,6 +60,21 @@ describe("logging", () => {
     await scanBarcode("04252614", { type: "upc_e" });
     expect(services.openFoodFacts.requests).toEqual(["0042100005264", "04252614"]);
     expect(screen.getByRole("heading", { name: "Hazelnut spread" })).toBeOnTheScreen();
+  });
+
+  test("a drink is shown in millilitres only", async () => {
+    await renderWithProduct(SCANNER_URL, { product: { isLiquid: true, servingSize: 250 } });
+    await scanBarcode(KNOWN_BARCODE);
+    expect(screen.getByRole("radio", { name: "serving · 250 ml" })).toBeOnTheScreen();
+    expect(screen.queryByText(/250 g/)).toBeNull();
+  });
+
+  test("a subscription that ends during manual entry keeps the typed values", async () => {
+    const { services } = await renderWithProduct(SCANNER_URL);
+    await scanBarcode(UNKNOWN_BARCODE);
+    await typeText("Name", "Flapjack");
+    await expireSubscription(services);
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Flapjack");
   });
 
   test("a deep link leads a free user to the paywall without starting the camera", async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { createPackagedProduct } from "../../../../../test/fakes/createFakeOpenFoodFacts";
 import { submitManualFood, typeFoodQuery } from "../../../../../test/foodActions";
 import { createTestEntry } from "../../../../../test/foodFixtures";
 import { advanceTimers, pressControl, typeText } from "../../../../../test/renderApp";
@@ -72,6 +73,19 @@ describe("search", () => {
     expect(screen.getByText(/^Open Food Facts is busy/)).toBeOnTheScreen();
   });
 
+  test("a result without serving fields has the packet's serving on a later offline scan", async () => {
+    const { services } = await openAddSheet();
+    services.openFoodFacts.searchProducts = async () => [createPackagedProduct({ servingSize: undefined })];
+    await submitQuery("oakfield");
+    await pressControl(/^Add Hazelnut spread, Oakfield/);
+    act(() => services.network.setOnline(false));
+
+    await pressControl("Find by barcode");
+    await scanBarcode(KNOWN_BARCODE);
+
+    expect(screen.getByRole("radio", { name: "serving · 15 g" })).toBeOnTheScreen();
+  });
+
   test("a result with a missing nutrient asks for it", async () => {
     const { listEntries } = await openAddSheet({ product: { per100g: { kcal: 539, carbsG: 57, fatG: 31 } } });
     await submitQuery("oakfield");
@@ -87,7 +101,7 @@ describe("barcode button", () => {
     const { app, listEntries } = await openSwapSheet();
     await pressControl("Find by barcode");
     await scanBarcode(KNOWN_BARCODE);
-    await advanceTimers(300);
+    await pressControl("Swap to Hazelnut spread, Oakfield, 150 g, 809 kcal, +614");
     expect(listEntries()).toMatchObject([{ name: "Hazelnut spread", grams: 150, origin: "barcode" }]);
     expect(app.getPathname()).toBe("/food");
   });
@@ -97,7 +111,7 @@ describe("barcode button", () => {
     await pressControl("Find by barcode");
     await scanBarcode(UNKNOWN_BARCODE);
     await submitManualFood();
-    await advanceTimers(300);
+    await pressControl(/^Swap to Flapjack/);
     expect(listEntries()).toMatchObject([{ barcode: UNKNOWN_BARCODE, grams: 150 }]);
   });
 

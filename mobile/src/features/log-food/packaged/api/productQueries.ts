@@ -35,21 +35,28 @@ export function useProductSearch(query: string): UseQueryResult<PackagedProduct[
   });
 }
 
-/** Looks in the user's own foods, then in Open Food Facts. The result is null for an unknown barcode. */
-export function useBarcodeLookup(): UseMutationResult<LookupResult | null, Error, BarcodeCandidates> {
+/** Returns a function that reads one product, from the cache where possible. */
+export function useFetchProduct(): (barcode: string) => Promise<PackagedProduct | null> {
   const { openFoodFacts } = useServices();
   const queryClient = useQueryClient();
+  return barcode =>
+    queryClient.fetchQuery({
+      queryKey: ["openFoodFacts", "product", barcode],
+      queryFn: () => openFoodFacts.getProduct(barcode),
+      ...CACHE_OPTIONS,
+    });
+}
+
+/** Looks in the user's own foods, then in Open Food Facts. The result is null for an unknown barcode. */
+export function useBarcodeLookup(): UseMutationResult<LookupResult | null, Error, BarcodeCandidates> {
+  const fetchProduct = useFetchProduct();
   const ownFoodStore = useAccountStores().getStore(createOwnFoodStore);
 
   async function findProduct(candidates: BarcodeCandidates): Promise<LookupResult | null> {
     const food = findStoredFood(ownFoodStore.getState(), candidates);
     if (food) return { food, isStored: true };
     for (const barcode of candidates) {
-      const product = await queryClient.fetchQuery({
-        queryKey: ["openFoodFacts", "product", barcode],
-        queryFn: () => openFoodFacts.getProduct(barcode),
-        ...CACHE_OPTIONS,
-      });
+      const product = await fetchProduct(barcode);
       if (product) return { ...convertProduct(product), isStored: false };
     }
     return null;

@@ -1,15 +1,20 @@
 import {
+  createBarcodeFoodKey,
   createFoodItem,
+  findMillilitre,
+  findServing,
   type Food,
   type FoodItem,
   isValidItemGrams,
   mapNutrients,
   MAX_FOOD_NAME_LENGTH,
   MAX_PER_100G,
+  MILLILITRE,
   NUTRIENT_KEYS,
   type Nutrients,
   type Portion,
   selectOwnFood,
+  SERVING_LABEL,
 } from "@/entities/food";
 import type { PackagedProduct } from "@/shared/services/openFoodFacts";
 import type { CollectionState } from "@/shared/storage";
@@ -23,19 +28,13 @@ export type ProductPrefill = FoodPrefill & { barcode: string };
 export type ProductMatch = { food: Food; prefill?: undefined } | { food?: undefined; prefill: ProductPrefill };
 
 const DEFAULT_GRAMS = 100;
-/** The nutrients of a liquid are per 100 ml, so 1 ml counts as 1 g whatever the density. */
-const MILLILITRE: Portion = { label: "ml", grams: 1 };
-
-function createBarcodeFoodKey(barcode: string): string {
-  return `barcode:${barcode}`;
-}
 
 function hasAllNutrients(per100g: Partial<Nutrients>): per100g is Nutrients {
   return NUTRIENT_KEYS.every(key => per100g[key] !== undefined);
 }
 
-function listPortions({ servingSize = 0, packSize = 0, isLiquid }: PackagedProduct): Portion[] {
-  const portions = [{ label: "serving", grams: servingSize }];
+export function listPortions({ servingSize = 0, packSize = 0, isLiquid }: PackagedProduct): Portion[] {
+  const portions = [{ label: SERVING_LABEL, grams: servingSize }];
   if (packSize !== servingSize) portions.push({ label: "pack", grams: packSize });
   if (isLiquid) portions.unshift(MILLILITRE);
   return portions.filter(portion => isValidItemGrams(portion.grams));
@@ -84,7 +83,6 @@ export function splitSearchResults(
 
 /** Returns one serving, expressed in grams or millilitres so that a custom amount needs no change of unit. */
 export function createScannedItem(food: Food): FoodItem {
-  const grams = food.portions.find(({ label }) => label === "serving")?.grams ?? DEFAULT_GRAMS;
-  const serving = food.portions.find(({ label }) => label === MILLILITRE.label) ?? null;
-  return createFoodItem(food, { grams, serving }, "barcode");
+  const grams = findServing(food)?.grams ?? DEFAULT_GRAMS;
+  return createFoodItem(food, { grams, serving: findMillilitre(food) }, "barcode");
 }

@@ -37,7 +37,7 @@ export function useBarcodeScanner({ swappedItem, onAdd }: ScanRequest): BarcodeS
   const lookup = useBarcodeLookup();
   const [sheet, setSheet] = useState<ScannerSheet | null>(null);
   // A ref, because the camera reports a barcode for several frames before the next render.
-  const latchRef = useRef({ isPaused: false, lastText: "", resumedAtMs: 0 });
+  const scanStateRef = useRef({ isPaused: false, lastText: "", resumedAtMs: 0 });
 
   function addItem(item: FoodItem): boolean {
     const isStored = onAdd(item);
@@ -51,9 +51,8 @@ export function useBarcodeScanner({ swappedItem, onAdd }: ScanRequest): BarcodeS
 
   function showMatch({ food, prefill, isStored }: LookupResult): void {
     if (!food) return openManualEntry(prefill, t("barcode.manual.incomplete"));
-    if (!swappedItem?.grams)
-      return setSheet({ name: "serving", item: createScannedItem(food), hasAttribution: !isStored });
-    addItem({ ...swapFood(swappedItem, food), origin: "barcode" });
+    if (swappedItem?.grams) addItem({ ...swapFood(swappedItem, food), origin: "barcode" });
+    else setSheet({ name: "serving", item: createScannedItem(food), hasAttribution: !isStored });
   }
 
   function lookUpBarcode(candidates: BarcodeCandidates): void {
@@ -65,22 +64,22 @@ export function useBarcodeScanner({ swappedItem, onAdd }: ScanRequest): BarcodeS
   }
 
   function handleScan(text: string, scannedType: string): void {
-    const { isPaused, lastText, resumedAtMs } = latchRef.current;
+    const { isPaused, lastText, resumedAtMs } = scanStateRef.current;
     if (isPaused || (text === lastText && clock.getTimeMs() - resumedAtMs < RESCAN_DELAY_MS)) return;
     const { candidates } = parseBarcode(text, scannedType);
     if (!candidates) return;
-    latchRef.current = { isPaused: true, lastText: text, resumedAtMs };
+    scanStateRef.current = { isPaused: true, lastText: text, resumedAtMs };
     haptics.playSuccess();
     lookUpBarcode(candidates);
   }
 
   function openTypedEntry(): void {
-    latchRef.current.isPaused = true;
+    scanStateRef.current.isPaused = true;
     setSheet({ name: "typedEntry" });
   }
 
   function resumeScanning(): void {
-    latchRef.current = { ...latchRef.current, isPaused: false, resumedAtMs: clock.getTimeMs() };
+    scanStateRef.current = { ...scanStateRef.current, isPaused: false, resumedAtMs: clock.getTimeMs() };
     lookup.reset();
     setSheet(null);
   }

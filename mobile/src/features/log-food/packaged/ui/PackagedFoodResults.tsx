@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { createOwnFoodStore, type Food } from "@/entities/food";
+import { createOwnFoodStore, type Food, type FoodItem } from "@/entities/food";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { Button, Notice } from "@/shared/ui";
@@ -9,18 +9,21 @@ import { Button, Notice } from "@/shared/ui";
 import { ManualFoodSheet } from "../../ui/ManualFoodSheet";
 import { getFailureKind, useProductSearch } from "../api/productQueries";
 import { type ProductPrefill, splitSearchResults } from "../model/packagedFood";
-import type { ScanRequest } from "../model/scanRequestStore";
 import { Attribution } from "./Attribution";
 import { FAILURE_ICONS } from "./failureIcons";
 import { IncompleteProductRow } from "./IncompleteProductRow";
 
-interface PackagedFoodResultsProps extends ScanRequest {
+interface PackagedFoodResultsProps {
   query: string;
+  /** Prefills the form of an incomplete product. */
+  eatenGrams?: number;
   renderFood: (food: Food) => ReactNode;
+  /** Returns whether the item was stored. */
+  onAdd: (item: FoodItem) => boolean;
 }
 
 /** Sends `query` to Open Food Facts, whose rate limit rules out searching on each keystroke: mount it on submit. */
-export function PackagedFoodResults({ query, renderFood, swappedItem, onAdd }: PackagedFoodResultsProps): ReactNode {
+export function PackagedFoodResults({ query, eatenGrams, renderFood, onAdd }: PackagedFoodResultsProps): ReactNode {
   const { data: products = [], error, isFetching, refetch } = useProductSearch(query);
   const ownFoods = useAccountStore(createOwnFoodStore, state => state);
   const [selectedPrefill, setSelectedPrefill] = useState<ProductPrefill | null>(null);
@@ -48,7 +51,7 @@ export function PackagedFoodResults({ query, renderFood, swappedItem, onAdd }: P
       <Attribution />
       {selectedPrefill && (
         <ManualFoodSheet
-          prefill={{ ...selectedPrefill, eatenGrams: swappedItem?.grams ?? undefined }}
+          prefill={{ ...selectedPrefill, eatenGrams }}
           message={t("barcode.manual.incomplete")}
           onAdd={onAdd}
           onClose={() => setSelectedPrefill(null)}

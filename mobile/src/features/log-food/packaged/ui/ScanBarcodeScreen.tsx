@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useMealTarget } from "@/entities/food";
+import { type RequestedMealTarget, useMealTarget } from "@/entities/food";
 import { useIsSubscriber, useRunWhenUnlocked } from "@/entities/subscription";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
@@ -8,15 +8,14 @@ import { Button, EmptyState, Screen, ScreenHeader } from "@/shared/ui";
 import { CameraPermissionGate } from "@/shared/ui/camera";
 
 import { useFoodLog } from "../../model/useFoodLog";
-import { SlotChips } from "../../ui/SlotChips";
+import { MealTargetChips } from "../../ui/log/MealTargetChips";
 import { createScanRequestStore } from "../model/scanRequestStore";
 import { useBarcodeScanner } from "../model/useBarcodeScanner";
 import { BarcodeCamera } from "./BarcodeCamera";
 import { ScannerSheets } from "./ScannerSheets";
 
 interface ScanBarcodeScreenProps {
-  /** Unchecked route parameters. */
-  requestedTarget: { date?: unknown; slot?: unknown };
+  requestedTarget: RequestedMealTarget;
   /** Passes the item to the search sheet that opened the scanner, instead of logging it. */
   isOpenedFromSearch: boolean;
 }
@@ -55,12 +54,15 @@ function Scanner({ requestedTarget, isOpenedFromSearch }: ScanBarcodeScreenProps
         <BarcodeCamera scanner={scanner} />
       </CameraPermissionGate>
       <ScannerSheets scanner={scanner}>
-        {searchRequest === null && <SlotChips slot={target.slot} onChange={setSlot} />}
+        {searchRequest === null && <MealTargetChips target={target} onSlotChange={setSlot} />}
       </ScannerSheets>
     </>
   );
 }
 
 export function ScanBarcodeScreen(props: ScanBarcodeScreenProps): ReactNode {
-  return useIsSubscriber() ? <Scanner {...props} /> : <LockedScanner />;
+  const isSubscriber = useIsSubscriber();
+  // A subscription that ends during a scan must not unmount a form with typed values.
+  const [wasSubscriberOnMount] = useState(isSubscriber);
+  return isSubscriber || wasSubscriberOnMount ? <Scanner {...props} /> : <LockedScanner />;
 }

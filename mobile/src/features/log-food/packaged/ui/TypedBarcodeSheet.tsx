@@ -34,7 +34,7 @@ export function TypedBarcodeSheet({ isLookingUp, onSubmit, onClose }: TypedBarco
         icon="barcode-outline"
         autoFocus
         keyboardType="number-pad"
-        value={text}
+        // Uncontrolled, because the sheet's portal would deliver the value one commit late.
         error={error && text === submittedText ? t(`barcode.typed.${error}`) : null}
         onChangeText={setText}
         onSubmitEditing={submitText}

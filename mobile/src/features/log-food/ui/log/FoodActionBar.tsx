@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { useCurrentMealSlot, useMealTarget } from "@/entities/food";
+import { useCurrentMealSlot, useSheetMealTarget } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { createStyleSheetHook, Icon, IconButton, radii, spacing, Text, Touchable } from "@/shared/ui";
@@ -10,8 +10,8 @@ import { useFoodAccess } from "../../model/useFoodAccess";
 import { useFoodLog } from "../../model/useFoodLog";
 import { ManualFoodSheet } from "../ManualFoodSheet";
 import { QuickAddSheet } from "../QuickAddSheet";
-import { SlotChips } from "../SlotChips";
 import { LogFoodSheet } from "./LogFoodSheet";
+import { MealTargetChips } from "./MealTargetChips";
 
 const MIN_FULL_LABEL_WIDTH = 350;
 
@@ -24,11 +24,11 @@ interface LogFormSheetProps {
 }
 
 function LogFormSheet({ FormSheet, date, onClose }: LogFormSheetProps): ReactNode {
-  const [target, setSlot] = useMealTarget({ date });
+  const [target, setSlot] = useSheetMealTarget({ date });
   const { logItemsWithUndo } = useFoodLog();
   return (
     <FormSheet onAdd={item => logItemsWithUndo([item], target)} onClose={onClose}>
-      <SlotChips slot={target.slot} onChange={setSlot} />
+      <MealTargetChips target={target} onSlotChange={setSlot} />
     </FormSheet>
   );
 }

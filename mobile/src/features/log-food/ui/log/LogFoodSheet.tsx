@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from "react";
 
-import { type FoodEntry, type FoodItem, type MealSlot, useFoodEntries, useMealTarget } from "@/entities/food";
+import { type FoodEntry, type FoodItem, type MealSlot, useFoodEntries, useSheetMealTarget } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate, useServices } from "@/shared/services";
@@ -24,18 +24,29 @@ interface LogFoodSheetProps {
 export function LogFoodSheet({ date, slot, onClose }: LogFoodSheetProps): ReactNode {
   const services = useServices();
   const currentDate = useCurrentDate();
-  const [target, setSlot] = useMealTarget({ date, slot });
+  const [target, setSlot] = useSheetMealTarget({ date, slot });
   const entries = useFoodEntries(target.date);
   const { remainingKcal } = useDayProgress(target.date);
   const { saveChange } = useFoodLog();
-  const { openScanner } = useFoodAccess();
+  const { isReadOnly, runWhenEditable, openScanner } = useFoodAccess();
   const addedEntriesRef = useRef<FoodEntry[]>([]);
 
   function logItem(item: FoodItem): boolean {
+    // The sheet stays open between foods, so the subscription can end while it is shown.
+    if (isReadOnly) {
+      runWhenEditable();
+      return false;
+    }
     const newEntries = createEntries(services, [item], target);
     const isSaved = saveChange({ before: [], after: newEntries });
     if (isSaved) addedEntriesRef.current.push(...newEntries);
     return isSaved;
+  }
+
+  function deleteLastEntry(): boolean {
+    const isDeleted = saveChange({ before: addedEntriesRef.current.slice(-1), after: [] });
+    if (isDeleted) addedEntriesRef.current.pop();
+    return isDeleted;
   }
 
   return (
@@ -45,7 +56,7 @@ export function LogFoodSheet({ date, slot, onClose }: LogFoodSheetProps): ReactN
       mealItems={entries.filter(entry => entry.slot === target.slot)}
       totalSuffix={formatRemainingKcal(remainingKcal)}
       onAdd={logItem}
-      onUndoAdd={() => saveChange({ before: addedEntriesRef.current.splice(-1), after: [] })}
+      onUndoAdd={deleteLastEntry}
       onScanMeal={() => openScanner("mealScan", target)}
       onClose={onClose}
     >

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { type FoodItem, type MealSlot, sumShownNutrients } from "@/entities/food";
 import { t } from "@/shared/i18n";
@@ -22,8 +22,8 @@ interface AddFoodSheetProps {
   totalSuffix?: string;
   /** Returns whether the item was stored. */
   onAdd: (item: FoodItem) => boolean;
-  /** Removes the last item that `onAdd` stored and that is not yet removed. */
-  onUndoAdd: () => void;
+  /** Removes the last item that `onAdd` stored and that is not yet removed, and returns whether it did. */
+  onUndoAdd: () => boolean;
   /** When set, the sheet also leads to the meal scanner. */
   onScanMeal?: () => void;
   onClose: () => void;
@@ -60,8 +60,7 @@ export function AddFoodSheet({
   }
 
   function undoAdd(): void {
-    onUndoAdd();
-    setAddedNames(names => names.slice(0, -1));
+    if (onUndoAdd()) setAddedNames(names => names.slice(0, -1));
   }
 
   const shortcuts = (
@@ -77,14 +76,14 @@ export function AddFoodSheet({
   );
 
   const footer = lastAddedName !== undefined && (
-    <View style={styles.footer}>
+    <WrapRow style={styles.footer}>
       <Icon name="checkmark-circle" color="success" />
       <Text variant="detail" numberOfLines={2} style={styles.confirmation}>
         {t("food.search.added", { name: lastAddedName })}
       </Text>
       <Button variant="link" label={t("common.undo")} onPress={undoAdd} />
       <Button label={t("common.done")} onPress={onClose} style={styles.doneButton} />
-    </View>
+    </WrapRow>
   );
 
   return (
@@ -110,14 +109,13 @@ export function AddFoodSheet({
 
 const useStyleSheet = createStyleSheetHook(colors => ({
   footer: {
-    flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "flex-end",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.raised,
   },
-  confirmation: { flex: 1 },
+  confirmation: { flexGrow: 1, flexBasis: "35%" },
   doneButton: { minHeight: MIN_TOUCH_SIZE, marginLeft: spacing.sm },
 }));

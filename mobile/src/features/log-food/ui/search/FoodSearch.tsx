@@ -1,15 +1,15 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { parseFoodQuery } from "@steadyplate/food-catalog";
 import { type ReactNode, useRef, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { type FoodItem, MAX_FOOD_NAME_LENGTH, type MealSlot } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { Button, EmptyState, IconButton, Notice, SectionLabel, spacing, TextField } from "@/shared/ui";
 
-import type { SearchableFood } from "../../model/searchResults";
+import type { FoodCandidate, SearchableFood } from "../../model/searchResults";
 import { useFoodSearch } from "../../model/useFoodSearch";
-import { useOwnFoods } from "../../model/useOwnFoods";
+import { useStorePackagedFood } from "../../packaged/api/useStorePackagedFood";
 import { PackagedFoodResults } from "../../packaged/ui/PackagedFoodResults";
 import { ScanBarcodeButton } from "../../packaged/ui/ScanBarcodeButton";
 import { ManualFoodSheet } from "../ManualFoodSheet";
@@ -51,16 +51,22 @@ export function FoodSearch({
   shortcuts,
   footer,
 }: FoodSearchProps): ReactNode {
-  const { storePackagedFood } = useOwnFoods();
+  const storePackagedFood = useStorePackagedFood();
   const listRef = useRef<BottomSheetScrollViewMethods>(null);
   const [query, setQuery] = useState(initialQuery);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [servingItem, setServingItem] = useState<FoodItem | null>(null);
+  const [scannedItem, setScannedItem] = useState<FoodItem | null>(null);
   const [isManualOpen, setIsManualOpen] = useState(false);
-  const { foodName, results, hasResults, amountError, getCandidate } = useFoodSearch(query, slot, swappedItem);
+  const { foodName, eatenGrams, results, hasResults, amountError, getCandidate } = useFoodSearch(
+    query,
+    slot,
+    swappedItem,
+  );
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
+    setScannedItem(null);
     if (parseFoodQuery(nextQuery).foodName !== foodName) setIsSubmitted(false);
     if (nextQuery !== query) listRef.current?.scrollTo({ y: 0, animated: false });
   }
@@ -76,18 +82,28 @@ export function FoodSearch({
     return isStored;
   }
 
-  function renderFood(food: SearchableFood): ReactNode {
-    const candidate = getCandidate(food);
+  // A swap closes this sheet, and a sheet that closes while the scanner covers it can stay on screen.
+  function showScannedItem(item: FoodItem): boolean {
+    setScannedItem(item);
+    listRef.current?.scrollTo({ y: 0, animated: false });
+    return true;
+  }
+
+  function renderCandidate(candidate: FoodCandidate | null): ReactNode {
     if (candidate === null) return null;
     return (
       <CandidateRow
-        key={food.foodKey}
+        key={candidate.item.foodKey}
         {...candidate}
         swappedItem={swappedItem}
         onSelect={() => selectItem(candidate.item)}
         onChooseAmount={() => setServingItem(candidate.item)}
       />
     );
+  }
+
+  function renderFood(food: SearchableFood): ReactNode {
+    return food.foodKey !== scannedItem?.foodKey && renderCandidate(getCandidate(food));
   }
 
   return (
@@ -108,7 +124,7 @@ export function FoodSearch({
         onSubmitEditing={submitQuery}
         trailing={
           query === "" ? (
-            <ScanBarcodeButton swappedItem={swappedItem} onAdd={selectItem} />
+            <ScanBarcodeButton swappedItem={swappedItem} onAdd={swappedItem ? showScannedItem : selectItem} />
           ) : (
             <IconButton
               icon="close-circle"
@@ -123,6 +139,12 @@ export function FoodSearch({
       <BottomSheetScrollView ref={listRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {listHeader}
         {query === "" && shortcuts}
+        {scannedItem && (
+          <View>
+            <SectionLabel icon="barcode-outline" label={t("food.swap.scanned")} />
+            {renderCandidate({ item: scannedItem, useCount: 0 })}
+          </View>
+        )}
         {SECTIONS.map(({ name, icon, rowCount }) => (
           <ResultSection
             key={name}
@@ -149,7 +171,7 @@ export function FoodSearch({
               <PackagedFoodResults
                 query={foodName}
                 renderFood={renderFood}
-                swappedItem={swappedItem}
+                eatenGrams={eatenGrams}
                 onAdd={selectItem}
               />
             ) : (
@@ -168,7 +190,7 @@ export function FoodSearch({
       {servingItem && <ServingSheet item={servingItem} onAdd={selectItem} onClose={() => setServingItem(null)} />}
       {isManualOpen && (
         <ManualFoodSheet
-          prefill={{ name: foodName, eatenGrams: swappedItem?.grams ?? undefined }}
+          prefill={{ name: foodName, eatenGrams }}
           onAdd={selectItem}
           onClose={() => setIsManualOpen(false)}
         />

@@ -4,7 +4,7 @@ import { type FoodItem, getShownNutrients, type MealSlot } from "@/entities/food
 import { t } from "@/shared/i18n";
 import { Sheet } from "@/shared/ui";
 
-import { formatGrams, formatKcal } from "../../model/formatFood";
+import { formatFoodAmount, formatKcal } from "../../model/formatFood";
 import { useSheetSubmit } from "../../model/useSheetSubmit";
 import { FoodSearch } from "./FoodSearch";
 
@@ -22,7 +22,7 @@ export function SwapFoodSheet({ item, slot, onSwap, onClose }: SwapFoodSheetProp
   const subtitle =
     item.grams === null
       ? t("food.swap.withoutAmount", { kcal })
-      : t("food.swap.keepsAmount", { amount: formatGrams(item.grams), kcal });
+      : t("food.swap.keepsAmount", { amount: formatFoodAmount(item, item.grams), kcal });
   return (
     <Sheet isFullHeight title={t("food.swap.title", { name: item.name })} subtitle={subtitle} onClose={onClose}>
       <FoodSearch slot={slot} swappedItem={item} onSelect={submitReplacement} />
