@@ -124,11 +124,12 @@ describe("the cloud sync screen", () => {
     act(() => services.network.setOnline(false));
     await saveWeight("69.5");
     await pressControl("Settings");
+    expect(screen.getByText("1 change pending")).toBeOnTheScreen();
     await pressControl("Cloud sync, Off");
-    expect(screen.getByText("Includes 1 partner update")).toBeOnTheScreen();
+    expect(screen.getByText("Pending partner updates")).toBeOnTheScreen();
 
     await reconnect(services);
-    expect(screen.queryByText("Pending changes")).toBeNull();
+    expect(screen.queryByText("Pending partner updates")).toBeNull();
   });
 });
 

@@ -7,7 +7,8 @@ import { getSyncState } from "./syncStateStore";
 
 /** Deletes the records of a copy whose head is marked as deleted. The head goes last, so any phone can resume. */
 export async function purgeRecords({ cloud, reportProgress }: SyncRun, head: CloudHead): Promise<void> {
-  const totalCount = await cloud.countRecords(null);
+  // The head record is not one of the user's items.
+  const totalCount = (await cloud.countRecords(null)) - 1;
   for (let doneCount = BATCH_SIZE; ; doneCount += BATCH_SIZE) {
     const deletedIds = (await cloud.listRecords(null, BATCH_SIZE)).map(({ id }) => id);
     const isCommitted = await cloud.commitRecords({ expectedHeadPayload: head.payload, deletedIds });

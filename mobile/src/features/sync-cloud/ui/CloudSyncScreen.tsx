@@ -23,7 +23,6 @@ export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: 
   const { status, progress, isOn, isDeleting, hasCloudCopy, hasSkippedRecords, lastSyncLabel, pendingCount } =
     useSyncSummary();
   const controls = useSyncControls();
-  const totalPendingCount = pendingCount + partnerPendingCount;
 
   return (
     <Screen header={<ScreenHeader title={t("sync.title")} />}>
@@ -32,11 +31,17 @@ export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: 
       <RowGroup>
         <SwitchRow title={t("sync.toggle")} isOn={isOn} isDisabled={isDeleting} onChange={controls.toggleSync} />
         {(isOn || hasCloudCopy) && <ListRow title={t("sync.lastSync")} value={lastSyncLabel ?? t("sync.notYet")} />}
-        {(isOn || totalPendingCount > 0) && (
+        {isOn && (
           <ListRow
             title={t("sync.pending")}
-            detail={partnerPendingCount > 0 ? t("sync.partnerPending", { count: partnerPendingCount }) : undefined}
-            value={totalPendingCount > 0 ? formatNumber(totalPendingCount) : t("sync.noPending")}
+            value={pendingCount > 0 ? formatNumber(pendingCount) : t("sync.noPending")}
+          />
+        )}
+        {partnerPendingCount > 0 && (
+          <ListRow
+            title={t("sync.partnerPending")}
+            detail={t("sync.partnerPendingDetail")}
+            value={formatNumber(partnerPendingCount)}
           />
         )}
       </RowGroup>
