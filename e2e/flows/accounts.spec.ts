@@ -1,7 +1,10 @@
+import { startTrial, triggerRenderError } from "../support/accounts";
+import { openCloudSync, toggleSync } from "../support/cloudSync";
 import { readSignInCode } from "../support/devLog";
 import { expect, getButton, getText, openTab, test } from "../support/fixtures";
+import { createPair, signUpAndOpenPartners, submitJoinForm } from "../support/partners";
 import { refuseNextCall } from "../support/refuseNextCall";
-import { completeOnboarding, signUp } from "../support/signUp";
+import { completeOnboarding, signInWithEmail, signUp } from "../support/signUp";
 
 const FIRESTORE_URL = "http://127.0.0.1:8080/v1/projects/demo-steadyplate/databases/(default)/documents";
 const AUTH_URL = "http://127.0.0.1:9099/identitytoolkit.googleapis.com/v1/projects/demo-steadyplate";
@@ -42,6 +45,48 @@ test("a free user subscribes on the paywall and logs food", async ({ page }) => 
   await expect(getButton(page, "See plans")).toHaveCount(0);
 });
 
+test("a subscription follows the account to a second phone", async ({ page, secondPage }) => {
+  const email = await signUp(page);
+  await startTrial(page);
+  await signInWithEmail(secondPage, email);
+  await completeOnboarding(secondPage);
+  await getButton(secondPage, "Settings").click();
+  await expect(getButton(secondPage, "Yearly plan, Manage")).toBeVisible();
+});
+
+test("a second account on the phone cannot restore the first one's purchase", async ({ page }) => {
+  await signUp(page);
+  await startTrial(page);
+  await getButton(page, "Sign out").click();
+  await expect(getButton(page, "Continue with email")).toBeVisible();
+  await signUp(page);
+  await getButton(page, "Settings").click();
+  await getButton(page, "Restore purchases").click();
+  await expect(getText(page, /belongs to another Steadyplate account/)).toBeVisible();
+  await expect(getButton(page, "Free plan, See plans")).toBeVisible();
+});
+
+test("a deleted account leaves its pair, and its address starts with no cloud copy", async ({ page, secondPage }) => {
+  test.slow();
+  const [email] = await Promise.all([signUp(page), signUpAndOpenPartners(secondPage)]);
+  const code = await createPair(secondPage, "Maya");
+  await getButton(secondPage, "Back").click();
+  await openTab(page, "Partners");
+  await getButton(page, "Join with a code").click();
+  await submitJoinForm(page, code, "Sam");
+  await expect(secondPage.getByRole("listitem", { name: "Sam" })).toBeVisible();
+  await page.goto("/");
+  await openCloudSync(page);
+  await toggleSync(page);
+  await expect(getText(page, "Up to date")).toBeVisible();
+
+  for (const name of ["Back", "Delete account", "Delete my account"]) await getButton(page, name).click();
+  await expect(getText(page, "Your account was deleted")).toBeVisible();
+  await expect(secondPage.getByRole("listitem", { name: "Sam" })).toHaveCount(0);
+  await signInWithEmail(page, email);
+  await expect(getButton(page, "I understand")).toBeVisible();
+});
+
 test("deleting an account clears the server and the phone", async ({ page, request }) => {
   const email = await signUp(page);
   const userId = await findUserId(request, email);
@@ -78,17 +123,18 @@ test("an Apple user signs out and returns to Today", async ({ page }) => {
 
 test("a render error reaches the crash function without its message", async ({ page }) => {
   await signUp(page);
-  await page.evaluate(() => {
-    // The paywall creates a NumberFormat for its prices.
-    Intl.NumberFormat = function () {
-      throw new RangeError("anna@example.com");
-    };
-  });
   const responsePromise = page.waitForResponse(/reportCrash/);
-  await getButton(page, "Scan meal").click();
+  await triggerRenderError(page, "anna@example.com");
 
   const response = await responsePromise;
   expect(response.status()).toBe(200);
   expect(response.request().postData()).toMatch(/RangeError.*describeMonthlyPrice/);
   expect(response.request().postData()).not.toContain("anna");
+});
+
+test("Try again on the crash screen leaves a screen that cannot render", async ({ page }) => {
+  await signUp(page);
+  await triggerRenderError(page, "Invalid currency code");
+  await getButton(page, "Try again").click();
+  await expect(getButton(page, "Settings")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { expireTrialOffline, startTrial, triggerRenderError } from "../support/accounts";
 import { readSignInCode } from "../support/devLog";
 import { captureScreen, expect, getButton, getText, test } from "../support/fixtures";
 import { refuseNextCall } from "../support/refuseNextCall";
@@ -72,6 +73,28 @@ test("paywall purchase states", async ({ page }) => {
   await getButton(page, "Check again").click();
   await getButton(page, "Yearly plan, Manage").scrollIntoViewIfNeeded();
   await captureScreen(page, "accounts-settings");
+});
+
+test("a trial that ends", async ({ page }) => {
+  await page.clock.install();
+  await signUp(page);
+  await startTrial(page);
+  await expireTrialOffline(page);
+  await getButton(page, "Back").click();
+  await getButton(page, "Scan meal").click();
+  await captureWhenVisible(page, /no need to subscribe again/, "paywall-awaiting-renewal");
+
+  const subscription = { status: "expired", plan: "year", renewal: "paymentFailed", expiresAt: Date.now() };
+  await page.route(/Listen\/channel/, route => route.abort());
+  await page.route(/refreshSubscription/, route => route.fulfill({ json: { result: { subscription } } }));
+  await page.context().setOffline(false);
+  await captureWhenVisible(page, /is on hold/, "paywall-on-hold");
+});
+
+test("crash screen", async ({ page }) => {
+  await signUp(page);
+  await triggerRenderError(page, "Invalid currency code");
+  await captureWhenVisible(page, "Something went wrong", "accounts-crash");
 });
 
 test("account deletion", async ({ page }) => {

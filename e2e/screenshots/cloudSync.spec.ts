@@ -1,5 +1,6 @@
 import { openCloudSync, toggleSync } from "../support/cloudSync";
-import { captureScreen, expect, getButton, getText, test } from "../support/fixtures";
+import { captureScreen, expect, getButton, getText, openTab, test } from "../support/fixtures";
+import { createPair } from "../support/partners";
 import { signInWithEmail, signUp } from "../support/signUp";
 
 const COMMIT_URL = /documents:commit/;
@@ -26,6 +27,38 @@ async function captureState(page, text, name) {
   await captureScreen(page, `sync-${name}`);
 }
 
+/** Delays the requests to `url`, after the first `skippedCount`, until the returned function is called. */
+async function delayRequests(page, url, skippedCount = 0) {
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  let requestCount = 0;
+  await page.route(url, async route => {
+    if (++requestCount > skippedCount) await released;
+    await route.fallback();
+  });
+  return releaseRequests;
+}
+
+/** The count request follows the first batch of a download, so the second batch is the one that never arrives. */
+function blockSecondBatch(page) {
+  return page.route(COUNT_URL, async route => {
+    await page.route(LISTEN_URL, () => undefined);
+    await route.continue();
+  });
+}
+
+test("pending partner updates", async ({ page }) => {
+  await signUp(page);
+  await openTab(page, "Partners");
+  await createPair(page, "Sam");
+  await page.goto("/");
+  await getButton(page, "Weigh in").click();
+  await page.context().setOffline(true);
+  for (const name of ["6", "8", "Save"]) await getButton(page, name).click();
+  await openCloudSync(page);
+  await captureState(page, /partner update/, "partner-pending");
+});
+
 test("cloud sync and restore", async ({ page, secondPage }) => {
   test.slow();
   const email = await signUp(page);
@@ -34,17 +67,16 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
   await captureState(page, "Only on this phone", "off");
 
   await test.step("first upload", async () => {
-    let finishCapture;
-    const captureFinished = new Promise(resolve => (finishCapture = resolve));
-    let commitCount = 0;
-    await page.route(COMMIT_URL, async route => {
-      if (++commitCount <= 3) return route.continue();
-      await captureFinished;
-      await route.fulfill({ status: 403, json: { error: { status: "PERMISSION_DENIED", message: "Denied" } } });
-    });
+    const releaseCommits = await delayRequests(page, COMMIT_URL, 3);
+    const releaseFirstCommit = await delayRequests(page, COMMIT_URL);
     await toggleSync(page);
+    await captureState(page, "Syncing…", "running");
+    releaseFirstCommit();
     await captureState(page, /^400 of/, "uploading");
-    finishCapture();
+    await page.route(COMMIT_URL, route =>
+      route.fulfill({ status: 403, json: { error: { status: "PERMISSION_DENIED", message: "Denied" } } }),
+    );
+    releaseCommits();
     await captureState(page, "Sync didn’t finish", "failed");
     await page.unrouteAll({ behavior: "ignoreErrors" });
 
@@ -58,6 +90,13 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await captureState(page, "Up to date", "on");
     await getButton(page, "Download everything again").scrollIntoViewIfNeeded();
     await captureScreen(page, "sync-on-end");
+
+    await blockSecondBatch(page);
+    await getButton(page, "Download everything again").click();
+    await getText(page, "Downloading…").scrollIntoViewIfNeeded();
+    await captureState(page, /^200 of/, "downloading");
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await page.reload();
   });
 
   await test.step("restore", async () => {
@@ -67,11 +106,7 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await captureState(secondPage, "Can’t check for your log", "restore-offline");
     await secondPage.unrouteAll({ behavior: "ignoreErrors" });
 
-    // The count follows the first page, so the second page is the one that never arrives.
-    await secondPage.route(COUNT_URL, async route => {
-      await secondPage.route(LISTEN_URL, () => undefined);
-      await route.continue();
-    });
+    await blockSecondBatch(secondPage);
     await secondPage.reload();
     await captureState(secondPage, /^200 of/, "restore-running");
     await secondPage.reload();
@@ -93,6 +128,12 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await getButton(page, "Sync now").click();
     await getText(page, "Up to date").scrollIntoViewIfNeeded();
     await captureState(page, /Update the app/, "skipped");
+
+    await secondPage.evaluate(() => {
+      for (const key of Object.keys(localStorage)) if (key.includes("account-")) localStorage.removeItem(key);
+    });
+    await secondPage.goto("/");
+    await captureState(secondPage, /^Only part of your log/, "restore-partial");
   });
 
   await test.step("switching off", async () => {
@@ -103,7 +144,10 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await page.context().setOffline(true);
     await getButton(page, "Delete cloud copy").click();
     await captureState(page, "Deletion isn’t finished", "deletion-pending");
+    const releaseCommits = await delayRequests(page, COMMIT_URL, 2);
     await page.context().setOffline(false);
+    await captureState(page, /^200 of/, "deleting");
+    releaseCommits();
     await expect(getText(page, "Only on this phone")).toBeVisible();
     await secondPage.goto("/cloud-sync");
     await captureState(secondPage, "Cloud copy deleted", "deleted-remotely");
