@@ -9,12 +9,14 @@ import { Touchable } from "./Touchable";
 
 interface RowContentProps {
   title: string;
+  /** Shown opposite `title`, or below it when both do not fit on one line. */
+  value?: string;
   detail?: string;
   icon?: IconName;
   isDestructive?: boolean;
 }
 
-function RowContent({ title, detail, icon, isDestructive }: RowContentProps): ReactNode {
+function RowContent({ title, value, detail, icon, isDestructive }: RowContentProps): ReactNode {
   const styles = useStyleSheet();
   return (
     <>
@@ -24,7 +26,16 @@ function RowContent({ title, detail, icon, isDestructive }: RowContentProps): Re
         </View>
       )}
       <View style={styles.texts}>
-        <Text color={isDestructive ? "error" : "text"}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={isDestructive ? "error" : "text"} style={styles.lineText}>
+            {title}
+          </Text>
+          {value ? (
+            <Text color="secondaryText" style={styles.lineText}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text variant="detail" color="secondaryText">
             {detail}
@@ -36,29 +47,23 @@ function RowContent({ title, detail, icon, isDestructive }: RowContentProps): Re
 }
 
 interface ListRowProps extends RowContentProps {
-  value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactNode {
+export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactNode {
   const styles = useStyleSheet();
   const children = (
     <>
       <RowContent {...content} />
-      {value ? (
-        <Text color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{children}</View>;
   return (
     <Touchable
-      aria-label={value ? `${content.title}, ${value}` : content.title}
+      aria-label={content.value ? `${content.title}, ${content.value}` : content.title}
       accessibilityHint={content.detail}
       onPress={() => onPress()}
       style={styles.row}
@@ -137,5 +142,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     backgroundColor: colors.raised,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "45%" },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
+  lineText: { maxWidth: "100%" },
 }));
