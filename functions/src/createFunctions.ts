@@ -1,4 +1,4 @@
-import { type AccountDeletionServices,createAccountDeletionFunctions } from "./features/account-deletion";
+import { type AccountDeletionServices, createAccountDeletionFunctions } from "./features/account-deletion";
 import { createAppleSignInFunctions } from "./features/apple-sign-in";
 import { createCrashReportFunctions } from "./features/crash-reports";
 import { createEmailSignInFunctions, type EmailSignInServices } from "./features/email-sign-in";
