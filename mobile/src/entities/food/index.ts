@@ -31,13 +31,7 @@ export {
   type Nutrients,
   type Portion,
 } from "./model/foodSchemas";
-export {
-  createFoodEntryStore,
-  createOwnFoodStore,
-  isOwnFoodKey,
-  selectOwnFood,
-  useFoodEntries,
-} from "./model/foodStores";
+export { createFoodEntryStore, createOwnFoodStore, selectOwnFood, useFoodEntries } from "./model/foodStores";
 export { findPreviousMeal } from "./model/logHistory";
 export {
   isSameMeal,

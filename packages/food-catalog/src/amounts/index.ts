@@ -1,5 +1,5 @@
-export { findAmounts, splitAmountWords, type AmountMatch } from "./findAmounts";
+export { findAmounts, splitAmountWords } from "./findAmounts";
 export { isDryForm } from "./findTypicalPortions";
-export { parseFoodQuery, type FoodQuery } from "./parseFoodQuery";
+export { parseFoodQuery } from "./parseFoodQuery";
 export { resolvePortion, type ResolvedPortion } from "./resolvePortion";
 export { isMeasuredAmount, type FoodAmount } from "./units";

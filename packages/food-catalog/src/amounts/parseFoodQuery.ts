@@ -1,7 +1,7 @@
 import { type AmountMatch, findAmounts, splitAmountWords } from "./findAmounts";
 import { findUnit, type FoodAmount, isMeasuredAmount, isUnitPrefix, type Unit } from "./units";
 
-export interface FoodQuery {
+interface FoodQuery {
   foodName: string;
   amount: FoodAmount | null;
 }

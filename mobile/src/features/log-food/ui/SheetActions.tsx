@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton, WrapRow } from "@/shared/ui";
 
@@ -20,12 +20,12 @@ export function SheetActions({ primary, destructive, children }: SheetActionsPro
     <WrapRow>
       {destructive && children && <IconButton {...destructive} isFilled icon="trash-outline" color="error" />}
       {destructive && !children && (
-        <Button {...destructive} variant="destructive" icon="trash-outline" style={styles.destructive} />
+        <Button {...destructive} variant="destructive" icon="trash-outline" style={styles.secondary} />
       )}
-      {children}
+      {children && <View style={styles.secondary}>{children}</View>}
       <Button {...primary} style={styles.primary} />
     </WrapRow>
   );
 }
 
-const styles = StyleSheet.create({ destructive: { flexGrow: 1 }, primary: { flexGrow: 8 } });
+const styles = StyleSheet.create({ secondary: { flexGrow: 1 }, primary: { flexGrow: 8 } });
