@@ -5,7 +5,6 @@ export { formatArrival } from "./model/formatArrival";
 export { formatWeightChange } from "./model/formatWeightChange";
 export {
   calculatePlannedWeightKg,
-  getPaceStatus,
   GOAL_DIRECTIONS,
   MAINTAIN_MARGIN_KG,
   PLAN_MARGIN_KG,

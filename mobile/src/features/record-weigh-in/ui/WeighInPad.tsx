@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   display: { flexGrow: 1, alignItems: "center", justifyContent: "space-evenly" },
   figure: { flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: spacing.xs },
   value: { fontSize: 76, lineHeight: 88 },
-  message: { minHeight: 40 },
+  message: { minHeight: 44, paddingTop: spacing.xs },
 });

@@ -79,7 +79,7 @@ function getPeriodIndex(date: CalendarDate, period: ChartPeriod): number {
 
 /** Samples the mean of each ISO week or month. A period without a reading breaks the line. */
 export function sampleByPeriod(readings: readonly Reading[], period: ChartPeriod): SampledReadings {
-  const groups = groupItems(readings, reading => getPeriodIndex(reading.date, period));
+  const groups = groupItems(readings, ({ date }) => (period === "week" ? getIsoWeekStart(date) : date.slice(0, 7)));
   const means = [...groups.values()].map(calculateMeanReading);
   return {
     samples: means.map(mean => ({ date: mean.date, readingKg: null, smoothed: { ...mean, kind: period } })),

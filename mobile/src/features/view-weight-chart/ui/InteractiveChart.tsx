@@ -28,10 +28,11 @@ interface InteractiveChartProps {
   series: ChartSeries;
   plans: readonly Plan[];
   unit: WeightUnit;
+  currentDate: CalendarDate;
 }
 
 /** Spans the screen between the gutters. A tap, a drag or a screen reader's adjust action selects a sample. */
-export function InteractiveChart({ series, plans, unit }: InteractiveChartProps): ReactNode {
+export function InteractiveChart({ series, plans, unit, currentDate }: InteractiveChartProps): ReactNode {
   const windowSize = useWindowDimensions();
   const labelScale = clamp(windowSize.fontScale, 1, MAX_LABEL_SCALE);
   const plotWidth = windowSize.width - 2 * spacing.lg - WEIGHT_LABEL_WIDTH * labelScale;
@@ -46,7 +47,7 @@ export function InteractiveChart({ series, plans, unit }: InteractiveChartProps)
   const selectedSample = samples.find(sample => sample.date === selectedDate);
   const cursorSample = selectedSample ?? samples.at(-1);
   const readoutSample = selectedSample ?? series.latestSample;
-  const description = readoutSample && describeSample(readoutSample, { plans, unit, currentDate: series.endDate });
+  const description = readoutSample && describeSample(readoutSample, { plans, unit, currentDate });
 
   function selectNearestSample({ x }: { x: number }): void {
     setSelectedDate(findNearestSample(samples, scale.getDayIndex(x))?.date);

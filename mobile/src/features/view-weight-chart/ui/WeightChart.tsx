@@ -22,7 +22,7 @@ export function WeightChart({ progress, notice }: { progress: WeightProgress; no
   return (
     <>
       <SegmentedPicker options={RANGE_OPTIONS} value={range} onChange={setRange} />
-      <InteractiveChart key={range} series={series} plans={plans} unit={unit} />
+      <InteractiveChart key={range} series={series} plans={plans} unit={unit} currentDate={progress.date} />
       <ChartLegend series={series} />
       {notice}
       <ChartTiles range={range} change={series.change} progress={progress} unit={unit} />
