@@ -1,4 +1,4 @@
-import { type ConfigContext, type ExpoConfig,getConfig } from "expo/config";
+import { type ConfigContext, type ExpoConfig, getConfig } from "expo/config";
 
 /** Native settings are omitted: they come from the development build, which is made from the parent project. */
 export default function createDevConfig({ projectRoot }: ConfigContext): ExpoConfig {

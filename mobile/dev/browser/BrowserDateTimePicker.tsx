@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
-import { type ReactNode,useRef } from "react";
+import { type ReactNode, useRef } from "react";
 
 import { t } from "@/shared/i18n";
 import type { DateTimePickerProps } from "@/shared/services/systemUi";

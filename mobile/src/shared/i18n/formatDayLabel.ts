@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate,formatDate } from "../lib/calendarDate";
+import { addDays, type CalendarDate, formatDate } from "../lib/calendarDate";
 import { t } from "./translate";
 
 /** Returns "Today", "Yesterday", "Mon 4 Jan" or, in another year, "4 Jan 2025". */

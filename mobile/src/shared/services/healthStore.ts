@@ -1,7 +1,7 @@
 /** "updateRequired" means that Health Connect must be installed or updated. */
 export type HealthAccess = "granted" | "denied" | "unavailable" | "updateRequired";
 
-export interface WeightSample {
+interface WeightSample {
   /** Epoch milliseconds. */
   timeMs: number;
   weightKg: number;

@@ -1,7 +1,6 @@
 export { Button } from "./Button";
 export { Card } from "./Card";
 export { Chip } from "./Chip";
-export { useControlColor } from "./containerContext";
 export { DateChip } from "./DateChip";
 export { EmptyState } from "./EmptyState";
 export { Figure } from "./Figure";
@@ -9,7 +8,7 @@ export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ListRow, RadioRow, SwitchRow } from "./ListRow";
 export { Logo } from "./Logo";
-export { confirmDiscard, navigateBack, useHardwareBack, useUnsavedChangesGuard } from "./navigation";
+export { navigateBack, useHardwareBack, useUnsavedChangesGuard } from "./navigation";
 export { Notice } from "./Notice";
 export { NumberTile } from "./NumberTile";
 export { ProgressBar } from "./ProgressBar";
