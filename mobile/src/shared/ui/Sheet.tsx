@@ -9,6 +9,7 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../i18n";
+import { useUnsavedInputRegistration } from "../lib/unsavedInput";
 import { useServices } from "../services";
 import { ContainerContext } from "./containerContext";
 import { createSheetContainer } from "./createSheetContainer";
@@ -62,6 +63,7 @@ export function Sheet({
   const [container] = useState(createSheetContainer);
   const scrollProps = useFocusedInputScroll();
   useHardwareBack(requestClose);
+  useUnsavedInputRegistration(hasUnsavedChanges);
 
   useEffect(() => {
     const modal = modalRef.current;

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { BackHandler } from "react-native";
 
 import { t } from "../i18n";
+import { useUnsavedInputRegistration } from "../lib/unsavedInput";
 import { useServices } from "../services";
 import type { Dialogs } from "../services/systemUi";
 
@@ -42,6 +43,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const { dialogs } = useServices();
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
+  useUnsavedInputRegistration(hasUnsavedChanges);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isSavedRef.current || (await confirmDiscard(dialogs))) navigation.dispatch(data.action);

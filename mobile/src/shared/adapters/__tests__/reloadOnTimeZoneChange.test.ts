@@ -1,19 +1,38 @@
+import { renderHook } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
 
 import { createFakeAppLifecycle } from "../../../../test/fakes/systemFakes";
+import { useUnsavedInputRegistration } from "../../lib/unsavedInput";
 import { reloadOnTimeZoneChange } from "../reloadOnTimeZoneChange";
 
 jest.mock("expo", () => ({ reloadAppAsync: jest.fn() }));
+jest.useFakeTimers();
+
+const services = { appLifecycle: createFakeAppLifecycle(), clock: { getTimeZone: () => "Europe/London" } };
+reloadOnTimeZoneChange(services);
+beforeEach(() => jest.clearAllMocks());
+
+function resumeInTimeZone(timeZone) {
+  services.appLifecycle.setState("background");
+  services.clock.getTimeZone = () => timeZone;
+  services.appLifecycle.setState("active");
+}
 
 test.each([
   ["Europe/London", 0],
   ["Asia/Tokyo", 1],
 ])("an app started in Europe/London and resumed in %s reloads %i times", (timeZone, expectedCount) => {
-  jest.clearAllMocks();
-  const services = { appLifecycle: createFakeAppLifecycle(), clock: { getTimeZone: () => "Europe/London" } };
-  reloadOnTimeZoneChange(services);
-  services.appLifecycle.setState("background");
-  services.clock.getTimeZone = () => timeZone;
-  services.appLifecycle.setState("active");
+  resumeInTimeZone(timeZone);
   expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+});
+
+test("the reload waits until a form with unsaved input is closed", () => {
+  const form = renderHook(() => useUnsavedInputRegistration(true));
+  resumeInTimeZone("Asia/Tokyo");
+  jest.runAllTimers();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  form.unmount();
+  jest.runAllTimers();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
