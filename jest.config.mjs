@@ -52,7 +52,12 @@ export default {
       testMatch: ["<rootDir>/{packages,functions,mobile,scripts}/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "\\.emulator\\.test\\.ts$", "/mobile/src/shared/adapters/"],
     },
-    { ...nodeProject, displayName: "emulators", testMatch: ["<rootDir>/{functions,mobile}/**/*.emulator.test.ts"] },
+    {
+      ...nodeProject,
+      displayName: "emulators",
+      setupFilesAfterEnv: ["<rootDir>/functions/test/setUpEmulatorTests.ts"],
+      testMatch: ["<rootDir>/{functions,mobile}/**/*.emulator.test.ts"],
+    },
     createPhoneProject("ios"),
     createPhoneProject("android"),
   ],

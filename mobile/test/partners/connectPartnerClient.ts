@@ -21,15 +21,22 @@ import { createPartnerDatabase } from "@/shared/adapters/firebase/createPartnerD
 import { connectEmulatorClient } from "../connectEmulatorClient";
 import { createTestAccount, openStores } from "../createTestAccount";
 
-const WAIT_TIMEOUT_MS = 60_000;
+const WAIT_TIMEOUT_MS = 30_000;
+const STREAM_RESTART_INTERVAL_MS = 3000;
 
 const clients = [];
 afterEach(() => clients.splice(0).forEach(client => client.closeApp()));
 
+/** Restarts the listen streams while it waits, because the emulator can corrupt one: firebase/firebase-tools#8654. */
 export async function waitUntil(checkCondition) {
+  let restartTimeMs = Date.now() + STREAM_RESTART_INTERVAL_MS;
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   while (!checkCondition()) {
     if (Date.now() > deadlineMs) throw new Error(`Timed out waiting for ${checkCondition}`);
+    if (Date.now() > restartTimeMs) {
+      await Promise.all(clients.map(client => client.restartListenStream()));
+      restartTimeMs = Date.now() + STREAM_RESTART_INTERVAL_MS;
+    }
     await setTimeout(20);
   }
 }
@@ -71,6 +78,10 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
     async setOnline(isOnline) {
       await (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
       services.network.setOnline(isOnline);
+    },
+    async restartListenStream() {
+      if (!services.network.isOnline()) return;
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
     },
     saveWeight(weightKg) {
       getState(createWeighInStore).saveItems([
