@@ -25,7 +25,8 @@ function checkBundle(bundlePath: string, sourcePaths: string[]): void {
   );
 }
 
-runCommand("expo export --platform ios --platform android --source-maps", "mobile");
+// The Metro cache is shared by all checkouts, and holds the absolute path of a DOM component.
+runCommand("expo export --clear --platform ios --platform android --source-maps", "mobile");
 for (const platform of ["ios", "android"]) {
   const bundleDirectory = path.join(EXPORT_DIRECTORY, "_expo/static/js", platform);
   const bundlePath = path.join(bundleDirectory, readdirSync(bundleDirectory).find(name => name.endsWith(".hbc")) ?? "");
