@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 
 interface RowContentProps {
   title: string;
-  /** Shown opposite `title`, or below it when both do not fit on one line. */
+  /** Shown opposite `title`. In a row without `detail`, it moves below `title` when both do not fit on one line. */
   value?: string;
   detail?: string;
   icon?: IconName;
@@ -30,7 +30,7 @@ function RowContent({ title, value, detail, icon, isDestructive }: RowContentPro
           <Text color={isDestructive ? "error" : "text"} style={styles.lineText}>
             {title}
           </Text>
-          {value ? (
+          {value && !detail ? (
             <Text color="secondaryText" style={styles.lineText}>
               {value}
             </Text>
@@ -42,6 +42,11 @@ function RowContent({ title, value, detail, icon, isDestructive }: RowContentPro
           </Text>
         ) : null}
       </View>
+      {value && detail ? (
+        <Text color="secondaryText" align="right" style={styles.sideValue}>
+          {value}
+        </Text>
+      ) : null}
     </>
   );
 }
@@ -143,5 +148,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   },
   texts: { flex: 1 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
+  sideValue: { maxWidth: "40%" },
   lineText: { maxWidth: "100%" },
 }));

@@ -37,5 +37,5 @@ export function FoodLabel({ item, details, weight = "medium" }: FoodLabelProps):
 const styles = StyleSheet.create({
   container: { flex: 1, gap: 2 },
   nameRow: { alignItems: "center", rowGap: 0 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: "100%" },
 });
