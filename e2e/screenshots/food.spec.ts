@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 
 import { createTestEntry } from "../../mobile/test/foodFixtures";
-import { captureScreen, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
+import { captureScreen, expect, getButton, getText, openTab, signInTestAccount, test } from "../support/fixtures";
 
 const LONG_NAME = "Slow-roasted Mediterranean vegetable and halloumi flatbreads";
 
@@ -37,6 +37,8 @@ test("quick add over target", async ({ page }) => {
   await getField(page, "Calories").fill("1200");
   await captureScreen(page, "food-quick-add");
   await getButton(page, "Add").click();
+  await expect(getButton(page, "Undo")).toBeVisible();
+  await expect(getButton(page, "Undo")).toBeHidden();
   await captureScreen(page, "food-day-over-target");
   await openTab(page, "Today");
   await getButton(page, "Change meal").click();
