@@ -4,6 +4,7 @@ import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createSubscriptionStore } from "@/entities/subscription";
 import { createWeighInStore } from "@/entities/weight";
 import { type AccountStores, createTaskRunner } from "@/shared/account";
+import { createRetryTimer } from "@/shared/lib/createRetryTimer";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
 import { type Services, subscribeToDateChange, subscribeToForeground } from "@/shared/services";
 
@@ -12,20 +13,17 @@ import { sendQueuedWrites } from "./sendQueuedWrites";
 import { readQueue } from "./writeQueueStore";
 
 const MIN_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 300_000;
 
 /** Keeps the user's documents in each group equal to the state on the phone. */
 export function startWriteQueue(stores: AccountStores, services: Services, onRefusal: () => void): Unsubscribe {
-  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  const retryTimer = createRetryTimer(MIN_RETRY_DELAY_MS);
 
   function scheduleRetry(): void {
     if (readQueue(stores).items.length === 0) {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      retryTimer.resetDelay();
       return;
     }
-    retryTimeoutId = setTimeout(sender.scheduleRun, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    retryTimer.scheduleRetry(sender.scheduleRun);
   }
 
   // Two runners, so that a slow request never delays queueing.
@@ -33,7 +31,7 @@ export function startWriteQueue(stores: AccountStores, services: Services, onRef
     if (enqueueChanges(stores, services.clock) > 0) sender.scheduleRun();
   });
   const sender = createTaskRunner(services, async signal => {
-    clearTimeout(retryTimeoutId);
+    retryTimer.cancelRetry();
     if (!services.network.isOnline() || readQueue(stores).items.length === 0) return;
     try {
       await sendQueuedWrites(stores, services, signal, onRefusal);
@@ -63,6 +61,6 @@ export function startWriteQueue(stores: AccountStores, services: Services, onRef
     subscribeToDateChange(services, enqueueAndSend),
     enqueuer.stop,
     sender.stop,
-    () => clearTimeout(retryTimeoutId),
+    retryTimer.cancelRetry,
   );
 }

@@ -1,4 +1,5 @@
 import { type AccountTask, createTaskRunner } from "@/shared/account";
+import { createRetryTimer } from "@/shared/lib/createRetryTimer";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 import { ConnectionError, subscribeToForeground } from "@/shared/services";
 
@@ -13,7 +14,6 @@ import { trackChanges } from "./trackChanges";
 type NotifyUser = (event: "deleted" | "deletedRemotely" | "failed") => void;
 
 const MIN_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 300_000;
 
 async function executeRun(run: SyncRun, notifyUser: NotifyUser): Promise<void> {
   const { stores, services } = run;
@@ -47,22 +47,20 @@ function handleFailure({ stores, services }: SyncRun, error: unknown, notifyUser
 export function createSyncTask(notifyUser: NotifyUser): AccountTask {
   return (stores, services) => {
     const runStore = stores.getStore(createSyncRunStore);
-    let retryDelayMs = MIN_RETRY_DELAY_MS;
-    let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    const retryTimer = createRetryTimer(MIN_RETRY_DELAY_MS);
 
     const runner = createTaskRunner(services, async signal => {
-      clearTimeout(retryTimeoutId);
+      retryTimer.cancelRetry();
       if (getSyncState(stores).mode === "off") return;
       const run = createSyncRun(stores, services, signal);
       runStore.setState({ status: "running" });
       try {
         await executeRun(run, notifyUser);
-        retryDelayMs = MIN_RETRY_DELAY_MS;
+        retryTimer.resetDelay();
       } catch (error) {
         if (run.isCancelled()) return;
         if (services.network.isOnline()) {
-          retryTimeoutId = setTimeout(runner.scheduleRun, retryDelayMs);
-          retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+          retryTimer.scheduleRetry(runner.scheduleRun);
         }
         handleFailure(run, error, notifyUser);
       }
@@ -71,7 +69,7 @@ export function createSyncTask(notifyUser: NotifyUser): AccountTask {
     runner.scheduleRun();
     return combineUnsubscribes(
       runner.stop,
-      () => clearTimeout(retryTimeoutId),
+      retryTimer.cancelRetry,
       trackChanges(stores, runner.scheduleRun),
       subscribeToForeground(services, runner.scheduleRun),
       services.network.subscribe(runner.scheduleRun),
