@@ -19,6 +19,7 @@ export {
   getYearKey,
   listWeighInsBetween,
   selectAllWeighIns,
+  selectHasWeighIn,
   selectRecentWeighIns,
   selectWeighIn,
   type WeighIn,

@@ -40,6 +40,10 @@ export function selectWeighIn(state: CollectionState<WeighIn>, date: CalendarDat
   return state.getPartition(getYearKey(date)).find(weighIn => weighIn.date === date) ?? null;
 }
 
+export function selectHasWeighIn(state: CollectionState<WeighIn>, date: CalendarDate): boolean {
+  return selectWeighIn(state, date) !== null;
+}
+
 /** Returns the weigh-ins from `startDate` to `endDate` inclusive, oldest first. It reads only those years. */
 export function listWeighInsBetween(
   state: CollectionState<WeighIn>,

@@ -13,8 +13,8 @@ import { type CheckInHistory, checkIsSubscriber, getNextCheckInDate } from "@/en
 import {
   createWeighInStore,
   findLatestReading,
+  selectHasWeighIn,
   selectRecentWeighIns,
-  selectWeighIn,
   type WeighIn,
 } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
@@ -34,7 +34,7 @@ function listWeighIns(stores: AccountStores): WeighIn[] {
 }
 
 function hasWeighIn(stores: AccountStores, date: CalendarDate): boolean {
-  return selectWeighIn(stores.getStore(createWeighInStore).getState(), date) !== null;
+  return selectHasWeighIn(stores.getStore(createWeighInStore).getState(), date);
 }
 
 export function listPendingEdits(stores: AccountStores, groupId: string): MembershipEdit[] {

@@ -1,6 +1,6 @@
 import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
 import { type CheckInHistory, useIsSubscriber } from "@/entities/subscription";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 
 export function useCheckInHistory(): CheckInHistory {
@@ -9,6 +9,6 @@ export function useCheckInHistory(): CheckInHistory {
   return {
     isSubscriber: useIsSubscriber(),
     hasPhoto: date => selectHasPhoto(photoState, date),
-    hasWeighIn: date => selectWeighIn(weighInState, date) !== null,
+    hasWeighIn: date => selectHasWeighIn(weighInState, date),
   };
 }

@@ -1,6 +1,6 @@
 import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
 import { type CheckInHistory, useIsSubscriber } from "@/entities/subscription";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 
 export function useCheckInHistory(): CheckInHistory {
@@ -8,7 +8,7 @@ export function useCheckInHistory(): CheckInHistory {
   const photoState = useAccountStore(createProgressPhotoStore, state => state);
   return {
     isSubscriber: useIsSubscriber(),
-    hasWeighIn: date => selectWeighIn(weighInState, date) !== null,
+    hasWeighIn: date => selectHasWeighIn(weighInState, date),
     hasPhoto: date => selectHasPhoto(photoState, date),
   };
 }

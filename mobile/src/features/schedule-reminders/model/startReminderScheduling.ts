@@ -3,7 +3,7 @@ import { isSubscriptionActive } from "@steadyplate/contracts/subscription";
 import { createFoodEntryStore } from "@/entities/food";
 import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
 import { createSubscriptionStore } from "@/entities/subscription";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
 import { type AccountStores, type AccountTask, createTaskRunner } from "@/shared/account";
 import { addDays } from "@/shared/lib/calendarDate";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
@@ -28,7 +28,7 @@ function readPlannerInput(stores: AccountStores, services: Services): PlannerInp
     settings: stores.getStore(createReminderSettingsStore).getState().value,
     currentTimeMs,
     foodLogTimesMs: listFoodLogTimes(stores, services),
-    hasWeighIn: date => selectWeighIn(stores.getStore(createWeighInStore).getState(), date) !== null,
+    hasWeighIn: date => selectHasWeighIn(stores.getStore(createWeighInStore).getState(), date),
     hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
     // A subscription that is not cancelled renews while the app is closed.
     isSubscriberAt: timeMs =>

@@ -6,7 +6,7 @@ import {
   checkIsSubscriber,
   createSubscriptionStore,
 } from "@/entities/subscription";
-import { createWeighInStore, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
@@ -21,7 +21,7 @@ export function getNudgeableDate(stores: AccountStores, { clock }: Services): Ca
   const date = clock.getCurrentDate();
   const history: CheckInHistory = {
     isSubscriber: checkIsSubscriber(stores, clock),
-    hasWeighIn: weekDate => selectWeighIn(stores.getStore(createWeighInStore).getState(), weekDate) !== null,
+    hasWeighIn: weekDate => selectHasWeighIn(stores.getStore(createWeighInStore).getState(), weekDate),
     hasPhoto: weekDate => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), weekDate),
   };
   return !history.hasWeighIn(date) && canStartCheckIn(history, date) ? date : null;

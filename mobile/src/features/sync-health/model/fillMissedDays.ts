@@ -1,6 +1,6 @@
 import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
 import { checkIsSubscriber } from "@/entities/subscription";
-import { createWeighInStore, getYearKey, selectWeighIn } from "@/entities/weight";
+import { createWeighInStore, getYearKey, selectHasWeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
 import { addDays, toLocalInstant } from "@/shared/lib/calendarDate";
 import type { Services } from "@/shared/services";
@@ -22,7 +22,7 @@ export function fillMissedDays(stores: AccountStores, { clock }: Services, sampl
   const weighInState = stores.getStore(createWeighInStore).getState();
   const weighIns = planHealthFill(samples, {
     isSubscriber: checkIsSubscriber(stores, clock),
-    hasWeighIn: date => selectWeighIn(weighInState, date) !== null,
+    hasWeighIn: date => selectHasWeighIn(weighInState, date),
     hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
     wasDeleted: date =>
       stores.getStore(createDeletedDateStore).getState().getPartition(getYearKey(date)).includes(date),
