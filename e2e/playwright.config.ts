@@ -13,8 +13,6 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   workers: 1,
-  // The Firestore emulator can miss a write that commits while a listener starts.
-  retries: 2,
   projects: [
     { name: "flows", testDir: "flows" },
     { name: "screenshots", testDir: "screenshots" },

@@ -4,11 +4,30 @@ const APPLICATION_ID = "com.steadyplate.app";
 const CAMERA_PURPOSE = "Steadyplate uses the camera to photograph meals, scan barcodes and take progress photos.";
 const WIDGET = { name: "WeightWidget", description: "Today’s weight, trend and streak." };
 
+/** Apple's reason codes for the APIs that React Native, Expo and MMKV call. 1C8F.1 covers the widget's app group. */
+const API_REASONS = {
+  UserDefaults: ["CA92.1", "1C8F.1"],
+  FileTimestamp: ["C617.1", "3B52.1"],
+  SystemBootTime: ["35F9.1"],
+  DiskSpace: ["E174.1"],
+};
+/** The data that the server stores, as listed in docs/privacy.md. */
+const COLLECTED_DATA_TYPES = [
+  "EmailAddress",
+  "Name",
+  "UserID",
+  "Health",
+  "Fitness",
+  "PurchaseHistory",
+  "OtherUserContent",
+  "CrashData",
+];
+
 const config: ExpoConfig = {
   name: "Steadyplate",
   slug: "steadyplate",
   scheme: "steadyplate",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
@@ -17,9 +36,22 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       NSPhotoLibraryAddUsageDescription:
-        "Steadyplate adds a timelapse to your library only when you choose Save Video.",
+        "Steadyplate adds a photo or timelapse to your library only when you choose to save it.",
     },
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(dataType => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: dataType !== "CrashData",
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -46,7 +78,7 @@ const config: ExpoConfig = {
       {
         image: "./assets/splash-light.png",
         imageWidth: 160,
-        backgroundColor: "#FFFFFF",
+        backgroundColor: "#F3F6FC",
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#000000" },
       },
     ],
@@ -73,8 +105,10 @@ const config: ExpoConfig = {
     ],
     "react-native-health-connect",
     ["./plugins/withHealthPrivacyLink.ts", { url: "steadyplate://privacy" }],
-    // The Health Connect client requires API level 26.
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    // The Health Connect client requires API level 26, and the iOS 27 SDK requires the scene lifecycle.
+    ["expo-build-properties", { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
+    "./plugins/withAndroidBackupRules.ts",
+    "./plugins/withWidgetPrivacyManifest.ts",
     [
       "expo-widgets",
       {

@@ -1,5 +1,5 @@
 import { openCloudSync, toggleSync } from "../support/cloudSync";
-import { expect, getButton, getText, test } from "../support/fixtures";
+import { expect, getButton, getText, restoreConnection, test } from "../support/fixtures";
 import { signInWithEmail, signUp } from "../support/signUp";
 
 test("a synced log appears on a second phone, until the cloud copy is deleted", async ({ page, secondPage }) => {
@@ -19,7 +19,7 @@ test("a synced log appears on a second phone, until the cloud copy is deleted", 
     for (const name of ["6", "8", "Decimal mark", "4", "Save"]) await getButton(page, name).click();
     await openCloudSync(page);
     await expect(getText(page, "Waiting for a connection")).toBeVisible();
-    await page.context().setOffline(false);
+    await restoreConnection(page);
     await expect(getText(page, "Up to date")).toBeVisible();
   });
 
@@ -38,4 +38,42 @@ test("a synced log appears on a second phone, until the cloud copy is deleted", 
     await getButton(page, "Sync now").click();
     await expect(getText(page, "Cloud copy deleted")).toBeVisible();
   });
+});
+
+/** Starts and ends on the sync screen. */
+async function selectUnitOffline(page, unitName) {
+  await expect(getText(page, "Up to date")).toBeVisible();
+  await getButton(page, "Back").click();
+  await getButton(page, /^Units/).click();
+  const unitRadio = page.getByRole("radio", { name: unitName, exact: true });
+  await expect(unitRadio).not.toBeChecked();
+  await page.context().setOffline(true);
+  await unitRadio.click();
+  await expect(unitRadio).toBeChecked();
+  await getButton(page, "Back").click();
+  await getButton(page, /^Cloud sync/).click();
+  await expect(getText(page, "Waiting for a connection")).toBeVisible();
+}
+
+test("offline edits of different profile fields on two phones both survive", async ({ page, secondPage }) => {
+  test.slow();
+  const email = await signUp(page);
+  await openCloudSync(page);
+  await toggleSync(page);
+  // Format version 1 has no stone unit, so this edit is also lost if the record is uploaded without `metadata`.
+  await selectUnitOffline(page, "Stone and pounds");
+  await expect(() => signInWithEmail(secondPage, email)).toPass();
+  await openCloudSync(secondPage);
+  await selectUnitOffline(secondPage, "Kilojoules");
+
+  for (const phone of [secondPage, page]) {
+    await restoreConnection(phone);
+    await expect(getText(phone, "Up to date")).toBeVisible();
+  }
+  await getButton(secondPage, "Sync now").click();
+
+  for (const phone of [page, secondPage]) {
+    await getButton(phone, "Back").click();
+    await expect(getButton(phone, /^Units/)).toContainText(/st, .+, kJ/);
+  }
 });

@@ -67,3 +67,34 @@ test("a library photo is downscaled before it is sent", async ({ page }) => {
   );
   expect(imageSize).toEqual([1024, 768]);
 });
+
+test("a reload on Review keeps the photo and the corrections", async ({ page }) => {
+  await takePhoto(page);
+  await getButton(page, "Swap White rice").click();
+  await getButton(page, /^Swap to Brown rice, Long-grain, cooked/).click();
+
+  await page.goto("/");
+  await getButton(page, "Continue this meal").click();
+
+  await expect(getButton(page, /^Brown rice, /)).toBeVisible();
+  await expect(page.locator("img[src^='data:image/jpeg']")).toBeVisible();
+});
+
+test("a lost reply and its retry use one scan", async ({ page }) => {
+  await page.route("**/analyzeMeal", route => route.fetch().then(() => route.abort()), { times: 1 });
+  await takePhoto(page);
+  await getButton(page, "Try again").click();
+  await getButton(page, /^Save to /).click();
+
+  await getButton(page, "Scan meal").click();
+
+  await expect(getText(page, "19 scans left today")).toBeVisible();
+});
+
+test("without a model, Review says that a photo was estimated from its note", async ({ page }) => {
+  await page.getByLabel("Note (optional)").fill("6 oz salmon");
+
+  await takePhoto(page);
+
+  await expect(getButton(page, /^Salmon, .*6 oz/)).toContainText("Estimated from your note");
+});

@@ -87,6 +87,23 @@ test("the grid and the viewer place a photo as the video does", async ({ page })
   await expectMarkerOnScreen(page, ALIGNED_MARKER, 4);
 });
 
+test("a before-and-after image is shared as a JPEG with the proportions of its preview", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await openTab(page, "Photos");
+  for (const name of ["Unlock photos", "Compare", "Share before and after"]) await getButton(page, name).click();
+  const preview = await page.getByTestId("shared-image").boundingBox();
+  const download = page.waitForEvent("download");
+  await getButton(page, "Share or save image").click();
+  const jpeg = await readFile(await (await download).path());
+
+  const aspectRatio = await page.evaluate(async base64 => {
+    const { width, height } = await createImageBitmap(await (await fetch(`data:image/jpeg;base64,${base64}`)).blob());
+    return width / height;
+  }, jpeg.toString("base64"));
+  expect(jpeg.toString("hex", 0, 2)).toBe("ffd8");
+  expect(aspectRatio).toBeCloseTo(preview.width / preview.height, 1);
+});
+
 test("two fingers drag, pinch and rotate at once", async ({ page }) => {
   await signInTestAccount(page, "Free user");
   await importPhoto(page, "2025-03-03", await createMarkerJpeg(page, PORTRAIT_IMAGE));

@@ -1,6 +1,6 @@
 import { expireTrialOffline, startTrial, triggerRenderError } from "../support/accounts";
 import { readSignInCode } from "../support/devLog";
-import { captureScreen, expect, getButton, getText, test } from "../support/fixtures";
+import { captureScreen, expect, getButton, getText, restoreConnection, test } from "../support/fixtures";
 import { refuseNextCall } from "../support/refuseNextCall";
 import { completeOnboarding, createEmail, signUp } from "../support/signUp";
 
@@ -26,6 +26,9 @@ test("sign-in errors", async ({ page }) => {
   await page.route(/requestEmailCode/, route => route.abort(), { times: 1 });
   await getButton(page, "Send code").click();
   await captureWhenVisible(page, /Check your connection/, "accounts-email-offline");
+  await refuseNextCall(page, "requestEmailCode", "deliveryFailed");
+  await getButton(page, "Try again").click();
+  await captureWhenVisible(page, /problem is on our side/, "accounts-email-outage");
 
   await getButton(page, "Try again").click();
   await expect.poll(() => readSignInCode(email)).toBeDefined();
@@ -87,7 +90,7 @@ test("a trial that ends", async ({ page }) => {
   const subscription = { status: "expired", plan: "year", renewal: "paymentFailed", expiresAt: Date.now() };
   await page.route(/Listen\/channel/, route => route.abort());
   await page.route(/refreshSubscription/, route => route.fulfill({ json: { result: { subscription } } }));
-  await page.context().setOffline(false);
+  await restoreConnection(page);
   await captureWhenVisible(page, /is on hold/, "paywall-on-hold");
 });
 

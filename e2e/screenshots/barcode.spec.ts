@@ -41,7 +41,7 @@ test("barcode scanner", async ({ page }) => {
   await captureRequestStates(page, "barcode", () => scanBarcode(page, "2000000000022"));
   await captureWhenShown(page, "Oat drink", "barcode-hit");
   await closeScannerSheet(page);
-  await scanBarcode(page, "2000000000039");
+  await scanBarcode(page, "2000000000077");
   await captureWhenShown(page, /missing some details/, "barcode-incomplete");
   await closeScannerSheet(page);
 
@@ -73,7 +73,7 @@ test("barcode scanner without a subscription", async ({ page }) => {
 test("packaged food search", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await getButton(page, "Search foods").click();
-  const submitButton = getButton(page, "Search Open Food Facts");
+  const submitButton = getButton(page, "Search brands and packets");
   await page.getByLabel("Food to search for").fill("zorvik");
   await captureRequestStates(page, "packaged", () => submitButton.click());
   await captureWhenShown(page, /^No packaged food/, "packaged-empty");

@@ -1,7 +1,7 @@
 import { openCloudSync, toggleSync } from "../support/cloudSync";
-import { captureScreen, expect, getButton, getText, openTab, test } from "../support/fixtures";
+import { captureScreen, expect, getButton, getText, openTab, restoreConnection, test } from "../support/fixtures";
 import { createPair } from "../support/partners";
-import { signInWithEmail, signUp } from "../support/signUp";
+import { completeOnboarding, signInWithEmail, signUp } from "../support/signUp";
 
 const COMMIT_URL = /documents:commit/;
 const COUNT_URL = /:runAggregationQuery/;
@@ -20,6 +20,12 @@ async function importWeighIns(page, dayCount) {
   await getButton(page, `Import ${dayCount} weigh-ins`).click();
   await expect(getButton(page, "Undo import")).toBeVisible();
   await page.goto("/");
+}
+
+function clearAccountStorage(page) {
+  return page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes("account-")) localStorage.removeItem(key);
+  });
 }
 
 async function captureState(page, text, name) {
@@ -59,6 +65,39 @@ test("pending partner updates", async ({ page }) => {
   await captureState(page, /partner update/, "partner-pending");
 });
 
+test("changing phones with sync off", async ({ page, secondPage }) => {
+  test.slow();
+  const email = await signUp(page);
+  await importWeighIns(page, 300);
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
+  await page.reload();
+  await captureState(page, "Your log is only on this phone", "offer");
+
+  await expect(() => signInWithEmail(secondPage, email)).toPass();
+  await captureState(secondPage, "Your log is on your old phone", "no-copy");
+
+  const releaseCommits = await delayRequests(page, COMMIT_URL, 2);
+  await getButton(page, "Turn on sync").click();
+  await expect(getText(page, /^200 of/)).toBeVisible();
+  await getButton(secondPage, "Check again").click();
+  await captureState(secondPage, "Part of your log is missing", "copy-incomplete");
+  releaseCommits();
+
+  await clearAccountStorage(secondPage);
+  await secondPage.route(LISTEN_URL, route => route.abort());
+  await secondPage.goto("/");
+  await getButton(secondPage, "Set up as new").click();
+  await completeOnboarding(secondPage);
+  await secondPage.unrouteAll({ behavior: "ignoreErrors" });
+  await secondPage.goto("/goal");
+  await secondPage.getByLabel("Goal weight").fill("62");
+  await getButton(secondPage, "Save").click();
+  await secondPage.goto("/cloud-sync");
+  await toggleSync(secondPage);
+  await secondPage.getByRole("radio", { name: /^Your cloud copy’s goal/ }).click();
+  await captureState(secondPage, "Which goal do you want to keep?", "goal-conflict");
+});
+
 test("cloud sync and restore", async ({ page, secondPage }) => {
   test.slow();
   const email = await signUp(page);
@@ -86,7 +125,7 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await getButton(page, /^Cloud sync/).evaluate(row => row.scrollIntoView({ block: "center" }));
     await captureScreen(page, "sync-settings-row");
     await getButton(page, /^Cloud sync/).click();
-    await page.context().setOffline(false);
+    await restoreConnection(page);
     await captureState(page, "Up to date", "on");
     await getButton(page, "Download everything again").scrollIntoViewIfNeeded();
     await captureScreen(page, "sync-on-end");
@@ -126,12 +165,10 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await secondPage.getByRole("radio", { name: "Pounds", exact: true }).click();
     await commitResponse;
     await getButton(page, "Sync now").click();
-    await getText(page, "Up to date").scrollIntoViewIfNeeded();
+    await getText(page, "Some entries need an update").scrollIntoViewIfNeeded();
     await captureState(page, /Update the app/, "skipped");
 
-    await secondPage.evaluate(() => {
-      for (const key of Object.keys(localStorage)) if (key.includes("account-")) localStorage.removeItem(key);
-    });
+    await clearAccountStorage(secondPage);
     await secondPage.goto("/");
     await captureState(secondPage, /^Only part of your log/, "restore-partial");
   });
@@ -145,7 +182,7 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await getButton(page, "Delete cloud copy").click();
     await captureState(page, "Deletion isn’t finished", "deletion-pending");
     const releaseCommits = await delayRequests(page, COMMIT_URL, 2);
-    await page.context().setOffline(false);
+    await restoreConnection(page);
     await captureState(page, /^200 of/, "deleting");
     releaseCommits();
     await expect(getText(page, "Only on this phone")).toBeVisible();

@@ -32,6 +32,11 @@ test("meal photo", async ({ page }) => {
   await captureWithButton(page, /^Swap to /, "review-swap");
   await getButton(page, /^Swap to Brown rice, Long-grain, cooked/).click();
   await captureWithButton(page, "Undo", "review-corrected");
+
+  await page.goto("/");
+  await captureWithButton(page, "Continue this meal", "draft-prompt");
+  await getButton(page, "Scan meal").click();
+  await captureWithButton(page, "Discard it and start a new one", "draft-question");
 });
 
 test("meal description", async ({ page }) => {

@@ -15,7 +15,7 @@ test("settings and about", async ({ page }) => {
   await captureScreen(page, "settings");
   await getButton(page, /^Units/).click();
   await captureScreen(page, "settings-units");
-  await getButton(page, "Close").click();
+  await getButton(page, "Back").click();
   await getButton(page, "About").scrollIntoViewIfNeeded();
   await captureScreen(page, "settings-end");
   await getButton(page, "About").click();
@@ -28,16 +28,22 @@ test("settings and about", async ({ page }) => {
 });
 
 test("CSV import", async ({ page }) => {
-  await getButton(page, "Import weigh-ins").click();
+  await getButton(page, "Import history").click();
   await captureScreen(page, "import-start");
-  await chooseCsvFile(page, "Date,Steps\n2025-03-04,8000");
+  await chooseCsvFile(page, "Shopping list\nMilk\nBread");
   await expect(getText(page, "We can’t import that file")).toBeVisible();
   await captureScreen(page, "import-refused");
-  await chooseCsvFile(page, "Date;Weight\n03/04/2025;84,2\n04/04/2025;84\n05/04/2025;\n06/04/2025;8\n07/04/2025;83,6");
+  await chooseCsvFile(
+    page,
+    "Date;Weight;Calories;Steps\n03/04/2025;84,2;2140;8200\n04/04/2025;84;1875\n05/04/2025;;2310\n06/04/2025;8\n07/04/2025;83,6;1990",
+  );
   await expect(getButton(page, "3 April 2025")).toBeVisible();
   await captureScreen(page, "import-question");
   await getButton(page, "3 April 2025").click();
   await captureScreen(page, "import-preview");
-  await getButton(page, "Import 3 weigh-ins").click();
+  await getButton(page, "Weight unit, Kilograms").click();
+  await captureScreen(page, "import-unit");
+  await page.getByRole("radio", { name: "Kilograms" }).click();
+  await getButton(page, "Import weigh-ins and food").click();
   await captureScreen(page, "import-summary");
 });

@@ -68,6 +68,11 @@ const CASES = {
     plans: [createPlan(70, "gain", 70, 73.482, 0.25)],
     weighIns: createWeighIns([70, 70], [1, 72.6]),
   },
+  "maintain-stone": {
+    unit: "st",
+    plans: [createPlan(60, "maintain", 75, 75)],
+    weighIns: createWeighIns([60, 75], [0, 75.4]),
+  },
   maintain: { plans: [createPlan(60, "maintain", 70, 70)], weighIns: createWeighIns([60, 70], [0, 70.2]) },
   "out-of-range": { plans: [createPlan(20, "maintain", 70, 70)], weighIns: createWeighIns([29, 69.5], [0, 71.7]) },
   "goal-reached": {
@@ -76,6 +81,13 @@ const CASES = {
     weighIns: createWeighIns([89, 77], [0, 71.5]),
   },
   weekly: { account: "Free user", plans: [LOSE_PLAN], weighIns: createWeighIns([86, 82], [2, 76], { dayStep: 7 }) },
+  "weekly-behind": {
+    account: "Free user",
+    plans: [LOSE_PLAN],
+    weighIns: createWeighIns([86, 82], [2, 81.5], { dayStep: 7 }),
+  },
+  "lose-stone": { unit: "st", range: "90d", plans: [LOSE_PLAN], weighIns: createWeighIns([89, 82.3], [1, 75.4]) },
+  milestone: { plans: [LOSE_PLAN], weighIns: createWeighIns([89, 82], [0, 74]) },
   "weekly-goal-reached": {
     account: "Free user",
     plans: [createPlan(89, "lose", 77, 72, 0.5)],
@@ -110,7 +122,8 @@ async function loadCase(page, { account = "Subscriber", unit = "kg", isRestartAn
     ({ unit, isRestartAnswered, plans, weighIns }) => {
       const keys = Object.keys(localStorage);
       const prefix = keys.find(key => key.endsWith("\\plans/all")).replace("plans/all", "");
-      const writeRecord = (key, value) => localStorage.setItem(prefix + key, JSON.stringify({ version: 1, value }));
+      const writeRecord = (key, value, version = 1) =>
+        localStorage.setItem(prefix + key, JSON.stringify({ version, value }));
       const [profile] = JSON.parse(localStorage.getItem(`${prefix}profile/current`)).value;
 
       keys.filter(key => key.startsWith(`${prefix}weighIns/`)).forEach(key => localStorage.removeItem(key));
@@ -118,7 +131,8 @@ async function loadCase(page, { account = "Subscriber", unit = "kg", isRestartAn
         writeRecord(`weighIns/${year}`, items),
       );
       writeRecord("plans/all", plans);
-      writeRecord("profile/current", [{ ...profile, unit }]);
+      writeRecord("profile/current", [{ ...profile, unit }], 2);
+      writeRecord("answeredReviewWeek", new Date().toLocaleDateString("sv"));
       writeRecord("restartOfferAnswered", isRestartAnswered);
     },
     { unit, isRestartAnswered, plans, weighIns },
@@ -136,6 +150,47 @@ for (const [caseName, weightCase] of Object.entries(CASES)) {
     await captureScreen(page, `weight-${caseName}`);
   });
 }
+
+const DAILY_WEIGH_INS = [
+  ...createWeighIns([480, 86], [300, 88]),
+  ...createWeighIns([299, 88], [140, 81]),
+  ...createWeighIns([139, 81], [90, 81.5]),
+  ...createWeighIns([89, 81.5], [0, 77]),
+];
+const WEIGH_INS_BY_FREQUENCY = {
+  daily: DAILY_WEIGH_INS,
+  "thrice-weekly": DAILY_WEIGH_INS.filter((_, index) => [0, 2, 5, 9, 10, 13, 16, 19, 20].includes(index % 21)),
+  weekly: DAILY_WEIGH_INS.filter((_, index) => index % 7 === 3),
+};
+
+for (const [frequency, weighIns] of Object.entries(WEIGH_INS_BY_FREQUENCY)) {
+  test(`every range: ${frequency}`, async ({ page }) => {
+    await loadCase(page, { plans: [createPlan(299, "lose", 88, 72, 0.25)], weighIns });
+    await openTab(page, "Weight");
+    for (const range of ["30d", "1y", "All", "90d"]) {
+      await getText(page, range).click();
+      await captureScreen(page, `weight-${frequency}-${range}`);
+    }
+    await page.getByRole("slider").click();
+    await captureScreen(page, `weight-${frequency}-selected`);
+  });
+}
+
+test("the history of weekly readings", async ({ page }) => {
+  await loadCase(page, CASES.weekly);
+  await openTab(page, "Weight");
+  await getButton(page, "History").click();
+  await captureScreen(page, "weight-history-weekly");
+});
+
+test("the history and the pad in stone", async ({ page }) => {
+  await loadCase(page, CASES["lose-stone"]);
+  await openTab(page, "Weight");
+  await getButton(page, "History").click();
+  await captureScreen(page, "weight-history-stone");
+  await getButton(page, "Weigh in").click();
+  await captureScreen(page, "weigh-in-stone");
+});
 
 test("a selected day, the history and the pad", async ({ page }) => {
   await loadCase(page, { plans: [LOSE_PLAN], weighIns: createWeighIns([89, 82], [1, 75.2]) });
@@ -162,6 +217,7 @@ test("the locked pad", async ({ page }) => {
   await loadCase(page, CASES["one-reading"]);
   await page.goto("/weigh-in");
   await expect(page).toHaveURL(/paywall/);
+  await captureScreen(page, "weigh-in-paywall");
   await getButton(page, "Close").click();
   await captureScreen(page, "weigh-in-locked");
 });

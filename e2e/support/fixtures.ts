@@ -44,3 +44,17 @@ export async function signInTestAccount(page: Page, account: "Subscriber" | "Fre
   await getButton(page, `Dev: ${account}`).click();
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
 }
+
+/** `setOffline(false)` only ends the emulation, and a machine without a network interface then still reports offline. */
+export async function restoreConnection(page: Page) {
+  await page.context().setOffline(false);
+  const session = await page.context().newCDPSession(page);
+  await session.send("Network.enable");
+  // Chromium overrides `navigator.onLine` only while some condition is set, hence the latency.
+  await session.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 1,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
+}

@@ -35,5 +35,4 @@ export async function createPairAcrossTimeZones(samPage: Page, mayaPage: Page) {
   await getButton(mayaPage, "Join with a code").click();
   await submitJoinForm(mayaPage, code.toLowerCase(), "Maya");
   await expect(mayaPage.getByRole("switch", { name: "Share with Sam" })).not.toBeChecked();
-  return code;
 }

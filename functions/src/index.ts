@@ -17,7 +17,10 @@ const SECRET_NAMES = [
   "MEAL_MODEL_API_KEY",
 ];
 
-setGlobalOptions({ secrets: SECRET_NAMES.map(name => defineSecret(name)) });
+/** Applies to each function, and bounds the cost of a flood of requests. */
+const MAX_INSTANCE_COUNT = 10;
+
+setGlobalOptions({ maxInstances: MAX_INSTANCE_COUNT, secrets: SECRET_NAMES.map(name => defineSecret(name)) });
 
 // `firebase deploy` loads this module without settings or secrets, so they are validated when an instance starts.
 onInit(() => {

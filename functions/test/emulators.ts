@@ -28,5 +28,11 @@ export function createUserId() {
 
 /** Runs a callable function in this process as `userId`, or signed out when it is null. */
 export function runCallable(callable, userId, data, tokenClaims = {}) {
-  return callable.run({ data, auth: userId === null ? undefined : { uid: userId, token: tokenClaims } });
+  const callerAuth = userId === null ? undefined : { uid: userId, token: tokenClaims };
+  return callable.run({ data, auth: callerAuth, rawRequest: { headers: {} } });
+}
+
+/** Runs a public callable function in this process, with the header that Google's front end would set for `ipAddress`. */
+export function runPublicCallable(callable, data, ipAddress = "203.0.113.1") {
+  return callable.run({ data, rawRequest: { headers: { "x-forwarded-for": ipAddress } } });
 }

@@ -30,6 +30,7 @@ export function createDevServices(): Services {
   const functionsUrl = `http://${DEV_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 
   const services = {
+    operator: { name: "Development build", contactEmail: "developer@example.com" },
     ...runtimeServices,
     ...platform.createDeviceServices(),
     ...createRemoteServices(

@@ -6,6 +6,7 @@ import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 
 import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunctions";
 import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
+import { createServerClock } from "@/shared/adapters/firebase/createServerClock";
 import { createRecordStorage } from "@/shared/storage";
 
 import { createTestServices } from "./createTestServices";
@@ -13,7 +14,7 @@ import { createTestServices } from "./createTestServices";
 const apps = [];
 afterAll(() => Promise.all(apps.map(deleteApp)));
 
-/** Returns test services whose `auth` and `cloudFunctions` are the real adapters, signed in on the emulators. */
+/** Returns test services with the real `auth`, `cloudFunctions` and `serverClock`, signed in on the emulators. */
 export async function connectEmulatorClient({
   userId = randomUUID().replaceAll("-", ""),
   time = new Date().toISOString(),
@@ -40,5 +41,9 @@ export async function connectEmulatorClient({
     `http://127.0.0.1:${emulators.functions?.port}/${projectId}/us-central1`,
     auth,
   );
-  return { services: { ...services, auth, cloudFunctions }, firestore, userId };
+  return {
+    services: { ...services, auth, cloudFunctions, serverClock: createServerClock(firebaseAuth) },
+    firestore,
+    userId,
+  };
 }

@@ -22,6 +22,7 @@ import {
   createFakeClock,
   createFakeDialogs,
   createFakeNetwork,
+  createFakeRegion,
 } from "./fakes/systemFakes";
 import { FakeVideoEncoder, FakeVideoPlayer } from "./fakes/videoFakes";
 
@@ -29,12 +30,17 @@ const foodCatalog = createFoodCatalog();
 let idCount = 0;
 
 /** Imports no React Native module and no Jest API, so that Node tests and benchmarks can use it. */
-export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30" } = {}) {
+export function createTestServices({
+  userId = "user-1",
+  isReturning = false,
+  time = "2027-01-07T12:30",
+  regionCode = "GB",
+} = {}) {
   const network = createFakeNetwork();
   const clock = createFakeClock(time);
   return {
     appLifecycle: createFakeAppLifecycle(),
-    auth: createFakeAuth(userId),
+    auth: createFakeAuth(userId, isReturning),
     appleSignIn: createFakeAppleSignIn(),
     billing: createFakeBilling(),
     clock,
@@ -52,16 +58,20 @@ export function createTestServices({ userId = "user-1", time = "2027-01-07T12:30
     idGenerator: { createId: () => `id-${String(++idCount).padStart(8, "0")}` },
     notifications: createFakeNotifications(),
     openFoodFacts: createFakeOpenFoodFacts(network),
+    operator: { name: "Test operator", contactEmail: "operator@example.com" },
     ...createFakePartnerServices(network),
     ...createFakeFileServices(),
     deviceAuth: createFakeDeviceAuth(),
     screenPrivacy: createFakeScreenPrivacy(),
     network,
+    region: createFakeRegion({ regionCode }),
+    serverClock: { fetchTimeMs: async () => clock.getTimeMs() },
     storageProvider: createMemoryStorageProvider(),
     subscriptionSource: createFakeSubscriptionSource(),
     syncDatabase: createFakeSyncDatabase(network),
     systemAppearance: createCallRecorder("setColorScheme"),
     VideoEncoder: FakeVideoEncoder,
     VideoPlayer: FakeVideoPlayer,
+    viewCapture: { captureJpeg: async viewRef => btoa(`capture of ${viewRef.current.props.testID}`) },
   };
 }

@@ -12,6 +12,21 @@ export function createTestFood(name: string, per100g = {}) {
   return { foodKey, name, detail: "", per100g: { kcal: 0, proteinG: 0, carbsG: 0, fatG: 0, ...per100g }, portions: [] };
 }
 
+/** Returns an own food of unknown weight with `kcal` in one serving. */
+export function createImportedFood(name: string, kcal: number) {
+  const portions = [{ label: "serving", grams: 100 }];
+  return {
+    foodKey: `import:${name.toLowerCase()}`,
+    name,
+    detail: "",
+    per100g: { kcal },
+    isWeightUnknown: true,
+    portions,
+  };
+}
+
+export const SOUP = { ...createTestFood("Soup", { kcal: 100 }), grams: 100 };
+
 /** Defaults to 150 g of white rice. */
 export function createTestItem(overrides = {}) {
   return {
@@ -34,7 +49,14 @@ export function createTestEntry(overrides = {}) {
     id: `entry-${entryCount}`,
     date: "2027-01-07",
     slot: "lunch",
-    createdAt: entryCount,
+    createdAt: Date.UTC(2020, 0) + entryCount,
     ...overrides,
   });
+}
+
+export const YESTERDAY = "2027-01-06";
+export const YESTERDAY_LABEL = /^Wednesday 6 January/;
+
+export function createPieEntry(date: string, overrides = {}) {
+  return createTestEntry({ ...createTestFood("Pie", { kcal: 500 }), grams: 100, date, ...overrides });
 }

@@ -1,6 +1,7 @@
 import { analyzeMealContract } from "@steadyplate/contracts/mealAnalysis";
 import { screen } from "@testing-library/react-native";
 
+import { createScanConsentStore } from "@/features/estimate-meal/model/scanConsent";
 import { createScanQuotaStore } from "@/features/estimate-meal/model/scanQuotaStore";
 import { toLocalInstant } from "@/shared/lib/calendarDate";
 
@@ -27,11 +28,13 @@ export function createAnalysisResponse(overrides = {}) {
 export async function startMealScan({
   url = "/scan-meal",
   usedScanCount = 0,
+  hasConsent = true,
   handleRequest = () => createAnalysisResponse(),
   ...accountOptions
 } = {}) {
   const { services, stores } = createTestAccount(accountOptions);
   stores.getStore(createScanQuotaStore).getState().setValue(createScanQuota(usedScanCount));
+  if (hasConsent) stores.getStore(createScanConsentStore).getState().setValue(true);
   services.cloudFunctions.setHandler(analyzeMealContract, handleRequest);
   return { services, app: await renderApp(services, url) };
 }

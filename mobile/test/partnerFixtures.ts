@@ -30,13 +30,14 @@ export function createGroupDocuments(group = { members: { sam: {}, maya: {} } })
 
 export function writeCheckIn(
   documents,
-  { groupId = "pair", userId = "maya", date = "2027-01-07", scorePoints = 5 } = {},
+  { groupId = "pair", userId = "maya", date = "2027-01-07", scorePoints = 5, hasPace } = {},
 ) {
   documents.setDocument(`groups/${groupId}/sharedDays/${userId}_${date}`, {
     userId,
     date,
     checkedIn: true,
     scorePoints,
+    hasPace,
   });
 }
 

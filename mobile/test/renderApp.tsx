@@ -4,12 +4,14 @@ import SegmentedControl from "@react-native-segmented-control/segmented-control"
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
+import { setDateRegion } from "@/shared/i18n";
 import { ServicesContext } from "@/shared/services";
 
 const ROUTES_DIRECTORY = path.resolve(__dirname, "../app");
 
 /** Starts the app with its real routes, stores, theme and strings. Jest's fake timers are on afterwards. */
 export async function renderApp(services, initialUrl = "/") {
+  setDateRegion(services.region);
   const app = renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
@@ -25,6 +27,13 @@ export async function advanceTimers(durationMs = 0) {
 
 export async function pressControl(name: string | RegExp, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTimers();
+}
+
+export async function doublePressControl(name: string | RegExp) {
+  const control = await screen.findByRole("button", { name });
+  fireEvent.press(control);
+  fireEvent.press(control);
   await advanceTimers();
 }
 

@@ -1,11 +1,12 @@
-import { createFoodEntryStore } from "@/entities/food";
+import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSavedMealStore } from "@/entities/food";
+import { createPlanStore, createProfileStore } from "@/entities/profile";
+import { getSyncState } from "@/entities/sync";
+import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
 import { createWeighInStore } from "@/entities/weight";
 import { createSyncTask } from "@/features/sync-cloud/model/createSyncTask";
 import { createOutboxStore } from "@/features/sync-cloud/model/outboxStore";
 import { requestSync, setSyncMode } from "@/features/sync-cloud/model/syncActions";
-import { listSyncedCollections } from "@/features/sync-cloud/model/syncedCollections";
 import { createSyncRunStore } from "@/features/sync-cloud/model/syncRunStore";
-import { getSyncState } from "@/features/sync-cloud/model/syncStateStore";
 import { addDays } from "@/shared/lib/calendarDate";
 import { ConnectionError } from "@/shared/services";
 import { HEAD_RECORD_ID } from "@/shared/services/syncDatabase";
@@ -17,6 +18,19 @@ import { createFakeSyncDatabase } from "./fakes/createFakeSyncDatabase";
 
 // Captured at import, because screen tests run under Jest's fake timers.
 const setRealImmediate = setImmediate;
+
+// The app's list of persisted stores imports React Native.
+export const SYNCED_STORES = [
+  createProfileStore,
+  createPlanStore,
+  createTargetsStore,
+  createFiberTargetStore,
+  createWeighInStore,
+  createOwnFoodStore,
+  createSavedMealStore,
+  createFoodEntryStore,
+  createDayMarkStore,
+];
 
 export function createWeighIn(date: string, weightKg = 70) {
   return { date, weightKg, source: "manual", createdAt: 0 };
@@ -37,17 +51,24 @@ export function listCloudRecords(server) {
   return server.getCollection("user-1").listRecords(null);
 }
 
-export function getCloudWeights(server) {
-  const records = listCloudRecords(server).filter(({ kind, payload }) => kind === "weighIns" && payload !== null);
-  return indexWeights(records.map(({ payload }) => JSON.parse(payload)));
+export function listCloudItems(server, kind: string) {
+  const records = listCloudRecords(server).filter(record => record.kind === kind && record.payload !== null);
+  return records.map(({ payload }) => JSON.parse(payload));
 }
 
-/** Writes `record` as another phone would. */
-export function writeCloudRecord(server, record) {
+export function getCloudWeights(server) {
+  return indexWeights(listCloudItems(server, "weighIns"));
+}
+
+/** Commits `records` as another phone would. App version 1.0 writes them without `metadata`. */
+export function writeCloudRecord(server, ...records) {
   const collection = server.getCollection("user-1");
   const expectedHeadPayload = collection.getHead().payload;
-  const payload = JSON.stringify({ ...JSON.parse(expectedHeadPayload), commitId: record.id });
-  collection.commitRecords({ expectedHeadPayload, writes: [record, { id: HEAD_RECORD_ID, kind: "head", payload }] });
+  const payload = JSON.stringify({ ...JSON.parse(expectedHeadPayload), commitId: collection.getHead().updatedAt });
+  collection.commitRecords({
+    expectedHeadPayload,
+    writes: [...records, { id: HEAD_RECORD_ID, kind: "head", payload }],
+  });
 }
 
 function indexWeights(weighIns) {
@@ -90,8 +111,8 @@ function meterRecords(records, usage) {
       usage.readCount++;
       if (isCommitted && commit.writes) {
         usage.writeCount += commit.writes.length;
-        // The security rules read the deletion marker once for each request.
-        usage.readCount++;
+        // Once for each request, the security rules read the deletion marker for the head, and the head for an item.
+        usage.readCount += Math.min(commit.writes.length, 2);
       }
       return isCommitted;
     },
@@ -105,7 +126,7 @@ function waitForChange(store) {
 }
 
 /** Runs the sync task without screens. Imports no Jest API, so that benchmarks can use it. */
-export function startSyncPhone(services) {
+export function startSyncPhone(services, syncedStores = SYNCED_STORES) {
   const usage = { readCount: 0, writeCount: 0 };
   const syncDatabase = { openRecords: userId => meterRecords(services.syncDatabase.openRecords(userId), usage) };
   const getState = createStore => phone.stores.getStore(createStore).getState();
@@ -118,7 +139,7 @@ export function startSyncPhone(services) {
     restartApp: () => {
       phone.stopApp();
       phone.stores = openStores(services);
-      const startTask = createSyncTask(event => phone.notifications.push(event));
+      const startTask = createSyncTask(syncedStores, event => phone.notifications.push(event));
       phone.stopApp = startTask(phone.stores, { ...services, syncDatabase });
     },
     waitUntilIdle: async () => {
@@ -151,6 +172,17 @@ export function startSyncPhone(services) {
       getState(createFoodEntryStore).saveItems(entries);
       return phone.waitUntilIdle();
     },
+    /** Changes `fields` of the store's first item, which moves if its partition changes. */
+    editItem: (createStore, fields) => {
+      const [item] = phone.listItems(createStore);
+      const deletedItems = fields.date ? [item] : [];
+      getState(createStore).changeItems({ savedItems: [{ ...item, ...fields }], deletedItems });
+      return phone.waitUntilIdle();
+    },
+    deleteAllItems: createStore => {
+      getState(createStore).deleteItems(phone.listItems(createStore));
+      return phone.waitUntilIdle();
+    },
     /** Returns the Firestore reads and writes that `action` causes. */
     measureUsage: async action => {
       Object.assign(usage, { readCount: 0, writeCount: 0 });
@@ -158,11 +190,13 @@ export function startSyncPhone(services) {
       await phone.waitUntilIdle();
       return { ...usage };
     },
+    getStorage: () => services.storageProvider.openStorage(`account-${phone.stores.userId}`),
     getMode: () => getSyncState(phone.stores).mode,
     getStatus: () => getState(createSyncRunStore).status,
     getPendingCount: () => getState(createOutboxStore).getChanges().size,
     getWeights: () => getLocalWeights(phone.stores),
-    listItems: () => listSyncedCollections(phone.stores).flatMap(listAllItems),
+    listItems: (...storeFactories) =>
+      (storeFactories.length > 0 ? storeFactories : syncedStores).map(getState).flatMap(listAllItems),
   };
   phone.restartApp();
   return phone;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { addDays } from "@/shared/lib/calendarDate";
-import { convertFromKg } from "@/shared/lib/weightUnits";
+import { convertFromKg } from "@/shared/lib/units";
 
 import { createTestAccount } from "./createTestAccount";
 import { advanceTimers, openTab, pressControl, renderApp, typeText } from "./renderApp";
@@ -91,7 +91,7 @@ describe.each(["kg", "lb"])("two weeks in %s", unit => {
     const secondServices = await restoreOnSecondPhone(services);
 
     expect(readWeights(secondServices)).toEqual(readWeights(services));
-    expect(screen.getByText("13 days")).toBeOnTheScreen();
+    expect(screen.getByText("2 weeks")).toBeOnTheScreen();
     expect(screen.getByText(formatInput(68.1))).toBeOnTheScreen();
     expect(screen.getByText("Your range")).toBeOnTheScreen();
     screen.unmount();
@@ -113,6 +113,6 @@ describe.each(["kg", "lb"])("two weeks in %s", unit => {
     const secondServices = await restoreOnSecondPhone(services);
 
     expect(Object.keys(readWeights(secondServices))).toEqual(["2027-01-04", "2027-01-11", "2027-01-18"]);
-    expect(screen.getByText(/Average of your last 3 weigh-ins/)).toBeOnTheScreen();
+    expect(screen.getByText(/Average of last 3/)).toBeOnTheScreen();
   });
 });

@@ -31,14 +31,19 @@ export function createLinearWeights(dayCount: number, endKg: number, weeklyChang
   return Array.from({ length: dayCount }, (_, daysAgo) => endKg - (weeklyChangeKg * daysAgo) / 7);
 }
 
+/** Returns a `weightsByDaysAgo` object of `readingCount` equal weights, `intervalDays` apart, that ends today. */
+export function createSpacedWeights(readingCount: number, intervalDays: number) {
+  return Object.fromEntries(Array.from({ length: readingCount }, (_, index) => [index * intervalDays, 70]));
+}
+
 /** Returns the `weights` option of `createTestAccount`. */
 export function indexWeightsByDate(weightsByDaysAgo, endDate = CURRENT_DATE) {
   return Object.fromEntries(createReadings(weightsByDaysAgo, endDate).map(({ date, weightKg }) => [date, weightKg]));
 }
 
 export function createPlan(overrides = {}) {
-  const plan = { goalType: "lose", goalWeightKg: 65, ratePerWeekKg: 0.5, startWeightKg: 71 };
-  return { ...plan, startDate: getPastDate(14), ...overrides };
+  const plan = { goalType: "lose", goalWeightKg: 65, ratePerWeekKg: 0.5, startWeightKg: 71, ...overrides };
+  return { startDate: getPastDate(14), chosenRatePerWeekKg: plan.ratePerWeekKg, ...plan };
 }
 
 /** Generates a `weightsByDaysAgo` object with gaps. */

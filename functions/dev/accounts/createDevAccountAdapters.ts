@@ -6,7 +6,9 @@ import { createDevPurchaseVerifier } from "./createDevPurchaseVerifier";
 
 export function createDevAccountAdapters(): EmailSignInAdapters & SubscriptionAdapters & AppleSignInAdapters {
   return {
-    getEmailCodeSecret: () => "dev-email-code-secret",
+    getHmacSecret: () => "dev-email-code-secret",
+    // The emulator sets no X-Forwarded-For, so all of its callers count as one.
+    getMaxEmailsPerCaller: () => 1_000,
     emailSender: createSmtpEmailSender(() => ({
       host: DEV_SMTP_HOST,
       port: DEV_SMTP_PORT,

@@ -1,8 +1,9 @@
-import type { FoodCatalog } from "@steadyplate/food-catalog";
+import type { MealItem } from "@steadyplate/contracts/mealAnalysis";
+import { type FoodCatalog, scaleNutrients } from "@steadyplate/food-catalog";
 
-import { createCatalogMealEstimator } from "../../src/features/meal-analysis/catalog-estimator/createCatalogMealEstimator";
-import { requireFood, scaleNutrients } from "../../src/features/meal-analysis/catalogNutrition";
-import type { MealEstimator } from "../../src/features/meal-analysis/mealEstimator";
+import { convertNutrients } from "../../src/features/meal-analysis/convertNutrients";
+import { createCatalogMealEstimator } from "../../src/features/meal-analysis/createCatalogMealEstimator";
+import { MealEstimationError, type MealEstimator } from "../../src/features/meal-analysis/mealEstimator";
 
 const SAMPLE_PLATE = [
   { catalogFoodId: "20045", grams: 150, assumption: "About one cup, cooked.", roughGuess: false },
@@ -10,18 +11,27 @@ const SAMPLE_PLATE = [
   { catalogFoodId: "11091", grams: 80, assumption: "Partly hidden, with no oil.", roughGuess: true },
 ];
 
-/** Answers every photo with the same sample plate, and a description from the catalog. */
+function createSampleItems(foodCatalog: FoodCatalog): MealItem[] {
+  return SAMPLE_PLATE.map(({ catalogFoodId, grams, assumption, roughGuess }) => {
+    const food = foodCatalog.getFood(catalogFoodId);
+    if (food === null) throw new Error(`The food catalog has no food with id ${catalogFoodId}`);
+    const nutrients = convertNutrients(scaleNutrients(food.per100g, grams / 100));
+    const assumptions = `Sample result, not from your photo. ${assumption}`;
+    return { name: food.name, grams, ...nutrients, assumptions, roughGuess, catalogFoodId };
+  });
+}
+
+/** Like the catalog estimator, but answers a photo whose note names no food with a sample plate. */
 export function createSampleMealEstimator(foodCatalog: FoodCatalog): MealEstimator {
   const catalogEstimator = createCatalogMealEstimator(foodCatalog);
   return {
     async estimateMeal(input) {
-      if (input.imageBase64 === undefined) return catalogEstimator.estimateMeal(input);
-      const items = SAMPLE_PLATE.map(({ catalogFoodId, grams, assumption, roughGuess }) => {
-        const { name, per100g } = requireFood(foodCatalog, catalogFoodId);
-        const assumptions = `Sample result, not from your photo. ${assumption}`;
-        return { name, ...scaleNutrients(per100g, grams), assumptions, roughGuess, catalogFoodId };
-      });
-      return { items, unmatchedPhrases: [] };
+      try {
+        return await catalogEstimator.estimateMeal(input);
+      } catch (error) {
+        if (!(error instanceof MealEstimationError)) throw error;
+        return { items: createSampleItems(foodCatalog), unmatchedPhrases: [] };
+      }
     },
   };
 }

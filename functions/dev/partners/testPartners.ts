@@ -52,6 +52,6 @@ export function createTestWeek(partner: TestPartner, userId: string, today: stri
     const date = formatISO(day, { representation: "date" });
     const checkedIn = date === today ? partner.isCheckedInToday : !partner.missedWeekdays.includes(getISODay(day));
     if (checkedIn) scorePoints += POINTS_PER_CHECK_IN;
-    return { userId, date, checkedIn, scorePoints };
+    return { userId, date, checkedIn, scorePoints, hasPace: true };
   });
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import jwt from "jsonwebtoken";
 
 import { exchangeAppleCode } from "../../src/features/apple-sign-in/exchangeAppleCode";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { generateKeyPair } from "../accounts/generateKeyPair";
 import { dumpDatabase, dumpLogs } from "../accounts/helpers";
 import { startJsonServer } from "../accounts/startJsonServer";
@@ -65,7 +65,7 @@ test("signs the client secret with the private key", async () => {
 });
 
 test("deletes nothing without a code", async () => {
-  await expectRefusal(account.deleteAccount({}), "appleAuthorizationRequired");
+  await expectErrorReason(account.deleteAccount({}), "appleAuthorizationRequired");
   expect(await account.getState()).toEqual(INTACT_STATE);
 });
 
@@ -75,14 +75,14 @@ test.each([
   ["a refused client secret", [400, { error: "invalid_client" }], "appleUnavailable"],
 ])("deletes nothing with %s", async (_name, tokenResponse, reason) => {
   responses["/auth/token"] = tokenResponse;
-  await expectRefusal(account.deleteAccount(REQUEST), reason);
+  await expectErrorReason(account.deleteAccount(REQUEST), reason);
   expect(await account.getState()).toEqual(INTACT_STATE);
 });
 
 describe("when revocation fails", () => {
   beforeEach(async () => {
     responses["/auth/revoke"] = [503];
-    await expectRefusal(account.deleteAccount(REQUEST), "appleUnavailable");
+    await expectErrorReason(account.deleteAccount(REQUEST), "appleUnavailable");
   });
 
   test("keeps the Auth user, and resumes", async () => {

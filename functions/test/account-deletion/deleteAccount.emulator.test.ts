@@ -4,13 +4,20 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { createDevAccountAdapters } from "../../dev/accounts/createDevAccountAdapters";
 import { createDevReceipt } from "../../dev/contracts";
 import { createAccountDeletionFunctions } from "../../src/features/account-deletion";
-import { hashEmail } from "../../src/features/email-sign-in/emailCodeStore";
+import { hashMailbox } from "../../src/features/email-sign-in/rateLimits";
 import { createGroupFunctions } from "../../src/features/groups";
 import { createSubscriptionFunctions } from "../../src/features/subscriptions";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { dumpDatabase } from "../accounts/helpers";
 import { createTestCoreServices, createUserId, firestore, runCallable } from "../emulators";
-import { createPartnerServer, PROFILE, readSubcollection, shareWeight, writeSharedDay } from "../groups/groupFixtures";
+import {
+  createPartnerServer,
+  PAIR_REQUEST,
+  PROFILE,
+  readSubcollection,
+  shareWeight,
+  writeSharedDay,
+} from "../groups/groupFixtures";
 import { DELETED_STATE, INTACT_STATE, setUpAccount } from "./setUpAccount";
 
 afterEach(() => jest.restoreAllMocks());
@@ -22,6 +29,8 @@ async function populateEveryCollection({ userId, services, requestCode }) {
   await partnerServer.createGroup([userId], "pair");
   await partnerServer.callFunction("sendNudge", userId, { toUserId: partnerId });
   await partnerServer.callFunction("sendNudge", partnerId, { toUserId: userId });
+  await partnerServer.callFunction("reportMemberName", userId, { groupId, memberId: partnerId });
+  await partnerServer.callFunction("reportMemberName", partnerId, { groupId, memberId: userId });
   await writeSharedDay(groupId, userId);
   await shareWeight(groupId, userId, [partnerId]);
   await shareWeight(groupId, partnerId, [userId]);
@@ -41,7 +50,7 @@ async function populateEveryCollection({ userId, services, requestCode }) {
 test("leaves no document that holds the user id, the address or its hash", async () => {
   const account = await setUpAccount(createDevAccountAdapters());
   await populateEveryCollection(account);
-  const emailHash = hashEmail(account.services, account.email);
+  const emailHash = hashMailbox(account.services, account.email);
   const findIdentifiers = dump => [account.userId, emailHash, account.email].filter(value => dump.includes(value));
   const initialDump = await dumpDatabase();
   expect(initialDump).toContain(`/memberships/${account.userId}`);
@@ -88,7 +97,7 @@ test("accepts a sign-in that is 299 seconds old", async () => {
 test("refuses a sign-in that is 301 seconds old", async () => {
   const account = await setUpAccount();
   account.services.clock.advanceTime(301_000);
-  await expectRefusal(account.deleteAccount(), "recentSignInRequired");
+  await expectErrorReason(account.deleteAccount(), "recentSignInRequired");
   expect(await account.getState()).toEqual(INTACT_STATE);
 });
 
@@ -124,7 +133,9 @@ test("an interrupted deletion leaves no head record", async () => {
 
 describe("the unexpired ID token of a deleted account", () => {
   test.each([
-    ["createGroup", { ...PROFILE, kind: "pair" }],
+    ["createGroup", PAIR_REQUEST],
+    ["renewJoinCode", { groupId: "group1" }],
+    ["reportMemberName", { groupId: "group1", memberId: "user1" }],
     ["joinGroup", { ...PROFILE, code: "ABC234" }],
     ["getStoreAccountToken", {}],
     ["refreshSubscription", {}],
@@ -147,5 +158,5 @@ test("an account whose deletion failed can create a group again after 90 minutes
   await expect(deleteAccount()).rejects.toThrow();
   services.clock.advanceTime(90 * millisecondsInMinute);
   const { createGroup } = createGroupFunctions(services);
-  await expect(runCallable(createGroup, userId, { ...PROFILE, kind: "pair" })).resolves.toHaveProperty("code");
+  await expect(runCallable(createGroup, userId, PAIR_REQUEST)).resolves.toHaveProperty("code");
 });

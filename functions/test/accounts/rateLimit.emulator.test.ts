@@ -1,6 +1,6 @@
 import { consumeRateLimit, releaseRateLimit } from "../../src/shared/rateLimit";
 import { createTestCoreServices, createUserId } from "../emulators";
-import { expectRefusal } from "./expectRefusal";
+import { expectErrorReason } from "./expectErrorReason";
 
 const LIMIT = { name: "testCalls", maxCount: 2, windowMs: 60_000, reason: "rateLimited" };
 
@@ -24,7 +24,7 @@ test("ends the window windowMs after its first call", async () => {
   await consumeCall();
   clock.advanceTime(50_000);
   await consumeCall();
-  await expectRefusal(consumeCall(), "rateLimited", { retryAfterSeconds: 10 });
+  await expectErrorReason(consumeCall(), "rateLimited", { retryAfterSeconds: 10 });
   clock.advanceTime(10_000);
   await expect(consumeCall()).resolves.toBeUndefined();
 });
@@ -36,5 +36,5 @@ test("releases no more calls than were consumed", async () => {
   await releaseCall();
   await consumeCall();
   await consumeCall();
-  await expectRefusal(consumeCall(), "rateLimited");
+  await expectErrorReason(consumeCall(), "rateLimited");
 });

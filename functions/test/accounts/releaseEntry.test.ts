@@ -11,3 +11,7 @@ test.each([
   // `firebase deploy` reads the same property.
   expect(releaseFunctions[functionName].__endpoint.secretEnvironmentVariables).toContainEqual({ key: secretName });
 });
+
+test.each(Object.keys(releaseFunctions))("%s is deployed with at most 10 instances", functionName => {
+  expect(releaseFunctions[functionName].__endpoint.maxInstances).toBeLessThanOrEqual(10);
+});

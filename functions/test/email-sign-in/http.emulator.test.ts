@@ -6,7 +6,7 @@ import { connectAuthEmulator, getAuth, signInWithCustomToken, signOut } from "fi
 import { createDevReceipt } from "../../dev/contracts";
 import { DEV_SMTP_PORT } from "../../dev/smtp/address";
 import { startSmtpServer } from "../../dev/smtp/startSmtpServer";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { createEmail, dumpDatabase, getFunctionUrl } from "../accounts/helpers";
 import { getWrongCode } from "./setUpEmailSignIn";
 
@@ -14,6 +14,7 @@ const app = initializeApp({ apiKey: "test-key", projectId: process.env.GCLOUD_PR
 const clientAuth = getAuth(app);
 connectAuthEmulator(clientAuth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, { disableWarnings: true });
 
+const requestId = randomUUID();
 const codesByRecipient = new Map();
 let smtpServer;
 
@@ -41,8 +42,8 @@ async function signInThroughFunction(functionName, data) {
 }
 
 async function signInWithEmail(email) {
-  await callFunction("requestEmailCode", { email });
-  return signInThroughFunction("verifyEmailCode", { email, code: codesByRecipient.get(email) });
+  await callFunction("requestEmailCode", { email, requestId });
+  return signInThroughFunction("verifyEmailCode", { email, requestId, code: codesByRecipient.get(email) });
 }
 
 test("signs in with a code delivered by SMTP", async () => {
@@ -52,9 +53,11 @@ test("signs in with a code delivered by SMTP", async () => {
 
 test("returns the reason and the remaining attempts for a wrong code", async () => {
   const email = createEmail();
-  await callFunction("requestEmailCode", { email });
+  await callFunction("requestEmailCode", { email, requestId });
   const code = getWrongCode(codesByRecipient.get(email));
-  await expectRefusal(callFunction("verifyEmailCode", { email, code }), "wrongCode", { remainingAttemptCount: 4 });
+  await expectErrorReason(callFunction("verifyEmailCode", { email, requestId, code }), "wrongCode", {
+    remainingAttemptCount: 4,
+  });
 });
 
 test("the ID token of a new sign-in can purchase and then delete the account", async () => {

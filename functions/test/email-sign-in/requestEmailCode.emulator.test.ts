@@ -2,7 +2,7 @@ import crypto from "node:crypto";
 
 import { millisecondsInDay } from "date-fns/constants";
 
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { createAuthUser, createEmail, dumpDatabase, dumpLogs } from "../accounts/helpers";
 import { setUpEmailSignIn } from "./setUpEmailSignIn";
 
@@ -25,7 +25,7 @@ test("refuses a resend until the delay has passed", async () => {
   const { services, requestCode, sendEmail } = setUpEmailSignIn();
   await requestCode();
   services.clock.advanceTime(29_000);
-  await expectRefusal(requestCode(), "resendTooSoon", { retryAfterSeconds: 1 });
+  await expectErrorReason(requestCode(), "resendTooSoon", { retryAfterSeconds: 1 });
   services.clock.advanceTime(1_000);
   await requestCode();
   expect(sendEmail).toHaveBeenCalledTimes(2);
@@ -34,7 +34,7 @@ test("refuses a resend until the delay has passed", async () => {
 test("applies the resend delay to the same address in another case", async () => {
   const { email, requestCode } = setUpEmailSignIn();
   await requestCode();
-  await expectRefusal(requestCode(` ${email.toUpperCase()} `), "resendTooSoon");
+  await expectErrorReason(requestCode(` ${email.toUpperCase()} `), "resendTooSoon");
 });
 
 test("sends one email for 5 parallel requests", async () => {
@@ -49,8 +49,8 @@ test("refuses the 11th request until 24 hours have passed", async () => {
     await requestCode();
     services.clock.advanceTime(30_000);
   }
-  await expectRefusal(requestCode(), "dailyLimitReached");
-  await expectRefusal(requestCode(), "dailyLimitReached");
+  await expectErrorReason(requestCode(), "dailyLimitReached");
+  await expectErrorReason(requestCode(), "dailyLimitReached");
   services.clock.advanceTime(millisecondsInDay);
   await requestCode();
   expect(sendEmail).toHaveBeenCalledTimes(11);
@@ -64,7 +64,7 @@ test.each([
   ["an array", ["first@example.com"]],
 ])("refuses %s", async (_name, email) => {
   const { requestCode, sendEmail } = setUpEmailSignIn();
-  await expectRefusal(requestCode(email), "invalidRequest");
+  await expectErrorReason(requestCode(email), "invalidRequest");
   expect(sendEmail).not.toHaveBeenCalled();
 });
 
@@ -83,7 +83,7 @@ describe("when delivery fails", () => {
     sendEmail.mockImplementationOnce(async ({ recipient, subject }) => {
       throw Object.assign(new Error(`550 ${recipient}: ${subject}`), { responseCode: 550, rejected: [recipient] });
     });
-    await expectRefusal(requestCode(), "deliveryFailed");
+    await expectErrorReason(requestCode(), "deliveryFailed");
   }
 
   test("allows an immediate retry", async () => {

@@ -1,8 +1,8 @@
 import jwt from "jsonwebtoken";
 
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { createAuthUser, createEmail, dumpDatabase } from "../accounts/helpers";
-import { auth } from "../emulators";
+import { auth, createUserId } from "../emulators";
 import { getWrongCode, setUpEmailSignIn } from "./setUpEmailSignIn";
 
 const CODE_LIFETIME_MS = 600_000;
@@ -15,7 +15,7 @@ async function signInWithEmail(email) {
 
 async function submitWrongCodes({ verifyCode, getLastCode }, attemptCount) {
   for (let index = 0; index < attemptCount; index++) {
-    await expectRefusal(verifyCode(getWrongCode(getLastCode())), "wrongCode");
+    await expectErrorReason(verifyCode(getWrongCode(getLastCode())), "wrongCode");
   }
 }
 
@@ -34,6 +34,25 @@ test("does not reuse a user that claimed the address without verification", asyn
   expect(await signInWithEmail(email)).not.toBe(uid);
 });
 
+describe("the address of an Apple user", () => {
+  async function createAppleUser(emailVerified) {
+    const user = { uid: createUserId(), email: createEmail(), emailVerified };
+    await auth.importUsers([{ ...user, providerData: [{ providerId: "apple.com", uid: createUserId() }] }]);
+    return user;
+  }
+
+  test("opens that account when it is verified", async () => {
+    const { uid, email } = await createAppleUser(true);
+    expect(await signInWithEmail(email)).toBe(uid);
+  });
+
+  test("is refused without deleting that account when it is unverified", async () => {
+    const { uid, email } = await createAppleUser(false);
+    await expectErrorReason(signInWithEmail(email), "appleSignInRequired");
+    expect(await auth.getUser(uid)).toMatchObject({ email });
+  });
+});
+
 test("accepts a code 1 ms before its expiry", async () => {
   const { services, receiveCode, verifyCode } = setUpEmailSignIn();
   const code = await receiveCode();
@@ -45,7 +64,7 @@ test("refuses a code after 10 minutes", async () => {
   const { services, receiveCode, verifyCode } = setUpEmailSignIn();
   const code = await receiveCode();
   services.clock.advanceTime(CODE_LIFETIME_MS);
-  await expectRefusal(verifyCode(code), "codeExpired");
+  await expectErrorReason(verifyCode(code), "codeExpired");
 });
 
 test("accepts a code once, also in parallel calls", async () => {
@@ -53,19 +72,19 @@ test("accepts a code once, also in parallel calls", async () => {
   const code = await receiveCode();
   const results = await Promise.allSettled([verifyCode(code), verifyCode(code), verifyCode(code)]);
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
-  await expectRefusal(verifyCode(code), "codeExpired");
+  await expectErrorReason(verifyCode(code), "codeExpired");
 });
 
 test("refuses the code of another address", async () => {
   const { receiveCode, verifyCode } = setUpEmailSignIn();
-  await expectRefusal(verifyCode(await receiveCode(), createEmail()), "codeExpired");
+  await expectErrorReason(verifyCode(await receiveCode(), createEmail()), "codeExpired");
 });
 
 test("cannot verify a code without the secret that stored it", async () => {
   const { services, receiveCode, verifyCode } = setUpEmailSignIn();
   const code = await receiveCode();
-  services.getEmailCodeSecret = () => "other-secret";
-  await expectRefusal(verifyCode(code), "codeExpired");
+  services.getHmacSecret = () => "other-secret";
+  await expectErrorReason(verifyCode(code), "codeExpired");
 });
 
 test("accepts the correct code on the fifth attempt", async () => {
@@ -79,7 +98,7 @@ test("refuses the correct code on the sixth attempt", async () => {
   const signIn = setUpEmailSignIn();
   const code = await signIn.receiveCode();
   await submitWrongCodes(signIn, 5);
-  await expectRefusal(signIn.verifyCode(code), "tooManyAttempts", { retryAfterSeconds: 600 });
+  await expectErrorReason(signIn.verifyCode(code), "tooManyAttempts", { retryAfterSeconds: 600 });
 });
 
 test("compares at most 5 of 50 parallel wrong codes", async () => {
@@ -97,7 +116,7 @@ test("keeps the attempt count across a resend", async () => {
   await submitWrongCodes(signIn, 3);
   signIn.services.clock.advanceTime(30_000);
   const code = await signIn.receiveCode();
-  await expectRefusal(signIn.verifyCode(getWrongCode(code)), "wrongCode", { remainingAttemptCount: 1 });
+  await expectErrorReason(signIn.verifyCode(getWrongCode(code)), "wrongCode", { remainingAttemptCount: 1 });
 });
 
 test("sends no code after five failed attempts until the locked code expires", async () => {
@@ -105,7 +124,7 @@ test("sends no code after five failed attempts until the locked code expires", a
   await signIn.requestCode();
   await submitWrongCodes(signIn, 5);
   signIn.services.clock.advanceTime(CODE_LIFETIME_MS - 1_000);
-  await expectRefusal(signIn.requestCode(), "tooManyAttempts", { retryAfterSeconds: 1 });
+  await expectErrorReason(signIn.requestCode(), "tooManyAttempts", { retryAfterSeconds: 1 });
   signIn.services.clock.advanceTime(1_000);
   await expect(signIn.verifyCode(await signIn.receiveCode())).resolves.toHaveProperty("customToken");
 });
@@ -117,7 +136,7 @@ test("allows a new code immediately after a sign-in", async () => {
 });
 
 test.each(["12345", "1234567", "12345a", 123456])("refuses the malformed code %p", async code => {
-  await expectRefusal(setUpEmailSignIn().verifyCode(code), "invalidRequest");
+  await expectErrorReason(setUpEmailSignIn().verifyCode(code), "invalidRequest");
 });
 
 test("neither logs nor stores a wrong code or the custom token", async () => {

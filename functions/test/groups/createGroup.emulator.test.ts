@@ -3,7 +3,15 @@ import { millisecondsInWeek } from "date-fns/constants";
 import { Timestamp } from "firebase-admin/firestore";
 
 import { createUserId } from "../emulators";
-import { countOutcomes, createPartnerServer, getOutcome, PROFILE, readGroup, readSubcollection } from "./groupFixtures";
+import {
+  countOutcomes,
+  createPartnerServer,
+  getOutcome,
+  PAIR_REQUEST,
+  PROFILE,
+  readGroup,
+  readSubcollection,
+} from "./groupFixtures";
 
 const { callFunction, clock, createGroup, joinGroup } = createPartnerServer();
 
@@ -37,7 +45,7 @@ test("the creator is the owner and shares their weight with nobody", async () =>
 });
 
 test("a pair has no name", async () => {
-  const { groupId } = await callFunction("createGroup", createUserId(), { ...PROFILE, kind: "pair" });
+  const { groupId } = await callFunction("createGroup", createUserId(), PAIR_REQUEST);
   expect(await readGroup(groupId)).toMatchObject({ kind: "pair", name: null });
 });
 
@@ -47,10 +55,49 @@ test.each([
   { name: "n".repeat(41) },
   { displayName: " " },
   { displayName: "Sam\nOwner" },
+  { displayName: "\u200B\u200D" },
+  { displayName: "\u3164" },
+  { displayName: "Sam\u202EayaM" },
+  { name: "\u2800" },
   { timeZone: "Mars/Olympus" },
 ])("refuses %p", async fields => {
-  const request = { ...PROFILE, kind: "group", name: "Runners", ...fields };
+  const request = { ...PAIR_REQUEST, kind: "group", name: "Runners", ...fields };
   expect(await getOutcome(callFunction("createGroup", createUserId(), request))).toBe("invalidRequest");
+});
+
+test.each(["Tomás", "李", "علی\u200Cرضا", "🏃\u200D♀\uFE0F"])("accepts the displayName %s", async displayName => {
+  const request = { ...PAIR_REQUEST, displayName };
+  expect(await getOutcome(callFunction("createGroup", createUserId(), request))).toBe("accepted");
+});
+
+test("creates a group for each request without a requestId, as in app version 1.0", async () => {
+  const userId = createUserId();
+  const first = await callFunction("createGroup", userId, { ...PROFILE, kind: "pair" });
+  const second = await callFunction("createGroup", userId, { ...PROFILE, kind: "pair" });
+  expect(second.groupId).not.toBe(first.groupId);
+});
+
+describe("a repeated requestId", () => {
+  test("returns the same group and code, also in parallel", async () => {
+    const userId = createUserId();
+    const [first, second] = await Promise.all([1, 2].map(() => callFunction("createGroup", userId, PAIR_REQUEST)));
+    expect(second).toEqual(first);
+  });
+
+  test("applies a name that was corrected before the retry", async () => {
+    const userId = createUserId();
+    const request = { ...PAIR_REQUEST, kind: "group", name: "Runers" };
+    const { groupId } = await callFunction("createGroup", userId, request);
+    await callFunction("createGroup", userId, { ...request, name: "Runners" });
+    expect(await readGroup(groupId)).toMatchObject({ name: "Runners" });
+  });
+
+  test("is refused once someone has joined", async () => {
+    const userId = createUserId();
+    const { code } = await callFunction("createGroup", userId, PAIR_REQUEST);
+    await joinGroup(createUserId(), code);
+    expect(await getOutcome(callFunction("createGroup", userId, PAIR_REQUEST))).toBe("already-exists");
+  });
 });
 
 test("parallel requests cannot exceed the limit on groups per user", async () => {
@@ -66,11 +113,12 @@ test("a user at the limit on groups cannot join another", async () => {
 });
 
 test.each([
-  ["createGroup", { ...PROFILE, kind: "pair" }],
+  ["createGroup", PAIR_REQUEST],
   ["joinGroup", { ...PROFILE, code: "ABC234" }],
   ["leaveGroup", { groupId: "group1" }],
   ["renewJoinCode", { groupId: "group1" }],
   ["removeGroupMember", { groupId: "group1", memberId: "user1" }],
+  ["reportMemberName", { groupId: "group1", memberId: "user1" }],
 ])("%s refuses a signed-out caller", async (name, request) => {
   expect(await getOutcome(callFunction(name, null, request))).toBe("unauthenticated");
 });

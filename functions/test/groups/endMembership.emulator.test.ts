@@ -143,7 +143,7 @@ describe("removal", () => {
     expect(await getOutcome(removeMember(otherMemberId, memberId))).toBe("notOwner");
   });
 
-  test("by a stranger is refused", async () => {
+  test("by a non-member is refused", async () => {
     expect(await getOutcome(removeMember(memberId, createUserId()))).toBe("notMember");
   });
 

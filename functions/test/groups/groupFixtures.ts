@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { groupDocumentSchema } from "@steadyplate/contracts/groups";
 
 import { createGroupFunctions } from "../../src/features/groups";
@@ -5,6 +7,7 @@ import { createNudgeFunctions } from "../../src/features/nudges";
 import { createTestCoreServices, createUserId, firestore, runCallable } from "../emulators";
 
 export const PROFILE = { displayName: "Sam", timeZone: "UTC" };
+export const PAIR_REQUEST = { ...PROFILE, kind: "pair", requestId: "request-1" };
 export const TODAY = "2027-01-08";
 
 /** The group and nudge functions over the emulator, with a clock of their own. */
@@ -22,7 +25,8 @@ export function createPartnerServer(startTime = `${TODAY}T12:00:00Z`) {
 
   /** The first of `memberIds` is the owner. */
   async function createGroup(memberIds = createUserIds(1), kind = "group") {
-    const invitation = await callFunction("createGroup", memberIds[0], { ...PROFILE, kind, name: "Runners" });
+    const request = { ...PROFILE, kind, name: "Runners", requestId: randomUUID() };
+    const invitation = await callFunction("createGroup", memberIds[0], request);
     for (const memberId of memberIds.slice(1)) await joinGroup(memberId, invitation.code);
     return invitation;
   }

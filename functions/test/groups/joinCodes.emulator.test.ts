@@ -50,11 +50,20 @@ describe("renewJoinCode", () => {
     expect(await server.joinGroup(createUserId(), invitation.code)).toEqual({ groupId });
   });
 
+  test.each([
+    [19, "accepted"],
+    [20, "dailyLimitReached"],
+  ])("after %d codes in a day gives %s", async (codeCount, expectedOutcome) => {
+    // The first code came with the group.
+    for (let index = 1; index < codeCount; index++) await renewJoinCode();
+    expect(await getOutcome(renewJoinCode())).toBe(expectedOutcome);
+  });
+
   test("refuses an ordinary member", async () => {
     expect(await getOutcome(renewJoinCode(memberId))).toBe("notOwner");
   });
 
-  test("refuses a stranger", async () => {
+  test("refuses a non-member", async () => {
     expect(await getOutcome(renewJoinCode(createUserId()))).toBe("notMember");
   });
 });

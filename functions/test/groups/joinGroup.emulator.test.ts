@@ -94,6 +94,36 @@ test("joining twice changes nothing, even when the group is full", async () => {
   expect(await readGroupTree(groupId)).toEqual(expectedTree);
 });
 
+describe("two friends", () => {
+  test.each([
+    ["pair", "pair", "alreadyPaired"],
+    ["pair", "group", "accepted"],
+    ["group", "pair", "accepted"],
+  ])("who share a %s and form a %s get %s", async (existingKind, newKind, expectedOutcome) => {
+    const [userId, friendId] = createUserIds(2);
+    await server.createGroup([userId, friendId], existingKind);
+    const { code } = await server.createGroup([friendId], newKind);
+    expect(await getOutcome(server.joinGroup(userId, code))).toBe(expectedOutcome);
+  });
+
+  test("who enter each other's codes in parallel form one pair", async () => {
+    const userIds = createUserIds(2);
+    const pairs = await Promise.all(userIds.map(userId => server.createGroup([userId], "pair")));
+    const calls = [server.joinGroup(userIds[0], pairs[1].code), server.joinGroup(userIds[1], pairs[0].code)];
+    expect(await countOutcomes(calls)).toEqual({ accepted: 1, alreadyPaired: 1 });
+  });
+});
+
+test.each([
+  ["pair", "codeNotFound"],
+  ["group", "accepted"],
+])("the code of a %s that a member has left gives %s", async (kind, expectedOutcome) => {
+  const [ownerId, memberId] = createUserIds(2);
+  const { groupId, code } = await server.createGroup([ownerId, memberId], kind);
+  await server.callFunction("leaveGroup", memberId, { groupId });
+  expect(await getOutcome(server.joinGroup(createUserId(), code))).toBe(expectedOutcome);
+});
+
 describe("wrong codes", () => {
   let userId, code;
   beforeEach(async () => {

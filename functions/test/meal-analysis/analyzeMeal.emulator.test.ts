@@ -11,7 +11,7 @@ import { createFoodCatalog } from "@steadyplate/food-catalog";
 import { Timestamp } from "firebase-admin/firestore";
 
 import { createMealAnalysisFunctions } from "../../src/features/meal-analysis";
-import { createCatalogMealEstimator } from "../../src/features/meal-analysis/catalog-estimator/createCatalogMealEstimator";
+import { createCatalogMealEstimator } from "../../src/features/meal-analysis/createCatalogMealEstimator";
 import { createModelMealEstimator } from "../../src/features/meal-analysis/model-estimator/createModelMealEstimator";
 import { createTestCoreServices, createUserId, firestore, runCallable } from "../emulators";
 import { JPEG_BASE64, MODEL_ITEM, replyWithContent, replyWithItems, startModelServer } from "./modelServer";
@@ -38,15 +38,35 @@ async function createScenario({ subscription = SUBSCRIPTION, quota = null, estim
 
   const services = createTestCoreServices(BERLIN_NOON_MS);
   const estimateMeal = jest.fn((estimator ?? createCatalogMealEstimator(foodCatalog)).estimateMeal);
-  const { analyzeMeal } = createMealAnalysisFunctions({ ...services, mealEstimator: { estimateMeal } });
+  const { analyzeMeal, refreshScanQuota } = createMealAnalysisFunctions({
+    ...services,
+    mealEstimator: { estimateMeal },
+  });
   return {
     ...services,
     estimateMeal,
     quotaReference,
     scanMeal: (overrides = {}, callerId = userId) => runCallable(analyzeMeal, callerId, { ...REQUEST, ...overrides }),
+    refreshQuota: (lostScanIds = [], callerId = userId) =>
+      runCallable(refreshScanQuota, callerId, { timeZone: REQUEST.timeZone, lostScanIds }),
     readQuota: async () => (await quotaReference.get()).data(),
   };
 }
+
+describe("an item with only calories", () => {
+  const description = "100 g banana, xqzv 320 kcal";
+
+  test("is returned to a phone that accepts it", async () => {
+    const { scanMeal } = await createScenario();
+    const { items } = await scanMeal({ description, acceptsPartialItems: true });
+    expect(items).toMatchObject([{ name: "Banana" }, { kcal: 320, grams: null }]);
+  });
+
+  test("is listed as unmatched for version 1.0", async () => {
+    const { scanMeal } = await createScenario();
+    expect(await scanMeal({ description })).toMatchObject({ items: [{ name: "Banana" }], unmatchedPhrases: ["Xqzv"] });
+  });
+});
 
 describe("access", () => {
   test.each(["active", "trial"])("a subscriber with status %s gets the items and the quota", async status => {
@@ -179,6 +199,70 @@ describe("scan quota", () => {
     });
     await scanMeal();
     expect(await readQuota()).toBeUndefined();
+  });
+});
+
+describe("lost estimates", () => {
+  test("a reported scan is refunded once", async () => {
+    const { scanMeal, refreshQuota, readQuota } = await createScenario({ quota: { count: 5 } });
+    await scanMeal({ scanId: "lost" });
+    await Promise.all([refreshQuota(["lost", "lost"]), refreshQuota(["lost"])]);
+    expect(await readQuota()).toMatchObject({ count: 5 });
+  });
+
+  test("a retry of the 20th scan replaces it", async () => {
+    const { scanMeal } = await createScenario({ quota: { count: 19 } });
+    await scanMeal({ scanId: "lost" });
+    expect((await scanMeal({ scanId: "retry", lostScanIds: ["lost"] })).quota.count).toBe(20);
+  });
+
+  test("refunds stop at 5 a day", async () => {
+    const { scanMeal, refreshQuota } = await createScenario();
+    const scanIds = ["a", "b", "c", "d", "e", "f", "g"];
+    for (const scanId of scanIds) await scanMeal({ scanId, lostScanIds: scanIds });
+    expect((await refreshQuota(scanIds)).count).toBe(2);
+  });
+
+  test("a scan that is cancelled and then fails is released once, and uses no refund", async () => {
+    const { scanMeal, estimateMeal, refreshQuota, readQuota } = await createScenario({ quota: { count: 5 } });
+    estimateMeal.mockImplementationOnce(async () => {
+      await refreshQuota(["lost"]);
+      return { items: [], unmatchedPhrases: [] };
+    });
+    await scanMeal({ scanId: "lost" });
+    expect(await readQuota()).toMatchObject({ count: 5, failedCount: 1, refundedScanIds: [] });
+  });
+
+  test("yesterday's scan does not reduce today's count", async () => {
+    const { scanMeal, clock } = await createScenario();
+    await scanMeal({ scanId: "lost" });
+    clock.advanceTime(12 * HOUR_MS);
+    expect((await scanMeal({ lostScanIds: ["lost"] })).quota).toMatchObject({ date: "2026-05-03", count: 1 });
+  });
+
+  test("a reused scan id never reaches the estimator", async () => {
+    const { scanMeal, estimateMeal } = await createScenario();
+    await scanMeal({ scanId: "used" });
+    await expect(scanMeal({ scanId: "used" })).rejects.toMatchObject({ code: "already-exists" });
+    expect(estimateMeal).toHaveBeenCalledTimes(1);
+  });
+
+  test("another user's report refunds nothing", async () => {
+    const { scanMeal, refreshQuota } = await createScenario();
+    await scanMeal({ scanId: "lost" });
+    await refreshQuota(["lost"], createUserId());
+    expect(await refreshQuota()).toEqual({ date: "2026-05-02", count: 1, resetsAt: BERLIN_MIDNIGHT_MS });
+  });
+
+  test("a refresh creates no document", async () => {
+    const { refreshQuota, readQuota } = await createScenario();
+    await refreshQuota(["unknown"]);
+    expect(await readQuota()).toBeUndefined();
+  });
+
+  test("a signed-out caller cannot refresh", async () => {
+    const { refreshQuota } = await createScenario();
+    await expect(refreshQuota([], null)).rejects.toMatchObject({ code: "unauthenticated" });
   });
 });
 

@@ -21,6 +21,12 @@ describe.each([
     expect(items).toMatchObject([{ catalogFoodId: "09040", kcal: 89 }]);
   });
 
+  test("estimates a photo from its note without a model, and says so", async () => {
+    const estimator = createConfiguredMealEstimator(createFallbackEstimator);
+    const { items } = await estimator.estimateMeal({ ...PHOTO, note: "100 g banana" });
+    expect(items).toMatchObject([{ kcal: 89, assumptions: expect.stringContaining("from your note") }]);
+  });
+
   test("uses the model when its address is set", async () => {
     const { settings } = await startModelServer(replyWithItems(MODEL_ITEM));
     setEnvironment({ MEAL_MODEL_URL: settings.baseUrl, MEAL_MODEL_NAME: "test-model" });
@@ -29,8 +35,8 @@ describe.each([
   });
 });
 
-test("the release refuses a photo without a model", async () => {
-  await expect(createConfiguredMealEstimator().estimateMeal(PHOTO)).rejects.toMatchObject({
+test.each([undefined, "Had seconds"])("without a model, the release refuses a photo with note %j", async note => {
+  await expect(createConfiguredMealEstimator().estimateMeal({ ...PHOTO, note })).rejects.toMatchObject({
     reason: "photoNotSupported",
   });
 });

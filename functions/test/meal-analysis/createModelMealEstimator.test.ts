@@ -58,11 +58,17 @@ describe("request", () => {
     const { request } = await estimateMeal(replyWithItems(), PHOTO, { extraBody: { cache_prompt: false } });
     expect(request.body.cache_prompt).toBe(false);
   });
+
+  test("removes a field whose server-specific value is null", async () => {
+    const { request } = await estimateMeal(replyWithItems(), PHOTO, { extraBody: { temperature: null } });
+    expect(request.body).not.toHaveProperty("temperature");
+  });
 });
 
 describe("valid reply", () => {
-  test("takes the nutrition of a confident match from the catalog", async () => {
-    const { items } = await estimateMeal(replyWithItems({ ...MODEL_ITEM, name: "White rice" }));
+  test("takes the nutrition of a match that agrees with the model from the catalog", async () => {
+    const rice = { ...MODEL_ITEM, name: "White rice", kcal: 250, proteinG: 5, carbsG: 55, fatG: 1 };
+    const { items } = await estimateMeal(replyWithItems(rice));
     expect(items).toMatchObject([
       {
         grams: 200,
@@ -72,6 +78,21 @@ describe("valid reply", () => {
         assumptions: expect.stringContaining("USDA"),
       },
     ]);
+  });
+
+  test.each([
+    { name: "Spinach", assumptions: "Sauteed in oil.", grams: 100, kcal: 115, proteinG: 3, carbsG: 4, fatG: 10 },
+    { name: "Milk", assumptions: "Skimmed.", grams: 250, kcal: 85, proteinG: 8, carbsG: 12, fatG: 0 },
+    { name: "White rice", assumptions: "With butter.", grams: 200, kcal: 290, proteinG: 5, carbsG: 56, fatG: 5 },
+  ])("keeps the numbers that go with the assumption for $name: $assumptions", async item => {
+    const { items } = await estimateMeal(replyWithItems({ ...MODEL_ITEM, ...item }));
+    expect(items).toMatchObject([{ kcal: item.kcal, f: item.fatG, assumptions: expect.not.stringContaining("USDA") }]);
+  });
+
+  test("drops an item of 0 g and keeps the others", async () => {
+    const pepper = { ...MODEL_ITEM, name: "Pepper", grams: 0, kcal: 1, proteinG: 0, carbsG: 0.1, fatG: 0 };
+    const { items } = await estimateMeal(replyWithItems(pepper, MODEL_ITEM));
+    expect(items).toMatchObject([{ name: MODEL_ITEM.name }]);
   });
 
   test("marks a catalog match whose calories are far from the model's as a rough guess", async () => {
@@ -123,6 +144,14 @@ test.each([
   ["macros heavier than the food", replyWithItems({ ...MODEL_ITEM, proteinG: 250 })],
 ])("rejects %s as an invalid estimate", async (_, sendReply) => {
   await expect(estimateMeal(sendReply)).rejects.toMatchObject({ reason: "invalidEstimate" });
+});
+
+test.each([
+  ["length", "is truncated"],
+  ["content_filter", "is a refusal:"],
+  ["stop", "is a refusal or was truncated"],
+])("reports null content with finish_reason %j as %j", async (finishReason, message) => {
+  await expect(estimateMeal(replyWithContent(null, finishReason))).rejects.toThrow(message);
 });
 
 test.each([

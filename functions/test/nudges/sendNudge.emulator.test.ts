@@ -50,14 +50,14 @@ describe("sender and recipient", () => {
     expect(await getOutcome(sendNudge(senderId, senderId))).toBe("cannotNudgeSelf");
   });
 
-  test("refuses a stranger as the sender", async () => {
+  test("refuses a non-member as the sender", async () => {
     expect(await getOutcome(sendNudge(createUserId()))).toBe("notPartner");
   });
 
   test("refuses a partner's partner as the recipient", async () => {
-    const strangerId = createUserId();
-    await server.createGroup([recipientId, strangerId], "pair");
-    expect(await getOutcome(sendNudge(senderId, strangerId))).toBe("notPartner");
+    const nonMemberId = createUserId();
+    await server.createGroup([recipientId, nonMemberId], "pair");
+    expect(await getOutcome(sendNudge(senderId, nonMemberId))).toBe("notPartner");
   });
 
   test("refuses a former member as the sender", async () => {

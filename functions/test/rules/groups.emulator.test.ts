@@ -22,7 +22,7 @@ describe("groups", () => {
   testAccessMatrix({
     path: "groups/group1",
     data: { kind: "group", name: "Runners", memberIds: MEMBERS },
-    changes: { memberIds: arrayUnion("stranger") },
+    changes: { memberIds: arrayUnion("nonMember") },
     actors: GROUP_ACTORS,
     allowedActors: { get: MEMBERS },
   });
@@ -32,12 +32,12 @@ describe("groups", () => {
     expect(docs.map(snapshot => snapshot.id)).toEqual(["group1"]);
   });
 
-  test.each(["signedOut", "stranger", "otherMember"])("%s cannot query another user's groups", actor =>
+  test.each(["signedOut", "nonMember", "otherMember"])("%s cannot query another user's groups", actor =>
     assertFails(queryGroups(actor, where("memberIds", "array-contains", "owner"))),
   );
 
   test("a group cannot be found by its code", () =>
-    assertFails(queryGroups("stranger", where("code", "==", "ABC234"))));
+    assertFails(queryGroups("nonMember", where("code", "==", "ABC234"))));
 
   test.each(["memberships", "sharedDays", "sharedWeights"])("%s cannot be queried across groups", collectionId =>
     assertFails(getDocs(collectionGroup(getClient("owner"), collectionId))),
@@ -58,10 +58,14 @@ describe("memberships", () => {
   test.each([
     ["a displayName of 40 characters", { displayName: "n".repeat(40) }],
     ["a displayName of 40 emoji", { displayName: "🏃".repeat(40) }],
+    ["a displayName with a zero-width non-joiner", { displayName: "علی\u200Cرضا" }],
+    ["a leap day as nextCheckInDate", { nextCheckInDate: "2028-02-29" }],
     ["every other member as a viewer", { weightViewerIds: arrayUnion("otherMember") }],
     ["no viewers", { weightViewerIds: [] }],
     ["a timeZone", { timeZone: "America/Argentina/Buenos_Aires" }],
     ["a nextCheckInDate", { nextCheckInDate: "2027-01-11" }],
+    ["a weightStartDate", { weightStartDate: "2027-01-06" }],
+    ["a weightRevocationStamp", { weightRevocationStamp: 1_799_000_000_000 }],
     ["a null nextCheckInDate", { nextCheckInDate: null }],
     ["deleting the optional fields", { timeZone: deleteField(), nextCheckInDate: deleteField() }],
   ])("allows %s", (_description, changes) => assertSucceeds(updateDoc(getReference("owner", path), changes)));
@@ -74,9 +78,12 @@ describe("memberships", () => {
     ["a blank displayName", { displayName: "  " }],
     ["a displayName of 41 characters", { displayName: "n".repeat(41) }],
     ["a displayName with a line break", { displayName: "Sam\nOwner" }],
+    ["a displayName of zero-width characters", { displayName: "\u200B\u200D" }],
+    ["a displayName of a Hangul filler", { displayName: "\u3164" }],
+    ["a displayName with a direction override", { displayName: "Sam\u202EayaM" }],
     ["a numeric displayName", { displayName: 7 }],
     ["deleting displayName", { displayName: deleteField() }],
-    ["a non-member as a viewer", { weightViewerIds: arrayUnion("stranger") }],
+    ["a non-member as a viewer", { weightViewerIds: arrayUnion("nonMember") }],
     ["the owner as their own viewer", { weightViewerIds: ["owner"] }],
     ["a duplicate viewer", { weightViewerIds: ["otherMember", "otherMember"] }],
     ["weightViewerIds as a map", { weightViewerIds: { otherMember: true } }],
@@ -84,5 +91,13 @@ describe("memberships", () => {
     ["a timeZone of 65 characters", { timeZone: "Z".repeat(65) }],
     ["a numeric timeZone", { timeZone: 1 }],
     ["a malformed nextCheckInDate", { nextCheckInDate: "11/01/2027" }],
+    ["a malformed weightStartDate", { weightStartDate: "today" }],
+    ["a fractional weightRevocationStamp", { weightRevocationStamp: 1.5 }],
   ])("denies %s", (_description, changes) => assertFails(updateDoc(getReference("owner", path), changes)));
+
+  test("denies a grant that was sent before the latest revocation", async () => {
+    await updateDoc(getReference("owner", path), { weightViewerIds: [], weightRevocationStamp: 2 });
+    const grant = { weightViewerIds: arrayUnion("otherMember"), weightRevocationStamp: 1 };
+    await assertFails(updateDoc(getReference("owner", path), grant));
+  });
 });

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
-import { MAX_SYNC_PAYLOAD_BYTES, syncRecordDocumentSchema } from "@steadyplate/contracts/syncRecords";
+import { HEAD_RECORD_ID, MAX_SYNC_PAYLOAD_BYTES, syncRecordDocumentSchema } from "@steadyplate/contracts/syncRecords";
 import {
   collection,
   collectionGroup,
@@ -14,7 +14,6 @@ import {
   setDoc,
   startAfter,
   Timestamp,
-  updateDoc,
   writeBatch,
 } from "firebase/firestore";
 
@@ -29,25 +28,51 @@ import {
 } from "./rulesFixtures";
 
 const PATH = "users/owner/records/record1";
+const HEAD_PATH = `users/owner/records/${HEAD_RECORD_ID}`;
+const HEAD = { kind: "head", payload: "{}", updatedAt: serverTimestamp() };
 const RECORD = { kind: "weighIn", payload: '{"weightKg":70}', updatedAt: serverTimestamp() };
 
-function writeRecord(data) {
-  return setDoc(getReference("owner", PATH), data);
+function createCommit(actor = "owner") {
+  return writeBatch(getClient(actor)).set(getReference(actor, HEAD_PATH), HEAD);
+}
+
+function writeRecord(data, actor = "owner") {
+  return createCommit(actor).set(getReference(actor, PATH), data).commit();
 }
 
 describe("for a user with partners", () => {
   beforeEach(seedGroup);
-  testAccessMatrix({
-    path: PATH,
-    data: RECORD,
-    actors: GROUP_ACTORS,
-    allowedActors: { get: ["owner"], list: ["owner"], create: ["owner"], update: ["owner"], delete: ["owner"] },
+
+  describe("the head", () => {
+    testAccessMatrix({
+      path: HEAD_PATH,
+      data: HEAD,
+      actors: GROUP_ACTORS,
+      allowedActors: { get: ["owner"], list: ["owner"], create: ["owner"], update: ["owner"], delete: ["owner"] },
+    });
   });
+
+  describe("a record without a head", () => {
+    testAccessMatrix({
+      path: PATH,
+      data: RECORD,
+      actors: GROUP_ACTORS,
+      allowedActors: { get: ["owner"], list: ["owner"], delete: ["owner"] },
+    });
+  });
+
+  test("denies a partner's commit of a record and the head", () => assertFails(writeRecord(RECORD, "permittedViewer")));
+});
+
+test("denies a record whose commit leaves the head unchanged", async () => {
+  await createCommit().commit();
+  await assertFails(setDoc(getReference("owner", PATH), RECORD));
 });
 
 test.each([
   ["a tombstone", { payload: null }],
   ["a payload at the byte limit", { payload: "x".repeat(MAX_SYNC_PAYLOAD_BYTES) }],
+  ["metadata at the byte limit", { metadata: "x".repeat(16_384) }],
   ["a kind of 32 characters", { kind: "k".repeat(32) }],
 ])("allows %s", (_description, fields) => assertSucceeds(writeRecord({ ...RECORD, ...fields })));
 
@@ -56,6 +81,8 @@ test.each([
   ["a payload one byte over the limit", { payload: "x".repeat(MAX_SYNC_PAYLOAD_BYTES + 1) }],
   ["a payload over the limit in bytes but not in characters", { payload: "é".repeat(MAX_SYNC_PAYLOAD_BYTES / 2 + 1) }],
   ["a payload that is a map", { payload: { weightKg: 70 } }],
+  ["metadata one byte over the limit", { metadata: "x".repeat(16_385) }],
+  ["metadata that is a map", { metadata: { version: 1 } }],
   ["an empty kind", { kind: "" }],
   ["a kind of 33 characters", { kind: "k".repeat(33) }],
   ["a numeric kind", { kind: 1 }],
@@ -68,7 +95,7 @@ test.each(Object.keys(RECORD))("denies a record without %s", fieldName =>
 
 test("denies an update that keeps the previous updatedAt", async () => {
   await writeAsServer({ [PATH]: { ...RECORD, updatedAt: new Date(0) } });
-  await assertFails(updateDoc(getReference("owner", PATH), { payload: null }));
+  await assertFails(createCommit().update(getReference("owner", PATH), { payload: null }).commit());
 });
 
 describe("a deletion marker", () => {
@@ -89,8 +116,8 @@ test("denies a query across all users' records", () =>
   assertFails(getDocs(collectionGroup(getClient("owner"), "records"))));
 
 test("a cursor of updatedAt and record id resumes inside a batch of 400 records", async () => {
-  const batch = writeBatch(getClient("owner"));
-  for (let index = 0; index < 400; index++) batch.set(getReference("owner", `users/owner/records/${index}`), RECORD);
+  const batch = createCommit();
+  for (let index = 1; index < 400; index++) batch.set(getReference("owner", `users/owner/records/${index}`), RECORD);
   await batch.commit();
   const recordQuery = query(
     collection(getClient("owner"), "users/owner/records"),

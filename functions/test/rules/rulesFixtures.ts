@@ -16,9 +16,9 @@ import {
 } from "firebase/firestore";
 
 /** Each actor's name is also their user id. */
-export const BASIC_ACTORS = ["signedOut", "stranger", "owner"];
+export const BASIC_ACTORS = ["signedOut", "nonMember", "owner"];
 export const MEMBERS = ["owner", "permittedViewer", "otherMember"];
-export const GROUP_ACTORS = ["signedOut", "stranger", "formerMember", ...MEMBERS];
+export const GROUP_ACTORS = ["signedOut", "nonMember", "formerMember", ...MEMBERS];
 
 let environment;
 const clients = new Map();
@@ -68,7 +68,7 @@ export function seedGroup() {
     "groups/group1/memberships/owner": { ...membership, weightViewerIds: ["permittedViewer"] },
     "groups/group1/memberships/permittedViewer": membership,
     "groups/group1/memberships/otherMember": { ...membership, role: "owner", weightViewerIds: ["owner"] },
-    "groups/group2": { kind: "pair", name: null, memberIds: ["stranger", "formerMember"], code: "XYZ789" },
+    "groups/group2": { kind: "pair", name: null, memberIds: ["nonMember", "formerMember"], code: "XYZ789" },
   });
 }
 

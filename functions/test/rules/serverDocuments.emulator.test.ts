@@ -11,6 +11,7 @@ describe.each([
   "deletionMarkers",
   "emailCodes",
   "joinCodes",
+  "nameReports",
   "purchases",
   "rateLimits",
   "storeAccounts",

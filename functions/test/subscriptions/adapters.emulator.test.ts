@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createDevAccountAdapters } from "../../dev/accounts/createDevAccountAdapters";
 import { createDevReceipt } from "../../dev/contracts";
 import { createSubscriptionAdapters } from "../../src/features/subscriptions";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { createTestCoreServices } from "../emulators";
 import { createCustomer } from "./createCustomer";
 
@@ -22,7 +22,7 @@ test.each([
 });
 
 test("the dev adapters refuse a pending dev receipt", async () => {
-  await expectRefusal(verifyDevPurchase("pending"), "purchasePending");
+  await expectErrorReason(verifyDevPurchase("pending"), "purchasePending");
 });
 
 test.each(["appStore", "googlePlay"])("the release adapters refuse %s when it has no settings", async store => {
@@ -30,5 +30,5 @@ test.each(["appStore", "googlePlay"])("the release adapters refuse %s when it ha
   const adapters = createSubscriptionAdapters(services.clock);
   expect(adapters.getPurchaseVerifier(store)).toBeNull();
   const customer = await createCustomer({ ...services, ...adapters });
-  await expectRefusal(customer.verifyPurchase({ store, receipt: "receipt" }), "storeNotConfigured");
+  await expectErrorReason(customer.verifyPurchase({ store, receipt: "receipt" }), "storeNotConfigured");
 });

@@ -2,8 +2,9 @@ import { Status } from "@apple/app-store-server-library";
 import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
 
 import { createDevReceipt } from "../../dev/contracts";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { dumpDatabase, dumpLogs } from "../accounts/helpers";
+import { startJsonServer } from "../accounts/startJsonServer";
 import { createTestCoreServices } from "../emulators";
 import { createCertificateAuthority } from "./createCertificateAuthority";
 import { createCustomer } from "./createCustomer";
@@ -56,24 +57,24 @@ test.each([
   ["the Xcode environment", { environment: "Xcode" }],
   ["another certificate authority", { signPayload: createCertificateAuthority().signPayload }],
 ])("refuses a receipt of %s", async (_name, fields) => {
-  await expectRefusal(customer.verifyPurchase(appStore.setPurchase(fields)), "invalidReceipt");
+  await expectErrorReason(customer.verifyPurchase(appStore.setPurchase(fields)), "invalidReceipt");
   expect(await customer.getSubscription()).toBeNull();
 });
 
 test("refuses a dev receipt", async () => {
   const { receipt } = createDevReceipt({ purchaseId: "1", plan: "year", state: "active", expiresAt: 4e12 });
-  await expectRefusal(customer.verifyPurchase({ store: "appStore", receipt }), "invalidReceipt");
+  await expectErrorReason(customer.verifyPurchase({ store: "appStore", receipt }), "invalidReceipt");
 });
 
 test("refuses a receipt whose payload was replaced", async () => {
   const [header, , signature] = appStore.setPurchase().receipt.split(".");
   const [, payload] = appStore.setPurchase({ productId: "com.steadyplate.app.year" }).receipt.split(".");
   const receipt = [header, payload, signature].join(".");
-  await expectRefusal(customer.verifyPurchase({ store: "appStore", receipt }), "invalidReceipt");
+  await expectErrorReason(customer.verifyPurchase({ store: "appStore", receipt }), "invalidReceipt");
 });
 
 test("accepts a Sandbox receipt when that environment is enabled", async () => {
-  services.getPurchaseVerifier = () => appStore.createVerifier(["Production", "Sandbox"]);
+  services.getPurchaseVerifier = () => appStore.createVerifier({ environments: ["Production", "Sandbox"] });
   await customer.verifyPurchase(appStore.setPurchase({ environment: "Sandbox" }));
   expect(await customer.hasAccess()).toBe(true);
 });
@@ -104,15 +105,48 @@ test("keeps the subscription when the store is unavailable", async () => {
   const storeReceipt = appStore.setPurchase();
   await customer.verifyPurchase(storeReceipt);
   appStore.startOutage();
-  await expectRefusal(customer.verifyPurchase(storeReceipt), "storeUnavailable");
+  await expectErrorReason(customer.verifyPurchase(storeReceipt), "storeUnavailable");
   expect(await customer.hasAccess()).toBe(true);
+});
+
+test("a status query that gets no response ends as storeUnavailable", async () => {
+  const createApiClient = () => ({ getAllSubscriptionStatuses: () => new Promise(() => undefined) });
+  services.getPurchaseVerifier = () => appStore.createVerifier({ createApiClient, timeoutMs: 1 });
+  await expectErrorReason(customer.verifyPurchase(appStore.setPurchase()), "storeUnavailable");
+});
+
+describe.each([
+  // An OCSPResponse of RFC 6960 that holds only its responseStatus.
+  ["tryLater", [200, Buffer.from("30030a0103", "hex")]],
+  ["an HTML page", [200, Buffer.from("<html>Maintenance</html>")]],
+  ["status 503", [503]],
+])("while the OCSP responder returns %s", (_name, response) => {
+  let responder, authority;
+  beforeEach(async () => {
+    responder = await startJsonServer(() => response);
+    authority = createCertificateAuthority(responder.origin);
+    const options = { enableOnlineChecks: true, rootCertificates: [authority.rootCertificate] };
+    services.getPurchaseVerifier = () => appStore.createVerifier(options);
+  });
+  afterEach(() => responder.stopServer());
+
+  test("a valid receipt can be retried", async () => {
+    const storeReceipt = appStore.setPurchase({ signPayload: authority.signPayload });
+    await expectErrorReason(customer.verifyPurchase(storeReceipt), "storeUnavailable");
+    expect(responder.requests).not.toEqual([]);
+  });
+
+  test("a receipt of another certificate authority is still invalid", async () => {
+    const { signPayload } = createCertificateAuthority(responder.origin);
+    await expectErrorReason(customer.verifyPurchase(appStore.setPurchase({ signPayload })), "invalidReceipt");
+  });
 });
 
 test("neither stores nor logs the receipt, on success or failure", async () => {
   const storeReceipt = appStore.setPurchase();
   await customer.verifyPurchase(storeReceipt);
   appStore.startOutage();
-  await expectRefusal(customer.verifyPurchase(storeReceipt), "storeUnavailable");
+  await expectErrorReason(customer.verifyPurchase(storeReceipt), "storeUnavailable");
   expect(dumpLogs(services)).toContain('"httpStatusCode":500');
   expect(dumpLogs(services) + (await dumpDatabase())).not.toContain(storeReceipt.receipt.split(".")[2]);
 });

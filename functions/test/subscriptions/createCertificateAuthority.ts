@@ -27,10 +27,15 @@ function issueCertificate(name, extensions, issuer) {
 }
 
 /** Creates a three-certificate chain with the structure of the App Store's. */
-export function createCertificateAuthority() {
+export function createCertificateAuthority(ocspUrl) {
+  const ocspExtensions = ocspUrl ? [{ extname: "authorityInfoAccess", array: [{ ocsp: ocspUrl }] }] : [];
   const root = issueCertificate("Test root", [CA_EXTENSION]);
-  const intermediate = issueCertificate("Test intermediate", [CA_EXTENSION, INTERMEDIATE_EXTENSION], root);
-  const leaf = issueCertificate("Test leaf", [LEAF_EXTENSION], intermediate);
+  const intermediate = issueCertificate(
+    "Test intermediate",
+    [CA_EXTENSION, INTERMEDIATE_EXTENSION, ...ocspExtensions],
+    root,
+  );
+  const leaf = issueCertificate("Test leaf", [LEAF_EXTENSION, ...ocspExtensions], intermediate);
   const x5c = [leaf, intermediate, root].map(({ der }) => der.toString("base64"));
   return {
     rootCertificate: root.der,

@@ -4,7 +4,7 @@ import { millisecondsInWeek } from "date-fns/constants";
 
 import { createDevReceipt } from "../../dev/contracts";
 import { createGooglePlayVerifier } from "../../src/features/subscriptions/stores/createGooglePlayVerifier";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { dumpDatabase, dumpLogs } from "../accounts/helpers";
 import { startJsonServer } from "../accounts/startJsonServer";
 import { createTestCoreServices } from "../emulators";
@@ -77,7 +77,7 @@ test("does not acknowledge an acknowledged purchase", async () => {
 });
 
 test("reports a failed acknowledgement, so that the phone retries", async () => {
-  await expectRefusal(customer.verifyPurchase(setPurchase({ acknowledgeStatus: 503 })), "storeUnavailable");
+  await expectErrorReason(customer.verifyPurchase(setPurchase({ acknowledgeStatus: 503 })), "storeUnavailable");
 });
 
 test.each([
@@ -99,7 +99,7 @@ test.each([
   ["a test purchase", { testPurchase: {} }, "invalidReceipt"],
   ["another product", { lineItem: { productId: "com.steadyplate.app.other" } }, "invalidReceipt"],
 ])("neither grants nor acknowledges %s", async (_name, fields, reason) => {
-  await expectRefusal(customer.verifyPurchase(setPurchase(fields)), reason);
+  await expectErrorReason(customer.verifyPurchase(setPurchase(fields)), reason);
   expect(await customer.getSubscription()).toBeNull();
   expect(countAcknowledgements()).toBe(0);
 });
@@ -110,23 +110,23 @@ test.each([
   [403, "storeUnavailable"],
   [200, "storeUnavailable"],
 ])("maps status %i without a purchase to %s", async (status, reason) => {
-  await expectRefusal(customer.verifyPurchase(setResponse("token", status, {})), reason);
+  await expectErrorReason(customer.verifyPurchase(setResponse("token", status, {})), reason);
 });
 
 test.each(["..", "a/../b", "a?b=c"])("sends no request for the receipt %p", async receipt => {
-  await expectRefusal(customer.verifyPurchase({ store: "googlePlay", receipt }), "invalidReceipt");
+  await expectErrorReason(customer.verifyPurchase({ store: "googlePlay", receipt }), "invalidReceipt");
   expect(server.requests).toEqual([]);
 });
 
 test("refuses a dev receipt", async () => {
   const { receipt } = createDevReceipt({ purchaseId: "1", plan: "year", state: "active", expiresAt: 4e12 });
-  await expectRefusal(customer.verifyPurchase({ store: "googlePlay", receipt }), "invalidReceipt");
+  await expectErrorReason(customer.verifyPurchase({ store: "googlePlay", receipt }), "invalidReceipt");
 });
 
 test("refuses a purchase that carries another account's token", async () => {
   const buyer = await createCustomer(services);
   const externalAccountIdentifiers = { obfuscatedExternalAccountId: await buyer.getAccountToken() };
-  await expectRefusal(
+  await expectErrorReason(
     customer.verifyPurchase(setPurchase({ externalAccountIdentifiers })),
     "purchaseOwnedByOtherAccount",
   );
@@ -143,8 +143,8 @@ test("a token replaced by a plan change grants nothing after the new one is refu
 test("another account cannot claim a replaced token", async () => {
   const oldReceipt = setPurchase();
   await customer.verifyPurchase(setPurchase({ linkedPurchaseToken: oldReceipt.receipt }));
-  const stranger = await createCustomer(services);
-  await expectRefusal(stranger.verifyPurchase(oldReceipt), "purchaseOwnedByOtherAccount");
+  const otherCustomer = await createCustomer(services);
+  await expectErrorReason(otherCustomer.verifyPurchase(oldReceipt), "purchaseOwnedByOtherAccount");
 });
 
 test("renews at expiry with the stored token", async () => {
@@ -159,7 +159,7 @@ test("renews at expiry with the stored token", async () => {
 test("neither stores nor logs a plaintext token, on success or failure", async () => {
   const storeReceipt = setPurchase();
   await customer.verifyPurchase(storeReceipt);
-  await expectRefusal(customer.verifyPurchase(setResponse(storeReceipt.receipt, 503, {})), "storeUnavailable");
+  await expectErrorReason(customer.verifyPurchase(setResponse(storeReceipt.receipt, 503, {})), "storeUnavailable");
   const dump = dumpLogs(services) + (await dumpDatabase());
   expect(dump).toContain('"status":503');
   expect(dump).not.toContain(storeReceipt.receipt);

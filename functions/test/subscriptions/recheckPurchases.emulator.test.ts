@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from "date-
 
 import { deleteSubscriptionData } from "../../src/features/subscriptions";
 import { recheckDuePurchases } from "../../src/features/subscriptions/recheckPurchases";
-import { expectRefusal } from "../accounts/expectRefusal";
+import { expectErrorReason } from "../accounts/expectErrorReason";
 import { createIsolatedFirestore } from "../accounts/helpers";
 import { createTestCoreServices } from "../emulators";
 import { createCustomer } from "./createCustomer";
@@ -67,7 +67,7 @@ describe.each([
 test("refreshSubscription reports an unavailable store", async () => {
   clock.advanceTime(millisecondsInWeek);
   appStore.startOutage();
-  await expectRefusal(customer.refreshSubscription(), "storeUnavailable");
+  await expectErrorReason(customer.refreshSubscription(), "storeUnavailable");
 });
 
 test("the sweep detects a refund after a day", async () => {

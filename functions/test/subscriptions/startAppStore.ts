@@ -26,14 +26,16 @@ export async function startAppStore(clock) {
     }
   }
 
-  function createVerifier(environments = ["Production"]) {
+  function createVerifier(options) {
     return createAppStoreVerifier({
-      environments,
+      environments: ["Production"],
       rootCertificates: [authority.rootCertificate],
       enableOnlineChecks: false,
       appAppleId: 1,
+      timeoutMs: 60_000,
       createApiClient: environment =>
         new LocalApiClient(generateKeyPair().privateKey, "key-id", "issuer-id", "com.steadyplate.app", environment),
+      ...options,
     });
   }
 

@@ -21,6 +21,7 @@ export const browserFileSharing: FileSharing = {
     const parts: BlobPart[] = [];
     return {
       appendBase64: chunk => parts.push(Uint8Array.from(atob(chunk), character => character.charCodeAt(0))),
+      appendBytes: chunk => parts.push(chunk.slice()),
       getUri: () => createFileUri(fileName, parts),
     };
   },

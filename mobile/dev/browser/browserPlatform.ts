@@ -15,6 +15,7 @@ import { browserBackgroundTasks, browserTextSharing } from "./browserPartnerServ
 import { createBrowserHealthStore } from "./createBrowserHealthStore";
 import { createBrowserNotifications } from "./createBrowserNotifications";
 import { createBrowserPhotoStore } from "./createBrowserPhotoStore";
+import { createBrowserRegion } from "./createBrowserRegion";
 
 export function createAuthPersistence(): Persistence {
   return browserLocalPersistence;
@@ -34,6 +35,7 @@ export function createDeviceServices(): DeviceServices {
     homeWidget: browserHomeWidget,
     MealCamera: ExpoMealCamera,
     photoStore: createBrowserPhotoStore(),
+    region: createBrowserRegion(),
     screenPrivacy: browserScreenPrivacy,
     temporaryFiles: browserTemporaryFiles,
     textSharing: browserTextSharing,

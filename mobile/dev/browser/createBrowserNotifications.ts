@@ -27,6 +27,8 @@ export function createBrowserNotifications(): Notifications {
   }
 
   return {
+    needsExactAlarmPermission: true,
+    openExactAlarmSettings: async () => window.alert("Android opens its Alarms & reminders setting here."),
     getPermission,
     requestPermission: async () => {
       if ((await getPermission()) === "undetermined") localStorage.setItem(PERMISSION_KEY, "granted");

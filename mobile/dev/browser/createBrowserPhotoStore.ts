@@ -15,6 +15,7 @@ function readDataUrl(blob: Blob): Promise<string> {
 /** Keeps photos in Cache Storage, which survives a reload, and in memory, because `getPhotoUri` is synchronous. */
 export function createBrowserPhotoStore(): PhotoStore {
   const dataUrlsByKey = new Map<string, string>();
+  let isLoaded = false;
 
   async function loadCache(): Promise<Cache> {
     const cache = await caches.open("progress-photos");
@@ -23,9 +24,16 @@ export function createBrowserPhotoStore(): PhotoStore {
       if (response) dataUrlsByKey.set(url, await response.text());
     });
     await Promise.all(reads);
+    isLoaded = true;
     return cache;
   }
   const loadedCache = loadCache();
+
+  function getDataUrl(userId: string, localPath: string): string {
+    const dataUrl = dataUrlsByKey.get(getKey(userId, localPath));
+    if (dataUrl === undefined) throw new Error(`File ${localPath} does not exist`);
+    return dataUrl;
+  }
 
   return {
     putPhoto: async (userId, localPath, sourceUri) => {
@@ -33,12 +41,10 @@ export function createBrowserPhotoStore(): PhotoStore {
       await (await loadedCache).put(getKey(userId, localPath), new Response(dataUrl));
       dataUrlsByKey.set(getKey(userId, localPath), dataUrl);
     },
-    getPhoto: async (userId, localPath) => {
-      const base64 = dataUrlsByKey.get(getKey(userId, localPath))?.split(",")[1];
-      if (base64 === undefined) throw new Error(`File ${localPath} does not exist`);
-      return base64;
-    },
+    getPhoto: async (userId, localPath) => getDataUrl(userId, localPath).replace(/^[^,]*,/, ""),
+    getPhotoBytes: async (userId, localPath) => (await fetch(getDataUrl(userId, localPath))).bytes(),
     getPhotoUri: (userId, localPath) => dataUrlsByKey.get(getKey(userId, localPath)) ?? "data:,",
+    hasPhoto: (userId, localPath) => !isLoaded || dataUrlsByKey.has(getKey(userId, localPath)),
     listPhotos: async userId => {
       await loadedCache;
       const prefix = getKey(userId, "");

@@ -18,6 +18,19 @@ document.head.insertAdjacentHTML(
   '<style>div:has(+ input[role="switch"]) { background: #F9FAFB !important }</style>',
 );
 
+// A phone draws no focus outline around a text input.
+document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
+
+// A phone measures insets per view, so the top inset is 0 below the dev panel. In a browser, `initialWindowMetrics`
+// is null and react-native-safe-area-context reads the window's insets from the padding of a hidden element.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  `<style>
+    [data-testid="dev-panel"] { padding-top: env(safe-area-inset-top) !important }
+    body > [style*="safe-area-inset-top"] { padding-top: 0 !important }
+  </style>`,
+);
+
 // A mouse drag ends with a click, whereas a swipe on a phone cancels the press.
 const MAX_CLICK_DISTANCE = 20;
 let pointerDownX = 0;

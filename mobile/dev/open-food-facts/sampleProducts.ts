@@ -49,4 +49,10 @@ export const SAMPLE_PRODUCTS = [
     brands: "Harbour Kitchen",
     nutriments: createNutriments(168, 4.6, 27.4, 3.9),
   },
+  {
+    code: "2000000000077",
+    product_name: "Brown rice noodles",
+    brands: "Millbrook",
+    nutriments: { carbohydrates_100g: 74, fat_100g: 2.5 },
+  },
 ];

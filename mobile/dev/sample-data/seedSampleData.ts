@@ -1,25 +1,27 @@
 import {
   convertCatalogFood,
+  convertItemToIngredient,
   createFoodEntryStore,
   createFoodItem,
+  createOwnFoodStore,
+  createRecipeFood,
+  createRecipeFoodKey,
+  type Food,
   type FoodEntry,
+  type FoodItem,
   MEAL_SLOTS,
   type MealSlot,
 } from "@/entities/food";
-import {
-  calculateTargets,
-  createPlanStore,
-  createProfileStore,
-  createTargetsStore,
-  selectProfile,
-} from "@/entities/profile";
+import { createPlanStore, createProfileStore, selectProfile, toProfileUnits } from "@/entities/profile";
+import { calculateTargets, createTargetsStore } from "@/entities/targets";
 import { createRestartAnsweredStore, createWeighInStore, type WeighIn } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
-import { addDays, type CalendarDate, getIsoWeekStart, toDayIndex, toLocalInstant } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, getIsoWeekStart, toLocalInstant } from "@/shared/lib/calendarDate";
 import { roundTo } from "@/shared/lib/numbers";
+import { METRIC_UNITS } from "@/shared/lib/units";
 import type { Services } from "@/shared/services";
 
-import { SAMPLE_MEALS } from "./sampleMeals";
+import { SAMPLE_MEALS, SAMPLE_RECIPE } from "./sampleMeals";
 
 type SampleServices = Pick<Services, "clock" | "foodCatalog">;
 
@@ -28,6 +30,8 @@ const GOAL = { goalType: "lose", goalWeightKg: 72, ratePerWeekKg: 0.4 } as const
 const CURRENT_WEIGHT_KG = 75.2;
 const MAX_PLAN_DAY_COUNT = 180;
 const STREAK_DAY_COUNT = 12;
+/** These days have only a breakfast. The first is in last week on any weekday. */
+const PARTLY_LOGGED_DAYS_AGO = [7, 26, 45, 71];
 
 /** Returns a repeatable number from 0 to 1. */
 function getNoise(seed: number): number {
@@ -39,21 +43,44 @@ function getPlannedWeightKg(daysAgo: number): number {
 }
 
 function createSampleWeighIn(date: CalendarDate, daysAgo: number): WeighIn {
-  const driftKg = 0.45 * Math.sin(daysAgo / 9.6) + 3 * Math.sin(Math.max(daysAgo - MAX_PLAN_DAY_COUNT, 0) / 150);
-  const weightKg = roundTo(getPlannedWeightKg(daysAgo) + driftKg + getNoise(daysAgo) - 0.65, 1);
+  const driftKg = 0.15 * Math.cos(daysAgo / 9.6) + 3 * Math.sin(Math.max(daysAgo - MAX_PLAN_DAY_COUNT, 0) / 150);
+  const weightKg = roundTo(getPlannedWeightKg(daysAgo) + driftKg + 0.8 * getNoise(daysAgo) - 0.65, 1);
   return { date, weightKg, source: "manual", createdAt: toLocalInstant(date, "07:05").getTime() };
 }
 
-function createSampleMeal({ clock, foodCatalog }: SampleServices, date: CalendarDate, slot: MealSlot): FoodEntry[] {
-  const { time, meals } = SAMPLE_MEALS[slot];
-  const meal = meals[Math.floor(getNoise(toDayIndex(date) * 4 + MEAL_SLOTS.indexOf(slot)) * meals.length)] ?? {};
-  const createdAt = Math.min(toLocalInstant(date, time).getTime(), clock.getTimeMs() - 1000);
-  return Object.entries(meal).map(([foodId, grams], index) => {
-    const food = foodCatalog.getFood(foodId);
-    if (food === null) throw new Error(`Sample food ${foodId} is not in the catalog`);
-    const serving = food.portions.find(portion => grams % portion.grams === 0) ?? null;
-    const item = createFoodItem(convertCatalogFood(food), { grams, serving }, "search");
-    return { ...item, id: `sample-${date}-${slot}-${index}`, date, slot, createdAt };
+function getCatalogFood({ foodCatalog }: SampleServices, foodId: string): Food {
+  const food = foodCatalog.getFood(foodId);
+  if (food === null) throw new Error(`Sample food ${foodId} is not in the catalog`);
+  return convertCatalogFood(food);
+}
+
+function createSampleItem(food: Food, grams: number): FoodItem {
+  const serving = food.portions.find(portion => grams % portion.grams === 0) ?? null;
+  return createFoodItem(food, { grams, serving }, "search");
+}
+
+function createSampleRecipe(services: SampleServices): Food {
+  const ingredients = Object.entries(SAMPLE_RECIPE.ingredients).map(([foodId, grams]) =>
+    convertItemToIngredient(createSampleItem(getCatalogFood(services, foodId), grams)),
+  );
+  return createRecipeFood(createRecipeFoodKey(SAMPLE_RECIPE.id), { ...SAMPLE_RECIPE, ingredients });
+}
+
+function listLoggedSlots(daysAgo: number): readonly MealSlot[] {
+  if (daysAgo === 0) return ["breakfast", "lunch"];
+  return PARTLY_LOGGED_DAYS_AGO.includes(daysAgo) ? ["breakfast"] : MEAL_SLOTS;
+}
+
+/** The meals depend only on `daysAgo`, so that the measured expenditure is the same on any date. */
+function createSampleDay(services: SampleServices, recipe: Food, date: CalendarDate, daysAgo: number): FoodEntry[] {
+  return listLoggedSlots(daysAgo).flatMap(slot => {
+    const { time, meals } = SAMPLE_MEALS[slot];
+    const meal = meals[Math.floor(getNoise(daysAgo * 4 + MEAL_SLOTS.indexOf(slot)) * meals.length)] ?? {};
+    const createdAt = Math.min(toLocalInstant(date, time).getTime(), services.clock.getTimeMs() - 1000);
+    return Object.entries(meal).map(([foodId, grams], index) => {
+      const food = foodId === SAMPLE_RECIPE.id ? recipe : getCatalogFood(services, foodId);
+      return { ...createSampleItem(food, grams), id: `sample-${date}-${slot}-${index}`, date, slot, createdAt };
+    });
   });
 }
 
@@ -73,11 +100,13 @@ export function seedSampleData(
   const startWeightKg = roundTo(getPlannedWeightKg(planDayCount), 1);
   const targets = calculateTargets({ ...BODY, ...GOAL, weightKg: startWeightKg });
 
-  profileState.saveItems([{ ...BODY, unit: "kg", birthYear: Number(currentDate.slice(0, 4)) - BODY.age }]);
+  profileState.saveItems([
+    { ...BODY, ...toProfileUnits(METRIC_UNITS), birthYear: Number(currentDate.slice(0, 4)) - BODY.age },
+  ]);
   stores
     .getStore(createPlanStore)
     .getState()
-    .saveItems([{ ...GOAL, startDate, startWeightKg }]);
+    .saveItems([{ ...GOAL, chosenRatePerWeekKg: GOAL.ratePerWeekKg, startDate, startWeightKg }]);
   stores
     .getStore(createTargetsStore)
     .getState()
@@ -94,10 +123,8 @@ export function seedSampleData(
   stores.getStore(createRestartAnsweredStore).getState().setValue(true);
   if (!isSubscriber) return;
 
-  const entries = dates.flatMap(date =>
-    (date === currentDate ? MEAL_SLOTS.slice(0, 2) : MEAL_SLOTS).flatMap(slot =>
-      createSampleMeal(services, date, slot),
-    ),
-  );
+  const recipe = createSampleRecipe(services);
+  const entries = dates.flatMap((date, daysAgo) => createSampleDay(services, recipe, date, daysAgo));
+  stores.getStore(createOwnFoodStore).getState().saveItems([recipe]);
   stores.getStore(createFoodEntryStore).getState().saveItems(entries);
 }

@@ -1,22 +1,26 @@
 import { startGroupListener } from "@/entities/group";
-import { suspendDuringDeletion } from "@/features/delete-account";
+import { startDeletionRecovery, suspendDuringDeletion } from "@/features/delete-account";
+import { startLostScanReporting } from "@/features/estimate-meal";
 import { startPartnerPublishing } from "@/features/publish-shared-days";
 import { startPurchaseRecovery, startSubscriptionSync } from "@/features/purchase-subscription";
 import { startTemporaryFileCleanup } from "@/features/record-progress-photo";
 import { startReminderScheduling } from "@/features/schedule-reminders";
 import { startNudgeListener } from "@/features/send-nudge";
-import { startCloudSync } from "@/features/sync-cloud";
+import { createCloudSyncTask } from "@/features/sync-cloud";
 import { startHealthSync } from "@/features/sync-health";
 import { startVaultLock } from "@/features/unlock-vault";
 import { startWidgetUpdates } from "@/features/update-native-widgets";
 import type { AccountTask } from "@/shared/account";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 
+import { PERSISTED_STORES } from "./persistedStores";
+
 const ACCOUNT_TASKS: AccountTask[] = [
   // First, so that it tracks the writes of the other tasks.
-  startCloudSync,
+  createCloudSyncTask(PERSISTED_STORES.synced),
   startSubscriptionSync,
   startPurchaseRecovery,
+  startLostScanReporting,
   startReminderScheduling,
   startHealthSync,
   startWidgetUpdates,
@@ -25,6 +29,7 @@ const ACCOUNT_TASKS: AccountTask[] = [
   startGroupListener,
   startPartnerPublishing,
   startNudgeListener,
+  startDeletionRecovery,
 ];
 
 export const startAccountTasks: AccountTask = suspendDuringDeletion((stores, services) =>

@@ -15,7 +15,7 @@ test("acceptance 10: a file of five rows with one bad date imports four and skip
   services.documentPicker.setFile(CSV_TEXT);
   await renderApp(services, "/settings");
 
-  await pressControl("Import weigh-ins");
+  await pressControl("Import history");
   await pressControl("Choose a file");
   await pressControl("Import 4 weigh-ins");
 

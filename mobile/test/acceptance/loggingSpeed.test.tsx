@@ -1,16 +1,22 @@
 import { screen } from "@testing-library/react-native";
 
+import { createPackagedProduct } from "../fakes/createFakeOpenFoodFacts";
 import { readStoredEntries, startFoodApp } from "../foodActions";
 import { createTestEntry, createTestFood } from "../foodFixtures";
 import { pressControl, typeText } from "../renderApp";
+import { KNOWN_BARCODE, scanBarcode } from "../scanBarcode";
 
-/** Counts each tap and each typed field. A field that does not focus itself also costs a tap. */
+/** Counts each tap, typed field and scanned code. A field that does not focus itself also costs a tap. */
 function createActionCounter() {
   const user = {
     actionCount: 0,
     pressControl: name => {
       user.actionCount++;
       return pressControl(name);
+    },
+    scanBarcode: barcode => {
+      user.actionCount++;
+      return scanBarcode(barcode);
     },
     typeText: (label, text) => {
       user.actionCount += screen.getByLabelText(label).props.autoFocus ? 1 : 2;
@@ -20,22 +26,20 @@ function createActionCounter() {
   return user;
 }
 
-test("two searched foods with custom amounts take 6 actions, back to Today", async () => {
+test("two searched foods with custom amounts take 4 actions, back to Today", async () => {
   const { services } = await startFoodApp("/");
   const user = createActionCounter();
 
   await user.pressControl("Search foods");
-  await user.typeText("Food to search for", "150g banana");
-  await user.pressControl(/^Add Banana, 150 g/);
-  await user.typeText("Food to search for", "brown rice 200");
-  await user.pressControl(/^Add Brown rice, Long-grain, cooked, 200 g/);
+  await user.typeText("Food to search for", "150g banana, brown rice 200");
+  await user.pressControl(/^Add 2 foods/);
   await user.pressControl("Done");
 
   expect(readStoredEntries(services)).toMatchObject([
     { name: "Banana", grams: 150 },
     { name: "Brown rice", grams: 200 },
   ]);
-  expect(user.actionCount).toBeLessThanOrEqual(6);
+  expect(user.actionCount).toBe(4);
 });
 
 test("two known foods take 2 actions", async () => {
@@ -52,6 +56,20 @@ test("two known foods take 2 actions", async () => {
     { name: "White rice", grams: 150 },
   ]);
   expect(user.actionCount).toBe(2);
+});
+
+test("a barcode takes 3 actions, back to Today", async () => {
+  const { services, app } = await startFoodApp("/");
+  services.openFoodFacts.products.push(createPackagedProduct());
+  const user = createActionCounter();
+
+  await user.pressControl("Scan barcode");
+  await user.scanBarcode(KNOWN_BARCODE);
+  await user.pressControl("Add");
+
+  expect(readStoredEntries(services)).toMatchObject([{ name: "Hazelnut spread" }]);
+  expect(app.getPathname()).toBe("/");
+  expect(user.actionCount).toBe(3);
 });
 
 test("a quick add takes 3 actions", async () => {

@@ -128,5 +128,18 @@ test("unmounting the app while signed in keeps reminders and the widget", async 
   await enableReminder("Morning weigh-in");
   screen.unmount();
   await advanceTimers();
-  expect([notifications.scheduled.length, homeWidget.timeline.length]).toEqual([21, 9]);
+  expect([notifications.scheduled.length, homeWidget.timeline.length]).toEqual([21, 15]);
+});
+
+test("a row opens Android's setting for exact alarms", async () => {
+  const { services } = createTestAccount();
+  services.notifications.needsExactAlarmPermission = true;
+  await renderApp(services, "/reminders");
+  await pressControl("Get reminders on time");
+  expect(services.notifications.exactAlarmSettingsOpenCount).toBe(1);
+});
+
+test("a phone without that setting has no such row", async () => {
+  await startApp("/reminders");
+  expect(screen.queryByText("Get reminders on time")).toBeNull();
 });

@@ -8,24 +8,39 @@ function countMountedImages() {
   return screen.queryAllByTestId("private-image", { includeHiddenElements: true }).length;
 }
 
-it("acceptance 8: the vault requires authentication after the app returns from the background", async () => {
-  const account = createTestAccount();
-  const { appLifecycle, deviceAuth } = account.services;
-  await saveTestPhotos(account, ["2027-01-04"]);
-  await renderApp(account.services, "/photos");
-  await pressControl("Unlock photos");
-  expect(countMountedImages()).toBe(1);
+describe("acceptance 8: an unlocked vault", () => {
+  let services;
 
-  await act(async () => appLifecycle.setState("background"));
-  await act(async () => appLifecycle.setState("active"));
-  expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
-  expect(countMountedImages()).toBe(0);
+  async function resumeFromBackground() {
+    await act(async () => services.appLifecycle.setState("background"));
+    await act(async () => services.appLifecycle.setState("active"));
+  }
 
-  deviceAuth.result = "cancelled";
-  await pressControl("Unlock photos");
-  expect(countMountedImages()).toBe(0);
+  beforeEach(async () => {
+    const account = createTestAccount();
+    services = account.services;
+    await saveTestPhotos(account, ["2027-01-04"]);
+    await renderApp(services, "/photos");
+    await pressControl("Unlock photos");
+  });
 
-  deviceAuth.result = "authenticated";
-  await pressControl("Unlock photos");
-  expect(countMountedImages()).toBe(1);
+  it("shows its photo", () => {
+    expect(countMountedImages()).toBe(1);
+  });
+
+  it("is locked after the app returns from the background", async () => {
+    await resumeFromBackground();
+    expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
+    expect(countMountedImages()).toBe(0);
+  });
+
+  it.each([
+    [0, "cancelled"],
+    [1, "authenticated"],
+  ])("then shows %i photos when authentication ends as %s", async (expectedCount, result) => {
+    await resumeFromBackground();
+    services.deviceAuth.result = result;
+    await pressControl("Unlock photos");
+    expect(countMountedImages()).toBe(expectedCount);
+  });
 });

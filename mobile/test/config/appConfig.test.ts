@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { APP_VERSION } from "@/shared/config/appVersion";
+
 const config = JSON.parse(
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"], {
     cwd: path.resolve(__dirname, "../.."),
@@ -107,4 +109,8 @@ describe("the installed react-native-android-widget", () => {
     expect(source).toContain("setImageViewBitmap");
     expect(source).not.toContain("RNWidgetImageProvider");
   });
+});
+
+test("the store version equals APP_VERSION", () => {
+  expect(config.version).toBe(APP_VERSION);
 });

@@ -3,8 +3,9 @@ import { createStore } from "zustand/vanilla";
 import { AccountMismatchError } from "@/shared/services/auth";
 
 /** A custom token or an Apple ID token signs in the user whose id equals the token. */
-export function createFakeAuth(userId: string | null) {
-  const createUser = (id, isLinkedToApple = false) => id && { id, email: `${id}@example.com`, isLinkedToApple };
+export function createFakeAuth(userId: string | null, isReturning = false) {
+  const createUser = (id, isLinkedToApple = false) =>
+    id && { id, email: `${id}@example.com`, isLinkedToApple, isReturning };
   const store = createStore(() => ({ user: createUser(userId) }));
   return {
     getCurrentUser: () => store.getState().user,

@@ -7,7 +7,7 @@ export function createFakeDocumentPicker() {
         uri: "file:///cache/weights.csv",
         name: "weights.csv",
         byteCount: text.length,
-        readText: async () => text,
+        readBytes: async (offset, byteCount) => Buffer.from(text.slice(offset, offset + byteCount), "latin1"),
         ...overrides,
       };
     },

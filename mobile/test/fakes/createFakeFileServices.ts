@@ -47,8 +47,10 @@ export function createFakeFileServices() {
     writeTextFile: (fileName, text) => writeFile(temporaryFiles.files, `file:///cache/${fileName}`, text),
     createBinaryFile: fileName => {
       const uri = fileSharing.writeTextFile(fileName, "");
+      const appendText = text => void writeFile(temporaryFiles.files, uri, temporaryFiles.files.get(uri) + text);
       return {
-        appendBase64: chunk => void writeFile(temporaryFiles.files, uri, temporaryFiles.files.get(uri) + atob(chunk)),
+        appendBase64: chunk => appendText(atob(chunk)),
+        appendBytes: chunk => appendText(Buffer.from(chunk).toString("latin1")),
         getUri: () => uri,
       };
     },
@@ -72,6 +74,8 @@ export function createFakeFileServices() {
       if (!photoFiles.has(getPhotoUri(userId, localPath))) throw new Error(`File ${localPath} does not exist`);
       return photoFiles.get(getPhotoUri(userId, localPath));
     },
+    getPhotoBytes: async (userId, localPath) => Buffer.from(await photoStore.getPhoto(userId, localPath), "latin1"),
+    hasPhoto: (userId, localPath) => photoFiles.has(getPhotoUri(userId, localPath)),
     listPhotos: async userId => {
       const prefix = getPhotoUri(userId, "");
       return [...photoFiles.keys()].filter(uri => uri.startsWith(prefix)).map(uri => uri.slice(prefix.length));

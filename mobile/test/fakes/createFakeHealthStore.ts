@@ -36,7 +36,10 @@ export function createFakeHealthStore(): FakeHealthStore {
         ...samples.map(sample => ({ ...sample, id: `sample-${++sampleCount}` })),
       ];
     },
-    deleteSamples: async ids => void (healthStore.samples = healthStore.samples.filter(({ id }) => !ids.includes(id))),
+    deleteSamples: async deletions => {
+      const syncIds = new Set<string | null>(deletions.map(deletion => deletion.syncId));
+      healthStore.samples = healthStore.samples.filter(sample => !syncIds.has(sample.syncId));
+    },
     openSettings: async () => void healthStore.settingsOpenCount++,
   };
   return healthStore;

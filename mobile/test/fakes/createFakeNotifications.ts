@@ -13,6 +13,8 @@ export function createFakeNotifications() {
   const notifications = {
     permission: "undetermined",
     promptResult: "granted",
+    needsExactAlarmPermission: false,
+    exactAlarmSettingsOpenCount: 0,
     scheduled: [],
     presented: [],
     tapNotification: ({ route }) => {
@@ -23,6 +25,7 @@ export function createFakeNotifications() {
       notifications.presented.push(...notifications.scheduled.filter(({ timeMs }) => timeMs <= currentTimeMs));
       notifications.scheduled = notifications.scheduled.filter(({ timeMs }) => timeMs > currentTimeMs);
     },
+    openExactAlarmSettings: async () => void notifications.exactAlarmSettingsOpenCount++,
     getPermission: async () => notifications.permission,
     requestPermission: async () => {
       if (notifications.permission === "undetermined") notifications.permission = notifications.promptResult;

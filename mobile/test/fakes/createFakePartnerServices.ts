@@ -84,9 +84,9 @@ export function createFakePartnerDatabase(network, documents = createFakeDocumen
     listNudges: (toUserId, date) => requestValue(() => listNudges(toUserId, date)),
     getMembership: member => requestValue(() => getDocument(getPath("memberships", member))),
     updateMembership,
-    setWeightAccess: (member, viewerId, hasAccess) => {
+    setWeightAccess: (member, viewerId, hasAccess, update) => {
       const otherIds = getDocument(getPath("memberships", member)).weightViewerIds.filter(id => id !== viewerId);
-      return updateMembership(member, { weightViewerIds: hasAccess ? [...otherIds, viewerId] : otherIds });
+      return updateMembership(member, { ...update, weightViewerIds: hasAccess ? [...otherIds, viewerId] : otherIds });
     },
     writeSharedDay: (member, date, sharedDay) => writeDocument(`${getPath("sharedDays", member)}_${date}`, sharedDay),
     writeSharedWeight: (member, sharedWeight) => writeDocument(getPath("sharedWeights", member), sharedWeight),

@@ -13,6 +13,10 @@ export function createFakeClock(localTime: string) {
   };
 }
 
+export function createFakeRegion({ regionCode = "GB", uses24HourClock = true } = {}) {
+  return { getRegionCode: () => regionCode, uses24HourClock: () => uses24HourClock };
+}
+
 export function createFakeAppLifecycle() {
   return createStore(() => "active");
 }

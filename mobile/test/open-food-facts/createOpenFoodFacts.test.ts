@@ -70,6 +70,69 @@ describe("getProduct", () => {
   });
 });
 
+describe("a product with only prepared values in API v2", () => {
+  const powder = {
+    nutriments: { "energy-kcal_prepared_100g": 68 },
+    serving_quantity: 210,
+    serving_quantity_unit: "ml",
+  };
+  const asSoldSet = {
+    preparation: "as_sold",
+    source: "packaging",
+    per: "100g",
+    per_quantity: 100,
+    per_unit: "g",
+    nutrients: { "energy-kcal": { value: 80, unit: "kcal" }, sodium: { value: 50, unit: "mg" } },
+  };
+
+  async function getPowder(inputSets) {
+    const { client } = await connectClient({
+      [PRODUCT_PATH]: [200, { status: 1, product: powder }],
+      [`/api/v3.5/product/${BARCODE}`]: [200, { status: "success", product: { nutrition: { input_sets: inputSets } } }],
+    });
+    return client.getProduct(BARCODE);
+  }
+
+  test("gets its as-sold values from API v3.5, without the prepared serving", async () => {
+    expect(await getPowder([asSoldSet])).toMatchObject({
+      per100g: { kcal: 80, sodiumMg: 50 },
+      isLiquid: false,
+      servingSize: undefined,
+    });
+  });
+
+  test("scales as-sold values per serving, and takes that serving", async () => {
+    expect(await getPowder([{ ...asSoldSet, per: "serving", per_quantity: 20 }])).toMatchObject({
+      per100g: { kcal: 400 },
+      servingSize: 20,
+    });
+  });
+
+  test.each([{ preparation: "prepared" }, { source: "estimate" }, { per_quantity: null }])(
+    "ignores an input set with %j",
+    async overrides => {
+      expect((await getPowder([{ ...asSoldSet, ...overrides }])).per100g).toEqual({});
+    },
+  );
+
+  test("gets its as-sold values in the first three such search hits", async () => {
+    const { client } = await connectClient({
+      "/search": [200, { hits: [PRODUCT, ...Array(4).fill({ ...powder, code: BARCODE })] }],
+      [`/api/v3.5/product/${BARCODE}`]: [200, { product: { nutrition: { input_sets: [asSoldSet] } } }],
+    });
+    const products = await client.searchProducts("cocoa");
+    expect(products.map(product => product.per100g.kcal)).toEqual([410, 80, 80, 80, undefined]);
+  });
+
+  test("stays in the search results when API v3.5 refuses the read", async () => {
+    const { client } = await connectClient({
+      "/search": [200, { hits: [{ ...powder, code: BARCODE }] }],
+      [`/api/v3.5/product/${BARCODE}`]: [429, ERROR_PAGE],
+    });
+    expect(await client.searchProducts("cocoa")).toMatchObject([{ barcode: BARCODE }]);
+  });
+});
+
 describe("searchProducts", () => {
   test("returns the hits that have a barcode", async () => {
     const { client } = await connectClient({ "/search": [200, { hits: [PRODUCT, { product_name: "No code" }] }] });

@@ -15,13 +15,22 @@ describe("nutrients", () => {
     expect(parseProduct({ nutriments }).per100g).toEqual({ kcal: 181, proteinG: 22, carbsG: 0.5, fatG: 0 });
   });
 
-  test.each([[undefined], [{}], [{ salt_100g: 1 }], [createNutriments("_100g", [null, "", "traces", -1])]])(
+  test.each([[undefined], [{}], [{ iron_100g: 1 }], [createNutriments("_100g", [null, "", "traces", -1])]])(
     "leaves every nutrient missing for nutriments %j",
     nutriments => expect(parseProduct({ nutriments }).per100g).toEqual({}),
   );
 
   test.each(["energy_100g", "energy-kj_100g"])("converts %s from kilojoules", key => {
     expect(parseProduct({ nutriments: { [key]: 1046 } }).per100g.kcal).toBeCloseTo(250);
+  });
+
+  test("reads fibre, sugar and saturated fat", () => {
+    const nutriments = { fiber_100g: 3, sugars_100g: 56, "saturated-fat_100g": 10 };
+    expect(parseProduct({ nutriments }).per100g).toEqual({ fiberG: 3, sugarG: 56, saturatedFatG: 10 });
+  });
+
+  test.each([{ sodium_100g: 0.4 }, { salt_100g: 1 }])("reads %j as 400 mg of sodium", nutriments => {
+    expect(parseProduct({ nutriments }).per100g).toEqual({ sodiumMg: 400 });
   });
 
   test("prefers kilocalories to kilojoules that disagree", () => {

@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 
 import { createGroupContract, joinGroupContract } from "@steadyplate/contracts/groups";
 import { disableNetwork, doc, enableNetwork, getDocFromServer } from "firebase/firestore";
 
 import {
+  createListenerStatusStore,
   createMembershipEditStore,
   createSharedDayStore,
   findGroup,
@@ -22,21 +24,14 @@ import { connectEmulatorClient } from "../connectEmulatorClient";
 import { createTestAccount, openStores } from "../createTestAccount";
 
 const WAIT_TIMEOUT_MS = 30_000;
-const STREAM_RESTART_INTERVAL_MS = 3000;
 
 const clients = [];
 afterEach(() => clients.splice(0).forEach(client => client.closeApp()));
 
-/** Restarts the listen streams while it waits, because the emulator can corrupt one: firebase/firebase-tools#8654. */
 export async function waitUntil(checkCondition) {
-  let restartTimeMs = Date.now() + STREAM_RESTART_INTERVAL_MS;
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   while (!checkCondition()) {
     if (Date.now() > deadlineMs) throw new Error(`Timed out waiting for ${checkCondition}`);
-    if (Date.now() > restartTimeMs) {
-      await Promise.all(clients.map(client => client.restartListenStream()));
-      restartTimeMs = Date.now() + STREAM_RESTART_INTERVAL_MS;
-    }
     await setTimeout(20);
   }
 }
@@ -79,10 +74,6 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
       await (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
       services.network.setOnline(isOnline);
     },
-    async restartListenStream() {
-      if (!services.network.isOnline()) return;
-      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
-    },
     saveWeight(weightKg) {
       getState(createWeighInStore).saveItems([
         { date: services.clock.getCurrentDate(), weightKg, source: "manual", createdAt: 0 },
@@ -94,6 +85,8 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
         { kind: "weightAccess", groupId, joinedAt, viewerId, viewerJoinedAt, hasAccess },
       ]);
     },
+    findGroup: groupId => findGroup(stores, groupId),
+    isStale: () => getState(createListenerStatusStore).isStale,
     listSharedDays: groupId => getState(createSharedDayStore).value[groupId] ?? [],
     readWeightDocument: (groupId, partner) =>
       getDocFromServer(doc(firestore, "groups", groupId, "sharedWeights", partner.userId)),
@@ -111,7 +104,11 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
 /** Creates a group through the functions, and opens it on each member's phone. */
 export async function createGroupOf([owner, ...partners]) {
   const kindFields = partners.length === 1 ? { kind: "pair" } : { kind: "group", name: "Run club" };
-  const { groupId, code } = await owner.callFunction(createGroupContract, { ...kindFields, ...owner.profile });
+  const { groupId, code } = await owner.callFunction(createGroupContract, {
+    ...kindFields,
+    ...owner.profile,
+    requestId: randomUUID(),
+  });
   for (const partner of partners) await partner.callFunction(joinGroupContract, { code, ...partner.profile });
   for (const member of [owner, ...partners]) {
     await member.waitForMember(groupId, member);

@@ -1,8 +1,16 @@
+import { addDays, getIsoWeekStart, toCalendarDate } from "@/shared/lib/calendarDate";
+
+import { retryListenerTests } from "../retryListenerTests";
 import { connectPartnerClient, createGroupOf, waitUntil } from "./connectPartnerClient";
 
-const TIME = "2027-01-07T07:00";
-const EARLIER_WEIGHTS = { "2027-01-04": 70, "2027-01-05": 70, "2027-01-06": 70 };
+// The latest week whose Thursday has passed, because the rules accept only recent days.
+const MONDAY = getIsoWeekStart(addDays(toCalendarDate(Date.now()), -4));
+const THURSDAY = addDays(MONDAY, 3);
+const TIME = `${THURSDAY}T07:00`;
+const EARLIER_WEIGHTS = { [MONDAY]: 70, [addDays(MONDAY, 1)]: 70, [addDays(MONDAY, 2)]: 70 };
 const BACKGROUND_RUN_COUNT = 4;
+
+retryListenerTests();
 
 /** Counts the documents that pass through the adapter. An empty result counts as one read, as it is billed. */
 function createCountingDatabase(database) {
@@ -53,7 +61,7 @@ test("a Thursday in a pair and a group of five costs the documented reads and wr
     connectPartnerClient(name, { time: TIME, weights: { ...EARLIER_WEIGHTS, ...weights } });
   const [sam, ...dueMembers] = await Promise.all(["Sam", "Priya", "Tomás"].map(name => connectMember(name)));
   const [maya, ...checkedInMembers] = await Promise.all(
-    ["Maya", "Jonas", "Aiko"].map(name => connectMember(name, { "2027-01-07": 70 })),
+    ["Maya", "Jonas", "Aiko"].map(name => connectMember(name, { [THURSDAY]: 70 })),
   );
   const { groupId: pairId } = await createGroupOf([sam, maya]);
   const { groupId: clubId } = await createGroupOf([sam, ...dueMembers, ...checkedInMembers]);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFoodEntryStore } from "@/entities/food";
-import { createPlanStore, createProfileStore, createTargetsStore } from "@/entities/profile";
+import { createPlanStore, createProfileStore } from "@/entities/profile";
+import { createTargetsStore } from "@/entities/targets";
 import { createWeighInStore } from "@/entities/weight";
 import { listAllItems } from "@/shared/storage";
 
@@ -28,6 +29,7 @@ async function changeGoal() {
 
 async function moveFoodToYesterday() {
   await pressControl(/^Brown rice, Long-grain, cooked, 150 g/);
+  await pressControl("Lunch · Today");
   await pressControl("Day: Today");
   fireEvent(screen.getByTestId("date-time-picker"), "select", new Date(2027, 0, 6));
   await pressControl("Save");

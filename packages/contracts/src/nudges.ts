@@ -1,8 +1,7 @@
 import * as z from "zod";
 
 import { defineContract } from "./callable";
-import { documentIdSchema } from "./groups";
-import { calendarDateSchema, timestampSchema } from "./primitives";
+import { calendarDateSchema, documentIdSchema, timestampSchema } from "./primitives";
 
 /** The `details.reason` of a refused nudge. */
 export type NudgeErrorReason =

@@ -1,4 +1,6 @@
+import { MIN_COMMON_FOOD_PRIOR } from "../src/data/decodeRanking";
 import { isUncooked } from "./cookedState";
+import type { Dish } from "./dishes/types";
 import { FOOD_GROUPS } from "./foodGroups";
 import { hasBrand } from "./names/nameBrandedFood";
 import type { EverydayFood } from "./readEverydayFoods";
@@ -6,6 +8,12 @@ import type { UsdaFood } from "./readUsdaFoods";
 
 const STAPLE_PRIOR = 6;
 const EVERYDAY_PRIOR = 5;
+/** Keeps raw egg ahead of the egg dishes. */
+const MIN_EVERYDAY_PRIOR = 3.8;
+const DISH_PRIOR = 3.2;
+/** A dish with many other names is a popular one. */
+const DISH_BONUS_PER_ALIAS = 0.1;
+const MAX_DISH_BONUS = 0.5;
 const SURVEY_FOOD_BONUS = 0.7;
 const UNCOOKED_PENALTY = 2;
 const BRAND_PENALTY = 2;
@@ -24,10 +32,20 @@ const DESCRIPTION_PENALTIES: [pattern: RegExp, penalty: number][] = [
   [/with salt|unenriched|\b(select|choice|prime)\b/i, 0.3],
 ];
 
+function getEverydayPrior({ isStaple }: EverydayFood): number {
+  return isStaple ? STAPLE_PRIOR : EVERYDAY_PRIOR;
+}
+
+export function calculateDishPrior({ aliases }: Dish, everydayFood: EverydayFood | undefined): number {
+  if (everydayFood) return getEverydayPrior(everydayFood);
+  return DISH_PRIOR + Math.min(aliases.length * DISH_BONUS_PER_ALIAS, MAX_DISH_BONUS);
+}
+
 /** Estimates how likely a person is to mean `food`, whatever the query. */
-export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined): number {
+export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined, isIngredient: boolean): number {
   const uncookedPenalty = isUncooked(food) ? UNCOOKED_PENALTY : 0;
-  if (everydayFood) return (everydayFood.isStaple ? STAPLE_PRIOR : EVERYDAY_PRIOR) - uncookedPenalty;
+  if (everydayFood) return Math.max(getEverydayPrior(everydayFood) - uncookedPenalty, MIN_EVERYDAY_PRIOR);
+  if (isIngredient && !isUncooked(food)) return MIN_COMMON_FOOD_PRIOR;
 
   let prior = -food.description.replace(/\(.*?\)/g, "").split(" ").length * PENALTY_PER_WORD - uncookedPenalty;
   if (food.isSurveyFood) prior += SURVEY_FOOD_BONUS;

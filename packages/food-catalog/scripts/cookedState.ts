@@ -3,6 +3,8 @@ import { splitWords } from "../src/text/tokenize";
 import { FOOD_GROUPS, MEAT_GROUPS } from "./foodGroups";
 import type { UsdaFood } from "./readUsdaFoods";
 
+export const MAX_DRY_WATER_PERCENT = 15;
+
 const GROUPS_EATEN_COOKED = [...MEAT_GROUPS, FOOD_GROUPS.sausages, FOOD_GROUPS.seafood, FOOD_GROUPS.legumes];
 const FOODS_EATEN_COOKED = /^(egg|potatoes|sweet potato|yam|taro|cassava|plantains|fish|caribou|moose|elk|deer),/i;
 const EATEN_AS_SOLD = /^(peanut|tofu|soy flour|mollusks, oyster|fish, roe)/i;
@@ -14,14 +16,15 @@ export function isCooked({ description }: UsdaFood): boolean {
 }
 
 /** Returns true for the raw or dry form of a food that is normally eaten cooked. */
-export function isUncooked({ description, foodGroupCode }: UsdaFood): boolean {
+export function isUncooked({ description, foodGroupCode, waterPercent }: UsdaFood): boolean {
   if (/, (cooked|prepared|baked|heated)\b|\bmix,? prepared/i.test(description) || EATEN_AS_SOLD.test(description)) {
     return false;
   }
   if (UNPREPARED.test(description) || /\bnoodles?\b.*\b(dry|dehydrated)\b/i.test(description)) return true;
   if (foodGroupCode === FOOD_GROUPS.grains) return !MILLED_GRAIN.test(description) && !/steamed/.test(description);
-  if (foodGroupCode === FOOD_GROUPS.cereals) return /\bdry\b/i.test(description);
+  if (foodGroupCode === FOOD_GROUPS.cereals)
+    return /\b(dry|instant)\b/i.test(description) && waterPercent < MAX_DRY_WATER_PERCENT;
   if (foodGroupCode !== FOOD_GROUPS.fruits && /\buncooked\b/.test(description)) return true;
   const isEatenCooked = GROUPS_EATEN_COOKED.includes(foodGroupCode) || FOODS_EATEN_COOKED.test(description);
-  return isEatenCooked && /\braw\b|^Egg, .*\bdried\b/.test(description);
+  return isEatenCooked && /\braw\b|(bacon|sausage).*unprepared|^Egg, .*\bdried\b/.test(description);
 }

@@ -1,76 +1,54 @@
 import { getNameKey } from "../src/text/tokenize";
-import type { CatalogFood } from "../src/types";
-import { calculatePrior } from "./calculatePrior";
-import { isCooked, isUncooked } from "./cookedState";
-import { createPortions } from "./createPortions";
-import { FOOD_GROUPS } from "./foodGroups";
-import { createDetailSelector } from "./names/createDetailSelector";
-import { createDisplayName } from "./names/createDisplayName";
+import { type CatalogEntry, compareByPrior } from "./catalogEntry";
+import { createDishEntry } from "./createDishEntry";
+import { createUsdaEntries } from "./createUsdaEntries";
+import { readDishes } from "./dishes/readDishes";
+import { addAliases } from "./names/addAliases";
 import type { EverydayFood } from "./readEverydayFoods";
 import type { UsdaFood } from "./readUsdaFoods";
 
-export interface CatalogEntry extends CatalogFood {
-  prior: number;
-  isCooked: boolean;
-  aliases: string[];
-  usdaCommonNames: string;
+/** Branded, uncooked and repeated foods have lower priors. */
+const MIN_GENERIC_PRIOR = -0.5;
+
+/** Drops the aliases that are the name of a ready-to-eat, unbranded USDA food, which is the closer answer. */
+function dropUsdaNames(dishEntries: CatalogEntry[], usdaEntries: CatalogEntry[]): CatalogEntry[] {
+  const usdaNameKeys = new Set(
+    usdaEntries
+      .filter(
+        ({ name, prior, description }) =>
+          name.includes(" ") && prior > MIN_GENERIC_PRIOR && !/canned|frozen/.test(description),
+      )
+      .map(({ name }) => getNameKey(name)),
+  );
+  return dishEntries.map(entry => ({
+    ...entry,
+    aliases: entry.aliases.filter(alias => !usdaNameKeys.has(getNameKey(alias))),
+  }));
 }
 
-const NEAR_DUPLICATE_PENALTY = 4;
-/** Lets other kinds of a food into the first results before the fourth and fifth form of one kind. */
-const REPEATED_NAME_PENALTY = 2;
-const MAX_REPEATED_NAME_PENALTY = 4;
-
-function isBabyFood({ foodGroupCode, description }: UsdaFood): boolean {
-  return foodGroupCode === FOOD_GROUPS.babyFoods || /babyfood|infant|toddler/i.test(description);
-}
-
-function compareByPrior(first: { prior: number }, second: { prior: number }): number {
-  return second.prior - first.prior;
-}
-
-/** Names the foods and sorts them by descending prior. Everyday foods of equal prior keep the order of their table. */
+/** Returns USDA's foods and the dishes, sorted by descending prior. A dish's names replace equal everyday aliases. */
 export function createCatalogEntries(usdaFoods: UsdaFood[], everydayFoods: EverydayFood[]): CatalogEntry[] {
-  const rowIndexesById = new Map(everydayFoods.map(({ id }, rowIndex) => [id, rowIndex]));
-  const selectDetail = createDetailSelector();
-  // An alias counts as a first use of its name, so "Milk, low sodium" does not outrank skim milk for "milk".
-  const countsByName = new Map(everydayFoods.flatMap(({ aliases }) => aliases.map(alias => [getNameKey(alias), 1])));
+  const dishes = readDishes(usdaFoods, everydayFoods);
+  const dishesByNameKey = new Map(dishes.map(dish => [getNameKey(dish.name), dish]));
+  const dishNameKeys = new Set(dishes.flatMap(({ name, aliases }) => [name, ...aliases].map(getNameKey)));
 
-  return usdaFoods
-    .filter(food => !isBabyFood(food))
-    .map(food => {
-      const rowIndex = rowIndexesById.get(food.id) ?? everydayFoods.length;
-      return { food, rowIndex, prior: calculatePrior(food, everydayFoods[rowIndex]) };
-    })
-    .sort((first, second) => compareByPrior(first, second) || first.rowIndex - second.rowIndex)
-    .map(({ food, rowIndex, prior }): CatalogEntry => {
-      const everydayFood = everydayFoods[rowIndex];
-      const displayName = everydayFood
-        ? { name: everydayFood.name, qualifiers: everydayFood.detail ? [everydayFood.detail] : [] }
-        : createDisplayName(food);
-      const { detail, isNearDuplicate } = selectDetail(displayName, isUncooked(food));
+  const rows = everydayFoods.map(food => ({
+    ...food,
+    id: dishesByNameKey.get(getNameKey(food.name))?.id ?? food.id,
+    aliases: food.aliases.filter(alias => !dishNameKeys.has(getNameKey(alias))),
+  }));
+  const unknownRow = rows.find(({ id }) => id === "");
+  if (unknownRow) throw new Error(`everydayFoods.csv: "${unknownRow.name}" has no id and is not the name of a dish`);
 
-      const nameKey = getNameKey(displayName.name);
-      const repeatCount = countsByName.get(nameKey) ?? 0;
-      countsByName.set(nameKey, repeatCount + 1);
-      const repetitionPenalty = everydayFood
-        ? 0
-        : Math.min(Math.sqrt(repeatCount) * REPEATED_NAME_PENALTY, MAX_REPEATED_NAME_PENALTY);
-
-      return {
-        id: food.id,
-        name: displayName.name,
-        detail,
-        usdaDescription: food.description,
-        foodGroupCode: food.foodGroupCode,
-        isUncooked: isUncooked(food),
-        per100g: food.per100g,
-        portions: createPortions(food.measures, everydayFood?.portions),
-        prior: prior - repetitionPenalty - (isNearDuplicate ? NEAR_DUPLICATE_PENALTY : 0),
-        isCooked: isCooked(food),
-        aliases: everydayFood?.aliases ?? [],
-        usdaCommonNames: food.commonNames,
-      };
-    })
-    .sort(compareByPrior);
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  const dishEntries = dishes.map(dish => createDishEntry(dish, rowsById.get(dish.id)));
+  const takenNames = [...dishes.map(({ name }) => name), ...rows.flatMap(({ aliases }) => aliases)];
+  const usdaEntries = createUsdaEntries(usdaFoods, rows, takenNames).map(entry => ({
+    ...entry,
+    // The row would read as a duplicate of the dish.
+    isHidden: /^(Homemade)?$/.test(entry.detail) && dishesByNameKey.has(getNameKey(entry.name)),
+  }));
+  return addAliases([...dropUsdaNames(dishEntries, usdaEntries), ...usdaEntries].sort(compareByPrior)).sort(
+    compareByPrior,
+  );
 }

@@ -1,17 +1,30 @@
 /** USDA's food group codes. */
 export const FOOD_GROUPS = {
+  dairyAndEggs: "0100",
+  spices: "0200",
   babyFoods: "0300",
+  fats: "0400",
   poultry: "0500",
+  soupsAndSauces: "0600",
   sausages: "0700",
   cereals: "0800",
   fruits: "0900",
   pork: "1000",
+  vegetables: "1100",
+  nuts: "1200",
   beef: "1300",
+  beverages: "1400",
   seafood: "1500",
   legumes: "1600",
   lambVealAndGame: "1700",
+  bakedProducts: "1800",
+  sweets: "1900",
   grains: "2000",
+  fastFoods: "2100",
+  meals: "2200",
+  snacks: "2500",
   nativeFoods: "3500",
+  restaurantFoods: "3600",
 };
 
 export const MEAT_GROUPS = [FOOD_GROUPS.poultry, FOOD_GROUPS.pork, FOOD_GROUPS.beef, FOOD_GROUPS.lambVealAndGame];

@@ -1,11 +1,8 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
-import Papa from "papaparse";
-
 import type { FoodPortion } from "../src/types";
+import { readCsv, splitList } from "./readCsv";
 
 export interface EverydayFood {
+  /** The NDB number. Empty for a dish, which `name` identifies. */
   id: string;
   name: string;
   detail: string;
@@ -14,18 +11,11 @@ export interface EverydayFood {
   isStaple: boolean;
   aliases: string[];
   portions: FoodPortion[];
-}
-
-function splitList(cell: string): string[] {
-  return cell === "" ? [] : cell.split(";");
+  rowIndex: number;
 }
 
 export function readEverydayFoods(): EverydayFood[] {
-  const text = readFileSync(path.join(__dirname, "../data/everydayFoods.csv"), "utf8");
-  const { data, errors } = Papa.parse<Record<keyof EverydayFood, string>>(text, { header: true, skipEmptyLines: true });
-  if (errors[0]) throw new Error(`everydayFoods.csv, data row ${errors[0].row}: ${errors[0].message}`);
-
-  return data.map(row => ({
+  return readCsv<Record<keyof EverydayFood, string>>("everydayFoods.csv").map((row, rowIndex) => ({
     ...row,
     isStaple: row.isStaple === "true",
     aliases: splitList(row.aliases),
@@ -33,5 +23,6 @@ export function readEverydayFoods(): EverydayFood[] {
       const [label = "", grams] = portion.split("=");
       return { label, grams: Number(grams) };
     }),
+    rowIndex,
   }));
 }

@@ -1,40 +1,43 @@
-import { parseFoodQuery } from "./amounts";
-import { decodeFood, findFoodIndex, loadCatalogData } from "./search/catalogData";
+import { loadCatalogData } from "./data/catalogData";
+import { MIN_COMMON_FOOD_PRIOR } from "./data/decodeRanking";
+import { correctWord } from "./search/correctWord";
 import { findAlternatives } from "./search/findAlternatives";
 import { findBestMatch } from "./search/findBestMatch";
-import { orderCookedFirst, REORDERED_RESULT_COUNT } from "./search/orderCookedFirst";
-import { rankFoods } from "./search/rankFoods";
-import { interpretQuery } from "./text/interpretQuery";
+import { findFoodIndexByName } from "./search/findFoodIndexByName";
+import { searchCatalog } from "./search/searchCatalog";
+import { getDialect } from "./text/regions";
 import type { FoodCatalog } from "./types";
 
 const DEFAULT_RESULT_LIMIT = 25;
 const DEFAULT_ALTERNATIVE_LIMIT = 8;
 
-/** Creates the catalog of USDA foods. Its data loads on the first call of a method. */
+/** Creates the catalog of USDA foods and dishes. Its data loads on the first call that needs it. */
 export function createFoodCatalog(): FoodCatalog {
   return {
-    searchFoods(query, limit = DEFAULT_RESULT_LIMIT) {
-      const { foodName } = parseFoodQuery(query);
-      if (foodName === "") return [];
-      const data = loadCatalogData();
-      const foods = rankFoods(data, interpretQuery(data.vocabulary, foodName))
-        .slice(0, Math.max(limit, REORDERED_RESULT_COUNT))
-        .map(({ foodIndex }) => decodeFood(data, foodIndex));
-      return orderCookedFirst(foods).slice(0, limit);
-    },
+    searchFoods: (query, limit = DEFAULT_RESULT_LIMIT, { region } = {}) =>
+      query.trim() === "" ? [] : searchCatalog(loadCatalogData(), query, limit, getDialect(region)),
 
-    matchFood(foodName) {
+    matchFood(foodName, { region } = {}) {
       const data = loadCatalogData();
-      const match = findBestMatch(data, foodName);
+      const match = findBestMatch(data, foodName, getDialect(region));
       if (!match) return null;
       const { foodIndex, isConfident, unmatchedWords } = match;
-      return { food: decodeFood(data, foodIndex), isConfident, unmatchedWords };
+      return { food: data.getFood(foodIndex), isConfident, unmatchedWords };
     },
+
+    findFoodByName(name, { region } = {}) {
+      const data = loadCatalogData();
+      const foodIndex = findFoodIndexByName(data, name, getDialect(region));
+      if (foodIndex === undefined) return null;
+      return { food: data.getFood(foodIndex), isCommon: data.getRanking(foodIndex).prior >= MIN_COMMON_FOOD_PRIOR };
+    },
+
+    correctWord: word => correctWord(loadCatalogData(), word),
 
     getFood(id) {
       const data = loadCatalogData();
-      const foodIndex = findFoodIndex(data, id);
-      return foodIndex === undefined ? null : decodeFood(data, foodIndex);
+      const foodIndex = data.ids.indexOf(id);
+      return foodIndex === -1 ? null : data.getFood(foodIndex);
     },
 
     getAlternatives: (food, limit = DEFAULT_ALTERNATIVE_LIMIT) => findAlternatives(loadCatalogData(), food, limit),

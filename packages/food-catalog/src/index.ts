@@ -1,4 +1,7 @@
 export * from "./amounts";
 export { createFoodCatalog } from "./createFoodCatalog";
-export { searchOwnFoods } from "./searchOwnFoods";
+export * from "./description";
+export { createExactNamePredicate } from "./own-foods/createExactNamePredicate";
+export { parseQueryForFood } from "./own-foods/parseQueryForFood";
+export { searchOwnFoods } from "./own-foods/searchOwnFoods";
 export type * from "./types";

@@ -1,6 +1,7 @@
-import { deleteAccountContract } from "@steadyplate/contracts/accountDeletion";
+import { deleteAccountContract, getAccountStatusContract } from "@steadyplate/contracts/accountDeletion";
 
-import { type Callable, createAuthenticatedCallable } from "../../shared/createCallable";
+import { type Callable, createAuthenticatedCallable, createPublicCallable } from "../../shared/createCallable";
+import { checkIsAccountDeleted } from "../../shared/deletionMarker";
 import { deleteAccount } from "./deleteAccount";
 import type { AccountDeletionServices } from "./services";
 
@@ -14,6 +15,11 @@ export function createAccountDeletionFunctions(services: AccountDeletionServices
         await deleteAccount(services, caller, appleAuthorizationCode);
         return {};
       },
+    }),
+    [getAccountStatusContract.name]: createPublicCallable({
+      contract: getAccountStatusContract,
+      logger: services.logger,
+      handleRequest: async ({ userId }) => ({ isDeleted: await checkIsAccountDeleted(services, userId) }),
     }),
   };
 }

@@ -4,6 +4,7 @@ import { HttpsError } from "firebase-functions/https";
 
 import type { Logger } from "../../shared/coreServices";
 import { describeError } from "../../shared/createCallable";
+import { findAppleUserId } from "../apple-sign-in";
 import { createDeletionError } from "./createDeletionError";
 import type { AccountDeletionServices } from "./services";
 
@@ -25,7 +26,7 @@ export async function prepareAppleRevocation(
   user: UserRecord,
   authorizationCode: string | undefined,
 ): Promise<(() => Promise<void>) | null> {
-  const appleUserId = user.providerData.find(({ providerId }) => providerId === "apple.com")?.uid;
+  const appleUserId = findAppleUserId(user);
   if (appleUserId === undefined) return null;
   if (authorizationCode === undefined) {
     throw createDeletionError("appleAuthorizationRequired", "appleAuthorizationCode is missing");

@@ -5,17 +5,20 @@ import { requestEmailCode } from "./requestEmailCode";
 import type { EmailSignInServices } from "./services";
 import { verifyEmailCode } from "./verifyEmailCode";
 
+/** Without a `requestId`, a code belongs to `callerNetwork`, whose dots or colons no valid `requestId` has. */
 export function createEmailSignInFunctions(services: EmailSignInServices): Record<string, Callable<unknown>> {
   return {
     [requestEmailCodeContract.name]: createPublicCallable({
       contract: requestEmailCodeContract,
       logger: services.logger,
-      handleRequest: ({ email }) => requestEmailCode(services, email),
+      handleRequest: (request, callerNetwork) =>
+        requestEmailCode(services, { requestId: callerNetwork, ...request }, callerNetwork),
     }),
     [verifyEmailCodeContract.name]: createPublicCallable({
       contract: verifyEmailCodeContract,
       logger: services.logger,
-      handleRequest: ({ email, code }) => verifyEmailCode(services, email, code),
+      handleRequest: (request, callerNetwork) =>
+        verifyEmailCode(services, { requestId: callerNetwork, ...request }, callerNetwork),
     }),
   };
 }

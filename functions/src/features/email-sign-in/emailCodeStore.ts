@@ -1,13 +1,16 @@
-import { createHmac, timingSafeEqual } from "node:crypto";
+import { timingSafeEqual } from "node:crypto";
 
-import { EMAIL_CODE_LIFETIME_MINUTES } from "@steadyplate/contracts/emailSignIn";
+import { type CodeRequest, EMAIL_CODE_LIFETIME_MINUTES } from "@steadyplate/contracts/emailSignIn";
 import { timestampSchema } from "@steadyplate/contracts/primitives";
 import { millisecondsInMinute } from "date-fns/constants";
 import { type DocumentReference, type DocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 import * as z from "zod";
 
+import { calculateHmac } from "../../shared/calculateHmac";
+import { deleteQueryResults } from "../../shared/deleteQueryResults";
 import { deleteRateLimits } from "../../shared/rateLimit";
 import { createEmailSignInError } from "./createEmailSignInError";
+import { hashMailbox } from "./rateLimits";
 import type { EmailSignInServices } from "./services";
 
 const MAX_FAILED_ATTEMPT_COUNT = 5;
@@ -15,17 +18,8 @@ const MAX_FAILED_ATTEMPT_COUNT = 5;
 const storedCodeSchema = z.object({ codeHash: z.string(), failedAttemptCount: z.number(), expiresAt: timestampSchema });
 type StoredCode = z.infer<typeof storedCodeSchema>;
 
-function calculateHmac(services: EmailSignInServices, values: string[]): string {
-  return createHmac("sha256", services.getEmailCodeSecret()).update(JSON.stringify(values)).digest("hex");
-}
-
-/** Returns the identifier that documents use in place of `email`. */
-export function hashEmail(services: EmailSignInServices, email: string): string {
-  return calculateHmac(services, [email]);
-}
-
-function getCodeReference(services: EmailSignInServices, email: string): DocumentReference {
-  return services.firestore.collection("emailCodes").doc(hashEmail(services, email));
+function getCodeReference(services: EmailSignInServices, { email, requestId }: CodeRequest): DocumentReference {
+  return services.firestore.collection("emailCodes").doc(calculateHmac(services, [email, requestId]));
 }
 
 /** Returns the unexpired code in `snapshot`, or null. Throws `tooManyAttempts` when it has no attempt left. */
@@ -33,7 +27,7 @@ function parseUsableCode(snapshot: DocumentSnapshot, currentTimeMs: number): Sto
   const storedCode = storedCodeSchema.optional().parse(snapshot.data());
   if (storedCode === undefined || storedCode.expiresAt <= currentTimeMs) return null;
   if (storedCode.failedAttemptCount >= MAX_FAILED_ATTEMPT_COUNT) {
-    throw createEmailSignInError("resource-exhausted", `email has ${MAX_FAILED_ATTEMPT_COUNT} failed attempts`, {
+    throw createEmailSignInError("resource-exhausted", `requestId has ${MAX_FAILED_ATTEMPT_COUNT} failed attempts`, {
       reason: "tooManyAttempts",
       retryAfterSeconds: Math.ceil((storedCode.expiresAt - currentTimeMs) / 1_000),
     });
@@ -41,18 +35,19 @@ function parseUsableCode(snapshot: DocumentSnapshot, currentTimeMs: number): Sto
   return storedCode;
 }
 
-export async function assertAttemptsRemain(services: EmailSignInServices, email: string): Promise<void> {
-  parseUsableCode(await getCodeReference(services, email).get(), services.clock.getTimeMs());
+export async function assertAttemptsRemain(services: EmailSignInServices, request: CodeRequest): Promise<void> {
+  parseUsableCode(await getCodeReference(services, request).get(), services.clock.getTimeMs());
 }
 
-/** Replaces the code of `email`. The failed attempts of an unexpired code carry over. */
-export async function storeCode(services: EmailSignInServices, email: string, code: string): Promise<void> {
-  const reference = getCodeReference(services, email);
+/** Replaces the code of `request`. The failed attempts of an unexpired code carry over. */
+export async function storeCode(services: EmailSignInServices, request: CodeRequest, code: string): Promise<void> {
+  const reference = getCodeReference(services, request);
   await services.firestore.runTransaction(async transaction => {
     const currentTimeMs = services.clock.getTimeMs();
     const previousCode = parseUsableCode(await transaction.get(reference), currentTimeMs);
     transaction.set(reference, {
-      codeHash: calculateHmac(services, [email, code]),
+      mailboxHash: hashMailbox(services, request.email),
+      codeHash: calculateHmac(services, [request.email, code]),
       failedAttemptCount: previousCode?.failedAttemptCount ?? 0,
       expiresAt: Timestamp.fromMillis(currentTimeMs + EMAIL_CODE_LIFETIME_MINUTES * millisecondsInMinute),
     });
@@ -60,14 +55,14 @@ export async function storeCode(services: EmailSignInServices, email: string, co
 }
 
 /** Deletes the stored code when it equals `code`. Otherwise counts a failed attempt and throws. */
-export async function consumeCode(services: EmailSignInServices, email: string, code: string): Promise<void> {
-  const reference = getCodeReference(services, email);
-  const codeHash = calculateHmac(services, [email, code]);
+export async function consumeCode(services: EmailSignInServices, request: CodeRequest, code: string): Promise<void> {
+  const reference = getCodeReference(services, request);
+  const codeHash = calculateHmac(services, [request.email, code]);
 
   const failedAttemptCount = await services.firestore.runTransaction(async transaction => {
     const storedCode = parseUsableCode(await transaction.get(reference), services.clock.getTimeMs());
     if (storedCode === null) {
-      throw createEmailSignInError("failed-precondition", "email has no unexpired code", { reason: "codeExpired" });
+      throw createEmailSignInError("failed-precondition", "requestId has no unexpired code", { reason: "codeExpired" });
     }
     if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
       transaction.delete(reference);
@@ -87,6 +82,7 @@ export async function consumeCode(services: EmailSignInServices, email: string, 
 }
 
 export async function deleteEmailSignInData(services: EmailSignInServices, email: string): Promise<void> {
-  await getCodeReference(services, email).delete();
-  await deleteRateLimits(services, { key: hashEmail(services, email) });
+  const mailboxHash = hashMailbox(services, email);
+  await deleteQueryResults(services.firestore.collection("emailCodes").where("mailboxHash", "==", mailboxHash));
+  await deleteRateLimits(services, { key: mailboxHash });
 }

@@ -6,6 +6,7 @@ import type { EmailSignInAdapters } from "./services";
 
 const settingsSchema = z.object({
   EMAIL_CODE_SECRET: z.string().min(32),
+  EMAIL_CODES_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(20),
   EMAIL_FROM: z.string().includes("@"),
   SMTP_HOST: z.string().min(1),
   SMTP_PORT: z.coerce.number().int().min(1).max(65_535),
@@ -19,7 +20,8 @@ export function readEmailSignInSettings(): z.infer<typeof settingsSchema> {
 
 export function createEmailSignInAdapters(): EmailSignInAdapters {
   return {
-    getEmailCodeSecret: () => readEmailSignInSettings().EMAIL_CODE_SECRET,
+    getHmacSecret: () => readEmailSignInSettings().EMAIL_CODE_SECRET,
+    getMaxEmailsPerCaller: () => readEmailSignInSettings().EMAIL_CODES_PER_IP_PER_HOUR,
     emailSender: createSmtpEmailSender(() => {
       const settings = readEmailSignInSettings();
       return {

@@ -1,3 +1,4 @@
+import type { HmacServices } from "../../shared/calculateHmac";
 import type { CoreServices } from "../../shared/coreServices";
 
 export interface EmailMessage {
@@ -11,10 +12,10 @@ export interface EmailSender {
   sendEmail(message: EmailMessage): Promise<void>;
 }
 
-export interface EmailSignInAdapters {
+export interface EmailSignInAdapters extends HmacServices {
   emailSender: EmailSender;
-  /** Returns the HMAC key of stored codes and addresses. */
-  getEmailCodeSecret(): string;
+  /** Returns how many emails one IP address can request in an hour. */
+  getMaxEmailsPerCaller(): number;
 }
 
 export interface EmailSignInServices extends CoreServices, EmailSignInAdapters {}

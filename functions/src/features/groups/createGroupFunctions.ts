@@ -4,6 +4,7 @@ import {
   leaveGroupContract,
   removeGroupMemberContract,
   renewJoinCodeContract,
+  reportMemberNameContract,
 } from "@steadyplate/contracts/groups";
 import { onSchedule } from "firebase-functions/scheduler";
 
@@ -11,9 +12,11 @@ import type { CoreServices } from "../../shared/coreServices";
 import { createAuthenticatedCallable } from "../../shared/createCallable";
 import { clearExpiredJoinCodes } from "./clearExpiredJoinCodes";
 import { createGroup } from "./createGroup";
+import { deleteExpiredSharedDays } from "./deleteExpiredSharedDays";
 import { leaveGroup, removeGroupMember } from "./endMembership";
 import { joinGroup } from "./joinGroup";
 import { renewJoinCode } from "./renewJoinCode";
+import { reportMemberName } from "./reportMemberName";
 
 export function createGroupFunctions(services: CoreServices): Record<string, unknown> {
   const { firestore, logger } = services;
@@ -43,6 +46,14 @@ export function createGroupFunctions(services: CoreServices): Record<string, unk
       logger,
       handleRequest: (request, { userId }) => removeGroupMember(services, userId, request),
     }),
+    [reportMemberNameContract.name]: createAuthenticatedCallable({
+      contract: reportMemberNameContract,
+      logger,
+      handleRequest: (request, { userId }) => reportMemberName(services, userId, request),
+    }),
+    deleteExpiredSharedDays: onSchedule({ schedule: "every 6 hours", timeoutSeconds: 540 }, () =>
+      deleteExpiredSharedDays(services),
+    ),
     clearExpiredJoinCodes: onSchedule({ schedule: "every 6 hours", timeoutSeconds: 540 }, () =>
       clearExpiredJoinCodes(services),
     ),

@@ -1,9 +1,9 @@
 import type { CoreServices } from "../../shared/coreServices";
-import { deleteQueryResults } from "./deleteQueryResults";
+import { deleteQueryResults } from "../../shared/deleteQueryResults";
 import { leaveGroup } from "./endMembership";
 import { queryUserGroups } from "./groupDocuments";
 
-/** Removes `userId` from every group and deletes their shared documents and nudges. Safe to repeat after a failure. */
+/** Removes `userId` from every group and deletes their shared documents, nudges and name reports. Idempotent. */
 export async function deletePartnerData({ firestore }: Pick<CoreServices, "firestore">, userId: string): Promise<void> {
   const groups = await queryUserGroups(firestore, userId).select().get();
   for (const group of groups.docs) await leaveGroup(firestore, userId, group.id);
@@ -12,4 +12,6 @@ export async function deletePartnerData({ firestore }: Pick<CoreServices, "fires
   await deleteQueryResults(firestore.collectionGroup("sharedDays").where("userId", "==", userId));
   await deleteQueryResults(firestore.collection("nudges").where("fromUserId", "==", userId));
   await deleteQueryResults(firestore.collection("nudges").where("toUserId", "==", userId));
+  await deleteQueryResults(firestore.collection("nameReports").where("reporterId", "==", userId));
+  await deleteQueryResults(firestore.collection("nameReports").where("memberId", "==", userId));
 }

@@ -1,8 +1,8 @@
-import type { MembershipDocument, RemoveGroupMemberRequest } from "@steadyplate/contracts/groups";
+import type { MemberRequest, MembershipDocument } from "@steadyplate/contracts/groups";
 import { type DocumentReference, FieldValue, type Firestore, type Transaction } from "firebase-admin/firestore";
 
 import type { CoreServices } from "../../shared/coreServices";
-import { deleteQueryResults } from "./deleteQueryResults";
+import { deleteQueryResults } from "../../shared/deleteQueryResults";
 import { getGroupReference, getMembershipReference, readGroup, readMembership } from "./groupDocuments";
 import { createGroupError, readOwnedGroup } from "./groupGuards";
 import { getJoinCodeReference, replaceJoinCode } from "./joinCodes";
@@ -40,14 +40,17 @@ function deleteMembership(
 }
 
 /**
- * Shared days are unbounded in number, so they are deleted after the transaction that ends access.
+ * Shared days are deleted after the transaction that ends access, so that the user cannot add one meanwhile.
  * This also runs for a user who is no longer a member, so that a retry completes an interrupted call.
  */
 function deleteSharedDays(groupReference: DocumentReference, userId: string): Promise<void> {
   return deleteQueryResults(groupReference.collection("sharedDays").where("userId", "==", userId));
 }
 
-/** The owner role passes to the earliest remaining member. The last member's leaving deletes the group. */
+/**
+ * The owner role passes to the earliest remaining member. The last member's leaving deletes the group.
+ * Leaving a pair revokes its code, which would otherwise admit anyone who has seen it.
+ */
 export async function leaveGroup(firestore: Firestore, userId: string, groupId: string): Promise<null> {
   const groupReference = getGroupReference(firestore, groupId);
   await firestore.runTransaction(async transaction => {
@@ -63,6 +66,10 @@ export async function leaveGroup(firestore: Firestore, userId: string, groupId: 
       return;
     }
     transaction.update(groupReference, { memberIds: FieldValue.arrayRemove(userId) });
+    if (group.kind === "pair" && group.code !== null) {
+      transaction.update(groupReference, { code: null, codeExpiresAt: null });
+      transaction.delete(getJoinCodeReference(firestore, group.code));
+    }
     if (memberships.get(userId)?.role === "owner") {
       transaction.update(getMembershipReference(groupReference, successorId), { role: "owner" });
     }
@@ -75,7 +82,7 @@ export async function leaveGroup(firestore: Firestore, userId: string, groupId: 
 export async function removeGroupMember(
   services: CoreServices,
   userId: string,
-  { groupId, memberId }: RemoveGroupMemberRequest,
+  { groupId, memberId }: MemberRequest,
 ): Promise<null> {
   if (memberId === userId) {
     throw createGroupError("invalid-argument", "cannotRemoveSelf", "memberId is the caller: use leaveGroup");

@@ -8,8 +8,8 @@ export function createGroupError(code: FunctionsErrorCode, reason: GroupErrorRea
   return new HttpsError(code, message, { reason });
 }
 
-/** Returns the group, or throws unless `userId` has its owner role. A missing group is not revealed. */
-export async function readOwnedGroup(
+/** Returns the group, or throws unless `userId` is its member. A missing group is not revealed. */
+export async function readJoinedGroup(
   transaction: Transaction,
   groupReference: DocumentReference,
   userId: string,
@@ -18,6 +18,16 @@ export async function readOwnedGroup(
   if (!group?.memberIds.includes(userId)) {
     throw createGroupError("permission-denied", "notMember", `Caller is not a member of group ${groupReference.id}`);
   }
+  return group;
+}
+
+/** Returns the group, or throws unless `userId` has its owner role. */
+export async function readOwnedGroup(
+  transaction: Transaction,
+  groupReference: DocumentReference,
+  userId: string,
+): Promise<GroupDocument> {
+  const group = await readJoinedGroup(transaction, groupReference, userId);
   const { role } = await readMembership(transaction, groupReference, userId);
   if (role !== "owner") {
     throw createGroupError("permission-denied", "notOwner", `Caller is not the owner of group ${groupReference.id}`);

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 
 import {
+  type GroupErrorReason,
   type Invitation,
   JOIN_CODE_ALPHABET,
   JOIN_CODE_LENGTH,
@@ -12,7 +13,16 @@ import { type DocumentReference, type Firestore, Timestamp, type Transaction } f
 import * as z from "zod";
 
 import type { CoreServices } from "../../shared/coreServices";
+import type { RateLimit } from "../../shared/rateLimit";
 import { getGroupReference } from "./groupDocuments";
+
+/** Counts `createGroup` and `renewJoinCode` together. */
+export const JOIN_CODE_LIMIT: RateLimit = {
+  name: "newJoinCodes",
+  maxCount: 20,
+  windowMs: millisecondsInDay,
+  reason: "dailyLimitReached" satisfies GroupErrorReason,
+};
 
 /** `joinCodes/{code}`, which makes a code unique and maps it to its group. */
 export const joinCodeDocumentSchema = z.object({ groupId: z.string(), expiresAt: timestampSchema });

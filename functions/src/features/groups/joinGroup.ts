@@ -1,17 +1,20 @@
 import {
+  type GroupDocument,
+  groupDocumentSchema,
   type GroupErrorReason,
   type GroupKey,
   type JoinGroupRequest,
   MAX_MEMBER_COUNTS,
 } from "@steadyplate/contracts/groups";
 import { millisecondsInHour } from "date-fns/constants";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
 import type { HttpsError } from "firebase-functions/https";
 
 import type { CoreServices } from "../../shared/coreServices";
 import { assertAccountNotDeleted } from "../../shared/deletionMarker";
 import { consumeRateLimit, type RateLimit, releaseRateLimit } from "../../shared/rateLimit";
 import { createMembershipData } from "./createMembershipData";
-import { getGroupReference, getMembershipReference, readGroup } from "./groupDocuments";
+import { getGroupReference, getMembershipReference, queryUserGroups, readGroup } from "./groupDocuments";
 import { createGroupError } from "./groupGuards";
 import { assertBelowGroupLimit, runJoinTransaction } from "./groupLimit";
 import { getJoinCodeReference, joinCodeDocumentSchema } from "./joinCodes";
@@ -34,6 +37,20 @@ async function findGroupId(services: CoreServices, userId: string, code: string)
   if (!snapshot.exists) throw createCodeNotFoundError();
   await releaseRateLimit(services, WRONG_CODE_LIMIT, { userId });
   return joinCodeDocumentSchema.parse(snapshot.data()).groupId;
+}
+
+/** Reads in `transaction`, so that two users who enter each other's codes in parallel form one pair. */
+async function assertNotPaired(
+  transaction: Transaction,
+  firestore: Firestore,
+  userId: string,
+  pair: GroupDocument,
+): Promise<void> {
+  const { docs } = await transaction.get(queryUserGroups(firestore, userId).where("kind", "==", "pair"));
+  const friendIds = docs.flatMap(snapshot => groupDocumentSchema.parse(snapshot.data()).memberIds);
+  if (pair.memberIds.some(memberId => friendIds.includes(memberId))) {
+    throw createGroupError("already-exists", "alreadyPaired", "Caller is in another pair with the owner of code");
+  }
 }
 
 export async function joinGroup(services: CoreServices, userId: string, request: JoinGroupRequest): Promise<GroupKey> {
@@ -60,6 +77,7 @@ export async function joinGroup(services: CoreServices, userId: string, request:
         `A ${group.kind} holds at most ${maxMemberCount} members`,
       );
     }
+    if (group.kind === "pair") await assertNotPaired(transaction, firestore, userId, group);
     await assertBelowGroupLimit(firestore, userId);
 
     transaction.update(groupReference, { memberIds: [...group.memberIds, userId] });

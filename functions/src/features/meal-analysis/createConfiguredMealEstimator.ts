@@ -1,6 +1,6 @@
 import { createFoodCatalog } from "@steadyplate/food-catalog";
 
-import { createCatalogMealEstimator } from "./catalog-estimator/createCatalogMealEstimator";
+import { createCatalogMealEstimator } from "./createCatalogMealEstimator";
 import type { MealEstimator } from "./mealEstimator";
 import { createModelMealEstimator } from "./model-estimator/createModelMealEstimator";
 import { readModelSettings } from "./model-estimator/readModelSettings";

@@ -1,9 +1,15 @@
 import { tz } from "@date-fns/tz";
-import { MAX_SCANS_PER_DAY, type ScanQuota, scanQuotaDocumentSchema } from "@steadyplate/contracts/mealAnalysis";
+import {
+  MAX_REFUNDS_PER_DAY,
+  MAX_SCANS_PER_DAY,
+  type ScanQuota,
+  scanQuotaDocumentSchema,
+} from "@steadyplate/contracts/mealAnalysis";
 import { addDays } from "date-fns/addDays";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
-import { type DocumentReference, type Firestore, Timestamp } from "firebase-admin/firestore";
+import { type DocumentReference, type Firestore, Timestamp, type Transaction } from "firebase-admin/firestore";
+import { HttpsError } from "firebase-functions/https";
 import * as z from "zod";
 
 import type { CoreServices } from "../../shared/coreServices";
@@ -14,11 +20,37 @@ const MAX_FAILED_SCANS_PER_DAY = 40;
 /** The length of the day on which clocks go forward. */
 const MIN_DAY_DURATION_MS = 23 * 3_600_000;
 
-const storedQuotaSchema = scanQuotaDocumentSchema.extend({ failedCount: z.int().default(0) });
+const storedQuotaSchema = scanQuotaDocumentSchema.extend({
+  failedCount: z.int().default(0),
+  countedScanIds: z.array(z.string()).default([]),
+  refundedScanIds: z.array(z.string()).default([]),
+});
 type StoredQuota = z.infer<typeof storedQuotaSchema>;
+
+interface QuotaRequest {
+  timeZone: string;
+  lostScanIds: string[];
+}
+
+interface Reservation {
+  scanId: string;
+  quota: ScanQuota;
+}
 
 function getQuotaReference(firestore: Firestore, userId: string): DocumentReference {
   return firestore.collection("scanQuotas").doc(userId);
+}
+
+async function readQuota(transaction: Transaction, reference: DocumentReference): Promise<StoredQuota | undefined> {
+  return storedQuotaSchema.optional().parse((await transaction.get(reference)).data());
+}
+
+function writeQuota(transaction: Transaction, reference: DocumentReference, quota: StoredQuota): void {
+  transaction.set(reference, { ...quota, resetsAt: Timestamp.fromMillis(quota.resetsAt) });
+}
+
+function omitInternalFields({ date, count, resetsAt }: StoredQuota): ScanQuota {
+  return { date, count, resetsAt };
 }
 
 function getNextMidnightMs(date: string, timeZone: string): number {
@@ -36,42 +68,90 @@ export function getCurrentQuota(stored: StoredQuota | undefined, timeMs: number,
   const isDateUsed = stored !== undefined && localDate <= stored.date;
   const date = isDateUsed ? getLocalDate(getNextMidnightMs(stored.date, timeZone), timeZone) : localDate;
   const resetsAt = Math.max(getNextMidnightMs(date, timeZone), (stored?.resetsAt ?? 0) + MIN_DAY_DURATION_MS);
-  return { date, count: 0, failedCount: 0, resetsAt };
+  return { date, count: 0, failedCount: 0, countedScanIds: [], refundedScanIds: [], resetsAt };
 }
 
-/** Counts one scan and returns the resulting quota, or throws `resource-exhausted`. */
-export function reserveScan({ firestore, clock }: CoreServices, userId: string, timeZone: string): Promise<ScanQuota> {
+function refundScans(quota: StoredQuota, lostScanIds: string[]): StoredQuota {
+  const scanIds = quota.countedScanIds
+    .filter(scanId => lostScanIds.includes(scanId))
+    .slice(0, MAX_REFUNDS_PER_DAY - quota.refundedScanIds.length);
+  return {
+    ...quota,
+    count: quota.count - scanIds.length,
+    countedScanIds: quota.countedScanIds.filter(scanId => !scanIds.includes(scanId)),
+    refundedScanIds: [...quota.refundedScanIds, ...scanIds],
+  };
+}
+
+function assertScanAllowed(stored: StoredQuota, scanId: string): void {
+  const quota = omitInternalFields(stored);
+  if (stored.count >= MAX_SCANS_PER_DAY) {
+    const message = `The limit of ${MAX_SCANS_PER_DAY} scans for ${quota.date} is reached`;
+    throw createMealAnalysisError(message, { reason: "scanLimitReached", quota });
+  }
+  if (stored.failedCount >= MAX_FAILED_SCANS_PER_DAY) {
+    const message = `The limit of ${MAX_FAILED_SCANS_PER_DAY} failed scans for ${quota.date} is reached`;
+    throw createMealAnalysisError(message, { reason: "tooManyFailedScans", quota });
+  }
+  if ([...stored.countedScanIds, ...stored.refundedScanIds].includes(scanId)) {
+    throw new HttpsError("already-exists", `scanId was already used on ${quota.date}`, { reason: "invalidRequest" });
+  }
+}
+
+/** Refunds the lost scans and returns the resulting quota. It opens no quota day and creates no document. */
+export function refreshQuota(
+  { firestore, clock }: CoreServices,
+  userId: string,
+  { timeZone, lostScanIds }: QuotaRequest,
+): Promise<ScanQuota> {
   const reference = getQuotaReference(firestore, userId);
   return firestore.runTransaction(async transaction => {
-    const stored = storedQuotaSchema.optional().parse((await transaction.get(reference)).data());
-    const { failedCount, ...quota } = getCurrentQuota(stored, clock.getTimeMs(), timeZone);
-
-    if (quota.count >= MAX_SCANS_PER_DAY) {
-      const message = `The limit of ${MAX_SCANS_PER_DAY} scans for ${quota.date} is reached`;
-      throw createMealAnalysisError(message, { reason: "scanLimitReached", quota });
-    }
-    if (failedCount >= MAX_FAILED_SCANS_PER_DAY) {
-      const message = `The limit of ${MAX_FAILED_SCANS_PER_DAY} failed scans for ${quota.date} is reached`;
-      throw createMealAnalysisError(message, { reason: "tooManyFailedScans", quota });
-    }
-
-    const reserved = { ...quota, count: quota.count + 1 };
-    transaction.set(reference, { ...reserved, failedCount, resetsAt: Timestamp.fromMillis(quota.resetsAt) });
-    return reserved;
+    const current = getCurrentQuota(await readQuota(transaction, reference), clock.getTimeMs(), timeZone);
+    const refunded = refundScans(current, lostScanIds);
+    if (refunded.count < current.count) writeQuota(transaction, reference, refunded);
+    return omitInternalFields(refunded);
   });
 }
 
-/** Recounts the scan that produced `reserved` as a failed attempt, and returns the resulting quota. */
-export function releaseScan({ firestore }: CoreServices, userId: string, reserved: ScanQuota): Promise<ScanQuota> {
+/** Refunds the lost scans and then counts one, or throws `resource-exhausted`. */
+export function reserveScan(
+  { firestore, clock }: CoreServices,
+  userId: string,
+  { timeZone, lostScanIds, scanId }: QuotaRequest & { scanId: string },
+): Promise<Reservation> {
   const reference = getQuotaReference(firestore, userId);
   return firestore.runTransaction(async transaction => {
-    const stored = storedQuotaSchema.optional().parse((await transaction.get(reference)).data());
-    // During the estimate the account may have been deleted, or the next day may have opened.
-    if (stored === undefined) return reserved;
-    const { failedCount, ...quota } = stored;
-    if (quota.date !== reserved.date) return quota;
+    const current = getCurrentQuota(await readQuota(transaction, reference), clock.getTimeMs(), timeZone);
+    const refunded = refundScans(current, lostScanIds);
+    assertScanAllowed(refunded, scanId);
 
-    transaction.update(reference, { count: quota.count - 1, failedCount: failedCount + 1 });
-    return { ...quota, count: quota.count - 1 };
+    const reserved = { ...refunded, count: refunded.count + 1, countedScanIds: [...refunded.countedScanIds, scanId] };
+    writeQuota(transaction, reference, reserved);
+    return { scanId, quota: omitInternalFields(reserved) };
+  });
+}
+
+/** Recounts a reserved scan as a failed attempt, and returns the resulting quota. */
+export function releaseScan(
+  { firestore }: CoreServices,
+  userId: string,
+  { scanId, quota }: Reservation,
+): Promise<ScanQuota> {
+  const reference = getQuotaReference(firestore, userId);
+  return firestore.runTransaction(async transaction => {
+    const stored = await readQuota(transaction, reference);
+    // During the estimate the account may have been deleted, the next day opened, or the scan refunded.
+    if (stored === undefined) return quota;
+    if (stored.date !== quota.date) return omitInternalFields(stored);
+
+    const released = {
+      ...stored,
+      count: stored.refundedScanIds.includes(scanId) ? stored.count : stored.count - 1,
+      failedCount: stored.failedCount + 1,
+      countedScanIds: stored.countedScanIds.filter(id => id !== scanId),
+      refundedScanIds: stored.refundedScanIds.filter(id => id !== scanId),
+    };
+    writeQuota(transaction, reference, released);
+    return omitInternalFields(released);
   });
 }

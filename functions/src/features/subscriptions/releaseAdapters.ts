@@ -4,7 +4,7 @@ import * as z from "zod";
 
 import type { Clock } from "../../shared/coreServices";
 import { readSettings } from "../../shared/readSettings";
-import type { PurchaseVerifier, SubscriptionAdapters } from "./services";
+import { type PurchaseVerifier, STORE_TIMEOUT_MS, type SubscriptionAdapters } from "./services";
 import { createAppStoreVerifier } from "./stores/createAppStoreVerifier";
 import { createGooglePlayVerifier } from "./stores/createGooglePlayVerifier";
 import { APPLICATION_ID } from "./stores/products";
@@ -52,6 +52,7 @@ function configureAppStore({ appStore, allowTestPurchases }: StoreSettings): Pur
     rootCertificates: appStore.APP_STORE_ROOT_CERTIFICATES.map(certificate => Buffer.from(certificate, "base64")),
     enableOnlineChecks: true,
     appAppleId: appStore.APP_STORE_APP_ID,
+    timeoutMs: STORE_TIMEOUT_MS,
     createApiClient: environment =>
       new AppStoreServerAPIClient(privateKey, keyId, issuerId, APPLICATION_ID, environment),
   });

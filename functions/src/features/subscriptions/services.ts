@@ -3,6 +3,9 @@ import type { Store } from "@steadyplate/contracts/subscription";
 import type { CoreServices } from "../../shared/coreServices";
 import type { Purchase } from "./purchase";
 
+/** Shorter than the 20 seconds that the phone waits for a function. */
+export const STORE_TIMEOUT_MS = 15_000;
+
 /** A purchase as its store reports it. */
 export interface StorePurchase extends Omit<Purchase, "userId" | "store"> {
   /** Constant across renewals: Apple's `originalTransactionId` or Google's purchase token. */

@@ -1,8 +1,8 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../../../test/createTestAccount";
 import { createTestServices } from "../../../test/createTestServices";
-import { openTab, renderApp } from "../../../test/renderApp";
+import { advanceTimers, openTab, pressControl, renderApp } from "../../../test/renderApp";
 
 test("a signed-out user starts at sign-in", async () => {
   const app = await renderApp(createTestServices({ userId: null }));
@@ -40,4 +40,27 @@ test("signing out leads to sign-in", async () => {
   const app = await renderApp(services);
   await act(() => services.auth.signOut());
   expect(app.getPathname()).toBe("/sign-in");
+});
+
+describe("the double-tap guard", () => {
+  async function closeWeeklyReview() {
+    await renderApp(createTestAccount().services, "/weekly-review");
+    await pressControl("Done");
+  }
+
+  test("is absent at start-up", async () => {
+    await renderApp(createTestAccount().services);
+    expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+  });
+
+  test("covers a screen when the screen above it closes", async () => {
+    await closeWeeklyReview();
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  });
+
+  test("is removed after 500 ms", async () => {
+    await closeWeeklyReview();
+    await advanceTimers(500);
+    expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+  });
 });

@@ -8,10 +8,11 @@ import { deleteApp, getApps } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
 import { AppRegistry, AppState, Linking } from "react-native";
 
+import { openDeviceStorage } from "@/shared/services/openDeviceStorage";
+
 import { createTestAccount } from "../../../test/createTestAccount";
 import { createTestServices } from "../../../test/createTestServices";
 import { advanceTimers, openTab, pressControl, typeText } from "../../../test/renderApp";
-import { openDeviceStorage } from "../openDeviceStorage";
 import { createReleaseServices } from "../services/createReleaseServices";
 import { startApp } from "../startApp";
 
@@ -51,6 +52,7 @@ const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: "demo-steadyplate",
   EXPO_PUBLIC_FUNCTIONS_URL: "https://functions.invalid",
   EXPO_PUBLIC_APPLE_SERVICES_ID: "com.steadyplate.test",
+  EXPO_PUBLIC_OPERATOR_NAME: "Test operator",
   EXPO_PUBLIC_CONTACT_EMAIL: "contact@example.com",
 };
 let mockStorageProvider;

@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useIsOnboarded } from "@/entities/profile";
+import { useIsOnboarded } from "@/entities/targets";
 import { useIsRestoring } from "@/features/sync-cloud";
 import { useCurrentUser } from "@/shared/services";
 

@@ -1,10 +1,12 @@
 import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useLayoutEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { useCurrentUser } from "@/shared/services";
-import { ToastHost } from "@/shared/ui";
+import { startDeletedAccountCleanup } from "@/features/delete-account";
+import { useCurrentUser, useServices } from "@/shared/services";
+import { hideToast } from "@/shared/ui";
 
 import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
@@ -13,26 +15,31 @@ import { ScreenStack } from "./ScreenStack";
 import { useClearDeviceOnSignOut } from "./useClearDeviceOnSignOut";
 
 export function RootNavigator(): ReactNode {
+  const services = useServices();
   const user = useCurrentUser();
   useClearDeviceOnSignOut();
+  useEffect(() => startDeletedAccountCleanup(services, user?.id), [services, user?.id]);
   useEffect(() => hideSplashScreen(), []);
+  // A toast and its action belong to one account.
+  useLayoutEffect(() => hideToast(), [user?.id]);
   return (
     <GestureHandlerRootView>
-      <AppearanceProvider>
-        <CrashBoundary>
-          <QueryProvider>
-            <ScreenStack>
-              <Stack.Protected guard={user !== null}>
-                <Stack.Screen name="(account)" />
-              </Stack.Protected>
-              <Stack.Protected guard={user === null}>
-                <Stack.Screen name="sign-in" />
-              </Stack.Protected>
-            </ScreenStack>
-          </QueryProvider>
-        </CrashBoundary>
-        <ToastHost key={user?.id} />
-      </AppearanceProvider>
+      <KeyboardProvider preload={false}>
+        <AppearanceProvider>
+          <CrashBoundary>
+            <QueryProvider>
+              <ScreenStack>
+                <Stack.Protected guard={user !== null}>
+                  <Stack.Screen name="(account)" />
+                </Stack.Protected>
+                <Stack.Protected guard={user === null}>
+                  <Stack.Screen name="sign-in" />
+                </Stack.Protected>
+              </ScreenStack>
+            </QueryProvider>
+          </CrashBoundary>
+        </AppearanceProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

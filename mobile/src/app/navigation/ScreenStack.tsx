@@ -1,16 +1,29 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { Stack } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { Stack, useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useState } from "react";
 
-import { useColors } from "@/shared/ui";
+import { DoubleTapGuard, useColors } from "@/shared/ui";
+
+/** Absorbs the second tap of a double tap whose first tap closed the screen above this one. */
+function RefocusTapGuard(): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasBlurred, setWasBlurred] = useState(false);
+  if (!isFocused && !wasBlurred) setWasBlurred(true);
+  return isFocused && wasBlurred && <DoubleTapGuard />;
+}
 
 // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return (
+    <BottomSheetModalProvider>
+      {children}
+      <RefocusTapGuard />
+    </BottomSheetModalProvider>
+  );
 }
 
 interface ScreenStackProps {
-  /** These routes slide up in the same stack: a native modal would cover toasts on iOS. */
+  /** These routes slide up in the same stack. */
   modalRouteNames?: string[];
   children?: ReactNode;
 }

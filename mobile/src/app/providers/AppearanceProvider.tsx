@@ -7,9 +7,8 @@ import { useStore } from "zustand";
 
 import { AppearanceContext, createAppearanceStore } from "@/entities/preferences";
 import { useServices } from "@/shared/services";
+import { openDeviceStorage } from "@/shared/services/openDeviceStorage";
 import { ColorSchemeContext, useColors } from "@/shared/ui";
-
-import { openDeviceStorage } from "../openDeviceStorage";
 
 /** Colours the native views behind the screens, which are visible during transitions. */
 function NavigationThemeProvider({ children }: { children: ReactNode }): ReactNode {

@@ -2,6 +2,7 @@ import { Appearance } from "react-native";
 
 import { createExpoNetwork } from "@/shared/adapters/createExpoNetwork";
 import { createExpoNotifications } from "@/shared/adapters/createExpoNotifications";
+import { createExpoRegion } from "@/shared/adapters/createExpoRegion";
 import { createScreenPrivacy } from "@/shared/adapters/createScreenPrivacy";
 import { expoBackgroundTasks } from "@/shared/adapters/expoBackgroundTasks";
 import { expoDeviceAuth } from "@/shared/adapters/expoDeviceAuth";
@@ -31,6 +32,7 @@ export function createDeviceServices(): DeviceServices {
     homeWidget: createHomeWidget(),
     MealCamera: NativeMealCamera,
     photoStore: expoPhotoStore,
+    region: createExpoRegion(nativeAppLifecycle),
     screenPrivacy: createScreenPrivacy(),
     temporaryFiles: expoTemporaryFiles,
     textSharing: nativeTextSharing,

@@ -5,12 +5,12 @@ import { createCrashReporter } from "@/shared/adapters/createCrashReporter";
 import { createCloudFunctions } from "@/shared/adapters/firebase/createCloudFunctions";
 import { createFirebaseAuth } from "@/shared/adapters/firebase/createFirebaseAuth";
 import { createPartnerDatabase } from "@/shared/adapters/firebase/createPartnerDatabase";
+import { createServerClock } from "@/shared/adapters/firebase/createServerClock";
 import { createSubscriptionSource } from "@/shared/adapters/firebase/createSubscriptionSource";
 import { createSyncDatabase } from "@/shared/adapters/firebase/createSyncDatabase";
 import { createOpenFoodFacts, type OpenFoodFactsSettings } from "@/shared/adapters/open-food-facts/createOpenFoodFacts";
+import { openDeviceStorage } from "@/shared/services/openDeviceStorage";
 import type { RemoteServices, RuntimeServices } from "@/shared/services/services";
-
-import { openDeviceStorage } from "../openDeviceStorage";
 
 interface RemoteEndpoints {
   firebaseAuth: FirebaseAuth;
@@ -35,6 +35,7 @@ export function createRemoteServices(
     cloudFunctions: createCloudFunctions(functionsUrl, auth),
     openFoodFacts: createOpenFoodFacts(openFoodFactsSettings, clock),
     partnerDatabase: createPartnerDatabase(firestore),
+    serverClock: createServerClock(firebaseAuth),
     subscriptionSource: createSubscriptionSource(firestore, crashReporter),
     syncDatabase: createSyncDatabase(firestore),
     crashReporter,

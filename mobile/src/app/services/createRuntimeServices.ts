@@ -9,6 +9,7 @@ import { nativeAppLifecycle } from "@/shared/adapters/nativeAppLifecycle";
 import { systemClock } from "@/shared/adapters/systemClock";
 import { ExpoVideoPlayer } from "@/shared/adapters/video/ExpoVideoPlayer";
 import { WebViewVideoEncoder } from "@/shared/adapters/video/WebViewVideoEncoder";
+import { viewShotCapture } from "@/shared/adapters/viewShotCapture";
 import type { RuntimeServices } from "@/shared/services/services";
 
 export function createRuntimeServices(): RuntimeServices {
@@ -23,5 +24,6 @@ export function createRuntimeServices(): RuntimeServices {
     storageProvider: createMmkvStorageProvider(),
     VideoEncoder: WebViewVideoEncoder,
     VideoPlayer: ExpoVideoPlayer,
+    viewCapture: viewShotCapture,
   };
 }

@@ -26,6 +26,7 @@ export {
   getDateInTimeZone,
   MAX_CHECK_IN_POINTS,
   MAX_PACE_POINTS,
+  MAX_TOTAL_POINTS,
   type MemberWeek,
   POINTS_PER_CHECK_IN,
   summarizeMemberWeek,

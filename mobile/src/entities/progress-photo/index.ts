@@ -1,18 +1,20 @@
 export {
   deleteAllPhotoFiles,
   deleteOrphanedPhotoFiles,
-  deleteProgressPhoto,
+  deleteProgressPhotos,
   getThumbnailPath,
   saveProgressPhoto,
 } from "./model/photoFiles";
-export { useGetPhotoSource, usePosePhotos } from "./model/photoHooks";
+export { useGetPhotoSource, useHasPhotoFile, useMissingPhotos, usePosePhotos } from "./model/photoHooks";
 export { formatPose, parsePose, POSE_OPTIONS } from "./model/poses";
 export {
   createProgressPhotoStore,
+  PHOTO_COLLECTION_NAME,
   type Pose,
   POSES,
   type ProgressPhoto,
   selectHasPhoto,
   selectPhoto,
+  selectPhotosById,
   selectReferencePhoto,
 } from "./model/progressPhotoStore";

@@ -1,19 +1,17 @@
-export { calculateStreak } from "./model/calculateStreak";
-export { getCurrentWeight, type WeightEstimate } from "./model/currentWeight";
-export { findJumpReference, JUMP_DAY_COUNT } from "./model/findJumpReference";
+export { useCurrentWeight, type WeightEstimate } from "./model/currentWeight";
+export { findJumpReference } from "./model/findJumpReference";
 export { formatArrival } from "./model/formatArrival";
-export { formatWeightChange } from "./model/formatWeightChange";
-export {
-  calculatePlannedWeightKg,
-  GOAL_DIRECTIONS,
-  MAINTAIN_MARGIN_KG,
-  PLAN_MARGIN_KG,
-  type PaceStatus,
-} from "./model/pace";
-export { calculateMeanReading, findLatestReading, type Reading } from "./model/readings";
-export { createRestartAnsweredStore, isRestartOfferDue } from "./model/restartOffer";
+export { createDismissedMilestoneStore, findNewMilestone } from "./model/milestoneNote";
+export { summarizeMilestones } from "./model/milestones";
+export { calculatePlannedWeightKg, MAINTAIN_MARGIN_KG, PLAN_MARGIN_KG, type PaceStatus } from "./model/pace";
+export { formatPlanDistance, getGoalDistanceFigure } from "./model/planDistance";
+export { calculateMeanReading, findLatestReading, fitLine, listReadingsInWindow, type Reading } from "./model/readings";
+export { createRestartAnsweredStore, inferRestartAnswered, isRestartOfferDue } from "./model/restartOffer";
+export { selectStreak, type Streak } from "./model/streak";
 export { summarizeProgress, type WeightProgress } from "./model/summarizeProgress";
-export { calculateSmoothedWeight, calculateTrendKg, RECENT_AVERAGE_DAY_COUNT } from "./model/trend";
+export { calculateTrendKg } from "./model/trend";
+export { calculateLinePoint, isWithinLineGap, MAX_LINE_GAP_DAYS, type LinePoint } from "./model/trendLine";
+export { useWeightProgress } from "./model/useWeightProgress";
 export {
   createWeighInStore,
   getYearKey,
@@ -24,3 +22,4 @@ export {
   selectWeighIn,
   type WeighIn,
 } from "./model/weighInStore";
+export { findWeightChange, type WeightChange } from "./model/weightChange";

@@ -1,1 +1,2 @@
+export { type ComparisonSelection, getComparedPair } from "./model/comparedPair";
 export { PhotoComparison } from "./ui/PhotoComparison";

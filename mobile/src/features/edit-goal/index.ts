@@ -1,8 +1,10 @@
-export { createEmptyFormValues } from "./model/goalAnswers";
+export { createEmptyFormValues, goalFormValuesSchema, type GoalAnswers } from "./model/goalAnswers";
+export { calculatePlanDuration } from "./model/goalRules";
 export type { GoalFieldName } from "./model/parseGoalForm";
+export { requestTargetsChoice } from "./model/requestTargetsChoice";
 export { saveGoal } from "./model/saveGoal";
 export { useGoalForm, type GoalForm } from "./model/useGoalForm";
-export { usePlanActions } from "./model/usePlanActions";
+export { usePlanActions, useRestartedPlan } from "./model/usePlanActions";
 export { ActivityField } from "./ui/ActivityField";
 export { BodyFields } from "./ui/BodyFields";
 export { GoalFields } from "./ui/GoalFields";

@@ -1,2 +1,3 @@
+export { TargetsBreakdown } from "./ui/TargetsBreakdown";
+export { TargetsCard } from "./ui/TargetsCard";
 export { TargetsScreen } from "./ui/TargetsScreen";
-export { TargetsWorking } from "./ui/TargetsWorking";

@@ -1,4 +1,3 @@
-export { useCheckInHistory } from "./model/useCheckInHistory";
 export { useWeighInAccess } from "./model/useWeighInAccess";
 export { WeighInScreen } from "./ui/WeighInScreen";
 export { WeightHistoryScreen } from "./ui/WeightHistoryScreen";

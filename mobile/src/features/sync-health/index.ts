@@ -1,2 +1,3 @@
+export { createDeletedDateStore } from "./model/healthSyncStores";
 export { startHealthSync } from "./model/startHealthSync";
 export { HealthSyncRow } from "./ui/HealthSyncRow";

@@ -1,3 +1,2 @@
-export { useWeightProgress } from "./model/useWeightProgress";
 export { WeightChart } from "./ui/WeightChart";
 export { WeightSparkline } from "./ui/WeightSparkline";

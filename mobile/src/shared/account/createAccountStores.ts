@@ -4,27 +4,18 @@ import { createRecordStorage, type RecordStorage } from "../storage";
 export type StoreFactory<Store> = (storage: RecordStorage) => Store;
 
 /** One account's stores, over a storage that no other account opens. */
-export interface AccountStores {
+export interface AccountStores extends Pick<RecordStorage, "runTransaction" | "faultStore" | "clearStorage"> {
   userId: string;
   /** Returns this account's instance of a store, which is created on first use. */
   getStore<Store>(createStore: StoreFactory<Store>): Store;
-  /** Deletes everything that the stores have persisted, and discards the later writes of requests in flight. */
-  clearStorage(): void;
 }
 
 export function createAccountStores(
   userId: string,
   { storageProvider, crashReporter }: Pick<Services, "storageProvider" | "crashReporter">,
 ): AccountStores {
-  const keyValueStorage = storageProvider.openStorage(`account-${userId}`);
-  const recordStorage = createRecordStorage(keyValueStorage, crashReporter.reportError);
-  let isCleared = false;
-  const storage: RecordStorage = {
-    ...recordStorage,
-    writeRecord: (key, value) => {
-      if (!isCleared) recordStorage.writeRecord(key, value);
-    },
-  };
+  const storage = createRecordStorage(storageProvider.openStorage(`account-${userId}`), crashReporter.reportError);
+  const { runTransaction, faultStore, clearStorage } = storage;
   const storesByFactory = new Map<StoreFactory<unknown>, unknown>();
 
   function getStore<Store>(createStore: StoreFactory<Store>): Store {
@@ -32,10 +23,5 @@ export function createAccountStores(
     return storesByFactory.get(createStore) as Store;
   }
 
-  function clearStorage(): void {
-    isCleared = true;
-    keyValueStorage.clearAll();
-  }
-
-  return { userId, getStore, clearStorage };
+  return { userId, getStore, runTransaction, faultStore, clearStorage };
 }

@@ -1,10 +1,10 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, use, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { t } from "../i18n";
 import type { DateTimePickerProps } from "../services/systemUi";
-import { Button, Sheet, useColors } from "../ui";
+import { Button, ColorSchemeContext, Sheet, useColors } from "../ui";
 
 export function NativeDateTimePicker({
   title,
@@ -14,6 +14,7 @@ export function NativeDateTimePicker({
   ...pickerProps
 }: DateTimePickerProps): ReactNode {
   const colors = useColors();
+  const scheme = use(ColorSchemeContext);
   const [selectedValue, setSelectedValue] = useState(value);
 
   function confirmSelection(): void {
@@ -27,6 +28,7 @@ export function NativeDateTimePicker({
         {...pickerProps}
         value={selectedValue}
         display={pickerProps.mode === "date" ? "inline" : "spinner"}
+        themeVariant={scheme}
         accentColor={colors.accentText}
         onValueChange={(_event, nextValue) => setSelectedValue(nextValue)}
         style={styles.picker}

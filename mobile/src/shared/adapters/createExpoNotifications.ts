@@ -1,10 +1,14 @@
+import { applicationId } from "expo-application";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import * as ExpoNotifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { t } from "../i18n";
 import type { Unsubscribe } from "../lib/subscriptions";
 import type { LocalNotification, NotificationPermission, Notifications } from "../services/notifications";
 
 const CHANNELS = ["reminders", "nudges"] as const;
+const ANDROID_12_API_LEVEL = 31;
 
 /** Android needs a channel before its permission prompt and before a notification. iOS ignores the call. */
 async function createChannels(): Promise<void> {
@@ -69,6 +73,10 @@ export function createExpoNotifications(): Notifications {
   });
 
   return {
+    needsExactAlarmPermission: Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL,
+    openExactAlarmSettings: async () => {
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${applicationId}` });
+    },
     getPermission,
     requestPermission: async () => {
       await ensureChannels();

@@ -1,7 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 
 import type { DocumentPicker } from "../services/documentPicker";
+
+function readFileRange(file: File, offset: number, byteCount: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 export const expoDocumentPicker: DocumentPicker = {
   pickDocument: async () => {
@@ -9,6 +19,11 @@ export const expoDocumentPicker: DocumentPicker = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (asset === undefined) return null;
     const file = new File(asset.uri);
-    return { uri: asset.uri, name: asset.name, byteCount: file.size, readText: () => file.text() };
+    return {
+      uri: asset.uri,
+      name: asset.name,
+      byteCount: file.size,
+      readBytes: async (offset, byteCount) => readFileRange(file, offset, byteCount),
+    };
   },
 };

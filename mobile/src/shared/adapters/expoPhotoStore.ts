@@ -17,7 +17,9 @@ export const expoPhotoStore: PhotoStore = {
     await new File(sourceUri).copy(getPhotoFile(userId, localPath));
   },
   getPhoto: (userId, localPath) => getPhotoFile(userId, localPath).base64(),
+  getPhotoBytes: (userId, localPath) => getPhotoFile(userId, localPath).bytes(),
   getPhotoUri: (userId, localPath) => getPhotoFile(userId, localPath).uri,
+  hasPhoto: (userId, localPath) => getPhotoFile(userId, localPath).exists,
   listPhotos: async userId => {
     const directory = getPhotoDirectory(userId);
     return directory.exists ? directory.list().map(file => file.name) : [];

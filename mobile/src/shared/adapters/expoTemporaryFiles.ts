@@ -47,7 +47,11 @@ export const expoFileSharing: FileSharing = {
   },
   createBinaryFile: fileName => {
     const file = createExportFile(fileName);
-    return { appendBase64: chunk => file.write(chunk, { encoding: "base64", append: true }), getUri: () => file.uri };
+    return {
+      appendBase64: chunk => file.write(chunk, { encoding: "base64", append: true }),
+      appendBytes: chunk => file.write(chunk, { append: true }),
+      getUri: () => file.uri,
+    };
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };

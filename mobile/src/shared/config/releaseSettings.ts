@@ -2,6 +2,7 @@ export interface ReleaseSettings {
   firebaseOptions: { apiKey: string; appId: string; projectId: string };
   functionsUrl: string;
   appleServicesId: string;
+  operatorName: string;
   contactEmail: string;
 }
 
@@ -20,6 +21,7 @@ export function readReleaseSettings(): ReleaseSettings {
     },
     functionsUrl: requireSetting("EXPO_PUBLIC_FUNCTIONS_URL", process.env.EXPO_PUBLIC_FUNCTIONS_URL),
     appleServicesId: requireSetting("EXPO_PUBLIC_APPLE_SERVICES_ID", process.env.EXPO_PUBLIC_APPLE_SERVICES_ID),
+    operatorName: requireSetting("EXPO_PUBLIC_OPERATOR_NAME", process.env.EXPO_PUBLIC_OPERATOR_NAME),
     contactEmail: requireSetting("EXPO_PUBLIC_CONTACT_EMAIL", process.env.EXPO_PUBLIC_CONTACT_EMAIL),
   };
 }

@@ -1,2 +1,3 @@
-export { formatDayLabel } from "./formatDayLabel";
+export { findStoreLabel } from "./findStoreLabel";
+export { formatDate, formatDateTime, formatDayLabel, formatTime, setDateRegion } from "./formatDate";
 export { t } from "./translate";

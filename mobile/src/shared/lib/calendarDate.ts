@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
@@ -25,6 +24,22 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return toDayIndex(endDate) - toDayIndex(startDate);
 }
 
+/** Returns `startDate` to `endDate` inclusive. */
+export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
+  const startIndex = toDayIndex(startDate);
+  return Array.from({ length: toDayIndex(endDate) - startIndex + 1 }, (_, offset) => fromDayIndex(startIndex + offset));
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+/** Returns the distinct months of `dates`. */
+export function listMonthKeys(dates: readonly CalendarDate[]): string[] {
+  return [...new Set(dates.map(getMonthKey))];
+}
+
 /** Returns the Monday of the ISO week of `date`, which identifies that week across year boundaries. */
 export function getIsoWeekStart(date: CalendarDate): CalendarDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
@@ -34,7 +49,7 @@ export function getIsoWeekStart(date: CalendarDate): CalendarDate {
 /** Returns Monday to Sunday of the ISO week of `date`. */
 export function listIsoWeekDates(date: CalendarDate): CalendarDate[] {
   const weekStart = getIsoWeekStart(date);
-  return Array.from({ length: 7 }, (_, dayOffset) => addDays(weekStart, dayOffset));
+  return listDates(weekStart, addDays(weekStart, 6));
 }
 
 /** Returns the date of `instant` in the phone's time zone. */
@@ -45,11 +60,6 @@ export function toCalendarDate(instant: Date | number): CalendarDate {
 /** Returns the instant of `time` (`HH:mm`) on `date` in the phone's time zone. */
 export function toLocalInstant(date: CalendarDate, time = "12:00"): Date {
   return parseISO(`${date}T${time}`);
-}
-
-/** `pattern` is a date-fns format pattern. */
-export function formatDate(date: CalendarDate, pattern: string): string {
-  return format(toLocalInstant(date), pattern);
 }
 
 export function getYear(date: CalendarDate): number {

@@ -14,6 +14,11 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Returns the upper of the two middle values for an even count, and NaN for an empty list. */
+export function calculateMedian(values: readonly number[]): number {
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? NaN;
+}
+
 /** Formats `value` with the separators of the phone's region. */
 export function formatNumber(value: number, fractionDigits = 0): string {
   let numberFormat = formatsByFractionDigits.get(fractionDigits);

@@ -4,6 +4,8 @@ export interface AuthUser {
   id: string;
   email: string | null;
   isLinkedToApple: boolean;
+  /** Whether the account existed before its latest sign-in. */
+  isReturning: boolean;
 }
 
 export interface AppleAuthorization {

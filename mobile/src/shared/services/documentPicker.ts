@@ -3,7 +3,8 @@ export interface PickedDocument {
   uri: string;
   name: string;
   byteCount: number;
-  readText(): Promise<string>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
 export interface DocumentPicker {

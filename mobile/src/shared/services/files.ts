@@ -1,3 +1,5 @@
+import type { RefObject } from "react";
+
 import type { CalendarDate } from "../lib/calendarDate";
 
 export interface PickedImage {
@@ -29,6 +31,11 @@ export interface Images {
   encodeJpeg(sourceUri: string, options: JpegOptions): Promise<JpegImage>;
 }
 
+export interface ViewCapture {
+  /** Returns a mounted view at the screen's pixel density, as base64. */
+  captureJpeg(viewRef: RefObject<unknown>): Promise<string>;
+}
+
 export interface TemporaryFiles {
   /** Never throws: a file that remains is removed by `deleteLeftoverFiles` at the next start. */
   deleteFile(uri: string): void;
@@ -38,6 +45,7 @@ export interface TemporaryFiles {
 
 export interface BinaryFileWriter {
   appendBase64(chunk: string): void;
+  appendBytes(chunk: Uint8Array): void;
   /** Returns the URI of what has been appended. */
   getUri(): string;
 }

@@ -19,6 +19,12 @@ export interface StoredWeightSample extends WeightSample {
   syncId: string | null;
 }
 
+export interface SampleDeletion {
+  syncId: string;
+  /** The ids of the samples with `syncId` that `readSamples` returned. */
+  ids: string[];
+}
+
 /** The sample methods need the access "granted" and an app in the foreground. */
 export interface HealthStore {
   provider: "healthKit" | "healthConnect";
@@ -28,8 +34,8 @@ export interface HealthStore {
   readSamples(startTime: Date, endTime: Date): Promise<StoredWeightSample[]>;
   /** Accepts up to 1,000 samples. */
   writeSamples(samples: OwnWeightSample[]): Promise<void>;
-  /** Each id must belong to an existing sample of this app. */
-  deleteSamples(ids: string[]): Promise<void>;
+  /** Also deletes a sample that cannot be read, such as an old one on Android 13. An unknown `syncId` is ignored. */
+  deleteSamples(deletions: SampleDeletion[]): Promise<void>;
   /** Opens the screen that resolves the access "denied" or "updateRequired". */
   openSettings(): Promise<void>;
 }

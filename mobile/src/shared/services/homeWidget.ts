@@ -8,6 +8,11 @@ export interface WidgetContent {
   unit: string;
   trend: string;
   streak: string;
+  status: string;
+  /** Selects the colour of `status`. */
+  isOnPace: boolean;
+  /** The pace and arrival, which only a wide widget shows. */
+  forecast: string;
 }
 
 export interface WidgetEntry {

@@ -2,3 +2,5 @@ export { subscribeToDateChange, subscribeToForeground, useClockValue, useCurrent
 export { CloudFunctionError, ConnectionError } from "./errors";
 export type { Services } from "./services";
 export { ServicesContext, useCurrentUser, useIsOnline, useServices } from "./servicesContext";
+export { waitForReply } from "./waitForReply";
+export { useRequestId } from "./useRequestId";

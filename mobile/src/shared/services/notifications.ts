@@ -20,6 +20,9 @@ export interface ScheduledNotification extends LocalNotification {
 }
 
 export interface Notifications {
+  /** Whether punctual delivery needs Android's "Alarms & reminders" permission, whose state the app cannot read. */
+  needsExactAlarmPermission: boolean;
+  openExactAlarmSettings(): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Presents at once, also from a background task. Does nothing without permission. */

@@ -1,3 +1,5 @@
+import type { Nutrients } from "@steadyplate/contracts/nutrients";
+
 /** A product as Open Food Facts describes it. Contributors enter the data, so any value can be absent or wrong. */
 export interface PackagedProduct {
   barcode: string;
@@ -5,7 +7,8 @@ export interface PackagedProduct {
   name: string;
   /** Empty when unknown. */
   brand: string;
-  per100g: { kcal?: number; proteinG?: number; carbsG?: number; fatG?: number };
+  /** Of the product as sold. */
+  per100g: Partial<Nutrients>;
   /** When true, `per100g` is per 100 ml and the sizes are in millilitres instead of grams. */
   isLiquid: boolean;
   servingSize?: number;

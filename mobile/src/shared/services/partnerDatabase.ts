@@ -11,7 +11,7 @@ import type { Unsubscribe } from "../lib/subscriptions";
 
 export type GroupRecord = GroupDocument & { id: string };
 export type Membership = MembershipDocument & { userId: string };
-export type MembershipUpdate = Partial<Pick<MembershipDocument, "displayName" | "timeZone" | "nextCheckInDate">>;
+export type MembershipUpdate = Partial<Omit<MembershipDocument, "weightViewerIds" | "role" | "joinedAt">>;
 
 export interface MemberKey {
   groupId: string;
@@ -21,7 +21,11 @@ export interface MemberKey {
 export interface Observer<Value> {
   /** Receives only values that the server has confirmed, so it is not called offline. */
   onValue(value: Value): void;
-  /** Reports a failed subscription. Losing access is not a failure: it ends the subscription silently. */
+  /** The server is unreachable. `onValue` is called again after reconnection. */
+  onStale?(): void;
+  /** The rules have ended the subscription, such as after the user's removal from a group. */
+  onAccessDenied(): void;
+  /** Any other failure. */
   onError(error: unknown): void;
 }
 
@@ -39,8 +43,8 @@ export interface PartnerDatabase {
   /** Bypasses every cache. Resolves to null when `member` or the signed-in user is not in the group. */
   getMembership(member: MemberKey): Promise<Membership | null>;
   updateMembership(member: MemberKey, update: MembershipUpdate): Promise<void>;
-  /** Adds or removes one entry of `weightViewerIds`, and leaves the others as the server has them. */
-  setWeightAccess(member: MemberKey, viewerId: string, hasAccess: boolean): Promise<void>;
+  /** Adds or removes one entry of `weightViewerIds`, in one write with `update`. The other entries stay as they are. */
+  setWeightAccess(member: MemberKey, viewerId: string, hasAccess: boolean, update: MembershipUpdate): Promise<void>;
   /** Null deletes the document. */
   writeSharedDay(member: MemberKey, date: CalendarDate, sharedDay: SharedDayDocument | null): Promise<void>;
   /** Null deletes the document. */

@@ -7,7 +7,7 @@ import type { Billing } from "./billing";
 import type { CloudFunctions } from "./cloudFunctions";
 import type { DeviceAuth, ScreenPrivacy } from "./deviceSecurity";
 import type { DocumentPicker } from "./documentPicker";
-import type { FileSharing, Images, TemporaryFiles } from "./files";
+import type { FileSharing, Images, TemporaryFiles, ViewCapture } from "./files";
 import type { HealthStore } from "./healthStore";
 import type { HomeWidget } from "./homeWidget";
 import type { MealCameraProps } from "./mealCamera";
@@ -15,10 +15,20 @@ import type { Notifications } from "./notifications";
 import type { OpenFoodFacts } from "./openFoodFacts";
 import type { PartnerDatabase } from "./partnerDatabase";
 import type { PhotoStore } from "./photoStore";
+import type { ServerClock } from "./serverClock";
 import type { StorageProvider } from "./storageProvider";
 import type { SubscriptionSource } from "./subscriptionSource";
 import type { SyncDatabase } from "./syncDatabase";
-import type { AppLifecycle, Clock, CrashReporter, ExternalLinks, Haptics, IdGenerator, Network } from "./system";
+import type {
+  AppLifecycle,
+  Clock,
+  CrashReporter,
+  ExternalLinks,
+  Haptics,
+  IdGenerator,
+  Network,
+  Region,
+} from "./system";
 import type { DateTimePickerProps, Dialogs, SystemAppearance } from "./systemUi";
 import type { TextSharing } from "./textSharing";
 import type { VideoEncoderProps, VideoPlayerProps } from "./video";
@@ -30,6 +40,7 @@ export interface RemoteServices {
   crashReporter: CrashReporter;
   openFoodFacts: OpenFoodFacts;
   partnerDatabase: PartnerDatabase;
+  serverClock: ServerClock;
   subscriptionSource: SubscriptionSource;
   syncDatabase: SyncDatabase;
 }
@@ -46,6 +57,7 @@ export interface RuntimeServices {
   storageProvider: StorageProvider;
   VideoEncoder: ComponentType<VideoEncoderProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  viewCapture: ViewCapture;
 }
 
 /** Services of iOS and Android. */
@@ -62,6 +74,7 @@ export interface DeviceServices {
   homeWidget: HomeWidget;
   MealCamera: ComponentType<MealCameraProps>;
   photoStore: PhotoStore;
+  region: Region;
   screenPrivacy: ScreenPrivacy;
   temporaryFiles: TemporaryFiles;
   textSharing: TextSharing;
@@ -72,6 +85,8 @@ export interface DeviceServices {
 interface VendorServices {
   appleSignIn: AppleSignIn;
   billing: Billing;
+  /** The holder of those accounts. */
+  operator: { name: string; contactEmail: string };
 }
 
 export type Services = RemoteServices & RuntimeServices & DeviceServices & VendorServices;

@@ -9,6 +9,12 @@ export interface Clock {
   getTimeZone(): string;
 }
 
+export interface Region {
+  /** The ISO 3166 code of the phone's region setting, such as "GB", or null when it has none. */
+  getRegionCode(): string | null;
+  uses24HourClock(): boolean;
+}
+
 export type LifecycleState = "active" | "inactive" | "background";
 
 export interface AppLifecycle {

@@ -1,6 +1,6 @@
 import type { AlignedImageSource } from "../lib/photoAlignment";
 
-export type EncodingResult = "completed" | "unsupported" | "failed";
+export type EncodingResult = "completed" | "unsupported" | "timedOut" | "failed";
 
 export interface EncodingJob {
   frameCount: number;

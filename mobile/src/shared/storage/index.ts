@@ -3,7 +3,11 @@ export {
   listAllItems,
   type CollectionState,
   type CollectionStore,
+  type MergeRules,
 } from "./createCollectionStore";
-export { createValueStore, type ValueStore } from "./createValueStore";
+export { createValueStore, type ValueState, type ValueStore } from "./createValueStore";
+export { decodeItem, getVersion, type ItemFormat } from "./decodeItem";
+export { parseFaultKey, type StorageFault } from "./faultStore";
 export { memoizeSelector } from "./memoizeSelector";
 export { createRecordStorage, type RecordStorage } from "./recordStorage";
+export { trySetValue } from "./trySetValue";

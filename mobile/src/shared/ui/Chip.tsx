@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useControlColor } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
@@ -12,33 +12,47 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  /** When set, the chip is a radio button. */
+  /** A second line, below `label`. */
+  detail?: string;
+  /** When set, the chip has `selectionRole` instead of being a button. */
   isSelected?: boolean;
+  selectionRole?: "radio" | "checkbox";
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, isSelected, accessibilityLabel = label, style }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  detail,
+  isSelected,
+  selectionRole = "radio",
+  accessibilityLabel = label,
+  style,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const controlColor = useControlColor();
   return (
     <Touchable
-      role={isSelected === undefined ? "button" : "radio"}
+      role={isSelected === undefined ? "button" : selectionRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
+      accessibilityHint={detail}
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor: isSelected ? colors.accent : controlColor }, style]}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? "onAccent" : "accentText"} />}
-      <Text
-        variant="detail"
-        weight="medium"
-        color={isSelected ? "onAccent" : "text"}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text variant="detail" weight="medium" color={isSelected ? "onAccent" : "text"} numberOfLines={1}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -11,11 +11,13 @@ interface DateChipProps {
   date: CalendarDate;
   /** Replaces the default text of the date. */
   label?: string;
+  /** Defaults to the current date. */
+  maximumDate?: CalendarDate;
   onChange: (date: CalendarDate) => void;
 }
 
-/** Shows a date, and opens the system picker for today or a past date. */
-export function DateChip({ title, date, label: customLabel, onChange }: DateChipProps): ReactNode {
+/** Shows a date, and opens the system picker. */
+export function DateChip({ title, date, label: customLabel, maximumDate, onChange }: DateChipProps): ReactNode {
   const { DateTimePicker } = useServices();
   const currentDate = useCurrentDate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -33,7 +35,7 @@ export function DateChip({ title, date, label: customLabel, onChange }: DateChip
           mode="date"
           title={title}
           value={toLocalInstant(date)}
-          maximumDate={toLocalInstant(currentDate, "23:59")}
+          maximumDate={toLocalInstant(maximumDate ?? currentDate, "23:59")}
           onSelect={value => onChange(toCalendarDate(value))}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,33 +1,34 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { type AmountFigure, formatFigure } from "../lib/units";
 import { useControlColor } from "./containerContext";
 import { Figure } from "./Figure";
 import { Text } from "./Text";
 import { radii, spacing } from "./theme/measures";
 
-interface NumberTileProps {
+interface NumberTileProps extends Pick<AmountFigure, "leading"> {
   label: string;
   value: string;
   unit?: string;
 }
 
 /** Two tiles fill one line of a wrapping row. */
-export function NumberTile({ label, value, unit = "" }: NumberTileProps): ReactNode {
+export function NumberTile({ label, leading, value, unit = "" }: NumberTileProps): ReactNode {
   return (
     <View
       accessible
-      aria-label={`${label}: ${value} ${unit}`.trim()}
+      aria-label={`${label}: ${formatFigure({ leading, value, unit })}`.trim()}
       style={[styles.tile, { backgroundColor: useControlColor() }]}
     >
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
-      <Figure variant="heading" value={value} unit={unit} />
+      <Figure variant="heading" leading={leading} value={value} unit={unit} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: "40%", gap: 2, padding: spacing.md, borderRadius: radii.tile },
+  tile: { flexGrow: 1, flexBasis: "40%", gap: 2, padding: spacing.md, borderRadius: radii.card },
 });

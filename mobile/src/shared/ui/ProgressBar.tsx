@@ -10,15 +10,28 @@ interface ProgressBarProps {
   /** From 0 to 1; a larger value fills the bar. */
   fraction: number;
   color?: ColorRole;
+  /** Fills the bar inside a border of `color`. */
+  fillColor?: ColorRole;
   height?: number;
   /** Omit it where text beside the bar gives the same figure. */
   accessibilityLabel?: string;
 }
 
-export function ProgressBar({ fraction, color = "text", height = 8, accessibilityLabel }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  fraction,
+  color = "text",
+  fillColor = color,
+  height = 8,
+  accessibilityLabel,
+}: ProgressBarProps): ReactNode {
   const colors = useColors();
   const percentage = Math.round(clamp(fraction || 0, 0, 1) * 100);
   const barStyle = { height, borderRadius: radii.pill };
+  const fillStyle = {
+    borderWidth: percentage > 0 ? 1 : 0,
+    borderColor: colors[color],
+    backgroundColor: colors[fillColor],
+  };
   return (
     <View
       role="progressbar"
@@ -30,7 +43,7 @@ export function ProgressBar({ fraction, color = "text", height = 8, accessibilit
       aria-valuenow={percentage}
       style={[barStyle, { backgroundColor: colors.raised }]}
     >
-      <View style={[barStyle, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+      <View style={[barStyle, fillStyle, { width: `${percentage}%` }]} />
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { KeyboardSafeView } from "./KeyboardSafeView";
+import { FormScrollView } from "./FormScrollView";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
 import { spacing } from "./theme/measures";
-import { useFocusedInputScroll } from "./useFocusedInputScroll";
+import { ToastOutlet } from "./toast";
 
 interface ScreenProps {
   /** Stays above the content. */
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
-  /** The tab bar already covers the bottom inset. */
+  /** The tab bar already covers the bottom inset. A tab ignores the keyboard: its text fields belong in sheets. */
   isTab?: boolean;
   /** Pass false when `children` holds its own list. The content then has no padding. */
   isScrollable?: boolean;
@@ -22,20 +23,24 @@ interface ScreenProps {
 export function Screen({ header, footer, isTab = false, isScrollable = true, children }: ScreenProps): ReactNode {
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
-  const scrollProps = useFocusedInputScroll();
+  const frame = useSafeAreaFrame();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
-      <KeyboardSafeView style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" enabled={!isTab} keyboardVerticalOffset={frame.y} style={styles.fill}>
         {header}
         {isScrollable ? (
-          <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView footerHeight={footerHeight} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
-      </KeyboardSafeView>
+        <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ToastOutlet />
+          {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

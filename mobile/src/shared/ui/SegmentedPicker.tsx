@@ -23,8 +23,8 @@ export function SegmentedPicker<Value>({ options, value, onChange }: SegmentedPi
         if (option) onChange(option.value);
       }}
       appearance={scheme}
-      backgroundColor={colors.surface}
-      tintColor={scheme === "dark" ? colors.raised : colors.page}
+      backgroundColor={scheme === "dark" ? colors.surface : colors.raised}
+      tintColor={scheme === "dark" ? colors.raised : colors.surface}
       fontStyle={fontStyle}
       activeFontStyle={{ ...fontStyle, fontWeight: "600" }}
       style={{ height: MIN_TOUCH_SIZE }}

@@ -1,10 +1,5 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from "@gorhom/bottom-sheet";
+import { type ReactNode, use, useEffect, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,13 +8,14 @@ import { useUnsavedInputRegistration } from "../lib/unsavedInput";
 import { useServices } from "../services";
 import { ContainerContext } from "./containerContext";
 import { createSheetContainer } from "./createSheetContainer";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { confirmDiscard, useHardwareBack } from "./navigation";
+import { SheetClosedListener } from "./SheetClosedListener";
 import { Text } from "./Text";
-import { createStyleSheetHook } from "./theme/colorSchemeContext";
+import { ColorSchemeContext, createStyleSheetHook } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
-import { hideToast } from "./toast";
-import { useFocusedInputScroll } from "./useFocusedInputScroll";
+import { hideToast, useToastOutlet } from "./toast";
 
 const SHEET_CONTAINER = { isSurface: true, isSheet: true };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -27,6 +23,8 @@ const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** Shown before the title. */
+  leading?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
   /** A full-height sheet gives `children` no padding or scrolling: they hold a bottom-sheet list of their own. */
@@ -51,6 +49,7 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
 export function Sheet({
   title,
   subtitle,
+  leading,
   onClose,
   isFullHeight = false,
   hasUnsavedChanges = false,
@@ -61,26 +60,23 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const [container] = useState(createSheetContainer);
-  const scrollProps = useFocusedInputScroll();
+  // The portal renders `children` outside any provider between the screen and this component.
+  const scheme = use(ColorSchemeContext);
+  const toast = useToastOutlet();
   useHardwareBack(requestClose);
   useUnsavedInputRegistration(hasUnsavedChanges);
 
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    hideToast();
     modal?.present();
     return () => {
       // dismiss() forces the closing animation, which the keyboard event would otherwise cancel.
       modal?.dismiss();
       Keyboard.dismiss();
-      container.scheduleRemoval();
     };
-  }, [container]);
-
-  // A toast at the top would cover the header, with its action over the close button.
-  useEffect(() => {
-    if (isFullHeight) hideToast();
-  }, [isFullHeight]);
+  }, []);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard(dialogs))) onClose();
@@ -91,8 +87,13 @@ export function Sheet({
     if (modalRef.current !== null) onClose();
   }
 
+  function handleClosed(): void {
+    if (modalRef.current === null) container.unmountSheet();
+  }
+
   const header = (
     <View style={styles.header}>
+      {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.fill}>
         <Text role="heading" variant="subtitle" numberOfLines={2}>
           {title}
@@ -125,23 +126,24 @@ export function Sheet({
       handleIndicatorStyle={styles.handleIndicator}
       onDismiss={handleDismiss}
     >
-      <ContainerContext value={SHEET_CONTAINER}>
-        {isFullHeight ? (
-          <View onAccessibilityEscape={requestClose} style={[styles.fill, { paddingBottom: insets.bottom }]}>
-            {header}
-            {children}
-          </View>
-        ) : (
-          <BottomSheetScrollView
-            {...scrollProps}
-            onAccessibilityEscape={requestClose}
-            keyboardShouldPersistTaps="handled"
-          >
-            {header}
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
-          </BottomSheetScrollView>
-        )}
-      </ContainerContext>
+      <SheetClosedListener onClosed={handleClosed} />
+      <ColorSchemeContext value={scheme}>
+        <ContainerContext value={SHEET_CONTAINER}>
+          {isFullHeight ? (
+            <View onAccessibilityEscape={requestClose} style={[styles.fill, { paddingBottom: insets.bottom }]}>
+              {toast}
+              {header}
+              {children}
+            </View>
+          ) : (
+            <FormScrollView onAccessibilityEscape={requestClose} stickyHeaderIndices={[0]}>
+              <View style={styles.toastArea}>{toast}</View>
+              {header}
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
+            </FormScrollView>
+          )}
+        </ContainerContext>
+      </ColorSchemeContext>
     </BottomSheetModal>
   );
 }
@@ -156,6 +158,8 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     paddingRight: spacing.xs,
     paddingBottom: spacing.md,
   },
+  toastArea: { backgroundColor: colors.surface },
+  leading: { marginRight: spacing.md },
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -94,14 +94,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   endPadding: { paddingRight: spacing.md },
-  // The field's border shows the focus, so the input draws no outline.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     paddingVertical: spacing.sm,
     fontSize: textStyles.body.fontSize,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 });

@@ -2,22 +2,17 @@ import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStore, useStore } from "zustand";
 
-const CLOSE_TIMEOUT_MS = 500;
-
 interface SheetContainer {
   Component: ComponentType<PropsWithChildren>;
-  scheduleRemoval: () => void;
+  unmountSheet: () => void;
 }
 
-/**
- * Creates the root view of one sheet. The library removes a sheet only when its closing animation finishes, and a
- * keyboard or layout change can cancel that animation, so `scheduleRemoval` removes it after a timeout.
- */
+/** Creates the root view of one sheet, which the portal keeps mounted during the closing animation. */
 export function createSheetContainer(): SheetContainer {
-  const isRemovedStore = createStore(() => false);
+  const isUnmountedStore = createStore(() => false);
 
   function Container({ children }: PropsWithChildren): ReactNode {
-    if (useStore(isRemovedStore)) return null;
+    if (useStore(isUnmountedStore)) return null;
     // VoiceOver ignores only the siblings of a modal view, and this one is a sibling of the screen.
     return (
       <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
@@ -26,10 +21,7 @@ export function createSheetContainer(): SheetContainer {
     );
   }
 
-  return {
-    Component: Container,
-    scheduleRemoval: () => void setTimeout(() => isRemovedStore.setState(true), CLOSE_TIMEOUT_MS),
-  };
+  return { Component: Container, unmountSheet: () => isUnmountedStore.setState(true) };
 }
 
 const styles = StyleSheet.create({ container: { pointerEvents: "box-none" } });

@@ -38,15 +38,23 @@ export function confirmDiscard(dialogs: Dialogs): Promise<boolean> {
   });
 }
 
-/** Asks before the screen is left with unsaved changes. The returned function leaves without asking, after a save. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+/**
+ * Asks before the screen is left with unsaved changes. Pass a function for changes that cause no render.
+ * The returned function leaves without asking, after a save. `onLeave` runs once they are saved or discarded.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean | (() => boolean), onLeave?: () => void): () => void {
   const { dialogs } = useServices();
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
-  useUnsavedInputRegistration(hasUnsavedChanges);
+  const isGuarded = hasUnsavedChanges !== false;
+  useUnsavedInputRegistration(isGuarded);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard(dialogs))) navigation.dispatch(data.action);
+  usePreventRemove(isGuarded, async ({ data }) => {
+    const isUnchanged = typeof hasUnsavedChanges === "function" && !hasUnsavedChanges();
+    const canLeave = isSavedRef.current || isUnchanged || (await confirmDiscard(dialogs));
+    if (!canLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return function leaveAfterSave() {

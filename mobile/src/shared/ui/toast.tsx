@@ -1,97 +1,90 @@
-import type { ReactNode } from "react";
-import { AccessibilityInfo, Keyboard, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import Toast from "react-native-toast-message";
+import { createStore, useStore } from "zustand";
 
 import { t } from "../i18n";
-import { Button } from "./Button";
-import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
-import { createStyleSheetHook } from "./theme/colorSchemeContext";
-import { radii, spacing } from "./theme/measures";
+import { type ToastContent, ToastMessage } from "./ToastMessage";
 
-interface ToastContent {
-  message: string;
-  isError?: boolean;
-  /** Replaces the success or error icon. */
-  icon?: IconName;
-  /** Use "top" where the bottom position would cover the control that the user presses next. */
-  position?: "top" | "bottom";
-  action?: { label: string; onPress: () => void };
+/** A toast this recent reports the action that changed the screen, so it moves to the next outlet instead of closing. */
+const HANDOVER_TIMEOUT_MS = 250;
+
+interface IdentifiedToast extends ToastContent {
+  id: number;
+}
+
+interface ToastState {
+  toast: IdentifiedToast | null;
+  /** The outlets of the focused screen and its sheets. The highest id is the topmost. */
+  outletIds: number[];
+}
+
+const toastStore = createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
+let lastId = 0;
+
+function createId(): number {
+  return ++lastId;
 }
 
 export function showToast(content: ToastContent): void {
-  // After a failure the keyboard stays open, and on Android it would cover a toast at the bottom.
-  const defaultPosition = content.isError && Keyboard.isVisible() ? "top" : "bottom";
-  Toast.show({
-    type: "message",
-    position: content.position ?? defaultPosition,
-    props: content,
-    visibilityTime: content.action || content.isError ? 6000 : 3000,
-  });
+  toastStore.setState({ toast: { ...content, id: createId() } });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export function hideToast(): void {
-  Toast.hide();
+  toastStore.setState({ toast: null });
 }
 
-export function showUndoToast(message: string, onUndo: () => void, position?: ToastContent["position"]): void {
-  showToast({ message, position, action: { label: t("common.undo"), onPress: onUndo } });
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: t("common.undo"), onPress: onUndo } });
 }
 
-function ToastMessage({ message, isError, icon, action }: ToastContent): ReactNode {
-  const styles = useStyleSheet();
+/** Reserves the height of the library's absolutely positioned toast. */
+function VisibleToast({ toast }: { toast: IdentifiedToast }): ReactNode {
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const closeToast = (): void => {
+      if (toastStore.getState().toast === toast) hideToast();
+    };
+    Toast.show({ type: "message", visibilityTime: toast.action || toast.isError ? 6000 : 3000, onHide: closeToast });
+    let isRecent = true;
+    const timeoutId = setTimeout(() => (isRecent = false), HANDOVER_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      if (!isRecent) closeToast();
+    };
+  }, [toast]);
+
+  const renderMessage = (): ReactNode => (
+    <ToastMessage {...toast} onClose={hideToast} onLayout={event => setHeight(event.nativeEvent.layout.height)} />
+  );
   return (
-    <View style={styles.toast}>
-      {icon ? (
-        <Icon name={icon} color="accentText" />
-      ) : (
-        <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "error" : "success"} />
-      )}
-      <Text variant="detail" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Button
-          variant="link"
-          label={action.label}
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        />
-      )}
+    <View testID="toast" style={{ height, overflow: "hidden" }}>
+      <Toast config={{ message: renderMessage }} position="bottom" bottomOffset={0} avoidKeyboard={false} />
     </View>
   );
 }
 
-const toastConfig: ToastConfig = { message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} /> };
+/**
+ * Returns the current toast while the caller is the topmost screen or sheet. The toast takes its own space in the
+ * caller's layout, so that it covers no control, and closes when another screen or sheet becomes the topmost.
+ */
+export function useToastOutlet(): ReactNode {
+  const [outletId] = useState(createId);
+  const isFocused = useIsFocused();
+  const toast = useStore(toastStore, state => (Math.max(...state.outletIds) === outletId ? state.toast : null));
 
-/** Clears the tab bar and the row of actions above it. */
-const BOTTOM_OFFSET = 132;
+  useLayoutEffect(() => {
+    if (!isFocused) return;
+    toastStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, outletId] }));
+    return () => toastStore.setState(({ outletIds }) => ({ outletIds: outletIds.filter(id => id !== outletId) }));
+  }, [isFocused, outletId]);
 
-export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast config={toastConfig} topOffset={insets.top + spacing.sm} bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  return toast && <VisibleToast key={toast.id} toast={toast} />;
 }
 
-const useStyleSheet = createStyleSheetHook(colors => ({
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    alignSelf: "stretch",
-    gap: spacing.md,
-    minHeight: 52,
-    marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.secondaryText,
-    backgroundColor: colors.page,
-    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
-  },
-  message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
-}));
+export function ToastOutlet(): ReactNode {
+  return useToastOutlet();
+}

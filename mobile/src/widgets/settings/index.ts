@@ -1,1 +1,2 @@
 export { SettingsScreen } from "./ui/SettingsScreen";
+export { UnitsScreen } from "./ui/UnitsScreen";

@@ -13,10 +13,13 @@ describe("createCatalogEntries", () => {
     ["Kohlrabi, cooked, boiled, drained, without salt", "Kohlrabi", "Boiled"],
     ["Beef, variety meats and by-products, tongue, cooked, simmered", "Beef tongue", "Simmered"],
     ["Chicken, broilers or fryers, dark meat, thigh, meat only, raw", "Chicken thigh", "Raw, dark meat, skinless"],
+    ["Milk, evaporated, 2% fat", "Evaporated milk", "2% fat"],
+    ["Pears, dried, sulfured, uncooked", "Dried pears", ""],
+    ["Beverages, tea, instant, unsweetened, powder", "Tea powder", "Instant, unsweetened"],
     ["McDONALD'S, BIG MAC", "Big Mac", "McDonald's"],
     ["KEEBLER, SANDIES, Pecan Shortbread Cookies", "Pecan Shortbread Cookies", "Keebler, Sandies"],
   ])("names %j", (usdaDescription, name, detail) => {
-    expect(entries.find(entry => entry.usdaDescription === usdaDescription)).toMatchObject({ name, detail });
+    expect(entries.find(entry => entry.description.startsWith(usdaDescription))).toMatchObject({ name, detail });
   });
 
   it("gives every food a distinct name and detail", () => {
@@ -35,7 +38,7 @@ describe("createCatalogEntries", () => {
   it.each(["Bananas, raw", "Carrots, raw", "Nuts, cashew nuts, raw", "Rye flour, dark"])(
     "does not flag %j as uncooked",
     usdaDescription => {
-      expect(entries.find(entry => entry.usdaDescription === usdaDescription).isUncooked).toBe(false);
+      expect(entries.find(entry => entry.description.startsWith(usdaDescription)).isUncooked).toBe(false);
     },
   );
 
@@ -50,6 +53,49 @@ describe("createCatalogEntries", () => {
   });
 
   it("has one row for each everyday food", () => {
-    expect(new Set(everydayFoods.map(({ id }) => id)).size).toBe(everydayFoods.length);
+    expect(entries.filter(entry => entry.everydayFood)).toHaveLength(everydayFoods.length);
+  });
+});
+
+describe("default portions", () => {
+  const findEntry = name => entries.find(entry => entry.name === name);
+
+  it.each([
+    ["Egg", "large", 50],
+    ["Hamburger", "sandwich", 97],
+    ["Kielbasa", "link", 85],
+    ["White bread", "slice", 29],
+    ["Milky Way Bar", "bar", 58],
+    ["Blueberry pancakes", "pancake", 58],
+  ])("serves %s one item at a time", (name, label, grams) => {
+    const { portions, countPortion } = findEntry(name);
+
+    expect([portions[0], countPortion]).toEqual([
+      { label, grams },
+      { label, grams },
+    ]);
+  });
+
+  it.each([
+    ["Almonds", 28, 1.2],
+    ["Tater tots", 90, 7.9],
+    ["Korean fried chicken", 229, 46],
+    ["Cheese pizza", 107, 853],
+  ])("serves %s by the portion and counts it by the item", (name, defaultGrams, itemGrams) => {
+    const { portions, countPortion } = findEntry(name);
+
+    expect([portions[0].grams, countPortion.grams]).toEqual([defaultGrams, itemGrams]);
+  });
+
+  it("serves every Subway sub as a 6-inch sub", () => {
+    const subs = entries.filter(({ description }) => description.startsWith("SUBWAY"));
+
+    expect(new Set(subs.map(({ portions }) => portions[0].label))).toEqual(new Set(["6-inch sub"]));
+  });
+
+  it("prefers a curated portion to USDA's of the same label", () => {
+    const slices = findEntry("Sourdough or French bread").portions.filter(({ label }) => label === "slice");
+
+    expect(slices).toEqual([{ label: "slice", grams: 50 }]);
   });
 });

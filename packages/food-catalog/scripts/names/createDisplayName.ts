@@ -1,7 +1,7 @@
 import { extractTerms } from "../../src/text/tokenize";
-import { isUncooked } from "../cookedState";
 import { FOOD_GROUPS, MEAT_GROUPS } from "../foodGroups";
 import type { UsdaFood } from "../readUsdaFoods";
+import { addForm } from "./addForm";
 import { hasBrand, nameBrandedFood } from "./nameBrandedFood";
 import { nameGenericFood } from "./nameGenericFood";
 import { nameMeat } from "./nameMeat";
@@ -31,11 +31,13 @@ function nameFood({ description, foodGroupCode }: UsdaFood): NamedSegments {
   };
 }
 
-/** Splits USDA's description into the name that people say and the qualifiers that the name does not already state. */
-export function createDisplayName(food: UsdaFood): NamedSegments {
+/**
+ * Splits USDA's description into the name that people say, which `curatedName` replaces, and the qualifiers that the
+ * name does not already state.
+ */
+export function createDisplayName(food: UsdaFood, curatedName?: string): NamedSegments {
   const { name: baseName, qualifiers } = nameFood(food);
-  const isUnpreparedMix = isUncooked(food) && /dry,? mix/.test(food.description) && !/\bmix\b/i.test(baseName);
-  const name = isUnpreparedMix ? `${baseName} mix` : baseName;
+  const name = curatedName ?? addForm(baseName, food);
   const nameTerms = extractTerms(name);
   const parentheticals = food.description.match(/\([^()]*\)/g) ?? [];
   return {

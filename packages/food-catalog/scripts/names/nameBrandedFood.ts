@@ -13,13 +13,17 @@ const COMPANY = new RegExp(
     "DENNY'S|APPLEBEE'S|CRACKER BARREL|T\\.G\\.I\\.? FRIDAY'S|OLIVE GARDEN|CARRABBA'S ITALIAN GRILL|ON THE BORDER",
     "CHICK-FIL-A|ARBY'S|DIGIORNO|MORNINGSTAR FARMS|WORTHINGTON|LOMA LINDA|GARDENBURGER|SILK|Vitasoy USA|MORI-NU",
     "The COCA-COLA company|PEPSICO(?: QUAKER)?|OCEAN SPRAY|BREYERS|UDI'S|VAN'S|SUPPER BAKES MEAL KITS|SMART SOUP",
-    "UNILEVER|CASCADIAN FARM|PROGRESSO|KLONDIKE|NATURE'S PATH|HEALTH VALLEY|BARBARA'S|ABBOTT|FRITOLAY|GLUTINO|HEINZ|MOM'S BEST",
+    "UNILEVER|CASCADIAN FARM|PROGRESSO|KLONDIKE|NATURE'S PATH|HEALTH VALLEY|BARBARA'S|ABBOTT|FRITOLAY|GLUTINO|HEINZ|JIMMY DEAN|MOM'S BEST",
+    "CYTOSPORT|BANQUET|HUNGRY MAN|MOTTS|MISSION FOODS|CONTINENTAL MILLS|FARLEY CANDY",
   ].join("|")})(?: |$)`,
   "i",
 );
 
+/** What can remain of a segment without its company. */
+const EMPTY_SEGMENT = /^(|foods|bakery|ready-to-eat)$/i;
+
 const PRODUCT_NOUN =
-  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|instant oatmeal|pizza|pastries|drink|chips|bites|snack mix|wafers?|soymilk|grahams|pops|sticks|eclair|wafflers|crisps)$/i;
+  /\b(cookies?|crackers?|bars?|soup|sauce|waffles?|pancakes?|bread|rolls?|instant oatmeal|pizza|pastries|(?<!to-)drink|chips|bites|snack mix|wafers?|soymilk|grahams|pops|sticks|eclair|wafflers|crisps)$/i;
 
 function isBrandWord(word: string): boolean {
   return /[A-Z]{3}/.test(word) && !/USDA|BBQ|DHA|VPP|NFS/.test(word);
@@ -55,7 +59,9 @@ function nameProduct(segments: string[], startsWithFood: boolean): NamedSegments
 /** Names a product without its company, which becomes the first qualifier: "Big Mac" and "McDonald's". */
 export function nameBrandedFood(segments: string[]): NamedSegments {
   const company = segments.map(segment => COMPANY.exec(segment)?.[1]).findLast(Boolean) ?? "";
-  const productSegments = segments.map(segment => segment.replace(COMPANY, "")).filter(segment => segment !== "");
+  const productSegments = segments
+    .map(segment => segment.replace(COMPANY, ""))
+    .filter(segment => !EMPTY_SEGMENT.test(segment));
   const { name, qualifiers } = nameProduct(productSegments, !hasBrand(segments[0] ?? ""));
   return { name: convertToTitleCase(name || company), qualifiers: [company, ...qualifiers].map(convertToTitleCase) };
 }

@@ -9,12 +9,35 @@ describe("getFood", () => {
       id: "20037",
       name: "Brown rice",
       detail: "Long-grain, cooked",
-      usdaDescription: "Rice, brown, long-grain, cooked",
       foodGroupCode: "2000",
       isUncooked: false,
-      per100g: { kcal: 123, proteinG: 2.74, carbsG: 25.58, fatG: 0.97 },
+      per100g: {
+        kcal: 123,
+        proteinG: 2.74,
+        carbsG: 25.58,
+        fatG: 0.97,
+        fiberG: 1.6,
+        sugarG: 0.24,
+        saturatedFatG: 0.26,
+        sodiumMg: 4,
+      },
+      category: "grain",
+      recipe: null,
       portions: [{ label: "cup", grams: 202 }],
+      countPortion: null,
     });
+  });
+
+  it("leaves out a nutrient that USDA has not measured", () => {
+    expect(catalog.getFood("09523").per100g).not.toHaveProperty("fiberG");
+  });
+
+  it("returns a dish whose ingredients add up to its energy", () => {
+    const { per100g, recipe } = catalog.getFood("dish-latte");
+
+    const kcal = recipe.ingredients.reduce((sum, { food, grams }) => sum + (food.per100g.kcal * grams) / 100, 0);
+
+    expect(kcal).toBeCloseTo((per100g.kcal * recipe.finishedGrams) / 100, 0);
   });
 
   it("returns null for an unknown id", () => {
@@ -33,26 +56,56 @@ describe("matchFood", () => {
     expect(catalog.matchFood(foodName)).toMatchObject({ food: { name }, isConfident: true, unmatchedWords: [] });
   });
 
-  it.each(["caesar salad", "egg salad", "oat milk", "sushi", "carrot cake", "table", "sauce"])(
-    "is not confident about %s",
-    foodName => {
-      expect(catalog.matchFood(foodName).isConfident).toBe(false);
-    },
-  );
-
-  it("lists the words that the food does not account for", () => {
-    expect(catalog.matchFood("chicken tikka masala").unmatchedWords).toEqual(["tikka", "masala"]);
+  it.each(["zorblat salad", "turnip milk", "table", "sauce"])("is not confident about %s", foodName => {
+    expect(catalog.matchFood(foodName).isConfident).toBe(false);
   });
 
-  it.each(["", "hello", "grilled halloumi"])("returns null for %j", foodName => {
+  it("lists the words that the food does not account for", () => {
+    expect(catalog.matchFood("zorblat xqzvw chicken").unmatchedWords).toEqual(["zorblat", "xqzvw"]);
+  });
+
+  it.each(["", "hello", "grilled zorblat"])("returns null for %j", foodName => {
     expect(catalog.matchFood(foodName)).toBeNull();
+  });
+});
+
+describe("findFoodByName", () => {
+  it.each([
+    ["Tomatoes", "Tomato"],
+    ["mac n cheese", "Macaroni and cheese"],
+    ["mac cheese", "Macaroni and cheese"],
+    ["coke zero", "Diet cola"],
+  ])("finds %s", (name, expectedName) => {
+    expect(catalog.findFoodByName(name)).toMatchObject({ food: { name: expectedName }, isCommon: true });
+  });
+
+  it.each(["", "chicken and salad", "orange juice orange", "chedd"])("returns null for %j", name => {
+    expect(catalog.findFoodByName(name)).toBeNull();
+  });
+
+  it("marks a rarely eaten food as not common", () => {
+    expect(catalog.findFoodByName("goose").isCommon).toBe(false);
+  });
+});
+
+describe("correctWord", () => {
+  it.each([
+    ["eggs", "eggs"],
+    ["slamon", "salmon"],
+    ["peanutbutter", "peanut butter"],
+    ["xqzvw", null],
+  ])("corrects %s to %s", (word, expectedWord) => {
+    expect(catalog.correctWord(word)).toBe(expectedWord);
   });
 });
 
 describe("getAlternatives", () => {
   it.each([
     ["white rice", ["Brown rice", "Quinoa", "Couscous", "Pasta"]],
-    ["whole milk", ["Skim milk", "Soy milk", "Almond milk"]],
+    ["whole milk", ["Skim milk", "Oat milk", "Soy milk", "Almond milk"]],
+    ["oat milk", ["Whole milk", "Soy milk"]],
+    ["latte", ["Oat milk latte", "Cappuccino"]],
+    ["crab salad", ["Shrimp salad"]],
     ["swordfish", ["Salmon", "Cod"]],
     ["big mac", ["Hamburger", "Grilled chicken sandwich"]],
   ])("suggests likely swaps for %s", (query, expectedNames) => {
@@ -71,7 +124,7 @@ describe("getAlternatives", () => {
   });
 
   it("starts with the closest catalog food for a name from elsewhere", () => {
-    expect(getAlternativeNames({ name: "Chicken tikka masala" })[0]).toBe("Chicken breast");
+    expect(getAlternativeNames({ name: "Zorblat chicken" })[0]).toBe("Chicken breast");
   });
 
   it("leaves out the catalog food of the same name", () => {
@@ -90,4 +143,10 @@ describe("getAlternatives", () => {
 test("the alternatives to cooked oatmeal include no dry cereal", () => {
   const alternatives = catalog.getAlternatives({ id: "08121", name: "Oatmeal" });
   expect(alternatives.filter(food => food.per100g.kcal > 250)).toEqual([]);
+});
+
+test.each(["ids", "rankings", "terms"])("the generated %s are ASCII, which Hermes stores in one byte each", key => {
+  const catalogFile = require("../../generated/catalog.json");
+
+  expect(catalogFile[key].match(/\P{ASCII}/gu)).toBeNull();
 });

@@ -22,27 +22,40 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "(7|seven) (and|&) (7|seven)",
+    "french 75",
+    "three cup chicken",
+    "little (debbie|caesar'?s|gem)",
+    "mini (cheddars|rolls?|wheats|babybels?)",
+    "thin mints?",
     "pound cakes?",
     "honey bunches",
     "spoon size",
     "pot (pies?|roast|stickers?)",
     "(small|medium|large) (curd|grain|rare)",
-    "(thin|thick) crust",
+    "(thin|thick|medium) crust",
+    "whole (milk|wheat|grain|meal|fat|foods)",
   ].join("|")})(?= |$)`,
 );
 
 const SIZE_PATTERNS: [PortionSize, RegExp][] = [
-  ["mini", /^(mini|miniature|tiny|(bite|fun)-sized?)$/],
-  ["small", /^(small|little|thin|scant)$/],
-  ["medium", /^(medium|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
-  ["large", /^(large|big|huge|giant|jumbo|tall|thick|generous|heaped|heaping|extra-large)$/],
+  ["mini", /^(minis?|miniatures?|tiny|personal|(bite|fun|snack)-sized?)$/],
+  ["small", /^(small|sm|little|lil|wee|thin|scant|tall|junior|jr)$/],
+  ["medium", /^(medium|med|grande|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
+  [
+    "large",
+    /^(large|lg|lrg|xl|venti|trenta|king-size|big|huge|massive|giant|jumbo|thick|generous|heaped|heaping|extra-large)$/,
+  ],
 ];
 
 const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^some\b/, 1],
   [/^a (little |tiny )?(bit|touch) of\b/, 0.5],
+  [/^(the )?rest of\b/, 0.5],
   [/^(lots|a lot|loads|plenty) of\b/, 1.5],
 ];
+
+const SUBUNIT_COUNTS: Record<string, number> = { "lb oz": 16, "kg g": 1000, "l ml": 1000 };
 
 /** Splits `text` into words, with a number apart from its unit or range: "(150g)" gives "150" and "g". */
 export function splitAmountWords(text: string): string[] {
@@ -81,10 +94,13 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
 
   const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
   const unit = twoWordUnit ?? findUnit(words[index] ?? "");
+  const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
   // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
-  if (unit !== null && (index > startIndex || words[index + 1] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
+  if (unit !== null && (index > startIndex || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
     amount.unit = unit;
-    index += twoWordUnit === null ? 1 : 2;
+    // "Tall" is a coffee shop's small size, but a tall glass is large.
+    if (words[index - 1] === "tall") amount.size = "large";
+    index = unitEndIndex;
     const halfEndIndex = skipAddedHalf(words, index);
     if (halfEndIndex !== null) amount.quantity += 0.5;
     index = halfEndIndex ?? index;
@@ -97,9 +113,11 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
 /** Combines two adjacent amounts of which the second is measured: "2 x 150 g", "1 lb 4 oz", "1 cup (240 ml)". */
 function combineAmounts(first: FoodAmount, second: FoodAmount): FoodAmount {
   if (first.unit === null) return { ...second, quantity: first.quantity * second.quantity };
-  if (first.unit === "lb" && second.unit === "oz")
-    return { ...second, quantity: first.quantity * 16 + second.quantity };
-  return second;
+  const subunitCount = SUBUNIT_COUNTS[`${first.unit} ${second.unit}`] ?? 0;
+  // A larger second amount restates the first: "1 lb (16 oz)".
+  return second.quantity < subunitCount && Number.isInteger(first.quantity)
+    ? { ...second, quantity: first.quantity * subunitCount + second.quantity }
+    : second;
 }
 
 function readAmount(words: string[], startIndex: number): AmountMatch | null {
@@ -112,9 +130,9 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
   const first = readSimpleAmount(words, startIndex);
   if (first === null) return null;
   const second = readSimpleAmount(words, first.endIndex);
-  // In "3 slices of a large pizza" the second amount describes the whole that the slices come from.
+  // In "3 slices of a large pizza" the second amount describes the whole; in "a pack of 2 bars" it is the count.
   if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
-    return { ...first, endIndex: second.endIndex };
+    return { ...(second.amount.quantity > 1 ? second : first), startIndex, endIndex: second.endIndex };
   }
   const match =
     second !== null && isMeasuredAmount(second.amount)

@@ -1,5 +1,5 @@
 export { findAmounts, splitAmountWords } from "./findAmounts";
 export { isDryForm } from "./findTypicalPortions";
 export { parseFoodQuery } from "./parseFoodQuery";
-export { resolvePortion, type ResolvedPortion } from "./resolvePortion";
+export { resolvePortion } from "./resolvePortion";
 export { isMeasuredAmount, type FoodAmount } from "./units";

@@ -1,3 +1,4 @@
+import { removeCompanyNames } from "../text/removeCompanyNames";
 import { type AmountMatch, findAmounts, splitAmountWords } from "./findAmounts";
 import { findUnit, type FoodAmount, isMeasuredAmount, isUnitPrefix, type Unit } from "./units";
 
@@ -9,6 +10,14 @@ interface FoodQuery {
 /** From this value up, a number after the name with no unit is a mass in grams: "chicken 150". */
 const MIN_IMPLIED_GRAMS = 20;
 const UNITS_AFTER_NAME: (Unit | null)[] = ["slice", "fillet", "square"];
+/** Any other size after a company is part of a product's name: "McDonald's Big Breakfast". */
+const MENU_SIZE_PATTERN = /^(small|medium|large|tall|grande|venti)$/i;
+
+/** True for the size in "Starbucks grande latte". */
+function isMenuSize(words: string[], { startIndex, endIndex }: AmountMatch): boolean {
+  const isSize = endIndex < words.length && MENU_SIZE_PATTERN.test(words.slice(startIndex, endIndex).join(" "));
+  return isSize && removeCompanyNames(words.slice(0, startIndex).join(" ")) === "";
+}
 
 function startsWithNumeral(words: string[], { startIndex }: AmountMatch): boolean {
   return /^(x |\.)?[\d¼-¾⅐-⅞]/.test(words.slice(startIndex, startIndex + 2).join(" "));
@@ -17,6 +26,8 @@ function startsWithNumeral(words: string[], { startIndex }: AmountMatch): boolea
 function isTrailingAmount(words: string[], match: AmountMatch): boolean {
   const [nextWord, ...laterWords] = words.slice(match.endIndex);
   if (match.amount.unit !== null) return nextWord === undefined;
+  // "Burger at 12" ends in a time of day.
+  if (words[match.startIndex - 1]?.toLowerCase() === "at") return false;
   // The unit may be half-typed: "chicken 150 gra".
   return startsWithNumeral(words, match) && laterWords.length === 0 && isUnitPrefix(nextWord ?? "");
 }
@@ -36,11 +47,14 @@ export function parseFoodQuery(text: string): FoodQuery {
   const matches = findAmounts(words);
   const trailing = matches.find(match => match.startIndex > 0 && isTrailingAmount(words, match));
   // A lone word such as "a" or "ten" is the start of "apple" or "tenderloin".
-  const leading = matches.find(
-    match => match.startIndex === 0 && (words.length > 1 || startsWithNumeral(words, match)),
+  const leading = matches.find(match =>
+    match.startIndex === 0 ? words.length > 1 || startsWithNumeral(words, match) : isMenuSize(words, match),
   );
 
-  const nameWords = words.slice(leading?.endIndex, trailing?.startIndex).filter(word => !/^[-–=]$/.test(word));
+  const companyWords = words.slice(0, leading?.startIndex ?? 0);
+  const nameWords = [...companyWords, ...words.slice(leading?.endIndex, trailing?.startIndex)].filter(
+    word => !/^[-–=]$/.test(word),
+  );
   const amount = selectAmount(leading?.amount, trailing?.amount);
   if (amount === null || amount.quantity === 0) return { foodName: nameWords.join(" "), amount: null };
 

@@ -26,6 +26,9 @@ const MULTIPLIERS = new Map(
     an: 1,
     another: 1,
     half: 1 / 2,
+    most: 3 / 4,
+    sixth: 1 / 6,
+    eighth: 1 / 8,
     third: 1 / 3,
     thirds: 1 / 3,
     quarter: 1 / 4,
@@ -79,7 +82,9 @@ function extendQuantity(words: string[], match: QuantityMatch): QuantityMatch | 
   const addend = parseNumber(words[addendIndex]);
   if (addend === null) return null;
   const isSpelledSum = CARDINALS.has(words[addendIndex] ?? "") && quantity % 10 === 0 && addend < quantity;
-  return addend < 1 || isSpelledSum ? { ...match, quantity: quantity + addend, endIndex: addendIndex + 1 } : null;
+  // A decimal starts a second quantity: "two 0.5 l beers".
+  const isFraction = addend < 1 && !/[.,]/.test(words[addendIndex] ?? "");
+  return isFraction || isSpelledSum ? { ...match, quantity: quantity + addend, endIndex: addendIndex + 1 } : null;
 }
 
 /** Reads a quantity in digits or words from the lowercase `words`, starting at `startIndex`. */
@@ -92,6 +97,11 @@ export function readQuantity(words: string[], startIndex: number): QuantityMatch
   if (number === null && !MULTIPLIERS.has(word)) return null;
 
   let match = { quantity: number ?? 1, isApproximate: false, endIndex: number === null ? startIndex : startIndex + 1 };
-  for (let next = extendQuantity(words, match); next !== null; next = extendQuantity(words, match)) match = next;
+  for (
+    let next = extendQuantity(words, match);
+    next !== null && match.quantity <= MAX_QUANTITY;
+    next = extendQuantity(words, match)
+  )
+    match = next;
   return match.endIndex > startIndex && match.quantity <= MAX_QUANTITY ? match : null;
 }

@@ -1,9 +1,10 @@
-import { extractTerms } from "../text/tokenize";
-import type { FoodPortion } from "../types";
-import { findTypicalPortions, type PortionedFood } from "./findTypicalPortions";
-import type { TypicalPortions } from "./typicalPortions";
+import { usesBritishNames } from "../text/regions";
+import type { FoodPortion, RegionOptions } from "../types";
+import type { PortionedFood } from "./findTypicalPortions";
+import { getLabelUnit, hasSmallItems, listPortionSources, type PortionSources } from "./listPortionSources";
 import type { FoodAmount, PortionSize, Unit, UnitTable } from "./units";
-import { CUP_ML, findUnit, GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from "./units";
+import { CUP_ML, GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from "./units";
+import { findWholeGrams } from "./wholeFoods";
 
 export interface ResolvedPortion {
   grams: number;
@@ -16,16 +17,19 @@ interface UnitWeight extends FoodPortion {
   isGuess: boolean;
 }
 
-interface PortionSources {
-  nameTerms: string[];
-  ownPortions: FoodPortion[];
-  kind: TypicalPortions;
-  group: TypicalPortions;
-}
-
-const DEFAULT_SERVING_GRAMS = 100;
-const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.3, small: 0.72, medium: 1, large: 1.35 };
-const SERVINGS_BY_UNIT: UnitTable = { plate: 1.4, side: 0.8 };
+const IMPERIAL_PINT_ML = 568;
+const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.72, medium: 1, large: 1.35 };
+const SERVINGS_BY_UNIT: UnitTable = { plate: 1.2, side: 0.8, footlong: 2 };
+const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
+  bite: 18,
+  tube: 100,
+  "sharing bag": 200,
+  rack: 560,
+  loaf: 700,
+  pitcher: 1_500,
+  head: 450,
+  block: 300,
+};
 const ML_BY_INFORMAL_UNIT: UnitTable = {
   bowl: 340,
   mug: 300,
@@ -35,7 +39,6 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   handful: 80,
   dollop: 30,
   splash: 25,
-  bite: 25,
   square: 20,
   sprinkle: 15,
   spoonful: 15,
@@ -45,123 +48,110 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   pinch: 0.5,
 };
 
-const ITEM_LABEL_PATTERN = /^(medium|large|item|each|unit|fruit|sandwich|bar|link|patty|piece)\b/;
-
-function getLabelUnit({ label }: FoodPortion): Unit | null {
-  return findUnit(/^(fl oz|[a-z]+)/i.exec(label)?.[0] ?? "");
+/** A typical portion is no guess for a food that is eaten one at a time. */
+function createTypicalWeight(portion: FoodPortion, { countPortion }: PortionSources): UnitWeight {
+  return { ...portion, isGuess: portion.grams !== countPortion?.grams };
 }
 
-/** USDA's "fillet" of salmon is a whole side of the fish, and its "bar" of chocolate weighs 7 g. */
-function isTypicalSize({ grams }: FoodPortion, typicalGrams = grams): boolean {
-  return grams >= typicalGrams * 0.2 && grams <= typicalGrams * 1.8;
+function calculateServingWeight(sources: PortionSources): UnitWeight {
+  const ownServing = sources.ownPortions.find(({ label }) => label.endsWith("serving"));
+  return createTypicalWeight(ownServing ?? sources.defaultPortion, sources);
 }
 
-function isUsablePortion(portion: FoodPortion, kind: TypicalPortions): boolean {
-  const unit = getLabelUnit(portion);
-  return unit === null || unit === "serving" || unit in ML_BY_VOLUME_UNIT || isTypicalSize(portion, kind[unit]);
+function calculateItemWeight(sources: PortionSources, count: number): UnitWeight {
+  // "Half the fries" is half a serving, not half of one fry.
+  if (count < 1 && hasSmallItems(sources)) return calculateServingWeight(sources);
+  if (sources.countPortion) return { ...sources.countPortion, isGuess: false };
+  // "10 pretzels" are pieces, not servings.
+  const { piece } = sources.kind;
+  return count > 2 && piece !== undefined
+    ? { label: "piece", grams: piece, isGuess: true }
+    : calculateServingWeight(sources);
 }
 
 function findGramsPerMl({ ownPortions, kind }: PortionSources): number | null {
   for (const portion of ownPortions) {
     const unit = getLabelUnit(portion);
-    const volumeMl = unit && ML_BY_VOLUME_UNIT[unit];
+    // The size of a pint or a shot depends on the country.
+    const volumeMl = unit && unit !== "pint" && unit !== "shot" && ML_BY_VOLUME_UNIT[unit];
     if (volumeMl) return portion.grams / volumeMl;
   }
   return kind.cup === undefined ? null : kind.cup / CUP_ML;
 }
 
-/** Returns the portion of nearly `grams`, so that the result matches what the serving picker lists. */
-function findSimilarPortion(portions: FoodPortion[], grams: number): FoodPortion | undefined {
-  return portions.find(portion => Math.abs(portion.grams - grams) <= grams * 0.08);
+function calculateVolumeWeight(label: string, volumeMl: number, sources: PortionSources): UnitWeight {
+  const gramsPerMl = findGramsPerMl(sources);
+  return {
+    label,
+    grams: volumeMl * (gramsPerMl ?? (sources.group.cup ?? CUP_ML) / CUP_ML),
+    isGuess: gramsPerMl === null,
+  };
 }
 
-function findItemPortion({ nameTerms, ownPortions, kind }: PortionSources): FoodPortion | undefined {
-  const isNamedAfterFood = ({ label }: FoodPortion): boolean => nameTerms.includes(extractTerms(label)[0] ?? "");
-  const itemPortions = ownPortions.filter(
-    portion => ITEM_LABEL_PATTERN.test(portion.label) || isNamedAfterFood(portion),
-  );
-  if (kind.item === undefined) return itemPortions[0];
-  const ownItem =
-    findSimilarPortion(itemPortions, kind.item) ??
-    itemPortions.find(portion => isNamedAfterFood(portion) && isTypicalSize(portion, kind.item));
-  return ownItem ?? { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };
-}
-
-function getTypicalServing(sources: PortionSources): FoodPortion {
+function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
   const { ownPortions, kind, group } = sources;
-  const labelledServing = ownPortions.find(portion => getLabelUnit(portion) === "serving");
-  // A package states a realistic serving; USDA's "serving" is often a fixed 3 oz.
-  if (labelledServing && group.serving === undefined) return labelledServing;
-
-  const ownServing = findItemPortion(sources) ?? labelledServing;
-  const grams =
-    kind.serving ?? kind.item ?? ownServing?.grams ?? group.serving ?? ownPortions[0]?.grams ?? DEFAULT_SERVING_GRAMS;
-  return findSimilarPortion(ownPortions, grams) ?? { label: "serving", grams };
-}
-
-function hasSmallItems({ item = Infinity, serving = 0 }: TypicalPortions): boolean {
-  return item * 10 < serving;
-}
-
-function weighItem(sources: PortionSources, count: number): UnitWeight {
-  // "Half the fries" is half a serving, not half of one fry.
-  if (count < 1 && hasSmallItems(sources.kind)) return { ...getTypicalServing(sources), isGuess: true };
-  const portion = findItemPortion(sources);
-  if (portion) return { ...portion, isGuess: false };
-  // "10 pretzels" are pieces, not servings.
-  const { piece } = sources.kind;
-  if (count > 2 && piece !== undefined) return { label: "piece", grams: piece, isGuess: true };
-  return { ...getTypicalServing(sources), isGuess: true };
-}
-
-function weighUnit(unit: Unit, sources: PortionSources): UnitWeight {
-  const { ownPortions, kind, group } = sources;
-  if (unit === "serving") return { ...getTypicalServing(sources), isGuess: true };
+  if (unit === "serving") return calculateServingWeight(sources);
 
   const kindGrams = kind[unit];
   const ownPortion = ownPortions.find(portion => getLabelUnit(portion) === unit);
-  const isStandardVolume = unit in ML_BY_VOLUME_UNIT;
-  if (ownPortion) return { ...ownPortion, isGuess: false };
-  if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !isStandardVolume && unit !== "slice" };
-  if (unit === "piece") return weighItem(sources, 1);
+  const standardMl = ML_BY_VOLUME_UNIT[unit];
+  if (ownPortion) return { ...ownPortion, isGuess: unit === "bowl" || unit === "plate" };
+  if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !standardMl && unit !== "slice" };
+  if (standardMl) return calculateVolumeWeight(unit, standardMl, sources);
+  // A pretzel stick is one pretzel, and a whole egg is one egg.
+  const itemUnits: Unit[] = hasSmallItems(sources) ? ["piece", "stick", "square"] : ["piece", "whole"];
+  if (itemUnits.includes(unit)) return calculateItemWeight(sources, 1);
 
-  const volumeMl = ML_BY_VOLUME_UNIT[unit] ?? ML_BY_INFORMAL_UNIT[unit];
-  if (volumeMl !== undefined && (isStandardVolume || group[unit] === undefined)) {
-    const gramsPerMl = findGramsPerMl(sources);
-    const grams = volumeMl * (gramsPerMl ?? (group.cup ?? CUP_ML) / CUP_ML);
-    return { label: unit, grams, isGuess: !isStandardVolume || gramsPerMl === null };
-  }
-  const grams = group[unit] ?? getTypicalServing(sources).grams * (SERVINGS_BY_UNIT[unit] ?? 1);
+  const informalMl = ML_BY_INFORMAL_UNIT[unit];
+  if (informalMl && group[unit] === undefined)
+    return { ...calculateVolumeWeight(unit, informalMl, sources), isGuess: true };
+  const grams =
+    group[unit] ?? DEFAULT_GRAMS_BY_UNIT[unit] ?? calculateServingWeight(sources).grams * (SERVINGS_BY_UNIT[unit] ?? 1);
   return { label: unit, grams, isGuess: true };
 }
 
-function weighSizedUnit({ quantity, unit, size }: FoodAmount, sources: PortionSources): UnitWeight {
-  if (size === undefined) return unit === null ? weighItem(sources, quantity) : weighUnit(unit, sources);
+function calculateSizedUnitWeight({ quantity, unit, size }: FoodAmount, sources: PortionSources): UnitWeight {
+  if (size === undefined)
+    return unit === null ? calculateItemWeight(sources, quantity) : calculateUnitWeight(unit, sources);
 
   // "A large fries" is a large serving, not one large fry.
-  const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources.kind) ? "serving" : null);
+  const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
   const ownPortion = sources.ownPortions.find(({ label }) => label.startsWith(size));
-  if (sizedUnit === null && ownPortion) return { ...ownPortion, isGuess: false };
+  const isServingSize =
+    (sizedUnit === "serving" || sizedUnit === "glass") && (ownPortion?.grams ?? 0) * 2 > sources.defaultPortion.grams;
+  if (ownPortion && (sizedUnit === null || isServingSize)) return { ...ownPortion, isGuess: false };
 
-  const weight = weighSizedUnit({ quantity, unit: sizedUnit }, sources);
+  const weight = calculateSizedUnitWeight({ quantity, unit: sizedUnit }, sources);
   if (size === "medium") return weight;
   return { label: sizedUnit ? `${size} ${sizedUnit}` : size, grams: weight.grams * SIZE_FACTORS[size], isGuess: true };
 }
 
-/** Converts `amount` of `food` to grams. Without an amount it returns a typical serving, marked as a guess. */
-export function resolvePortion(amount: FoodAmount | null, food: PortionedFood): ResolvedPortion {
-  if (amount === null) return resolvePortion({ quantity: 1, unit: "serving" }, food);
+function calculateAmountUnitWeight(amount: FoodAmount, food: PortionedFood, region: string | undefined): UnitWeight {
+  const { quantity, unit } = amount;
+  const sources = listPortionSources(food, quantity);
+  if (unit === "pint")
+    return calculateVolumeWeight(unit, usesBritishNames(region) ? IMPERIAL_PINT_ML : CUP_ML * 2, sources);
+
+  const wholeGrams = findWholeGrams(amount, food);
+  return wholeGrams ? { label: "whole", grams: wholeGrams, isGuess: true } : calculateSizedUnitWeight(amount, sources);
+}
+
+/** Converts `amount` of `food` to grams. Without an amount it returns the default portion. */
+export function resolvePortion(
+  amount: FoodAmount | null,
+  food: PortionedFood,
+  { region }: RegionOptions = {},
+): ResolvedPortion {
+  if (amount === null) {
+    const sources = listPortionSources(food, 1);
+    const { isGuess, ...serving } = createTypicalWeight(sources.defaultPortion, sources);
+    return { grams: serving.grams, serving, isGuess };
+  }
 
   const gramsPerUnit = amount.unit && GRAMS_BY_MASS_UNIT[amount.unit];
   if (gramsPerUnit) return { grams: amount.quantity * gramsPerUnit, serving: null, isGuess: !!amount.isApproximate };
 
-  const { kind, group } = findTypicalPortions(food);
-  const { isGuess, ...serving } = weighSizedUnit(amount, {
-    nameTerms: extractTerms(`${food.name} ${food.usdaDescription?.split(",")[0] ?? ""}`),
-    ownPortions: food.portions.filter(portion => isUsablePortion(portion, kind)),
-    kind,
-    group,
-  });
+  const { isGuess, ...serving } = calculateAmountUnitWeight(amount, food, region);
   const grams = amount.quantity * serving.grams;
 
   // "150 chicken" omits the unit of a mass; "50 almonds" is a count.

@@ -1,6 +1,7 @@
 /** Maps each unit to its other spellings. Plurals in "s" and "es" are implied. */
 const UNIT_ALIASES = {
-  g: ["gr", "gm", "gram", "gramme"],
+  mg: ["milligram"],
+  g: ["gr", "gm", "grm", "gram", "gramme"],
   kg: ["kilo", "kilogram"],
   oz: ["ounce"],
   lb: ["pound"],
@@ -10,19 +11,21 @@ const UNIT_ALIASES = {
   l: ["liter", "litre"],
   "fl oz": ["floz", "fluid ounce", "fluid oz"],
   tsp: ["teaspoon", "teaspoonful"],
-  tbsp: ["tbs", "tbl", "tablespoon", "tablespoonful"],
+  tbsp: ["tbs", "tbl", "tblsp", "tbls", "tb", "tablespoon", "tablespoonful"],
   cup: ["cupful"],
-  pint: [],
+  pint: ["pt"],
+  quart: ["qt"],
+  gallon: ["gal"],
   shot: ["jigger"],
   glass: [],
   mug: [],
   ladle: [],
-  spoonful: ["spoon", "squirt", "squeeze", "smear"],
+  spoonful: ["spoon", "squirt", "squeeze", "smear", "scrape", "schmear", "pump"],
   dollop: ["blob"],
-  splash: ["sip", "glug"],
+  splash: ["sip", "glug", "swig", "drop"],
   drizzle: [],
   sprinkle: ["sprinkling"],
-  pinch: ["dash"],
+  pinch: ["dash", "sprig"],
   pat: [],
   knob: [],
   bowl: ["bowlful"],
@@ -31,17 +34,27 @@ const UNIT_ALIASES = {
   scoop: [],
   can: ["tin"],
   bottle: [],
-  container: ["pot", "tub", "carton", "jar", "box"],
-  bag: ["packet", "pack", "package", "pouch", "sachet"],
-  serving: ["portion", "helping", "order", "stack", "bunch"],
+  container: ["pot", "tub", "carton", "jar", "box", "punnet"],
+  bag: ["packet", "pack", "package", "pouch", "sachet", "envelope", "pkt", "pkg"],
+  "sharing bag": ["share bag", "family bag", "party bag"],
+  serving: ["portion", "helping", "order", "stack", "basket", "drink"],
+  bunch: [],
   side: [],
   bite: ["mouthful", "forkful"],
-  piece: ["pc", "link", "patty", "patties", "ear", "stalk", "spear", "floret", "clove", "leaf", "leaves"],
-  slice: ["rasher", "strip", "wedge"],
+  piece: ["pc", "link", "patty", "pattie", "ear", "stalk", "spear", "floret", "clove", "leaf", "leaves", "sheet"],
+  slice: ["rasher", "strip", "wedge", "triangle", "sliver", "segment"],
   fillet: ["filet"],
   square: ["cube", "chunk"],
   stick: [],
   bar: [],
+  tube: ["sleeve"],
+  rack: [],
+  loaf: ["loaves"],
+  pitcher: ["jug"],
+  footlong: [],
+  head: [],
+  block: [],
+  whole: ["entire"],
 } as const;
 
 export type Unit = keyof typeof UNIT_ALIASES;
@@ -58,7 +71,8 @@ export interface FoodAmount {
 
 export type UnitTable = Partial<Record<Unit, number>>;
 
-export const GRAMS_BY_MASS_UNIT: UnitTable = { g: 1, kg: 1000, oz: 28.3495, lb: 453.592 };
+export const OUNCE_GRAMS = 28.3495;
+export const GRAMS_BY_MASS_UNIT: UnitTable = { mg: 0.001, g: 1, kg: 1000, oz: OUNCE_GRAMS, lb: 453.592 };
 
 export const CUP_ML = 236.6;
 
@@ -73,6 +87,8 @@ export const ML_BY_VOLUME_UNIT: UnitTable = {
   tbsp: CUP_ML / 16,
   cup: CUP_ML,
   pint: CUP_ML * 2,
+  quart: CUP_ML * 4,
+  gallon: CUP_ML * 16,
   shot: 44,
 };
 
@@ -98,4 +114,9 @@ export function isUnitPrefix(text: string): boolean {
 /** True for an amount that is read from a scale or a package, as opposed to a household measure or a count. */
 export function isMeasuredAmount({ unit }: FoodAmount): boolean {
   return unit !== null && (unit in GRAMS_BY_MASS_UNIT || MEASURED_VOLUME_UNITS.includes(unit));
+}
+
+/** True for a mass or a standard volume, such as a cup. */
+export function isStandardAmount({ unit }: FoodAmount): boolean {
+  return unit !== null && (unit in GRAMS_BY_MASS_UNIT || unit in ML_BY_VOLUME_UNIT);
 }

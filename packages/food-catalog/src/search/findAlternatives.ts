@@ -1,101 +1,100 @@
+import type { CatalogData } from "../data/catalogData";
 import { interpretQuery } from "../text/interpretQuery";
+import { DIALECTS } from "../text/regions";
 import { getNameKey } from "../text/tokenize";
-import type { CatalogFood, Nutrients } from "../types";
-import { type CatalogData, decodeFood, findFoodIndex, getRow } from "./catalogData";
+import type { CatalogFood, CatalogNutrients } from "../types";
 import { findBestMatch } from "./findBestMatch";
+import { findFoodIndexByName } from "./findFoodIndexByName";
 import { rankFoods } from "./rankFoods";
 
-const MAX_RELATIVES_PER_CATEGORY = 30;
+/** The dialect of the catalog's own names. */
+const DIALECT = DIALECTS.american;
+const MAX_RELATIVES_PER_KIND = 30;
 const LEADING_SAME_KIND_COUNT = 2;
 const MAX_KCAL_DIFFERENCE_PER_100G = 150;
 
-/** Returns the foods of the same USDA food group that share a category with the food, such as other cheeses. */
+/** Returns the foods of the same category that share a kind with the food, such as other cheeses. */
 function findRelatives(data: CatalogData, foodIndex: number): number[] {
-  const { foodGroupCode } = decodeFood(data, foodIndex);
-  const [, , categories] = getRow(data.rankings, foodIndex);
-  return categories
-    .map(terms => rankFoods(data, interpretQuery(data.vocabulary, terms.join(" "))))
-    .flatMap(results => results.slice(0, MAX_RELATIVES_PER_CATEGORY).map(result => result.foodIndex))
-    .filter(index => decodeFood(data, index).foodGroupCode === foodGroupCode);
+  const { category } = data.getFood(foodIndex);
+  return data
+    .getRanking(foodIndex)
+    .kinds.map(terms => rankFoods(data, interpretQuery(data.vocabulary, terms.join(" ")), DIALECT))
+    .flatMap(results => results.slice(0, MAX_RELATIVES_PER_KIND).map(result => result.foodIndex))
+    .filter(index => data.getFood(index).category === category);
 }
 
-function findSwapGroup({ swapGroups }: CatalogData, foodIndex: number): number[] | undefined {
-  return swapGroups.find(group => group.includes(foodIndex));
+function findSwapGroup({ swapGroups }: CatalogData, foodIndex: number | undefined): number[] | undefined {
+  return foodIndex === undefined ? undefined : swapGroups.find(group => group.includes(foodIndex));
 }
 
-function getMacroDistance(first: Nutrients, second: Nutrients): number {
+function getMacroDistance(first: CatalogNutrients, second: CatalogNutrients): number {
   return Math.hypot(first.proteinG - second.proteinG, first.carbsG - second.carbsG, first.fatG - second.fatG);
 }
 
 /** False for foods of very different water content, such as oatmeal and a dry oat cereal. */
-function hasSimilarEnergy(first: Nutrients, second: Nutrients): boolean {
+function hasSimilarEnergy(first: CatalogNutrients, second: CatalogNutrients): boolean {
   return Math.abs(first.kcal - second.kcal) <= MAX_KCAL_DIFFERENCE_PER_100G;
 }
 
-/** Returns the swap group of the generic food of the same name, of a relative, or of the food with closest macros. */
-function findClosestSwapGroup(data: CatalogData, source: CatalogFood, relatives: number[]): number[] {
-  const similarFoodIndexes = data.swapGroups
+function findGroupedFoodWithClosestMacros(data: CatalogData, source: CatalogFood): number | undefined {
+  return data.swapGroups
     .flat()
-    .map(foodIndex => ({ foodIndex, food: decodeFood(data, foodIndex) }))
-    .filter(({ food }) => food.foodGroupCode === source.foodGroupCode)
-    .map(({ foodIndex, food }) => ({ foodIndex, distance: getMacroDistance(food.per100g, source.per100g) }))
-    .sort((first, second) => first.distance - second.distance)
-    .map(({ foodIndex }) => foodIndex);
-  const nameMatch = findBestMatch(data, source.name);
-  const sameNameIndexes = nameMatch?.isConfident ? [nameMatch.foodIndex] : [];
-  return (
-    [...sameNameIndexes, ...relatives, ...similarFoodIndexes]
-      .map(foodIndex => findSwapGroup(data, foodIndex))
-      .find(Boolean) ?? []
-  );
+    .filter(foodIndex => data.getFood(foodIndex).category === source.category)
+    .map(foodIndex => ({ foodIndex, distance: getMacroDistance(data.getFood(foodIndex).per100g, source.per100g) }))
+    .sort((first, second) => first.distance - second.distance)[0]?.foodIndex;
+}
+
+/** Returns the swap group of the generic food of the same name, of a relative, or of the food with closest macros. */
+function findClosestSwapGroup(data: CatalogData, foodIndex: number): number[] {
+  const source = data.getFood(foodIndex);
+  const relatedGroup = [findFoodIndexByName(data, source.name, DIALECT), ...findRelatives(data, foodIndex)]
+    .map(index => findSwapGroup(data, index))
+    .find(Boolean);
+  return relatedGroup ?? findSwapGroup(data, findGroupedFoodWithClosestMacros(data, source)) ?? [];
 }
 
 function getHeadTerm(data: CatalogData, foodIndex: number): string | undefined {
-  const [, [nameTerms = []]] = getRow(data.rankings, foodIndex);
-  return nameTerms[nameTerms.length - 1];
-}
-
-/** Returns the raw or dry form of a cooked food, if the catalog has one. */
-function findUncookedForm(data: CatalogData, foodIndex: number): number | undefined {
-  const match = findBestMatch(data, `raw ${decodeFood(data, foodIndex).name}`);
-  return match?.isConfident ? match.foodIndex : undefined;
+  const [name] = data.getRanking(foodIndex).names;
+  return name?.terms[name.headIndex];
 }
 
 /** Yields likely replacements in the food's cooked state, best first. It is lazy because later steps run searches. */
 function* generateCandidates(data: CatalogData, foodIndex: number): Generator<number> {
-  const source = decodeFood(data, foodIndex);
-  const hasSameState = (index: number): boolean => decodeFood(data, index).isUncooked === source.isUncooked;
+  yield foodIndex;
   const ownGroup = findSwapGroup(data, foodIndex);
-  const group = ownGroup ?? findClosestSwapGroup(data, source, findRelatives(data, foodIndex));
+  if (!ownGroup) yield* data.getSimilarFoodIndexes(foodIndex);
+
+  const source = data.getFood(foodIndex);
+  const hasSameState = (index: number): boolean => data.getFood(index).isUncooked === source.isUncooked;
+  const group = ownGroup ?? findClosestSwapGroup(data, foodIndex);
   const sameKind = group.filter(
     index => index !== foodIndex && getHeadTerm(data, index) === getHeadTerm(data, foodIndex),
   );
-
-  yield foodIndex;
   for (const index of [...sameKind.slice(0, LEADING_SAME_KIND_COUNT), ...group]) {
     // The members of one group are comparable by weight whatever their state, as rolled oats and corn flakes are.
-    const candidateIndex = ownGroup || hasSameState(index) ? index : findUncookedForm(data, index);
+    const candidateIndex =
+      ownGroup || hasSameState(index) ? index : findFoodIndexByName(data, `raw ${data.getFood(index).name}`, DIALECT);
     if (candidateIndex !== undefined && (ownGroup || hasSameState(candidateIndex))) yield candidateIndex;
   }
   yield* findRelatives(data, foodIndex).filter(
-    index => hasSameState(index) && hasSimilarEnergy(decodeFood(data, index).per100g, source.per100g),
+    index => hasSameState(index) && hasSimilarEnergy(data.getFood(index).per100g, source.per100g),
   );
 }
 
 /** Returns foods with distinct names that can replace `food` at equal grams. */
 export function findAlternatives(data: CatalogData, food: { id?: string; name: string }, limit: number): CatalogFood[] {
-  const catalogIndex = findFoodIndex(data, food.id);
-  const foodIndex = catalogIndex ?? findBestMatch(data, food.name)?.foodIndex;
+  const catalogIndex = data.ids.indexOf(food.id ?? "");
+  const foodIndex = catalogIndex === -1 ? findBestMatch(data, food.name, DIALECT)?.foodIndex : catalogIndex;
   if (foodIndex === undefined) return [];
 
-  const seenNameKeys = new Set([getNameKey(catalogIndex === undefined ? food.name : decodeFood(data, foodIndex).name)]);
+  const seenNameKeys = new Set([getNameKey(catalogIndex === -1 ? food.name : data.getFood(foodIndex).name)]);
   const alternatives: CatalogFood[] = [];
   for (const candidateIndex of generateCandidates(data, foodIndex)) {
-    if (alternatives.length >= limit) break;
-    const candidate = decodeFood(data, candidateIndex);
+    const candidate = data.getFood(candidateIndex);
     const nameKey = getNameKey(candidate.name);
     if (!seenNameKeys.has(nameKey)) alternatives.push(candidate);
     seenNameKeys.add(nameKey);
+    if (alternatives.length >= limit) break;
   }
-  return alternatives;
+  return alternatives.slice(0, limit);
 }

@@ -1,6 +1,6 @@
-import { COOKING_METHODS, interpretQuery, type MatchType, type QueryWord } from "../text/interpretQuery";
-import { type CatalogData, getRow } from "./catalogData";
-import { rankFoods } from "./rankFoods";
+import type { CatalogData } from "../data/catalogData";
+import { COOKING_METHODS, type MatchType, type QueryWord } from "../text/interpretQuery";
+import { rankFoodName } from "./rankFoodName";
 
 interface BestMatch {
   foodIndex: number;
@@ -18,20 +18,17 @@ function isReliableMatch({ text }: QueryWord, matchType: MatchType | undefined):
 
 /**
  * Returns the best food for `foodName`. The match is confident when `foodName` spells out one of the food's names and
- * the food accounts for every required word. "Caesar salad" therefore is no confident match for Caesar salad dressing.
+ * the food accounts for every required word. "Sauce" therefore is no confident match for soy sauce.
  */
-export function findBestMatch(data: CatalogData, foodName: string): BestMatch | null {
-  const words = interpretQuery(data.vocabulary, foodName);
-  const [best] = rankFoods(data, words);
-  if (!best) return null;
+export function findBestMatch(data: CatalogData, foodName: string, dialect: number): BestMatch | null {
+  const { words, rankedFoods } = rankFoodName(data, foodName, dialect);
+  if (!rankedFoods[0]) return null;
 
-  const { foodIndex, matchTypes } = best;
+  const { foodIndex, matchTypes, nameFit } = rankedFoods[0];
   if (words.every((word, index) => !matchTypes[index] || COOKING_METHODS.has(word.text))) return null;
 
   const unmatchedWords = words
-    .filter((word, index) => !word.isOptional && !isReliableMatch(word, matchTypes[index]))
+    .filter((word, index) => word.role !== "optional" && !isReliableMatch(word, matchTypes[index]))
     .map(word => word.text);
-  const [, names] = getRow(data.rankings, foodIndex);
-  const hasFullName = names.some(terms => terms.every(term => words.some(word => word.matchTypesByTerm.has(term))));
-  return { foodIndex, isConfident: hasFullName && unmatchedWords.length === 0, unmatchedWords };
+  return { foodIndex, isConfident: nameFit.fullNameWords !== 0 && unmatchedWords.length === 0, unmatchedWords };
 }

@@ -15,10 +15,12 @@ function isSameKind(first: CatalogFood, second: CatalogFood): boolean {
  * Reorders the leading results of the first result's kind, so that its cooked forms precede its uncooked ones.
  * An uncooked first result means that the query asked for one, and keeps the order.
  */
-export function orderCookedFirst(foods: CatalogFood[]): CatalogFood[] {
+export function orderCookedFirst<Food extends CatalogFood>(foods: Food[]): Food[] {
   const [firstFood] = foods;
   if (firstFood === undefined || firstFood.isUncooked) return foods;
-  const variants = foods.slice(0, REORDERED_RESULT_COUNT).filter(food => isSameKind(food, firstFood));
+  const leadingFoods = foods.slice(0, REORDERED_RESULT_COUNT);
+  if (!leadingFoods.some(food => food.isUncooked)) return foods;
+  const variants = leadingFoods.filter(food => isSameKind(food, firstFood));
   const orderedVariants = [...variants.filter(food => !food.isUncooked), ...variants.filter(food => food.isUncooked)];
   return foods.map(food => (variants.includes(food) ? (orderedVariants.shift() ?? food) : food));
 }

@@ -1,3 +1,4 @@
+import { DIET_TERM, normalizeDietWords } from "./normalizeDietWords";
 import { isStopWord, splitWords, stemWord } from "./tokenize";
 import {
   findCloseCorrections,
@@ -12,14 +13,19 @@ import {
  * How a query word relates to a term. `completion` extends an unfinished word ("chick" to "chicken"); `extension`
  * extends a word that is already a term ("egg" to "eggplant"); `cookingMethod` relates "grilled" to "cooked".
  */
-export type MatchType = "exact" | "cookingMethod" | "completion" | "extension" | "closeTypo" | "distantTypo";
+export const MATCH_TYPES = ["exact", "cookingMethod", "completion", "extension", "closeTypo", "distantTypo"] as const;
+export type MatchType = (typeof MATCH_TYPES)[number];
+
+/**
+ * In "fresh apple pie with cream", the roles are `optional`, `modifier`, `head` and `accompaniment`. An optional word
+ * improves the rank of a food that has it and excludes no food.
+ */
+export type WordRole = "optional" | "modifier" | "head" | "accompaniment";
 
 export interface QueryWord {
   text: string;
-  /** An optional word improves the rank of a food that has it and excludes no food. */
-  isOptional: boolean;
-  /** True for "milk" in "tea with milk": the word to give up first when no food has them all. */
-  isAccompaniment: boolean;
+  role: WordRole;
+  /** In order of match quality. */
   matchTypesByTerm: Map<string, MatchType>;
 }
 
@@ -31,8 +37,9 @@ export const COOKING_METHODS = new Set(
 );
 
 const OPTIONAL_TERMS = new Set(
-  `boneless chilled chopped chunk classic cold crumbled cubed diced fresh freshly grated homemade hot large
-  leftover medium mixed natural organic peeled piece plain regular ripe shredded skinless slice sliced small warm
+  `authentic boneless chilled chopped chunk classic cold crumbled cubed diced flavor flavored flavour flavoured fresh
+  freshly grated home homemade hot large leftover made medium mixed natural organic original peeled piece plain
+  prepared recipe regular ripe shredded skinless slice sliced small style takeaway takeout traditional type warm weight
   whole`.split(/\s+/),
 );
 
@@ -56,46 +63,48 @@ function findMatchTypes(vocabulary: Vocabulary, word: string, compounds: string[
   return matchTypesByTerm;
 }
 
-function interpretWord(
-  vocabulary: Vocabulary,
-  word: string,
-  compounds: string[],
-  isAccompaniment: boolean,
-): QueryWord[] {
+function interpretWord(vocabulary: Vocabulary, word: string, compounds: string[], role: WordRole): QueryWord[] {
   const matchTypesByTerm = findMatchTypes(vocabulary, word, compounds);
   if (matchTypesByTerm.size === 0) {
     const parts = splitCompound(vocabulary, word);
-    if (parts) return parts.flatMap(part => interpretWord(vocabulary, part, [], isAccompaniment));
+    if (parts) return parts.flatMap(part => interpretWord(vocabulary, part, [], role));
     for (const term of findDistantCorrections(vocabulary, word)) matchTypesByTerm.set(term, "distantTypo");
   }
-  return [{ text: word, isOptional: OPTIONAL_TERMS.has(stemWord(word)), isAccompaniment, matchTypesByTerm }];
+  return [{ text: word, role: OPTIONAL_TERMS.has(stemWord(word)) ? "optional" : role, matchTypesByTerm }];
 }
 
-/** Drops stop words, repeated words and a negated tail: "tea with no sugar" must not find sweetened tea. */
+/** Drops stop words and repeated words. */
 function selectContentWords(words: string[]): string[] {
   // A lone stop word is the start of a name: "to" of "tomato".
   if (words.length === 1) return words;
-  const negationIndex = words.findIndex((word, index) => index > 0 && index < words.length - 1 && NEGATIONS.has(word));
-  const positiveWords = negationIndex === -1 ? words : words.slice(0, negationIndex);
-  return [...new Set(positiveWords.filter(word => !isStopWord(word)))].slice(0, MAX_WORD_COUNT);
+  return [...new Set(words.filter(word => !isStopWord(word)))].slice(0, MAX_WORD_COUNT);
+}
+
+/** Makes the last modifier that is no state the head. If every word is optional, they all become required. */
+function assignHead(words: QueryWord[]): QueryWord[] {
+  const hasRequiredWord = words.some(({ role }) => role !== "optional");
+  const requiredWords = hasRequiredWord ? words : words.map((word): QueryWord => ({ ...word, role: "modifier" }));
+  const head = requiredWords.filter(({ role, text }) => role === "modifier" && !isStateWord(text)).pop();
+  return requiredWords.map(word => (word === head ? { ...word, role: "head" } : word));
+}
+
+function isStateWord(word: string): boolean {
+  return COOKING_METHODS.has(word) || /^(cooked|uncooked|raw|dry|dried|fried|frozen|canned|diet)$/.test(word);
 }
 
 /** Resolves each word of `query` to the terms of `vocabulary` that it can stand for. At least one is required. */
 export function interpretQuery(vocabulary: Vocabulary, query: string): QueryWord[] {
-  const allWords = splitWords(query).map(word => word.slice(0, MAX_WORD_LENGTH));
+  const allWords = splitWords(normalizeDietWords(query)).map(word => word.slice(0, MAX_WORD_LENGTH));
+  const negationIndex = allWords.slice(0, -1).findIndex((word, index) => index > 0 && NEGATIONS.has(word));
+  // The negated tail is dropped: "tea with no sugar" must not find sweetened tea.
+  const words = selectContentWords(negationIndex === -1 ? allWords : allWords.slice(0, negationIndex));
   const prepositionIndex = allWords.findIndex(word => ACCOMPANIMENT_PREPOSITIONS.has(word));
-  const words = selectContentWords(allWords);
+  const mainWords = prepositionIndex > 0 ? allWords.slice(0, prepositionIndex) : allWords;
   const queryWords = words.flatMap((word, index) => {
     // "water melon" also stands for "watermelon".
     const compounds = [joinCompound(words[index - 1], word), joinCompound(word, words[index + 1])].flat();
-    return interpretWord(
-      vocabulary,
-      word,
-      compounds,
-      prepositionIndex > 0 && allWords.indexOf(word) > prepositionIndex,
-    );
+    return interpretWord(vocabulary, word, compounds, mainWords.includes(word) ? "modifier" : "accompaniment");
   });
-  return queryWords.every(word => word.isOptional)
-    ? queryWords.map(word => ({ ...word, isOptional: false }))
-    : queryWords;
+  const excludesSugar = negationIndex !== -1 && allWords.includes("sugar", negationIndex);
+  return [...assignHead(queryWords), ...(excludesSugar ? interpretWord(vocabulary, DIET_TERM, [], "optional") : [])];
 }

@@ -5,6 +5,8 @@ interface SynonymTables {
   equivalentNames: string[][];
   /** A food with the key in its name is also found by each value, but not the reverse. */
   broaderNames: Record<string, string[]>;
+  /** Terms that can take each other's place in the name of a dish, as in kung pao chicken and kung pao pork. */
+  relatedWords: string[][];
 }
 
 interface Substitution {
@@ -14,8 +16,12 @@ interface Substitution {
 
 let substitutionsByFirstTerm: Map<string, Substitution[]> | undefined;
 
+function loadTables(): SynonymTables {
+  return require("../../data/synonyms.json");
+}
+
 function loadSubstitutions(): Map<string, Substitution[]> {
-  const { equivalentNames, broaderNames }: SynonymTables = require("../../data/synonyms.json");
+  const { equivalentNames, broaderNames } = loadTables();
   const substitutions = new Map<string, Substitution[]>();
 
   function addSubstitutions(source: string[], replacements: string[][]): void {
@@ -37,12 +43,16 @@ function loadSubstitutions(): Map<string, Substitution[]> {
 /** Returns `terms`, then each variant of it in which one synonym is substituted. */
 export function expandSynonyms(terms: string[]): string[][] {
   const substitutions = (substitutionsByFirstTerm ??= loadSubstitutions());
-  const variants = terms.flatMap((term, index) =>
-    (substitutions.get(term) ?? [])
-      .filter(({ source }) => source.every((sourceTerm, offset) => terms[index + offset] === sourceTerm))
-      .map(({ source, replacement }) => [
-        ...new Set([...terms.slice(0, index), ...replacement, ...terms.slice(index + source.length)]),
-      ]),
+  const variants = [terms];
+  terms.forEach((term, index) =>
+    substitutions.get(term)?.forEach(({ source, replacement }) => {
+      if (!source.every((sourceTerm, offset) => terms[index + offset] === sourceTerm)) return;
+      variants.push([...new Set([...terms.slice(0, index), ...replacement, ...terms.slice(index + source.length)])]);
+    }),
   );
-  return [terms, ...variants];
+  return variants;
+}
+
+export function findRelatedTerms(term: string): string[] {
+  return loadTables().relatedWords.find(terms => terms.includes(term)) ?? [];
 }

@@ -15,6 +15,7 @@ export function splitWords(text: string): string[] {
     .normalize("NFD")
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, "")
+    .replace(/ø/g, "o")
     .replace(/ ?percent\b| %/g, "%")
     .split(/[\s!-$&-/:-@[-`{-~–—“”]+/)
     .filter(word => word !== "");
@@ -26,7 +27,7 @@ export function isStopWord(word: string): boolean {
 
 /** Returns the term that the singular and the plural of `word` share: "cookie" and "cookies" give "cooky". */
 export function stemWord(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3 || !(word.endsWith("s") || word.endsWith("ie"))) return word;
   return (
     IRREGULAR_SINGULARS.get(word) ??
     word

@@ -10,7 +10,7 @@ const modelItemSchema = z
   .object({
     name: z.string().trim().min(1).max(80),
     assumptions: z.string().trim().max(300),
-    grams: z.number().positive().max(MAX_MEAL_ITEM_GRAMS),
+    grams: z.number().nonnegative().max(MAX_MEAL_ITEM_GRAMS),
     proteinG: z.number().nonnegative(),
     carbsG: z.number().nonnegative(),
     fatG: z.number().nonnegative(),
@@ -18,13 +18,18 @@ const modelItemSchema = z
     kcal: z.number().nonnegative(),
     roughGuess: z.boolean(),
   })
-  .refine(item => item.kcal <= item.grams * MAX_KCAL_PER_GRAM, { path: ["kcal"] })
-  .refine(item => item.proteinG + item.carbsG + item.fatG + item.alcoholG <= item.grams * 1.05, { path: ["grams"] });
+  .refine(item => item.grams === 0 || item.kcal <= item.grams * MAX_KCAL_PER_GRAM, { path: ["kcal"] })
+  .refine(item => item.grams === 0 || item.proteinG + item.carbsG + item.fatG + item.alcoholG <= item.grams * 1.05, {
+    path: ["grams"],
+  });
 export type ModelItem = z.infer<typeof modelItemSchema>;
 
 export const modelReplySchema = z.object({ items: z.array(modelItemSchema).max(MAX_MEAL_ITEM_COUNT) });
 
-const choiceSchema = z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string() }) });
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+});
 const chatCompletionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 function parseJson<Value>(text: string, schema: z.ZodType<Value>, subject: string): Value {
@@ -40,11 +45,17 @@ function parseJson<Value>(text: string, schema: z.ZodType<Value>, subject: strin
   }
 }
 
-/** Returns the validated items of a chat completion response. */
+/** Returns the validated items of a chat completion response, without those of 0 g such as salt. */
 export function parseModelReply(responseBody: string): ModelItem[] {
   const [choice] = parseJson(responseBody, chatCompletionSchema, "response body").choices;
   if (choice.finish_reason === "length") {
     throw new MealEstimationError("invalidEstimate", 'Model message is truncated: finish_reason is "length"');
   }
-  return parseJson(choice.message.content, modelReplySchema, "message").items;
+  const { content, refusal } = choice.message;
+  if (!content) {
+    const isExplicit = Boolean(refusal) || choice.finish_reason === "content_filter";
+    const problem = isExplicit ? "is a refusal" : "is a refusal or was truncated during reasoning";
+    throw new MealEstimationError("invalidEstimate", `Model message ${problem}: content is empty`);
+  }
+  return parseJson(content, modelReplySchema, "message").items.filter(item => item.grams > 0);
 }

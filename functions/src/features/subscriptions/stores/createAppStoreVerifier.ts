@@ -1,3 +1,6 @@
+import type { X509Certificate } from "node:crypto";
+import { once } from "node:events";
+
 import {
   type AppStoreServerAPIClient,
   type Environment,
@@ -20,6 +23,8 @@ interface AppStoreOptions {
   /** Checks certificate revocation with Apple's OCSP responder. */
   enableOnlineChecks: boolean;
   appAppleId: number;
+  /** Applies to one verification or status query. The API client has no timeout of its own. */
+  timeoutMs: number;
   createApiClient(environment: Environment): AppStoreServerAPIClient;
 }
 
@@ -27,6 +32,23 @@ interface EnvironmentClient {
   environment: Environment;
   signedDataVerifier: SignedDataVerifier;
   apiClient: AppStoreServerAPIClient;
+}
+
+/**
+ * The library checks revocation only for a chain that Apple issued, and reports an OCSP responder's `tryLater`, stale or
+ * truncated response as a final failure. None of those makes the receipt invalid.
+ */
+class RetryableOcspVerifier extends SignedDataVerifier {
+  protected override async checkOCSPStatus(certificate: X509Certificate, issuer: X509Certificate): Promise<void> {
+    await super.checkOCSPStatus(certificate, issuer).catch(error => {
+      throw new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE, error);
+    });
+  }
+}
+
+function applyTimeout(query: Promise<StorePurchase>, timeoutMs: number): Promise<StorePurchase> {
+  const signal = AbortSignal.timeout(timeoutMs);
+  return Promise.race([query, once(signal, "abort").then(() => Promise.reject(signal.reason))]);
 }
 
 /** Returns null when `receipt` has an invalid signature, or belongs to another app or environment. */
@@ -61,10 +83,10 @@ async function fetchCurrentPurchase(
 }
 
 export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifier {
-  const { rootCertificates, enableOnlineChecks, appAppleId } = options;
+  const { rootCertificates, enableOnlineChecks, appAppleId, timeoutMs } = options;
   const clients = options.environments.map(environment => ({
     environment,
-    signedDataVerifier: new SignedDataVerifier(
+    signedDataVerifier: new RetryableOcspVerifier(
       rootCertificates,
       enableOnlineChecks,
       environment,
@@ -74,26 +96,29 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
     apiClient: options.createApiClient(environment),
   }));
 
-  return {
-    async verifyReceipt(receipt) {
-      for (const client of clients) {
-        const transaction = await decodeReceipt(client, receipt);
-        if (transaction?.type === Type.AUTO_RENEWABLE_SUBSCRIPTION && transaction.originalTransactionId) {
-          // A receipt signed before a refund still verifies, so it only identifies the purchase.
-          return fetchCurrentPurchase(client, transaction.originalTransactionId);
-        }
+  async function verifyReceipt(receipt: string): Promise<StorePurchase> {
+    for (const client of clients) {
+      const transaction = await decodeReceipt(client, receipt);
+      if (transaction?.type === Type.AUTO_RENEWABLE_SUBSCRIPTION && transaction.originalTransactionId) {
+        // A receipt signed before a refund still verifies, so it only identifies the purchase.
+        return fetchCurrentPurchase(client, transaction.originalTransactionId);
       }
-      const expectedOrigin = `${APPLICATION_ID} in ${options.environments.join(" or ")}`;
-      throw createSubscriptionError("invalidReceipt", `receipt is not a subscription signed for ${expectedOrigin}`);
-    },
+    }
+    const expectedOrigin = `${APPLICATION_ID} in ${options.environments.join(" or ")}`;
+    throw createSubscriptionError("invalidReceipt", `receipt is not a subscription signed for ${expectedOrigin}`);
+  }
 
-    async fetchPurchase(lookupKey) {
-      const [environment, originalTransactionId = ""] = lookupKey.split("/");
-      const client = clients.find(candidate => candidate.environment === environment);
-      if (client === undefined) {
-        throw createSubscriptionError("invalidReceipt", `Environment ${environment} is not accepted`);
-      }
-      return fetchCurrentPurchase(client, originalTransactionId);
-    },
+  async function fetchPurchase(lookupKey: string): Promise<StorePurchase> {
+    const [environment, originalTransactionId = ""] = lookupKey.split("/");
+    const client = clients.find(candidate => candidate.environment === environment);
+    if (client === undefined) {
+      throw createSubscriptionError("invalidReceipt", `Environment ${environment} is not accepted`);
+    }
+    return fetchCurrentPurchase(client, originalTransactionId);
+  }
+
+  return {
+    verifyReceipt: receipt => applyTimeout(verifyReceipt(receipt), timeoutMs),
+    fetchPurchase: lookupKey => applyTimeout(fetchPurchase(lookupKey), timeoutMs),
   };
 }

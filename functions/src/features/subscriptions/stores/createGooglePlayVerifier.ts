@@ -3,12 +3,11 @@ import type { GoogleAuth } from "google-auth-library";
 
 import type { Clock } from "../../../shared/coreServices";
 import { createSubscriptionError } from "../createSubscriptionError";
-import type { PurchaseVerifier, StorePurchase } from "../services";
+import { type PurchaseVerifier, STORE_TIMEOUT_MS, type StorePurchase } from "../services";
 import { parseGooglePlayPurchase } from "./parseGooglePlayPurchase";
 import { APPLICATION_ID } from "./products";
 import { decryptToken, encryptToken } from "./tokenEncryption";
 
-const REQUEST_TIMEOUT_MS = 15_000;
 /** Excludes `/`, `?` and the segment `..`, since the token becomes part of a URL path. */
 const PURCHASE_TOKEN_PATTERN = /^\w[\w.-]*$/;
 /** A malformed token or one of another app, an unknown token, and a token that expired over 60 days ago. */
@@ -26,7 +25,7 @@ interface GooglePlayOptions {
 export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVerifier {
   const httpClient = axios.create({
     baseURL: `${options.apiOrigin}/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: STORE_TIMEOUT_MS,
   });
 
   async function verifyReceipt(token: string): Promise<StorePurchase> {

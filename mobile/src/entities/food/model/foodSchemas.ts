@@ -1,37 +1,55 @@
+import { FOOD_CATEGORIES } from "@steadyplate/contracts/foodCategories";
+import { nutrientsSchema } from "@steadyplate/contracts/nutrients";
 import { calendarDateSchema } from "@steadyplate/contracts/primitives";
 import * as z from "zod";
 
 export const MEAL_SLOTS = ["breakfast", "lunch", "dinner", "snack"] as const;
 export type MealSlot = (typeof MEAL_SLOTS)[number];
 
-const amountSchema = z.number().nonnegative();
-const nutrientsSchema = z.object({
-  kcal: amountSchema,
-  proteinG: amountSchema,
-  carbsG: amountSchema,
-  fatG: amountSchema,
-});
-export type Nutrients = z.infer<typeof nutrientsSchema>;
-export type NutrientKey = keyof Nutrients;
-export const MACRO_KEYS = ["proteinG", "carbsG", "fatG"] as const;
-export const NUTRIENT_KEYS = ["kcal", ...MACRO_KEYS] as const;
-
 /** One unit of a food, such as `{ label: "cup", grams: 195 }`. */
 const portionSchema = z.object({ label: z.string(), grams: z.number().positive() });
 export type Portion = z.infer<typeof portionSchema>;
 
-/** A food without an amount. */
-export const foodSchema = z.object({
-  /** `usda:{id}`, `barcode:{code}`, `manual:{id}` or, for any other food, `name:{lowercase name}`. */
+const baseFoodSchema = z.object({
+  /**
+   * `usda:{id}`, `catalog:{id}` for the rest of the catalog, `barcode:{code}`, `manual:{id}`, `recipe:{id}`,
+   * `import:{lowercase name}` or, for any other food, `name:{lowercase name}`.
+   */
   foodKey: z.string(),
   name: z.string(),
   detail: z.string(),
   /** Unrounded. */
   per100g: nutrientsSchema,
-  portions: z.array(portionSchema),
-  barcode: z.string().optional(),
+  category: z.enum(FOOD_CATEGORIES).optional(),
   /** True for the raw or dry form of a food that is normally eaten cooked. */
   isUncooked: z.boolean().optional(),
+  /** True for a food that is only counted in servings. Its grams are nominal, and are never shown. */
+  isWeightUnknown: z.boolean().optional(),
+});
+
+/** A dish that is used as an ingredient keeps its values but not its own recipe. */
+export const ingredientSchema = baseFoodSchema.extend({
+  grams: z.number().positive(),
+  /** The unit in which the amount was chosen. Absent for grams. */
+  serving: portionSchema.optional(),
+  /** The ingredient that the user swapped out, and its total. */
+  replaced: z.object({ foodKey: z.string(), name: z.string(), kcal: z.number().nonnegative() }).optional(),
+});
+export type Ingredient = z.infer<typeof ingredientSchema>;
+
+const recipeSchema = z.object({
+  ingredients: z.array(ingredientSchema).min(1),
+  /** The weight after cooking, which differs from the sum of the ingredients by the water lost or absorbed. */
+  finishedGrams: z.number().positive(),
+});
+export type Recipe = z.infer<typeof recipeSchema>;
+
+/** A food without an amount. */
+export const foodSchema = baseFoodSchema.extend({
+  portions: z.array(portionSchema),
+  barcode: z.string().optional(),
+  /** A snapshot of the recipe from which `per100g` derives. */
+  recipe: recipeSchema.optional(),
 });
 export type Food = z.infer<typeof foodSchema>;
 
@@ -41,7 +59,7 @@ export const foodItemSchema = foodSchema.extend({
   grams: z.number().positive().nullable(),
   /** The unit in which the amount was chosen, or null for grams. */
   serving: portionSchema.nullable(),
-  origin: z.enum(["scan", "text", "barcode", "search", "manual", "recent"]),
+  origin: z.enum(["scan", "text", "barcode", "search", "manual", "recent", "import"]),
   assumptions: z.string().optional(),
   roughGuess: z.boolean(),
   userEdited: z.boolean(),

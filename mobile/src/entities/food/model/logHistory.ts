@@ -2,12 +2,10 @@ import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
 import type { CollectionState } from "@/shared/storage";
 
 import type { FoodEntry } from "./foodSchemas";
-import type { MealTarget } from "./mealTarget";
 
 type FoodLog = CollectionState<FoodEntry>;
 
 const PROBED_DAY_COUNT = 7;
-const LAST_MEAL_SEARCH_DAY_COUNT = 30;
 
 /** Tries the nearest dates first, because the cost of listing all logged dates grows with the history. */
 function findPreviousLoggedDate(log: FoodLog, date: CalendarDate): CalendarDate | undefined {
@@ -19,7 +17,7 @@ function findPreviousLoggedDate(log: FoodLog, date: CalendarDate): CalendarDate 
 }
 
 /** Yields up to `dayCount` dates before `date` that have entries, latest first. */
-function* iterateLoggedDates(log: FoodLog, date: CalendarDate, dayCount: number): Generator<CalendarDate> {
+export function* iterateLoggedDates(log: FoodLog, date: CalendarDate, dayCount: number): Generator<CalendarDate> {
   let loggedDate: CalendarDate | undefined = date;
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     loggedDate = findPreviousLoggedDate(log, loggedDate);
@@ -33,11 +31,6 @@ export function listRecentEntries(log: FoodLog, date: CalendarDate, dayCount: nu
   return [date, ...iterateLoggedDates(log, date, dayCount)].reverse().flatMap(log.getPartition);
 }
 
-/** Returns the entries of the latest meal in `slot` within the 30 logged days before `date`, or an empty list. */
-export function findPreviousMeal(log: FoodLog, { date, slot }: MealTarget): FoodEntry[] {
-  for (const loggedDate of iterateLoggedDates(log, date, LAST_MEAL_SEARCH_DAY_COUNT)) {
-    const entries = log.getPartition(loggedDate).filter(entry => entry.slot === slot);
-    if (entries.length > 0) return entries;
-  }
-  return [];
+export function hasEntriesUntil(log: FoodLog, date: CalendarDate): boolean {
+  return findPreviousLoggedDate(log, addDays(date, 1)) !== undefined;
 }

@@ -1,11 +1,15 @@
 import { calendarDateSchema } from "@steadyplate/contracts/primitives";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
-import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { subscribeToForeground, useClockValue, useServices } from "@/shared/services";
+import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
+import { unsavedInputCounter } from "@/shared/lib/unsavedInput";
+import { useClockValue, useServices } from "@/shared/services";
 import type { Clock } from "@/shared/services/system";
 
 import { MEAL_SLOTS, type MealSlot } from "./foodSchemas";
+import { useLongAbsenceListener } from "./useLongAbsenceListener";
+
+export const MAX_DAYS_AHEAD = 7;
 
 /** The meal that a food is logged to. */
 export interface MealTarget {
@@ -15,6 +19,10 @@ export interface MealTarget {
 
 export function isSameMeal(first: MealTarget, second: MealTarget): boolean {
   return first.date === second.date && first.slot === second.slot;
+}
+
+export function getLastLoggableDate(currentDate: CalendarDate): CalendarDate {
+  return addDays(currentDate, MAX_DAYS_AHEAD);
 }
 
 /** Returns the slot of `timeMs` in the phone's time zone. */
@@ -38,12 +46,12 @@ export interface RequestedMealTarget {
 
 type MealTargetState = [target: MealTarget, setSlot: (slot: MealSlot) => void];
 
-/** A missing, invalid or future value in `requested` means the current date or slot. */
+/** A missing, invalid or out-of-range value in `requested` means the current date or slot. */
 function resolveMealTarget(clock: Clock, requested: RequestedMealTarget = {}): MealTarget {
   const currentDate = clock.getCurrentDate();
   const { data: date = currentDate } = calendarDateSchema.safeParse(requested.date);
   const slot = MEAL_SLOTS.find(mealSlot => mealSlot === requested.slot) ?? getMealSlot(clock.getTimeMs());
-  return { date: date < currentDate ? date : currentDate, slot };
+  return { date: date <= getLastLoggableDate(currentDate) ? date : currentDate, slot };
 }
 
 /** Holds the meal that a screen logs to. It is resolved on mount, so a meal begun before midnight keeps its date. */
@@ -53,19 +61,20 @@ export function useMealTarget(requested: RequestedMealTarget): MealTargetState {
   return [target, slot => setTarget({ ...target, slot })];
 }
 
-/** Like `useMealTarget`, but a sheet that was left open changes to the current meal on resuming on a later date. */
+/**
+ * Like `useMealTarget`, but a sheet that was left open overnight changes to the current meal, unless it was opened for
+ * another date than the current one or holds unsaved input.
+ */
 export function useSheetMealTarget(requested: RequestedMealTarget): MealTargetState {
-  const services = useServices();
-  const [target, setTarget] = useState(() => resolveMealTarget(services.clock, requested));
+  const { clock } = useServices();
+  const [target, setTarget] = useState(() => resolveMealTarget(clock, requested));
+  const [isDateChosen] = useState(() => target.date !== clock.getCurrentDate());
 
-  useEffect(() => {
-    let activeDate = services.clock.getCurrentDate();
-    return subscribeToForeground(services, () => {
-      const currentTarget = resolveMealTarget(services.clock);
-      if (currentTarget.date !== activeDate) setTarget(currentTarget);
-      activeDate = currentTarget.date;
-    });
-  }, [services]);
+  useLongAbsenceListener(() => {
+    const currentTarget = resolveMealTarget(clock);
+    const hasUnsavedInput = unsavedInputCounter.getState() > 0;
+    if (currentTarget.date !== target.date && !isDateChosen && !hasUnsavedInput) setTarget(currentTarget);
+  });
 
   return [target, slot => setTarget({ ...target, slot })];
 }

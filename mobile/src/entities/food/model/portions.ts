@@ -1,11 +1,17 @@
-import type { Portion } from "./foodSchemas";
+import { GRAMS_PER_FOOD_UNIT } from "@/shared/lib/units";
 
-export const OUNCE: Portion = { label: "oz", grams: 28.3495 };
+import type { FoodItem, Portion } from "./foodSchemas";
+
+/** Grams that a user of ounces chose. A null serving is shown in the user's unit. */
+export const GRAM: Portion = { label: "g", grams: 1 };
+export const OUNCE: Portion = { label: "oz", grams: GRAMS_PER_FOOD_UNIT.oz };
 /** The nutrients of a packaged liquid are per 100 ml, so 1 ml counts as 1 g whatever the density. */
 export const MILLILITRE: Portion = { label: "ml", grams: 1 };
 export const SERVING_LABEL = "serving";
+/** The serving of a food of unknown weight. The nominal 100 g make its `per100g` the values of one serving. */
+export const UNWEIGHED_SERVING: Portion = { label: SERVING_LABEL, grams: 100 };
 
-const MEASURING_UNIT_LABELS = [OUNCE.label, MILLILITRE.label, "cl", "dl", "l", "fl oz"];
+const MEASURING_UNIT_LABELS = [GRAM.label, OUNCE.label, MILLILITRE.label, "cl", "dl", "l", "fl oz"];
 
 /** True for a unit of mass or volume, as opposed to a serving that is counted. */
 export function isMeasuringUnit({ label }: Portion): boolean {
@@ -20,4 +26,9 @@ export function findServing({ portions = [] }: { portions?: Portion[] }): Portio
 /** Returns null unless the food is a packaged liquid. */
 export function findMillilitre({ portions }: { portions: Portion[] }): Portion | null {
   return portions.find(portion => portion.label === MILLILITRE.label) ?? null;
+}
+
+/** Returns null for a calories-only item and for a food of unknown weight. */
+export function getKnownGrams({ grams, isWeightUnknown }: Pick<FoodItem, "grams" | "isWeightUnknown">): number | null {
+  return isWeightUnknown ? null : grams;
 }

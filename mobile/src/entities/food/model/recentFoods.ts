@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
 import { sumBy } from "@/shared/lib/numbers";
 import type { CollectionState } from "@/shared/storage";
@@ -6,7 +6,7 @@ import type { CollectionState } from "@/shared/storage";
 import { applyFoodCorrection } from "./foodItems";
 import type { Food, FoodEntry, MealSlot } from "./foodSchemas";
 import { isOwnFoodKey, selectOwnFood } from "./foodStores";
-import { listRecentEntries } from "./logHistory";
+import { iterateLoggedDates, listRecentEntries } from "./logHistory";
 
 export interface RecentFood {
   /** The latest entry in the requested slot, or else in any slot. It supplies the amount. */
@@ -21,6 +21,11 @@ interface RecentFoodQuery {
   slot: MealSlot;
 }
 
+export interface SuggestionQuery extends RecentFoodQuery {
+  /** The date that a suggestion would be logged to. */
+  date: CalendarDate;
+}
+
 const SEARCH_DAY_COUNT = 28;
 const SUGGESTION_DAY_COUNT = 7;
 /** A use this many days ago counts half as much as a use today. */
@@ -33,17 +38,19 @@ function calculateEntryWeight(entry: FoodEntry, { currentDate, slot }: RecentFoo
 }
 
 /** Applies later corrections of an own food to `entry`. Returns null when that food was removed. */
-function applyOwnFood(entry: FoodEntry, ownFoods: CollectionState<Food>): FoodEntry | null {
+export function applyOwnFood(entry: FoodEntry, ownFoods: CollectionState<Food>): FoodEntry | null {
   if (!isOwnFoodKey(entry.foodKey)) return entry;
   const ownFood = selectOwnFood(ownFoods, entry.foodKey);
   return ownFood && applyFoodCorrection(entry, ownFood);
 }
 
 /** Foods of equal weight stay in the order of their first use. Calories-only entries are left out. */
-function rankFoods(query: RecentFoodQuery, dayCount: number, getWeight: (entry: FoodEntry) => number): RecentFood[] {
-  const weighedEntries = listRecentEntries(query.log, query.currentDate, dayCount).filter(
-    ({ grams }) => grams !== null,
-  );
+function rankFoods(
+  query: RecentFoodQuery,
+  loggedEntries: FoodEntry[],
+  getWeight: (entry: FoodEntry) => number,
+): RecentFood[] {
+  const weighedEntries = loggedEntries.filter(({ grams }) => grams !== null);
   return [...groupItems(weighedEntries, entry => entry.foodKey).values()]
     .map(entries => ({ entries, weight: sumBy(entries, getWeight) }))
     .sort((first, second) => second.weight - first.weight)
@@ -56,12 +63,17 @@ function rankFoods(query: RecentFoodQuery, dayCount: number, getWeight: (entry: 
 
 /** Returns the foods of the latest logged days, ranked by use, recency and slot. */
 export function listRecentFoods(query: RecentFoodQuery): RecentFood[] {
-  return rankFoods(query, SEARCH_DAY_COUNT, entry => calculateEntryWeight(entry, query));
+  const entries = listRecentEntries(query.log, query.currentDate, SEARCH_DAY_COUNT);
+  return rankFoods(query, entries, entry => calculateEntryWeight(entry, query));
 }
 
-/** Returns foods for one-tap logging. Entries of the current date have no weight, so logging never reorders them. */
-export function listRelogSuggestions(query: RecentFoodQuery): RecentFood[] {
-  return rankFoods(query, SUGGESTION_DAY_COUNT, entry =>
-    entry.date === query.currentDate ? 0 : calculateEntryWeight(entry, query),
-  );
+/** Returns foods for one-tap logging. The entries of `date` come last and have no weight, so logging never reorders them. */
+export function listRelogSuggestions(query: SuggestionQuery): RecentFood[] {
+  const { log, date, currentDate } = query;
+  const weightedDates = [...iterateLoggedDates(log, addDays(currentDate, 1), SUGGESTION_DAY_COUNT + 1)]
+    .filter(loggedDate => loggedDate !== date)
+    .slice(0, SUGGESTION_DAY_COUNT)
+    .reverse();
+  const entries = (date > currentDate ? weightedDates : [...weightedDates, date]).flatMap(log.getPartition);
+  return rankFoods(query, entries, entry => (entry.date === date ? 0 : calculateEntryWeight(entry, query)));
 }

@@ -3,7 +3,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { useAccountStores } from "@/shared/account";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { useCurrentDate } from "@/shared/services";
+import { useCurrentDate, useServices } from "@/shared/services";
+
+import { getLastLoggableDate } from "./mealTarget";
+import { useLongAbsenceListener } from "./useLongAbsenceListener";
 
 interface DateSelection {
   date: CalendarDate;
@@ -11,19 +14,30 @@ interface DateSelection {
   selectedOn: CalendarDate;
 }
 
+/** Null follows the current date. */
 function createSelectedDateStore(): StoreApi<DateSelection | null> {
   return createStore<DateSelection | null>(() => null);
 }
 
-/** Returns the date that Food day shows. A selection is not persisted, and expires when the current date changes. */
+/**
+ * Returns the date that Food day shows. A selection of another date than the current one is not persisted. It lasts
+ * through midnight, and expires when the app resumes on a later date after a long absence.
+ */
 export function useSelectedFoodDate(): [CalendarDate, (date: CalendarDate) => void] {
+  const { clock } = useServices();
   const currentDate = useCurrentDate();
   const store = useAccountStores().getStore(createSelectedDateStore);
   const selection = useStore(store);
 
-  function selectDate(date: CalendarDate): void {
-    store.setState({ date: date < currentDate ? date : currentDate, selectedOn: currentDate });
+  useLongAbsenceListener(() => {
+    if (selection?.selectedOn !== clock.getCurrentDate()) store.setState(null);
+  });
+
+  function selectDate(requestedDate: CalendarDate): void {
+    const lastDate = getLastLoggableDate(currentDate);
+    const date = requestedDate < lastDate ? requestedDate : lastDate;
+    store.setState(date === currentDate ? null : { date, selectedOn: currentDate });
   }
 
-  return [selection?.selectedOn === currentDate ? selection.date : currentDate, selectDate];
+  return [selection?.date ?? currentDate, selectDate];
 }

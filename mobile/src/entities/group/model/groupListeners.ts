@@ -4,20 +4,36 @@ import type { AccountStores } from "@/shared/account";
 import { getIsoWeekStart } from "@/shared/lib/calendarDate";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
 import { type Services, subscribeToForeground } from "@/shared/services";
+import type { GroupRecord } from "@/shared/services/partnerDatabase";
 
 import { createKeyedSubscriptions } from "./createKeyedSubscriptions";
 import { createGroupStore, findGroup, listPartners, saveGroups, saveMemberships, saveSharedDays } from "./groupStore";
 import { createListenerStatusStore, createObserver, reopenListeners, subscribeWithRetry } from "./listenerStatus";
 import { getDateInTimeZone } from "./memberWeek";
 
-/** The account task that keeps the list of groups current. */
+function subscribeToGroupList(stores: AccountStores, services: Services): Unsubscribe {
+  const statusStore = stores.getStore(createListenerStatusStore);
+  let hasLoaded = false;
+  const observer = createObserver(stores, services, (records: GroupRecord[]) => {
+    hasLoaded = true;
+    statusStore.setState({ isStale: false });
+    saveGroups(stores, records);
+  });
+  return services.partnerDatabase.subscribeToGroups(stores.userId, {
+    ...observer,
+    onStale: () => statusStore.setState({ isStale: true }),
+    // Reopening a query that is denied from the start would loop.
+    onAccessDenied: () => (hasLoaded ? observer.onAccessDenied() : statusStore.setState({ hasFailed: true })),
+  });
+}
+
+/** Keeps the list of groups current. Any denied listener can mean a removal, so the list is then read again. */
 export function startGroupListener(stores: AccountStores, services: Services): Unsubscribe {
   return combineUnsubscribes(
-    subscribeWithRetry(stores, () =>
-      services.partnerDatabase.subscribeToGroups(
-        stores.userId,
-        createObserver(stores, services, records => saveGroups(stores, records)),
-      ),
+    subscribeWithRetry(
+      stores,
+      () => subscribeToGroupList(stores, services),
+      status => status.reopenCount + status.accessDeniedCount,
     ),
     subscribeToForeground(services, () => {
       if (stores.getStore(createListenerStatusStore).getState().hasFailed) reopenListeners(stores);
@@ -27,7 +43,7 @@ export function startGroupListener(stores: AccountStores, services: Services): U
 
 /**
  * Keeps a group's stored memberships and week current. Partners' weights go only to `onWeight`, never to storage.
- * It receives null as soon as a partner's membership stops listing the user, and on unsubscribing.
+ * It receives null as soon as the user loses access to a weight, and on unsubscribing.
  */
 export function subscribeToGroupDetails(
   stores: AccountStores,
@@ -43,15 +59,17 @@ export function subscribeToGroupDetails(
       createObserver(stores, services, sharedDays => saveSharedDays(stores, groupId, sharedDays)),
     ),
   );
-  const setSharingPartnerIds = createKeyedSubscriptions(userId =>
-    combineUnsubscribes(
-      partnerDatabase.subscribeToSharedWeight(
-        { groupId, userId },
-        createObserver(stores, services, weight => onWeight(userId, weight)),
-      ),
+  const setSharingPartnerIds = createKeyedSubscriptions(userId => {
+    const observer = createObserver<SharedWeightDocument | null>(stores, services, weight => onWeight(userId, weight));
+    function onAccessDenied(): void {
+      onWeight(userId, null);
+      observer.onAccessDenied();
+    }
+    return combineUnsubscribes(
+      partnerDatabase.subscribeToSharedWeight({ groupId, userId }, { ...observer, onAccessDenied }),
       () => onWeight(userId, null),
-    ),
-  );
+    );
+  });
 
   function updateSubscriptions(): void {
     const group = findGroup(stores, groupId);

@@ -6,6 +6,7 @@ import { clamp } from "@/shared/lib/numbers";
 export const MAX_PACE_POINTS = 100;
 export const POINTS_PER_CHECK_IN = 5;
 export const MAX_CHECK_IN_POINTS = 7 * POINTS_PER_CHECK_IN;
+export const MAX_TOTAL_POINTS = MAX_PACE_POINTS + MAX_CHECK_IN_POINTS;
 
 const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -14,6 +15,8 @@ export interface MemberWeek {
   localDate: CalendarDate;
   checkInDates: CalendarDate[];
   isCheckedInToday: boolean;
+  /** Distinguishes 0 pace points from a week without both trends. */
+  hasPace: boolean;
   pacePoints: number;
   checkInPoints: number;
   totalPoints: number;
@@ -40,6 +43,7 @@ export function summarizeMemberWeek(sharedDays: SharedDayDocument[], localDate: 
     localDate,
     checkInDates,
     isCheckedInToday: checkInDates.includes(localDate),
+    hasPace: weekDays.at(-1)?.hasPace ?? pacePoints > 0,
     pacePoints,
     checkInPoints,
     totalPoints: pacePoints + checkInPoints,

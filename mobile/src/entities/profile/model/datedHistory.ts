@@ -1,5 +1,3 @@
-import type { ZodType } from "zod";
-
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import {
   type CollectionState,
@@ -18,14 +16,14 @@ const EMPTY_HISTORY_MESSAGE = "history is empty: onboarding has not been complet
 /** Creates a store of items that each apply from `startDate` until the next item starts. */
 export function createHistoryStore<Item extends DatedItem>(
   storage: RecordStorage,
-  name: string,
-  itemSchema: ZodType<Item>,
+  definition: Omit<CollectionState<Item>["definition"], "getPartitionName" | "getItemKey">,
 ): CollectionStore<Item> {
   return createCollectionStore(storage, {
-    name,
-    itemSchema,
+    ...definition,
     getPartitionName: () => PARTITION_NAME,
     getItemKey: item => item.startDate,
+    // The figures of a plan or of targets are calculated from each other.
+    mergeRules: { canMergeFields: () => false },
   });
 }
 
@@ -51,6 +49,5 @@ export function getLatestItem<Item>(history: readonly Item[]): Item {
 /** Saves `item` and deletes the items with a later `startDate`, which were saved in a time zone further east. */
 export function saveLatestItem<Item extends DatedItem>(store: CollectionStore<Item>, item: NoInfer<Item>): void {
   const laterItems = selectHistory(store.getState()).filter(({ startDate }) => startDate > item.startDate);
-  store.getState().saveItems([item]);
-  if (laterItems.length > 0) store.getState().deleteItems(laterItems);
+  store.getState().changeItems({ savedItems: [item], deletedItems: laterItems });
 }

@@ -65,31 +65,31 @@ export function deleteOrphanedPhotoFiles(stores: AccountStores, photoStore: Phot
 export async function saveProgressPhoto(
   stores: AccountStores,
   services: Services,
-  { date, pose, uri, aspectRatio, alignment }: AlignedImageSource & { date: CalendarDate; pose: Pose },
+  { id, date, pose, uri, aspectRatio, alignment }: AlignedImageSource & { id?: string; date: CalendarDate; pose: Pose },
 ): Promise<void> {
   const { crashReporter, idGenerator, photoStore } = services;
   const store = stores.getStore(createProgressPhotoStore);
   const replacedPhoto = selectPhoto(store.getState(), date, pose);
-  const id = idGenerator.createId();
-  const localPath = `${id}.jpg`;
+  const fileId = idGenerator.createId();
+  const localPath = `${fileId}.jpg`;
   const pendingFiles = replacedPhoto === null ? [{ date, localPath }] : [{ date, localPath }, replacedPhoto];
   stores.getStore(createPendingFileStore).getState().saveItems(pendingFiles);
   try {
     await putPhotoFiles(services, stores.userId, localPath, uri);
-    store.getState().saveItems([{ ...alignment, id, date, pose, localPath, aspectRatio }]);
+    store.getState().saveItems([{ ...alignment, id: id ?? fileId, date, pose, localPath, aspectRatio }]);
   } finally {
     await resolvePendingFiles(stores, photoStore, pendingFiles).catch(crashReporter.reportError);
   }
 }
 
-/** Deletes the record last, so that a failure never leaves a file that the user cannot see and delete again. */
-export async function deleteProgressPhoto(
+/** Deletes the records last, so that a failure never leaves a file that the user cannot see and delete again. */
+export async function deleteProgressPhotos(
   stores: AccountStores,
   photoStore: PhotoStore,
-  photo: ProgressPhoto,
+  photos: ProgressPhoto[],
 ): Promise<void> {
-  await deletePhotoFiles(photoStore, stores.userId, photo.localPath);
-  stores.getStore(createProgressPhotoStore).getState().deleteItems([photo]);
+  for (const photo of photos) await deletePhotoFiles(photoStore, stores.userId, photo.localPath);
+  stores.getStore(createProgressPhotoStore).getState().deleteItems(photos);
 }
 
 /** Deletes every photo and thumbnail of an account, also those that no record refers to. */

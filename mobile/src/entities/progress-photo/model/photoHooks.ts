@@ -1,13 +1,45 @@
+import { useCallback, useMemo } from "react";
+
 import { useAccountStore, useAccountStores } from "@/shared/account";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
 import { useServices } from "@/shared/services";
+import { listAllItems } from "@/shared/storage";
 
 import { getThumbnailPath } from "./photoFiles";
-import { createProgressPhotoStore, type Pose, type ProgressPhoto, selectPosePhotos } from "./progressPhotoStore";
+import { createProgressPhotoStore, type Pose, type ProgressPhoto } from "./progressPhotoStore";
 
-/** Returns the photos of `pose`, oldest first. */
+/** Limits the native calls to one for each record. */
+const verifiedPhotos = new WeakSet<ProgressPhoto>();
+
+/** Returns a function that tells whether a record's file exists. A system backup can restore records without files. */
+export function useHasPhotoFile(): (photo: ProgressPhoto | null) => boolean {
+  const { photoStore } = useServices();
+  const { userId } = useAccountStores();
+  return useCallback(
+    photo => {
+      if (photo === null) return false;
+      if (!verifiedPhotos.has(photo) && photoStore.hasPhoto(userId, photo.localPath)) verifiedPhotos.add(photo);
+      return verifiedPhotos.has(photo);
+    },
+    [photoStore, userId],
+  );
+}
+
+/** Returns the photos of `pose` that have a file, oldest first. */
 export function usePosePhotos(pose: Pose): ProgressPhoto[] {
-  return useAccountStore(createProgressPhotoStore, state => selectPosePhotos(state, pose));
+  const photoState = useAccountStore(createProgressPhotoStore, state => state);
+  const hasFile = useHasPhotoFile();
+  return useMemo(
+    () => listAllItems(photoState).filter(photo => photo.pose === pose && hasFile(photo)),
+    [photoState, pose, hasFile],
+  );
+}
+
+/** Returns the records that have no file. */
+export function useMissingPhotos(): ProgressPhoto[] {
+  const photoState = useAccountStore(createProgressPhotoStore, state => state);
+  const hasFile = useHasPhotoFile();
+  return useMemo(() => listAllItems(photoState).filter(photo => !hasFile(photo)), [photoState, hasFile]);
 }
 
 /** Returns a function that resolves a photo's record to its image. */

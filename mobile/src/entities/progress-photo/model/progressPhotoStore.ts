@@ -2,7 +2,6 @@ import { calendarDateSchema } from "@steadyplate/contracts/primitives";
 import * as z from "zod";
 
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { groupItems } from "@/shared/lib/groupItems";
 import { FRAME_ASPECT_RATIO } from "@/shared/lib/photoAlignment";
 import {
   type CollectionState,
@@ -13,7 +12,7 @@ import {
   type RecordStorage,
 } from "@/shared/storage";
 
-const COLLECTION_NAME = "progressPhotos";
+export const PHOTO_COLLECTION_NAME = "progressPhotos";
 
 export const POSES = ["front", "side", "back"] as const;
 export type Pose = (typeof POSES)[number];
@@ -39,7 +38,7 @@ function getMonth(date: CalendarDate): string {
 
 export function createProgressPhotoStore(storage: RecordStorage): CollectionStore<ProgressPhoto> {
   return createCollectionStore(storage, {
-    name: COLLECTION_NAME,
+    name: PHOTO_COLLECTION_NAME,
     itemSchema: progressPhotoSchema,
     getPartitionName: photo => getMonth(photo.date),
     getItemKey: photo => `${photo.date}_${photo.pose}`,
@@ -48,19 +47,12 @@ export function createProgressPhotoStore(storage: RecordStorage): CollectionStor
 
 /** Returns a function that tells whether the partition of `date` has lost records to a failed read. */
 export function createUnreadablePartitionCheck(storage: RecordStorage): (date: CalendarDate) => boolean {
-  return date => storage.hasUnreadableBackup(`${COLLECTION_NAME}/${getMonth(date)}`);
+  return date => storage.hasUndecodedData(`${PHOTO_COLLECTION_NAME}/${getMonth(date)}`);
 }
 
-const NO_PHOTOS: ProgressPhoto[] = [];
-
-const selectPhotosByPose = memoizeSelector((state: CollectionState<ProgressPhoto>) =>
-  groupItems(listAllItems(state), photo => photo.pose),
+export const selectPhotosById = memoizeSelector(
+  (state: CollectionState<ProgressPhoto>) => new Map(listAllItems(state).map(photo => [photo.id, photo])),
 );
-
-/** Returns the photos of `pose`, oldest first. */
-export function selectPosePhotos(state: CollectionState<ProgressPhoto>, pose: Pose): ProgressPhoto[] {
-  return selectPhotosByPose(state).get(pose) ?? NO_PHOTOS;
-}
 
 export function selectPhoto(
   state: CollectionState<ProgressPhoto>,
@@ -81,6 +73,7 @@ export function selectHasPhoto(state: CollectionState<ProgressPhoto>, date: Cale
 export function selectReferencePhoto(
   state: CollectionState<ProgressPhoto>,
   { id, date, pose }: { id?: string; date: CalendarDate; pose: Pose },
+  hasFile: (photo: ProgressPhoto) => boolean,
 ): ProgressPhoto | null {
   function listCandidates(month: string): ProgressPhoto[] {
     return state.getPartition(month).filter(photo => photo.pose === pose && photo.id !== id);
@@ -88,11 +81,11 @@ export function selectReferencePhoto(
 
   const months = state.listPartitionNames();
   for (const month of months.filter(name => name <= getMonth(date)).reverse()) {
-    const earlierPhoto = listCandidates(month).findLast(photo => photo.date <= date);
+    const earlierPhoto = listCandidates(month).findLast(photo => photo.date <= date && hasFile(photo));
     if (earlierPhoto) return earlierPhoto;
   }
   for (const month of months.filter(name => name >= getMonth(date))) {
-    const [laterPhoto] = listCandidates(month);
+    const laterPhoto = listCandidates(month).find(hasFile);
     if (laterPhoto) return laterPhoto;
   }
   return null;

@@ -2,7 +2,7 @@ import { type Subscription, subscriptionSchema } from "@steadyplate/contracts/su
 import * as z from "zod";
 
 import { type AccountStores, useAccountStore } from "@/shared/account";
-import { useClockValue } from "@/shared/services";
+import { useClockValue, useIsOnline } from "@/shared/services";
 import type { Clock } from "@/shared/services/system";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
 
@@ -28,4 +28,10 @@ export function useIsSubscriber(): boolean {
   const subscription = useAccountStore(createSubscriptionStore, state => state.value);
   const unconfirmedExpiryMs = useAccountStore(createUnconfirmedExpiryStore, state => state.value);
   return useClockValue(clock => hasPaidAccess(subscription, unconfirmedExpiryMs, clock.getTimeMs()));
+}
+
+/** True while the phone is online and has no answer from the server yet. It grants no access, and only hides locks. */
+export function useIsSubscriptionPending(): boolean {
+  const isStored = useAccountStore(createSubscriptionStore, state => state.isStored);
+  return useIsOnline() && !isStored;
 }

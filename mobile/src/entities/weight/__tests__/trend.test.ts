@@ -1,8 +1,8 @@
 import { createPlan, createReadings, CURRENT_DATE, getPastDate } from "../../../../test/weightFixtures";
-import { calculateStreak } from "../model/calculateStreak";
 import { getCurrentWeight } from "../model/currentWeight";
 import { findJumpReference } from "../model/findJumpReference";
 import { calculateRecentAverage, calculateTrendKg, countMissingTrendReadings } from "../model/trend";
+import { calculateLinePoint } from "../model/trendLine";
 
 describe("calculateTrendKg", () => {
   test.each([
@@ -22,6 +22,8 @@ describe("calculateTrendKg", () => {
 describe("getCurrentWeight", () => {
   test.each([
     ["the trend", [69, 71, 70], 70],
+    ["the average of three readings since the plan began", { 0: 69, 7: 70, 14: 71 }, 70],
+    ["the latest reading when the third precedes the plan", { 0: 69, 7: 70, 15: 71 }, 69],
     ["the latest reading without a trend", { 10: 69, 20: 70 }, 69],
     ["the start weight when the latest reading precedes the plan", { 400: 95 }, 71],
     ["the start weight without readings", [], 71],
@@ -53,29 +55,42 @@ describe("calculateRecentAverage", () => {
   });
 });
 
-describe("calculateStreak", () => {
+describe("calculateLinePoint", () => {
   test.each([
-    [0, "without readings", []],
-    [2, "back to the first missed day", { 0: 70, 1: 70, 3: 70 }],
-    [2, "through yesterday before today's weigh-in", { 1: 70, 2: 70 }],
-    [0, "once yesterday is missed", { 2: 70, 3: 70 }],
-  ])("counts %i days %s", (expected, _, weights) => {
-    expect(calculateStreak(createReadings(weights), CURRENT_DATE)).toBe(expected);
+    ["is the trend where there is one", [69, 71, 70], 0, "trend", 70],
+    ["is the average between evenly spaced readings", { 0: 70, 7: 72, 14: 71, 21: 90 }, 7, "estimate", 71],
+    ["does not lag at the last reading", { 0: 70, 7: 71, 14: 72 }, 0, "estimate", 70],
+    ["does not lead at the first reading", { 0: 70, 7: 71, 14: 72 }, 14, "estimate", 72],
+    ["ignores a reading beyond a gap", { 0: 70, 7: 70, 14: 70, 43: 90 }, 14, "estimate", 70],
+  ])("%s", (_, weights, daysAgo, kind, weightKg) => {
+    const date = getPastDate(daysAgo);
+    expect(calculateLinePoint(createReadings(weights), date)).toEqual({ kind, date, weightKg });
   });
 
-  test("ignores readings after the date", () => {
-    expect(calculateStreak(createReadings([70, 70, 70]), getPastDate(1))).toBe(2);
+  test("is null in a run of two readings", () => {
+    expect(calculateLinePoint(createReadings({ 0: 70, 7: 71, 36: 72 }), CURRENT_DATE)).toBeNull();
   });
 });
 
 describe("findJumpReference", () => {
+  const startWeight = { date: getPastDate(3), weightKg: 71 };
+
   test.each([
     ["accepts exactly 3 kg", { 1: 61.4 }, 64.4, undefined],
-    ["reports a gain of 3.1 kg", { 1: 70 }, 73.1, 70],
-    ["reports a loss from the reading of 7 days ago", { 1: 69, 7: 72 }, 68.5, 72],
-    ["ignores the reading of 8 days ago", { 8: 80 }, 70, undefined],
+    ["reports a gain of 3.1 kg within a week", { 6: 70 }, 73.1, 70],
+    ["accepts 4 kg after a week", { 7: 70 }, 74, undefined],
+    ["reports 5.1 kg after two weeks", { 20: 70 }, 64.9, 70],
+    ["reports 37 a week and a day after 73.5", { 8: 73.5 }, 37, 73.5],
+    ["compares with the nearest reading only", { 1: 69, 6: 72 }, 68.5, undefined],
+    ["compares a first reading with the start weight", [], 37, 71],
     ["ignores the reading that the entry replaces", { 0: 80 }, 70, undefined],
   ])("%s", (_, weights, weightKg, expectedKg) => {
-    expect(findJumpReference(createReadings(weights), { date: CURRENT_DATE, weightKg })?.weightKg).toBe(expectedKg);
+    const entry = { date: CURRENT_DATE, weightKg };
+    expect(findJumpReference(createReadings(weights), entry, startWeight)?.weightKg).toBe(expectedKg);
+  });
+
+  test("compares a past entry with a later reading when that is nearer", () => {
+    const entry = { date: getPastDate(2), weightKg: 80 };
+    expect(findJumpReference(createReadings({ 0: 70, 60: 80 }), entry, startWeight).weightKg).toBe(70);
   });
 });

@@ -12,8 +12,8 @@ import {
   createWeightsArbitrary,
 } from "../../../../test/weightFixtures";
 import { estimateArrival } from "../model/arrival";
-import { calculateStreak } from "../model/calculateStreak";
 import { calculatePlannedWeightKg, getPaceStatus } from "../model/pace";
+import { calculateStreak } from "../model/streak";
 import { calculateTrendKg, countMissingTrendReadings } from "../model/trend";
 
 const weightsArbitrary = createWeightsArbitrary(24);

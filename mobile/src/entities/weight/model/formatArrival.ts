@@ -1,5 +1,5 @@
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
 
 import type { Arrival } from "./arrival";
 
@@ -13,6 +13,6 @@ function getMonthPart(date: CalendarDate): "early" | "mid" | "late" {
 export function formatArrival(arrival: Arrival, currentDate: CalendarDate): string {
   if (arrival.kind !== "date") return t(`weight.arrival.${arrival.kind}`);
   const isCurrentYear = arrival.date.slice(0, 4) === currentDate.slice(0, 4);
-  const month = formatDate(arrival.date, isCurrentYear ? "MMMM" : "MMM yyyy");
+  const month = formatDate(arrival.date, isCurrentYear ? "month" : "shortMonthYear");
   return t(`weight.arrival.${getMonthPart(arrival.date)}`, { month });
 }

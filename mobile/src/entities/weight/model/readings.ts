@@ -29,6 +29,16 @@ export function listReadingsInWindow(readings: readonly Reading[], endDate: Cale
   return readings.slice(startIndex, countReadingsThrough(readings, endDate));
 }
 
+export function listReadingsSince(readings: readonly Reading[], startDate: CalendarDate): Reading[] {
+  return readings.slice(countReadingsThrough(readings, addDays(startDate, -1)));
+}
+
+/** Returns the last `count` readings through `date`, and the first `count` after it. */
+export function listSurroundingReadings(readings: readonly Reading[], date: CalendarDate, count: number): Reading[] {
+  const nextIndex = countReadingsThrough(readings, date);
+  return readings.slice(Math.max(nextIndex - count, 0), nextIndex + count);
+}
+
 /** Returns the latest reading on or before `date`. */
 export function findLatestReading(readings: readonly Reading[], date: CalendarDate): Reading | null {
   return readings[countReadingsThrough(readings, date) - 1] ?? null;
@@ -39,8 +49,27 @@ export function calculateMeanKg(readings: readonly Reading[]): number {
   return sumBy(readings, reading => reading.weightKg) / readings.length;
 }
 
+function calculateMeanDayIndex(readings: readonly Reading[]): number {
+  return sumBy(readings, reading => toDayIndex(reading.date)) / readings.length;
+}
+
 /** Returns the mean weight at the mean date. `readings` must not be empty. */
 export function calculateMeanReading(readings: readonly Reading[]): Reading {
-  const meanDayIndex = sumBy(readings, reading => toDayIndex(reading.date)) / readings.length;
-  return { date: fromDayIndex(Math.round(meanDayIndex)), weightKg: calculateMeanKg(readings) };
+  return { date: fromDayIndex(Math.round(calculateMeanDayIndex(readings))), weightKg: calculateMeanKg(readings) };
+}
+
+interface FittedLine {
+  dailySlopeKg: number;
+  getWeightKg: (date: CalendarDate) => number;
+}
+
+/** Returns the least-squares line of two or more `readings`. */
+export function fitLine(readings: readonly Reading[]): FittedLine {
+  const meanKg = calculateMeanKg(readings);
+  const meanDayIndex = calculateMeanDayIndex(readings);
+  const getDayOffset = (date: CalendarDate): number => toDayIndex(date) - meanDayIndex;
+  const dailySlopeKg =
+    sumBy(readings, ({ date, weightKg }) => getDayOffset(date) * (weightKg - meanKg)) /
+    sumBy(readings, ({ date }) => getDayOffset(date) ** 2);
+  return { dailySlopeKg, getWeightKg: date => meanKg + dailySlopeKg * getDayOffset(date) };
 }

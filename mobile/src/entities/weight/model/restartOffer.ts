@@ -1,11 +1,14 @@
 import * as z from "zod";
 
+import { createPlanStore, type Plan, selectHistory } from "@/entities/profile";
+import type { AccountStores } from "@/shared/account";
 import { type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
 
-import { calculatePlannedWeightKg, getPaceStatus, type WeightPlan } from "./pace";
+import { calculatePlannedWeightKg, getPaceStatus } from "./pace";
 import { type Reading, TOLERANCE_KG } from "./readings";
 import { calculateTrendKg } from "./trend";
+import { createWeighInStore, selectRecentWeighIns } from "./weighInStore";
 
 const MIN_PLAN_AGE_DAYS = 7;
 const MIN_PLAN_OFFSET_KG = 0.1;
@@ -19,11 +22,7 @@ export function createRestartAnsweredStore(storage: RecordStorage): ValueStore<b
  * Decides whether a restart would correct a plan that began at a single reading, at least a week before `date`.
  * `plans` is oldest first.
  */
-export function isRestartOfferDue(
-  weighIns: readonly Reading[],
-  plans: readonly WeightPlan[],
-  date: CalendarDate,
-): boolean {
+export function isRestartOfferDue(weighIns: readonly Reading[], plans: readonly Plan[], date: CalendarDate): boolean {
   const plan = plans.at(-1);
   const trendKg = calculateTrendKg(weighIns, date);
   if (plan === undefined || plan.goalType === "maintain" || trendKg === null) return false;
@@ -35,4 +34,12 @@ export function isRestartOfferDue(
     Math.abs(trendKg - calculatePlannedWeightKg(plan, date)) >= MIN_PLAN_OFFSET_KG - TOLERANCE_KG &&
     getPaceStatus(weighIns, plan, date) !== "goalReached"
   );
+}
+
+/** The cloud copy does not hold the answer, so an offer that was due at a restored weigh-in counts as answered. */
+export function inferRestartAnswered(stores: AccountStores): void {
+  const weighIns = selectRecentWeighIns(stores.getStore(createWeighInStore).getState());
+  const plans = selectHistory(stores.getStore(createPlanStore).getState());
+  const wasOffered = weighIns.some(({ date }) => isRestartOfferDue(weighIns, plans, date));
+  if (wasOffered) stores.getStore(createRestartAnsweredStore).getState().setValue(true);
 }

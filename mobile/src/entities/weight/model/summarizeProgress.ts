@@ -1,3 +1,4 @@
+import { GOAL_DIRECTIONS, type Plan } from "@/entities/profile";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 
 import { type Arrival, calculateWeeklyPaceKg, estimateArrival } from "./arrival";
@@ -5,19 +6,19 @@ import { getCurrentWeight, type WeightEstimate } from "./currentWeight";
 import {
   calculatePlannedWeightKg,
   calculateWeeklySlopeKg,
+  compareWithPlan,
   getPaceStatus,
-  GOAL_DIRECTIONS,
   type PaceStatus,
-  type WeightPlan,
 } from "./pace";
-import { findLatestReading, type Reading } from "./readings";
-import { calculateSmoothedWeight, countMissingTrendReadings } from "./trend";
+import { findLatestReading, listReadingsSince, type Reading } from "./readings";
+import { countMissingAverageReadings, countMissingTrendReadings } from "./trend";
 
 export interface WeightProgress {
   date: CalendarDate;
-  plan: WeightPlan;
+  plan: Plan;
+  /** The status of the trend, else of the recent average. */
   status: PaceStatus;
-  /** The most reliable current weight. The differences below are measured from it. */
+  /** The current weight. The differences below are measured from it. */
   estimate: WeightEstimate;
   latestReading: Reading | null;
   /** The estimate minus the planned weight on the estimate's date. */
@@ -27,28 +28,32 @@ export interface WeightProgress {
   weeklySlopeKg: number | null;
   weeklyPaceKg: number | null;
   arrival: Arrival;
-  missingReadingCount: number;
+  /** The daily or weekly weigh-ins that end `insufficientData`. */
+  missingReadingCounts: { daily: number; weekly: number };
 }
 
-function calculateGoalDistanceKg(plan: WeightPlan, weightKg: number): number {
+function calculateGoalDistanceKg(plan: Plan, weightKg: number): number {
   const differenceKg = plan.goalWeightKg - weightKg;
   if (plan.goalType === "maintain") return Math.abs(differenceKg);
   return Math.max(differenceKg * GOAL_DIRECTIONS[plan.goalType], 0);
 }
 
-export function summarizeProgress(weighIns: readonly Reading[], plan: WeightPlan, date: CalendarDate): WeightProgress {
-  const estimate = calculateSmoothedWeight(weighIns, date) ?? getCurrentWeight(weighIns, plan, date);
+export function summarizeProgress(weighIns: readonly Reading[], plan: Plan, date: CalendarDate): WeightProgress {
+  const estimate = getCurrentWeight(weighIns, plan, date);
   return {
     date,
     plan,
-    status: getPaceStatus(weighIns, plan, date),
+    status: estimate.kind === "average" ? compareWithPlan(estimate, plan) : getPaceStatus(weighIns, plan, date),
     estimate,
     latestReading: findLatestReading(weighIns, date),
     planDifferenceKg: estimate.weightKg - calculatePlannedWeightKg(plan, estimate.date),
     goalDistanceKg: calculateGoalDistanceKg(plan, estimate.weightKg),
-    weeklySlopeKg: calculateWeeklySlopeKg(weighIns, date),
+    weeklySlopeKg: calculateWeeklySlopeKg(weighIns, plan, date),
     weeklyPaceKg: calculateWeeklyPaceKg(weighIns, date),
     arrival: estimateArrival(weighIns, plan, date),
-    missingReadingCount: countMissingTrendReadings(weighIns, date),
+    missingReadingCounts: {
+      daily: countMissingTrendReadings(weighIns, date),
+      weekly: countMissingAverageReadings(listReadingsSince(weighIns, plan.startDate), date),
+    },
   };
 }

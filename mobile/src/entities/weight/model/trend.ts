@@ -1,10 +1,10 @@
-import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, getIsoWeekStart } from "@/shared/lib/calendarDate";
 
 import { calculateMeanKg, calculateMeanReading, listReadingsInWindow, type Reading } from "./readings";
 
 const TREND_DAY_COUNT = 7;
-export const RECENT_AVERAGE_DAY_COUNT = 28;
-const MIN_READING_COUNT = 3;
+const RECENT_AVERAGE_DAY_COUNT = 28;
+export const MIN_READING_COUNT = 3;
 
 /** Returns the mean of the 7 calendar days that end on `date`, or null when they hold fewer than 3 readings. */
 export function calculateTrendKg(weighIns: readonly Reading[], date: CalendarDate): number | null {
@@ -23,16 +23,38 @@ export function calculateTrendChangeKg(
   return trendKg === null || earlierTrendKg === null ? null : trendKg - earlierTrendKg;
 }
 
-/** Returns how many daily weigh-ins from `date` on complete a trend, allowing for readings that leave the window. */
+/**
+ * Returns how many weigh-ins, `intervalDays` apart from `nextDate` on, bring a window of `windowDays` to 3 readings.
+ * It allows for readings that leave the window meanwhile.
+ */
+function countMissingReadings(
+  weighIns: readonly Reading[],
+  nextDate: CalendarDate,
+  { intervalDays, windowDays }: { intervalDays: number; windowDays: number },
+): number {
+  for (let addedCount = 1; addedCount < MIN_READING_COUNT; addedCount++) {
+    const lastDate = addDays(nextDate, (addedCount - 1) * intervalDays);
+    if (listReadingsInWindow(weighIns, lastDate, windowDays).length + addedCount >= MIN_READING_COUNT)
+      return addedCount;
+  }
+  return MIN_READING_COUNT;
+}
+
+/** Returns how many daily weigh-ins from `date` on complete a trend. */
 export function countMissingTrendReadings(weighIns: readonly Reading[], date: CalendarDate): number {
   const readings = listReadingsInWindow(weighIns, date, TREND_DAY_COUNT);
   if (readings.length >= MIN_READING_COUNT) return 0;
-  const nextWeighInDate = readings.at(-1)?.date === date ? addDays(date, 1) : date;
-  for (let addedCount = 1; addedCount < MIN_READING_COUNT; addedCount++) {
-    const remainingReadings = listReadingsInWindow(readings, addDays(nextWeighInDate, addedCount - 1), TREND_DAY_COUNT);
-    if (remainingReadings.length + addedCount >= MIN_READING_COUNT) return addedCount;
-  }
-  return MIN_READING_COUNT;
+  const nextDate = readings.at(-1)?.date === date ? addDays(date, 1) : date;
+  return countMissingReadings(readings, nextDate, { intervalDays: 1, windowDays: TREND_DAY_COUNT });
+}
+
+/** Returns how many weigh-ins, one in each ISO week from `date` on, complete a recent average. */
+export function countMissingAverageReadings(weighIns: readonly Reading[], date: CalendarDate): number {
+  const readings = listReadingsInWindow(weighIns, date, RECENT_AVERAGE_DAY_COUNT);
+  if (readings.length >= MIN_READING_COUNT) return 0;
+  const weekReading = readings.findLast(reading => reading.date >= getIsoWeekStart(date));
+  const nextDate = weekReading === undefined ? date : addDays(weekReading.date, 7);
+  return countMissingReadings(readings, nextDate, { intervalDays: 7, windowDays: RECENT_AVERAGE_DAY_COUNT });
 }
 
 /**
@@ -42,15 +64,4 @@ export function countMissingTrendReadings(weighIns: readonly Reading[], date: Ca
 export function calculateRecentAverage(weighIns: readonly Reading[], date: CalendarDate): Reading | null {
   const readings = listReadingsInWindow(weighIns, date, RECENT_AVERAGE_DAY_COUNT).slice(-MIN_READING_COUNT);
   return readings.length < MIN_READING_COUNT ? null : calculateMeanReading(readings);
-}
-
-/** Returns the trend on `date`, else the recent average, else null. */
-export function calculateSmoothedWeight(
-  weighIns: readonly Reading[],
-  date: CalendarDate,
-): (Reading & { kind: "trend" | "average" }) | null {
-  const trendKg = calculateTrendKg(weighIns, date);
-  if (trendKg !== null) return { kind: "trend", date, weightKg: trendKg };
-  const average = calculateRecentAverage(weighIns, date);
-  return average === null ? null : { kind: "average", ...average };
 }

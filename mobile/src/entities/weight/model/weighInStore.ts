@@ -2,7 +2,7 @@ import { calendarDateSchema } from "@steadyplate/contracts/primitives";
 import * as z from "zod";
 
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from "@/shared/lib/weightUnits";
+import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from "@/shared/lib/units";
 import {
   type CollectionState,
   type CollectionStore,
@@ -33,6 +33,10 @@ export function createWeighInStore(storage: RecordStorage): CollectionStore<Weig
     itemSchema: weighInSchema,
     getPartitionName: weighIn => getYearKey(weighIn.date),
     getItemKey: weighIn => weighIn.date,
+    mergeRules: {
+      fieldGroups: [["weightKg", "source", "createdAt"]],
+      isAppFilled: ({ source }) => source === "health",
+    },
   });
 }
 
@@ -60,12 +64,7 @@ export function listWeighInsBetween(
 /** Returns the whole history, oldest first. */
 export const selectAllWeighIns = memoizeSelector(listAllItems<WeighIn>);
 
-/**
- * Returns enough history for the current status and streak without reading every year, oldest first:
- * the last two stored years, and earlier ones for as long as a year has no missed day.
- */
-export const selectRecentWeighIns = memoizeSelector((state: CollectionState<WeighIn>): WeighIn[] => {
-  const years = state.listPartitionNames();
-  const firstIndex = years.slice(0, -1).findLastIndex(year => state.getPartition(year).length < 365);
-  return years.slice(Math.max(firstIndex, 0)).flatMap(state.getPartition);
-});
+/** Returns the last two stored years, oldest first, which is enough history for the current status. */
+export const selectRecentWeighIns = memoizeSelector((state: CollectionState<WeighIn>): WeighIn[] =>
+  state.listPartitionNames().slice(-2).flatMap(state.getPartition),
+);

@@ -1,24 +1,21 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useWeightUnit } from "@/entities/profile";
+import { useUnits } from "@/entities/profile";
 import { createWeighInStore, selectWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, countDaysBetween, formatDate } from "@/shared/lib/calendarDate";
-import { formatNumber, formatSignedNumber, roundTo } from "@/shared/lib/numbers";
-import { convertFromKg } from "@/shared/lib/weightUnits";
+import { formatDate, t } from "@/shared/i18n";
+import { type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
+import { formatNumber } from "@/shared/lib/numbers";
+import { formatFigure, formatWeight, getWeightChangeFigure } from "@/shared/lib/units";
 import { createStyleSheetHook, Figure, radii, spacing, Text, Touchable } from "@/shared/ui";
 
 import type { ComparedPair, Side } from "../model/comparedPair";
 
 const SIDES: Side[] = ["before", "after"];
 
-/** Returns the weight as it is displayed, so that the change equals the difference of the two visible numbers. */
-function useDisplayedWeight(date: CalendarDate): number | null {
-  const unit = useWeightUnit();
-  const weighIn = useAccountStore(createWeighInStore, state => selectWeighIn(state, date));
-  return weighIn && roundTo(convertFromKg(weighIn.weightKg, unit), 1);
+function useWeightKg(date: CalendarDate): number | null {
+  return useAccountStore(createWeighInStore, state => selectWeighIn(state, date)?.weightKg ?? null);
 }
 
 interface ComparisonSummaryProps {
@@ -29,13 +26,13 @@ interface ComparisonSummaryProps {
 
 export function ComparisonSummary({ pair, activeSide, onSelectSide }: ComparisonSummaryProps): ReactNode {
   const styles = useStyleSheet();
-  const unit = useWeightUnit();
-  const weights = { before: useDisplayedWeight(pair.before.date), after: useDisplayedWeight(pair.after.date) };
+  const unit = useUnits().weightUnit;
+  const weightsKg = { before: useWeightKg(pair.before.date), after: useWeightKg(pair.after.date) };
   const dayCount = countDaysBetween(pair.before.date, pair.after.date);
   return (
     <>
       <View style={styles.change}>
-        {weights.before === null || weights.after === null ? (
+        {weightsKg.before === null || weightsKg.after === null ? (
           <Figure
             variant="title"
             value={formatNumber(dayCount)}
@@ -44,17 +41,17 @@ export function ComparisonSummary({ pair, activeSide, onSelectSide }: Comparison
         ) : (
           <Figure
             variant="title"
-            value={`${formatSignedNumber(weights.after - weights.before, 1)} ${unit}`}
+            value={formatFigure(getWeightChangeFigure(weightsKg.before, weightsKg.after, unit))}
             unit={t("photos.compare.inDays", { count: dayCount })}
           />
         )}
       </View>
       <View style={styles.sides}>
         {SIDES.map(side => {
-          const weight = weights[side];
+          const weightKg = weightsKg[side];
           const sideText = t(`photos.compare.${side}`);
-          const dateText = formatDate(pair[side].date, "d MMM yyyy");
-          const weightText = weight === null ? t("photos.noWeighIn") : `${formatNumber(weight, 1)} ${unit}`;
+          const dateText = formatDate(pair[side].date, "shortDate");
+          const weightText = weightKg === null ? t("photos.noWeighIn") : formatWeight(weightKg, unit);
           return (
             <Touchable
               key={side}

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { type ProgressPhoto, useGetPhotoSource } from "@/entities/progress-photo";
 import { t } from "@/shared/i18n";
 import { EmptyState } from "@/shared/ui";
 import { PhotoViewport } from "@/shared/ui/photo";
 
-import { type ComparedPair, replaceComparedPhoto, type Side } from "../model/comparedPair";
+import { type ComparisonSelection, getComparedPair, replaceComparedPhoto } from "../model/comparedPair";
 import { ComparisonSummary } from "./ComparisonSummary";
 import { PhotoSelector } from "./PhotoSelector";
 import { WipeSlider } from "./WipeSlider";
@@ -13,19 +13,24 @@ import { WipeSlider } from "./WipeSlider";
 interface PhotoComparisonProps {
   /** The photos of one pose, oldest first. */
   photos: ProgressPhoto[];
+  selection: ComparisonSelection | undefined;
+  onChangeSelection: (selection: ComparisonSelection) => void;
   /** Offered when there are fewer than two photos. */
   emptyAction: ReactNode;
 }
 
 /** Starts with the first and the latest photo. */
-export function PhotoComparison({ photos, emptyAction }: PhotoComparisonProps): ReactNode {
+export function PhotoComparison({
+  photos,
+  selection = { activeSide: "before" },
+  onChangeSelection,
+  emptyAction,
+}: PhotoComparisonProps): ReactNode {
   const getPhotoSource = useGetPhotoSource();
-  const [selectedPair, setSelectedPair] = useState<ComparedPair | null>(null);
-  const [activeSide, setActiveSide] = useState<Side>("before");
+  const { activeSide } = selection;
 
-  const [firstPhoto, ...laterPhotos] = photos;
-  const latestPhoto = laterPhotos.at(-1);
-  if (firstPhoto === undefined || latestPhoto === undefined) {
+  const pair = getComparedPair(photos, selection);
+  if (pair === null) {
     return (
       <EmptyState
         icon="swap-horizontal"
@@ -36,13 +41,11 @@ export function PhotoComparison({ photos, emptyAction }: PhotoComparisonProps): 
       </EmptyState>
     );
   }
-  const pair = selectedPair ?? { before: firstPhoto, after: latestPhoto };
 
-  function selectPhoto(photo: ProgressPhoto): void {
+  const selectPhoto = (photo: ProgressPhoto): void => {
     const nextPair = replaceComparedPhoto(pair, activeSide, photo);
-    setSelectedPair(nextPair);
-    setActiveSide(nextPair.before.id === photo.id ? "before" : "after");
-  }
+    onChangeSelection({ pair: nextPair, activeSide: nextPair.before.id === photo.id ? "before" : "after" });
+  };
 
   return (
     <>
@@ -51,7 +54,11 @@ export function PhotoComparison({ photos, emptyAction }: PhotoComparisonProps): 
           <WipeSlider before={getPhotoSource(pair.before)} after={getPhotoSource(pair.after)} frameWidth={frameWidth} />
         )}
       </PhotoViewport>
-      <ComparisonSummary pair={pair} activeSide={activeSide} onSelectSide={setActiveSide} />
+      <ComparisonSummary
+        pair={pair}
+        activeSide={activeSide}
+        onSelectSide={side => onChangeSelection({ ...selection, activeSide: side })}
+      />
       <PhotoSelector photos={photos} selectedPhoto={pair[activeSide]} onSelect={selectPhoto} />
     </>
   );

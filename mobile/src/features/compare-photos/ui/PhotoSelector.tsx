@@ -3,13 +3,13 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { type ProgressPhoto, useGetPhotoSource } from "@/entities/progress-photo";
-import { formatDate } from "@/shared/lib/calendarDate";
+import { formatDate } from "@/shared/i18n";
 import { createStyleSheetHook, radii, spacing, Text, Touchable } from "@/shared/ui";
 import { AlignedImage } from "@/shared/ui/photo";
 
 const THUMBNAIL_WIDTH = 48;
 const OUTLINED_THUMBNAIL_HEIGHT = 72;
-const LABEL_HEIGHT = 18;
+const LABEL_HEIGHT = 34;
 
 interface PhotoSelectorProps {
   photos: ProgressPhoto[];
@@ -41,15 +41,15 @@ export function PhotoSelector({ photos, selectedPhoto, onSelect }: PhotoSelector
           <Touchable
             role="radio"
             aria-checked={index === selectedIndex}
-            aria-label={formatDate(photo.date, "d MMMM yyyy")}
+            aria-label={formatDate(photo.date, "longDate")}
             onPress={() => onSelect(photo)}
             style={styles.item}
           >
             <View style={[styles.outline, index === selectedIndex && styles.selectedOutline]}>
               <AlignedImage source={getThumbnailSource(photo)} frameWidth={THUMBNAIL_WIDTH} style={styles.thumbnail} />
             </View>
-            <Text variant="caption" color={index === selectedIndex ? "text" : "secondaryText"}>
-              {formatDate(photo.date, "d MMM")}
+            <Text variant="caption" align="center" color={index === selectedIndex ? "text" : "secondaryText"}>
+              {`${formatDate(photo.date, "shortDayMonth")}\n${formatDate(photo.date, "year")}`}
             </Text>
           </Touchable>
         )}

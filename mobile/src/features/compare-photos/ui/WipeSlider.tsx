@@ -70,7 +70,7 @@ export function WipeSlider({ before, after, frameWidth }: WipeSliderProps): Reac
           </Animated.View>
           <Animated.View style={[styles.divider, dividerStyle]}>
             <View style={styles.handle}>
-              <Icon name="code-outline" color="onAccent" />
+              <Icon name="code-outline" color="cameraBackground" />
             </View>
           </Animated.View>
         </View>

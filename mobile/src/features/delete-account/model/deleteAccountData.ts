@@ -2,13 +2,18 @@ import { deleteAccountContract } from "@steadyplate/contracts/accountDeletion";
 
 import { deleteAllPhotoFiles } from "@/entities/progress-photo";
 import type { AccountStores } from "@/shared/account";
-import type { Services } from "@/shared/services";
+import { CloudFunctionError, type Services } from "@/shared/services";
 import { AccountMismatchError } from "@/shared/services/auth";
 
-import { createIsDeletingStore } from "./suspendDuringDeletion";
+import { setAccountKnown } from "./knownAccounts";
+import { createDeletionStatusStore } from "./suspendDuringDeletion";
 
 /** Years of synced records take longer to delete than the default timeout allows. */
 const DELETION_TIMEOUT_MS = 120_000;
+
+export function getRefusalReason(error: unknown): unknown {
+  return error instanceof CloudFunctionError ? error.details.reason : null;
+}
 
 export async function deleteServerData(
   stores: AccountStores,
@@ -16,8 +21,8 @@ export async function deleteServerData(
   appleAuthorizationCode: string | undefined,
 ): Promise<void> {
   if (auth.getCurrentUser()?.id !== stores.userId) throw new AccountMismatchError("The signed-in user has changed");
-  const isDeletingStore = stores.getStore(createIsDeletingStore);
-  isDeletingStore.setState(true);
+  const statusStore = stores.getStore(createDeletionStatusStore);
+  statusStore.setState("deleting");
   try {
     await cloudFunctions.callFunction(
       deleteAccountContract,
@@ -25,7 +30,7 @@ export async function deleteServerData(
       { timeoutMs: DELETION_TIMEOUT_MS },
     );
   } catch (error) {
-    isDeletingStore.setState(false);
+    statusStore.setState(getRefusalReason(error) ? "idle" : "unconfirmed");
     throw error;
   }
 }
@@ -35,7 +40,10 @@ export async function deleteLocalData(stores: AccountStores, services: Services)
   try {
     stores.clearStorage();
     await deleteAllPhotoFiles(services.photoStore, stores.userId);
-    services.temporaryFiles.deleteLeftoverFiles();
+    // Another account's sign-in has already deleted the temporary files, and can be using new ones.
+    const user = services.auth.getCurrentUser();
+    if (user === null || user.id === stores.userId) services.temporaryFiles.deleteLeftoverFiles();
+    setAccountKnown(services, stores.userId, false);
     return true;
   } catch (error) {
     services.crashReporter.reportError(error);

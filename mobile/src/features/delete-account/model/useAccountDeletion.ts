@@ -1,12 +1,12 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { CloudFunctionError, ConnectionError, useCurrentUser, useServices } from "@/shared/services";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
+import { ConnectionError, useCurrentUser, useServices } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 
-import { deleteLocalData, deleteServerData } from "./deleteAccountData";
+import { deleteLocalData, deleteServerData, getRefusalReason } from "./deleteAccountData";
 
 export interface AccountDeletion {
   isDeleting: boolean;
@@ -16,10 +16,6 @@ export interface AccountDeletion {
   confirmDeletion: () => void;
   resumeDeletion: (appleAuthorizationCode?: string) => void;
   cancelReauthentication: () => void;
-}
-
-function getRefusalReason(error: Error | null): unknown {
-  return error instanceof CloudFunctionError ? error.details.reason : null;
 }
 
 function getReauthenticationMethod(
@@ -43,7 +39,7 @@ export function useAccountDeletion(): AccountDeletion {
   const services = useServices();
   const isLinkedToApple = useCurrentUser()?.isLinkedToApple ?? false;
   const resultRef = useRef<"done" | "filesRemain" | null>(null);
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: async (appleAuthorizationCode: string | undefined) => {
       await deleteServerData(stores, services, appleAuthorizationCode);
       resultRef.current = (await deleteLocalData(stores, services)) ? "done" : "filesRemain";
@@ -55,7 +51,7 @@ export function useAccountDeletion(): AccountDeletion {
   useEffect(
     () => () => {
       const result = resultRef.current;
-      if (result) showToast({ message: t(`account.deletion.${result}`), isError: result !== "done", position: "top" });
+      if (result) showToast({ message: t(`account.deletion.${result}`), isError: result !== "done" });
     },
     [],
   );

@@ -1,12 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  createPlanStore,
-  createProfileStore,
-  createTargetsStore,
-  selectHistory,
-  selectProfile,
-} from "@/entities/profile";
+import { createPlanStore, createProfileStore, selectHistory, selectProfile } from "@/entities/profile";
+import { createTargetsStore } from "@/entities/targets";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
 import { pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
@@ -52,8 +47,9 @@ test("formula targets are recalculated from today only", async () => {
   ]);
 });
 
-test("manual targets are not recalculated", async () => {
-  const { readTargets } = await openGoalScreen({ targets: { source: "manual" } });
+test("manual targets that the user keeps are not recalculated", async () => {
+  const { services, readTargets } = await openGoalScreen({ targets: { source: "manual" } });
+  services.dialogs.answer = false;
   await pressControl("0.25 kg a week", "radio");
   await pressControl("Save");
   expect(readTargets()).toMatchObject([{ kcal: 2000, source: "manual" }]);
@@ -106,7 +102,7 @@ test("a new goal does not start from an imported reading that precedes the plan"
 test("without a trend, the plan restarts from the last weigh-in", async () => {
   const { readPlans } = await openGoalScreen({ weights: { "2027-01-05": 69.4 } });
 
-  await pressControl("Restart plan from my last weigh-in");
+  await pressControl("Restart from last weigh-in");
 
   expect(readPlans().at(-1).startWeightKg).toBe(69.4);
 });

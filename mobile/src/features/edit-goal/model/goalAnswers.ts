@@ -1,29 +1,49 @@
-import type { Plan, Profile, TargetInputs } from "@/entities/profile";
-import { formatDecimalInput } from "@/shared/lib/numbers";
-import { convertFromKg, convertToKg, type WeightUnit } from "@/shared/lib/weightUnits";
+import * as z from "zod";
+
+import { ACTIVITY_LEVELS, GOAL_TYPES, type Plan } from "@/entities/profile";
+import type { TargetInputs } from "@/entities/targets";
+import {
+  convertToKg,
+  ENERGY_UNITS,
+  FOOD_UNITS,
+  formatHeightInput,
+  formatWeightInput,
+  getDecimalWeightUnit,
+  HEIGHT_UNITS,
+  type Units,
+  WEIGHT_UNITS,
+  type WeightUnit,
+} from "@/shared/lib/units";
 
 export interface GoalAnswers extends TargetInputs {
-  unit: WeightUnit;
+  units: Units;
   goalWeightKg: number;
+  /** The start weight of a plan that begins today. */
+  startWeightKg: number;
 }
+
+const amountInputSchema = z.object({ major: z.string(), minor: z.string() });
+export type AmountText = z.infer<typeof amountInputSchema>;
+export const EMPTY_AMOUNT: AmountText = { major: "", minor: "" };
 
 /** The answers as they are typed. */
-export interface GoalFormValues {
-  unit: WeightUnit;
-  sex: Profile["sex"] | null;
-  age: string;
-  /** Centimetres with kg, feet with lb. */
-  height: string;
-  heightInches: string;
-  activity: Profile["activity"] | null;
-  weight: string;
-  goalType: Plan["goalType"];
-  goalWeight: string;
-  ratePerWeekKg: number;
-}
-
-export const CM_PER_INCH = 2.54;
-export const INCHES_PER_FOOT = 12;
+export const goalFormValuesSchema = z.object({
+  units: z.object({
+    weightUnit: z.enum(WEIGHT_UNITS),
+    heightUnit: z.enum(HEIGHT_UNITS),
+    foodUnit: z.enum(FOOD_UNITS),
+    energyUnit: z.enum(ENERGY_UNITS),
+  }),
+  sex: z.enum(["m", "f"]).nullable(),
+  age: z.string(),
+  height: amountInputSchema,
+  activity: z.literal(ACTIVITY_LEVELS).nullable(),
+  weight: amountInputSchema,
+  goalType: z.enum(GOAL_TYPES),
+  goalWeight: amountInputSchema,
+  ratePerWeekKg: z.number(),
+});
+export type GoalFormValues = z.infer<typeof goalFormValuesSchema>;
 
 /** The second rate of each list is the default. */
 const WEEKLY_RATES = {
@@ -32,46 +52,45 @@ const WEEKLY_RATES = {
 };
 
 export function listWeeklyRatesKg(goalType: Plan["goalType"], unit: WeightUnit): number[] {
-  return WEEKLY_RATES[unit][goalType].map(rate => convertToKg(rate, unit));
+  const rateUnit = getDecimalWeightUnit(unit);
+  return WEEKLY_RATES[rateUnit][goalType].map(rate => convertToKg(rate, rateUnit));
 }
 
-export function getDefaultRateKg(goalType: Plan["goalType"], unit: WeightUnit): number {
+/** Returns the rate of `storedAnswers` when it has this `goalType`, else that of a new goal. */
+export function getDefaultRateKg(goalType: Plan["goalType"], unit: WeightUnit, storedAnswers?: GoalAnswers): number {
+  if (storedAnswers?.goalType === goalType) return storedAnswers.ratePerWeekKg;
   return listWeeklyRatesKg(goalType, unit)[1] ?? 0;
 }
 
-/** Returns the goal weight and rate of `defaultValues` when it has this `goalType` and `unit`, else those of a new goal. */
-export function getDefaultGoal(
-  defaultValues: GoalFormValues,
-  goalType: Plan["goalType"],
-  unit: WeightUnit,
-): Pick<GoalFormValues, "goalWeight" | "ratePerWeekKg"> {
-  if (goalType === defaultValues.goalType && unit === defaultValues.unit) return defaultValues;
-  return { goalWeight: "", ratePerWeekKg: getDefaultRateKg(goalType, unit) };
+export function isAmountEmpty({ major, minor }: AmountText): boolean {
+  return (major + minor).trim() === "";
 }
 
-export function createEmptyFormValues(unit: WeightUnit): GoalFormValues {
+export function createEmptyFormValues(units: Units): GoalFormValues {
   return {
-    unit,
+    units,
     sex: null,
     age: "",
-    height: "",
-    heightInches: "",
+    height: EMPTY_AMOUNT,
     activity: null,
-    weight: "",
+    weight: EMPTY_AMOUNT,
     goalType: "lose",
-    goalWeight: "",
-    ratePerWeekKg: getDefaultRateKg("lose", unit),
+    goalWeight: EMPTY_AMOUNT,
+    ratePerWeekKg: getDefaultRateKg("lose", units.weightUnit),
   };
 }
 
-export function toFormValues({ age, heightCm, weightKg, goalWeightKg, ...choices }: GoalAnswers): GoalFormValues {
-  const totalInches = Math.round(heightCm / CM_PER_INCH);
+export function toFormValues(answers: GoalAnswers): GoalFormValues {
+  const { units, sex, activity, goalType, ratePerWeekKg } = answers;
   return {
-    ...choices,
-    age: String(age),
-    height: choices.unit === "kg" ? formatDecimalInput(heightCm) : String(Math.floor(totalInches / INCHES_PER_FOOT)),
-    heightInches: String(totalInches % INCHES_PER_FOOT),
-    weight: formatDecimalInput(convertFromKg(weightKg, choices.unit)),
-    goalWeight: formatDecimalInput(convertFromKg(goalWeightKg, choices.unit)),
+    units,
+    sex,
+    age: String(answers.age),
+    height: formatHeightInput(answers.heightCm, units.heightUnit),
+    activity,
+    weight: formatWeightInput(answers.startWeightKg, units.weightUnit),
+    goalType,
+    goalWeight: formatWeightInput(answers.goalWeightKg, units.weightUnit),
+    ratePerWeekKg,
   };
 }

@@ -1,30 +1,35 @@
-import { calculateTargets, CALORIE_FLOORS } from "@/entities/profile";
+import { shallow } from "zustand/vanilla/shallow";
+
 import { t } from "@/shared/i18n";
-import { formatNumber, parseDecimalInput, roundTo } from "@/shared/lib/numbers";
+import { parseDecimalInput } from "@/shared/lib/numbers";
 import {
-  convertFromKg,
-  convertToKg,
+  formatCompactWeight,
+  formatHeightInput,
   formatWeight,
-  formatWeightValue,
-  isValidWeightKg,
   MAX_WEIGHT_KG,
   MIN_WEIGHT_KG,
+  parseHeightInput,
+  parseWeightInput,
   type WeightUnit,
-} from "@/shared/lib/weightUnits";
+} from "@/shared/lib/units";
 
-import { CM_PER_INCH, type GoalAnswers, type GoalFormValues, INCHES_PER_FOOT } from "./goalAnswers";
+import { type AmountText, type GoalAnswers, type GoalFormValues, isAmountEmpty } from "./goalAnswers";
+import { findGoalOffer, findGoalWeightError, type GoalOffer, isNewPlan } from "./goalRules";
 
 export type GoalFieldName = keyof GoalFormValues;
-type GoalFormErrors = Partial<Record<GoalFieldName, string>>;
 type ParsedField = { value: number; error?: undefined } | { value?: undefined; error: string };
+
+interface ParsedGoalForm {
+  /** Null while `errors` has a message. */
+  answers: GoalAnswers | null;
+  errors: Partial<Record<GoalFieldName, string>>;
+  offer: GoalOffer | null;
+}
 
 const MIN_AGE = 18;
 const MAX_AGE = 120;
 const MIN_HEIGHT_CM = 100;
 const MAX_HEIGHT_CM = 250;
-const MIN_GOAL_BMI = 18.5;
-/** A slower loss cannot be told from maintenance. */
-const MIN_LOSS_RATE_KG = 0.01;
 
 function parseAge(text: string): ParsedField {
   const age = parseDecimalInput(text);
@@ -32,85 +37,62 @@ function parseAge(text: string): ParsedField {
   return age < MIN_AGE ? { error: t("goal.errors.minor") } : { value: age };
 }
 
-function parseHeightCm({ unit, height, heightInches }: GoalFormValues): ParsedField {
-  const mainValue = parseDecimalInput(height) ?? NaN;
-  const inches = parseDecimalInput(heightInches || "0") ?? NaN;
-  const heightCm = unit === "kg" ? mainValue : (mainValue * INCHES_PER_FOOT + inches) * CM_PER_INCH;
-  if (heightCm >= MIN_HEIGHT_CM && heightCm <= MAX_HEIGHT_CM) return { value: roundTo(heightCm, 1) };
-  return { error: unit === "kg" ? t("goal.errors.heightCm") : t("goal.errors.heightImperial") };
+export function parseHeightCm({ units, height }: GoalFormValues, storedCm?: number): ParsedField {
+  if (storedCm && shallow(height, formatHeightInput(storedCm, units.heightUnit))) return { value: storedCm };
+  const heightCm = parseHeightInput(height, units.heightUnit);
+  if (heightCm !== null && heightCm >= MIN_HEIGHT_CM && heightCm <= MAX_HEIGHT_CM) return { value: heightCm };
+  return { error: units.heightUnit === "cm" ? t("goal.errors.heightCm") : t("goal.errors.heightImperial") };
 }
 
-function parseWeightKg(text: string, unit: WeightUnit): ParsedField {
-  const weightKg = convertToKg(roundTo(parseDecimalInput(text) ?? NaN, 1), unit);
-  if (isValidWeightKg(weightKg)) return { value: weightKg };
-  return {
-    error: t("goal.errors.weight", {
-      minimum: formatWeightValue(MIN_WEIGHT_KG, unit),
-      maximum: formatWeight(MAX_WEIGHT_KG, unit),
-    }),
-  };
-}
-
-/** Rounds up in `unit`, so that the weight named in the error message is accepted. */
-function getMinGoalWeightKg(heightCm: number, unit: WeightUnit): number {
-  const minWeight = convertFromKg(MIN_GOAL_BMI * (heightCm / 100) ** 2, unit);
-  return convertToKg(Math.ceil(minWeight * 10) / 10, unit);
-}
-
-function parseGoalWeightKg(
-  { unit, goalType, goalWeight }: GoalFormValues,
-  weightKg: number,
-  heightCm: number,
-): ParsedField {
-  if (goalType === "maintain" && goalWeight.trim() === "") return { value: weightKg };
-  const goal = parseWeightKg(goalWeight, unit);
-  if (goal.value === undefined) return goal;
-  if ((goalType === "lose" && goal.value >= weightKg) || (goalType === "gain" && goal.value <= weightKg)) {
-    return { error: t(`goal.errors.${goalType}`, { weight: formatWeight(weightKg, unit) }) };
+function parseWeightKg(text: AmountText, unit: WeightUnit, storedKg?: number): ParsedField {
+  const weightKg = parseWeightInput(text, unit);
+  if (weightKg === null) {
+    const range = { minimum: formatCompactWeight(MIN_WEIGHT_KG, unit), maximum: formatWeight(MAX_WEIGHT_KG, unit) };
+    return { error: unit === "st" ? t("goal.errors.weightStone", range) : t("goal.errors.weight", range) };
   }
-  const minGoalWeightKg = getMinGoalWeightKg(heightCm, unit);
-  if (goal.value < weightKg && goal.value < minGoalWeightKg) {
-    return { error: t("goal.errors.underweight", { weight: formatWeight(minGoalWeightKg, unit) }) };
-  }
-  return goal;
+  return { value: storedKg && formatWeight(storedKg, unit) === formatWeight(weightKg, unit) ? storedKg : weightKg };
 }
 
-/** Returns the answers, or null with a message for each invalid field. */
-export function parseGoalForm(values: GoalFormValues): { answers: GoalAnswers | null; errors: GoalFormErrors } {
-  const { unit, sex, activity, goalType, ratePerWeekKg } = values;
+/** A field that displays the rounded value of `storedAnswers` yields the exact one, whatever unit it was entered in. */
+export function parseGoalForm(values: GoalFormValues, storedAnswers?: GoalAnswers): ParsedGoalForm {
+  const { units, sex, activity, goalType, ratePerWeekKg } = values;
   const age = parseAge(values.age);
-  const height = parseHeightCm(values);
-  const weight = parseWeightKg(values.weight, unit);
-  const goalWeight = weight.value && height.value ? parseGoalWeightKg(values, weight.value, height.value) : null;
+  const height = parseHeightCm(values, storedAnswers?.heightCm);
+  const weight = parseWeightKg(values.weight, units.weightUnit, storedAnswers?.startWeightKg);
+  const goalWeight =
+    goalType === "maintain" && isAmountEmpty(values.goalWeight)
+      ? { value: weight.value, error: undefined }
+      : parseWeightKg(values.goalWeight, units.weightUnit, storedAnswers?.goalWeightKg);
 
-  if (!sex || !activity || !age.value || !height.value || !weight.value || !goalWeight?.value) {
+  if (!sex || !activity || !age.value || !height.value || !weight.value || !goalWeight.value) {
     const errors = {
       sex: sex ? undefined : t("goal.errors.sex"),
       activity: activity ? undefined : t("goal.errors.activity"),
       age: age.error,
       height: height.error,
       weight: weight.error,
-      goalWeight: goalWeight?.error,
+      goalWeight: goalWeight.error,
     };
-    return { answers: null, errors };
+    return { answers: null, errors, offer: null };
   }
 
   const answers = {
-    unit,
+    ...storedAnswers,
+    units,
     sex,
     activity,
     goalType,
     ratePerWeekKg,
     age: age.value,
     heightCm: height.value,
-    weightKg: weight.value,
+    weightKg: weight.value === storedAnswers?.startWeightKg ? storedAnswers.weightKg : weight.value,
+    startWeightKg: weight.value,
     goalWeightKg: goalWeight.value,
   };
-  if (goalType === "lose" && calculateTargets(answers).effectiveRatePerWeekKg < MIN_LOSS_RATE_KG) {
-    return {
-      answers: null,
-      errors: { goalType: t("goal.errors.noDeficit", { kcal: formatNumber(CALORIE_FLOORS[sex]) }) },
-    };
-  }
-  return { answers, errors: {} };
+  const goalWeightError = findGoalWeightError(answers, storedAnswers);
+  if (goalWeightError) return { answers: null, errors: { goalWeight: goalWeightError }, offer: null };
+  const offer = findGoalOffer(answers);
+  const isStoredMaintainPlan = goalType === "maintain" && !isNewPlan(answers, storedAnswers);
+  if (offer && !isStoredMaintainPlan) return { answers: null, errors: { goalType: offer.message }, offer };
+  return { answers, errors: {}, offer };
 }

@@ -1,17 +1,14 @@
-import { getTargetInputs, type Plan, useCurrentPlan, useProfile } from "@/entities/profile";
-import { createWeighInStore, getCurrentWeight, selectRecentWeighIns, type WeightEstimate } from "@/entities/weight";
-import { useAccountStore } from "@/shared/account";
-import { useCurrentDate } from "@/shared/services";
+import { useUnits } from "@/entities/profile";
+import { useTargetInputs } from "@/entities/targets";
+import { useWeightProgress, type WeightEstimate } from "@/entities/weight";
 
 import type { GoalAnswers } from "./goalAnswers";
 
-export function useCurrentGoal(): { plan: Plan; answers: GoalAnswers; weightKind: WeightEstimate["kind"] } {
-  const currentDate = useCurrentDate();
-  const profile = useProfile();
-  const plan = useCurrentPlan();
-  const weighIns = useAccountStore(createWeighInStore, selectRecentWeighIns);
-  const { weightKg, kind } = getCurrentWeight(weighIns, plan, currentDate);
-  const inputs = getTargetInputs(profile, plan, weightKg, currentDate);
-
-  return { plan, answers: { ...inputs, unit: profile.unit, goalWeightKg: plan.goalWeightKg }, weightKind: kind };
+export function useCurrentGoal(): { answers: GoalAnswers; weightKind: WeightEstimate["kind"] } {
+  const { plan, estimate, latestReading } = useWeightProgress();
+  const inputs = useTargetInputs();
+  // An average applies to the mean date of its readings, so it cannot start a plan today.
+  const startWeightKg = estimate.kind === "average" && latestReading ? latestReading.weightKg : inputs.weightKg;
+  const answers = { ...inputs, units: useUnits(), goalWeightKg: plan.goalWeightKg, startWeightKg };
+  return { answers, weightKind: estimate.kind };
 }

@@ -1,20 +1,28 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import { useState } from "react";
 
-import { getDefaultGoal, getDefaultRateKg, type GoalAnswers, type GoalFormValues } from "./goalAnswers";
+import type { Units, WeightUnit } from "@/shared/lib/units";
+
+import { getGoalTypeChanges, getHeightUnitChanges, getWeightUnitChanges } from "./formChanges";
+import { EMPTY_AMOUNT, type GoalAnswers, type GoalFormValues } from "./goalAnswers";
+import type { GoalOffer } from "./goalRules";
 import { type GoalFieldName, parseGoalForm } from "./parseGoalForm";
 
 export interface GoalForm {
   values: GoalFormValues;
-  defaultValues: GoalFormValues;
   /** Null while a field is invalid. */
   answers: GoalAnswers | null;
+  /** Undefined during onboarding. */
+  storedAnswers: GoalAnswers | undefined;
+  offer: GoalOffer | null;
   hasChanges: boolean;
   /** Returns the error of a field that `validateFields` has checked since it last changed. */
   getError(fieldName: GoalFieldName): string | undefined;
   setValues(values: Partial<GoalFormValues>): void;
-  setUnit(unit: GoalFormValues["unit"]): void;
+  setWeightUnit(weightUnit: WeightUnit): void;
+  setHeightUnit(heightUnit: Units["heightUnit"]): void;
   setGoalType(goalType: GoalFormValues["goalType"]): void;
+  acceptOffer(offer: GoalOffer): void;
   /** Shows the errors of `fieldNames`, all fields by default, and returns the first of them. */
   validateFields(fieldNames?: GoalFieldName[]): string | undefined;
 }
@@ -23,12 +31,13 @@ function listFieldNames(values: Partial<GoalFormValues>): GoalFieldName[] {
   return Object.keys(values) as GoalFieldName[];
 }
 
-export function useGoalForm(defaultValues: GoalFormValues): GoalForm {
+export function useGoalForm(defaultValues: GoalFormValues, storedAnswers?: GoalAnswers): GoalForm {
   const form = useForm({ defaultValues });
-  const values = useStore(form.store, state => state.values);
-  const hasChanges = useStore(form.store, state => !state.isDefaultValue);
+  const { values: formValues, fieldMeta, isDefaultValue } = useStore(form.store, state => state);
+  // Sync or midnight can change the current weight while the form is open, which must not count as an edit.
+  const values = fieldMeta.weight?.isDirty ? formValues : { ...formValues, weight: defaultValues.weight };
   const [validatedFieldNames, setValidatedFieldNames] = useState<GoalFieldName[]>([]);
-  const { answers, errors } = parseGoalForm(values);
+  const { answers, errors, offer } = parseGoalForm(values, storedAnswers);
 
   function setValues(changedValues: Partial<GoalFormValues>): void {
     const nextValues = { ...values, ...changedValues };
@@ -38,27 +47,18 @@ export function useGoalForm(defaultValues: GoalFormValues): GoalForm {
 
   return {
     values,
-    defaultValues,
     answers,
-    hasChanges,
+    storedAnswers,
+    offer,
+    hasChanges: !isDefaultValue,
     getError: fieldName => (validatedFieldNames.includes(fieldName) ? errors[fieldName] : undefined),
     setValues,
-    setUnit: unit => {
-      if (unit === values.unit) return;
-      // The typed measurements would change meaning with the unit.
-      setValues({
-        unit,
-        height: "",
-        heightInches: "",
-        weight: "",
-        goalWeight: "",
-        ratePerWeekKg: getDefaultRateKg(values.goalType, unit),
-      });
-    },
-    setGoalType: goalType => {
-      if (goalType === values.goalType) return;
-      const { goalWeight, ratePerWeekKg } = getDefaultGoal(defaultValues, goalType, values.unit);
-      setValues({ goalType, goalWeight, ratePerWeekKg });
+    setWeightUnit: weightUnit => setValues(getWeightUnitChanges(values, weightUnit)),
+    setHeightUnit: heightUnit => setValues(getHeightUnitChanges(values, heightUnit, storedAnswers)),
+    setGoalType: goalType => setValues(getGoalTypeChanges(values, goalType, storedAnswers)),
+    acceptOffer: ({ goalType }) => {
+      const goalWeight = goalType === "maintain" ? EMPTY_AMOUNT : values.goalWeight;
+      setValues({ ...getGoalTypeChanges(values, goalType, storedAnswers), goalWeight });
     },
     validateFields: (fieldNames = listFieldNames(values)) => {
       setValidatedFieldNames(fieldNames);

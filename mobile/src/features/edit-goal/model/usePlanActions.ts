@@ -1,56 +1,47 @@
-import { createPlanStore, createTargetsStore, saveLatestItem, selectHistory } from "@/entities/profile";
+import { createPlanStore, type Plan, saveLatestItem } from "@/entities/profile";
+import { captureGoal } from "@/entities/targets";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
-import type { CollectionStore } from "@/shared/storage";
-import { showUndoToast, useRunSave } from "@/shared/ui";
+import { showToast, showUndoToast, useRunSave } from "@/shared/ui";
 
-import { saveGoal } from "./saveGoal";
+import { createPlan, hasDistanceToGoal } from "./goalRules";
 import { useCurrentGoal } from "./useCurrentGoal";
+import { useSaveGoal } from "./useSaveGoal";
 
 /** Further from the goal than this, maintaining holds the current weight, so that the new plan starts in range. */
 const MAX_MAINTAIN_OFFSET_KG = 0.5;
 
-/** Returns a function that restores the present content of `store`. */
-function captureHistory<Item extends { startDate: string }>(store: CollectionStore<Item>): () => void {
-  const items = selectHistory(store.getState());
-  const startDates = items.map(item => item.startDate);
-  return () => {
-    store.getState().saveItems(items);
-    store.getState().deleteItems(selectHistory(store.getState()).filter(item => !startDates.includes(item.startDate)));
-  };
+/** Returns the current plan as it would start today, or null for a maintain goal and at or past the goal weight. */
+export function useRestartedPlan(): Plan | null {
+  const startDate = useCurrentDate();
+  const { answers } = useCurrentGoal();
+  return hasDistanceToGoal(answers) ? createPlan(answers, startDate) : null;
 }
 
 export function usePlanActions(): { restartPlan(): void; switchToMaintain(): void } {
   const stores = useAccountStores();
-  const currentDate = useCurrentDate();
   const runSave = useRunSave();
-  const { plan, answers } = useCurrentGoal();
-  const planStore = stores.getStore(createPlanStore);
-  const { weightKg } = answers;
+  const { answers } = useCurrentGoal();
+  const restartedPlan = useRestartedPlan();
+  const saveAnswers = useSaveGoal(answers, showUndoToast);
+  const { startWeightKg, units } = answers;
 
   function restartPlan(): void {
-    const restorePlans = captureHistory(planStore);
+    const weight = formatWeight(startWeightKg, units.weightUnit);
+    if (restartedPlan === null) return showToast({ message: t("goal.restartPastGoal", { weight }) });
+    const restoreGoal = captureGoal(stores);
     runSave(() => {
-      saveLatestItem(planStore, { ...plan, startDate: currentDate, startWeightKg: weightKg });
-      showUndoToast(t("goal.restarted", { weight: formatWeight(weightKg, answers.unit) }), () => runSave(restorePlans));
+      saveLatestItem(stores.getStore(createPlanStore), restartedPlan);
+      showUndoToast(t("goal.restarted", { weight }), () => runSave(restoreGoal));
     });
   }
 
   function switchToMaintain(): void {
-    const restoreFunctions = [captureHistory(planStore), captureHistory(stores.getStore(createTargetsStore))];
-    const goalWeightKg =
-      Math.abs(weightKg - plan.goalWeightKg) <= MAX_MAINTAIN_OFFSET_KG ? plan.goalWeightKg : weightKg;
-    runSave(() => {
-      const { kcal } = saveGoal(
-        stores,
-        { ...answers, goalType: "maintain", ratePerWeekKg: 0, goalWeightKg },
-        { currentDate },
-      );
-      showUndoToast(t("goal.saved", { kcal: formatNumber(kcal) }), () => restoreFunctions.forEach(runSave));
-    });
+    const isNearGoal = Math.abs(startWeightKg - answers.goalWeightKg) <= MAX_MAINTAIN_OFFSET_KG;
+    const goalWeightKg = isNearGoal ? answers.goalWeightKg : startWeightKg;
+    saveAnswers({ ...answers, goalType: "maintain", ratePerWeekKg: 0, goalWeightKg });
   }
 
   return { restartPlan, switchToMaintain };

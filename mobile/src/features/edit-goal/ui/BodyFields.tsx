@@ -2,15 +2,17 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
-import { Chip, FieldError, spacing, Text, TextField, WrapRow } from "@/shared/ui";
+import { HEIGHT_UNITS } from "@/shared/lib/units";
+import { Chip, FieldError, SegmentedPicker, spacing, Text, TextField, WrapRow } from "@/shared/ui";
 
 import type { GoalForm } from "../model/useGoalForm";
+import { AmountField } from "./AmountField";
 
 const SEXES = ["f", "m"] as const;
 
 export function BodyFields({ form }: { form: GoalForm }): ReactNode {
   const { values, getError, setValues } = form;
-  const isMetric = values.unit === "kg";
+  const heightUnitOptions = HEIGHT_UNITS.map(value => ({ value, label: t(`units.names.${value}`) }));
   return (
     <>
       <View style={styles.group}>
@@ -39,31 +41,14 @@ export function BodyFields({ form }: { form: GoalForm }): ReactNode {
         error={getError("age")}
         onChangeText={age => setValues({ age })}
       />
-      <View style={styles.group}>
-        <WrapRow>
-          <TextField
-            label={isMetric ? t("goal.height") : t("goal.heightFeet")}
-            unit={isMetric ? "cm" : "ft"}
-            inputMode={isMetric ? "decimal" : "numeric"}
-            maxLength={isMetric ? 5 : 1}
-            value={values.height}
-            onChangeText={height => setValues({ height })}
-            containerStyle={styles.column}
-          />
-          {!isMetric && (
-            <TextField
-              label={t("goal.heightInches")}
-              unit="in"
-              inputMode="decimal"
-              maxLength={4}
-              value={values.heightInches}
-              onChangeText={heightInches => setValues({ heightInches })}
-              containerStyle={styles.column}
-            />
-          )}
-        </WrapRow>
-        <FieldError message={getError("height")} />
-      </View>
+      <AmountField
+        label={t("goal.height")}
+        unit={values.units.heightUnit}
+        value={values.height}
+        error={getError("height")}
+        onChange={height => setValues({ height })}
+      />
+      <SegmentedPicker options={heightUnitOptions} value={values.units.heightUnit} onChange={form.setHeightUnit} />
     </>
   );
 }

@@ -1,67 +1,62 @@
 import type { ReactNode } from "react";
 
-import { useAccountStores } from "@/shared/account";
+import { type Targets, useTargets } from "@/entities/targets";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { type EnergyUnit, formatEnergy, formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
 import {
   Button,
+  Notice,
   Screen,
   ScreenHeader,
   SectionLabel,
   showToast,
   Text,
-  useRunSave,
   useUnsavedChangesGuard,
 } from "@/shared/ui";
 
 import { toFormValues } from "../model/goalAnswers";
-import { saveGoal } from "../model/saveGoal";
+import { hasDistanceToGoal } from "../model/goalRules";
 import { useCurrentGoal } from "../model/useCurrentGoal";
 import { useGoalForm } from "../model/useGoalForm";
 import { usePlanActions } from "../model/usePlanActions";
+import { useSaveGoal } from "../model/useSaveGoal";
 import { ActivityField } from "./ActivityField";
 import { BodyFields } from "./BodyFields";
 import { GoalFields } from "./GoalFields";
 import { RateField } from "./RateField";
 
+/** Returns null for formula targets. */
+function describeTargetsSource({ source, kcal, expenditureKcal }: Targets, unit: EnergyUnit): string | null {
+  if (source === "manual") return t("goal.manualNote", { energy: formatEnergy(kcal, unit) });
+  return expenditureKcal ? t("goal.measuredNote", { energy: formatEnergy(expenditureKcal, unit) }) : null;
+}
+
 export function GoalScreen(): ReactNode {
-  const stores = useAccountStores();
-  const currentDate = useCurrentDate();
-  const runSave = useRunSave();
   const { restartPlan } = usePlanActions();
   const { answers: storedAnswers, weightKind } = useCurrentGoal();
+  const { weightUnit, energyUnit } = storedAnswers.units;
+  const sourceNote = describeTargetsSource(useTargets(useCurrentDate()), energyUnit);
   const hasWeighIns = weightKind !== "startWeight";
-  const storedValues = toFormValues(storedAnswers);
-  const form = useGoalForm(storedValues);
-  const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
+  const form = useGoalForm(toFormValues(storedAnswers), storedAnswers);
   const hasRate = form.values.goalType !== "maintain";
+  const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
+  const saveAnswers = useSaveGoal(storedAnswers, message => {
+    showToast({ message });
+    leaveAfterSave();
+  });
 
-  function saveAndLeave(): void {
-    const { answers } = form;
+  function submitForm(): void {
     const firstError = form.validateFields();
     // The invalid field can be scrolled out of view.
     if (firstError) showToast({ message: firstError, isError: true });
-    if (answers === null) return;
-    // The form rounds to whole inches, which must not change a height that was entered in centimetres.
-    const isSameHeight =
-      form.values.height === storedValues.height && form.values.heightInches === storedValues.heightInches;
-    const changedAnswers = isSameHeight ? { ...answers, heightCm: storedAnswers.heightCm } : answers;
-    runSave(() => {
-      const { kcal } = saveGoal(stores, changedAnswers, {
-        currentDate,
-        isNewStartWeight: form.values.weight !== storedValues.weight,
-      });
-      showToast({ message: t("goal.saved", { kcal: formatNumber(kcal) }) });
-      leaveAfterSave();
-    });
+    if (form.answers) saveAnswers(form.answers);
   }
 
   return (
     <Screen
       header={<ScreenHeader title={t("goal.title")} />}
-      footer={<Button label={t("common.save")} isDisabled={!form.hasChanges} onPress={saveAndLeave} />}
+      footer={<Button label={t("common.save")} isDisabled={!form.hasChanges} onPress={submitForm} />}
     >
       <GoalFields form={form} hasWeightField={!hasWeighIns} />
       {hasRate && (
@@ -70,16 +65,21 @@ export function GoalScreen(): ReactNode {
           <RateField form={form} />
         </>
       )}
+      {sourceNote && <Notice message={sourceNote} />}
       {hasWeighIns && (
         <Text variant="detail" color="secondaryText">
-          {t("goal.newPlanNote", { weight: formatWeight(storedAnswers.weightKg, storedAnswers.unit) })}
+          {t(weightKind === "average" ? "goal.newPlanFromReadingNote" : "goal.newPlanNote", {
+            weight: formatWeight(storedAnswers.weightKg, weightUnit),
+            reading: formatWeight(storedAnswers.startWeightKg, weightUnit),
+          })}
         </Text>
       )}
-      {hasWeighIns && hasRate && !form.hasChanges && (
+      {hasWeighIns && hasRate && hasDistanceToGoal(storedAnswers) && (
         <Button
           variant="secondary"
           icon="refresh"
           label={weightKind === "trend" ? t("weight.plan.restart") : t("goal.restartFromReading")}
+          isDisabled={form.hasChanges}
           onPress={restartPlan}
         />
       )}

@@ -1,27 +1,29 @@
 import type { ReactNode } from "react";
 
-import { calculateTargets } from "@/entities/profile";
+import { calculateTargets } from "@/entities/targets";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
-import { formatRate } from "@/shared/lib/weightUnits";
+import { formatEnergy, formatRate } from "@/shared/lib/units";
 import { RadioRow, RowGroup } from "@/shared/ui";
 
-import { getDefaultGoal, type GoalAnswers, listWeeklyRatesKg } from "../model/goalAnswers";
+import { getDefaultRateKg, type GoalAnswers, listWeeklyRatesKg } from "../model/goalAnswers";
+import { calculatePlanDuration, hasDistanceToGoal } from "../model/goalRules";
 import type { GoalForm } from "../model/useGoalForm";
 
 function describeRate(answers: GoalAnswers): string {
-  const { kcal, effectiveRatePerWeekKg, isFloorApplied } = calculateTargets(answers);
-  if (isFloorApplied)
-    return t("goal.rateLimited", { rate: formatRate(effectiveRatePerWeekKg, answers.unit), kcal: formatNumber(kcal) });
-  const weekCount = Math.max(Math.round(Math.abs(answers.goalWeightKg - answers.weightKg) / effectiveRatePerWeekKg), 1);
-  return t("goal.rateDetail", { kcal: formatNumber(kcal), count: weekCount });
+  const { kcal, effectiveRatePerWeekKg, stepAdjustmentKcal } = calculateTargets(answers);
+  const { weightUnit, energyUnit } = answers.units;
+  const energy = formatEnergy(kcal, energyUnit);
+  return effectiveRatePerWeekKg < answers.ratePerWeekKg && stepAdjustmentKcal === 0
+    ? t("goal.rateLimited", { rate: formatRate(effectiveRatePerWeekKg, weightUnit), energy })
+    : t("goal.rateDetail", { energy, count: calculatePlanDuration(answers).weekCount });
 }
 
 export function RateField({ form }: { form: GoalForm }): ReactNode {
-  const { values, defaultValues, answers, setValues } = form;
-  // A stored rate is not a preset after a change of unit, or when the calorie floor lowered it.
-  const storedRateKg = getDefaultGoal(defaultValues, values.goalType, values.unit).ratePerWeekKg;
-  const ratesKg = [...new Set([...listWeeklyRatesKg(values.goalType, values.unit), storedRateKg])].sort(
+  const { values, answers, storedAnswers, setValues } = form;
+  const { weightUnit } = values.units;
+  // A stored rate is not a preset after a change of unit.
+  const defaultRateKg = getDefaultRateKg(values.goalType, weightUnit, storedAnswers);
+  const ratesKg = [...new Set([...listWeeklyRatesKg(values.goalType, weightUnit), defaultRateKg])].sort(
     (first, second) => first - second,
   );
   return (
@@ -29,8 +31,8 @@ export function RateField({ form }: { form: GoalForm }): ReactNode {
       {ratesKg.map(ratePerWeekKg => (
         <RadioRow
           key={ratePerWeekKg}
-          title={t("goal.rate", { rate: formatRate(ratePerWeekKg, values.unit) })}
-          detail={answers ? describeRate({ ...answers, ratePerWeekKg }) : undefined}
+          title={t("goal.rate", { rate: formatRate(ratePerWeekKg, weightUnit) })}
+          detail={answers && hasDistanceToGoal(answers) ? describeRate({ ...answers, ratePerWeekKg }) : undefined}
           isSelected={values.ratePerWeekKg === ratePerWeekKg}
           onPress={() => setValues({ ratePerWeekKg })}
         />

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createTargetsStore, selectHistory } from "@/entities/profile";
+import { selectHistory } from "@/entities/profile";
+import { createTargetsStore, readGoalHistory } from "@/entities/targets";
+import { formatEnergy } from "@/shared/lib/units";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
 import { pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
@@ -8,7 +10,7 @@ import { pressControl, renderApp, selectSegment, typeText } from "../../../../te
 async function openTargetsScreen(account = {}) {
   const { services } = createTestAccount(account);
   await renderApp(services, "/targets");
-  return { readTargets: () => selectHistory(openStores(services).getStore(createTargetsStore).getState()) };
+  return { services, readTargets: () => selectHistory(openStores(services).getStore(createTargetsStore).getState()) };
 }
 
 test("manual targets apply from today and keep the earlier targets", async () => {
@@ -40,7 +42,7 @@ test("choosing the formula replaces manual targets", async () => {
   expect(readTargets().at(-1)).toMatchObject({ kcal: 1403, source: "formula" });
 });
 
-test("the working states the floor and the rate that it allows", async () => {
+test("the breakdown states the floor and the rate that it allows", async () => {
   await openTargetsScreen({ plan: { ratePerWeekKg: 1 }, targets: { source: "formula" } });
   expect(
     screen.getByText("We never set a target under 1,200 kcal, which limits your pace to 0.68 kg a week."),
@@ -79,5 +81,104 @@ describe("after a change of time zone moves the date before the latest targets",
     await pressControl("Save");
 
     expect(readTargets().map(targets => targets.kcal)).toEqual([2000, 1800]);
+  });
+});
+
+test("a manual target in kilojoules reads back as it was typed", async () => {
+  const { readTargets } = await openTargetsScreen({ profile: { energyUnit: "kJ" } });
+  await typeText("Kilojoules", "8700");
+  await pressControl("Save");
+  expect(formatEnergy(readTargets().at(-1).kcal, "kJ")).toBe("8,700 kJ");
+});
+
+test("the floor is applied and named in kilojoules", async () => {
+  await openTargetsScreen({ profile: { energyUnit: "kJ" } });
+  await typeText("Kilojoules", "5020");
+  await pressControl("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent(/5,021 kJ is the lowest target/);
+});
+
+test("protein and the fat share are set within formula targets", async () => {
+  const { readTargets } = await openTargetsScreen({ targets: { source: "formula" } });
+
+  await typeText("Protein", "2,2");
+  await typeText("Fat share", "30");
+  await pressControl("Save");
+
+  expect(readTargets().at(-1)).toMatchObject({ source: "formula", kcal: 1403, proteinG: 154, carbsG: 91, fatG: 47 });
+});
+
+test.each([
+  ["Protein", "160", "Set protein from 0.8 to 3 g/kg."],
+  ["Fat share", "", "Set fat from 15 to 60%."],
+])("%s of %p is refused with its range, at the field and in a toast", async (label, text, expectedMessage) => {
+  const { readTargets } = await openTargetsScreen({ targets: { source: "formula" } });
+
+  await typeText(label, text);
+  await pressControl("Save");
+
+  expect(screen.getAllByText(expectedMessage)).toHaveLength(2);
+  expect(readTargets()).toHaveLength(1);
+});
+
+test("leaving with a typed setting asks first", async () => {
+  const { services } = await openTargetsScreen({ targets: { source: "formula" } });
+  await typeText("Protein", "2");
+
+  await pressControl("Back");
+
+  expect(services.dialogs.confirmations).toHaveLength(1);
+});
+
+describe("when the floor limits a plan of 0.5 kg a week to 0.37", () => {
+  const account = {
+    profile: { activity: 1 },
+    weights: { "2027-01-06": 61.9 },
+    plan: { goalWeightKg: 55 },
+    targets: { source: "formula", kcal: 1200 },
+  };
+
+  test("the screen says that saving changes the plan", async () => {
+    await openTargetsScreen(account);
+
+    expect(screen.getByText("Saving changes your plan’s pace from 0.5 kg to 0.37 kg a week.")).toBeOnTheScreen();
+  });
+
+  test("Save gives the same plan that rate", async () => {
+    const { services } = await openTargetsScreen(account);
+
+    await pressControl("Save");
+
+    expect(readGoalHistory(openStores(services)).plans).toMatchObject([
+      { chosenRatePerWeekKg: 0.5, ratePerWeekKg: 0.37 },
+    ]);
+  });
+});
+
+describe("with measured targets", () => {
+  const targets = { source: "measured", expenditureKcal: 2400, kcal: 1603 };
+
+  test("the breakdown leads from the measured expenditure to the accepted calories", async () => {
+    await openTargetsScreen({ targets });
+
+    for (const text of ["2,400", "−550", "−247", "1,603 kcal"]) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test("a new protein setting keeps the accepted calories", async () => {
+    const { readTargets } = await openTargetsScreen({ targets });
+
+    await typeText("Protein", "2");
+    await pressControl("Save");
+
+    expect(readTargets().at(-1)).toMatchObject({ ...targets, proteinG: 140 });
+  });
+
+  test("the user can return to the formula", async () => {
+    const { readTargets } = await openTargetsScreen({ targets });
+
+    await pressControl("Return to the formula");
+    await pressControl("Save");
+
+    expect(readTargets()).toMatchObject([targets, { source: "formula", kcal: 1403 }]);
   });
 });

@@ -1,118 +1,47 @@
-import type { Nutrients } from "@steadyplate/food-catalog";
-import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import {
-  calculateTargets,
-  createTargetsStore,
-  getTargetInputs,
-  saveLatestItem,
-  useCurrentPlan,
-  useProfile,
-  useTargets,
-} from "@/entities/profile";
-import { createWeighInStore, getCurrentWeight, selectRecentWeighIns } from "@/entities/weight";
-import { useAccountStore, useAccountStores } from "@/shared/account";
+import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
-import { useCurrentDate } from "@/shared/services";
-import {
-  Button,
-  Notice,
-  Screen,
-  ScreenHeader,
-  SegmentedPicker,
-  showToast,
-  Text,
-  TextField,
-  useRunSave,
-  useUnsavedChangesGuard,
-} from "@/shared/ui";
+import { Button, Screen, ScreenHeader, SegmentedPicker, Text, TextField } from "@/shared/ui";
 
-import { createManualTargetsSchema } from "../model/manualTargets";
+import { useTargetsForm } from "../model/useTargetsForm";
+import { CalculatedTargets } from "./CalculatedTargets";
 import { MacroMismatchNotice } from "./MacroMismatchNotice";
-import { TargetsWorking } from "./TargetsWorking";
 
-const SOURCE_OPTIONS = (["formula", "manual"] as const).map(value => ({
-  value,
-  label: t(`goal.targets.source.${value}`),
-}));
-const FIELD_NAMES = ["kcal", "proteinG", "carbsG", "fatG"] as const;
+const SOURCES = ["measured", "formula", "manual"] as const;
+const MANUAL_FIELD_NAMES = ["kcal", "proteinG", "carbsG", "fatG"] as const;
 
 export function TargetsScreen(): ReactNode {
-  const currentDate = useCurrentDate();
-  const profile = useProfile();
-  const plan = useCurrentPlan();
-  const { weightKg } = getCurrentWeight(useAccountStore(createWeighInStore, selectRecentWeighIns), plan, currentDate);
-  const inputs = getTargetInputs(profile, plan, weightKg, currentDate);
-  const formulaTargets = calculateTargets(inputs);
-  const targets = useTargets(currentDate);
-  const targetsStore = useAccountStores().getStore(createTargetsStore);
-  const runSave = useRunSave();
-  const [source, setSource] = useState(targets.source);
-
-  const schema = createManualTargetsSchema(profile.sex);
-  const form = useForm({
-    defaultValues: {
-      kcal: String(targets.kcal),
-      proteinG: String(targets.proteinG),
-      carbsG: String(targets.carbsG),
-      fatG: String(targets.fatG),
-    },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value }) => saveAndLeave(schema.parse(value)),
-  });
-  const { values, isDefaultValue } = useStore(form.store, state => state);
-  const leaveAfterSave = useUnsavedChangesGuard(source === "manual" && !isDefaultValue);
-
-  function saveAndLeave({ kcal, proteinG, carbsG, fatG }: Nutrients): void {
-    const changedTargets = { startDate: currentDate, kcal, proteinG, carbsG, fatG, source };
-    if (!runSave(() => saveLatestItem(targetsStore, changedTargets))) return;
-    showToast({ message: t("goal.targets.saved") });
-    leaveAfterSave();
-  }
+  const { energyUnit } = useUnits();
+  const form = useTargetsForm();
+  const sources = SOURCES.filter(source => source !== "measured" || form.storedTargets.source === "measured");
+  const sourceOptions = sources.map(value => ({ value, label: t(`goal.targets.source.${value}`) }));
 
   return (
     <Screen
       header={<ScreenHeader title={t("goal.targets.title")} />}
-      footer={
-        <Button
-          label={t("common.save")}
-          onPress={source === "manual" ? form.handleSubmit : () => saveAndLeave(formulaTargets)}
-        />
-      }
+      footer={<Button label={t("common.save")} onPress={form.submitForm} />}
     >
-      <SegmentedPicker options={SOURCE_OPTIONS} value={source} onChange={setSource} />
-      {source === "formula" ? (
+      <SegmentedPicker options={sourceOptions} value={form.source} onChange={form.setSource} />
+      {form.source === "manual" ? (
         <>
-          {formulaTargets.kcal !== targets.kcal && (
-            <Notice message={t("goal.targets.formulaChanged", { kcal: formatNumber(targets.kcal) })} />
-          )}
-          <TargetsWorking inputs={inputs} unit={profile.unit} />
-        </>
-      ) : (
-        <>
-          {FIELD_NAMES.map(name => (
-            <form.Field key={name} name={name}>
-              {({ state, handleChange }) => (
-                <TextField
-                  label={t(`goal.targets.fields.${name}`)}
-                  unit={name === "kcal" ? "kcal" : "g"}
-                  inputMode="numeric"
-                  maxLength={5}
-                  value={state.value}
-                  error={state.meta.errors[0]?.message}
-                  onChangeText={handleChange}
-                />
-              )}
-            </form.Field>
+          {MANUAL_FIELD_NAMES.map(name => (
+            <TextField
+              key={name}
+              label={t(`goal.targets.fields.${name === "kcal" ? energyUnit : name}`)}
+              unit={name === "kcal" ? energyUnit : "g"}
+              inputMode="numeric"
+              maxLength={5}
+              {...form.getFieldProps(name)}
+            />
           ))}
           <MacroMismatchNotice
-            targets={schema.safeParse(values).data}
-            onChangeCarbs={carbsG => form.setFieldValue("carbsG", String(carbsG))}
+            targets={form.manualTargets}
+            onChangeCarbs={carbsG => form.getFieldProps("carbsG").onChangeText(String(carbsG))}
           />
         </>
+      ) : (
+        <CalculatedTargets form={form} />
       )}
       <Text variant="detail" color="secondaryText">
         {t("goal.targets.appliesFromToday")}

@@ -1,7 +1,5 @@
 import { MAX_SCANS_PER_DAY, type ScanQuota, scanQuotaSchema } from "@steadyplate/contracts/mealAnalysis";
 
-import { useAccountStore } from "@/shared/account";
-import { useClockValue } from "@/shared/services";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
 
 /** The quota in the server's latest reply. */
@@ -12,9 +10,4 @@ export function createScanQuotaStore(storage: RecordStorage): ValueStore<ScanQuo
 export function countRemainingScans(quota: ScanQuota | null, timeMs: number): number {
   const usedCount = quota !== null && timeMs < quota.resetsAt ? quota.count : 0;
   return Math.max(MAX_SCANS_PER_DAY - usedCount, 0);
-}
-
-export function useRemainingScanCount(): number {
-  const quota = useAccountStore(createScanQuotaStore, state => state.value);
-  return useClockValue(clock => countRemainingScans(quota, clock.getTimeMs()));
 }

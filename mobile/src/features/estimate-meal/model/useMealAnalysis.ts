@@ -5,71 +5,71 @@ import {
 } from "@steadyplate/contracts/mealAnalysis";
 import { useEffect, useRef, useState } from "react";
 
-import type { FoodItem } from "@/entities/food";
+import { createDraftMeal, type DraftMeal, type UpdateDraftMeal } from "@/entities/food";
 import { useAccountStores } from "@/shared/account";
 import { CloudFunctionError, useServices } from "@/shared/services";
+import { trySetValue } from "@/shared/storage";
 
 import { type AnalysisFailure, classifyAnalysisError } from "./analysisFailure";
 import { convertMealItem } from "./convertMealItem";
+import { trackScan } from "./lostScans";
 import { createAnalysisRequest, type MealInput } from "./mealInput";
+import { requestScanConsent } from "./scanConsent";
 import { countRemainingScans, createScanQuotaStore } from "./scanQuotaStore";
 
 const UPLOAD_TIMEOUT_SECONDS = 15;
 const TIMEOUT_MS = (ANALYZE_MEAL_TIMEOUT_SECONDS + UPLOAD_TIMEOUT_SECONDS) * 1000;
 
-export interface MealEstimate {
-  /** Null when the estimate was skipped without a photo or a description. */
-  input: MealInput | null;
-  items: FoodItem[];
-  unmatchedPhrases: string[];
-}
-
 type Analysis =
   | { status: "idle" }
   | { status: "pending"; input: MealInput }
   | { status: "failed"; failure: AnalysisFailure }
-  | { status: "finished"; estimate: MealEstimate };
+  | { status: "finished"; meal: DraftMeal };
 
 export interface MealAnalysis {
   analysis: Analysis;
   /** Does nothing while a request is pending. */
   analyzeMeal: (input: MealInput) => void;
   /** Finishes with no items, so that the user can add the foods by search. */
-  skipAnalysis: (input: MealInput | null) => void;
+  skipAnalysis: () => void;
+  /** Does nothing unless the analysis has finished. */
+  updateMeal: UpdateDraftMeal;
   /** Aborts a pending request, and drops a result. */
   resetAnalysis: () => void;
 }
 
 /** It does not use TanStack Query, whose cache would hold the photo and the text after the screen closes. */
-export function useMealAnalysis(): MealAnalysis {
-  const { clock, cloudFunctions, crashReporter, foodCatalog, network } = useServices();
-  const quotaStore = useAccountStores().getStore(createScanQuotaStore);
-  const [analysis, setAnalysis] = useState<Analysis>({ status: "idle" });
+export function useMealAnalysis(initialMeal: DraftMeal | null): MealAnalysis {
+  const services = useServices();
+  const { clock, cloudFunctions, crashReporter, foodCatalog, network } = services;
+  const stores = useAccountStores();
+  const quotaStore = stores.getStore(createScanQuotaStore);
+  const [analysis, setAnalysis] = useState<Analysis>(
+    initialMeal ? { status: "finished", meal: initialMeal } : { status: "idle" },
+  );
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  // A failed write must not discard an estimate: the server enforces the limit in any case.
   function storeQuota(value: unknown): void {
     const quota = scanQuotaSchema.safeParse(value).data;
-    try {
-      if (quota) quotaStore.getState().setValue(quota);
-    } catch (error) {
-      crashReporter.reportError(error);
-    }
+    if (quota) trySetValue(quotaStore, quota, crashReporter);
   }
 
   async function requestAnalysis(input: MealInput, signal: AbortSignal): Promise<Analysis> {
     if (countRemainingScans(quotaStore.getState().value, clock.getTimeMs()) === 0) return { status: "idle" };
     if (!network.isOnline()) return { status: "failed", failure: "needsConnection" };
+    if (!(await requestScanConsent(stores, services)) || signal.aborted) return { status: "idle" };
 
-    const request = createAnalysisRequest(input, clock.getTimeZone());
-    const response = await cloudFunctions.callFunction(analyzeMealContract, request, { signal, timeoutMs: TIMEOUT_MS });
+    setAnalysis({ status: "pending", input });
+    const request = await createAnalysisRequest(services, input);
+    const response = await trackScan(stores, services, signal, scanIds =>
+      cloudFunctions.callFunction(analyzeMealContract, { ...request, ...scanIds }, { signal, timeoutMs: TIMEOUT_MS }),
+    );
     storeQuota(response.quota);
     const isPhoto = input.mode === "photo";
     const items = response.items.map(item => convertMealItem(foodCatalog, item, isPhoto ? "scan" : "text"));
     if (items.length === 0) return { status: "failed", failure: isPhoto ? "noFoodInPhoto" : "noFoodInDescription" };
-    const unmatchedPhrases = [...new Set(response.unmatchedPhrases)];
-    return { status: "finished", estimate: { input, items, unmatchedPhrases } };
+    return { status: "finished", meal: createDraftMeal(items, response.unmatchedPhrases) };
   }
 
   function handleError(error: unknown): Analysis {
@@ -83,15 +83,18 @@ export function useMealAnalysis(): MealAnalysis {
     if (controllerRef.current !== null) return;
     const controller = new AbortController();
     controllerRef.current = controller;
-    setAnalysis({ status: "pending", input });
     const result = await requestAnalysis(input, controller.signal).catch(handleError);
     if (controller.signal.aborted) return;
     controllerRef.current = null;
     setAnalysis(result);
   }
 
-  function skipAnalysis(input: MealInput | null): void {
-    setAnalysis({ status: "finished", estimate: { input, items: [], unmatchedPhrases: [] } });
+  function skipAnalysis(): void {
+    setAnalysis({ status: "finished", meal: createDraftMeal([]) });
+  }
+
+  function updateMeal(getNextMeal: (meal: DraftMeal) => DraftMeal): void {
+    setAnalysis(current => (current.status === "finished" ? { ...current, meal: getNextMeal(current.meal) } : current));
   }
 
   function resetAnalysis(): void {
@@ -100,5 +103,5 @@ export function useMealAnalysis(): MealAnalysis {
     setAnalysis({ status: "idle" });
   }
 
-  return { analysis, analyzeMeal, skipAnalysis, resetAnalysis };
+  return { analysis, analyzeMeal, skipAnalysis, updateMeal, resetAnalysis };
 }

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 
+import { useAccountStores } from "@/shared/account";
 import { useServices } from "@/shared/services";
 import type { CapturedMealPhoto } from "@/shared/services/mealCamera";
 import { showToast } from "@/shared/ui";
 
 import type { MealPhoto } from "./mealInput";
+import { deleteDraftPhoto, openDraftPhoto, type ScanDraft, storeDraftPhoto } from "./scanDraft";
 
 const JPEG_OPTIONS = { maxSidePx: 1024, quality: 0.7, includeBase64: true };
 
@@ -19,9 +21,12 @@ interface MealPhotoState {
   discardPhoto: () => void;
 }
 
-/** Owns the photo's files. The original is deleted once it is downscaled, and the copy on discard or unmount. */
-export function useMealPhoto(): MealPhotoState {
-  const { crashReporter, images, temporaryFiles } = useServices();
+/** Owns the temporary files. The original is deleted once it is downscaled, and the result on discard or unmount. */
+export function useMealPhoto(draftPhoto: ScanDraft["photo"]): MealPhotoState {
+  const services = useServices();
+  const { crashReporter, images, temporaryFiles } = services;
+  const { userId } = useAccountStores();
+  const [restoredPhoto, setRestoredPhoto] = useState(() => openDraftPhoto(services, userId, draftPhoto));
   const [photo, setPhoto] = useState<MealPhoto | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
   const controllerRef = useRef<AbortController>(null);
@@ -31,8 +36,10 @@ export function useMealPhoto(): MealPhotoState {
   async function createPhoto(original: CapturedMealPhoto, signal: AbortSignal): Promise<MealPhoto | null> {
     try {
       const { uri, base64 = "" } = await images.encodeJpeg(original.uri, JPEG_OPTIONS);
-      if (!signal.aborted) return { uri, base64, scaleHint: original.scaleHint };
+      await storeDraftPhoto(services, userId, uri);
+      if (!signal.aborted) return { uri, scaleHint: original.scaleHint, readBase64: async () => base64 };
       temporaryFiles.deleteFile(uri);
+      await deleteDraftPhoto(services, userId);
       return null;
     } finally {
       temporaryFiles.deleteFile(original.uri);
@@ -53,7 +60,7 @@ export function useMealPhoto(): MealPhotoState {
       // Unmounting the camera rejects its pending capture.
       if (signal.aborted) return null;
       crashReporter.reportError(error);
-      showToast({ message: failureMessage, isError: true, position: "top" });
+      showToast({ message: failureMessage, isError: true });
       return null;
     } finally {
       controllerRef.current = null;
@@ -61,11 +68,17 @@ export function useMealPhoto(): MealPhotoState {
     }
   }
 
+  function discardPhoto(): void {
+    setPhoto(null);
+    setRestoredPhoto(null);
+    void deleteDraftPhoto(services, userId);
+  }
+
   return {
-    photo,
+    photo: photo ?? restoredPhoto,
     isPreparing,
     preparePhoto,
     cancelPreparation: () => controllerRef.current?.abort(),
-    discardPhoto: () => setPhoto(null),
+    discardPhoto,
   };
 }

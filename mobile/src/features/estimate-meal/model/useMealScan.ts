@@ -1,14 +1,18 @@
 import { useState } from "react";
 
+import type { DraftMeal } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { useIsOnline, useServices } from "@/shared/services";
 import type { MealCameraHandle } from "@/shared/services/mealCamera";
 
 import type { AnalysisFailure } from "./analysisFailure";
 import type { InputMode, MealInput, MealPhoto } from "./mealInput";
-import { useRemainingScanCount } from "./scanQuotaStore";
+import type { ScanDraft } from "./scanDraft";
 import { type MealAnalysis, useMealAnalysis } from "./useMealAnalysis";
 import { useMealPhoto } from "./useMealPhoto";
+import { useRemainingScanCount } from "./useRemainingScanCount";
+
+export type InitialScan = Partial<Omit<ScanDraft, "target">>;
 
 export interface MealScan extends MealAnalysis {
   mode: InputMode;
@@ -18,7 +22,9 @@ export interface MealScan extends MealAnalysis {
   description: string;
   /** What the current mode would send, or null while that is empty. */
   input: MealInput | null;
-  /** True when either mode holds a photo or text. */
+  /** Null until the estimate has arrived or was skipped. */
+  meal: DraftMeal | null;
+  /** True when there is a meal, or either mode holds a photo or text. */
   hasUnsavedInput: boolean;
   remainingScanCount: number;
   /** Why the last request failed, or why the next one would. */
@@ -33,16 +39,17 @@ export interface MealScan extends MealAnalysis {
   retakePhoto: () => void;
 }
 
-/** Holds a meal from the first photo or word until its estimate arrives. */
-export function useMealScan(): MealScan {
+/** Holds a meal from the first photo or word until it is saved. */
+export function useMealScan(initial: InitialScan): MealScan {
   const { images } = useServices();
   const isOnline = useIsOnline();
   const remainingScanCount = useRemainingScanCount();
-  const { analysis, analyzeMeal, skipAnalysis, resetAnalysis } = useMealAnalysis();
-  const { photo, isPreparing, preparePhoto, cancelPreparation, discardPhoto } = useMealPhoto();
-  const [mode, setMode] = useState<InputMode>("photo");
-  const [note, setNote] = useState("");
-  const [description, setDescription] = useState("");
+  const { analysis, analyzeMeal, skipAnalysis, updateMeal, resetAnalysis } = useMealAnalysis(initial.meal ?? null);
+  const { photo, isPreparing, preparePhoto, cancelPreparation, discardPhoto } = useMealPhoto(initial.photo ?? null);
+  const [mode, setMode] = useState(initial.mode ?? "photo");
+  const [note, setNote] = useState(initial.note ?? "");
+  const [description, setDescription] = useState(initial.description ?? "");
+  const meal = analysis.status === "finished" ? analysis.meal : null;
 
   function getInput(): MealInput | null {
     if (mode === "photo") return photo && { mode, photo, note: note.trim() };
@@ -59,6 +66,7 @@ export function useMealScan(): MealScan {
     analysis,
     analyzeMeal,
     skipAnalysis,
+    updateMeal,
     resetAnalysis,
     mode,
     photo,
@@ -66,7 +74,8 @@ export function useMealScan(): MealScan {
     note,
     description,
     input: getInput(),
-    hasUnsavedInput: photo !== null || (note + description).trim() !== "",
+    meal,
+    hasUnsavedInput: meal !== null || photo !== null || (note + description).trim() !== "",
     remainingScanCount,
     failure: getFailure(),
     setNote,

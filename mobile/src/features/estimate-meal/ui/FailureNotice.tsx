@@ -1,7 +1,6 @@
 import { MAX_SCANS_PER_DAY } from "@steadyplate/contracts/mealAnalysis";
 import type { ReactNode } from "react";
 
-import { useRunWhenUnlocked } from "@/entities/subscription";
 import { t } from "@/shared/i18n";
 import { type IconName, Notice } from "@/shared/ui";
 
@@ -10,7 +9,7 @@ import type { AnalysisFailure } from "../model/analysisFailure";
 const FAILURE_ICONS: Partial<Record<AnalysisFailure, IconName>> = {
   needsConnection: "cloud-offline-outline",
   scanLimitReached: "moon-outline",
-  subscriptionRequired: "lock-closed-outline",
+  subscriptionRequired: "time-outline",
   estimatorTimeout: "time-outline",
 };
 
@@ -22,14 +21,10 @@ interface FailureNoticeProps {
 
 /** Explains a failure, with another way to log the meal. */
 export function FailureNotice({ failure, onDescribe, onSearchFoods }: FailureNoticeProps): ReactNode {
-  const runWhenUnlocked = useRunWhenUnlocked();
   const message = t(`meal.failures.${failure}`, { limit: MAX_SCANS_PER_DAY });
-
-  function getAction(): { label: string; onPress: () => void } {
-    if (failure === "photoNotSupported") return { label: t("meal.describeInstead"), onPress: onDescribe };
-    if (failure !== "subscriptionRequired") return { label: t("food.actions.search"), onPress: onSearchFoods };
-    return { label: t("food.locked.seePlans"), onPress: () => runWhenUnlocked("mealScan", () => undefined) };
-  }
-
-  return <Notice isError icon={FAILURE_ICONS[failure]} message={message} action={getAction()} />;
+  const action =
+    failure === "photoNotSupported"
+      ? { label: t("meal.describeInstead"), onPress: onDescribe }
+      : { label: t("food.actions.search"), onPress: onSearchFoods };
+  return <Notice isError icon={FAILURE_ICONS[failure]} message={message} action={action} />;
 }

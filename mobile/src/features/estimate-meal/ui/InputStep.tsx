@@ -37,7 +37,7 @@ export function InputStep({ scan }: { scan: MealScan }): ReactNode {
         <FailureNotice
           failure={failure}
           onDescribe={() => scan.selectMode("description")}
-          onSearchFoods={() => scan.skipAnalysis(input)}
+          onSearchFoods={scan.skipAnalysis}
         />
       )}
       {mode === "description" && <DescriptionField scan={scan} />}

@@ -17,7 +17,7 @@ function LockedStep(): ReactNode {
   return (
     <Screen header={<ScreenHeader isModal title={t("meal.titles.photo")} />}>
       <EmptyState icon="lock-closed-outline" title={t("meal.locked.title")} message={message}>
-        <Button label={t("food.locked.seePlans")} onPress={() => runWhenUnlocked("mealScan", () => undefined)} />
+        <Button label={t("food.actions.seePlans")} onPress={() => runWhenUnlocked("mealScan", () => undefined)} />
       </EmptyState>
     </Screen>
   );
@@ -42,7 +42,7 @@ export function MealScanSteps({ scan }: { scan: MealScan }): ReactNode {
   if (!isSubscriber) return <LockedStep />;
 
   const isAtLimit = scan.remainingScanCount === 0;
-  if (isAtLimit && !scan.hasUnsavedInput) return <LimitStep onSearchFoods={() => scan.skipAnalysis(null)} />;
+  if (isAtLimit && !scan.hasUnsavedInput) return <LimitStep onSearchFoods={scan.skipAnalysis} />;
   if (isAtLimit || scan.mode === "description" || scan.photo !== null) return <InputStep scan={scan} />;
   return (
     <CameraPermissionGate

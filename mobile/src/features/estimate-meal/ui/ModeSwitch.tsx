@@ -4,9 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "@/shared/i18n";
 import { SegmentedPicker, spacing } from "@/shared/ui";
 
-import type { InputMode } from "../model/mealInput";
-
-const INPUT_MODES: InputMode[] = ["photo", "description"];
+import { INPUT_MODES, type InputMode } from "../model/mealInput";
 
 export function ModeSwitch({ mode, onChange }: { mode: InputMode; onChange: (mode: InputMode) => void }): ReactNode {
   const options = INPUT_MODES.map(value => ({ value, label: t(`meal.modes.${value}`) }));

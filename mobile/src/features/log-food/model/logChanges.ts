@@ -1,8 +1,17 @@
-import type { FoodEntry, FoodItem, MealTarget } from "@/entities/food";
+import {
+  addCatalogDetails,
+  copyLoggedItem,
+  type FoodEntry,
+  type FoodItem,
+  type MealSlot,
+  type MealTarget,
+} from "@/entities/food";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { groupItems } from "@/shared/lib/groupItems";
 import type { Services } from "@/shared/services";
 import type { CollectionStore } from "@/shared/storage";
 
-type EntryServices = Pick<Services, "clock" | "idGenerator">;
+type EntryServices = Pick<Services, "clock" | "foodCatalog" | "idGenerator">;
 
 export interface LogTarget extends MealTarget {
   /** The note sent with the meal photo. */
@@ -22,33 +31,38 @@ export interface EntryEdit {
 }
 
 export function createEntries(
-  { clock, idGenerator }: EntryServices,
+  { clock, foodCatalog, idGenerator }: EntryServices,
   items: readonly FoodItem[],
   target: LogTarget,
 ): FoodEntry[] {
   // Entries are sorted by `createdAt`, so consecutive values keep the order of `items`.
   const firstTimeMs = clock.getTimeMs() - (items.length - 1);
   return items.map((item, index) => ({
-    ...item,
+    ...addCatalogDetails(foodCatalog, item),
     ...target,
     id: idGenerator.createId(),
     createdAt: firstTimeMs + index,
   }));
 }
 
-/** An entry that moves to another date gets a new id, so that an id never exists on two dates. */
-export function createEditedEntry(
-  { idGenerator }: EntryServices,
-  { entry, item }: EntryEdit,
-  { date, slot }: MealTarget,
-): FoodEntry {
-  const id = date === entry.date ? entry.id : idGenerator.createId();
-  return { ...item, id, date, slot, note: entry.note, createdAt: entry.createdAt };
+/** Returns new entries on `date`, in `slot` or else each in the slot of its original. */
+export function copyEntries(
+  services: EntryServices,
+  entries: readonly FoodEntry[],
+  date: CalendarDate,
+  slot?: MealSlot,
+): FoodEntry[] {
+  return [...groupItems(entries, entry => slot ?? entry.slot)].flatMap(([targetSlot, slotEntries]) =>
+    createEntries(services, slotEntries.map(copyLoggedItem), { date, slot: targetSlot }),
+  );
 }
 
-/** Saves before it deletes, so that a failed write cannot lose an entry. */
+/** An entry keeps its id on another date, so that sync can merge a move with another phone's edit. */
+export function createEditedEntry({ entry, item }: EntryEdit, { date, slot }: MealTarget): FoodEntry {
+  return { ...item, id: entry.id, date, slot, note: entry.note, createdAt: entry.createdAt };
+}
+
 export function applyLogChange(store: CollectionStore<FoodEntry>, { before, after }: LogChange): void {
-  const deletedEntries = before.filter(entry => !after.some(({ id }) => id === entry.id));
-  if (after.length > 0) store.getState().saveItems(after);
-  if (deletedEntries.length > 0) store.getState().deleteItems(deletedEntries);
+  const deletedItems = before.filter(entry => !after.some(({ id, date }) => id === entry.id && date === entry.date));
+  store.getState().changeItems({ savedItems: after, deletedItems });
 }

@@ -1,21 +1,19 @@
-import { type Nutrients, sumShownNutrients, useFoodEntries } from "@/entities/food";
-import { useTargets } from "@/entities/profile";
+import { type DaySummary, summarizeDay, useFoodEntries } from "@/entities/food";
+import { useUnits } from "@/entities/profile";
+import { type DailyTargets, useTargets } from "@/entities/targets";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
+import type { EnergyUnit } from "@/shared/lib/units";
 
-export interface DayProgress {
-  totals: Nutrients;
+export interface DayProgress extends DaySummary {
   /** The targets that applied on the date. */
-  targets: Nutrients;
-  /** Negative when over target. */
-  remainingKcal: number;
-  isOverTarget: boolean;
-  hasEntries: boolean;
+  targets: DailyTargets;
+  /** The unit in which the totals were rounded and compared. */
+  energyUnit: EnergyUnit;
 }
 
 export function useDayProgress(date: CalendarDate): DayProgress {
   const entries = useFoodEntries(date);
   const targets = useTargets(date);
-  const totals = sumShownNutrients(entries);
-  const remainingKcal = targets.kcal - totals.kcal;
-  return { totals, targets, remainingKcal, isOverTarget: remainingKcal < 0, hasEntries: entries.length > 0 };
+  const { energyUnit } = useUnits();
+  return { ...summarizeDay(entries, targets.kcal, energyUnit), targets, energyUnit };
 }

@@ -10,6 +10,9 @@ export function describeGroupError(error: unknown): string {
   switch (reason) {
     case "codeNotFound":
     case "codeExpired":
+    case "alreadyPaired":
+    case "dailyLimitReached":
+    case "memberNotFound":
     case "notMember":
     case "notOwner":
       return t(`partners.errors.${reason}`);

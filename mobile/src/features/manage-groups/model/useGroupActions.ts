@@ -1,9 +1,14 @@
-import { leaveGroupContract, removeGroupMemberContract, renewJoinCodeContract } from "@steadyplate/contracts/groups";
-import { useMutation } from "@tanstack/react-query";
+import {
+  leaveGroupContract,
+  removeGroupMemberContract,
+  renewJoinCodeContract,
+  reportMemberNameContract,
+} from "@steadyplate/contracts/groups";
 
 import { getGroupTitle, type Group, listGroups, reopenListeners, saveGroups } from "@/entities/group";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useServices } from "@/shared/services";
 import type { Membership } from "@/shared/services/partnerDatabase";
 import type { Confirmation } from "@/shared/services/systemUi";
@@ -13,19 +18,20 @@ import { describeGroupError } from "./describeGroupError";
 
 interface GroupAction {
   isPending: boolean;
+  isSuccess: boolean;
   runAction: () => Promise<void>;
 }
 
 function useGroupAction(confirmation: Confirmation | null, sendRequest: () => Promise<unknown>): GroupAction {
   const { dialogs } = useServices();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isSuccess } = useExclusiveMutation({
     mutationFn: sendRequest,
     onError: error => showToast({ message: describeGroupError(error), isError: true }),
   });
   async function runAction(): Promise<void> {
     if (confirmation === null || (await dialogs.requestConfirmation(confirmation))) mutate();
   }
-  return { isPending, runAction };
+  return { isPending, isSuccess, runAction };
 }
 
 /** Asks first when `validCode` would stop working. */
@@ -54,6 +60,18 @@ export function useRemoveMember(groupId: string, { userId, displayName: name }: 
     await cloudFunctions.callFunction(removeGroupMemberContract, { groupId, memberId: userId });
     showToast({ message: t("partners.members.removed", { name }) });
   });
+}
+
+export function useReportName(groupId: string, { userId, displayName: name }: Membership): GroupAction {
+  const { cloudFunctions } = useServices();
+  const confirmation = {
+    title: t("partners.members.reportTitle", { name }),
+    message: t("partners.members.reportMessage"),
+    confirmLabel: t("partners.members.report"),
+  };
+  return useGroupAction(confirmation, () =>
+    cloudFunctions.callFunction(reportMemberNameContract, { groupId, memberId: userId }),
+  );
 }
 
 export function useLeaveGroup(group: Group, onLeft: () => void): GroupAction {

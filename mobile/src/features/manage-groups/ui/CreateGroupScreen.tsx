@@ -1,12 +1,12 @@
 import { createGroupContract, JOIN_CODE_LIFETIME_DAYS } from "@steadyplate/contracts/groups";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import type { Group } from "@/entities/group";
 import { t } from "@/shared/i18n";
-import { useServices } from "@/shared/services";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
+import { useRequestId, useServices } from "@/shared/services";
 import { Button, Notice, Screen, ScreenHeader, Text, TextField } from "@/shared/ui";
 
 import { describeGroupError } from "../model/describeGroupError";
@@ -18,12 +18,13 @@ import { VisibilitySummary } from "./VisibilitySummary";
 
 export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode {
   const { clock, cloudFunctions } = useServices();
+  const requestId = useRequestId();
   const displayNameRef = useRef<TextInput>(null);
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: (values: { name: string; displayName: string }) =>
       cloudFunctions.callFunction(
         createGroupContract,
-        createGroupContract.requestSchema.parse({ ...values, kind, timeZone: clock.getTimeZone() }),
+        createGroupContract.requestSchema.parse({ ...values, kind, requestId, timeZone: clock.getTimeZone() }),
       ),
   });
   const form = useForm({

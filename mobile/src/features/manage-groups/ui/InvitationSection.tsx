@@ -1,10 +1,10 @@
 import { MAX_MEMBER_COUNTS } from "@steadyplate/contracts/groups";
-import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Group } from "@/entities/group";
-import { t } from "@/shared/i18n";
+import { formatDate, formatDateTime, t } from "@/shared/i18n";
+import { toCalendarDate } from "@/shared/lib/calendarDate";
 import { useClockValue, useServices } from "@/shared/services";
 import { Button, Card, createStyleSheetHook, Notice, radii, SectionLabel, showToast, spacing, Text } from "@/shared/ui";
 
@@ -23,7 +23,9 @@ function ValidCode({ code, expiresAt, variant }: ValidCodeProps): ReactNode {
 
   async function shareCode(): Promise<void> {
     try {
-      await textSharing.shareText(t("partners.invitation.message", { code, date: format(expiresAt, "d MMMM") }));
+      await textSharing.shareText(
+        t("partners.invitation.message", { code, date: formatDate(toCalendarDate(expiresAt), "dayMonth") }),
+      );
     } catch (error) {
       crashReporter.reportError(error);
       showToast({ message: t("common.unexpectedError"), isError: true });
@@ -45,7 +47,7 @@ function ValidCode({ code, expiresAt, variant }: ValidCodeProps): ReactNode {
         ))}
       </View>
       <Text variant="detail" color="secondaryText" align="center">
-        {t("partners.invitation.expiry", { time: format(expiresAt, "EEE d MMMM, HH:mm") })}
+        {t("partners.invitation.expiry", { time: formatDateTime(expiresAt, "shortWeekdayDayMonth") })}
       </Text>
       <Button variant={variant} icon="share-outline" label={t("partners.invitation.share")} onPress={shareCode} />
     </>

@@ -1,15 +1,16 @@
 import { joinGroupContract } from "@steadyplate/contracts/groups";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
-import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
+import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useServices } from "@/shared/services";
 import { Button, Screen, ScreenHeader, TextField } from "@/shared/ui";
 
 import { describeGroupError } from "../model/describeGroupError";
-import { displayNameValidators, joinCodeValidators } from "../model/fieldValidators";
+import { displayNameValidators, getJoinCodeError } from "../model/fieldValidators";
 import { useDefaultDisplayName } from "../model/useDefaultDisplayName";
 import { useNavigateToGroup } from "../model/useNavigateToGroup";
 import { DisplayNameField } from "./DisplayNameField";
@@ -17,8 +18,9 @@ import { VisibilitySummary } from "./VisibilitySummary";
 
 export function JoinGroupScreen(): ReactNode {
   const { clock, cloudFunctions } = useServices();
+  const stores = useAccountStores();
   const displayNameRef = useRef<TextInput>(null);
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: (values: { code: string; displayName: string }) =>
       cloudFunctions.callFunction(joinGroupContract, { ...values, timeZone: clock.getTimeZone() }),
   });
@@ -44,7 +46,7 @@ export function JoinGroupScreen(): ReactNode {
         />
       }
     >
-      <form.Field name="code" validators={joinCodeValidators}>
+      <form.Field name="code" validators={{ onDynamic: ({ value }) => getJoinCodeError(stores, value) }}>
         {({ state, handleChange }) => (
           <TextField
             label={t("partners.form.code")}

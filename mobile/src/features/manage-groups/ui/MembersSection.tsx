@@ -1,24 +1,51 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { type Group, listPartners } from "@/entities/group";
 import { t } from "@/shared/i18n";
 import type { Membership } from "@/shared/services/partnerDatabase";
 import { IconButton, ListRow, RowGroup, SectionLabel } from "@/shared/ui";
 
-import { useRemoveMember } from "../model/useGroupActions";
+import { useRemoveMember, useReportName } from "../model/useGroupActions";
 import { useOwnMembership } from "../model/useOwnMembership";
 import { RenameSheet } from "./RenameSheet";
 
-function RemoveMemberButton({ groupId, member }: { groupId: string; member: Membership }): ReactNode {
-  const { isPending, runAction } = useRemoveMember(groupId, member);
-  const label = t("partners.members.removeNamed", { name: member.displayName });
+interface MemberRowProps {
+  groupId: string;
+  member: Membership;
+  canRemove: boolean;
+}
+
+function MemberRow({ groupId, member, canRemove }: MemberRowProps): ReactNode {
+  const report = useReportName(groupId, member);
+  const removal = useRemoveMember(groupId, member);
+  const name = member.displayName;
+  const roleLabel = member.role === "owner" ? t("partners.member.owner") : undefined;
   return (
-    <IconButton
-      icon="remove-circle-outline"
-      color="secondaryText"
-      label={label}
-      isDisabled={isPending}
-      onPress={runAction}
+    <ListRow
+      icon="person-outline"
+      title={name}
+      detail={report.isSuccess ? t("partners.members.reported") : roleLabel}
+      trailing={
+        <View style={styles.actions}>
+          <IconButton
+            icon={report.isSuccess ? "flag" : "flag-outline"}
+            color="secondaryText"
+            label={t("partners.members.reportNamed", { name })}
+            isDisabled={report.isPending || report.isSuccess}
+            onPress={report.runAction}
+          />
+          {canRemove && (
+            <IconButton
+              icon="remove-circle-outline"
+              color="secondaryText"
+              label={t("partners.members.removeNamed", { name })}
+              isDisabled={removal.isPending}
+              onPress={removal.runAction}
+            />
+          )}
+        </View>
+      }
     />
   );
 }
@@ -47,13 +74,7 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
           }
         />
         {listPartners(group, membership.userId).map(partner => (
-          <ListRow
-            key={partner.userId}
-            icon="person-outline"
-            title={partner.displayName}
-            detail={partner.role === "owner" ? t("partners.member.owner") : undefined}
-            trailing={isOwner && <RemoveMemberButton groupId={group.id} member={partner} />}
-          />
+          <MemberRow key={partner.userId} groupId={group.id} member={partner} canRemove={isOwner} />
         ))}
       </RowGroup>
       {isRenaming && (
@@ -68,3 +89,5 @@ export function MembersSection({ group }: { group: Group }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: "row" } });

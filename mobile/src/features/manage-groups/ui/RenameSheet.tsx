@@ -1,4 +1,4 @@
-import { displayNameSchema } from "@steadyplate/contracts/groups";
+import { nameSchema } from "@steadyplate/contracts/groups";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 
@@ -20,7 +20,7 @@ export function RenameSheet({ displayName, onSave, onClose }: RenameSheetProps):
     defaultValues: { displayName },
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => {
-      if (onSave(displayNameSchema.parse(value.displayName))) onClose();
+      if (onSave(nameSchema.parse(value.displayName))) onClose();
     },
   });
   const isDefaultValue = useStore(form.store, state => state.isDefaultValue);

@@ -1,8 +1,7 @@
-import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 
 import { getEditedMembership, getGroupTitle, type Group, listPartners, useGroups } from "@/entities/group";
-import { t } from "@/shared/i18n";
+import { formatDateTime, t } from "@/shared/i18n";
 import type { Membership } from "@/shared/services/partnerDatabase";
 import { RowGroup, SectionLabel, SwitchRow } from "@/shared/ui";
 
@@ -12,7 +11,7 @@ import { useOwnMembership } from "../model/useOwnMembership";
 function getSwitchTitle({ displayName: name, joinedAt }: Membership, partners: Membership[]): string {
   const sameNameCount = partners.filter(({ displayName }) => displayName.toLowerCase() === name.toLowerCase()).length;
   return sameNameCount > 1
-    ? t("partners.sharing.toggleWithJoinTime", { name, time: format(joinedAt, "d MMM, HH:mm") })
+    ? t("partners.sharing.toggleWithJoinTime", { name, time: formatDateTime(joinedAt, "shortDayMonth") })
     : t("partners.sharing.toggle", { name });
 }
 

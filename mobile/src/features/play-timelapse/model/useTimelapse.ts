@@ -36,8 +36,11 @@ export function useTimelapse(initialPose: Pose): Timelapse {
   const [speed, setSpeed] = useState<Speed>("medium");
   const [range, setRange] = useState<Partial<DateRange>>({});
   const posePhotos = usePosePhotos(pose);
-  const startDate = range.startDate ?? posePhotos[0]?.date ?? currentDate;
-  const endDate = range.endDate ?? posePhotos.at(-1)?.date ?? currentDate;
+  const firstDate = posePhotos[0]?.date ?? currentDate;
+  const lastDate = posePhotos.at(-1)?.date ?? currentDate;
+  // An end that follows the pose's photos must not pass the end that the user has set.
+  const startDate = range.startDate ?? (range.endDate && range.endDate < firstDate ? range.endDate : firstDate);
+  const endDate = range.endDate ?? (startDate > lastDate ? startDate : lastDate);
 
   return {
     pose,

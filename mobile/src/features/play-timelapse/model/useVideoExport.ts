@@ -2,8 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useGetPhotoSource } from "@/entities/progress-photo";
 import { useAccountStores } from "@/shared/account";
-import { t } from "@/shared/i18n";
-import { formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
 import { useServices } from "@/shared/services";
 import type { BinaryFileWriter } from "@/shared/services/files";
@@ -64,7 +63,7 @@ export function useVideoExport({ pose, photos, photosPerSecond }: Timelapse): Vi
     if (photo === undefined) throw new RangeError(`index ${index} is outside the ${photos.length} photos`);
     setFrameIndex(index);
     const base64 = await photoStore.getPhoto(userId, photo.localPath).catch(error => {
-      failExport(t("photos.timelapse.failures.unreadable", { date: formatDate(photo.date, "d MMMM yyyy") }));
+      failExport(t("photos.timelapse.failures.unreadable", { date: formatDate(photo.date, "longDate") }));
       throw error;
     });
     return { ...getPhotoSource(photo), uri: `data:image/jpeg;base64,${base64}` };

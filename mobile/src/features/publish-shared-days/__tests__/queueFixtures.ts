@@ -15,8 +15,7 @@ export function runPendingTasks(durationMs = 0) {
 }
 
 /** Starts the tasks on stores that are read from storage, as a launch of the app does. */
-export async function startClient(services) {
-  const stores = openStores(services);
+export async function startClient(services, stores = openStores(services)) {
   const onRefusal = jest.fn();
   const stopTasks = combineUnsubscribes(
     startGroupListener(stores, services),
@@ -46,6 +45,10 @@ export async function startClient(services) {
         createWeighInStore,
         Object.entries(weights).map(([date, weightKg]) => ({ date, weightKg, source: "manual", createdAt: 0 })),
       ),
+    deleteWeight: date => {
+      stores.getStore(createWeighInStore).getState().deleteItems([{ date }]);
+      return runPendingTasks();
+    },
     setWeightAccess: (viewerId, hasAccess) =>
       saveItems(createMembershipEditStore, [
         { kind: "weightAccess", groupId: "pair", joinedAt: 1, viewerId, viewerJoinedAt: 1, hasAccess },

@@ -70,6 +70,12 @@ test("a plan restarted in mid-week adds no jump to the planned change", () => {
   expect(pace.plannedChangeKg).toBeCloseTo(-0.5);
 });
 
+test("a first plan begun in mid-week is compared over the same days as the trend", () => {
+  const weighIns = createWeighIns(dayIndex => 80 - 0.1 * dayIndex);
+  const plan = { ...LOSS_PLAN, startDate: "2027-01-05", startWeightKg: 79.2 };
+  expect(calculateWeeklyScore(weighIns, [plan], "2027-01-05").totalPoints).toBe(110);
+});
+
 test("the planned change stops at the goal weight", () => {
   expect(calculateWeeklyScore(CONSTANT_WEIGH_INS, [{ ...LOSS_PLAN, goalWeightKg: 79.5 }], SUNDAY).pacePoints).toBe(100);
 });
@@ -118,11 +124,10 @@ describe("for any history", () => {
 
   test("a partner derives the same score and parts from the shared days", () => {
     assertProperty((score, weighIns, date) => {
-      const sharedDays = score.checkInDates.map(checkInDate => ({
-        date: checkInDate,
-        checkedIn: true,
-        scorePoints: calculateWeeklyScore(weighIns, [LOSS_PLAN], checkInDate).totalPoints,
-      }));
+      const sharedDays = score.checkInDates.map(checkInDate => {
+        const { totalPoints, hasPace } = calculateWeeklyScore(weighIns, [LOSS_PLAN], checkInDate);
+        return { date: checkInDate, checkedIn: true, scorePoints: totalPoints, hasPace };
+      });
       expect(score).toMatchObject(summarizeMemberWeek(sharedDays, date));
     });
   });

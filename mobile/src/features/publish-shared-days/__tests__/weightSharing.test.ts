@@ -91,6 +91,55 @@ test("a phone with an outdated viewer list does not restore access that another 
   expect(documents.getDocument(WEIGHT_PATH)).toBeNull();
 });
 
+test.each([
+  ["is dropped if another phone ended sharing later", "12:00", []],
+  ["applies if another phone ended sharing earlier", "13:00", ["maya"]],
+])("a grant made offline %s", async (_outcome, grantTime, expectedViewerIds) => {
+  const { client, documents, getViewerIds } = await createSharingClient([]);
+  const offlineClient = await createClient(documents);
+  await offlineClient.setOnline(false);
+  offlineClient.services.clock.setTime(`2027-01-07T${grantTime}`);
+  await offlineClient.setWeightAccess("maya", true);
+  await client.setWeightAccess("maya", true);
+  await client.setWeightAccess("maya", false);
+
+  await offlineClient.setOnline(true);
+
+  expect([getViewerIds(), offlineClient.countPendingWrites()]).toEqual([expectedViewerIds, 0]);
+});
+
+test("deleting today's weigh-in shares no reading from before sharing began, from any phone", async () => {
+  const { client, documents, readableWeights } = await createSharingClient([]);
+  await client.saveWeights({ "2027-01-07": 71.3 });
+  await client.setWeightAccess("maya", true);
+  await client.deleteWeight("2027-01-07");
+  await createClient(documents, { weights: { "2027-01-06": 70 } });
+  expect([[...readableWeights], documents.getDocument(WEIGHT_PATH)]).toEqual([[71.3], null]);
+});
+
+test("deleting today's weigh-in goes back to a reading that was shared before", async () => {
+  const { client, documents } = await createSharingClient([]);
+  await client.setWeightAccess("maya", true);
+  await client.saveWeights({ "2027-01-07": 71.3 });
+  await client.deleteWeight("2027-01-07");
+  expect(documents.getDocument(WEIGHT_PATH)).toEqual({ date: "2027-01-06", weightKg: 70 });
+});
+
+test("with access granted by version 1.0, deleting the latest weigh-in shares no earlier one", async () => {
+  const documents = createGroupDocuments({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
+  const client = await createClient(documents, { weights: { "2027-01-06": 70, "2027-01-07": 71.3 } });
+  await client.deleteWeight("2027-01-07");
+  expect(documents.getDocument(WEIGHT_PATH)).toBeNull();
+});
+
+test("a write without a reply times out and is retried", async () => {
+  const { client, documents } = await createSharingClient(["maya"]);
+  delayNextWrite(client);
+  await client.saveWeights({ "2027-01-07": 71.3 });
+  await runPendingTasks(35_000);
+  expect([documents.getDocument(WEIGHT_PATH).weightKg, client.countPendingWrites()]).toEqual([71.3, 0]);
+});
+
 test("after any edits, outages, lost replies and restarts, no weight is sent to a switched-off viewer and the server converges", async () => {
   const actionArbitrary = fc.constantFrom("weighIn", "toggleSharing", "toggleNetwork", "loseReply", "restart");
   const property = fc.asyncProperty(fc.array(actionArbitrary, { maxLength: 25, size: "max" }), async actionNames => {

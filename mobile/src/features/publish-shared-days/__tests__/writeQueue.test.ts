@@ -19,7 +19,10 @@ describe("publishing", () => {
     const client = await createClient(documents);
     await client.saveWeights({ "2027-01-07": 70.2 });
     expect(client.database.writes).toEqual([
-      { path: TODAY_PATH, data: { userId: "sam", date: "2027-01-07", checkedIn: true, scorePoints: 5 } },
+      {
+        path: TODAY_PATH,
+        data: { userId: "sam", date: "2027-01-07", checkedIn: true, scorePoints: 5, hasPace: false },
+      },
     ]);
   });
 
@@ -114,6 +117,15 @@ describe("durability", () => {
     client.services.clock.setTime("2027-01-11T00:30");
     await client.setOnline(true);
     expect(client.listWrittenPaths()).toEqual([TODAY_PATH]);
+  });
+
+  test("a day queued two weeks ago is dropped", async () => {
+    const client = await createClient(documents);
+    await client.setOnline(false);
+    await client.saveWeights({ "2027-01-07": 70 });
+    client.services.clock.setTime("2027-01-21T00:30");
+    await client.setOnline(true);
+    expect(client.listWrittenPaths()).toEqual([]);
   });
 
   test("a change made while its document's write is in flight is sent afterwards", async () => {

@@ -1,9 +1,13 @@
+import { SHARED_DAY_RETENTION_DAYS } from "@steadyplate/contracts/groups";
+
 import { createGroupStore, createMembershipEditStore, selectMembershipEdits } from "@/entities/group";
+import { getSyncState, isRestoreIncomplete } from "@/entities/sync";
 import type { AccountStores } from "@/shared/account";
-import { type CalendarDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, getIsoWeekStart, listIsoWeekDates } from "@/shared/lib/calendarDate";
 import type { Clock } from "@/shared/services/system";
 
 import { calculateFingerprint, listPendingEdits, listPlans } from "./payloads";
+import { initializeStartDate } from "./trackWeightSharing";
 import { type DocumentTarget, enqueueWrites, getTargetKey, readQueue, updateQueue } from "./writeQueueStore";
 
 /** Partners see only the current week, so earlier days are never queued. */
@@ -22,6 +26,17 @@ function deleteWritesOfFormerGroups(stores: AccountStores, groupIds: string[]): 
   if (obsoleteEdits.length > 0) editState.deleteItems(obsoleteEdits);
 }
 
+/** The rules refuse a day that is past its retention, or one queued while the phone's clock was ahead. */
+function deleteOutOfRangeDays(stores: AccountStores, currentDate: CalendarDate): void {
+  // One day short of the retention period, because the date in UTC can be ahead of `currentDate`.
+  const firstDate = addDays(currentDate, 2 - SHARED_DAY_RETENTION_DAYS);
+  const lastDate = addDays(getIsoWeekStart(currentDate), 6);
+  const items = readQueue(stores).items.filter(
+    ({ target }) => target.kind !== "sharedDay" || (target.date >= firstDate && target.date <= lastDate),
+  );
+  updateQueue(stores, { items });
+}
+
 /**
  * Queues each document that differs from what the server last accepted, and returns the count of new items.
  * It compares state instead of following events, so a save just before a crash is queued at the next start.
@@ -32,6 +47,16 @@ export function enqueueChanges(stores: AccountStores, clock: Clock): number {
   if (groups === null || listPlans(stores).length === 0) return 0;
   const groupIds = groups.map(group => group.id);
   deleteWritesOfFormerGroups(stores, groupIds);
+  deleteOutOfRangeDays(stores, clock.getCurrentDate());
+  // Only the user's membership edits are sent during a restore, since they may end a viewer's access.
+  if (isRestoreIncomplete(getSyncState(stores))) {
+    const editedGroupIds = groupIds.filter(groupId => listPendingEdits(stores, groupId).length > 0);
+    return enqueueWrites(
+      stores,
+      editedGroupIds.map(groupId => ({ kind: "membership", groupId })),
+    );
+  }
+  groupIds.forEach(groupId => initializeStartDate(stores, clock, groupId));
 
   const targets = groupIds.flatMap(groupId => listTargets(groupId, clock.getCurrentDate()));
   const targetKeys = new Set(targets.map(getTargetKey));

@@ -8,8 +8,7 @@ import {
   selectMembershipEdits,
 } from "@/entities/group";
 import { createPlanStore, type Plan, selectHistory } from "@/entities/profile";
-import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
-import { type CheckInHistory, checkIsSubscriber, getNextCheckInDate } from "@/entities/subscription";
+import { getCheckInHistory, getNextCheckInDate } from "@/entities/subscription";
 import {
   createWeighInStore,
   findLatestReading,
@@ -23,6 +22,7 @@ import type { Membership, MembershipUpdate } from "@/shared/services/partnerData
 import type { Clock } from "@/shared/services/system";
 
 import { calculateWeeklyScore } from "./weeklyScore";
+import { readWeightSharing } from "./weightSharingStore";
 import type { DocumentTarget } from "./writeQueueStore";
 
 export function listPlans(stores: AccountStores): readonly Plan[] {
@@ -31,6 +31,11 @@ export function listPlans(stores: AccountStores): readonly Plan[] {
 
 function listWeighIns(stores: AccountStores): WeighIn[] {
   return selectRecentWeighIns(stores.getStore(createWeighInStore).getState());
+}
+
+export function findLatestWeighIn(stores: AccountStores, clock: Clock): SharedWeightDocument | null {
+  const reading = findLatestReading(listWeighIns(stores), clock.getCurrentDate());
+  return reading && { date: reading.date, weightKg: reading.weightKg };
 }
 
 function hasWeighIn(stores: AccountStores, date: CalendarDate): boolean {
@@ -52,13 +57,13 @@ export function findOwnMembership(stores: AccountStores, groupId: string): Membe
   return group && findMembership(group, stores.userId);
 }
 
+export function getRevocationStamp(stores: AccountStores, groupId: string): number {
+  return findOwnMembership(stores, groupId)?.weightRevocationStamp ?? 0;
+}
+
 /** Returns the membership fields that decide whether the user can be nudged. */
 export function buildMembershipUpdate(stores: AccountStores, clock: Clock): MembershipUpdate {
-  const history: CheckInHistory = {
-    isSubscriber: checkIsSubscriber(stores, clock),
-    hasWeighIn: date => hasWeighIn(stores, date),
-    hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
-  };
+  const history = getCheckInHistory(stores, clock);
   const nextCheckInDate = getNextCheckInDate(history, clock.getCurrentDate());
   // Null stands for "today", so that the document does not change every day.
   return {
@@ -70,16 +75,20 @@ export function buildMembershipUpdate(stores: AccountStores, clock: Clock): Memb
 /** Returns null for a day without a weigh-in, which has no document. */
 export function buildSharedDay(stores: AccountStores, date: CalendarDate): SharedDayDocument | null {
   if (!hasWeighIn(stores, date)) return null;
-  const { totalPoints } = calculateWeeklyScore(listWeighIns(stores), listPlans(stores), date);
-  return { userId: stores.userId, date, checkedIn: true, scorePoints: totalPoints };
+  const { totalPoints, hasPace } = calculateWeeklyScore(listWeighIns(stores), listPlans(stores), date);
+  return { userId: stores.userId, date, checkedIn: true, scorePoints: totalPoints, hasPace };
 }
 
-/** Returns null without viewers, and while the server still lists a viewer whom the user has switched off. */
+/**
+ * Returns null without viewers, while the server still lists a viewer whom the user has switched off, and when the
+ * latest reading is from before sharing began.
+ */
 export function buildSharedWeight(stores: AccountStores, clock: Clock, groupId: string): SharedWeightDocument | null {
-  const viewerIds = findOwnMembership(stores, groupId)?.weightViewerIds ?? [];
-  if (viewerIds.length === 0 || listPendingEdits(stores, groupId).some(isRevocation)) return null;
-  const reading = findLatestReading(listWeighIns(stores), clock.getCurrentDate());
-  return reading && { date: reading.date, weightKg: reading.weightKg };
+  const membership = findOwnMembership(stores, groupId);
+  if (!membership?.weightViewerIds.length || listPendingEdits(stores, groupId).some(isRevocation)) return null;
+  const reading = findLatestWeighIn(stores, clock);
+  const startDates = [membership.weightStartDate, readWeightSharing(stores, groupId).startDate];
+  return reading && startDates.every(date => date === undefined || reading.date >= date) ? reading : null;
 }
 
 function buildPayload(stores: AccountStores, clock: Clock, target: DocumentTarget): object | null {

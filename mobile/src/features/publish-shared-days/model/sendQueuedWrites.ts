@@ -1,6 +1,7 @@
 import { saveMembership } from "@/entities/group";
+import { getSyncState, isRestoreIncomplete } from "@/entities/sync";
 import type { AccountStores } from "@/shared/account";
-import { ConnectionError, type Services } from "@/shared/services";
+import { ConnectionError, type Services, waitForReply } from "@/shared/services";
 
 import { buildMembershipUpdate, buildSharedDay, buildSharedWeight, calculateFingerprint } from "./payloads";
 import { sendMembershipEdits } from "./sendMembershipEdits";
@@ -38,12 +39,13 @@ export async function sendQueuedWrites(
   function findNextTarget(): DocumentTarget | undefined {
     return readQueue(stores)
       .items.map(item => item.target)
+      .filter(target => target.kind === "membership" || !isRestoreIncomplete(getSyncState(stores)))
       .find(target => isMemberByGroupId.get(target.groupId) !== false && !refusedKeys.has(getTargetKey(target)));
   }
 
   // The user may have been removed, or the viewer list changed by the server or by another phone.
   async function refreshMembership(groupId: string): Promise<void> {
-    const membership = await services.partnerDatabase.getMembership({ groupId, userId: stores.userId });
+    const membership = await waitForReply(services.partnerDatabase.getMembership({ groupId, userId: stores.userId }));
     isMemberByGroupId.set(groupId, membership !== null);
     if (membership !== null && !signal.aborted) saveMembership(stores, groupId, membership);
   }
@@ -53,7 +55,7 @@ export async function sendQueuedWrites(
       await sendMembershipEdits(stores, services.partnerDatabase, target.groupId, signal);
     if (signal.aborted) return;
     const fingerprint = calculateFingerprint(stores, services.clock, target);
-    await writePayload(stores, services, target);
+    await waitForReply(writePayload(stores, services, target));
     if (!signal.aborted) completeWrite(stores, target, fingerprint);
   }
 

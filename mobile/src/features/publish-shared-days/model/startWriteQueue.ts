@@ -2,6 +2,7 @@ import { createGroupStore, createMembershipEditStore } from "@/entities/group";
 import { createPlanStore } from "@/entities/profile";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createSubscriptionStore } from "@/entities/subscription";
+import { createSyncStateStore, isRestoreIncomplete, refreshClockOffset } from "@/entities/sync";
 import { createWeighInStore } from "@/entities/weight";
 import { type AccountStores, createTaskRunner } from "@/shared/account";
 import { createRetryTimer } from "@/shared/lib/createRetryTimer";
@@ -10,6 +11,7 @@ import { type Services, subscribeToDateChange, subscribeToForeground } from "@/s
 
 import { enqueueChanges } from "./enqueueChanges";
 import { sendQueuedWrites } from "./sendQueuedWrites";
+import { trackWeightSharing } from "./trackWeightSharing";
 import { readQueue } from "./writeQueueStore";
 
 const MIN_RETRY_DELAY_MS = 5000;
@@ -35,6 +37,7 @@ export function startWriteQueue(stores: AccountStores, services: Services, onRef
     if (!services.network.isOnline() || readQueue(stores).items.length === 0) return;
     try {
       await sendQueuedWrites(stores, services, signal, onRefusal);
+      if (!signal.aborted) await refreshClockOffset(stores, services);
     } finally {
       if (!signal.aborted) scheduleRetry();
       // A document can change while its write is in flight.
@@ -49,6 +52,10 @@ export function startWriteQueue(stores: AccountStores, services: Services, onRef
 
   enqueueAndSend();
   return combineUnsubscribes(
+    trackWeightSharing(stores, services.clock),
+    stores.getStore(createSyncStateStore).subscribe((state, previousState) => {
+      if (isRestoreIncomplete(previousState.value) && !isRestoreIncomplete(state.value)) enqueueAndSend();
+    }),
     stores.getStore(createWeighInStore).subscribe(enqueueAndSend),
     stores.getStore(createPlanStore).subscribe(enqueueAndSend),
     stores.getStore(createProgressPhotoStore).subscribe(enqueueAndSend),

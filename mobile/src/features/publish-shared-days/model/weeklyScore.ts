@@ -21,12 +21,16 @@ function listWeekDatesThrough(endDate: CalendarDate): CalendarDate[] {
   return listIsoWeekDates(endDate).filter(date => date <= endDate);
 }
 
-/** Adds up daily steps, because the planned weight jumps to the trend when a new plan starts. */
+/**
+ * Adds up daily steps, because the planned weight jumps to the trend when a new plan starts. A day before the first plan
+ * takes that plan's first step, so that the result covers the same days as the trend change.
+ */
 function calculatePlannedChangeKg(plans: readonly Plan[], endDate: CalendarDate): number {
   return sumBy(listWeekDatesThrough(endDate), date => {
     const previousDate = addDays(date, -1);
     const plan = getEffectiveItem(plans, previousDate);
-    return calculatePlannedWeightKg(plan, date) - calculatePlannedWeightKg(plan, previousDate);
+    const stepDate = previousDate < plan.startDate ? plan.startDate : previousDate;
+    return calculatePlannedWeightKg(plan, addDays(stepDate, 1)) - calculatePlannedWeightKg(plan, stepDate);
   });
 }
 
@@ -62,6 +66,7 @@ export function calculateWeeklyScore(
     checkInDates,
     isCheckedInToday: checkInDates.includes(date),
     pace,
+    hasPace: pace !== null,
     pacePoints,
     checkInPoints,
     totalPoints: pacePoints + checkInPoints,

@@ -19,7 +19,7 @@ const writeQueueSchema = z.object({
 });
 type WriteQueue = z.infer<typeof writeQueueSchema>;
 
-function createWriteQueueStore(storage: RecordStorage): ValueStore<WriteQueue> {
+export function createWriteQueueStore(storage: RecordStorage): ValueStore<WriteQueue> {
   const defaultValue = { items: [], acceptedFingerprints: {} };
   return createValueStore(storage, { key: "partnerWriteQueue", schema: writeQueueSchema, defaultValue });
 }

@@ -1,7 +1,7 @@
 import { isSubscriptionActive, type Subscription } from "@steadyplate/contracts/subscription";
 
-import { t } from "@/shared/i18n";
-import { formatDate, toCalendarDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import { toCalendarDate } from "@/shared/lib/calendarDate";
 
 interface SubscriptionDescription {
   title: string;
@@ -29,7 +29,7 @@ export function describeSubscription(
   subscription: Subscription | null,
   phase: SubscriptionPhase,
 ): SubscriptionDescription {
-  const date = subscription ? formatDate(toCalendarDate(subscription.expiresAt), "d MMM yyyy") : "";
+  const date = subscription ? formatDate(toCalendarDate(subscription.expiresAt), "shortDate") : "";
   const detail = t(`paywall.status.phases.${phase}`, { date });
   if (subscription === null || phase === "free" || phase === "ended") {
     return { title: t("paywall.status.freePlan"), detail, isManagedInStore: false };

@@ -23,11 +23,20 @@ export function createOpenPurchaseStore(storage: RecordStorage): ValueStore<Open
   return createValueStore(storage, { key: "openPurchase", schema: openPurchaseSchema, defaultValue: null });
 }
 
+/** The last receipt that the server accepted or refused. */
+export function createLastReceiptStore(storage: RecordStorage): ValueStore<string | null> {
+  return createValueStore(storage, { key: "lastReceipt", schema: z.string().nullable(), defaultValue: null });
+}
+
+export function isIncomplete(state: string | null | undefined): state is "pending" | "unverified" {
+  return state === "pending" || state === "unverified";
+}
+
 export function setOpenPurchase(stores: AccountStores, openPurchase: OpenPurchase): void {
   stores.getStore(createOpenPurchaseStore).getState().setValue(openPurchase);
 }
 
-async function verifyReceipt(
+async function requestVerification(
   stores: AccountStores,
   { clock, cloudFunctions }: Services,
   receipt: StoreReceipt,
@@ -45,6 +54,18 @@ async function verifyReceipt(
   }
 }
 
+async function verifyReceipt(
+  stores: AccountStores,
+  services: Services,
+  receipt: StoreReceipt,
+): Promise<VerificationOutcome> {
+  // The request carries the current user's ID token, so after a change of account it waits for this one's return.
+  if (services.auth.getCurrentUser()?.id !== stores.userId) return "unverified";
+  const outcome = await requestVerification(stores, services, receipt);
+  if (!isIncomplete(outcome)) stores.getStore(createLastReceiptStore).getState().setValue(receipt.receipt);
+  return outcome;
+}
+
 /** Sends the receipt of `status` to the server. The purchase stays open after the outcomes `pending` and `unverified`. */
 export async function processPurchaseStatus(
   stores: AccountStores,
@@ -54,8 +75,6 @@ export async function processPurchaseStatus(
   let outcome: VerificationOutcome = status.state === "pending" ? "pending" : "notFound";
   if (status.state === "purchased") {
     setOpenPurchase(stores, { state: "unverified", receipt: status.receipt });
-    // The request carries the current user's ID token, so after a change of account it waits for this one's return.
-    if (services.auth.getCurrentUser()?.id !== stores.userId) return "unverified";
     outcome = await verifyReceipt(stores, services, status.receipt);
   }
   if (outcome !== "unverified") setOpenPurchase(stores, outcome === "pending" ? { state: "pending" } : null);
@@ -78,4 +97,15 @@ export async function checkOpenPurchase(
   // A purchase that completed during getStatus is newer than its result.
   if (openPurchaseStore.getState().value !== openPurchase) return null;
   return processPurchaseStatus(stores, services, status);
+}
+
+/** Finds a purchase made outside this installation. Google Play refunds one that is unverified for three days. */
+export async function verifyUnseenPurchase(stores: AccountStores, services: Services): Promise<void> {
+  const subscription = stores.getStore(createSubscriptionStore).getState().value;
+  if (isSubscriptionActive(subscription, services.clock.getTimeMs())) return;
+  const status = await services.billing.getStatus();
+  const lastReceipt = stores.getStore(createLastReceiptStore).getState().value;
+  if (status.state === "purchased" && status.receipt.receipt !== lastReceipt) {
+    await verifyReceipt(stores, services, status.receipt);
+  }
 }

@@ -2,11 +2,14 @@ import { type AccountTask, createTaskRunner } from "@/shared/account";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 import { subscribeToForeground } from "@/shared/services";
 
-import { checkOpenPurchase } from "./openPurchase";
+import { checkOpenPurchase, verifyUnseenPurchase } from "./openPurchase";
 
-/** Completes a purchase that was interrupted, pending, or paid while the server was unreachable. */
+/** Completes a purchase that was interrupted, pending, made outside the app, or paid while the server was unreachable. */
 export const startPurchaseRecovery: AccountTask = (stores, services) => {
-  const runner = createTaskRunner(services, async () => void (await checkOpenPurchase(stores, services)));
+  const runner = createTaskRunner(services, async () => {
+    const outcome = await checkOpenPurchase(stores, services);
+    if (outcome === null) await verifyUnseenPurchase(stores, services);
+  });
   runner.scheduleRun();
   return combineUnsubscribes(
     runner.stop,

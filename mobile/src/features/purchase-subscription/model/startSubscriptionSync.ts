@@ -32,8 +32,8 @@ export const startSubscriptionSync: AccountTask = (stores, services) => {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function saveSubscription(subscription: Subscription | null): void {
-    const { value, setValue } = subscriptionStore.getState();
-    if (!shallow(value, subscription)) setValue(subscription);
+    const { value, isStored, setValue } = subscriptionStore.getState();
+    if (!isStored || !shallow(value, subscription)) setValue(subscription);
   }
 
   async function refreshSubscription(signal: AbortSignal): Promise<void> {

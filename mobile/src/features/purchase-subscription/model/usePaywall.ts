@@ -6,7 +6,7 @@ import { useServices } from "@/shared/services";
 import type { Offer } from "@/shared/services/billing";
 
 import { sortOffers } from "./offerPricing";
-import { checkOpenPurchase, createOpenPurchaseStore } from "./openPurchase";
+import { checkOpenPurchase, createOpenPurchaseStore, isIncomplete } from "./openPurchase";
 import { type PurchaseOutcome, purchasePlan, restorePurchases } from "./purchaseActions";
 import { usePurchaseAction } from "./usePurchaseAction";
 
@@ -25,10 +25,6 @@ export interface Paywall {
   purchaseOffer: (offer: Offer) => void;
   restorePurchases: () => void;
   checkOpenPurchase: () => void;
-}
-
-function isIncomplete(state: string | null | undefined): state is "pending" | "unverified" {
-  return state === "pending" || state === "unverified";
 }
 
 export function usePaywall(): Paywall {

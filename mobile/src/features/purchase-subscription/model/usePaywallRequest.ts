@@ -22,7 +22,7 @@ export function usePaywallRequest(): LockReason | null {
   useEffect(() => {
     if (!isSubscriber || !isFocused) return;
     haptics.playSuccess();
-    showToast({ message: t("paywall.outcomes.subscribed"), position: "top" });
+    showToast({ message: t("paywall.outcomes.subscribed") });
     navigateBack();
   }, [haptics, isFocused, isSubscriber]);
 

@@ -1,6 +1,7 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 
 import { type AccountStores, useAccountStores } from "@/shared/account";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { ConnectionError, type Services, useServices } from "@/shared/services";
 
 import type { PurchaseOutcome } from "./purchaseActions";
@@ -11,7 +12,7 @@ type PurchaseAction = (stores: AccountStores, services: Services) => Promise<Pur
 export function usePurchaseAction(): UseMutationResult<PurchaseOutcome | null, never, PurchaseAction> {
   const stores = useAccountStores();
   const services = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: runAction =>
       runAction(stores, services).catch((error): PurchaseOutcome => {
         if (error instanceof ConnectionError) return "offline";

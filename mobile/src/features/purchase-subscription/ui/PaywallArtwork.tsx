@@ -28,7 +28,7 @@ export function PaywallArtwork(): ReactNode {
         </G>
         <Path d="M33 65c9-8 24-3 26 17-14 4-25-4-26-17z" fill={colors.success} />
         <Path d="M40 68l13 10" stroke={colors.surface} strokeWidth={1.5} />
-        <Circle cx={73} cy={61} r={13} fill={colors.carbs} />
+        <Circle cx={73} cy={61} r={13} fill={colors.carbsFill} />
         <Path d="M67 57l3-2M76 55l2 3M71 62l3 1M67 66l2 2M77 67l2-3" stroke={colors.onDark} strokeWidth={2} />
       </G>
       <G transform="translate(234 30) rotate(8 38 30)">

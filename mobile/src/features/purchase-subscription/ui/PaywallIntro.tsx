@@ -6,6 +6,7 @@ import type { LockReason } from "@/entities/subscription";
 import { t } from "@/shared/i18n";
 import { Icon, spacing, Text } from "@/shared/ui";
 
+import { CheckInLimitNotice } from "./CheckInLimitNotice";
 import { PaywallArtwork } from "./PaywallArtwork";
 
 const BENEFITS = [
@@ -15,15 +16,16 @@ const BENEFITS = [
   { reason: "checkInLimit", icon: "analytics-outline" },
 ] as const;
 
-/** On a shorter window, or with larger text, the artwork would push the plans out of view. */
+/** On a shorter window, with larger text or beside a notice, the artwork would push the plans out of view. */
 const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 760;
 
 export function PaywallIntro({ lockReason }: { lockReason: LockReason | null }): ReactNode {
   const { height, fontScale } = useWindowDimensions();
+  const isCheckInLimit = lockReason === "checkInLimit";
   const reasonKey = lockReason ?? "none";
   return (
     <View style={styles.container}>
-      {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && <PaywallArtwork />}
+      {!isCheckInLimit && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && <PaywallArtwork />}
       <View style={styles.titles}>
         <Text role="heading" variant="title" align="center">
           {t(`paywall.reasons.${reasonKey}.title`)}
@@ -32,6 +34,7 @@ export function PaywallIntro({ lockReason }: { lockReason: LockReason | null }):
           {t(`paywall.reasons.${reasonKey}.message`)}
         </Text>
       </View>
+      {isCheckInLimit && <CheckInLimitNotice />}
       <View style={styles.benefits}>
         {BENEFITS.map(({ reason, icon }) => (
           <View key={reason} style={styles.benefit}>

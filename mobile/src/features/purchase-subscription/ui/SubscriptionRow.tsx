@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { createSubscriptionStore } from "@/entities/subscription";
+import { createSubscriptionStore, useIsSubscriptionPending } from "@/entities/subscription";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
@@ -14,6 +14,8 @@ export function SubscriptionRow(): ReactNode {
   const { billing, externalLinks } = useServices();
   const subscription = useAccountStore(createSubscriptionStore, state => state.value);
   const phase = useSubscriptionPhase();
+  const isSubscriptionPending = useIsSubscriptionPending();
+  if (isSubscriptionPending) return <ListRow icon="sparkles-outline" title={t("paywall.status.checking")} />;
   const { title, detail, isManagedInStore } = describeSubscription(subscription, phase);
   return (
     <ListRow

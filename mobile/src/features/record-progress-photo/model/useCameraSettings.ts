@@ -9,7 +9,7 @@ const NEXT_TIMER_SECONDS = { 0: 3, 3: 10, 10: 0 } as const;
 const cameraSettingsSchema = z.object({ facing: z.enum(["front", "back"]), timerSeconds: z.literal([0, 3, 10]) });
 type CameraSettings = z.infer<typeof cameraSettingsSchema>;
 
-function createCameraSettingsStore(storage: RecordStorage): ValueStore<CameraSettings> {
+export function createCameraSettingsStore(storage: RecordStorage): ValueStore<CameraSettings> {
   return createValueStore(storage, {
     key: "checkInCamera",
     schema: cameraSettingsSchema,

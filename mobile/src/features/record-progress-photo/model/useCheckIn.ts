@@ -9,16 +9,17 @@ import {
   saveProgressPhoto,
   selectPhoto,
   selectReferencePhoto,
+  useHasPhotoFile,
 } from "@/entities/progress-photo";
-import { getCheckInLockReason, useRunWhenUnlocked } from "@/entities/subscription";
+import { getCheckInLockReason, useCheckInHistory, useRunWhenUnlocked } from "@/entities/subscription";
 import { useAccountStore, useAccountStores } from "@/shared/account";
-import { formatDayLabel, t } from "@/shared/i18n";
-import { type CalendarDate, formatDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import { type CalendarDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
 import { useServices } from "@/shared/services";
 import { showToast, useUnsavedChangesGuard } from "@/shared/ui";
 
+import { confirmPhotoReplacement } from "./confirmPhotoReplacement";
 import { useCheckInDate } from "./useCheckInDate";
-import { useCheckInHistory } from "./useCheckInHistory";
 import { type PhotoDraft, type PhotoDraftState, usePhotoDraft } from "./usePhotoDraft";
 
 export interface CheckIn extends PhotoDraftState {
@@ -43,32 +44,41 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
   const runWhenUnlocked = useRunWhenUnlocked();
   const history = useCheckInHistory();
   const photoState = useAccountStore(createProgressPhotoStore, state => state);
+  const hasFile = useHasPhotoFile();
 
   function hasPhoto(photoDate: CalendarDate, photoPose: Pose): boolean {
-    return selectPhoto(photoState, photoDate, photoPose) !== null;
+    return hasFile(selectPhoto(photoState, photoDate, photoPose));
   }
 
-  function findMissingPose(photoDate: CalendarDate): Pose | undefined {
-    return POSES.find(candidate => !hasPhoto(photoDate, candidate));
+  function getDefaultPose(photoDate: CalendarDate): Pose {
+    return POSES.find(candidate => !hasPhoto(photoDate, candidate)) ?? POSES[0];
   }
 
-  const [date, setDate] = useCheckInDate(requestedDate);
-  const [pose, selectPose] = useState(() => findMissingPose(date) ?? POSES[0]);
+  const { date, isDateChosen, setDate } = useCheckInDate(requestedDate);
+  const [pose, setPose] = useState(() => getDefaultPose(date));
+  const [isPoseChosen, setIsPoseChosen] = useState(false);
   const unlockedDates = listIsoWeekDates(date).filter(weekDate => getCheckInLockReason(history, weekDate) === null);
 
-  const draftState = usePhotoDraft(date);
+  // Nothing can be saved to a locked date, so there a library photo keeps its own.
+  const draftState = usePhotoDraft(date, { usesCaptureDate: !isDateChosen || !unlockedDates.includes(date) });
   const leaveScreen = useUnsavedChangesGuard(draftState.draft !== null);
   const [isSaving, setIsSaving] = useState(false);
   const savedCountRef = useRef(0);
 
   function selectDate(newDate: CalendarDate): void {
     setDate(newDate);
-    if (hasPhoto(newDate, pose)) selectPose(findMissingPose(newDate) ?? pose);
+    if (newDate !== date && (!isPoseChosen || hasPhoto(newDate, pose))) setPose(getDefaultPose(newDate));
+  }
+
+  function selectPose(newPose: Pose): void {
+    setPose(newPose);
+    setIsPoseChosen(true);
   }
 
   function advancePose(): void {
     const nextPose = POSES[POSES.indexOf(pose) + 1];
-    if (nextPose !== undefined) return selectPose(nextPose);
+    setIsPoseChosen(false);
+    if (nextPose !== undefined) return setPose(nextPose);
     if (savedCountRef.current > 0) showToast({ message: t("photos.checkIn.saved", { count: savedCountRef.current }) });
     leaveScreen();
   }
@@ -79,31 +89,22 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
       savedCountRef.current += 1;
       advancePose();
     } else {
-      const parameters = { pose: formatPose(pose), date: formatDate(photoDate, "d MMMM yyyy") };
-      showToast({ message: t("photos.checkIn.savedToOtherDate", parameters), position: "top" });
+      const parameters = { pose: formatPose(pose), date: formatDate(photoDate, "longDate") };
+      showToast({ message: t("photos.checkIn.savedToOtherDate", parameters) });
     }
-  }
-
-  function confirmReplacement(photoDate: CalendarDate): Promise<boolean> {
-    return services.dialogs.requestConfirmation({
-      title: t("photos.checkIn.replaceTitle"),
-      message: t("photos.checkIn.replaceMessage", { date: formatDayLabel(photoDate, services.clock.getCurrentDate()) }),
-      confirmLabel: t("photos.checkIn.replace"),
-      isDestructive: true,
-    });
   }
 
   async function saveDraft(draft: PhotoDraft): Promise<void> {
     setIsSaving(true);
     try {
-      if (hasPhoto(draft.date, pose) && !(await confirmReplacement(draft.date))) return;
+      if (hasPhoto(draft.date, pose) && !(await confirmPhotoReplacement(services, draft.date))) return;
       await saveProgressPhoto(stores, services, { ...draft, pose, alignment: draftState.draftAlignment.get() });
       services.haptics.playSuccess();
       draftState.discardDraft();
       handleSaved(draft.date);
     } catch (error) {
       services.crashReporter.reportError(error);
-      showToast({ message: t("photos.checkIn.saveFailed"), isError: true, position: "top" });
+      showToast({ message: t("photos.checkIn.saveFailed"), isError: true });
     } finally {
       setIsSaving(false);
     }
@@ -114,7 +115,7 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
     date,
     pose,
     completedPoses: POSES.filter(candidate => hasPhoto(date, candidate)),
-    referencePhoto: selectReferencePhoto(photoState, { date: draftState.draft?.date ?? date, pose }),
+    referencePhoto: selectReferencePhoto(photoState, { date: draftState.draft?.date ?? date, pose }, hasFile),
     usedDate: unlockedDates.includes(date) ? null : (unlockedDates.at(-1) ?? null),
     isSaving,
     selectDate,

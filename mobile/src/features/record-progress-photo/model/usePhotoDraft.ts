@@ -16,6 +16,7 @@ export interface PhotoDraft {
   uri: string;
   aspectRatio: number;
   date: CalendarDate;
+  isImported: boolean;
 }
 
 export interface PhotoDraftState {
@@ -32,7 +33,10 @@ export interface PhotoDraftState {
 }
 
 /** Owns the draft's temporary file, and deletes it when the draft is discarded or the screen closes. */
-export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
+export function usePhotoDraft(
+  defaultDate: CalendarDate,
+  { usesCaptureDate }: { usesCaptureDate: boolean },
+): PhotoDraftState {
   const { clock, crashReporter, images, temporaryFiles } = useServices();
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
   const draftAlignment = useSharedValue(DEFAULT_ALIGNMENT);
@@ -49,36 +53,40 @@ export function usePhotoDraft(defaultDate: CalendarDate): PhotoDraftState {
     return () => void (isMountedRef.current = false);
   }, []);
 
-  async function createDraft({ uri: sourceUri, captureDate }: PickedImage): Promise<void> {
+  async function createDraft({ uri: sourceUri, captureDate }: PickedImage, isImported: boolean): Promise<void> {
     draftAlignment.set(DEFAULT_ALIGNMENT);
     const { uri, width, height } = await images
       .encodeJpeg(sourceUri, PHOTO_OPTIONS)
       .finally(() => temporaryFiles.deleteFile(sourceUri));
-    const date = captureDate !== null && captureDate <= clock.getCurrentDate() ? captureDate : defaultDate;
-    if (isMountedRef.current) setDraft({ uri, aspectRatio: width / height, date });
+    const date =
+      usesCaptureDate && captureDate !== null && captureDate <= clock.getCurrentDate() ? captureDate : defaultDate;
+    if (isMountedRef.current) setDraft({ uri, aspectRatio: width / height, date, isImported });
     else temporaryFiles.deleteFile(uri);
   }
 
-  async function prepareDraft(getImage: () => Promise<PickedImage | null>, failureMessage: string): Promise<void> {
+  async function prepareDraft(
+    getImage: () => Promise<PickedImage | null>,
+    { isImported }: { isImported: boolean },
+  ): Promise<void> {
     setIsPreparing(true);
     try {
       const image = await getImage();
-      if (image !== null) await createDraft(image);
+      if (image !== null) await createDraft(image, isImported);
     } catch (error) {
       crashReporter.reportError(error);
-      showToast({ message: failureMessage, isError: true, position: "top" });
+      showToast({ message: t(isImported ? "camera.importFailed" : "camera.captureFailed"), isError: true });
     }
     setIsPreparing(false);
   }
 
   function capturePhoto(takePicture: () => Promise<{ uri: string }>): Promise<void> {
     setWasInBackground(false);
-    return prepareDraft(async () => ({ uri: (await takePicture()).uri, captureDate: null }), t("camera.captureFailed"));
+    return prepareDraft(async () => ({ uri: (await takePicture()).uri, captureDate: null }), { isImported: false });
   }
 
   // Android's picker sends the app to the background, which must not lock the picked photo.
   function importPhoto(): Promise<void> {
-    return prepareDraft(() => images.pickImage().finally(() => setWasInBackground(false)), t("camera.importFailed"));
+    return prepareDraft(() => images.pickImage().finally(() => setWasInBackground(false)), { isImported: true });
   }
 
   return {

@@ -26,6 +26,8 @@ interface AlignmentEditorProps {
   isSaving?: boolean;
   onSave: () => void;
   onRetake?: () => void;
+  /** Shown above the photo. */
+  children?: ReactNode;
 }
 
 export function AlignmentEditor({
@@ -37,6 +39,7 @@ export function AlignmentEditor({
   isSaving,
   onSave,
   onRetake,
+  children,
 }: AlignmentEditorProps): ReactNode {
   return (
     <CameraLayout
@@ -62,6 +65,7 @@ export function AlignmentEditor({
         </>
       }
     >
+      {children}
       <PhotoViewport minHeight={0}>
         {frameWidth => (
           <>

@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { createStyleSheetHook, DateChip, radii, Text, useColors } from "@/shared/ui";
 import { CameraButton, CameraLayout, ShutterRow } from "@/shared/ui/camera";
 import { PhotoCaption, PhotoViewport } from "@/shared/ui/photo";
@@ -32,6 +33,11 @@ export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay:
   const isCountingDown = remainingSeconds !== null;
   const isBusy = isCountingDown || checkIn.isPreparing;
 
+  function selectDate(date: CalendarDate): void {
+    cancelCountdown();
+    checkIn.selectDate(date);
+  }
+
   function handleShutterPress(): void {
     if (isCountingDown) cancelCountdown();
     else if (hasTimer) startCountdown(timerSeconds);
@@ -40,7 +46,7 @@ export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay:
 
   return (
     <CameraLayout
-      title={<DateChip title={t("photos.checkIn.date")} date={checkIn.date} onChange={checkIn.selectDate} />}
+      title={<DateChip title={t("photos.checkIn.date")} date={checkIn.date} onChange={selectDate} />}
       trailing={
         <CameraButton
           icon="timer-outline"
@@ -52,7 +58,7 @@ export function CheckInCamera({ checkIn, overlay }: { checkIn: CheckIn; overlay:
       }
       footer={
         <>
-          <PoseSteps checkIn={checkIn} />
+          <PoseSteps checkIn={checkIn} onChange={cancelCountdown} />
           <ShutterRow
             label={t(isCountingDown ? "photos.checkIn.stopTimer" : "photos.checkIn.shutter")}
             isCountingDown={isCountingDown}

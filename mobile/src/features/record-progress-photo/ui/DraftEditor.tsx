@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { POSE_OPTIONS } from "@/entities/progress-photo";
 import { t } from "@/shared/i18n";
-import { DateChip } from "@/shared/ui";
+import { DateChip, SegmentedPicker, spacing } from "@/shared/ui";
 
 import type { CheckIn } from "../model/useCheckIn";
 import type { PhotoDraft } from "../model/usePhotoDraft";
@@ -25,6 +27,14 @@ export function DraftEditor({ checkIn, draft, overlay }: DraftEditorProps): Reac
       isSaving={checkIn.isSaving}
       onSave={() => checkIn.saveDraft(draft)}
       onRetake={checkIn.discardDraft}
-    />
+    >
+      {(draft.isImported || draft.date !== checkIn.date) && (
+        <View style={styles.poses}>
+          <SegmentedPicker options={POSE_OPTIONS} value={checkIn.pose} onChange={checkIn.selectPose} />
+        </View>
+      )}
+    </AlignmentEditor>
   );
 }
+
+const styles = StyleSheet.create({ poses: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

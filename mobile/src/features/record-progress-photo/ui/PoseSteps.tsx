@@ -7,7 +7,7 @@ import { Button, Chip, WrapRow } from "@/shared/ui";
 
 import type { CheckIn } from "../model/useCheckIn";
 
-export function PoseSteps({ checkIn }: { checkIn: CheckIn }): ReactNode {
+export function PoseSteps({ checkIn, onChange }: { checkIn: CheckIn; onChange?: () => void }): ReactNode {
   return (
     <WrapRow style={styles.row}>
       {POSE_OPTIONS.map(({ value, label }) => {
@@ -19,7 +19,10 @@ export function PoseSteps({ checkIn }: { checkIn: CheckIn }): ReactNode {
             accessibilityLabel={isCompleted ? t("photos.checkIn.poseDone", { pose: label }) : label}
             icon={isCompleted ? "checkmark" : undefined}
             isSelected={value === checkIn.pose}
-            onPress={() => checkIn.selectPose(value)}
+            onPress={() => {
+              onChange?.();
+              checkIn.selectPose(value);
+            }}
             style={styles.chip}
           />
         );
@@ -28,7 +31,10 @@ export function PoseSteps({ checkIn }: { checkIn: CheckIn }): ReactNode {
         variant="link"
         label={t("photos.checkIn.skip")}
         isDisabled={checkIn.isPreparing}
-        onPress={checkIn.advancePose}
+        onPress={() => {
+          onChange?.();
+          checkIn.advancePose();
+        }}
       />
     </WrapRow>
   );

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { type Pose, POSE_OPTIONS } from "@/entities/progress-photo";
 import { useRunWhenUnlocked } from "@/entities/subscription";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { Button, Chip, DateChip, EmptyState, Screen, ScreenHeader, Text, WrapRow } from "@/shared/ui";
 
 import type { CheckIn } from "../model/useCheckIn";
@@ -28,15 +28,12 @@ export function WeeklyLimitScreen({ checkIn, usedDate }: { checkIn: CheckIn; use
       <EmptyState
         icon="body-outline"
         title={t("photos.checkIn.limitTitle")}
-        message={t("photos.checkIn.limitMessage", { date: formatDate(usedDate, "EEEE d MMMM") })}
+        message={t("photos.checkIn.limitMessage", { date: formatDate(usedDate, "weekdayDayMonth") })}
       >
-        <Button
-          label={t("photos.checkIn.seePlans")}
-          onPress={() => runWhenUnlocked("checkInLimit", () => selectDate(date))}
-        />
+        <Button label={t("photos.checkIn.seePlans")} onPress={() => runWhenUnlocked("checkInLimit", () => undefined)} />
         <Button
           variant="secondary"
-          label={t("photos.checkIn.addToUsedDate", { date: formatDate(usedDate, "EEEE") })}
+          label={t("photos.checkIn.addToUsedDate", { date: formatDate(usedDate, "weekday") })}
           onPress={() => selectDate(usedDate)}
         />
       </EmptyState>

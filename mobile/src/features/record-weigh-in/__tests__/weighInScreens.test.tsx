@@ -104,6 +104,17 @@ describe("the pad", () => {
     expect(readWeights(services)).toEqual({ "2026-12-30": 70 });
   });
 
+  test.each([
+    ["37", undefined, "That’s 36.5 kg from your 73.5 kg on 30 December."],
+    ["73", "1927-01-07", "7 January 1927 is more than three months ago."],
+  ])("asks before saving %p on the date %p", async (text, date, message) => {
+    const { services } = await openPad({ weights: { "2026-12-30": 73.5 } });
+    services.dialogs.answer = false;
+    await saveWeight(text, date);
+    expect(services.dialogs.confirmations).toMatchObject([{ message }]);
+    expect(readWeights(services)).toEqual({ "2026-12-30": 73.5 });
+  });
+
   test("asks once when Save is pressed twice", async () => {
     const { services } = await openPad({ weights: { "2027-01-07": 70 } });
     await typeWeight("71");
@@ -163,6 +174,19 @@ describe("the free tier", () => {
   test.each(["/weigh-in", "/weigh-in?date=2027-01-07", "/weigh-in?date=invalid"])("%s opens the paywall", async url => {
     const { app } = await openRoute(url, usedWeek);
     expect(app.getPathname()).toBe("/paywall");
+  });
+
+  test("the paywall says that Monday is free", async () => {
+    await openPad(usedWeek);
+    expect(screen.getByText("Your next check-in is free on Monday.")).toBeOnTheScreen();
+  });
+
+  test("the paywall leads to a correction of this week's reading", async () => {
+    const { services, app } = await openPad(usedWeek);
+    await pressControl("Correct this week’s weigh-in");
+    await saveWeight("71");
+    expect(readWeights(services)).toEqual({ "2027-01-04": 71 });
+    expect(app.getPathname()).toBe("/");
   });
 
   test("the pad stays locked after the paywall closes", async () => {

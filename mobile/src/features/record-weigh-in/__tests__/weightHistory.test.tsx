@@ -12,6 +12,32 @@ async function openHistory(account) {
 describe("the history", () => {
   const weights = { "2026-12-31": 68.039, "2027-01-06": 69 };
 
+  test("heads each week with its average and change", async () => {
+    await openHistory({ weights: { "2026-12-21": 71, "2026-12-31": 70, "2027-01-04": 69, "2027-01-06": 70 } });
+
+    for (const name of ["This week, Average 69.5 kg, −0.5 kg", "Last week, −1.0 kg", "21 Dec – 27 Dec 2026"]) {
+      expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+    }
+  });
+
+  test("shows the trend beside a reading", async () => {
+    await openHistory({ weights: { "2027-01-04": 71, "2027-01-05": 70.6, "2027-01-06": 69 } });
+
+    expect(screen.getByRole("button", { name: "Yesterday, 69.0 kg" })).toHaveTextContent("70.2", { exact: false });
+  });
+
+  test("after a deletion, the pad has no Undo and types 9", async () => {
+    await openHistory({ weights });
+    fireEvent(screen.getByRole("button", { name: "Yesterday, 69.0 kg" }), "swipeableOpen");
+    await advanceTimers(500);
+
+    await pressControl("Weigh in");
+    await pressControl("9");
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+    expect(screen.getByLabelText("Weight: 9 kg")).toBeOnTheScreen();
+  });
+
   test("shows an edited reading", async () => {
     await openHistory({ weights });
     await pressControl("Yesterday, 69.0 kg");
@@ -45,7 +71,8 @@ describe("the history", () => {
 
   test("Undo restores a deleted reading", async () => {
     const { services } = await openHistory({ weights: { "2027-01-06": 69 } });
-    await pressControl("Delete weigh-in, Yesterday");
+    fireEvent(screen.getByRole("button", { name: "Yesterday, 69.0 kg" }), "accessibilityAction");
+    await advanceTimers();
     expect(screen.getByText("No weigh-ins yet")).toBeOnTheScreen();
     await pressControl("Undo");
     expect(readWeights(services)).toEqual({ "2027-01-06": 69 });

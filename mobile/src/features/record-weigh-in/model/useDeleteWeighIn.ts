@@ -1,14 +1,14 @@
-import { useWeightUnit } from "@/entities/profile";
+import { useUnits } from "@/entities/profile";
 import { createWeighInStore, type WeighIn } from "@/entities/weight";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatWeight } from "@/shared/lib/units";
 import { showUndoToast, useRunSave } from "@/shared/ui";
 
 /** Returns a function that deletes a weigh-in, offers undo, and returns whether the deletion was stored. */
 export function useDeleteWeighIn(): (weighIn: WeighIn) => boolean {
   const store = useAccountStores().getStore(createWeighInStore);
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   const runSave = useRunSave();
 
   return weighIn => {

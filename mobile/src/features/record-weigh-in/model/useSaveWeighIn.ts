@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { useRef } from "react";
 
-import { useWeightUnit } from "@/entities/profile";
+import { usePlans, useUnits } from "@/entities/profile";
+import { useCheckInHistory } from "@/entities/subscription";
 import { createWeighInStore, type Reading, selectWeighIn } from "@/entities/weight";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatWeight } from "@/shared/lib/units";
 import { useServices } from "@/shared/services";
 import { showToast, useRunSave } from "@/shared/ui";
 
 import { getSaveConfirmation } from "./getSaveConfirmation";
-import { useCheckInHistory } from "./useCheckInHistory";
 
 /** Returns a function that confirms and stores an entry. It ignores calls during a confirmation and after a save. */
 export function useSaveWeighIn(
@@ -21,7 +21,8 @@ export function useSaveWeighIn(
   const { clock, dialogs } = useServices();
   const store = useAccountStores().getStore(createWeighInStore);
   const { hasPhoto } = useCheckInHistory();
-  const unit = useWeightUnit();
+  const plans = usePlans();
+  const unit = useUnits().weightUnit;
   const runSave = useRunSave();
   const isSubmittedRef = useRef(false);
 
@@ -32,7 +33,8 @@ export function useSaveWeighIn(
     // An unchanged reading keeps its source and its three stored decimals.
     const isChanged =
       !storedWeighIn || formatWeight(storedWeighIn.weightKg, unit) !== formatWeight(entry.weightKg, unit);
-    const confirmation = isChanged ? getSaveConfirmation(state, entry, { unit, editedDate }) : null;
+    const context = { state, plans, unit, currentDate: clock.getCurrentDate(), editedDate };
+    const confirmation = isChanged ? getSaveConfirmation(entry, context) : null;
     if (confirmation !== null && !(await dialogs.requestConfirmation(confirmation))) return false;
     return runSave(() => {
       if (isChanged) state.saveItems([{ ...entry, source: "manual", createdAt: clock.getTimeMs() }]);

@@ -1,9 +1,12 @@
 import { router } from "expo-router";
 
-import { getWeighInPadLockReason, type LockReason, useRunWhenUnlocked } from "@/entities/subscription";
+import {
+  getWeighInPadLockReason,
+  type LockReason,
+  useCheckInHistory,
+  useRunWhenUnlocked,
+} from "@/entities/subscription";
 import { useCurrentDate } from "@/shared/services";
-
-import { useCheckInHistory } from "./useCheckInHistory";
 
 /** `openPad` opens the paywall first while `lockReason` is set. */
 export function useWeighInAccess(): { lockReason: LockReason | null; openPad: () => void } {

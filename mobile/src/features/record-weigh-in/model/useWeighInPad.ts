@@ -1,35 +1,39 @@
 import { useState } from "react";
 
-import { usePlans, useWeightUnit } from "@/entities/profile";
+import { usePlans, useUnits } from "@/entities/profile";
 import {
   type CheckInHistory,
   getCheckInLockReason,
   type LockReason,
+  useCheckInHistory,
   useRunWhenUnlocked,
 } from "@/entities/subscription";
 import { createWeighInStore, selectWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { parseDecimalInput } from "@/shared/lib/numbers";
 import {
+  type AmountInput,
+  formatCompactWeight,
   formatWeight,
-  formatWeightValue,
   MAX_WEIGHT_KG,
   MIN_WEIGHT_KG,
+  parseWeightInput,
+  POUNDS_PER_STONE,
   type WeightUnit,
-} from "@/shared/lib/weightUnits";
+} from "@/shared/lib/units";
 import { useCurrentDate, useServices } from "@/shared/services";
 import { useUnsavedChangesGuard } from "@/shared/ui";
 
 import { getPadPrefill } from "./getPadPrefill";
-import { applyPadKey, parsePadWeightKg } from "./padInput";
-import { useCheckInHistory } from "./useCheckInHistory";
+import { applyPadKey, formatPadText, splitPadText } from "./padInput";
 import { useDeleteWeighIn } from "./useDeleteWeighIn";
 import { useSaveWeighIn } from "./useSaveWeighIn";
 
 interface WeighInPadState {
   date: CalendarDate;
-  text: string;
+  input: AmountInput;
   unit: WeightUnit;
   hint: string;
   error: string | null;
@@ -50,10 +54,18 @@ function getSaveLockReason(
   return getCheckInLockReason({ ...history, hasWeighIn }, date);
 }
 
+function describeInvalidInput({ minor = "" }: AmountInput, unit: WeightUnit): string {
+  if ((parseDecimalInput(minor) ?? 0) >= POUNDS_PER_STONE) return t("weight.pad.tooManyPounds");
+  return t("weight.pad.outOfRange", {
+    minimum: formatCompactWeight(MIN_WEIGHT_KG, unit),
+    maximum: formatWeight(MAX_WEIGHT_KG, unit),
+  });
+}
+
 /** `editedDate` is the date of the stored reading to edit, or null for a new weigh-in. */
 export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState {
   const { haptics } = useServices();
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   const currentDate = useCurrentDate();
   const weighInState = useAccountStore(createWeighInStore, state => state);
   // Null follows the clock, so that a pad left open overnight saves to the new day.
@@ -68,13 +80,13 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   const date = selectedDate ?? currentDate;
   const lockReason = getSaveLockReason(useCheckInHistory(), date, editedDate);
   const prefill = getPadPrefill(weighInState, usePlans(), { date: editedDate ?? date, currentDate });
-  const prefillText = formatWeightValue(prefill.weightKg, unit);
-  const text = typedText ?? prefillText;
+  const prefillText = formatPadText(prefill.weightKg, unit);
+  const input = splitPadText(typedText ?? prefillText);
 
   function getHint(): string {
     if (lockReason !== null) return t("weight.pad.lockedDate");
     if (editedDate !== null && date !== editedDate) {
-      return t("weight.pad.movedFrom", { date: formatDate(editedDate, "d MMMM") });
+      return t("weight.pad.movedFrom", { date: formatDate(editedDate, "dayMonth") });
     }
     return typedText === null ? t(`weight.pad.prefill.${prefill.source}`) : "";
   }
@@ -82,17 +94,13 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   function pressKey(key: string): void {
     haptics.playSelection();
     setError(null);
-    setTypedText(previousText => applyPadKey(previousText, prefillText, key));
+    setTypedText(previousText => applyPadKey(previousText, prefillText, key, unit));
   }
 
   function submitEntry(): void {
-    const weightKg = parsePadWeightKg(text, unit);
-    if (weightKg === null) {
-      const limits = { minimum: formatWeightValue(MIN_WEIGHT_KG, unit), maximum: formatWeight(MAX_WEIGHT_KG, unit) };
-      setError(t("weight.pad.outOfRange", limits));
-    } else {
-      runWhenUnlocked(lockReason, () => void saveWeighIn({ date, weightKg }));
-    }
+    const weightKg = parseWeightInput(input, unit);
+    if (weightKg === null) setError(describeInvalidInput(input, unit));
+    else runWhenUnlocked(lockReason, () => void saveWeighIn({ date, weightKg }));
   }
 
   function deleteEntry(): void {
@@ -100,5 +108,5 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
     if (weighIn !== null && deleteWeighIn(weighIn)) leavePad();
   }
 
-  return { date, text, unit, hint: getHint(), error, selectDate, pressKey, submitEntry, deleteEntry };
+  return { date, input, unit, hint: getHint(), error, selectDate, pressKey, submitEntry, deleteEntry };
 }

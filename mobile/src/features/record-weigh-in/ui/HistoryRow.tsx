@@ -1,71 +1,72 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { formatWeightChange, type WeighIn } from "@/entities/weight";
-import { t } from "@/shared/i18n";
-import { formatWeight, type WeightUnit } from "@/shared/lib/weightUnits";
-import { IconButton, spacing, SwipeToDelete, Text, Touchable } from "@/shared/ui";
+import type { WeighIn } from "@/entities/weight";
+import { formatDate, formatDayLabel, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { formatCompactWeight, formatWeight, type WeightUnit } from "@/shared/lib/units";
+import { spacing, SwipeToDelete, Text, Touchable } from "@/shared/ui";
+
+import { HistoryColumns } from "./HistoryColumns";
 
 interface HistoryRowProps {
   weighIn: WeighIn;
-  previousWeighIn: WeighIn | undefined;
-  dayLabel: string;
+  trendKg: number | undefined;
+  currentDate: CalendarDate;
   unit: WeightUnit;
   onEdit: () => void;
   onDelete: () => void;
 }
 
-export function HistoryRow({ weighIn, previousWeighIn, dayLabel, unit, onEdit, onDelete }: HistoryRowProps): ReactNode {
+/** The week's header gives the month and year. */
+function formatDayOfWeek(date: CalendarDate, currentDate: CalendarDate): string {
+  return date === currentDate ? t("common.today") : `${formatDate(date, "shortWeekday")} ${formatDate(date, "day")}`;
+}
+
+/** The editor that a tap opens has the button that replaces the swipe. */
+export function HistoryRow({ weighIn, trendKg, currentDate, unit, onEdit, onDelete }: HistoryRowProps): ReactNode {
   const weight = formatWeight(weighIn.weightKg, unit);
+  const hasTrend = trendKg !== undefined;
   return (
     <SwipeToDelete onDelete={onDelete}>
-      <View style={styles.row}>
-        <Touchable
-          aria-label={`${dayLabel}, ${weight}`}
-          accessibilityHint={t("weight.history.editHint")}
-          onPress={onEdit}
-          style={styles.reading}
-        >
-          <View style={styles.day}>
-            <Text>{dayLabel}</Text>
-            {weighIn.source !== "manual" && (
-              <Text variant="caption" color="secondaryText">
-                {t(`weight.history.source.${weighIn.source}`)}
-              </Text>
-            )}
-          </View>
-          {previousWeighIn && (
-            <Text variant="detail" color="secondaryText" style={styles.number}>
-              {formatWeightChange(previousWeighIn.weightKg, weighIn.weightKg, unit)}
+      <Touchable
+        aria-label={`${formatDayLabel(weighIn.date, currentDate)}, ${weight}`}
+        aria-valuetext={hasTrend ? t("weight.history.trendValue", { weight: formatWeight(trendKg, unit) }) : undefined}
+        accessibilityHint={t("weight.history.editHint")}
+        accessibilityActions={[{ name: "delete", label: t("weight.pad.deleteWeighIn") }]}
+        onAccessibilityAction={onDelete}
+        onPress={onEdit}
+        style={styles.row}
+      >
+        <HistoryColumns
+          unit={unit}
+          day={
+            <>
+              <Text>{formatDayOfWeek(weighIn.date, currentDate)}</Text>
+              {weighIn.source !== "manual" && (
+                <Text variant="caption" color="secondaryText">
+                  {t(`weight.history.source.${weighIn.source}`)}
+                </Text>
+              )}
+            </>
+          }
+          trend={
+            <Text variant="detail" color={hasTrend ? "trend" : "secondaryText"} style={styles.number}>
+              {hasTrend ? formatCompactWeight(trendKg, unit) : "–"}
             </Text>
-          )}
-          <Text weight="semibold" style={styles.number}>
-            {weight}
-          </Text>
-        </Touchable>
-        <IconButton
-          icon="trash-outline"
-          color="secondaryText"
-          label={t("weight.history.delete", { date: dayLabel })}
-          onPress={onDelete}
+          }
+          weight={
+            <Text weight="semibold" style={styles.number}>
+              {weight}
+            </Text>
+          }
         />
-      </View>
+      </Touchable>
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
-  reading: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    columnGap: spacing.md,
-    padding: spacing.lg,
-    paddingRight: spacing.sm,
-  },
-  day: { flexGrow: 1, flexShrink: 1 },
+  row: { paddingVertical: spacing.md },
   number: { fontVariant: ["tabular-nums"] },
 });

@@ -9,7 +9,13 @@ import { DELETE_KEY } from "../model/padInput";
 
 const MAX_KEY_HEIGHT = 64;
 
-export function Keypad({ onPressKey }: { onPressKey: (key: string) => void }): ReactNode {
+interface KeypadProps {
+  /** The decimal key then ends the stone, and is labelled accordingly. */
+  isTypingStone: boolean;
+  onPressKey: (key: string) => void;
+}
+
+export function Keypad({ isTypingStone, onPressKey }: KeypadProps): ReactNode {
   const styles = useStyleSheet();
   const decimalMark = getDecimalMark();
   const rows = [
@@ -19,7 +25,7 @@ export function Keypad({ onPressKey }: { onPressKey: (key: string) => void }): R
     [decimalMark, "0", DELETE_KEY],
   ];
   const labelsByKey: Record<string, string> = {
-    [decimalMark]: t("weight.pad.decimalMark"),
+    [decimalMark]: t(isTypingStone ? "weight.pad.endStone" : "weight.pad.decimalMark"),
     [DELETE_KEY]: t("weight.pad.deleteDigit"),
   };
   return (
@@ -37,7 +43,7 @@ export function Keypad({ onPressKey }: { onPressKey: (key: string) => void }): R
                 <Icon name="backspace-outline" size={24} />
               ) : (
                 <Text variant="title" weight="medium">
-                  {key}
+                  {key === decimalMark && isTypingStone ? "st" : key}
                 </Text>
               )}
             </Touchable>

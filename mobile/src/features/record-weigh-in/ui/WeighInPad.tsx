@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
 import { Button, DateChip, IconButton, Screen, ScreenHeader, spacing, Text } from "@/shared/ui";
 
 import { useWeighInPad } from "../model/useWeighInPad";
 import { Keypad } from "./Keypad";
+import { PadFigure } from "./PadFigure";
 
 export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }): ReactNode {
   const pad = useWeighInPad(editedDate);
   const isEditing = editedDate !== null;
-  const value = pad.text || "0";
   const isToday = pad.date === useCurrentDate();
-  const dateLabel = isToday ? t("weight.pad.today", { date: formatDate(pad.date, "d MMMM") }) : undefined;
+  const dateLabel = isToday ? t("weight.pad.today", { date: formatDate(pad.date, "dayMonth") }) : undefined;
   return (
     <Screen
       isScrollable={false}
@@ -35,24 +35,7 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
         <View style={styles.display}>
           <DateChip title={t("weight.pad.date")} label={dateLabel} date={pad.date} onChange={pad.selectDate} />
           <View>
-            <View
-              accessible
-              aria-live="polite"
-              aria-label={t("weight.pad.value", { value, unit: pad.unit })}
-              style={styles.figure}
-            >
-              <Text
-                variant="largeFigure"
-                color={pad.text ? "text" : "secondaryText"}
-                maxFontSizeMultiplier={1}
-                style={styles.value}
-              >
-                {value}
-              </Text>
-              <Text variant="title" weight="medium" color="secondaryText">
-                {pad.unit}
-              </Text>
-            </View>
+            <PadFigure input={pad.input} unit={pad.unit} />
             <Text
               role={pad.error ? "alert" : undefined}
               aria-live="polite"
@@ -65,7 +48,7 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
             </Text>
           </View>
         </View>
-        <Keypad onPressKey={pad.pressKey} />
+        <Keypad isTypingStone={pad.unit === "st" && pad.input.minor === undefined} onPressKey={pad.pressKey} />
       </ScrollView>
     </Screen>
   );
@@ -74,7 +57,5 @@ export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }):
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   display: { flexGrow: 1, alignItems: "center", justifyContent: "space-evenly" },
-  figure: { flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: spacing.xs },
-  value: { fontSize: 76, lineHeight: 88 },
   message: { minHeight: 44, paddingTop: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
+import { useCheckInHistory } from "@/entities/subscription";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 
-import { useCheckInHistory } from "../model/useCheckInHistory";
 import { useWeighInAccess } from "../model/useWeighInAccess";
 import { LockedPad } from "./LockedPad";
 import { WeighInPad } from "./WeighInPad";

@@ -164,3 +164,26 @@ test("a run schedules nothing more once the task has stopped", async () => {
   await flushPromises();
   expect(scheduleNotification).toHaveBeenCalledTimes(1);
 });
+
+describe("where exact alarms need a permission", () => {
+  let scheduleNotification;
+  beforeEach(async () => {
+    await startTask("06:30", "morning", "07:00");
+    services.notifications.needsExactAlarmPermission = true;
+    scheduleNotification = jest.spyOn(services.notifications, "scheduleNotification");
+  });
+
+  test("a return to the app schedules each reminder again", async () => {
+    const expectedReminders = services.notifications.scheduled;
+    await resumeApp();
+    expect(scheduleNotification.mock.calls.flat()).toEqual(expectedReminders);
+  });
+
+  test("a later weigh-in schedules no reminder again", async () => {
+    await resumeApp();
+    scheduleNotification.mockClear();
+    getState(createWeighInStore).saveItems([WEIGH_IN]);
+    await flushPromises();
+    expect(scheduleNotification).not.toHaveBeenCalled();
+  });
+});

@@ -6,11 +6,11 @@ import { REMINDER_ID_PREFIX } from "./planReminders";
 /** iOS rejects a trigger that has become due by the time it is submitted. */
 const MIN_LEAD_TIME_MS = 3000;
 
-/** Makes the scheduled and presented reminders match `reminders`, with a native call for each difference only. */
+/** Makes the scheduled and presented reminders match `reminders`. Only `replacesScheduled` resubmits unchanged ones. */
 export async function reconcileReminders(
   { clock, notifications }: Services,
   reminders: readonly ScheduledNotification[],
-  signal: AbortSignal,
+  { signal, replacesScheduled }: { signal: AbortSignal; replacesScheduled?: boolean },
 ): Promise<void> {
   const plannedIds = new Set(reminders.map(reminder => reminder.id));
   const scheduledIds = await notifications.listScheduledIds();
@@ -25,6 +25,7 @@ export async function reconcileReminders(
   for (const reminder of reminders) {
     if (signal.aborted) return;
     const isSchedulable = reminder.timeMs >= clock.getTimeMs() + MIN_LEAD_TIME_MS;
-    if (isSchedulable && !scheduledIds.includes(reminder.id)) await notifications.scheduleNotification(reminder);
+    const needsScheduling = replacesScheduled || !scheduledIds.includes(reminder.id);
+    if (isSchedulable && needsScheduling) await notifications.scheduleNotification(reminder);
   }
 }

@@ -1,9 +1,9 @@
 import { isSubscriptionActive } from "@steadyplate/contracts/subscription";
 
 import { createFoodEntryStore } from "@/entities/food";
-import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
-import { createSubscriptionStore } from "@/entities/subscription";
-import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
+import { createProgressPhotoStore } from "@/entities/progress-photo";
+import { createSubscriptionStore, getCheckInHistory } from "@/entities/subscription";
+import { createWeighInStore } from "@/entities/weight";
 import { type AccountStores, type AccountTask, createTaskRunner } from "@/shared/account";
 import { addDays } from "@/shared/lib/calendarDate";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
@@ -24,12 +24,13 @@ function listFoodLogTimes(stores: AccountStores, { clock }: Services): number[] 
 function readPlannerInput(stores: AccountStores, services: Services): PlannerInput {
   const currentTimeMs = services.clock.getTimeMs();
   const subscription = stores.getStore(createSubscriptionStore).getState().value;
+  const { hasWeighIn, hasPhoto } = getCheckInHistory(stores, services.clock);
   return {
     settings: stores.getStore(createReminderSettingsStore).getState().value,
     currentTimeMs,
     foodLogTimesMs: listFoodLogTimes(stores, services),
-    hasWeighIn: date => selectHasWeighIn(stores.getStore(createWeighInStore).getState(), date),
-    hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
+    hasWeighIn,
+    hasPhoto,
     // A subscription that is not cancelled renews while the app is closed.
     isSubscriberAt: timeMs =>
       isSubscriptionActive(subscription, subscription?.renewal === "cancelled" ? timeMs : currentTimeMs),
@@ -37,14 +38,24 @@ function readPlannerInput(stores: AccountStores, services: Services): PlannerInp
 }
 
 export const startReminderScheduling: AccountTask = (stores, services) => {
+  // Android makes an alarm exact only when it is scheduled, and cancels exact alarms when their permission is revoked.
+  let areAlarmsStale = false;
+
   const runner = createTaskRunner(services, async signal => {
+    const replacesScheduled = areAlarmsStale;
+    areAlarmsStale = false;
     const permission = await services.notifications.getPermission();
     stores.getStore(createPermissionStore).setState({ permission });
     const reminders = permission === "granted" ? planReminders(readPlannerInput(stores, services)) : [];
-    await reconcileReminders(services, reminders, signal);
+    await reconcileReminders(services, reminders, { signal, replacesScheduled });
   });
 
-  runner.scheduleRun();
+  function handleForeground(): void {
+    areAlarmsStale = services.notifications.needsExactAlarmPermission;
+    runner.scheduleRun();
+  }
+
+  handleForeground();
   return combineUnsubscribes(
     stores.getStore(createReminderSettingsStore).subscribe(runner.scheduleRun),
     stores.getStore(createWeighInStore).subscribe(runner.scheduleRun),
@@ -54,7 +65,7 @@ export const startReminderScheduling: AccountTask = (stores, services) => {
     stores.getStore(createPermissionStore).subscribe((state, previousState) => {
       if (previousState.isRequesting && !state.isRequesting) runner.scheduleRun();
     }),
-    subscribeToForeground(services, runner.scheduleRun),
+    subscribeToForeground(services, handleForeground),
     subscribeToDateChange(services, runner.scheduleRun),
     runner.stop,
   );

@@ -1,7 +1,8 @@
 import { getFeatureLockReason, type LockReason, useIsSubscriber, useRunWhenUnlocked } from "@/entities/subscription";
 import { useAccountStore, useAccountStores } from "@/shared/account";
+import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
-import { useRunSave } from "@/shared/ui";
+import { showToast, useRunSave } from "@/shared/ui";
 
 import {
   createPermissionStore,
@@ -21,6 +22,8 @@ interface RemindersModel {
   setEnabled: (kind: ReminderKind, isEnabled: boolean) => void;
   setTime: (kind: ReminderKind, time: string) => void;
   openSystemSettings: () => void;
+  /** Null where reminders are punctual without a further permission. */
+  openExactAlarmSettings: (() => void) | null;
 }
 
 export function useReminders(): RemindersModel {
@@ -52,6 +55,11 @@ export function useReminders(): RemindersModel {
       .finally(() => permissionStore.setState({ isRequesting: false }));
   }
 
+  function showFailure(error: unknown): void {
+    crashReporter.reportError(error);
+    showToast({ message: t("common.unexpectedError"), isError: true });
+  }
+
   const activeKinds = REMINDER_KINDS.filter(kind => settings[kind].isEnabled && getLockReason(kind) === null);
   // Android stays "undetermined" after a first refusal.
   const isPromptRefused = permission === "undetermined" && activeKinds.length > 0 && !isRequesting;
@@ -67,5 +75,8 @@ export function useReminders(): RemindersModel {
     },
     setTime: (kind, time) => void updateReminder(kind, { time }),
     openSystemSettings: () => void externalLinks.openAppSettings(),
+    openExactAlarmSettings: notifications.needsExactAlarmPermission
+      ? () => void notifications.openExactAlarmSettings().catch(showFailure)
+      : null,
   };
 }

@@ -2,7 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "@/shared/i18n";
+import { formatTime, t } from "@/shared/i18n";
 import { toLocalInstant } from "@/shared/lib/calendarDate";
 import { useCurrentDate, useServices } from "@/shared/services";
 import { Chip, type IconName, spacing, SwitchRow, Text, WrapRow } from "@/shared/ui";
@@ -21,6 +21,8 @@ const TITLE_INSET = 64;
 
 interface ReminderRowProps {
   kind: ReminderKind;
+  /** Defaults to the name of `kind`. */
+  title?: string;
   /** `HH:mm`. */
   time: string;
   isEnabled: boolean;
@@ -28,13 +30,13 @@ interface ReminderRowProps {
   onChangeTime: (time: string) => void;
 }
 
-export function ReminderRow({ kind, time, isEnabled, onToggle, onChangeTime }: ReminderRowProps): ReactNode {
+export function ReminderRow({ kind, title, time, isEnabled, onToggle, onChangeTime }: ReminderRowProps): ReactNode {
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const instant = toLocalInstant(useCurrentDate(), time);
-  const name = t(`reminders.names.${kind}`);
+  const name = title ?? t(`reminders.names.${kind}`);
   const timeTitle = t("reminders.timeTitle", { name });
-  const timeLabel = instant.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
+  const timeLabel = formatTime(instant);
 
   return (
     <View>

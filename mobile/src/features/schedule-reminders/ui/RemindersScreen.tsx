@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { MEAL_SLOTS } from "@/entities/food";
 import { t } from "@/shared/i18n";
-import { Notice, RowGroup, Screen, ScreenHeader, SectionLabel, Text } from "@/shared/ui";
+import { ListRow, Notice, RowGroup, Screen, ScreenHeader, SectionLabel, Text } from "@/shared/ui";
 
 import type { ReminderKind } from "../model/reminderStores";
 import { useReminders } from "../model/useReminders";
@@ -46,6 +46,19 @@ export function RemindersScreen(): ReactNode {
       <Text variant="detail" color="secondaryText">
         {reminders.isSubscriber ? t("reminders.mealHint") : t("reminders.lockedMealHint")}
       </Text>
+      {reminders.openExactAlarmSettings && (
+        <>
+          <SectionLabel label={t("reminders.exactAlarms.section")} />
+          <RowGroup>
+            <ListRow
+              icon="alarm-outline"
+              title={t("reminders.exactAlarms.title")}
+              detail={t("reminders.exactAlarms.detail")}
+              onPress={reminders.openExactAlarmSettings}
+            />
+          </RowGroup>
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,7 @@
 import { createGroupStore, listGroups } from "@/entities/group";
-import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
-import {
-  canStartCheckIn,
-  type CheckInHistory,
-  checkIsSubscriber,
-  createSubscriptionStore,
-} from "@/entities/subscription";
-import { createWeighInStore, selectHasWeighIn } from "@/entities/weight";
+import { createProgressPhotoStore } from "@/entities/progress-photo";
+import { canStartCheckIn, createSubscriptionStore, getCheckInHistory } from "@/entities/subscription";
+import { createWeighInStore } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
@@ -19,11 +14,7 @@ import { type Services, subscribeToDateChange } from "@/shared/services";
 export function getNudgeableDate(stores: AccountStores, { clock }: Services): CalendarDate | null {
   if (listGroups(stores).length === 0) return null;
   const date = clock.getCurrentDate();
-  const history: CheckInHistory = {
-    isSubscriber: checkIsSubscriber(stores, clock),
-    hasWeighIn: weekDate => selectHasWeighIn(stores.getStore(createWeighInStore).getState(), weekDate),
-    hasPhoto: weekDate => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), weekDate),
-  };
+  const history = getCheckInHistory(stores, clock);
   return !history.hasWeighIn(date) && canStartCheckIn(history, date) ? date : null;
 }
 

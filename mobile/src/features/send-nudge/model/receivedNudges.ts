@@ -14,7 +14,7 @@ const receivedNudgeSchema = z.object({ fromUserId: z.string(), senderName: z.str
 export type ReceivedNudge = z.infer<typeof receivedNudgeSchema>;
 
 /** The nudges of the latest day that had any. Each has been announced. */
-function createReceivedNudgeStore(storage: RecordStorage): ValueStore<ReceivedNudge[]> {
+export function createReceivedNudgeStore(storage: RecordStorage): ValueStore<ReceivedNudge[]> {
   return createValueStore(storage, { key: "receivedNudges", schema: z.array(receivedNudgeSchema), defaultValue: [] });
 }
 

@@ -12,7 +12,6 @@ export const startNudgeListener: AccountTask = (stores, services) =>
     showToast({
       message: describeNudges(nudges),
       icon: "hand-left-outline",
-      position: "top",
       action: { label: t("partners.nudge.checkIn"), onPress: () => router.navigate("/weigh-in") },
     }),
   );

@@ -1,11 +1,11 @@
 import { type NudgeErrorReason, sendNudgeContract } from "@steadyplate/contracts/nudges";
-import { useMutation } from "@tanstack/react-query";
 import * as z from "zod";
 import { useStore } from "zustand";
 
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { CloudFunctionError, ConnectionError, useServices } from "@/shared/services";
 import type { Membership } from "@/shared/services/partnerDatabase";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
@@ -19,7 +19,7 @@ const EXPLAINED_REASONS = [
 ] satisfies NudgeErrorReason[];
 
 /** For each partner's user id, their local date when they were last nudged. */
-function createSentNudgeStore(storage: RecordStorage): ValueStore<Record<string, CalendarDate>> {
+export function createSentNudgeStore(storage: RecordStorage): ValueStore<Record<string, CalendarDate>> {
   return createValueStore(storage, { key: "sentNudges", schema: z.record(z.string(), z.string()), defaultValue: {} });
 }
 
@@ -40,7 +40,7 @@ export function useSendNudge({ userId, displayName: name }: Membership, partnerD
     runSave(() => setValue({ ...value, [userId]: date }));
   }
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useExclusiveMutation({
     mutationFn: () => cloudFunctions.callFunction(sendNudgeContract, { toUserId: userId }),
     onSuccess: ({ date }) => {
       recordNudge(date);

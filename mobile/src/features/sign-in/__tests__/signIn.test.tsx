@@ -87,12 +87,35 @@ describe("email", () => {
     [{ reason: "wrongCode", remainingAttemptCount: 1 }, /1 try left/],
     [{ reason: "wrongCode", remainingAttemptCount: 0 }, /Too many wrong codes/],
     [{ reason: "codeExpired" }, /has expired/],
+    [{ reason: "appleSignInRequired" }, /continue with Apple/],
   ])("the refusal %j is explained", async (details, expectedMessage) => {
     const { services } = await renderSignIn();
     setRefusal(services, verifyEmailCodeContract, details);
     await requestCode();
     await typeText("Code", VALID_CODE);
     expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
+  });
+
+  test.each([
+    [{ reason: "deliveryFailed" }, /problem is on our side/],
+    [{ reason: "recipientRejected" }, /Check it and try again/],
+    [{ reason: "tooManyRequests", retryAfterSeconds: 12 }, /another in a minute/],
+    [{ reason: "tooManyRequests", retryAfterSeconds: 1450 }, /Try again in 25 minutes/],
+  ])("the refused request %j is explained", async (details, expectedMessage) => {
+    const { services } = await renderSignIn();
+    setRefusal(services, requestEmailCodeContract, details);
+    await requestCode();
+    expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
+  });
+
+  test("a repeated request and its code carry the first requestId", async () => {
+    const { services } = await renderSignIn();
+    await requestCode();
+    await pressControl("Back");
+    await pressControl("Send code");
+    await typeText("Code", VALID_CODE);
+    const [firstId, ...laterIds] = services.cloudFunctions.calls.flatMap(({ request }) => request.requestId ?? []);
+    expect(laterIds).toEqual([firstId, firstId]);
   });
 
   test("a retry after a network error does not submit the single-use code again", async () => {

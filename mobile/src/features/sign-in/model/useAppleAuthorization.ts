@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { UseMutationResult } from "@tanstack/react-query";
 
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { ConnectionError, useServices } from "@/shared/services";
 import type { AppleAuthorization } from "@/shared/services/auth";
 
@@ -8,7 +9,7 @@ export function useAppleAuthorization(
   signIn: (authorization: AppleAuthorization) => Promise<void>,
 ): UseMutationResult<AppleAuthorization | null, Error, void> {
   const { appleSignIn, network } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async () => {
       const authorization = await appleSignIn.requestAuthorization();
       if (authorization) await signIn(authorization);

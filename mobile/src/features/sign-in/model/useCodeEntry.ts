@@ -1,7 +1,7 @@
-import { EMAIL_CODE_LENGTH, verifyEmailCodeContract } from "@steadyplate/contracts/emailSignIn";
-import { useMutation } from "@tanstack/react-query";
+import { type CodeRequest, EMAIL_CODE_LENGTH, verifyEmailCodeContract } from "@steadyplate/contracts/emailSignIn";
 import { useRef, useState } from "react";
 
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { CloudFunctionError, useServices } from "@/shared/services";
 
 import { describeSignInError } from "./describeSignInError";
@@ -17,16 +17,20 @@ interface CodeEntry {
   resendCode: () => void;
 }
 
-export function useCodeEntry(email: string, onSent: (sentCode: SentCode) => void, onSignedIn?: () => void): CodeEntry {
+export function useCodeEntry(
+  { email, requestId }: CodeRequest,
+  onSent: (sentCode: SentCode) => void,
+  onSignedIn?: () => void,
+): CodeEntry {
   const { auth, cloudFunctions } = useServices();
   const [code, setCode] = useState("");
   // A code is single-use, so a retry after a network error reuses the token that it gave.
   const customTokenRef = useRef<string | null>(null);
   const resend = useRequestCode(onSent);
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     mutationFn: async (enteredCode: string) => {
       customTokenRef.current ??= (
-        await cloudFunctions.callFunction(verifyEmailCodeContract, { email, code: enteredCode })
+        await cloudFunctions.callFunction(verifyEmailCodeContract, { email, requestId, code: enteredCode })
       ).customToken;
       await auth.signInWithCustomToken(customTokenRef.current);
     },
@@ -58,6 +62,6 @@ export function useCodeEntry(email: string, onSent: (sentCode: SentCode) => void
     isResending: resend.isPending,
     changeCode,
     submitCode: () => verifyCode(code),
-    resendCode: () => resend.mutate(email),
+    resendCode: () => resend.mutate({ email, requestId }),
   };
 }

@@ -18,13 +18,13 @@ interface CodeStepProps {
 }
 
 export function CodeStep({
-  sentCode: { email, resendAllowedAt },
+  sentCode: { email, requestId, resendAllowedAt },
   submitLabel = t("signIn.code.submit"),
   onSent,
   onSignedIn,
   onBack,
 }: CodeStepProps): ReactNode {
-  const entry = useCodeEntry(email, onSent, onSignedIn);
+  const entry = useCodeEntry({ email, requestId }, onSent, onSignedIn);
   useHardwareBack(onBack);
 
   return (

@@ -2,19 +2,20 @@ import { emailSchema } from "@steadyplate/contracts/emailSignIn";
 import { type ReactNode, useState } from "react";
 
 import { t } from "@/shared/i18n";
-import { Button, Screen, ScreenHeader, Text, TextField, useHardwareBack } from "@/shared/ui";
+import { Button, Notice, Screen, ScreenHeader, Text, TextField, useHardwareBack } from "@/shared/ui";
 
 import { describeSignInError } from "../model/describeSignInError";
 import { type SentCode, useRequestCode } from "../model/useRequestCode";
 
 interface EmailStepProps {
   email: string;
+  requestId: string;
   onChangeEmail: (email: string) => void;
   onSent: (sentCode: SentCode) => void;
   onBack: () => void;
 }
 
-export function EmailStep({ email, onChangeEmail, onSent, onBack }: EmailStepProps): ReactNode {
+export function EmailStep({ email, requestId, onChangeEmail, onSent, onBack }: EmailStepProps): ReactNode {
   const request = useRequestCode(onSent);
   const [refusedEmail, setRefusedEmail] = useState<string | null>(null);
   useHardwareBack(onBack);
@@ -25,9 +26,8 @@ export function EmailStep({ email, onChangeEmail, onSent, onBack }: EmailStepPro
   }
 
   function submitEmail(): void {
-    if (request.isPending) return;
     const result = emailSchema.safeParse(email);
-    if (result.success) request.mutate(result.data);
+    if (result.success) request.mutate({ email: result.data, requestId });
     else setRefusedEmail(email);
   }
 
@@ -53,12 +53,11 @@ export function EmailStep({ email, onChangeEmail, onSent, onBack }: EmailStepPro
         inputMode="email"
         enterKeyHint="send"
         value={email}
-        error={
-          refusedEmail === email ? t("signIn.errors.invalidEmail") : request.error && describeSignInError(request.error)
-        }
+        error={refusedEmail === email ? t("signIn.errors.invalidEmail") : null}
         onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
       />
+      {request.error && <Notice isError message={describeSignInError(request.error)} />}
     </Screen>
   );
 }

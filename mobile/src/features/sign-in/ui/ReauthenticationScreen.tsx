@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { t } from "@/shared/i18n";
-import { useCurrentUser, useServices } from "@/shared/services";
+import { useCurrentUser, useRequestId, useServices } from "@/shared/services";
 import { Button, EmptyState, Notice, Screen, ScreenHeader, useHardwareBack } from "@/shared/ui";
 
 import { describeSignInError } from "../model/describeSignInError";
@@ -19,6 +19,7 @@ interface ReauthenticationScreenProps {
 export function ReauthenticationScreen({ method, onReauthenticated, onBack }: ReauthenticationScreenProps): ReactNode {
   const { auth } = useServices();
   const email = useCurrentUser()?.email ?? "";
+  const requestId = useRequestId();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const request = useRequestCode(setSentCode);
   useHardwareBack(onBack, sentCode === null);
@@ -50,7 +51,7 @@ export function ReauthenticationScreen({ method, onReauthenticated, onBack }: Re
             <Button
               label={t("signIn.email.submit")}
               isLoading={request.isPending}
-              onPress={() => request.mutate(email)}
+              onPress={() => request.mutate({ email, requestId })}
             />
           </>
         )

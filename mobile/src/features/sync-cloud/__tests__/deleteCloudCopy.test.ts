@@ -4,7 +4,7 @@ import {
   getCloudWeights,
   listCloudRecords,
 } from "../../../../test/syncFixtures";
-import { startPhone, startSyncedPhones } from "./syncPhones";
+import { startPhone, startSyncedPhones, syncInOrder } from "./syncPhones";
 
 const DATE = "2027-01-08";
 const weights = createWeightHistory(450);
@@ -57,6 +57,24 @@ test("turning sync on after a deletion uploads everything again", async () => {
   await first.setMode("deleting");
   await first.setMode("on");
   expect(getCloudWeights(server)).toEqual(weights);
+});
+
+test.each([
+  ["the stale phone", ({ first, second }) => [second, first]],
+  ["the editing phone", ({ first, second }) => [first, second]],
+])("edits made around a deletion are kept when %s turns sync on first", async (_description, getOrder) => {
+  const { first, second } = await startSyncedPhones({ weights: { "2027-01-05": 70, "2027-01-06": 70, [DATE]: 70 } });
+  await first.saveWeight("2027-01-05", 69);
+  await first.setMode("deleting");
+  await first.saveWeight(DATE, 68);
+  await first.deleteWeight("2027-01-06");
+  await second.syncNow();
+
+  for (const phone of getOrder({ first, second })) await phone.setMode("on");
+  await syncInOrder(first, second);
+
+  const expectedWeights = { "2027-01-05": 69, [DATE]: 68 };
+  expect([first.getWeights(), second.getWeights()]).toEqual([expectedWeights, expectedWeights]);
 });
 
 test("a phone that missed the deletion does not sync with the new copy", async () => {

@@ -22,3 +22,21 @@ export async function startSyncedPhones(account = {}) {
   await second.setMode("on");
   return { server, first, second };
 }
+
+/** Returns two phones that have synced `account` and then gone offline. The second one's time is an hour later. */
+export async function startOfflinePhones(account = {}) {
+  const { server, first, second } = await startSyncedPhones(account);
+  await first.setOnline(false);
+  await second.setOnline(false);
+  first.services.clock.setTime("2027-01-07T13:00");
+  second.services.clock.setTime("2027-01-07T14:00");
+  return { server, first, second };
+}
+
+/** Connects and syncs each of `orderedPhones`, and then each again, so that all have every change. */
+export async function syncInOrder(...orderedPhones) {
+  for (const phone of [...orderedPhones, ...orderedPhones]) {
+    await phone.setOnline(true);
+    await phone.syncNow();
+  }
+}

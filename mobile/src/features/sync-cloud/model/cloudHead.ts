@@ -9,6 +9,8 @@ const headFieldsSchema = z.object({
   copyId: z.string(),
   /** True from the start of a deletion until the head itself is deleted. */
   isDeleted: z.boolean(),
+  /** True while a phone is uploading its history. */
+  isIncomplete: z.boolean().default(false),
 });
 type HeadFields = z.infer<typeof headFieldsSchema>;
 
@@ -31,10 +33,10 @@ export async function readHead(cloud: SyncRecords): Promise<CloudHead | null> {
 export async function commitHead(
   { cloud, services }: SyncRun,
   expectedHead: CloudHead | null,
-  { copyId, isDeleted }: HeadFields,
+  { copyId, isDeleted, isIncomplete }: HeadFields,
   writes: SyncWrite[] = [],
 ): Promise<string | null> {
-  const payload = JSON.stringify({ copyId, isDeleted, commitId: services.idGenerator.createId() });
+  const payload = JSON.stringify({ copyId, isDeleted, isIncomplete, commitId: services.idGenerator.createId() });
   const isCommitted = await cloud.commitRecords({
     expectedHeadPayload: expectedHead?.payload ?? null,
     writes: [...writes, { id: HEAD_RECORD_ID, kind: "head", payload }],

@@ -1,14 +1,15 @@
-import { type AccountTask, createTaskRunner } from "@/shared/account";
+import { getSyncState, updateReplica, updateSyncState } from "@/entities/sync";
+import { type AccountTask, createTaskRunner, type PersistedStores } from "@/shared/account";
 import { createRetryTimer } from "@/shared/lib/createRetryTimer";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 import { ConnectionError, subscribeToForeground } from "@/shared/services";
 
 import { deleteCloudCopy } from "./deleteCloudCopy";
 import { resetSync } from "./syncActions";
+import { openCollections } from "./syncedCollections";
 import { syncRecords } from "./syncRecords";
 import { createSyncRun, type SyncRun } from "./syncRun";
 import { createSyncRunStore } from "./syncRunStore";
-import { getSyncState, updateReplica, updateSyncState } from "./syncStateStore";
 import { trackChanges } from "./trackChanges";
 
 type NotifyUser = (event: "deleted" | "deletedRemotely" | "failed") => void;
@@ -24,10 +25,10 @@ async function executeRun(run: SyncRun, notifyUser: NotifyUser): Promise<void> {
     await deleteCloudCopy(run);
     notifyUser("deleted");
   } else if ((await syncRecords(run)) === "deletedRemotely") {
-    resetSync(stores, { isDeletedRemotely: true });
+    resetSync(stores, { hasSyncedBefore: true, isDeletedRemotely: true });
     notifyUser("deletedRemotely");
   } else {
-    updateReplica(stores, { lastSyncedAt: services.clock.getTimeMs() });
+    updateReplica(stores, { isHistoryUploaded: true, lastSyncedAt: services.clock.getTimeMs() });
     updateSyncState(stores, { isFailureNotified: false });
     stores.getStore(createSyncRunStore).setState({ status: "succeeded", progress: null });
   }
@@ -44,15 +45,17 @@ function handleFailure({ stores, services }: SyncRun, error: unknown, notifyUser
 }
 
 /** The task runs at launch, on resume, on reconnection, after a save and on request. It retries with backoff. */
-export function createSyncTask(notifyUser: NotifyUser): AccountTask {
+export function createSyncTask(syncedStores: PersistedStores["synced"], notifyUser: NotifyUser): AccountTask {
   return (stores, services) => {
+    const context = { stores, services };
+    const collections = openCollections(stores, syncedStores);
     const runStore = stores.getStore(createSyncRunStore);
     const retryTimer = createRetryTimer(MIN_RETRY_DELAY_MS);
 
     const runner = createTaskRunner(services, async signal => {
       retryTimer.cancelRetry();
       if (getSyncState(stores).mode === "off") return;
-      const run = createSyncRun(stores, services, signal);
+      const run = createSyncRun(context, collections, signal);
       runStore.setState({ status: "running" });
       try {
         await executeRun(run, notifyUser);
@@ -70,9 +73,14 @@ export function createSyncTask(notifyUser: NotifyUser): AccountTask {
     return combineUnsubscribes(
       runner.stop,
       retryTimer.cancelRetry,
-      trackChanges(stores, runner.scheduleRun),
+      trackChanges(context, collections, runner.scheduleRun),
+      stores.faultStore.subscribe(runner.scheduleRun),
       subscribeToForeground(services, runner.scheduleRun),
-      services.network.subscribe(runner.scheduleRun),
+      services.network.subscribe(() => {
+        // The first request after a reconnection can fail, and must not inherit the backoff of the outage.
+        retryTimer.resetDelay();
+        runner.scheduleRun();
+      }),
       runStore.subscribe((state, previousState) => {
         if (state.requestCount !== previousState.requestCount) runner.scheduleRun();
       }),

@@ -1,9 +1,9 @@
+import { getSyncState } from "@/entities/sync";
 import { HEAD_RECORD_ID } from "@/shared/services/syncDatabase";
 
 import { type CloudHead, commitHead, readHead } from "./cloudHead";
 import { resetSync } from "./syncActions";
 import { BATCH_SIZE, type SyncRun } from "./syncRun";
-import { getSyncState } from "./syncStateStore";
 
 /** Deletes the records of a copy whose head is marked as deleted. The head goes last, so any phone can resume. */
 export async function purgeRecords({ cloud, reportProgress }: SyncRun, head: CloudHead): Promise<void> {
@@ -24,8 +24,8 @@ export async function deleteCloudCopy(run: SyncRun): Promise<void> {
   while (head !== null && head.copyId === copyId) {
     // Marking the head first makes every later commit of another phone fail.
     if (head.isDeleted) await purgeRecords(run, head);
-    else await commitHead(run, head, { copyId, isDeleted: true });
+    else await commitHead(run, head, { ...head, isDeleted: true });
     head = await readHead(run.cloud);
   }
-  resetSync(run.stores);
+  resetSync(run.stores, { hasSyncedBefore: true });
 }

@@ -1,15 +1,18 @@
-import type { AccountStores } from "@/shared/account";
-
-import { createOutboxStore } from "./outboxStore";
-import { createSyncRunStore } from "./syncRunStore";
 import {
   getSyncState,
+  INITIAL_REPLICA,
   INITIAL_SYNC_STATE,
   type Replica,
   resetCursor,
   type SyncState,
   updateSyncState,
-} from "./syncStateStore";
+} from "@/entities/sync";
+import type { AccountStores } from "@/shared/account";
+
+import { createNewerRecordIdStore } from "./applyRecords";
+import { createOutboxStore, isEdit } from "./outboxStore";
+import { createDeferredRecordStore, hasOwnSetup } from "./reconcileSetups";
+import { createSyncRunStore } from "./syncRunStore";
 
 export function requestSync(stores: AccountStores): void {
   stores
@@ -18,7 +21,7 @@ export function requestSync(stores: AccountStores): void {
 }
 
 export function setSyncMode(stores: AccountStores, mode: SyncState["mode"]): void {
-  updateSyncState(stores, { mode, isDeletedRemotely: false });
+  updateSyncState(stores, { mode, isDeletedRemotely: false, isStateLost: false });
   requestSync(stores);
 }
 
@@ -27,25 +30,22 @@ export function requestFullDownload(stores: AccountStores): void {
   requestSync(stores);
 }
 
-/** Turns sync off and discards its bookkeeping, so that the next sync is a first sync. The user's data is kept. */
-export function resetSync(stores: AccountStores, { isDeletedRemotely = false } = {}): void {
-  updateSyncState(stores, { ...INITIAL_SYNC_STATE, isDeletedRemotely });
-  stores.getStore(createOutboxStore).getState().clearChanges();
+/** Turns sync off and leaves the cloud copy. The user's data, its stamps and the unsent edits are kept. */
+export function resetSync(stores: AccountStores, state: Partial<SyncState> = {}): void {
+  const outbox = stores.getStore(createOutboxStore).getState();
+  updateSyncState(stores, { ...INITIAL_SYNC_STATE, ...state });
+  outbox.removeChanges([...outbox.getChanges().values()].filter(change => !isEdit(change)));
   requestSync(stores);
 }
 
 /** Starts to track this phone's changes against the cloud copy `copyId`. */
 export function createReplica(stores: AccountStores, copyId: string): Replica {
-  const replica = {
-    copyId,
-    isHistoryQueued: false,
-    cursor: null,
-    headPayload: null,
-    skippedInVersion: null,
-    lastSyncedAt: null,
-  };
-  stores.getStore(createOutboxStore).getState().clearChanges();
-  updateSyncState(stores, { replica });
+  const replica: Replica = { ...INITIAL_REPLICA, copyId, setupStatus: hasOwnSetup(stores) ? "unchecked" : "merged" };
+  stores.runTransaction(() => {
+    stores.getStore(createNewerRecordIdStore).getState().setValue([]);
+    stores.getStore(createDeferredRecordStore).getState().setValue({});
+    updateSyncState(stores, { replica });
+  });
   return replica;
 }
 

@@ -1,23 +1,27 @@
 import { MAX_SYNC_PAYLOAD_BYTES } from "@steadyplate/contracts/syncRecords";
 
+import { getSyncState, refreshClockOffset, type Replica, resetCursor, updateReplica } from "@/entities/sync";
 import { APP_VERSION } from "@/shared/config/appVersion";
 
-import { commitHead, readHead } from "./cloudHead";
+import { type CloudHead, commitHead, readHead } from "./cloudHead";
 import { purgeRecords } from "./deleteCloudCopy";
 import { createOutboxStore } from "./outboxStore";
 import { pullRecords } from "./pullRecords";
 import { createBatch, pushBatch } from "./pushBatch";
+import { queueHistory } from "./queueHistory";
+import { compareSetups } from "./reconcileSetups";
+import { markRestoredPartitions, requestUnreadablePartitions } from "./restoreUnreadablePartitions";
 import { createReplica } from "./syncActions";
 import { BATCH_SIZE, type SyncRun } from "./syncRun";
-import { getSyncState, type Replica, resetCursor, updateReplica } from "./syncStateStore";
-import { queueHistory } from "./trackChanges";
 
 /** Returns the id of the account's cloud copy, which is created if there is none. */
 async function openCloudCopy(run: SyncRun): Promise<string> {
   for (;;) {
     const head = await readHead(run.cloud);
-    if (head === null) await commitHead(run, null, { copyId: run.services.idGenerator.createId(), isDeleted: false });
-    else if (head.isDeleted) await purgeRecords(run, head);
+    if (head === null) {
+      const isIncomplete = run.collections.some(collection => collection.listPartitionNames().length > 0);
+      await commitHead(run, null, { copyId: run.services.idGenerator.createId(), isDeleted: false, isIncomplete });
+    } else if (head.isDeleted) await purgeRecords(run, head);
     else return head.copyId;
   }
 }
@@ -26,40 +30,50 @@ async function prepareReplica(run: SyncRun): Promise<Replica> {
   const { stores } = run;
   const replica = getSyncState(stores).replica ?? createReplica(stores, await openCloudCopy(run));
   if (!replica.isHistoryQueued) await queueHistory(run);
-  if (replica.skippedInVersion !== null && replica.skippedInVersion !== APP_VERSION) resetCursor(stores);
+  const lossyVersions = [replica.skippedInVersion, replica.strippedInVersion];
+  if (lossyVersions.some(version => version !== null && version !== APP_VERSION)) resetCursor(stores);
+  requestUnreadablePartitions(run);
   return replica;
+}
+
+async function downloadUpToHead(run: SyncRun, head: CloudHead): Promise<void> {
+  const { stores } = run;
+  if (head.payload === getSyncState(stores).replica?.headPayload) {
+    // Only this phone's own commit can lie between the cursor and the head, so it is not downloaded again.
+    updateReplica(stores, { cursor: head.cursor });
+    return;
+  }
+  await pullRecords(run);
+  markRestoredPartitions(run);
+  compareSetups(run);
+  updateReplica(stores, {
+    headPayload: head.payload,
+    isDownloadIncomplete: false,
+    isCopyIncomplete: head.isIncomplete,
+  });
 }
 
 /** Alternates between catching up with the cloud and uploading one batch, until nothing is left to upload. */
 export async function syncRecords(run: SyncRun): Promise<"synced" | "deletedRemotely"> {
   const { stores } = run;
-  const outbox = stores.getStore(createOutboxStore).getState();
+  await refreshClockOffset(stores, run.services);
   const { copyId } = await prepareReplica(run);
   let doneCount = 0;
-  let isCursorReset: boolean;
-  do {
+  for (;;) {
     const head = await readHead(run.cloud);
     if (head?.copyId !== copyId || head.isDeleted) return "deletedRemotely";
+    await downloadUpToHead(run, head);
 
-    if (head.payload === getSyncState(stores).replica?.headPayload) {
-      // Only this phone's own commit can lie between the cursor and the head, so it is not downloaded again.
-      updateReplica(stores, { cursor: head.cursor });
-    } else {
-      await pullRecords(run);
-      updateReplica(stores, { headPayload: head.payload });
-    }
-
-    const batch = createBatch(stores);
-    const pendingCount = outbox.getChanges().size;
-    if (pendingCount === 0) break;
-    if (batch.changes.length === 0) {
-      throw new RangeError(`${pendingCount} pending payloads exceed ${MAX_SYNC_PAYLOAD_BYTES} bytes`);
-    }
-
-    const totalCount = doneCount + pendingCount;
+    const batch = createBatch(run);
+    // A batch built from unreadable stamps could overwrite a later version.
+    if (requestUnreadablePartitions(run)) continue;
+    const totalCount = doneCount + stores.getStore(createOutboxStore).getState().getChanges().size;
     if (totalCount > BATCH_SIZE) run.reportProgress({ phase: "uploading", doneCount, totalCount });
-    if (await pushBatch(run, head, batch)) doneCount += batch.changes.length;
-    isCursorReset = getSyncState(stores).replica?.cursor === null;
-  } while (outbox.getChanges().size > 0 || isCursorReset);
-  return "synced";
+    if (batch.changes.length > 0 && !(await pushBatch(run, head, batch))) continue;
+    doneCount += batch.changes.length;
+    if (batch.hasMoreChanges) continue;
+
+    if (batch.oversizedCount === 0) return "synced";
+    throw new RangeError(`${batch.oversizedCount} pending payloads exceed ${MAX_SYNC_PAYLOAD_BYTES} bytes`);
+  }
 }

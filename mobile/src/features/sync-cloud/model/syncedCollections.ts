@@ -1,10 +1,17 @@
-import { createFoodEntryStore, createOwnFoodStore } from "@/entities/food";
-import { createPlanStore, createProfileStore, createTargetsStore } from "@/entities/profile";
-import { createWeighInStore } from "@/entities/weight";
-import type { AccountStores } from "@/shared/account";
-import type { CollectionState } from "@/shared/storage";
+import { MAX_RECORD_ID_BYTES } from "@steadyplate/contracts/syncRecords";
+
+import type { AccountStores, PersistedStores } from "@/shared/account";
+import type { Services } from "@/shared/services";
+import type { CollectionState, MergeRules } from "@/shared/storage";
+
+import type { Fields } from "./itemVersion";
 
 export type SyncedCollection = CollectionState<unknown>;
+
+export interface SyncContext {
+  stores: AccountStores;
+  services: Services;
+}
 
 interface ItemAddress {
   /** The name of the collection. */
@@ -13,35 +20,47 @@ interface ItemAddress {
   itemKey: string;
 }
 
-/** Returns the collections in upload order. */
-export function listSyncedCollections({ getStore }: AccountStores): SyncedCollection[] {
-  return [
-    getStore(createProfileStore),
-    getStore(createPlanStore),
-    getStore(createTargetsStore),
-    getStore(createWeighInStore),
-    getStore(createOwnFoodStore),
-    getStore(createFoodEntryStore),
-  ].map(store => store.getState());
+export function openCollections(stores: AccountStores, factories: PersistedStores["synced"]): SyncedCollection[] {
+  return factories.map(createStore => stores.getStore(createStore).getState());
 }
 
-export function findCollection(stores: AccountStores, kind: string): SyncedCollection | undefined {
-  return listSyncedCollections(stores).find(({ definition }) => definition.name === kind);
+export function findCollection(collections: SyncedCollection[], kind: string): SyncedCollection | undefined {
+  return collections.find(({ definition }) => definition.name === kind);
 }
 
-/** The parts are percent-encoded, because a key can contain ":" and a document id cannot contain "/". */
-export function createRecordId({ definition }: SyncedCollection, item: unknown): string {
-  return [definition.name, definition.getPartitionName(item), definition.getItemKey(item)]
-    .map(encodeURIComponent)
-    .join(":");
+export function getMergeRules({ definition }: SyncedCollection): MergeRules<unknown> {
+  return definition.mergeRules ?? {};
+}
+
+export function getItemAddress({ definition }: SyncedCollection, item: unknown): ItemAddress {
+  return {
+    kind: definition.name,
+    partitionName: definition.getPartitionName(item),
+    itemKey: definition.getItemKey(item),
+  };
+}
+
+/**
+ * The parts are percent-encoded, because a key can contain ":" and a document id cannot contain "/". A character then
+ * takes up to 9 bytes, so an id above `MAX_RECORD_ID_BYTES` omits an `itemKey` that repeats `partitionName`.
+ */
+export function formatRecordId({ kind, partitionName, itemKey }: ItemAddress): string {
+  const prefix = `${encodeURIComponent(kind)}:${encodeURIComponent(partitionName)}:`;
+  const recordId = prefix + encodeURIComponent(itemKey);
+  return recordId.length > MAX_RECORD_ID_BYTES && itemKey === partitionName ? prefix : recordId;
 }
 
 export function parseRecordId(recordId: string): ItemAddress {
   const [kind = "", partitionName = "", itemKey = ""] = recordId.split(":").map(decodeURIComponent);
-  return { kind, partitionName, itemKey };
+  return { kind, partitionName, itemKey: itemKey || partitionName };
 }
 
-/** Returns undefined when this phone has no such item. */
-export function findItem(collection: SyncedCollection, { partitionName, itemKey }: ItemAddress): unknown {
-  return collection.getPartition(partitionName).find(item => collection.definition.getItemKey(item) === itemKey);
+/** Returns a key that is equal for all addresses of one item of `collection`. */
+export function getIdentityKey(collection: SyncedCollection, { partitionName, itemKey }: ItemAddress): string {
+  return getMergeRules(collection).isKeyGlobal ? itemKey : JSON.stringify([partitionName, itemKey]);
+}
+
+export function findItem(collection: SyncedCollection, { partitionName, itemKey }: ItemAddress): Fields | undefined {
+  const item = collection.getPartition(partitionName).find(item => collection.definition.getItemKey(item) === itemKey);
+  return item as Fields | undefined;
 }

@@ -1,22 +1,26 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { useIsOnboarded } from "@/entities/profile";
+import { createSyncStateStore, getSyncState } from "@/entities/sync";
+import { useIsOnboarded } from "@/entities/targets";
+import { inferRestartAnswered } from "@/entities/weight";
 import { type AccountStores, useAccountStore, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { ConnectionError, type Services, useServices } from "@/shared/services";
+import { ConnectionError, type Services, useCurrentUser, useServices, waitForReply } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 
 import { readHead } from "./cloudHead";
 import { requestSync, resetSync, setSyncMode, startRestore } from "./syncActions";
 import { createSyncRunStore, type SyncProgress } from "./syncRunStore";
-import { createSyncStateStore, getSyncState } from "./syncStateStore";
 
 interface CloudRestore {
-  step: "checking" | "checkFailed" | "running" | "interrupted" | "finished";
+  step: "checking" | "checkFailed" | "noCopy" | "running" | "interrupted" | "copyIncomplete" | "finished";
   progress: SyncProgress | null;
   /** Whether enough has been restored to open the app without onboarding. */
   isOnboarded: boolean;
+  isChecking: boolean;
+  /** Whether the user has checked for a cloud copy again. */
+  isRechecked: boolean;
   retryRestore(): void;
   skipRestore(): void;
 }
@@ -35,7 +39,7 @@ function canStartRestore(stores: AccountStores): boolean {
 /** Returns whether the account has a cloud copy. */
 async function restoreIfCopyExists(stores: AccountStores, services: Services, signal: AbortSignal): Promise<boolean> {
   if (!services.network.isOnline()) throw new ConnectionError("The phone is offline");
-  const head = await readHead(services.syncDatabase.openRecords(stores.userId));
+  const head = await waitForReply(readHead(services.syncDatabase.openRecords(stores.userId)));
   const hasCopy = head !== null && !head.isDeleted;
   if (hasCopy && !signal.aborted) startRestore(stores, head.copyId);
   return hasCopy;
@@ -54,7 +58,16 @@ export function useCloudRestore(): CloudRestore {
   const isRestoring = useIsRestoring();
   const { status, progress } = useAccountStore(createSyncRunStore, state => state);
   const [isCheckEnabled, setIsCheckEnabled] = useState(() => canStartRestore(stores));
-  const { isSuccess, isFetching, refetch } = useQuery({
+  const [isRechecked, setIsRechecked] = useState(false);
+  const isCopyIncomplete = useAccountStore(createSyncStateStore, state => state.value.replica?.isCopyIncomplete);
+  // A storage fault means that the log is on this phone, although its goal cannot be read.
+  const hasLogElsewhere = useCurrentUser()?.isReturning && stores.faultStore.getState().listFaults().length === 0;
+  const {
+    data: hasCopy,
+    isSuccess,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ["cloudRestore"],
     queryFn: ({ signal }) => restoreIfCopyExists(stores, services, signal),
     enabled: isCheckEnabled,
@@ -63,8 +76,10 @@ export function useCloudRestore(): CloudRestore {
   });
 
   function getStep(): CloudRestore["step"] {
+    if (isRestoring && status === "succeeded" && isCopyIncomplete) return "copyIncomplete";
     if (isRestoring) return status === "offline" || status === "failed" ? "interrupted" : "running";
-    if (!isCheckEnabled || isSuccess) return "finished";
+    if (!isCheckEnabled) return "finished";
+    if (isSuccess) return !hasCopy && hasLogElsewhere ? "noCopy" : "finished";
     return isFetching ? "checking" : "checkFailed";
   }
   const step = getStep();
@@ -73,10 +88,11 @@ export function useCloudRestore(): CloudRestore {
     if (step === "checkFailed") return services.network.subscribe(() => void refetch());
   }, [step, services, refetch]);
 
-  const isRestored = isRestoring && status === "succeeded";
+  const isRestored = isRestoring && status === "succeeded" && !isCopyIncomplete;
   useEffect(() => {
     if (!isRestored) return;
     const isComplete = isOnboarded && getSyncState(stores).replica?.skippedInVersion === null;
+    inferRestartAnswered(stores);
     endRestore(stores, isOnboarded);
     showToast({ message: t(isComplete ? "sync.toast.restored" : "sync.toast.partlyRestored"), isError: !isComplete });
   }, [isRestored, isOnboarded, stores]);
@@ -85,7 +101,9 @@ export function useCloudRestore(): CloudRestore {
     step,
     progress,
     isOnboarded,
-    retryRestore: () => (isRestoring ? requestSync(stores) : void refetch()),
+    isChecking: isFetching,
+    isRechecked,
+    retryRestore: () => (isRestoring ? requestSync(stores) : void refetch().then(() => setIsRechecked(true))),
     skipRestore: () => {
       setIsCheckEnabled(false);
       endRestore(stores, isOnboarded);

@@ -1,12 +1,14 @@
 import { useState } from "react";
 
+import { getSyncState, type SyncState } from "@/entities/sync";
+import type { GoalSource } from "@/entities/targets";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 import { useRunSave } from "@/shared/ui";
 
+import { keepSetup } from "./reconcileSetups";
 import { requestFullDownload, requestSync, setSyncMode } from "./syncActions";
-import { getSyncState, type SyncState } from "./syncStateStore";
 
 interface SyncControls {
   isTurnOffSheetOpen: boolean;
@@ -15,13 +17,14 @@ interface SyncControls {
   toggleSync(isOn: boolean): void;
   keepCloudCopy(): void;
   deleteCloudCopy(): Promise<void>;
+  keepGoal(source: GoalSource): void;
   syncNow(): void;
   downloadEverything(): void;
 }
 
 export function useSyncControls(): SyncControls {
   const stores = useAccountStores();
-  const { dialogs } = useServices();
+  const services = useServices();
   const runSave = useRunSave();
   const [isTurnOffSheetOpen, setIsTurnOffSheetOpen] = useState(false);
 
@@ -39,7 +42,7 @@ export function useSyncControls(): SyncControls {
     },
     keepCloudCopy: () => saveMode("off"),
     deleteCloudCopy: async () => {
-      const isConfirmed = await dialogs.requestConfirmation({
+      const isConfirmed = await services.dialogs.requestConfirmation({
         title: t("sync.deleteCopy.title"),
         message: t("sync.deleteCopy.message"),
         confirmLabel: t("common.delete"),
@@ -47,6 +50,7 @@ export function useSyncControls(): SyncControls {
       });
       if (isConfirmed) saveMode("deleting");
     },
+    keepGoal: source => void runSave(() => keepSetup({ stores, services }, source)),
     syncNow: () => requestSync(stores),
     downloadEverything: () => void runSave(() => requestFullDownload(stores)),
   };

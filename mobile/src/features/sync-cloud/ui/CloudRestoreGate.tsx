@@ -5,6 +5,7 @@ import { t } from "@/shared/i18n";
 import { Button, EmptyState, Screen, spacing, Text, useColors } from "@/shared/ui";
 
 import { useCloudRestore } from "../model/useCloudRestore";
+import { NoCloudCopyScreen } from "./NoCloudCopyScreen";
 import { SyncProgressBar } from "./SyncProgressBar";
 
 function Hint({ text }: { text: string }): ReactNode {
@@ -17,7 +18,7 @@ function Hint({ text }: { text: string }): ReactNode {
 
 /** Restores the account's cloud copy. It renders `children` when there is none, or when the user skips it. */
 export function CloudRestoreGate({ children }: { children: ReactNode }): ReactNode {
-  const { step, progress, isOnboarded, retryRestore, skipRestore } = useCloudRestore();
+  const { step, progress, isOnboarded, isChecking, isRechecked, retryRestore, skipRestore } = useCloudRestore();
   const spinner = <ActivityIndicator color={useColors().accent} />;
 
   if (step === "finished") return isOnboarded ? null : children;
@@ -33,6 +34,17 @@ export function CloudRestoreGate({ children }: { children: ReactNode }): ReactNo
     );
   }
 
+  if (step === "noCopy") {
+    return (
+      <NoCloudCopyScreen
+        isChecking={isChecking}
+        isRechecked={isRechecked}
+        onCheck={retryRestore}
+        onSkip={skipRestore}
+      />
+    );
+  }
+
   const texts = { title: t(`sync.restore.${step}.title`), message: t(`sync.restore.${step}.message`) };
   if (step === "running") {
     return (
@@ -44,18 +56,19 @@ export function CloudRestoreGate({ children }: { children: ReactNode }): ReactNo
     );
   }
 
+  const isCopyIncomplete = step === "copyIncomplete";
   const skipKey = isOnboarded ? "continuePartial" : "continueAsNew";
   return (
     <Screen
       footer={
         <>
-          <Button label={t("common.retry")} onPress={retryRestore} />
+          <Button label={t(isCopyIncomplete ? "sync.restore.checkAgain" : "common.retry")} onPress={retryRestore} />
           <Button variant="secondary" label={t(`sync.restore.${skipKey}`)} onPress={skipRestore} />
           <Hint text={t(`sync.restore.${skipKey}Hint`)} />
         </>
       }
     >
-      <EmptyState icon="cloud-offline-outline" {...texts} />
+      <EmptyState icon={isCopyIncomplete ? "cloud-upload-outline" : "cloud-offline-outline"} {...texts} />
     </Screen>
   );
 }

@@ -17,17 +17,28 @@ import {
 
 import { useSyncControls } from "../model/useSyncControls";
 import { useSyncSummary } from "../model/useSyncSummary";
+import { GoalConflictSection } from "./GoalConflictSection";
 import { SyncStatusCard } from "./SyncStatusCard";
 
 export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: number }): ReactNode {
-  const { status, progress, isOn, isDeleting, hasCloudCopy, hasSkippedRecords, lastSyncLabel, pendingCount } =
-    useSyncSummary();
+  const {
+    status,
+    progress,
+    isOn,
+    isDeleting,
+    hasCloudCopy,
+    hasGoalConflict,
+    isCopyIncomplete,
+    lastSyncLabel,
+    pendingCount,
+  } = useSyncSummary();
   const controls = useSyncControls();
 
   return (
     <Screen header={<ScreenHeader title={t("sync.title")} />}>
       <SyncStatusCard status={status} progress={progress} />
-      {hasSkippedRecords && <Notice message={t("sync.skipped")} />}
+      {hasGoalConflict && <GoalConflictSection onKeep={controls.keepGoal} />}
+      {isCopyIncomplete && <Notice message={t("sync.restore.copyIncomplete.message")} />}
       <RowGroup>
         <SwitchRow title={t("sync.toggle")} isOn={isOn} isDisabled={isDeleting} onChange={controls.toggleSync} />
         {(isOn || hasCloudCopy) && <ListRow title={t("sync.lastSync")} value={lastSyncLabel ?? t("sync.notYet")} />}

@@ -45,7 +45,14 @@ export function startSyncFixture(accountOptions) {
         Object.entries(weights).map(([date, weightKg]) => createWeighIn(date, weightKg, source)),
       ),
     ),
-    deleteWeighIn: createAction(date => getWeighInState().deleteItems([createWeighIn(date, 70)])),
+    deleteWeighIn: createAction((date, source) => getWeighInState().deleteItems([createWeighIn(date, 70, source)])),
+    undoImport: createAction(() =>
+      getWeighInState().changeItems({
+        savedItems: [],
+        deletedItems: selectAllWeighIns(getWeighInState()).filter(({ source }) => source === "import"),
+        isRevert: true,
+      }),
+    ),
     setLifecycleState: createAction(state => services.appLifecycle.setState(state)),
     restartApp: createAction(() => {
       stopTask();

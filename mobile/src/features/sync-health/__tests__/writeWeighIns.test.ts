@@ -61,6 +61,34 @@ test("does not duplicate a reading that another app has already stored", async (
   expect(fixture.listOwnSamples()).toEqual([]);
 });
 
+test("a correction to the scale's value removes the own sample", async () => {
+  await fixture.saveWeights({ [TODAY]: 74 });
+  fixture.healthStore.addOtherSample("2027-01-07T07:00", 70.43);
+  await fixture.saveWeights({ [TODAY]: 70.4 });
+  expect(fixture.healthStore.samples).toMatchObject([{ weightKg: 70.43 }]);
+});
+
+test("an equal sample that the scale stores later removes the own sample", async () => {
+  await fixture.saveWeights({ "2027-01-06": 70.4 });
+  fixture.healthStore.addOtherSample("2027-01-06T07:00", 70.43);
+  await fixture.restartApp();
+  expect(fixture.healthStore.samples).toMatchObject([{ weightKg: 70.43 }]);
+});
+
+test("a start removes the duplicate that an edit in version 1.0 left", async () => {
+  await fixture.saveWeights({ "2027-01-06": 70.4 });
+  fixture.healthStore.samples.push({ ...fixture.healthStore.samples[0], id: "duplicate", weightKg: 74 });
+  await fixture.restartApp();
+  expect(fixture.listOwnSamples()).toEqual([["2027-01-06", 70.4]]);
+});
+
+test("a deletion removes a sample that cannot be read back", async () => {
+  await fixture.saveWeights({ "2025-05-01": 70 });
+  jest.spyOn(fixture.healthStore, "readSamples").mockResolvedValue([]);
+  await fixture.deleteWeighIn("2025-05-01");
+  expect(fixture.healthStore.samples).toEqual([]);
+});
+
 test("makes no health store call while sync is off", async () => {
   await fixture.disableSync();
   const getAccess = jest.spyOn(fixture.healthStore, "getAccess");
@@ -131,6 +159,12 @@ describe("with empty storage and the same health store", () => {
     await fixture.saveWeights({ "2027-01-05": 70 });
     const otherFixture = await startOtherFixture("user-1");
     expect([otherFixture.listWeighIns(), otherFixture.listOwnSamples()]).toEqual([[], [["2027-01-05", 70]]]);
+  });
+
+  test("another account does not duplicate an equal reading", async () => {
+    await fixture.saveWeights({ [TODAY]: 70 });
+    await (await startOtherFixture("user-2")).saveWeights({ [TODAY]: 70 });
+    expect(fixture.listOwnSamples()).toEqual([[TODAY, 70]]);
   });
 
   test("another account's deletion keeps the first account's sample", async () => {

@@ -1,8 +1,7 @@
-import { createProgressPhotoStore, selectHasPhoto } from "@/entities/progress-photo";
-import { checkIsSubscriber } from "@/entities/subscription";
-import { createWeighInStore, getYearKey, selectHasWeighIn } from "@/entities/weight";
+import { getCheckInHistory } from "@/entities/subscription";
+import { createWeighInStore, getYearKey } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
-import { addDays, toLocalInstant } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, toLocalInstant } from "@/shared/lib/calendarDate";
 import type { Services } from "@/shared/services";
 import type { StoredWeightSample } from "@/shared/services/healthStore";
 
@@ -20,12 +19,11 @@ export function readRecentSamples({ clock, healthStore }: Services): Promise<Sto
 /** Checks and saves synchronously, so a weigh-in entered while `samples` was being read is never overwritten. */
 export function fillMissedDays(stores: AccountStores, { clock }: Services, samples: StoredWeightSample[]): void {
   const weighInState = stores.getStore(createWeighInStore).getState();
-  const weighIns = planHealthFill(samples, {
-    isSubscriber: checkIsSubscriber(stores, clock),
-    hasWeighIn: date => selectHasWeighIn(weighInState, date),
-    hasPhoto: date => selectHasPhoto(stores.getStore(createProgressPhotoStore).getState(), date),
-    wasDeleted: date =>
+  const history = {
+    ...getCheckInHistory(stores, clock),
+    wasDeleted: (date: CalendarDate) =>
       stores.getStore(createDeletedDateStore).getState().getPartition(getYearKey(date)).includes(date),
-  });
+  };
+  const weighIns = planHealthFill(samples, history, clock.getTimeMs());
   if (weighIns.length > 0) weighInState.saveItems(weighIns);
 }

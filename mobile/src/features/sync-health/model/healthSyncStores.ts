@@ -26,7 +26,7 @@ export function createPendingDateStore(storage: RecordStorage): ValueStore<Calen
   return createValueStore(storage, { key: "healthPendingDates", schema: z.array(z.string()), defaultValue: [] });
 }
 
-/** The dates whose weigh-in was ever deleted. They are recorded while sync is off too. */
+/** The dates whose weigh-in was ever deleted, except by a revert. They are recorded while sync is off too. */
 export function createDeletedDateStore(storage: RecordStorage): CollectionStore<CalendarDate> {
   return createCollectionStore(storage, {
     name: "healthDeletedDates",

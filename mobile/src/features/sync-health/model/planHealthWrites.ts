@@ -1,7 +1,7 @@
 import type { WeighIn } from "@/entities/weight";
 import { type CalendarDate, toCalendarDate, toLocalInstant } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
-import type { OwnWeightSample, StoredWeightSample } from "@/shared/services/healthStore";
+import type { OwnWeightSample, SampleDeletion, StoredWeightSample } from "@/shared/services/healthStore";
 
 /** The time of a weigh-in that was entered on a later day. */
 const DEFAULT_SAMPLE_TIME = "07:00";
@@ -20,7 +20,8 @@ interface WritePlanInput {
 
 interface WritePlan {
   samplesToWrite: OwnWeightSample[];
-  idsToDelete: string[];
+  /** These precede the writes. */
+  deletions: SampleDeletion[];
 }
 
 function getSampleTimeMs({ date, createdAt }: WeighIn): number {
@@ -31,29 +32,50 @@ function includesWeight(samples: readonly StoredWeightSample[], weightKg: number
   return samples.some(sample => Math.abs(sample.weightKg - weightKg) < toleranceKg);
 }
 
+/** With `userId` in the id, one account cannot replace or delete the samples of another on the same phone. */
+function formatSyncId(userId: string, date: CalendarDate): string {
+  return `${userId}_${date}`;
+}
+
+/** Returns the dates on which the account has two samples, or one that another app or account also holds. */
+export function listDuplicatedDates(userId: string, samples: readonly StoredWeightSample[]): CalendarDate[] {
+  function hasDuplicate([date, daySamples]: [CalendarDate, StoredWeightSample[]]): boolean {
+    const syncId = formatSyncId(userId, date);
+    const ownSamples = daySamples.filter(sample => sample.syncId === syncId);
+    const otherSamples = daySamples.filter(sample => sample.syncId !== syncId);
+    return (
+      ownSamples.length > 1 ||
+      ownSamples.some(({ weightKg }) => includesWeight(otherSamples, weightKg, SAME_MEASUREMENT_KG))
+    );
+  }
+
+  return [...groupItems(samples, sample => toCalendarDate(sample.timeMs))].filter(hasDuplicate).map(([date]) => date);
+}
+
 /** Returns the changes after which the health store holds each of the weigh-ins once. */
 export function planHealthWrites({ userId, currentTimeMs, weighInsByDate, storedSamples }: WritePlanInput): WritePlan {
   const samplesBySyncId = groupItems(storedSamples, sample => sample.syncId);
-  const otherSamplesByDate = groupItems(samplesBySyncId.get(null) ?? [], sample => toCalendarDate(sample.timeMs));
-  const plan: WritePlan = { samplesToWrite: [], idsToDelete: [] };
-
-  function isStored({ date, source, weightKg }: WeighIn, ownSamples: StoredWeightSample[]): boolean {
-    if (source === "health") return true;
-    if (ownSamples.length > 0) return includesWeight(ownSamples, weightKg, SAME_VALUE_KG);
-    return includesWeight(otherSamplesByDate.get(date) ?? [], weightKg, SAME_MEASUREMENT_KG);
-  }
+  const samplesByDate = groupItems(storedSamples, sample => toCalendarDate(sample.timeMs));
+  const plan: WritePlan = { samplesToWrite: [], deletions: [] };
 
   for (const [date, weighIn] of weighInsByDate) {
-    // With userId in the id, one account cannot replace or delete the samples of another on the same phone.
-    const syncId = `${userId}_${date}`;
+    const syncId = formatSyncId(userId, date);
     const ownSamples = samplesBySyncId.get(syncId) ?? [];
-    if (weighIn === null) {
-      plan.idsToDelete.push(...ownSamples.map(sample => sample.id));
-    } else if (!isStored(weighIn, ownSamples)) {
-      // Health Connect rejects a time in the future.
-      const timeMs = Math.min(getSampleTimeMs(weighIn), currentTimeMs);
-      plan.samplesToWrite.push({ syncId, timeMs, weightKg: weighIn.weightKg });
+    const deletion = { syncId, ids: ownSamples.map(sample => sample.id) };
+    if (weighIn === null || weighIn.source === "health") {
+      plan.deletions.push(deletion);
+      continue;
     }
+
+    const { weightKg } = weighIn;
+    const otherSamples = samplesByDate.get(date)?.filter(sample => sample.syncId !== syncId) ?? [];
+    const needsSample = !includesWeight(otherSamples, weightKg, SAME_MEASUREMENT_KG);
+    if (needsSample && ownSamples.length === 1 && includesWeight(ownSamples, weightKg, SAME_VALUE_KG)) continue;
+    // A write does not replace the HealthKit samples of app version 1.0.
+    if (ownSamples.length > 0) plan.deletions.push(deletion);
+    // Health Connect rejects a time in the future.
+    const timeMs = Math.min(getSampleTimeMs(weighIn), currentTimeMs);
+    if (needsSample) plan.samplesToWrite.push({ syncId, timeMs, weightKg });
   }
   return plan;
 }

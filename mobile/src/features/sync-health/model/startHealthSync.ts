@@ -1,4 +1,4 @@
-import { createWeighInStore, type WeighIn } from "@/entities/weight";
+import { createWeighInStore, selectHasWeighIn, type WeighIn } from "@/entities/weight";
 import { type AccountStores, type AccountTask, createTaskRunner } from "@/shared/account";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
 import { type Services, subscribeToForeground } from "@/shared/services";
@@ -6,16 +6,17 @@ import type { CollectionState } from "@/shared/storage";
 
 import { fillMissedDays, readRecentSamples } from "./fillMissedDays";
 import { createDeletedDateStore, createSyncResultStore, createSyncSettingStore } from "./healthSyncStores";
-import { enqueueDates, writeNextBatch } from "./writeQueue";
+import { listDuplicatedDates } from "./planHealthWrites";
+import { enqueueDates, listEnteredDates, writeNextBatch } from "./writeQueue";
 
-function isSyncOn(stores: AccountStores): boolean {
+function isSyncEnabled(stores: AccountStores): boolean {
   return stores.getStore(createSyncSettingStore).getState().value === "on";
 }
 
 async function syncHealthStore(stores: AccountStores, services: Services, signal: AbortSignal): Promise<void> {
   // HealthKit refuses reads on a locked phone, and Health Connect refuses them in the background.
   function canContinue(): boolean {
-    return !signal.aborted && isSyncOn(stores) && services.appLifecycle.getState() !== "background";
+    return !signal.aborted && isSyncEnabled(stores) && services.appLifecycle.getState() !== "background";
   }
 
   if (!canContinue()) return;
@@ -28,6 +29,11 @@ async function syncHealthStore(stores: AccountStores, services: Services, signal
 
   const samples = await readRecentSamples(services);
   if (!canContinue()) return;
+  const weighInState = stores.getStore(createWeighInStore).getState();
+  const duplicatedDates = listDuplicatedDates(stores.userId, samples).filter(date =>
+    selectHasWeighIn(weighInState, date),
+  );
+  if (duplicatedDates.length > 0) enqueueDates(stores, duplicatedDates);
   fillMissedDays(stores, services, samples);
 
   let hasWrittenBatch = true;
@@ -49,11 +55,11 @@ export const startHealthSync: AccountTask = (stores, services) => {
 
   // Persists synchronously: a fill that is already in progress must see a deletion.
   function recordChange({ lastChange }: CollectionState<WeighIn>): void {
-    const savedDates = lastChange.savedItems.filter(({ source }) => source !== "health").map(({ date }) => date);
+    const savedDates = listEnteredDates(lastChange.savedItems);
     const deletedDates = lastChange.deletedItems.map(({ date }) => date);
     try {
-      stores.getStore(createDeletedDateStore).getState().saveItems(deletedDates);
-      if (!isSyncOn(stores) || savedDates.length + deletedDates.length === 0) return;
+      if (!lastChange.isRevert) stores.getStore(createDeletedDateStore).getState().saveItems(deletedDates);
+      if (!isSyncEnabled(stores) || savedDates.length + deletedDates.length === 0) return;
       enqueueDates(stores, [...savedDates, ...deletedDates]);
       runner.scheduleRun();
     } catch (error) {

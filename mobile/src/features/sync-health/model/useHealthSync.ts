@@ -14,15 +14,15 @@ import {
   type SyncSetting,
 } from "./healthSyncStores";
 
-export type HealthProblem = Exclude<SyncSetting | SyncResult, "on" | "off" | "synced">;
+export type HealthNoticeKind = Exclude<SyncSetting | SyncResult, "on" | "off" | "synced">;
 
 interface HealthSyncModel {
-  isOn: boolean;
+  isEnabled: boolean;
   isRequesting: boolean;
   /** The number of weigh-ins that are being written. */
   pendingCount: number;
-  problem: HealthProblem | null;
-  setOn: (isOn: boolean) => void;
+  noticeKind: HealthNoticeKind | null;
+  setSyncEnabled: (isEnabled: boolean) => void;
   openHealthSettings: () => void;
 }
 
@@ -40,13 +40,13 @@ export function useHealthSync(): HealthSyncModel {
     showToast({ message: t("common.unexpectedError"), isError: true });
   }
 
-  async function turnOn(): Promise<void> {
+  async function enableSync(): Promise<void> {
     setRequestState("pending");
     await enableHealthSync(stores, services).catch(showFailure);
     setRequestState("settled");
   }
 
-  function getProblem(): HealthProblem | null {
+  function getNoticeKind(): HealthNoticeKind | null {
     if (setting === "off" || requestState === "pending") return null;
     if (setting !== "on") return setting;
     if (result === "failed") return result;
@@ -55,11 +55,11 @@ export function useHealthSync(): HealthSyncModel {
   }
 
   return {
-    isOn: setting === "on" || requestState === "pending",
+    isEnabled: setting === "on" || requestState === "pending",
     isRequesting: requestState === "pending",
     pendingCount: setting === "on" && result !== "failed" ? pendingCount : 0,
-    problem: getProblem(),
-    setOn: isOn => void (isOn ? turnOn() : runSave(() => saveSetting("off"))),
+    noticeKind: getNoticeKind(),
+    setSyncEnabled: isEnabled => void (isEnabled ? enableSync() : runSave(() => saveSetting("off"))),
     openHealthSettings: () => void services.healthStore.openSettings().catch(showFailure),
   };
 }

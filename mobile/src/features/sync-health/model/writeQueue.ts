@@ -15,11 +15,16 @@ export function enqueueDates(stores: AccountStores, dates: readonly CalendarDate
   setValue([...new Set([...value, ...dates])].sort());
 }
 
+/** Omits the weigh-ins that came from the health store. */
+export function listEnteredDates(weighIns: readonly WeighIn[]): CalendarDate[] {
+  return weighIns.filter(({ source }) => source !== "health").map(({ date }) => date);
+}
+
 /** Enqueues every weigh-in and deletion, because nothing is enqueued while sync is off. */
 export function enqueueHistory(stores: AccountStores): void {
   const weighIns = selectAllWeighIns(stores.getStore(createWeighInStore).getState());
   const deletedDates = listAllItems(stores.getStore(createDeletedDateStore).getState());
-  enqueueDates(stores, [...weighIns.map(weighIn => weighIn.date), ...deletedDates]);
+  enqueueDates(stores, [...listEnteredDates(weighIns), ...deletedDates]);
 }
 
 function readWeighInsOfYear(stores: AccountStores, year: string): Map<CalendarDate, WeighIn> {
@@ -47,14 +52,14 @@ export async function writeNextBatch(
   // After an account deletion the storage is empty, which must not be read as deleted weigh-ins.
   if (signal.aborted) return false;
   const weighIns = readWeighInsOfYear(stores, year);
-  const { samplesToWrite, idsToDelete } = planHealthWrites({
+  const { samplesToWrite, deletions } = planHealthWrites({
     userId: stores.userId,
     currentTimeMs: clock.getTimeMs(),
     weighInsByDate: new Map(dates.map(date => [date, weighIns.get(date) ?? null])),
     storedSamples,
   });
+  await healthStore.deleteSamples(deletions);
   await healthStore.writeSamples(samplesToWrite);
-  await healthStore.deleteSamples(idsToDelete);
   if (signal.aborted) return false;
 
   // A date whose weigh-in changed during the write stays pending.

@@ -5,19 +5,19 @@ import type { HealthStore } from "@/shared/services/healthStore";
 import { Notice } from "@/shared/ui";
 
 import { FILL_DAY_COUNT } from "../model/fillMissedDays";
-import type { HealthProblem } from "../model/useHealthSync";
+import type { HealthNoticeKind } from "../model/useHealthSync";
 
 interface HealthNoticeProps {
   provider: HealthStore["provider"];
-  problem: HealthProblem;
+  noticeKind: HealthNoticeKind;
   onOpenSettings: () => void;
   onRetry: () => void;
 }
 
-export function HealthNotice({ provider, problem, onOpenSettings, onRetry }: HealthNoticeProps): ReactNode {
+export function HealthNotice({ provider, noticeKind, onOpenSettings, onRetry }: HealthNoticeProps): ReactNode {
   const name = t(`health.names.${provider}`);
   const openAction = { label: t("health.open", { name }), onPress: onOpenSettings };
-  switch (problem) {
+  switch (noticeKind) {
     case "denied":
       return <Notice message={t(`health.denied.${provider}`)} action={openAction} />;
     case "unavailable":

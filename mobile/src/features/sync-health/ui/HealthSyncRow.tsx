@@ -11,7 +11,7 @@ import { HealthNotice } from "./HealthNotice";
 
 export function HealthSyncRow(): ReactNode {
   const { provider } = useServices().healthStore;
-  const { isOn, isRequesting, pendingCount, problem, setOn, openHealthSettings } = useHealthSync();
+  const { isEnabled, isRequesting, pendingCount, noticeKind, setSyncEnabled, openHealthSettings } = useHealthSync();
   const progress = t("health.progress", { count: pendingCount, formattedCount: formatNumber(pendingCount) });
   return (
     <View>
@@ -19,17 +19,17 @@ export function HealthSyncRow(): ReactNode {
         icon="heart-outline"
         title={t(`health.names.${provider}`)}
         detail={pendingCount > 0 ? progress : t("health.detail")}
-        isOn={isOn}
+        isOn={isEnabled}
         isDisabled={isRequesting}
-        onChange={setOn}
+        onChange={setSyncEnabled}
       />
-      {problem !== null && (
+      {noticeKind !== null && (
         <View style={styles.notice}>
           <HealthNotice
             provider={provider}
-            problem={problem}
+            noticeKind={noticeKind}
             onOpenSettings={openHealthSettings}
-            onRetry={() => setOn(true)}
+            onRetry={() => setSyncEnabled(true)}
           />
         </View>
       )}

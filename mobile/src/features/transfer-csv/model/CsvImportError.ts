@@ -1,17 +1,27 @@
-import type { DateOrder } from "./parseDateCell";
+import type { EnergyUnit } from "@/shared/lib/units";
 
-/** The user's answers about a file that can be read in more than one way. */
+import type { DateOrder } from "./table/parseDateCell";
+import type { FileWeightUnit } from "./weight/parseWeightCell";
+
+/** The user's answers and corrections. A column is given by its label, and null imports none. */
 export interface CsvAnswers {
+  dateColumn?: string;
   dateOrder?: DateOrder;
+  weightColumn?: string | null;
+  weightUnit?: FileWeightUnit;
   personName?: string;
+  energyColumn?: string | null;
+  energyUnit?: EnergyUnit;
 }
 
-interface CsvChoice {
+export interface CsvChoice {
   label: string;
+  /** Sample values. */
+  detail?: string;
   answers: CsvAnswers;
 }
 
-/** A file cannot be read. `message` is for the user; with `choices`, parsing again with one of them succeeds. */
+/** A file cannot be read. `message` is for the user; with `choices`, parsing again with one of them continues. */
 export class CsvImportError extends Error {
   override name = "CsvImportError";
   readonly choices: CsvChoice[];
@@ -21,3 +31,6 @@ export class CsvImportError extends Error {
     this.choices = choices;
   }
 }
+
+/** The file is binary, or is text without rows. */
+export class NotTableError extends CsvImportError {}

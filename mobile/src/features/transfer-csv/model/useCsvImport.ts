@@ -1,95 +1,114 @@
 import { useState } from "react";
 
-import { useWeightUnit } from "@/entities/profile";
-import { createWeighInStore, selectAllWeighIns, type WeighIn } from "@/entities/weight";
-import { useAccountStores } from "@/shared/account";
+import { useUnits } from "@/entities/profile";
+import { useAccountStore, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
-import type { PickedDocument } from "@/shared/services/documentPicker";
-import { showToast, useRunSave } from "@/shared/ui";
+import { type JobRunner, showToast, useJobRunner } from "@/shared/ui";
 
-import { CsvImportError } from "./CsvImportError";
-import { type CsvOptions, MAX_CSV_BYTE_COUNT, type ParsedWeightCsv, type SkippedRow } from "./parseWeightCsv";
-import { planImport, skipStoredDates } from "./planImport";
+import { type CsvAnswers, CsvImportError } from "./CsvImportError";
+import { createLastImportStore, type LastImport } from "./lastImportStore";
+import { type ImportItems, type ImportPlan, planImport } from "./planImport";
+import { readImportFile } from "./readImportFile";
+import { saveImport, undoImport } from "./saveImport";
+import { type ReportProgress, runStepsAsync } from "./steps";
+import type { Table } from "./table/table";
 
-interface CsvFile {
+export interface ImportFile {
   name: string;
-  text: string;
-  options: CsvOptions;
+  tables: Table[];
+  answers: CsvAnswers;
 }
 
 type ImportState =
   | { step: "start" }
   | { step: "refused"; message: string }
-  | { step: "question"; file: CsvFile; question: CsvImportError }
-  | { step: "preview"; file: CsvFile; plan: ParsedWeightCsv }
-  | { step: "summary"; savedWeighIns: WeighIn[]; skippedRows: SkippedRow[] };
+  | { step: "question"; file: ImportFile; question: CsvImportError }
+  | { step: "preview"; file: ImportFile; plan: ImportPlan }
+  | { step: "summary"; result: ImportItems; status: "succeeded" | "cancelled" | "failed" };
 
-interface CsvImport {
+type JobName = "reading" | "importing" | "undoing";
+
+interface CsvImport extends Omit<JobRunner, "runJob"> {
   state: ImportState;
-  isReading: boolean;
+  jobName: JobName;
+  lastImport: LastImport | null;
   chooseFile(): Promise<void>;
-  previewFile(file: CsvFile, changedOptions?: Partial<CsvOptions>): void;
-  saveImport(plan: ParsedWeightCsv): void;
-  undoImport(savedWeighIns: WeighIn[]): void;
+  applyAnswers(file: ImportFile, answers: CsvAnswers): Promise<void>;
+  importPlan(file: ImportFile, plan: ImportPlan): Promise<void>;
+  undoLastImport(): Promise<void>;
 }
 
 export function useCsvImport(): CsvImport {
-  const { clock, crashReporter, documentPicker, temporaryFiles } = useServices();
-  const weighInStore = useAccountStores().getStore(createWeighInStore);
-  const defaultUnit = useWeightUnit();
-  const runSave = useRunSave();
+  const { clock, crashReporter, documentPicker, haptics, idGenerator, temporaryFiles } = useServices();
+  const stores = useAccountStores();
+  const defaultUnit = useUnits().weightUnit;
+  const lastImport = useAccountStore(createLastImportStore, store => store.value);
+  const { progress, runJob, cancelJob } = useJobRunner();
   const [state, setState] = useState<ImportState>({ step: "start" });
-  const [isReading, setIsReading] = useState(false);
+  const [jobName, setJobName] = useState<JobName>("reading");
 
-  function previewFile(previousFile: CsvFile, changedOptions?: Partial<CsvOptions>): void {
-    const file = { ...previousFile, options: { ...previousFile.options, ...changedOptions } };
-    const result = planImport(file.text, file.options, selectAllWeighIns(weighInStore.getState()));
-    if (!(result instanceof CsvImportError)) setState({ step: "preview", file, plan: result });
-    else if (result.choices.length > 0) setState({ step: "question", file, question: result });
-    else setState({ step: "refused", message: result.message });
-  }
-
-  async function readDocument({ name, byteCount, readText }: PickedDocument): Promise<void> {
-    if (byteCount > MAX_CSV_BYTE_COUNT) return setState({ step: "refused", message: t("csv.errors.tooLarge") });
-    const text = await readText().catch(() => null);
-    if (text === null) return setState({ step: "refused", message: t("csv.errors.notText") });
-    previewFile({ name, text, options: { defaultUnit, currentDate: clock.getCurrentDate() } });
-  }
-
-  async function chooseFile(): Promise<void> {
-    setIsReading(true);
+  async function previewFile(file: ImportFile, reportProgress: ReportProgress): Promise<void> {
+    const options = { ...file.answers, defaultUnit, currentDate: clock.getCurrentDate() };
     try {
-      const document = await documentPicker.pickDocument();
-      if (document === null) return;
-      await readDocument(document);
-      temporaryFiles.deleteFile(document.uri);
+      setState({
+        step: "preview",
+        file,
+        plan: await runStepsAsync(planImport(file.tables, options, stores), reportProgress),
+      });
     } catch (error) {
-      crashReporter.reportError(error);
-      setState({ step: "refused", message: t("common.unexpectedError") });
-    } finally {
-      setIsReading(false);
+      if (!(error instanceof CsvImportError) || error.choices.length === 0) throw error;
+      setState({ step: "question", file, question: error });
     }
   }
 
-  function saveImport(plan: ParsedWeightCsv): void {
-    // Sync or the health store can add a date while the preview is open.
-    const { weighIns, skippedRows } = skipStoredDates(plan, selectAllWeighIns(weighInStore.getState()));
-    const savedWeighIns = weighIns.map(({ date, weightKg }): WeighIn => ({
-      date,
-      weightKg,
-      source: "import",
-      createdAt: clock.getTimeMs(),
-    }));
-    if (runSave(() => weighInStore.getState().saveItems(savedWeighIns)))
-      setState({ step: "summary", savedWeighIns, skippedRows });
+  async function runReadingJob(read: (reportProgress: ReportProgress) => Promise<void>): Promise<void> {
+    setJobName("reading");
+    const job = await runJob(read);
+    if (job.status !== "failed") return;
+    if (job.error instanceof CsvImportError) return setState({ step: "refused", message: job.error.message });
+    crashReporter.reportError(job.error);
+    setState({ step: "refused", message: t("common.unexpectedError") });
   }
 
-  function undoImport(savedWeighIns: WeighIn[]): void {
-    if (!runSave(() => weighInStore.getState().deleteItems(savedWeighIns))) return;
-    showToast({ message: t("csv.importUndone") });
+  function chooseFile(): Promise<void> {
+    return runReadingJob(async reportProgress => {
+      const document = await documentPicker.pickDocument();
+      if (document === null) return;
+      const tables = await readImportFile(document, fraction => reportProgress(fraction / 2)).finally(() =>
+        temporaryFiles.deleteFile(document.uri),
+      );
+      await previewFile({ name: document.name, tables, answers: {} }, fraction => reportProgress((1 + fraction) / 2));
+    });
+  }
+
+  function applyAnswers(file: ImportFile, answers: CsvAnswers): Promise<void> {
+    return runReadingJob(reportProgress =>
+      previewFile({ ...file, answers: { ...file.answers, ...answers } }, reportProgress),
+    );
+  }
+
+  async function importPlan(file: ImportFile, plan: ImportPlan): Promise<void> {
+    setJobName("importing");
+    const identity = { id: idGenerator.createId(), createdAt: clock.getTimeMs(), fileName: file.name };
+    const result: ImportItems = { weighIns: [], entries: [], skippedRows: [...plan.skippedRows] };
+    const job = await runJob(reportProgress =>
+      runStepsAsync(saveImport(stores, identity, plan, result), reportProgress),
+    );
+    if (job.status === "failed") crashReporter.reportError(job.error);
+    if (job.status === "succeeded") haptics.playSuccess();
+    setState({ step: "summary", result, status: job.status });
+  }
+
+  async function undoLastImport(): Promise<void> {
+    if (lastImport === null) return;
+    setJobName("undoing");
+    const job = await runJob(reportProgress => runStepsAsync(undoImport(stores, lastImport), reportProgress));
+    if (job.status === "failed") crashReporter.reportError(job.error);
+    const isUndone = job.status === "succeeded";
     setState({ step: "start" });
+    showToast({ message: t(isUndone ? "csv.importUndone" : "csv.undoUnfinished"), isError: !isUndone });
   }
 
-  return { state, isReading, chooseFile, previewFile, saveImport, undoImport };
+  return { state, progress, jobName, lastImport, chooseFile, applyAnswers, importPlan, undoLastImport, cancelJob };
 }

@@ -1,70 +1,107 @@
 import type { ReactNode } from "react";
 
-import { t } from "@/shared/i18n";
-import { formatDate } from "@/shared/lib/calendarDate";
-import { formatNumber } from "@/shared/lib/numbers";
-import { formatWeightValue, WEIGHT_UNITS, type WeightUnit } from "@/shared/lib/weightUnits";
-import { Card, Figure, NumberTile, SegmentedPicker, Text, WrapRow } from "@/shared/ui";
+import { useUnits } from "@/entities/profile";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { formatNumber, sumBy } from "@/shared/lib/numbers";
+import { type AmountFigure, getDisplayedEnergy, getWeightFigure } from "@/shared/lib/units";
+import { Card, Figure, Notice, NumberTile, Text, WrapRow } from "@/shared/ui";
 
-import type { ParsedWeightCsv } from "../model/parseWeightCsv";
+import type { CsvAnswers } from "../model/CsvImportError";
+import { listGuesses, listUnusedParts } from "../model/listGuesses";
+import type { ImportPlan } from "../model/planImport";
+import type { ImportFile } from "../model/useCsvImport";
+import { getDisplayUnit } from "../model/weight/createWeightReader";
+import { GuessList } from "./GuessList";
 import { SkippedRowList } from "./SkippedRowList";
 
-const UNIT_OPTIONS = WEIGHT_UNITS.map(value => ({ value, label: t(`onboarding.units.${value}.title`) }));
+const MAX_LISTED_NAME_COUNT = 60;
 
-interface ImportPreviewProps {
-  fileName: string;
-  plan: ParsedWeightCsv;
-  defaultUnit: WeightUnit;
-  onChangeDefaultUnit: (unit: WeightUnit) => void;
+interface RangeCardProps<Item> {
+  countLabel: string;
+  /** Oldest first. */
+  items: Item[];
+  getFigure: (item: Item) => AmountFigure;
 }
 
-export function ImportPreview({
-  fileName,
-  plan: { weighIns, skippedRows },
-  defaultUnit,
-  onChangeDefaultUnit,
-}: ImportPreviewProps): ReactNode {
-  const statedUnits = [...new Set(weighIns.map(weighIn => weighIn.statedUnit))];
-  // With the wrong unit, every weight can be out of range.
-  const isUnitAssumed =
-    statedUnits.includes(null) || (weighIns.length === 0 && skippedRows.some(row => row.reason === "weightOutOfRange"));
-  const rangeEnds = [
-    ["first", weighIns[0]],
-    ["last", weighIns.at(-1)],
-  ] as const;
+function RangeCard<Item extends { date: CalendarDate }>({
+  countLabel,
+  items,
+  getFigure,
+}: RangeCardProps<Item>): ReactNode {
+  const [firstItem, lastItem] = [items[0], items.at(-1)];
+  if (firstItem === undefined || lastItem === undefined) return null;
+  return (
+    <Card>
+      <Figure value={formatNumber(items.length)} unit={countLabel} />
+      <WrapRow>
+        <NumberTile
+          label={t("csv.preview.first", { date: formatDate(firstItem.date, "shortDate") })}
+          {...getFigure(firstItem)}
+        />
+        <NumberTile
+          label={t("csv.preview.last", { date: formatDate(lastItem.date, "shortDate") })}
+          {...getFigure(lastItem)}
+        />
+      </WrapRow>
+    </Card>
+  );
+}
+
+function UnusedNames({ kind, names }: { kind: "columns" | "files"; names: string[] }): ReactNode {
+  if (names.length === 0) return null;
+  const nameList = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ") + (names.length > MAX_LISTED_NAME_COUNT ? "…" : "");
+  return (
+    <Text variant="detail" color="secondaryText">
+      {t(`csv.preview.unused.${kind}`, { names: nameList })}
+    </Text>
+  );
+}
+
+interface ImportPreviewProps {
+  file: ImportFile;
+  plan: ImportPlan;
+  onCorrect: (answers: CsvAnswers) => void;
+}
+
+export function ImportPreview({ file, plan, onCorrect }: ImportPreviewProps): ReactNode {
+  const { energyUnit } = useUnits();
+  const { weighIns, entries, weights, food } = plan;
+  const foodDays = [...new Set(entries.map(({ date }) => date))].sort().map(date => ({ date }));
+  const hasReadableRows = weights.weighIns.length + food.entries.length > 0;
+  const unusedParts = listUnusedParts(file.tables, plan);
+
+  function getDayFigure({ date }: { date: CalendarDate }): AmountFigure {
+    const dayEntries = entries.filter(entry => entry.date === date);
+    return {
+      value: formatNumber(sumBy(dayEntries, ({ kcal }) => getDisplayedEnergy(kcal, energyUnit))),
+      unit: energyUnit,
+    };
+  }
 
   return (
     <>
-      <Card>
-        <Text variant="detail" color="secondaryText" numberOfLines={1}>
-          {fileName}
-        </Text>
-        <Figure value={formatNumber(weighIns.length)} unit={t("csv.preview.newCount", { count: weighIns.length })} />
-        {weighIns.length === 0 ? (
-          <Text>{t("csv.preview.nothingNew")}</Text>
-        ) : (
-          <WrapRow>
-            {rangeEnds.map(([name, weighIn]) => {
-              if (weighIn === undefined) return null;
-              const unit = weighIn.statedUnit ?? defaultUnit;
-              const label = t(`csv.preview.${name}`, { date: formatDate(weighIn.date, "d MMM yyyy") });
-              return (
-                <NumberTile key={name} label={label} value={formatWeightValue(weighIn.weightKg, unit)} unit={unit} />
-              );
-            })}
-          </WrapRow>
-        )}
-      </Card>
-      {isUnitAssumed && (
-        <>
-          <Text color="secondaryText">{t("csv.preview.assumedUnit")}</Text>
-          <SegmentedPicker options={UNIT_OPTIONS} value={defaultUnit} onChange={onChangeDefaultUnit} />
-        </>
+      <Text variant="detail" color="secondaryText" numberOfLines={1}>
+        {file.name}
+      </Text>
+      <RangeCard
+        countLabel={t("csv.preview.weighInCount", { count: weighIns.length })}
+        items={weighIns}
+        getFigure={({ weightKg, unit }) => getWeightFigure(weightKg, getDisplayUnit(unit))}
+      />
+      <RangeCard
+        countLabel={t("csv.preview.foodDayCount", { count: foodDays.length })}
+        items={foodDays}
+        getFigure={getDayFigure}
+      />
+      {weighIns.length + entries.length === 0 && (
+        <Notice message={t(hasReadableRows ? "csv.preview.nothingNew" : "csv.preview.nothingRead")} />
       )}
-      {!isUnitAssumed && statedUnits.length > 0 && (
-        <Text color="secondaryText">{t("csv.preview.statedUnit", { units: statedUnits.join(", ") })}</Text>
-      )}
-      <SkippedRowList skippedRows={skippedRows} />
+      {weights.layout.readers.some(reader => reader.isUnitAssumed) && <Notice message={t("csv.preview.assumedUnit")} />}
+      <GuessList guesses={listGuesses(file.tables, file.answers, plan)} onCorrect={onCorrect} />
+      <SkippedRowList skippedRows={plan.skippedRows} />
+      <UnusedNames kind="columns" names={unusedParts.columns} />
+      <UnusedNames kind="files" names={unusedParts.files} />
     </>
   );
 }

@@ -5,9 +5,10 @@ import { groupItems } from "@/shared/lib/groupItems";
 import { formatNumber } from "@/shared/lib/numbers";
 import { ListRow, RowGroup, SectionLabel } from "@/shared/ui";
 
-import type { SkippedRow } from "../model/parseWeightCsv";
+import type { SkippedRow } from "../model/table/readDatedValues";
 
 const MAX_LISTED_LINE_COUNT = 20;
+const MAX_LISTED_FILE_COUNT = 3;
 
 function formatLineNumbers(rows: SkippedRow[]): string {
   const lineNumbers = rows
@@ -15,6 +16,13 @@ function formatLineNumbers(rows: SkippedRow[]): string {
     .map(row => row.lineNumber)
     .join(", ");
   return t("csv.skipped.lines", { count: rows.length, lineNumbers }) + (rows.length > MAX_LISTED_LINE_COUNT ? "…" : "");
+}
+
+function formatPositions(rows: SkippedRow[]): string {
+  return [...groupItems(rows, row => row.fileName ?? "")]
+    .slice(0, MAX_LISTED_FILE_COUNT)
+    .map(([fileName, fileRows]) => (fileName && `${fileName} · `) + formatLineNumbers(fileRows))
+    .join("\n");
 }
 
 export function SkippedRowList({ skippedRows }: { skippedRows: SkippedRow[] }): ReactNode {
@@ -27,7 +35,7 @@ export function SkippedRowList({ skippedRows }: { skippedRows: SkippedRow[] }): 
           <ListRow
             key={reason}
             title={t(`csv.skipped.reasons.${reason}`)}
-            detail={formatLineNumbers(rows)}
+            detail={formatPositions(rows)}
             value={formatNumber(rows.length)}
           />
         ))}

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { changePlanRate } from "@/entities/profile";
 import { createWeighInStore } from "@/entities/weight";
 import { addDays, toDayIndex } from "@/shared/lib/calendarDate";
 
@@ -10,6 +11,7 @@ import {
   CLOCK_CHANGES,
   createLinearWeights,
   createPlan,
+  createSpacedWeights,
   createWeightsArbitrary,
   CURRENT_DATE,
   getPastDate,
@@ -38,26 +40,36 @@ describe("lines", () => {
     ]);
   });
 
-  test("the trend stops at the last reading before a gap", () => {
+  test("the trend stops at the last reading before a gap, which the line spans", () => {
     const series = buildSeries({ ...createLinearWeights(5, 70), 20: 71, 21: 71, 22: 71, 23: 71 });
-    expect(listLineSpans([...series.trendLines, ...series.averageLines])).toEqual([
+    expect(listLineSpans(series.trendLines)).toEqual([
       [21, 20],
       [2, 0],
     ]);
+    expect(listLineSpans(series.lines)).toEqual([[23, 0]]);
   });
 
   test("two distant readings give two dots and no line", () => {
     const series = buildSeries({ 10: 69, 20: 70 });
-    expect(series).toMatchObject({ dots: [{ weightKg: 70 }, { weightKg: 69 }], trendLines: [], averageLines: [] });
+    expect(series).toMatchObject({ dots: [{ weightKg: 70 }, { weightKg: 69 }], lines: [] });
   });
 
-  test("weekly readings give an average line at their mean dates", () => {
-    expect(buildSeries({ 0: 70, 7: 71, 14: 72, 21: 73 }).averageLines).toMatchObject([
-      [
-        { date: getPastDate(14), weightKg: 72 },
-        { date: getPastDate(7), weightKg: 71 },
-      ],
+  test.each([1, 3, 4, 7, 28])("a reading every %i days gives one line across the year", intervalDays => {
+    const series = buildSeries(createSpacedWeights(Math.ceil(450 / intervalDays), intervalDays), { range: "1y" });
+    expect(listLineSpans(series.lines)).toEqual([[364, 0]]);
+  });
+
+  test("a gap of 29 days breaks the line", () => {
+    const series = buildSeries({ 0: 70, 7: 70, 14: 70, 43: 71, 50: 71, 57: 71 }, { range: "90d" });
+    expect(listLineSpans(series.lines)).toEqual([
+      [57, 43],
+      [14, 0],
     ]);
+  });
+
+  test("the line enters the range from the reading before it", () => {
+    const [[firstPoint]] = buildSeries({ 14: 70, 24: 71, 34: 72 }).lines;
+    expect(firstPoint).toEqual({ date: getPastDate(29), weightKg: 71.5 });
   });
 
   test("each plan has a line for its own days only", () => {
@@ -66,6 +78,11 @@ describe("lines", () => {
       [20, 6],
       [5, 0],
     ]);
+  });
+
+  test("a plan's line has a vertex where its rate changes", () => {
+    const [line] = buildSeries([], { plans: [changePlanRate(createPlan(), 0.25, getPastDate(7))] }).planLines;
+    expect(line.map(point => point.weightKg)).toEqual([71, 70.5, 70.25]);
   });
 
   test("a plan's line levels out at the goal", () => {
@@ -85,16 +102,20 @@ describe("long histories", () => {
     expect([series.resolution, series.dots.length]).toEqual([resolution, dotCount]);
   });
 
+  test("All with two years of weekly readings keeps each reading and its smoothed line", () => {
+    expect(buildSeries(createSpacedWeights(104, 7), { range: "all" }).resolution).toBe("day");
+  });
+
   test("a monthly dot is the mean weight at the mean date", () => {
     const { dots } = buildSeries({ 0: 70, 4: 72, 1000: 80 }, { range: "all" });
     expect(dots.at(-1)).toEqual({ date: getPastDate(2), weightKg: 71 });
   });
 
-  test("a month without readings breaks the line", () => {
-    const { trendLines } = buildSeries({ 0: 70, 30: 71, 970: 79, 1000: 80 }, { range: "all" });
+  test("only a gap of over 28 days breaks the line of means", () => {
+    const { trendLines } = buildSeries({ 0: 70, 28: 71, 972: 79, 1000: 80 }, { range: "all" });
     expect(listLineSpans(trendLines)).toEqual([
-      [1000, 970],
-      [30, 0],
+      [1000, 972],
+      [28, 0],
     ]);
   });
 });
@@ -103,6 +124,7 @@ describe("axes", () => {
   test.each([
     ["fits the data", [69, 71, 70], "kg", [69, 70, 71]],
     ["centres a flat series", [70, 70, 70], "kg", [69, 70, 71]],
+    ["has half stones", [66, 74, 70], "st", [140, 147, 154, 161, 168]],
     ["is round in pounds", [66, 74, 70], "lb", [145, 150, 155, 160, 165]],
   ])("the weight axis %s", (_, weights, unit, expected) => {
     const series = buildSeries(weights, { plans: [createPlan({ startDate: CURRENT_DATE, startWeightKg: 70 })] });
@@ -139,7 +161,7 @@ describe.each(CLOCK_CHANGES)("in %s across the clock change of %s", (timeZone, c
         createWeightsArbitrary(60, 20, 400),
       ),
       range: fc.constantFrom(...CHART_RANGES),
-      unit: fc.constantFrom("kg", "lb"),
+      unit: fc.constantFrom("kg", "lb", "st"),
       width: fc.integer({ min: 240, max: 400 }),
     })
     .map(({ weights, range, unit, width }) => {
@@ -151,12 +173,21 @@ describe.each(CLOCK_CHANGES)("in %s across the clock change of %s", (timeZone, c
 
   test("every point has room for its marker", () => {
     assertProperty(chartArbitrary, ({ series, scale }) => {
-      const points = [series.dots, ...series.trendLines, ...series.averageLines, ...series.planLines].flat();
+      const points = [series.dots, ...series.trendLines, ...series.lines, ...series.planLines].flat();
       const margins = points.flatMap(({ date, weightKg }) => {
         const [x, y] = [scale.getX(date), scale.getY(weightKg)];
         return [x, y, scale.width - x, scale.height - y];
       });
       expect(Math.min(...margins)).toBeGreaterThan(7);
+    });
+  });
+
+  test("every smoothed sample is a vertex of the line on its own date", () => {
+    assertProperty(chartArbitrary, ({ series }) => {
+      const points = series.samples.flatMap(({ date, smoothed }) =>
+        smoothed ? expect.objectContaining({ date, weightKg: smoothed.weightKg }) : [],
+      );
+      expect(series.lines.flat()).toEqual(expect.arrayContaining(points));
     });
   });
 

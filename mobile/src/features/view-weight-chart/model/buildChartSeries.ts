@@ -1,23 +1,16 @@
 import { getLatestItem, type Plan } from "@/entities/profile";
 import {
-  calculateTrendKg,
+  findWeightChange,
   listWeighInsBetween,
-  type Reading,
-  RECENT_AVERAGE_DAY_COUNT,
+  MAX_LINE_GAP_DAYS,
   type WeighIn,
+  type WeightChange,
   type WeightProgress,
 } from "@/entities/weight";
 import { addDays, type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
 import type { CollectionState } from "@/shared/storage";
 
-import {
-  type ChartPeriod,
-  type ChartSample,
-  type Polylines,
-  sampleByDay,
-  sampleByPeriod,
-  type SampledReadings,
-} from "./chartSamples";
+import { type ChartPeriod, type Polylines, sampleByDay, sampleByPeriod, type SampledReadings } from "./chartSamples";
 import { buildPlanLines } from "./planLines";
 
 export const CHART_RANGES = ["30d", "90d", "1y", "all"] as const;
@@ -33,16 +26,15 @@ export interface ChartSeries extends ChartWindow, SampledReadings {
   planLines: Polylines;
   currentPlan: Plan;
   readingCount: number;
-  /** The last day that has a reading or a trend, at every resolution. */
-  latestSample: ChartSample | null;
-  /** The trend, else the reading, at each end. Null with fewer than two readings in the range. */
-  change: { startKg: number; endKg: number } | null;
+  change: WeightChange | null;
 }
 
 const RANGE_DAY_COUNTS = { "30d": 30, "90d": 90, "1y": 365 };
 const MIN_ALL_DAY_COUNT = 7;
-const MAX_DAILY_DAY_COUNT = 366;
+const MAX_DOT_COUNT = 366;
 const MAX_WEEKLY_DAY_COUNT = 731;
+/** Covers the last line point before the range, and the neighbour from which that point is estimated. */
+const LOOKBACK_DAY_COUNT = 2 * MAX_LINE_GAP_DAYS;
 
 /** Thirty days hold too few readings for a user who weighs in once a week. */
 export function getRecentRange({ estimate }: WeightProgress): "30d" | "90d" {
@@ -69,22 +61,10 @@ export function getChartWindow(
     (earliestDate, date) => (date !== undefined && date < earliestDate ? date : earliestDate),
     addDays(endDate, 1 - MIN_ALL_DAY_COUNT),
   );
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  if (dayCount <= MAX_DAILY_DAY_COUNT) return { startDate, endDate, resolution: "day" };
-  return { startDate, endDate, resolution: dayCount <= MAX_WEEKLY_DAY_COUNT ? "week" : "month" };
-}
-
-function calculateChange(
-  history: readonly Reading[],
-  [firstReading, ...laterReadings]: readonly Reading[],
-  endDate: CalendarDate,
-): ChartSeries["change"] {
-  const lastReading = laterReadings.at(-1);
-  if (firstReading === undefined || lastReading === undefined) return null;
-  return {
-    startKg: calculateTrendKg(history, firstReading.date) ?? firstReading.weightKg,
-    endKg: calculateTrendKg(history, endDate) ?? lastReading.weightKg,
-  };
+  if (countDaysBetween(startDate, endDate) + 1 > MAX_WEEKLY_DAY_COUNT)
+    return { startDate, endDate, resolution: "month" };
+  const readingCount = listWeighInsBetween(state, startDate, endDate).length;
+  return { startDate, endDate, resolution: readingCount > MAX_DOT_COUNT ? "week" : "day" };
 }
 
 export function buildChartSeries(
@@ -92,7 +72,7 @@ export function buildChartSeries(
   plans: readonly Plan[],
   { startDate, endDate, resolution }: ChartWindow,
 ): ChartSeries {
-  const history = listWeighInsBetween(state, addDays(startDate, -RECENT_AVERAGE_DAY_COUNT), endDate);
+  const history = listWeighInsBetween(state, addDays(startDate, -LOOKBACK_DAY_COUNT), endDate);
   const readings = history.filter(reading => reading.date >= startDate);
   return {
     startDate,
@@ -102,7 +82,6 @@ export function buildChartSeries(
     planLines: buildPlanLines(plans, startDate, endDate),
     currentPlan: getLatestItem(plans),
     readingCount: readings.length,
-    latestSample: sampleByDay(history, readings.at(-1)?.date ?? endDate, endDate).samples.at(-1) ?? null,
-    change: calculateChange(history, readings, endDate),
+    change: findWeightChange(history, endDate, countDaysBetween(startDate, endDate) + 1),
   };
 }

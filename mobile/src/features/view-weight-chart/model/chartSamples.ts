@@ -1,48 +1,50 @@
-import { calculateMeanReading, calculateSmoothedWeight, type Reading } from "@/entities/weight";
+import {
+  calculateLinePoint,
+  calculateMeanReading,
+  calculateTrendKg,
+  fitLine,
+  isWithinLineGap,
+  type LinePoint,
+  type Reading,
+  type WeightEstimate,
+  type WeightProgress,
+} from "@/entities/weight";
 import { type CalendarDate, getIsoWeekStart, toDayIndex } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
+import { splitIntoRuns } from "@/shared/lib/splitIntoRuns";
 
 export type ChartPeriod = "week" | "month";
 
-/** A day, week or month that the user can select on the chart. */
+/** A day, week or month that the readout describes. */
 export interface ChartSample {
   date: CalendarDate;
   readingKg: number | null;
-  /** The sample's point on a line. An average lies at the mean date of its readings. */
-  smoothed: (Reading & { kind: "trend" | "average" | ChartPeriod }) | null;
+  smoothed: (Reading & { kind: LinePoint["kind"] | WeightEstimate["kind"] | ChartPeriod }) | null;
 }
 
 /** Each inner list is drawn as one unbroken line. */
 export type Polylines = Reading[][];
 
 export interface SampledReadings {
+  /** The `smoothed` point of each sample is a vertex of `lines` on the sample's date. */
   samples: ChartSample[];
   dots: Reading[];
+  lines: Polylines;
+  /** The parts of `lines` that are not estimated. */
   trendLines: Polylines;
-  averageLines: Polylines;
 }
 
-/** Daily weigh-ins after a gap give at most two averages before the trend resumes. */
-const MIN_AVERAGE_RUN_LENGTH = 3;
-
-function splitIntoRuns<Item>(items: readonly Item[], isSameRun: (previous: Item, next: Item) => boolean): Item[][] {
-  const runs: Item[][] = [];
-  for (const item of items) {
-    const run = runs.at(-1) ?? [];
-    const previousItem = run.at(-1);
-    if (previousItem !== undefined && isSameRun(previousItem, item)) run.push(item);
-    else runs.push([item]);
-  }
-  return runs;
-}
-
-function listSmoothedPoints(samples: readonly ChartSample[]): Reading[] {
-  return samples.flatMap(sample => sample.smoothed ?? []);
+/** Replaces a first point that precedes `startDate` with the line's point on that date. */
+function clipLine(points: Reading[], startDate: CalendarDate): Reading[] {
+  const [first, second] = points;
+  if (first === undefined || first.date >= startDate) return points;
+  if (second === undefined || second.date === startDate) return points.slice(1);
+  return [{ date: startDate, weightKg: fitLine([first, second]).getWeightKg(startDate) }, ...points.slice(1)];
 }
 
 /**
- * Samples each reading's date, and `endDate` while it has a trend, so that no line runs into a gap.
- * `history` also holds the readings before `startDate`, which the first samples need.
+ * Samples each reading's date, and `endDate` while it has a trend.
+ * `history` also holds the readings before `startDate`, from which the line enters the range.
  */
 export function sampleByDay(
   history: readonly Reading[],
@@ -51,45 +53,49 @@ export function sampleByDay(
 ): SampledReadings {
   const readings = history.filter(reading => reading.date >= startDate);
   const samples = readings.map(({ date, weightKg }): ChartSample => {
-    return { date, readingKg: weightKg, smoothed: calculateSmoothedWeight(history, date) };
+    return { date, readingKg: weightKg, smoothed: calculateLinePoint(history, date) };
   });
-  const endSample = { date: endDate, readingKg: null, smoothed: calculateSmoothedWeight(history, endDate) };
-  if (samples.at(-1)?.date !== endDate && endSample.smoothed?.kind === "trend") samples.push(endSample);
+  const endTrendKg = calculateTrendKg(history, endDate);
+  if (samples.at(-1)?.date !== endDate && endTrendKg !== null) {
+    samples.push({ date: endDate, readingKg: null, smoothed: { kind: "trend", date: endDate, weightKg: endTrendKg } });
+  }
 
-  const runs = splitIntoRuns(samples, (previous, next) => previous.smoothed?.kind === next.smoothed?.kind);
-  const trendRuns = runs.filter(run => run[0]?.smoothed?.kind === "trend");
-  const averageRuns = runs.filter(
-    run => run[0]?.smoothed?.kind === "average" && (run.length >= MIN_AVERAGE_RUN_LENGTH || run === runs.at(-1)),
+  const earlierReading = history.findLast(reading => reading.date < startDate);
+  const earlierPoint = earlierReading === undefined ? null : calculateLinePoint(history, earlierReading.date);
+  const points = [earlierPoint, ...samples.map(sample => sample.smoothed)].filter(point => point !== null);
+  const trendRuns = splitIntoRuns(points, (previous, next) => previous.kind === next.kind).filter(
+    run => run[0]?.kind === "trend",
   );
+  const clipLines = (runs: Polylines): Polylines =>
+    runs.map(run => clipLine(run, startDate)).filter(run => run.length > 0);
   return {
     samples,
     dots: readings,
-    trendLines: trendRuns.map(listSmoothedPoints),
-    averageLines: averageRuns
-      .map(run => listSmoothedPoints(run).filter(point => point.date >= startDate))
-      .filter(points => points.length > 0),
+    lines: clipLines(splitIntoRuns(points, isWithinLineGap)),
+    trendLines: clipLines(trendRuns),
   };
 }
 
-/** Consecutive periods have consecutive indexes. */
-function getPeriodIndex(date: CalendarDate, period: ChartPeriod): number {
-  if (period === "week") return Math.floor(toDayIndex(getIsoWeekStart(date)) / 7);
-  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
-}
-
-/** Samples the mean of each ISO week or month. A period without a reading breaks the line. */
+/** Samples the mean of each ISO week or month. A gap between readings breaks the line as it does by day. */
 export function sampleByPeriod(readings: readonly Reading[], period: ChartPeriod): SampledReadings {
-  const groups = groupItems(readings, ({ date }) => (period === "week" ? getIsoWeekStart(date) : date.slice(0, 7)));
-  const means = [...groups.values()].map(calculateMeanReading);
+  const getPeriodKey = ({ date }: Reading): string => (period === "week" ? getIsoWeekStart(date) : date.slice(0, 7));
+  const lines = splitIntoRuns(readings, isWithinLineGap).map(run =>
+    [...groupItems(run, getPeriodKey).values()].map(calculateMeanReading),
+  );
+  const means = lines.flat();
   return {
     samples: means.map(mean => ({ date: mean.date, readingKg: null, smoothed: { ...mean, kind: period } })),
     dots: means,
-    trendLines: splitIntoRuns(
-      means,
-      (previous, next) => getPeriodIndex(next.date, period) === getPeriodIndex(previous.date, period) + 1,
-    ),
-    averageLines: [],
+    lines,
+    trendLines: lines,
   };
+}
+
+/** Returns the current weight as a sample, so that the readout agrees with the other screens. */
+export function getCurrentSample({ estimate, latestReading }: WeightProgress): ChartSample {
+  const date = estimate.kind === "average" && latestReading !== null ? latestReading.date : estimate.date;
+  const readingKg = latestReading?.date === date ? latestReading.weightKg : null;
+  return { date, readingKg, smoothed: estimate.kind === "reading" ? null : estimate };
 }
 
 export function findNearestSample(samples: readonly ChartSample[], dayIndex: number): ChartSample | undefined {

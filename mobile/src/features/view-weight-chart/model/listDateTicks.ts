@@ -1,10 +1,10 @@
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 
+import { formatDate } from "@/shared/i18n";
 import {
   addDays,
   type CalendarDate,
   countDaysBetween,
-  formatDate,
   getIsoWeekStart,
   toCalendarDate,
   toLocalInstant,
@@ -30,17 +30,17 @@ function listDayTicks({ startDate, endDate }: ChartSeries, dayStep: number): Dat
   const firstDate = getIsoWeekStart(startDate);
   return Array.from({ length: Math.floor(countDaysBetween(firstDate, endDate) / dayStep) + 1 }, (_, index) => {
     const date = addDays(firstDate, index * dayStep);
-    return { date, label: formatDate(date, "d MMM") };
+    return { date, label: formatDate(date, "shortDayMonth") };
   });
 }
 
 /** Counts from a January, so that every step includes it. */
 function listMonthTicks({ startDate, endDate }: ChartSeries, monthStep: number): DateTick[] {
-  const januaryPattern = countDaysBetween(startDate, endDate) >= MIN_YEAR_LABEL_DAY_COUNT ? "yyyy" : "MMM";
+  const januaryStyle = countDaysBetween(startDate, endDate) >= MIN_YEAR_LABEL_DAY_COUNT ? "year" : "shortMonth";
   const interval = { start: toLocalInstant(`${startDate.slice(0, 4)}-01-01`), end: toLocalInstant(endDate) };
   return eachMonthOfInterval(interval, { step: monthStep })
     .map(toCalendarDate)
-    .map(date => ({ date, label: formatDate(date, date.endsWith("-01-01") ? januaryPattern : "MMM") }));
+    .map(date => ({ date, label: formatDate(date, date.endsWith("-01-01") ? januaryStyle : "shortMonth") }));
 }
 
 /** Returns the densest calendar ticks whose centred labels neither overlap nor start left of the plot. */

@@ -1,16 +1,22 @@
-import type { Plan } from "@/entities/profile";
+import { listPlanSegments, type Plan } from "@/entities/profile";
 import { calculatePlannedWeightKg, type Reading } from "@/entities/weight";
 import { type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
 
 import type { Polylines } from "./chartSamples";
 
-/** Returns both ends of the plan's line, and the two days between which it reaches the goal and levels out. */
+/** Returns the start of each segment, and the two days between which it would reach the goal and level out. */
+function listCornerDayIndexes(plan: Plan): number[] {
+  return listPlanSegments(plan).flatMap(({ startDate, startWeightKg, ratePerWeekKg }) => {
+    const goalDayCount = (Math.abs(plan.goalWeightKg - startWeightKg) / ratePerWeekKg) * 7;
+    const goalDayIndex = toDayIndex(startDate) + Math.floor(goalDayCount);
+    return [toDayIndex(startDate), goalDayIndex, goalDayIndex + 1];
+  });
+}
+
 function listPlanVertices(plan: Plan, firstDayIndex: number, lastDayIndex: number): Reading[] {
-  const goalDayCount = (Math.abs(plan.goalWeightKg - plan.startWeightKg) / plan.ratePerWeekKg) * 7;
-  const goalDayIndex = toDayIndex(plan.startDate) + Math.floor(goalDayCount);
-  const cornerDayIndexes = [goalDayIndex, goalDayIndex + 1].filter(
-    dayIndex => dayIndex > firstDayIndex && dayIndex < lastDayIndex,
-  );
+  const cornerDayIndexes = listCornerDayIndexes(plan)
+    .filter(dayIndex => dayIndex > firstDayIndex && dayIndex < lastDayIndex)
+    .sort((first, second) => first - second);
   return [firstDayIndex, ...cornerDayIndexes, lastDayIndex]
     .map(fromDayIndex)
     .map(date => ({ date, weightKg: calculatePlannedWeightKg(plan, date) }));

@@ -5,7 +5,6 @@ import { createStyleSheetHook, useColors } from "@/shared/ui";
 
 import type { ChartSample } from "../model/chartSamples";
 import { type ChartScale, PLOT_INSET } from "../model/createChartScale";
-import { LINE_STYLES } from "./lineStyles";
 
 const MARKER_SIZE = 14;
 
@@ -20,21 +19,16 @@ export function ChartCursor({ sample: { date, readingKg, smoothed }, scale, isSe
   const styles = useStyleSheet();
   const colors = useColors();
   const left = scale.getX(date);
-  const lineColor = colors[LINE_STYLES[smoothed?.kind === "average" ? "average" : "trend"].color];
-  // The mean date of an average can precede the range.
-  const isSmoothedVisible = smoothed !== null && scale.getX(smoothed.date) >= PLOT_INSET;
   return (
     <View style={styles.layer}>
-      {isSelected && <View style={[styles.line, { left, height: scale.height - PLOT_INSET }]} />}
+      {isSelected && <View testID="chart-cursor" style={[styles.line, { left, height: scale.height - PLOT_INSET }]} />}
       {readingKg !== null && (isSelected || smoothed === null) && (
         <View style={[styles.marker, { left, top: scale.getY(readingKg), backgroundColor: colors.text }]} />
       )}
-      {isSmoothedVisible && (
+      {smoothed !== null && (
         <View
-          style={[
-            styles.marker,
-            { left: scale.getX(smoothed.date), top: scale.getY(smoothed.weightKg), backgroundColor: lineColor },
-          ]}
+          testID="chart-marker"
+          style={[styles.marker, { left, top: scale.getY(smoothed.weightKg), backgroundColor: colors.trend }]}
         />
       )}
     </View>

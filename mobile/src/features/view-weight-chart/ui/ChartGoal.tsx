@@ -4,7 +4,7 @@ import { type TextStyle, View } from "react-native";
 import { MAINTAIN_MARGIN_KG } from "@/entities/weight";
 import { t } from "@/shared/i18n";
 import { roundTo } from "@/shared/lib/numbers";
-import { convertFromKg, formatWeight } from "@/shared/lib/weightUnits";
+import { convertFromKg, formatWeight } from "@/shared/lib/units";
 import { createStyleSheetHook, Text } from "@/shared/ui";
 
 import type { ChartSeries } from "../model/buildChartSeries";
@@ -35,7 +35,7 @@ export function ChartGoal({ series, scale }: { series: ChartSeries; scale: Chart
     return <View style={[styles.range, { top, left, height, width: Math.max(scale.width - left, 0) }]} />;
   }
 
-  const goalWeight = roundTo(convertFromKg(goalWeightKg, scale.unit), 2);
+  const goalWeight = roundTo(convertFromKg(goalWeightKg, scale.axis.unit), 2);
   if (goalWeight < scale.axis.minimum || goalWeight > scale.axis.maximum) return null;
   const top = scale.getY(goalWeightKg);
   return (

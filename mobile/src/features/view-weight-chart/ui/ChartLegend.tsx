@@ -50,7 +50,7 @@ export function ChartLegend({ series }: { series: ChartSeries }): ReactNode {
         </LegendItem>
       )}
       {isDaily && series.trendLines.length > 0 && <LineLegendItem name="trend" />}
-      {series.averageLines.length > 0 && <LineLegendItem name="average" />}
+      {series.samples.some(({ smoothed }) => smoothed?.kind === "estimate") && <LineLegendItem name="estimate" />}
       {hasPlanLine && <LineLegendItem name="plan" />}
       {series.currentPlan.goalType === "maintain" && (
         <LegendItem label={t("weight.legend.maintainRange")}>

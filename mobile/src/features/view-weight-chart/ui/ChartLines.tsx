@@ -21,7 +21,7 @@ export const ChartLines = memo(function ChartLines({
   scale: ChartScale;
 }): ReactNode {
   const colors = useColors();
-  const { plan, average, trend } = LINE_STYLES;
+  const { plan, estimate, trend } = LINE_STYLES;
 
   function convertToData(polylines: Polylines): lineDataItem[] {
     return polylines.flatMap((points, lineIndex) => {
@@ -45,9 +45,9 @@ export const ChartLines = memo(function ChartLines({
         strokeDashArray1={plan.dashPattern}
         zIndex1={1}
         hideDataPoints1
-        data2={convertToData(series.averageLines)}
-        color2={colors[average.color]}
-        thickness2={average.width}
+        data2={convertToData(series.lines)}
+        color2={colors[estimate.color]}
+        thickness2={estimate.width}
         strokeLinecap2="round"
         zIndex2={2}
         hideDataPoints2

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n";
-import type { WeightUnit } from "@/shared/lib/weightUnits";
+import { formatCompactWeight, getWeightFigure, type WeightUnit } from "@/shared/lib/units";
 import { Figure, Icon, spacing, Text, Touchable } from "@/shared/ui";
 
 import type { SampleDescription } from "../model/describeChart";
@@ -16,19 +16,20 @@ interface ChartReadoutProps {
 }
 
 export function ChartReadout({ description, unit, onClear }: ChartReadoutProps): ReactNode {
+  const figure = description?.weightKg ? getWeightFigure(description.weightKg, unit) : { value: "–", unit };
   return (
     <View style={styles.readout}>
       <Text variant="detail" color="secondaryText" style={styles.title}>
         {description?.title ?? t("weight.chart.emptyRange")}
       </Text>
       <View style={styles.values}>
-        <Figure value={description?.value ?? "–"} unit={unit} unitColor="text" />
-        <View>
-          {description?.details.map(({ label, value }) => (
+        <Figure {...figure} unitColor="text" />
+        <View style={unit === "st" && styles.detailRow}>
+          {description?.details.map(({ label, weightKg }) => (
             <Text key={label} variant="detail" color="secondaryText" align="right">
               {label}{" "}
               <Text variant="detail" weight="bold" style={styles.detailValue}>
-                {value}
+                {formatCompactWeight(weightKg, unit)}
               </Text>
             </Text>
           ))}
@@ -53,6 +54,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
+  },
+  // Weights in stone are too wide to fit beside the figure. A constant height keeps the chart still during a drag.
+  detailRow: {
+    width: "100%",
+    minHeight: 20,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.md,
+    marginBottom: spacing.xs,
   },
   detailValue: { fontVariant: ["tabular-nums"] },
   clearButton: { position: "absolute", top: 0, right: 0, alignItems: "flex-end" },

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { formatArrival, formatWeightChange, type WeightProgress } from "@/entities/weight";
+import { formatArrival, getGoalDistanceFigure, type WeightProgress } from "@/entities/weight";
 import { t } from "@/shared/i18n";
-import { formatSignedNumber } from "@/shared/lib/numbers";
-import { convertFromKg, formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+import { formatWeight, getSignedWeightFigure, getWeightChangeFigure, type WeightUnit } from "@/shared/lib/units";
 import { NumberTile, WrapRow } from "@/shared/ui";
 
 import type { ChartRange, ChartSeries } from "../model/buildChartSeries";
@@ -18,11 +17,9 @@ interface ChartTilesProps {
 export function ChartTiles({ range, change, progress, unit }: ChartTilesProps): ReactNode {
   const { plan, weeklyPaceKg } = progress;
   const unavailable = { value: t("weight.tiles.unavailable") };
-  const changeFigure = change && { value: formatWeightChange(change.startKg, change.endKg, unit), unit };
-  const paceFigure =
-    weeklyPaceKg === null
-      ? null
-      : { value: formatSignedNumber(convertFromKg(weeklyPaceKg, unit), 1), unit: t("weight.tiles.paceUnit", { unit }) };
+  const changeFigure = change && getWeightChangeFigure(change.startKg, change.endKg, unit);
+  const pace = weeklyPaceKg === null ? null : getSignedWeightFigure(weeklyPaceKg, unit);
+  const paceFigure = pace && { value: pace.value, unit: t("weight.tiles.paceUnit", { unit: pace.unit }) };
   const goalLabelKey = plan.goalType === "maintain" ? "weight.tiles.fromGoal" : "weight.tiles.toGoal";
   return (
     <WrapRow>
@@ -30,8 +27,7 @@ export function ChartTiles({ range, change, progress, unit }: ChartTilesProps): 
       <NumberTile label={t("weight.tiles.pace")} {...(paceFigure ?? unavailable)} />
       <NumberTile
         label={t(goalLabelKey, { weight: formatWeight(plan.goalWeightKg, unit) })}
-        value={formatWeightValue(progress.goalDistanceKg, unit)}
-        unit={unit}
+        {...getGoalDistanceFigure(progress, unit)}
       />
       <NumberTile label={t("weight.arrival.label")} value={formatArrival(progress.arrival, progress.date)} />
     </WrapRow>

@@ -18,11 +18,11 @@ const MIN_SPAN_KG = 2;
 /** A decorative line of recent weights that starts at the first reading. It shrinks to fit its container. */
 export function WeightSparkline({ progress, color }: { progress: WeightProgress; color: ColorRole }): ReactNode {
   const stroke = useColors()[color];
-  const { dots, trendLines, averageLines, latestSample, endDate } = useChartSeries(getRecentRange(progress));
+  const { dots, lines: chartLines, endDate } = useChartSeries(getRecentRange(progress));
   const startDate = dots[0]?.date;
   if (startDate === undefined || dots.length < 2) return null;
 
-  const lines = [...trendLines, ...averageLines].map(points => points.filter(point => point.date >= startDate));
+  const lines = chartLines.map(points => points.filter(point => point.date >= startDate));
   const planLines = buildPlanLines([progress.plan], startDate, endDate);
   const weightsKg = [dots, ...lines, ...planLines].flat().map(point => point.weightKg);
   const middleKg = (Math.max(...weightsKg) + Math.min(...weightsKg)) / 2;
@@ -35,7 +35,7 @@ export function WeightSparkline({ progress, color }: { progress: WeightProgress;
     polylines
       .flatMap(points => points.map((point, index) => `${index === 0 ? "M" : "L"}${getX(point)} ${getY(point)}`))
       .join(" ");
-  const endPoint = latestSample?.smoothed;
+  const endPoint = lines.at(-1)?.at(-1);
 
   return (
     <Svg

@@ -8,7 +8,7 @@ export interface LineStyle {
 
 export const LINE_STYLES = {
   trend: { color: "trend", width: 2.5 },
-  average: { color: "recentAverage", width: 2.5 },
+  estimate: { color: "estimatedTrend", width: 2.5 },
   plan: { color: "secondaryText", width: 1.5, dashPattern: [4, 4] },
 } satisfies Record<string, LineStyle>;
 

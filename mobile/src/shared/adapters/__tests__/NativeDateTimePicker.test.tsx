@@ -1,8 +1,11 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
-import { pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+import { ServicesContext } from "../../services";
+import { ColorSchemeContext } from "../../ui";
 import { NativeDateTimePicker as IosPicker } from "../NativeDateTimePicker.ios.tsx";
 import { NativeDateTimePicker as AndroidPicker } from "../NativeDateTimePicker.tsx";
 
@@ -64,6 +67,20 @@ describe("on Android", () => {
 });
 
 describe("on iOS", () => {
+  it.each(["dark", "light"])("draws the picker in the %s scheme of its sheet", async scheme => {
+    const { services } = createTestAccount();
+    const renderPicker = () => (
+      <ServicesContext value={services}>
+        <ColorSchemeContext value={scheme}>
+          <IosPicker mode="date" title="Date" value={YESTERDAY} />
+        </ColorSchemeContext>
+      </ServicesContext>
+    );
+    renderRouter({ index: renderPicker });
+    await advanceTimers();
+    expect(screen.UNSAFE_getByType("DateTimePicker")).toHaveProp("themeVariant", scheme);
+  });
+
   it.each([
     ["Done", /Yesterday/],
     ["Close", /Today/],

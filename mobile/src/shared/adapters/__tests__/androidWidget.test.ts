@@ -48,9 +48,20 @@ test("draws today's weight, trend and streak", () => {
   expect(listTexts()).toEqual(["Thu 7 Jan", "75.1", "kg", "Trend 75.3 kg", "12-day streak"]);
 });
 
+test.each([
+  [110, 110, ["Thu 7 Jan", "75.1", "kg", "Trend 75.3 kg"]],
+  [170, 170, ["Thu 7 Jan", "75.1", "kg", "On pace"]],
+  [340, 170, ["Thu 7 Jan · −0.5 kg a week", "75.1", "kg", "On pace"]],
+])("at %i by %i dp, the status and forecast are drawn where they fit", async (width, height, expectedTexts) => {
+  AndroidWidget.getWidgetInfo.mockResolvedValue([{ ...WIDGET_INFO, width, height }]);
+  const content = { ...TIMELINE[0].content, status: "On pace", isOnPace: true, forecast: "−0.5 kg a week" };
+  await createHomeWidget().setTimeline([{ date: "2027-01-07", content }]);
+  expect(listTexts().slice(0, 4)).toEqual(expectedTexts);
+});
+
 test("draws a light and a dark variant", () => {
   const { light, dark } = getDrawnTrees();
-  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(["#F3F4F6", "#111827"]);
+  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(["#FFFFFF", "#111827"]);
 });
 
 test("links to the weigh-in pad", () => {

@@ -1,8 +1,14 @@
+import { startActivityAsync } from "expo-intent-launcher";
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { createExpoNotifications } from "../createExpoNotifications";
 
+jest.mock("expo-application", () => ({ applicationId: "com.steadyplate.app" }));
+jest.mock("expo-intent-launcher", () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: "android.settings.REQUEST_SCHEDULE_EXACT_ALARM" },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications/build/Notifications.types"),
   ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
@@ -125,4 +131,19 @@ test.each([undefined, 7, "https://example.com", "//example.com"])("ignores a tap
   const listener = jest.fn();
   createExpoNotifications().subscribeToTaps(listener);
   expect(listener).not.toHaveBeenCalled();
+});
+
+test.each([
+  [30, false],
+  [34, Platform.OS === "android"],
+])("at system version %i, needsExactAlarmPermission is %s", (version, expectedValue) => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+  expect(createExpoNotifications().needsExactAlarmPermission).toBe(expectedValue);
+});
+
+test("opens the exact alarm setting of this app", async () => {
+  await createExpoNotifications().openExactAlarmSettings();
+  expect(startActivityAsync).toHaveBeenCalledWith("android.settings.REQUEST_SCHEDULE_EXACT_ALARM", {
+    data: "package:com.steadyplate.app",
+  });
 });

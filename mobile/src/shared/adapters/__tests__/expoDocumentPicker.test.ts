@@ -16,9 +16,9 @@ it("returns the name, and the size even if the provider reports none", async () 
   expect(await pickFile("date,kg")).toMatchObject({ name: "weights.csv", byteCount: 7 });
 });
 
-it("reads the file's text", async () => {
+it("reads a range of the file's bytes", async () => {
   const document = await pickFile("date,kg");
-  expect(await document.readText()).toBe("date,kg");
+  expect(String.fromCharCode(...(await document.readBytes(2, 3)))).toBe("te,");
 });
 
 it("returns null when the user cancels", async () => {

@@ -21,8 +21,16 @@ it("keeps the source file, so that a failed save can be retried", () => {
   expect(source.exists).toBe(true);
 });
 
+it("reports whether a photo's file exists", () => {
+  expect(["a.jpg", "b.jpg"].map(localPath => expoPhotoStore.hasPhoto("user-1", localPath))).toEqual([true, false]);
+});
+
 it("reads a photo as base64", async () => {
   expect(await expoPhotoStore.getPhoto("user-1", "a.jpg")).toBe(btoa("pixels"));
+});
+
+it("reads a photo as bytes", async () => {
+  expect(String.fromCharCode(...(await expoPhotoStore.getPhotoBytes("user-1", "a.jpg")))).toBe("pixels");
 });
 
 it("lists only the account's own photos", async () => {

@@ -55,6 +55,13 @@ describe("expoFileSharing", () => {
     expect(new File(writer.getUri()).textSync()).toBe("first,last");
   });
 
+  it("appends bytes in order", async () => {
+    const writer = expoFileSharing.createBinaryFile("backup.zip");
+    writer.appendBytes(Uint8Array.of(0, 255));
+    writer.appendBytes(Uint8Array.of(128));
+    expect([...(await new File(writer.getUri()).bytes())]).toEqual([0, 255, 128]);
+  });
+
   it("opens the share sheet with the MIME type", async () => {
     await expoFileSharing.shareFile("file:///video.mp4", "video/mp4");
     expect(shareAsync).toHaveBeenCalledWith("file:///video.mp4", { mimeType: "video/mp4" });

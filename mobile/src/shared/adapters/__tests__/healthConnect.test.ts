@@ -1,4 +1,5 @@
 import { openURL } from "expo-linking";
+import { Platform } from "react-native";
 import * as HealthConnect from "react-native-health-connect";
 
 // The extension selects the Android file under both Jest presets.
@@ -104,9 +105,34 @@ test("makes no call for an empty write, on which the library throws", async () =
   expect(library.insertRecords).not.toHaveBeenCalled();
 });
 
-test("deletes by record id", async () => {
-  await healthStore.deleteSamples(["a"]);
-  expect(library.deleteRecordsByUuids).toHaveBeenCalledWith("Weight", ["a"], []);
+describe("a deletion", () => {
+  function deleteSamples(apiLevel, errorCode = "UNDERLYING_ERROR") {
+    const clientIds = new Set(["recent", "old"]);
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
+    library.deleteRecordsByUuids.mockImplementation(async (_type, _recordIds, deletedIds) => {
+      if (!deletedIds.every(id => clientIds.has(id))) throw Object.assign(new Error(errorCode), { code: errorCode });
+      deletedIds.forEach(id => clientIds.delete(id));
+    });
+    const deletions = [
+      { syncId: "recent", ids: ["a"] },
+      { syncId: "unknown", ids: [] },
+      { syncId: "old", ids: [] },
+    ];
+    return healthStore.deleteSamples(deletions).then(() => [...clientIds]);
+  }
+
+  test("on Android 13 removes unreadable records by client id, although one id is unknown", async () => {
+    expect(await deleteSamples(33)).toEqual([]);
+  });
+
+  test("on Android 14 makes one call, for the readable records", async () => {
+    await deleteSamples(34);
+    expect(library.deleteRecordsByUuids.mock.calls).toEqual([["Weight", [], ["recent"]]]);
+  });
+
+  test("rejects on any other error", async () => {
+    await expect(deleteSamples(33, "IO_EXCEPTION")).rejects.toThrow("IO_EXCEPTION");
+  });
 });
 
 test("opens Health Connect when access is denied", async () => {

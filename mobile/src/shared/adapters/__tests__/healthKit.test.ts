@@ -1,6 +1,6 @@
 import * as HealthKit from "@kingstinct/react-native-healthkit";
 
-import { convertToKg, formatWeight } from "../../lib/weightUnits";
+import { convertToKg, formatWeight } from "../../lib/units";
 import { createHealthStore } from "../health/createHealthStore.ios";
 
 jest.mock("@kingstinct/react-native-healthkit", () => ({
@@ -21,7 +21,7 @@ const library = jest.mocked(HealthKit);
 const healthStore = createHealthStore();
 
 function createSample(bundleIdentifier, fields) {
-  const metadata = { HKSyncIdentifier: "sync-1" };
+  const metadata = { HKMetadataKeySyncIdentifier: "sync-1" };
   return {
     uuid: "uuid-1",
     startDate: TIME,
@@ -89,9 +89,19 @@ test("identifies own samples by bundle identifier, not by metadata", async () =>
   ]);
 });
 
+test("reads the sync identifier of a sample from version 1.0", async () => {
+  const sample = createSample("com.steadyplate.app", { metadata: { HKSyncIdentifier: "sync-0" } });
+  library.queryQuantitySamples.mockResolvedValue([sample]);
+  expect(await healthStore.readSamples(new Date(0), TIME)).toMatchObject([{ syncId: "sync-0" }]);
+});
+
 test("writes kilograms with a sync identifier", async () => {
   await healthStore.writeSamples([OWN_SAMPLE]);
-  const metadata = { HKSyncIdentifier: OWN_SAMPLE.syncId, HKSyncVersion: expect.any(Number), HKWasUserEntered: true };
+  const metadata = {
+    HKMetadataKeySyncIdentifier: OWN_SAMPLE.syncId,
+    HKMetadataKeySyncVersion: expect.any(Number),
+    HKWasUserEntered: true,
+  };
   expect(library.saveQuantitySample).toHaveBeenCalledWith(BODY_MASS, "kg", 75.4, TIME, TIME, metadata);
 });
 
@@ -99,7 +109,9 @@ test("gives a later write a higher sync version", async () => {
   await healthStore.writeSamples([OWN_SAMPLE]);
   jest.advanceTimersByTime(1);
   await healthStore.writeSamples([OWN_SAMPLE]);
-  const [firstVersion, secondVersion] = library.saveQuantitySample.mock.calls.map(call => call[5].HKSyncVersion);
+  const [firstVersion, secondVersion] = library.saveQuantitySample.mock.calls.map(
+    call => call[5].HKMetadataKeySyncVersion,
+  );
   expect(secondVersion).toBeGreaterThan(firstVersion);
 });
 
@@ -109,11 +121,11 @@ test("rejects when the library returns no saved sample", async () => {
 });
 
 test("deletes by UUID", async () => {
-  await healthStore.deleteSamples(["uuid-1"]);
+  await healthStore.deleteSamples([{ syncId: "sync-1", ids: ["uuid-1"] }]);
   expect(library.deleteObjects).toHaveBeenCalledWith(BODY_MASS, { uuids: ["uuid-1"] });
 });
 
 test("never deletes with an empty filter", async () => {
-  await healthStore.deleteSamples([]);
+  await healthStore.deleteSamples([{ syncId: "sync-1", ids: [] }]);
   expect(library.deleteObjects).not.toHaveBeenCalled();
 });

@@ -56,6 +56,14 @@ test.each(["systemSmall", "systemMedium", "accessoryRectangular"])(
   },
 );
 
+test.each([
+  ["systemSmall", ["On pace"]],
+  ["systemMedium", ["On pace", "−0.5 kg a week"]],
+])("%s also shows %j", async (family, expectedTexts) => {
+  const props = await storeProps({ ...CONTENT, status: "On pace", isOnPace: true, forecast: "−0.5 kg a week" });
+  expect(listTexts(renderNodes(props, family))).toEqual(expect.arrayContaining(expectedTexts));
+});
+
 describe.each(FAMILIES)("%s", family => {
   test("marks every weight as privacy-sensitive", async () => {
     const nodes = renderNodes(await storeProps(CONTENT), family);

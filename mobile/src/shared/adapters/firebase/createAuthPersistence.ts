@@ -11,7 +11,13 @@ export function createAuthPersistence(storageProvider: StorageProvider): Persist
   const storage = storageProvider.openStorage("firebase-auth");
   const asyncStorage: ReactNativeAsyncStorage = {
     getItem: async key => storage.getString(key) ?? null,
-    setItem: async (key, value) => storage.set(key, value),
+    setItem: async (key, value) => {
+      try {
+        storage.set(key, value);
+      } catch {
+        // Firebase rewrites the session at each launch, and never finishes starting if that write fails on a full disk.
+      }
+    },
     removeItem: async key => storage.remove(key),
   };
   return getReactNativePersistence(asyncStorage);

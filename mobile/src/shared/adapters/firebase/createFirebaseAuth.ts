@@ -17,18 +17,33 @@ import { AccountMismatchError, type AppleAuthorization, type Auth, type AuthUser
 import { createValueStore, type RecordStorage } from "../../storage";
 
 const APPLE_PROVIDER_ID = "apple.com";
+/** The server creates an email account one request before the phone signs in to it. */
+const MAX_FIRST_SIGN_IN_DELAY_MS = 20_000;
 
-const userSchema = z.object({ id: z.string(), email: z.string().nullable(), isLinkedToApple: z.boolean() }).nullable();
+const userSchema = z
+  .object({
+    id: z.string(),
+    email: z.string().nullable(),
+    isLinkedToApple: z.boolean(),
+    isReturning: z.boolean().default(false),
+  })
+  .nullable();
 
-function convertUser({ uid, email, providerData }: User): AuthUser {
-  return { id: uid, email, isLinkedToApple: providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID) };
+function convertUser({ uid, email, providerData, metadata }: User): AuthUser {
+  const signInDelayMs = Date.parse(metadata.lastSignInTime ?? "") - Date.parse(metadata.creationTime ?? "");
+  return {
+    id: uid,
+    email,
+    isLinkedToApple: providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID),
+    isReturning: signInDelayMs > MAX_FIRST_SIGN_IN_DELAY_MS,
+  };
 }
 
 function createAppleCredential({ idToken, rawNonce }: AppleAuthorization): OAuthCredential {
   return new OAuthProvider(APPLE_PROVIDER_ID).credential({ idToken, rawNonce });
 }
 
-function rethrowAuthError(error: unknown): never {
+export function rethrowAuthError(error: unknown): never {
   const code = error instanceof FirebaseError ? error.code : null;
   if (code === "auth/network-request-failed") throw new ConnectionError("Firebase Authentication is unreachable");
   if (code === "auth/user-mismatch") throw new AccountMismatchError("The credential is not the current user's");
@@ -38,7 +53,15 @@ function rethrowAuthError(error: unknown): never {
 /** Firebase reports the restored user only after a network request, so the last user is also kept in `storage`. */
 export function createFirebaseAuth(firebaseAuth: FirebaseAuth, storage: RecordStorage): Auth {
   const userStore = createValueStore(storage, { key: "currentUser", schema: userSchema, defaultValue: null });
-  onAuthStateChanged(firebaseAuth, user => userStore.getState().setValue(user && convertUser(user)));
+  onAuthStateChanged(firebaseAuth, firebaseUser => {
+    const user = firebaseUser && convertUser(firebaseUser);
+    try {
+      userStore.getState().setValue(user);
+    } catch {
+      // On a full disk the change applies to this launch, and Firebase reports it again at the next.
+      userStore.setState({ value: user });
+    }
+  });
 
   async function getFirebaseUser(): Promise<User | null> {
     await firebaseAuth.authStateReady();

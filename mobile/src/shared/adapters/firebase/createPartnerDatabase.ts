@@ -34,22 +34,20 @@ import { rethrowFirestoreError } from "./rethrowFirestoreError";
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function createSnapshotObserver<Snapshot extends DocumentSnapshot | QuerySnapshot, Value>(
-  { onValue, onError }: Observer<Value>,
+  { onValue, onStale, onAccessDenied, onError }: Observer<Value>,
   parseSnapshot: (snapshot: Snapshot) => Value,
 ): { next: (snapshot: Snapshot) => void; error: (error: FirestoreError) => void } {
   return {
     next: snapshot => {
       // Offline, the empty cache reports every document as missing.
-      if (snapshot.metadata.fromCache) return;
+      if (snapshot.metadata.fromCache) return onStale?.();
       try {
         onValue(parseSnapshot(snapshot));
       } catch (error) {
         onError(error);
       }
     },
-    error: error => {
-      if (error.code !== "permission-denied") onError(error);
-    },
+    error: error => (error.code === "permission-denied" ? onAccessDenied() : onError(error)),
   };
 }
 
@@ -140,8 +138,11 @@ export function createPartnerDatabase(firestore: Firestore): PartnerDatabase {
     },
     getMembership,
     updateMembership,
-    setWeightAccess: (member, viewerId, hasAccess) =>
-      updateMembership(member, { weightViewerIds: hasAccess ? arrayUnion(viewerId) : arrayRemove(viewerId) }),
+    setWeightAccess: (member, viewerId, hasAccess, update) =>
+      updateMembership(member, {
+        ...update,
+        weightViewerIds: hasAccess ? arrayUnion(viewerId) : arrayRemove(viewerId),
+      }),
     writeSharedDay: ({ groupId, userId }, date, sharedDay) =>
       writeDocument(doc(firestore, "groups", groupId, "sharedDays", getSharedDayId(userId, date)), sharedDay),
     writeSharedWeight: (member, sharedWeight) =>

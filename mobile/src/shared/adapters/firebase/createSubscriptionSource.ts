@@ -14,9 +14,11 @@ export function createSubscriptionSource(firestore: Firestore, crashReporter: Cr
         snapshot => {
           // Offline, the empty cache reports the document as missing.
           if (snapshot.metadata.fromCache) return;
-          const result = subscriptionDocumentSchema.nullable().safeParse(snapshot.data() ?? null);
-          if (result.success) listener(result.data);
-          else crashReporter.reportError(result.error);
+          try {
+            listener(subscriptionDocumentSchema.nullable().parse(snapshot.data() ?? null));
+          } catch (error) {
+            crashReporter.reportError(error);
+          }
         },
         error => {
           // Signing out revokes access before the listener is removed.

@@ -55,8 +55,8 @@ function openRecords(firestore: Firestore, userId: string): SyncRecords {
     const head = await transaction.get(headReference);
     // Returning instead would commit an empty transaction, which another phone's next commit could abort.
     if ((head.get("payload") ?? null) !== commit.expectedHeadPayload) throw new HeadMismatchError();
-    commit.writes?.forEach(({ id, kind, payload }) =>
-      transaction.set(doc(records, id), { kind, payload, updatedAt: serverTimestamp() }),
+    commit.writes?.forEach(({ id, ...fields }) =>
+      transaction.set(doc(records, id), { ...fields, updatedAt: serverTimestamp() }),
     );
     commit.deletedIds?.forEach(id => transaction.delete(doc(records, id)));
   }

@@ -25,6 +25,11 @@ async function requestAccess(): Promise<HealthAccess> {
   return getAccess();
 }
 
+/** App version 1.0 wrote the key HKSyncIdentifier. */
+function readSyncId(metadata: Record<string, unknown>): string {
+  return String(metadata.HKMetadataKeySyncIdentifier ?? metadata.HKSyncIdentifier);
+}
+
 async function readSamples(startDate: Date, endDate: Date): Promise<StoredWeightSample[]> {
   const ownBundleId = currentAppSource().bundleIdentifier;
   // A limit of 0 returns every sample.
@@ -38,15 +43,19 @@ async function readSamples(startDate: Date, endDate: Date): Promise<StoredWeight
     id: uuid,
     timeMs: sampleDate.getTime(),
     weightKg: quantity,
-    syncId: sourceRevision.source.bundleIdentifier === ownBundleId ? (metadata.HKSyncIdentifier ?? uuid) : null,
+    syncId: sourceRevision.source.bundleIdentifier === ownBundleId ? readSyncId(metadata) : null,
   }));
 }
 
 async function writeSamples(samples: OwnWeightSample[]): Promise<void> {
   for (const { syncId, timeMs, weightKg } of samples) {
     const time = new Date(timeMs);
-    // Only a higher HKSyncVersion replaces the sample with the same HKSyncIdentifier.
-    const metadata = { HKSyncIdentifier: syncId, HKSyncVersion: Date.now(), HKWasUserEntered: true };
+    // A higher version replaces the sample. HealthKit ignores the shorter key names in the library's types.
+    const metadata = {
+      HKMetadataKeySyncIdentifier: syncId,
+      HKMetadataKeySyncVersion: Date.now(),
+      HKWasUserEntered: true,
+    };
     const savedSample = await saveQuantitySample(BODY_MASS, "kg", weightKg, time, time, metadata);
     if (savedSample === undefined) throw new Error("saveQuantitySample returned no sample");
   }
@@ -59,7 +68,8 @@ export function createHealthStore(): HealthStore {
     requestAccess,
     readSamples,
     writeSamples,
-    deleteSamples: async uuids => {
+    deleteSamples: async deletions => {
+      const uuids = deletions.flatMap(deletion => deletion.ids);
       if (uuids.length > 0) await deleteObjects(BODY_MASS, { uuids });
     },
     openSettings: async () => void (await openURL("x-apple-health://")),

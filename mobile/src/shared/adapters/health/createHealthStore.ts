@@ -1,6 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import { applicationId } from "expo-application";
 import { openURL } from "expo-linking";
+import { Platform } from "react-native";
 import {
   deleteRecordsByUuids,
   getGrantedPermissions,
@@ -15,9 +16,16 @@ import {
   SdkAvailabilityStatus,
 } from "react-native-health-connect";
 
-import type { HealthAccess, HealthStore, OwnWeightSample, StoredWeightSample } from "../../services/healthStore";
+import type {
+  HealthAccess,
+  HealthStore,
+  OwnWeightSample,
+  SampleDeletion,
+  StoredWeightSample,
+} from "../../services/healthStore";
 
 const ACCESS_TYPES = ["read", "write"] as const;
+const ANDROID_14_API_LEVEL = 34;
 const PLAY_STORE_URL = "https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata";
 
 async function getAccess(): Promise<HealthAccess> {
@@ -80,6 +88,21 @@ async function writeSamples(samples: OwnWeightSample[]): Promise<void> {
   );
 }
 
+/** Health Connect throws a RemoteException for an unknown id, which the library reports as UNDERLYING_ERROR. */
+function ignoreUnknownId(error: { code?: string }): void {
+  if (error.code !== "UNDERLYING_ERROR") throw error;
+}
+
+async function deleteSamples(deletions: SampleDeletion[]): Promise<void> {
+  const readableSyncIds = deletions.filter(({ ids }) => ids.length > 0).map(({ syncId }) => syncId);
+  if (readableSyncIds.length > 0) await deleteRecordsByUuids("Weight", [], readableSyncIds);
+  if (Number(Platform.Version) >= ANDROID_14_API_LEVEL) return;
+  // Earlier versions do not return the app's own old records. Each has its own call, as an unknown id fails a batch.
+  for (const { syncId } of deletions.filter(({ ids }) => ids.length === 0)) {
+    await deleteRecordsByUuids("Weight", [], [syncId]).catch(ignoreUnknownId);
+  }
+}
+
 export function createHealthStore(): HealthStore {
   return {
     provider: "healthConnect",
@@ -87,9 +110,7 @@ export function createHealthStore(): HealthStore {
     requestAccess,
     readSamples,
     writeSamples,
-    deleteSamples: async ids => {
-      if (ids.length > 0) await deleteRecordsByUuids("Weight", ids, []);
-    },
+    deleteSamples,
     openSettings: async () => {
       if ((await getAccess()) === "updateRequired") await openURL(PLAY_STORE_URL);
       else openHealthConnectSettings();

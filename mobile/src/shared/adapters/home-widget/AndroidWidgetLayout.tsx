@@ -10,6 +10,10 @@ import { WIDGET_URL } from "./widgetDefinition";
 
 const TREND_ICON_PATH = "M2 5l4 4 3-2 5 5";
 const STREAK_ICON_PATH = "M8 2c0 3-4 4-4 8a4 4 0 0 0 8 0c0-3-2-6-4-8z";
+const ON_PACE_ICON_PATH = "M3 9l3 3 7-8";
+const OFF_PACE_ICON_PATH = "M8 3v6M8 13v0.1";
+const MIN_STATUS_HEIGHT_DP = 165;
+const MIN_FORECAST_WIDTH_DP = 330;
 
 interface LabelProps {
   text: string;
@@ -35,17 +39,19 @@ interface AndroidWidgetLayoutProps {
   content: WidgetContent;
   scheme: ColorScheme;
   widthDp: number;
+  heightDp: number;
 }
 
 /** The library calls components as plain functions, so they cannot use hooks. */
-export function AndroidWidgetLayout({ content, scheme, widthDp }: AndroidWidgetLayoutProps): JSX.Element {
-  const { title, headline, unit, trend, streak } = content;
+export function AndroidWidgetLayout({ content, scheme, widthDp, heightDp }: AndroidWidgetLayoutProps): JSX.Element {
+  const { title, headline, unit, trend, streak, status, isOnPace, forecast } = content;
   const colors = colorsByScheme[scheme] as Record<ColorRole, HexColor>;
   const isNarrow = widthDp < 160;
-  const figureFontSize = isNarrow ? 30 : 36;
+  // A headline in stone is longer than the five characters that fit at full size.
+  const figureFontSize = Math.round((isNarrow ? 30 : 36) * Math.min(5.5 / headline.length, 1));
 
   function renderDetail(text: string, iconPath: string, iconColor: HexColor): JSX.Element | null {
-    if (text === "") return null;
+    if (!text) return null;
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 16 16"><path d="${iconPath}" fill="none" stroke="${iconColor}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
     return (
       <FlexWidget style={{ flexDirection: "row", alignItems: "center", marginTop: spacing.xs }}>
@@ -59,7 +65,7 @@ export function AndroidWidgetLayout({ content, scheme, widthDp }: AndroidWidgetL
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: WIDGET_URL }}
-      accessibilityLabel={[title, `${headline} ${unit}`.trim(), trend, streak].filter(Boolean).join(", ")}
+      accessibilityLabel={[title, `${headline} ${unit}`.trim(), status, trend, streak].filter(Boolean).join(", ")}
       style={{
         width: "match_parent",
         height: "match_parent",
@@ -68,7 +74,11 @@ export function AndroidWidgetLayout({ content, scheme, widthDp }: AndroidWidgetL
         backgroundColor: colors.surface,
       }}
     >
-      <Label text={title} fontSize={12} color={colors.secondaryText} />
+      <Label
+        text={widthDp >= MIN_FORECAST_WIDTH_DP && forecast ? `${title} · ${forecast}` : title}
+        fontSize={12}
+        color={colors.secondaryText}
+      />
       {unit === "" ? (
         <Label text={headline} fontSize={24} color={colors.accentText} isBold />
       ) : (
@@ -80,6 +90,13 @@ export function AndroidWidgetLayout({ content, scheme, widthDp }: AndroidWidgetL
         </FlexWidget>
       )}
       <FlexWidget style={{ flex: 1 }} />
+      {heightDp >= MIN_STATUS_HEIGHT_DP
+        ? renderDetail(
+            status,
+            isOnPace ? ON_PACE_ICON_PATH : OFF_PACE_ICON_PATH,
+            isOnPace ? colors.success : colors.error,
+          )
+        : null}
       {renderDetail(trend, TREND_ICON_PATH, colors.trend)}
       {renderDetail(streak, STREAK_ICON_PATH, colors.accentText)}
     </FlexWidget>

@@ -85,7 +85,14 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
     );
   }
 
-  const title = renderText(props.title, { size: 13, weight: "medium", color: colors.secondaryText });
+  const statusColor = props.isOnPace ? colors.success : colors.error;
+  const title = (
+    <HStack spacing={0}>
+      {renderText(props.title, { size: 13, weight: "medium", color: colors.secondaryText })}
+      <Spacer />
+      {renderText(props.status, { size: 13, weight: "bold", color: statusColor, isPrivate: true })}
+    </HStack>
+  );
   const figure = (
     <HStack alignment="firstTextBaseline" spacing={4}>
       {hasWeight
@@ -126,6 +133,7 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
         <Spacer />
         {details}
       </HStack>
+      {renderText(props.forecast, { size: 13, weight: "medium", color: colors.secondaryText, isPrivate: true })}
     </VStack>
   );
 }

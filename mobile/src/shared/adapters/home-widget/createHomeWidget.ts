@@ -21,15 +21,15 @@ const TIMELINE_KEY = "timeline";
 export function createHomeWidget(): HomeWidget {
   const storage = createMmkvStorageProvider().openStorage("home-widget");
 
-  function renderCurrentEntry({ width: widthDp }: WidgetInfo): WidgetRepresentation {
+  function renderCurrentEntry({ width: widthDp, height: heightDp }: WidgetInfo): WidgetRepresentation {
     const entries: WidgetEntry[] = JSON.parse(storage.getString(TIMELINE_KEY) ?? "[]");
     const currentDate = systemClock.getCurrentDate();
     // After westward travel the current date can precede every entry.
     const entry = entries.findLast(({ date }) => date <= currentDate) ?? entries[0];
     const content = entry?.content ?? SIGNED_OUT_CONTENT;
     return {
-      light: createElement(AndroidWidgetLayout, { content, widthDp, scheme: "light" }),
-      dark: createElement(AndroidWidgetLayout, { content, widthDp, scheme: "dark" }),
+      light: createElement(AndroidWidgetLayout, { content, widthDp, heightDp, scheme: "light" }),
+      dark: createElement(AndroidWidgetLayout, { content, widthDp, heightDp, scheme: "dark" }),
     };
   }
 

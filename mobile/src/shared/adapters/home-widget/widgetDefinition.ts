@@ -11,4 +11,7 @@ export const SIGNED_OUT_CONTENT: WidgetContent = {
   unit: "",
   trend: "",
   streak: "",
+  status: "",
+  isOnPace: false,
+  forecast: "",
 };

@@ -5,11 +5,14 @@ import { APP_VERSION } from "../../config/appVersion";
 import { ConnectionError } from "../../services/errors";
 import { type OpenFoodFacts, type PackagedProduct, ServiceBusyError } from "../../services/openFoodFacts";
 import type { Clock } from "../../services/system";
+import { applyAsSoldValues } from "./applyAsSoldValues";
 import { createRateLimiter, type RateLimiter } from "./createRateLimiter";
-import { convertProductFields, productSchema } from "./productSchema";
+import { convertProductFields, hasOnlyPreparedEnergy, type ProductFields, productSchema } from "./productSchema";
 
 const MAX_PRODUCT_READS_PER_MINUTE = 15;
 const MAX_SEARCHES_PER_MINUTE = 10;
+/** Leaves most of `MAX_PRODUCT_READS_PER_MINUTE` to barcode scans. */
+const MAX_PRODUCT_READS_PER_SEARCH = 3;
 const SEARCH_PAGE_SIZE = 20;
 const FIELD_NAMES = Object.keys(productSchema.shape).join(",");
 
@@ -51,7 +54,7 @@ export function createOpenFoodFacts(settings: OpenFoodFactsSettings, clock: Cloc
     limiter.reserveRequest();
     const response = await axios
       .get(url, {
-        params: { ...parameters, fields: FIELD_NAMES },
+        params: { fields: FIELD_NAMES, ...parameters },
         headers: { "User-Agent": `Steadyplate/${APP_VERSION} (${contactEmail})` },
         timeout: timeoutMs,
         // An unknown barcode has HTTP status 404 and a regular body.
@@ -67,16 +70,33 @@ export function createOpenFoodFacts(settings: OpenFoodFactsSettings, clock: Cloc
     return response;
   }
 
+  /** API v2 omits the as-sold values of a product that also has prepared ones. API v3.5 lists both. */
+  async function fetchAsSoldValues(fields: ProductFields): Promise<ProductFields> {
+    const url = `${apiUrl}/api/v3.5/product/${encodeURIComponent(fields.code)}`;
+    const response = await sendRequest(productLimiter, url, { fields: "nutrition" });
+    return applyAsSoldValues(fields, response.data);
+  }
+
   async function getProduct(barcode: string): Promise<PackagedProduct | null> {
     const response = await sendRequest(productLimiter, `${apiUrl}/api/v2/product/${encodeURIComponent(barcode)}.json`);
     const { status, product } = parseReply(productReplySchema, response);
-    return status === 1 && product ? convertProductFields({ ...product, code: barcode }) : null;
+    if (status === 0 || product === undefined) return null;
+    const fields = { ...product, code: barcode };
+    return convertProductFields(hasOnlyPreparedEnergy(fields) ? await fetchAsSoldValues(fields) : fields);
   }
 
-  async function searchLegacyEndpoint(terms: string): Promise<z.infer<typeof productSchema>[]> {
+  async function searchLegacyEndpoint(terms: string): Promise<ProductFields[]> {
     const parameters = { search_terms: terms, action: "process", json: 1, page_size: SEARCH_PAGE_SIZE };
     const response = await sendRequest(searchLimiter, `${apiUrl}/cgi/search.pl`, parameters);
     return parseReply(legacySearchReplySchema, response).products;
+  }
+
+  /** A hit whose read fails is returned unchanged, so that the other results still show. */
+  function completeHits(hits: ProductFields[]): Promise<ProductFields[]> {
+    const preparedHits = hits.filter(hasOnlyPreparedEnergy).slice(0, MAX_PRODUCT_READS_PER_SEARCH);
+    return Promise.all(
+      hits.map(async hit => (preparedHits.includes(hit) ? fetchAsSoldValues(hit).catch(() => hit) : hit)),
+    );
   }
 
   async function searchProducts(query: string): Promise<PackagedProduct[]> {
@@ -85,7 +105,7 @@ export function createOpenFoodFacts(settings: OpenFoodFactsSettings, clock: Cloc
     const parameters = { q: terms, langs: "en", page_size: SEARCH_PAGE_SIZE };
     const response = await sendRequest(searchLimiter, `${searchUrl}/search`, parameters);
     const hits = searchReplySchema.safeParse(response.data).data?.hits ?? (await searchLegacyEndpoint(terms));
-    return hits.filter(hit => hit.code !== "").map(convertProductFields);
+    return (await completeHits(hits.filter(hit => hit.code !== ""))).map(convertProductFields);
   }
 
   return { getProduct, searchProducts };

@@ -1,19 +1,22 @@
+import { collectNutrients, MAIN_NUTRIENT_KEYS, type NutrientKey } from "@steadyplate/contracts/nutrients";
 import * as z from "zod";
 
 import { roundTo } from "../../lib/numbers";
 import type { PackagedProduct } from "../../services/openFoodFacts";
 
 const KJ_PER_KCAL = 4.184;
+const MG_PER_G = 1_000;
+const SALT_TO_SODIUM_RATIO = 2.5;
 const VOLUME_PATTERN = /\d\s*(ml|cl|l)\b/i;
 const LANGUAGE_PREFIX_PATTERN = /^[a-z]{2}:/;
 
-const textSchema = z.string().trim().catch("");
+export const textSchema = z.string().trim().catch("");
 // `z.coerce.number()` would read null and "" as 0.
 const numericTextSchema = z
   .string()
   .regex(/^\d+(\.\d+)?$/)
   .transform(Number);
-const amountSchema = z.union([z.number().nonnegative(), numericTextSchema]).optional().catch(undefined);
+export const amountSchema = z.union([z.number().nonnegative(), numericTextSchema]).optional().catch(undefined);
 const sizeSchema = amountSchema.transform(size => (size === 0 ? undefined : size));
 
 /** A malformed field counts as absent. */
@@ -24,6 +27,7 @@ export const productSchema = z.object({
   generic_name: textSchema,
   /** Comma-separated names, or in search hits an array of tags such as "xx:brand". */
   brands: z.union([z.string().transform(names => names.split(",")), z.array(z.string())]).catch([]),
+  /** Every mass is in grams, sodium included. */
   nutriments: z.record(z.string(), amountSchema).catch({}),
   nutrition_data_per: textSchema,
   serving_size: textSchema,
@@ -32,20 +36,25 @@ export const productSchema = z.object({
   product_quantity: sizeSchema,
   product_quantity_unit: textSchema,
 });
-type ProductFields = z.infer<typeof productSchema>;
+export type ProductFields = z.infer<typeof productSchema>;
 
 function readNutrients({ nutriments }: ProductFields, keySuffix: string, factor = 1): PackagedProduct["per100g"] {
-  function readValue(name: string): number | undefined {
+  function readValue(name: string, unitFactor = 1): number | undefined {
     const value = nutriments[name + keySuffix];
-    return value === undefined ? undefined : value * factor;
+    return value === undefined ? undefined : value * factor * unitFactor;
   }
   const kilojoules = readValue("energy-kj") ?? readValue("energy");
-  return {
+  const amounts: Record<NutrientKey, number | undefined> = {
     kcal: readValue("energy-kcal") ?? (kilojoules === undefined ? undefined : roundTo(kilojoules / KJ_PER_KCAL, 1)),
     proteinG: readValue("proteins"),
     carbsG: readValue("carbohydrates"),
     fatG: readValue("fat"),
+    fiberG: readValue("fiber"),
+    sugarG: readValue("sugars"),
+    saturatedFatG: readValue("saturated-fat"),
+    sodiumMg: readValue("sodium", MG_PER_G) ?? readValue("salt", MG_PER_G / SALT_TO_SODIUM_RATIO),
   };
+  return collectNutrients(key => amounts[key]);
 }
 
 function readPer100g(fields: ProductFields): PackagedProduct["per100g"] {
@@ -55,8 +64,16 @@ function readPer100g(fields: ProductFields): PackagedProduct["per100g"] {
   }
   // Prepared values include added water or milk, so they apply to the product as sold only when they are all 0.
   const prepared = readNutrients(fields, "_prepared_100g");
-  if (Object.values(prepared).every(value => value === 0)) candidates.push(prepared);
-  return candidates.find(nutrients => Object.values(nutrients).some(value => value !== undefined)) ?? {};
+  if (MAIN_NUTRIENT_KEYS.every(key => prepared[key] === 0)) candidates.push(prepared);
+  return (
+    candidates.find(({ kcal }) => kcal !== undefined) ??
+    candidates.find(nutrients => Object.keys(nutrients).length > 0) ??
+    {}
+  );
+}
+
+export function hasOnlyPreparedEnergy(fields: ProductFields): boolean {
+  return readPer100g(fields).kcal === undefined && readNutrients(fields, "_prepared_100g").kcal !== undefined;
 }
 
 function checkIsLiquid(fields: ProductFields): boolean {

@@ -7,7 +7,7 @@ afterEach(() => {
 test("plurals work without Intl.PluralRules, which Hermes lacks", async () => {
   Intl.PluralRules = undefined;
   const { t } = await import("../translate");
-  expect([1, 2].map(count => t("goal.rateDetail", { kcal: "1,400", count }))).toEqual([
+  expect([1, 2].map(count => t("goal.rateDetail", { energy: "1,400 kcal", count }))).toEqual([
     "1,400 kcal a day · about 1 week",
     "1,400 kcal a day · about 2 weeks",
   ]);

@@ -10,8 +10,11 @@ export const common = {
   retry: "Try again",
   save: "Save",
   today: "Today",
+  tomorrow: "Tomorrow",
   undo: "Undo",
   yesterday: "Yesterday",
+  keepOpen: "Keep Steadyplate open until it finishes.",
+  percentage: "{{percentage}}%",
   saveFailed: "That wasn’t saved. Check that your phone has free space, then try again.",
   unexpectedError: "Something went wrong. Please try again.",
   discard: {

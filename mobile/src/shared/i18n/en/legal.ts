@@ -3,7 +3,7 @@ export const legal = {
     medical: {
       title: "A tracker, not medical advice",
       detail:
-        "Targets come from a standard formula. Ask a doctor first if you’re pregnant, breastfeeding or have a medical condition.",
+        "Targets are estimates, from a standard formula or your own log. Ask a doctor first if you’re pregnant, breastfeeding or have a medical condition.",
     },
     eating: {
       title: "Take care of yourself",
@@ -28,11 +28,11 @@ export const legal = {
       },
       {
         heading: "Progress photos",
-        body: "They stay inside the app. Steadyplate never uploads them or adds them to your camera roll, and it removes their location and other metadata. Your phone’s own backup may include them.",
+        body: "They stay inside the app unless you share them. Steadyplate never uploads them or adds them to your camera roll, and it removes their location and other metadata. Your phone’s own backup may include them, and so may a backup file that you create.",
       },
       {
         heading: "Meal scans",
-        body: "A meal photo, description or note is sent to our server for the estimate and isn’t kept there. The photo is deleted from your phone once you save or discard the meal.",
+        body: "Once you allow it, a meal photo, description or note is sent to our server and its AI model for the estimate, and isn’t kept there. The photo is deleted from your phone once you save or discard the meal.",
       },
       {
         heading: "Food search",
@@ -40,7 +40,7 @@ export const legal = {
       },
       {
         heading: "Partners",
-        body: "Partners see the name you choose, your time zone, the days you checked in and your weekly score. They see your latest weight only while you share it with them.",
+        body: "Partners see the name you choose, your time zone, the days you checked in and your weekly score. They see your latest weight only while you share it with them. Check-ins and scores are deleted from our server after 14 days. A reported name is kept for 90 days, with who reported it.",
       },
       {
         heading: "Health data",
@@ -48,11 +48,11 @@ export const legal = {
       },
       {
         heading: "Your account",
-        body: "Our server, which runs on Google Firebase, holds your email address, your subscription status and how many scans you used today. A crash report holds only the kind of error, where in the code it happened and version numbers.",
+        body: "Our server, which runs on Google Firebase, holds your email address, your subscription status and how many scans you used today. A crash report holds only the kind of error, where in the code it happened and version numbers. To limit abuse, we briefly keep a scrambled form of your IP address.",
       },
       {
         heading: "Deleting your data",
-        body: "Settings has Delete account, which erases your data from our server and from this phone. You can export your weigh-ins and food log first.",
+        body: "Settings has Delete account, which erases your data from our server and from your phones. We keep only a scrambled form of your account’s id, as proof of the deletion. You can export your weigh-ins and food log first.",
       },
     ],
   },
@@ -65,7 +65,7 @@ export const legal = {
       },
       {
         heading: "Estimates",
-        body: "Targets come from a standard formula. Meal estimates and food data can be wrong, so check anything that matters to your health, and never rely on them for allergies or to dose medicine.",
+        body: "Targets are estimates, from a standard formula or your own log. Meal estimates and food data can be wrong, so check anything that matters to your health, and never rely on them for allergies or to dose medicine.",
       },
       {
         heading: "Subscription",
@@ -77,10 +77,18 @@ export const legal = {
       },
       {
         heading: "Partners",
-        body: "Share a join code only with people you trust, and be kind. A group’s owner can remove a member.",
+        body: "Share a join code only with people you trust, and be kind. A group’s owner can remove a member, and any member can report an offensive name, which we may remove.",
       },
     ],
   },
+  scanConsent: {
+    title: "Send meals for an estimate?",
+    message:
+      "Your meal photo, description and note go to our server and its AI model, only to estimate the meal. They aren’t kept there. Food search works without this.",
+    confirm: "Allow",
+    cancel: "Not now",
+  },
+  operator: { title: "Who runs Steadyplate", noMailApp: "No email app could be opened. Write to {{address}}." },
   credits: {
     title: "Food data",
     usda: {

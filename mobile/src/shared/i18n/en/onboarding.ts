@@ -10,10 +10,21 @@ export const onboarding = {
     activity: { title: "How active are you?", subtitle: "If you’re between two, choose the lower." },
     goal: { title: "What’s your goal?", subtitle: "Your plan starts from your current weight." },
     rate: { title: "How fast?", subtitle: "A slower pace is easier to keep up." },
-    targets: { title: "Your daily targets", subtitle: "A starting point. You can change them at any time." },
+    plan: { title: "Your plan", subtitle: "A starting point. Change it at any time." },
   },
-  units: {
-    kg: { title: "Kilograms", detail: "Height in centimetres" },
-    lb: { title: "Pounds", detail: "Height in feet and inches" },
+  projection: {
+    detail_one: "At your goal in about {{count}} week, at {{rate}} a week",
+    detail_other: "At your goal in about {{count}} weeks, at {{rate}} a week",
+    maintainDetail: "You’re on pace while your trend stays within {{margin}}",
+    maintainEnd: "From here on",
+  },
+  offers: {
+    title: "Get a head start",
+    weighIn: "Save first weigh-in",
+    weighInDetail: "{{weight}} today",
+    freeWeighInDetail: "{{weight}} today, as this week’s free check-in",
+    reminder: "Morning reminder",
+    import: "Import my history",
+    importDetail: "Next, choose a file from another app",
   },
 } as const;

@@ -3,10 +3,11 @@ export const partners = {
   loading: "Loading your partners",
   offline: "You’re offline. This is the last update you received.",
   offlineWithChanges: "You’re offline. Your changes will reach your partners when you reconnect.",
+  unreachable: "We can’t reach Steadyplate right now. This is the last update you received.",
   loadFailed: "Your partners couldn’t be updated.",
   neverLoaded: {
     title: "Partners need a connection",
-    message: "Your pairs and groups will appear as soon as you’re online.",
+    message: "Your pairs and groups will appear as soon as we can reach Steadyplate.",
   },
   queue: {
     refusedToast: "An update didn’t reach your partners. It’s saved and will be tried again.",
@@ -27,7 +28,7 @@ export const partners = {
   group: {
     pairTitle: "You and {{name}}",
     unnamedPairTitle: "You and a friend",
-    checkedInCount: "{{checkedInCount}} of {{partnerCount}} checked in today",
+    checkedInCount: "{{checkedInCount}} of {{memberCount}} checked in today",
     weightShared: "You share your weight",
     weightPrivate: "Your weight isn’t shared here",
     memberCount: "{{memberCount}} members",
@@ -52,8 +53,7 @@ export const partners = {
   },
   score: {
     title: "This week’s scores",
-    unit: "points this week",
-    shortUnit: "pts",
+    unit: "of {{maxPoints}} this week",
     pace: "Pace",
     checkIns: "Check-ins",
     outOf: "/ {{maxPoints}}",
@@ -105,6 +105,8 @@ export const partners = {
     code: "Invitation code",
     codePlaceholder: "ABC234",
     codeError: "A code has 6 letters and digits, and never I, O, 0 or 1.",
+    ownCode: "That’s your own code. Share it with a friend, or enter theirs.",
+    alreadyMember: "That’s the code of “{{groupTitle}}”, which you’re already in.",
     createIntroduction: "You’ll get a code to share. It works for {{dayCount}} days.",
     create: { pair: "Get a code", group: "Create group" },
     join: "Join",
@@ -154,6 +156,11 @@ export const partners = {
     removeMessage:
       "They’ll stop seeing check-ins and weights here. The invitation code is replaced, so they can’t rejoin with it.",
     removed: "{{name}} was removed",
+    report: "Report",
+    reportNamed: "Report the name {{name}}",
+    reportTitle: "Report the name “{{name}}”?",
+    reportMessage: "We’ll review it and remove it if it’s offensive. We won’t say who reported it.",
+    reported: "Reported. Thank you.",
   },
   leave: {
     pair: "Leave pair",
@@ -170,6 +177,9 @@ export const partners = {
     tooManyGroups: "You’re already in {{groupCount}} pairs and groups. Leave one first.",
     tooManyAttempts_one: "Too many wrong codes. Try again in a minute.",
     tooManyAttempts_other: "Too many wrong codes. Try again in {{count}} minutes.",
+    alreadyPaired: "You’re already in a pair with this friend.",
+    dailyLimitReached: "That’s the limit for one day. Please try again tomorrow.",
+    memberNotFound: "They’re no longer in this group.",
     notMember: "You’re no longer in this group.",
     notOwner: "Only the group’s owner can do that.",
   },

@@ -22,10 +22,18 @@ export const photos = {
     emptyMessage: "Photos show changes that the scale misses. Take one now, or bring older ones in from your library.",
     photoLabel: "{{pose}} photo, {{caption}}",
   },
+  missingFiles: {
+    title_one: "{{count}} photo isn’t on this phone",
+    title_other: "{{count}} photos aren’t on this phone",
+    message:
+      "A phone’s cloud backup can leave photos out. A Steadyplate backup file from your old phone brings them back.",
+    dismiss: "Forget missing photos",
+  },
   viewer: {
     position: "{{pose}} · {{position}} of {{total}}",
     previous: "Earlier photo",
     next: "Later photo",
+    edit: "Edit",
     realign: "Realign",
     deleteTitle: "Delete this photo?",
     deleteMessage: "It will be removed from this phone for good.",
@@ -34,6 +42,19 @@ export const photos = {
     missingTitle: "This photo isn’t here",
     missingMessage: "It may have been deleted, or taken on another phone.",
     showAll: "Show all photos",
+  },
+  edit: {
+    title: "Pose and date",
+    pose: "Pose",
+    swap: "This day already has a photo of that pose, which will become {{pose}}.",
+  },
+  share: {
+    photo: "Share photo",
+    comparison: "Share before and after",
+    showWeights_one: "Show weight",
+    showWeights_other: "Show weights",
+    submit: "Share or save image",
+    failed: "The image couldn’t be shared. Check that your phone has free space, then try again.",
   },
   checkIn: {
     title: "Progress photos",
@@ -125,6 +146,7 @@ export const photos = {
       unreadable: "The photo from {{date}} couldn’t be opened. Delete it or choose other dates, then export again.",
       unsupported:
         "This phone can’t make videos yet. A system update may add that, and the timelapse still plays here.",
+      timedOut: "The export stopped responding. Please try again.",
       interrupted: "The export stopped when you left Steadyplate. Keep the app open and export again.",
     },
   },

@@ -13,6 +13,11 @@ export const reminders = {
   lockedMealHint: "Meal reminders come with the food log, which needs a subscription.",
   denied:
     "Notifications are turned off for Steadyplate, so reminders can’t reach you. Allow them in your phone’s settings.",
+  exactAlarms: {
+    section: "Timing",
+    title: "Get reminders on time",
+    detail: "Android can deliver them late unless you allow Alarms & reminders.",
+  },
   notifications: {
     morning: { title: "Good morning", body: "Step on the scale when you’re ready." },
     breakfast: { title: "Having breakfast?", body: "Take a moment to log it." },

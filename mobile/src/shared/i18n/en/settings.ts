@@ -1,7 +1,6 @@
 export const settings = {
   title: "Settings",
   sections: { plan: "Your plan", preferences: "Preferences", data: "Your data", account: "Account" },
-  units: "Units",
   appearance: { title: "Appearance", system: "System", light: "Light", dark: "Dark" },
   about: { title: "About", version: "Version {{version}}" },
 } as const;

@@ -32,7 +32,13 @@ export const signIn = {
     invalidEmail: "Enter an address like name@example.com.",
     connection: "We couldn’t reach Steadyplate. Check your connection and try again.",
     dailyLimitReached: "That’s too many codes for one day. Please try again tomorrow.",
-    deliveryFailed: "We couldn’t send the email. Check the address and try again.",
+    tooManyRequests_one: "We’ve just sent a code. You can ask for another in a minute.",
+    tooManyRequests_other:
+      "Too many codes were requested from this network. Try again in {{count}} minutes, or on another connection.",
+    recipientRejected: "That address doesn’t accept email. Check it and try again.",
+    deliveryFailed: "We can’t send email right now. The problem is on our side, so please try again shortly.",
+    appleSignInRequired:
+      "This address belongs to an account that signs in with Apple. Go back and continue with Apple.",
     tooManyAttempts: "Too many wrong codes. Wait 10 minutes, then ask for a new one.",
     codeExpired: "That code has expired. Ask for a new one.",
     wrongCode_one: "That code isn’t right. You have {{count}} try left.",

@@ -13,6 +13,18 @@ export const sync = {
   pendingSummary_other: "{{formattedCount}} changes pending",
   partnerPending: "Pending partner updates",
   partnerPendingDetail: "Sent when you’re online, with sync on or off",
+  enable: "Turn on sync",
+  keepOff: "Keep sync off",
+  offer: {
+    title: "Your log is only on this phone",
+    message: "A private cloud copy brings it to your next one. Photos are never uploaded.",
+  },
+  goalConflict: {
+    choose: "Choose a goal",
+    postpone: "Choose later",
+    cloudGoal: "Your cloud copy’s goal",
+    keep: "Keep this goal",
+  },
   syncNow: "Sync now",
   progress: "{{done}} of {{total}} entries",
   progressLabel: "Progress",
@@ -28,6 +40,18 @@ export const sync = {
     deletedRemotely: {
       title: "Cloud copy deleted",
       message: "It was deleted from another phone, so sync is off. Everything on this phone is still here.",
+    },
+    stateLost: {
+      title: "Sync has stopped",
+      message: "Its settings couldn’t be read. Your log and your unsent changes are safe on this phone.",
+    },
+    goalConflict: {
+      title: "You have two goals",
+      message: "This phone and your cloud copy were set up separately. Nothing is replaced until you choose.",
+    },
+    updateRequired: {
+      title: "Some entries need an update",
+      message: "They’re safe in your cloud copy, but this version can’t read them. Update the app to see them.",
     },
     running: { title: "Syncing…", message: "Checking for changes." },
     preparing: { title: "Preparing your log…", message: "You can keep using the app." },
@@ -48,8 +72,6 @@ export const sync = {
       message: "Your changes are safe on this phone. Steadyplate will keep trying.",
     },
   },
-  skipped:
-    "Some entries can’t be read by this version of Steadyplate. They’re safe in your cloud copy. Update the app to see them.",
   scope: {
     section: "What syncs",
     logTitle: "Your log",
@@ -58,7 +80,7 @@ export const sync = {
     photosDetail: "Steadyplate never uploads your progress photos. Your phone’s own backup may include them.",
   },
   mergeHint:
-    "If you already have a cloud copy, it’s merged with this phone’s log. Where both have a profile, or a weigh-in for the same day, the cloud’s is kept.",
+    "If you already have a cloud copy, it’s merged with this phone’s log. If their goals differ, you choose one. For a day with a weigh-in in both, the cloud’s is kept.",
   downloadAgain: "Download everything again",
   downloadAgainHint: "Is something missing on this phone?",
   turnOff: {
@@ -93,9 +115,25 @@ export const sync = {
       title: "Restore paused",
       message: "Check your connection. The restore will carry on where it stopped.",
     },
+    noCopy: {
+      title: "Your log is on your old phone",
+      message: "Cloud sync was off, so anything you logged stayed there.",
+      recheckedMessage: "There’s still no cloud copy. Check that sync on your old phone says “Up to date”.",
+      syncTitle: "With cloud sync",
+      syncDetail: "On your old phone, turn on Cloud sync in Settings. Then check again here.",
+      backupTitle: "With a backup file",
+      backupDetail: "Make one in Settings on your old phone and send it here. It can hold your photos too.",
+    },
+    copyIncomplete: {
+      title: "Part of your log is missing",
+      message:
+        "Your other phone hasn’t finished uploading. Open Steadyplate there, online, until Cloud sync says “Up to date”.",
+    },
+    checkAgain: "Check again",
+    restoreBackup: "Restore a backup",
     continueAsNew: "Set up as new",
     continueAsNewHint: "Any cloud copy stays as it is. Turn on cloud sync in Settings to bring it in later.",
     continuePartial: "Continue for now",
-    continuePartialHint: "Some weigh-ins and meals will be missing until you’re back online and the restore finishes.",
+    continuePartialHint: "Some weigh-ins and meals will be missing until the rest of your log arrives.",
   },
 } as const;

@@ -1,16 +1,16 @@
 export const today = {
   settings: "Settings",
-  streak_one: "1 day",
-  streak_other: "{{count}} days",
+  streak: { day_one: "1 day", day_other: "{{count}} days", week_one: "1 week", week_other: "{{count}} weeks" },
   streakLabel: "Weigh-in streak: {{streak}}",
   actions: { photos: "Photos", photosLabel: "Take photos", scanMeal: "Scan meal", lockedHint: "Needs a subscription" },
   banner: {
     hint: "Opens your weight chart",
     firstTitle: "Start with a weigh-in",
     firstMessage: "Tap Weigh in below. After three weigh-ins, you’ll see where you’re heading.",
-    missingReadings_one: "1 more daily weigh-in starts your trend.",
-    missingReadings_other: "{{count}} more daily weigh-ins start your trend.",
-    weeklyNote: "Three weekly ones give you an average.",
+    missingDaily_one: "1 more daily weigh-in starts your trend.",
+    missingDaily_other: "{{count}} more daily weigh-ins start your trend.",
+    missingWeekly_one: "1 more weekly weigh-in shows your pace.",
+    missingWeekly_other: "{{count}} more weekly weigh-ins show your pace.",
     lockedNote: "Your next free one is on Monday.",
     notWeighed: "Not yet",
     toGoal: "To goal",
@@ -19,7 +19,7 @@ export const today = {
   },
   estimate: {
     trend: "7-day trend",
-    average: "Average of your last 3 weigh-ins",
+    average: "Average of last 3",
     reading: "Latest weigh-in",
     startWeight: "Starting weight",
   },
@@ -34,6 +34,12 @@ export const today = {
     belowGoal: "{{distance}} below your goal",
     nearGoal: "within {{distance}} of your goal",
     reached: "your goal was {{weight}}",
+  },
+  milestone: {
+    title: "You’ve reached {{weight}}",
+    lose: "Milestone {{reachedCount}} of {{totalCount}}, with {{distance}} lost.",
+    gain: "Milestone {{reachedCount}} of {{totalCount}}, with {{distance}} gained.",
+    dismiss: "Close milestone note",
   },
   restart: {
     title: "Fine-tune your plan",

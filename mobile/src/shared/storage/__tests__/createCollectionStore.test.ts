@@ -43,8 +43,9 @@ test("deleting the last item removes its partition", () => {
 
 test("a save reads only the item's partition", () => {
   openCollection().saveItems([oldNote, newNote]);
+  const collection = openCollection();
   const getString = jest.spyOn(keyValueStorage, "getString");
-  openCollection().saveItems([{ ...newNote, id: "c" }]);
+  collection.saveItems([{ ...newNote, id: "c" }]);
   expect(getString.mock.calls).toEqual([["notes/2027"]]);
 });
 

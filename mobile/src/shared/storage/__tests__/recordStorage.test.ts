@@ -17,7 +17,7 @@ test("a record is stored with its format version", () => {
 
 describe.each([
   ["truncated JSON", '{"version":1,"val'],
-  ["an unknown version", '{"version":2,"value":3}'],
+  ["an invalid version", '{"version":0,"value":3}'],
   ["an invalid value", '{"version":1,"value":"three"}'],
 ])("a record with %s", (_description, storedText) => {
   test("survives a later write to its key", () => {

@@ -22,6 +22,7 @@ const FOREGROUNDS_BY_BACKGROUND = {
   positiveBanner: ["onDark", "positiveBannerAccent"],
   negativeBanner: ["onDark", "negativeBannerAccent"],
   cameraBackground: ["onDark"],
+  onDark: ["cameraBackground"],
 };
 const TEXT_PAIRS = Object.entries(FOREGROUNDS_BY_BACKGROUND).flatMap(([background, foregrounds]) =>
   foregrounds.map(foreground => [foreground, background]),
@@ -43,6 +44,14 @@ function calculateContrastRatio(...hexColors) {
 describe.each(Object.entries(colorsByScheme))("the %s scheme", (_scheme, colors) => {
   test.each(TEXT_PAIRS)("%s text on %s meets WCAG AA", (foreground, background) => {
     expect(calculateContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test("the estimated trend line on the page meets WCAG AA", () => {
+    expect(calculateContrastRatio(colors.estimatedTrend, colors.page)).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each(["page", "surface", "raised", "cameraBackground"])("the accent fill on %s meets WCAG AA", background => {
+    expect(calculateContrastRatio(colors.accent, colors[background])).toBeGreaterThanOrEqual(3);
   });
 
   test.each(TEXT_ROLES)("%s icons and bars on raised meet WCAG AA", foreground => {

@@ -2,14 +2,15 @@ import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../i18n";
-import { KeyboardSafeView } from "../KeyboardSafeView";
 import { navigateBack } from "../navigation";
 import { Text } from "../Text";
 import { ColorSchemeContext, useColors } from "../theme/colorSchemeContext";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../theme/measures";
+import { ToastOutlet } from "../toast";
 import { CameraButton } from "./CameraButton";
 
 interface CameraLayoutProps {
@@ -37,13 +38,18 @@ export function CameraLayout({
 }: CameraLayoutProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const isFocused = useIsFocused();
   return (
     <ColorSchemeContext value="dark">
       <View style={[styles.fill, { backgroundColor: colors.cameraBackground }]}>
         {isFocused && <StatusBar style="light" />}
         {isFocused && <View style={StyleSheet.absoluteFill}>{preview}</View>}
-        <KeyboardSafeView style={[styles.overlay, { marginBottom: insets.bottom }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={frame.y}
+          style={[styles.overlay, { marginBottom: insets.bottom }]}
+        >
           <View style={[styles.header, { marginTop: insets.top }]}>
             <CameraButton icon="close" label={t("common.close")} onPress={onClose} />
             <View style={styles.title}>
@@ -60,8 +66,9 @@ export function CameraLayout({
             <View style={styles.trailing}>{trailing}</View>
           </View>
           <View style={styles.overlay}>{children}</View>
+          <ToastOutlet />
           <View style={styles.footer}>{footer}</View>
-        </KeyboardSafeView>
+        </KeyboardAvoidingView>
       </View>
     </ColorSchemeContext>
   );

@@ -1,8 +1,12 @@
 import { palette } from "./palette";
 
 const commonRoles = {
-  accent: palette.orange500,
-  onAccent: palette.gray900,
+  estimatedTrend: palette.teal600,
+  /** The fills are below 3:1 on a light background, so each needs a border in its nutrient's text colour. */
+  proteinFill: palette.blue400,
+  carbsFill: palette.amber400,
+  fatFill: palette.violet300,
+  fiberFill: palette.green300,
   positiveBanner: palette.green950,
   positiveBannerAccent: palette.green300,
   negativeBanner: palette.red900,
@@ -20,13 +24,14 @@ const darkRoles = {
   raised: palette.gray800,
   text: palette.gray50,
   secondaryText: palette.gray400,
+  accent: palette.orange500,
+  onAccent: palette.gray900,
   accentText: palette.orange500,
   error: palette.red400,
   success: palette.green300,
   warning: palette.amber400,
   warningSurface: palette.amber950,
   trend: palette.teal400,
-  recentAverage: palette.blue400,
   protein: palette.blue400,
   carbs: palette.amber400,
   fat: palette.violet300,
@@ -37,21 +42,22 @@ export type ColorRole = keyof Colors;
 
 const lightRoles: Colors = {
   ...commonRoles,
-  page: palette.white,
-  surface: palette.gray100,
+  page: palette.gray100,
+  surface: palette.white,
   raised: palette.gray200,
   text: palette.gray900,
   secondaryText: palette.gray600,
+  accent: palette.orange700,
+  onAccent: palette.white,
   accentText: palette.orange700,
   error: palette.red700,
   success: palette.green700,
   warning: palette.amber800,
   warningSurface: palette.amber100,
   trend: palette.teal700,
-  recentAverage: palette.blue700,
-  protein: palette.blue700,
+  protein: palette.blue600,
   carbs: palette.amber700,
-  fat: palette.violet700,
+  fat: palette.violet600,
 };
 
 export const colorsByScheme = { dark: darkRoles, light: lightRoles };

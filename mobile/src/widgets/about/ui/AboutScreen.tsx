@@ -7,6 +7,8 @@ import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 import { Advisories, ListRow, Logo, RowGroup, Screen, ScreenHeader, SectionLabel, spacing, Text } from "@/shared/ui";
 
+import { OperatorSection } from "./OperatorSection";
+
 const CREDITS = [
   { name: "usda", icon: "leaf-outline", url: "https://fdc.nal.usda.gov" },
   { name: "openFoodFacts", icon: "cube-outline", url: "https://world.openfoodfacts.org" },
@@ -36,6 +38,7 @@ export function AboutScreen(): ReactNode {
           onPress={() => router.navigate("/terms")}
         />
       </RowGroup>
+      <OperatorSection />
       <SectionLabel label={t("legal.credits.title")} />
       <RowGroup>
         {CREDITS.map(({ name, icon, url }) => (

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { t } from "@/shared/i18n";
 import { Screen, ScreenHeader, spacing, Text } from "@/shared/ui";
 
+import { OperatorSection } from "./OperatorSection";
+
 export function LegalScreen({ documentName }: { documentName: "privacy" | "terms" }): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t(`legal.${documentName}.title`)} />}>
@@ -15,6 +17,7 @@ export function LegalScreen({ documentName }: { documentName: "privacy" | "terms
           <Text color="secondaryText">{body}</Text>
         </View>
       ))}
+      <OperatorSection />
     </Screen>
   );
 }

@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { formatKcal, formatRemainingKcal, joinDetails, useDayProgress } from "@/features/log-food";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
-import { createStyleSheetHook, Icon, ProgressBar, radii, spacing, Text, Touchable } from "@/shared/ui";
+import { formatRemainingKcal, getLastLoggableDate, joinDetails, useDayMark } from "@/entities/food";
+import { useDayProgress } from "@/features/log-food";
+import { formatDate, t } from "@/shared/i18n";
+import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { formatEnergy } from "@/shared/lib/units";
+import { createStyleSheetHook, Icon, radii, Text, Touchable } from "@/shared/ui";
+
+import { DayRing } from "./DayRing";
 
 /** The fixed header and its seven columns have no room for larger text. */
 export const MAX_FONT_SCALE = 1.3;
@@ -20,45 +24,59 @@ interface DayCellProps extends DaySelectionProps {
   hasWeekday?: boolean;
 }
 
-/** A day of the week strip or the month sheet, with its calories against that day's target. */
+/** A day of the week strip or the month sheet, with its energy as a ring against that day's target. */
 export function DayCell({ date, hasWeekday = false, selectedDate, currentDate, onSelect }: DayCellProps): ReactNode {
   const styles = useStyleSheet();
-  const { totals, targets, remainingKcal, isOverTarget, hasEntries } = useDayProgress(date);
+  const { totals, targets, remainingKcal, isOverTarget, hasEntries, energyUnit } = useDayProgress(date);
+  const isIncomplete = useDayMark(date)?.isComplete === false;
+  const isPlanned = hasEntries && date > currentDate;
+  const isSelected = date === selectedDate;
   const isCurrentDate = date === currentDate;
+  const withinTargetColor = isPlanned || isIncomplete ? "secondaryText" : "text";
+  const unselectedColor = isCurrentDate ? "accentText" : "text";
   const labelParts = [
-    formatDate(date, "EEEE d MMMM"),
-    hasEntries ? formatKcal(totals.kcal) : t("food.day.nothingLogged"),
-    isOverTarget && formatRemainingKcal(remainingKcal),
+    formatDate(date, "weekdayDayMonth"),
+    hasEntries ? formatEnergy(totals.kcal, energyUnit) : t("foodDay.nothingLogged"),
+    isOverTarget && formatRemainingKcal(remainingKcal, energyUnit),
+    isPlanned && t("foodDay.planned"),
+    isIncomplete && t("foodDay.completeness.incomplete"),
   ];
   return (
     <Touchable
       aria-label={joinDetails(labelParts, ", ")}
-      aria-selected={date === selectedDate}
-      disabled={date > currentDate}
+      aria-selected={isSelected}
+      disabled={date > getLastLoggableDate(currentDate)}
       onPress={() => onSelect(date)}
-      style={[styles.cell, date === selectedDate && styles.selectedCell]}
+      style={styles.cell}
     >
       {hasWeekday && (
         <Text
           variant="caption"
+          weight={isCurrentDate ? "bold" : "regular"}
           color={isCurrentDate ? "accentText" : "secondaryText"}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {formatDate(date, "EEE")}
+          {formatDate(date, "weekdayInitial")}
         </Text>
       )}
-      <Text
-        weight="semibold"
-        color={isCurrentDate && !hasWeekday ? "accentText" : "text"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {formatDate(date, "d")}
-      </Text>
-      <View style={styles.progress}>
-        <ProgressBar fraction={totals.kcal / targets.kcal} color={isOverTarget ? "error" : "text"} height={3} />
+      <View>
+        <DayRing
+          fraction={totals.kcal / targets.kcal}
+          color={isOverTarget ? "error" : withinTargetColor}
+          isFilled={isSelected}
+        >
+          <Text
+            variant="detail"
+            weight="semibold"
+            color={isSelected ? "page" : unselectedColor}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {formatDate(date, "day")}
+          </Text>
+        </DayRing>
         {isOverTarget && (
           <View style={styles.overTargetMark}>
-            <Icon name="caret-up" size={12} color="error" />
+            <Icon name="arrow-up" size={10} color="page" />
           </View>
         )}
       </View>
@@ -67,16 +85,16 @@ export function DayCell({ date, hasWeekday = false, selectedDate, currentDate, o
 }
 
 const useStyleSheet = createStyleSheetHook(colors => ({
-  cell: {
-    alignSelf: "stretch",
+  cell: { alignSelf: "stretch", alignItems: "center", minWidth: 0 },
+  overTargetMark: {
+    position: "absolute",
+    top: -2,
+    right: -3,
+    width: 14,
+    height: 14,
     alignItems: "center",
-    minWidth: 0,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.tile,
-    borderWidth: 2,
-    borderColor: "transparent",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.error,
   },
-  selectedCell: { borderColor: colors.accent },
-  progress: { width: 24, marginTop: spacing.xs, marginBottom: 3 },
-  overTargetMark: { position: "absolute", top: -8, alignSelf: "center" },
 }));

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 
-import { type FoodEntry, getShownNutrients } from "@/entities/food";
-import { describeItem, FoodLabel, formatItemAmount, joinDetails } from "@/features/log-food";
+import { describeItem, type FoodEntry, formatItemAmount, getShownNutrients, joinDetails } from "@/entities/food";
+import { FoodIcon, FoodLabel } from "@/entities/food/ui";
+import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
+import { getEnergyFigure } from "@/shared/lib/units";
 import { SwipeToDelete, Text, Touchable } from "@/shared/ui";
 
-import { mealRowStyles } from "./mealRowStyles";
+import { mealRowStyles, ROW_ICON_SIZE } from "./mealRowStyles";
 
 interface EntryRowProps {
   entry: FoodEntry;
@@ -16,17 +17,23 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode {
-  const details = joinDetails([formatItemAmount(entry), entry.detail, entry.userEdited && t("food.edited")]);
+  const units = useUnits();
+  const details = joinDetails([
+    formatItemAmount(entry, units.foodUnit),
+    entry.userEdited && t("food.edited"),
+    entry.recipe ? t("foodDay.ingredientCount", { count: entry.recipe.ingredients.length }) : entry.detail,
+  ]);
   const row = (
     <Touchable
-      aria-label={describeItem(entry)}
-      accessibilityHint={t("food.day.editHint")}
+      aria-label={describeItem(entry, units)}
+      accessibilityHint={t(onDelete ? "foodDay.editHint" : "foodDay.nutrientsHint")}
       onPress={onPress}
       style={mealRowStyles.row}
     >
-      <FoodLabel item={entry} details={details} />
-      <Text weight="bold" style={mealRowStyles.kcal}>
-        {formatNumber(getShownNutrients(entry).kcal)}
+      <FoodIcon food={entry} size={ROW_ICON_SIZE} />
+      <FoodLabel item={entry} details={details} weight="semibold" />
+      <Text weight="bold" style={mealRowStyles.energy}>
+        {getEnergyFigure(getShownNutrients(entry, units.energyUnit).kcal, units.energyUnit).value}
       </Text>
     </Touchable>
   );

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { InsightsButton } from "@/entities/expenditure/ui";
 import { useCurrentMealSlot } from "@/entities/food";
 import { useFoodAccess } from "@/features/log-food";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import { type CalendarDate, getYear } from "@/shared/lib/calendarDate";
 import { useCurrentDate, useServices } from "@/shared/services";
 import { Icon, IconButton, spacing, Text, Touchable } from "@/shared/ui";
 
@@ -12,18 +13,22 @@ import { MAX_FONT_SCALE } from "./DayCell";
 import { MonthSheet } from "./MonthSheet";
 import { WeekStrip } from "./WeekStrip";
 
+/** In a narrower window, the month needs a smaller font to fit beside four buttons. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface FoodDayHeaderProps {
   date: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
+  onOpenMenu: () => void;
 }
 
-export function FoodDayHeader({ date, onSelectDate }: FoodDayHeaderProps): ReactNode {
+export function FoodDayHeader({ date, onSelectDate, onOpenMenu }: FoodDayHeaderProps): ReactNode {
   const { haptics } = useServices();
   const currentDate = useCurrentDate();
   const slot = useCurrentMealSlot();
   const { openScanner } = useFoodAccess();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
-  const month = formatDate(date, "MMMM yyyy");
+  const monthVariant = useWindowDimensions().width < MIN_REGULAR_WIDTH ? "body" : "subtitle";
 
   function selectDate(nextDate: CalendarDate): void {
     haptics.playSelection();
@@ -35,38 +40,36 @@ export function FoodDayHeader({ date, onSelectDate }: FoodDayHeaderProps): React
   return (
     <View>
       <View style={styles.titleRow}>
-        <View style={styles.side}>
-          {date !== currentDate && (
-            <Touchable aria-label={t("food.day.goToToday")} onPress={() => selectDate(currentDate)}>
-              <Text
-                variant="detail"
-                weight="semibold"
-                color="accentText"
-                align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {t("common.today")}
-              </Text>
-            </Touchable>
-          )}
-        </View>
         <Touchable
-          aria-label={t("food.day.openCalendar", { month })}
+          aria-label={t("foodDay.openCalendar", { month: formatDate(date, "monthYear") })}
           onPress={() => setIsMonthOpen(true)}
           style={styles.monthButton}
         >
-          <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.month}>
-            {month}
+          <Text
+            variant={monthVariant}
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.month}
+          >
+            {formatDate(date, getYear(date) === getYear(currentDate) ? "month" : "shortMonthYear")}
           </Text>
           <Icon name="chevron-down" size={18} />
         </Touchable>
-        <View style={styles.side}>
-          <IconButton
-            icon="camera-outline"
-            label={t("food.actions.scanMeal")}
-            onPress={() => openScanner("mealScan", { date, slot })}
-          />
-        </View>
+        {date !== currentDate && (
+          <Touchable aria-label={t("foodDay.goToToday")} onPress={() => selectDate(currentDate)} style={styles.today}>
+            <Text variant="detail" weight="semibold" color="accentText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t("common.today")}
+            </Text>
+          </Touchable>
+        )}
+        <InsightsButton />
+        <IconButton
+          icon="camera-outline"
+          label={t("food.actions.scanMeal")}
+          onPress={() => openScanner("mealScan", { date, slot })}
+        />
+        <IconButton icon="ellipsis-horizontal" label={t("foodDay.menu.dayOptions")} onPress={onOpenMenu} />
       </View>
       <WeekStrip {...selection} />
       {isMonthOpen && <MonthSheet {...selection} onClose={() => setIsMonthOpen(false)} />}
@@ -75,14 +78,8 @@ export function FoodDayHeader({ date, onSelectDate }: FoodDayHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  side: { minWidth: 56 },
-  monthButton: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titleRow: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  monthButton: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs, marginRight: "auto" },
   month: { flexShrink: 1 },
+  today: { paddingHorizontal: spacing.sm },
 });

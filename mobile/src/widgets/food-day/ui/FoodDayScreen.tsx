@@ -1,72 +1,63 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import {
-  type FoodEntry,
-  MEAL_SLOTS,
-  type MealSlot,
-  type MealTarget,
-  useFoodEntries,
-  useSelectedFoodDate,
-} from "@/entities/food";
-import {
-  DaySummaryCard,
-  EntryEditorSheet,
-  FoodActionBar,
-  LogFoodSheet,
-  MealEditorSheet,
-  ReadOnlyNotice,
-  RelogChips,
-  useDayProgress,
-  useFoodAccess,
-} from "@/features/log-food";
+import { MEAL_SLOTS, useFoodEntries, useSelectedFoodDate } from "@/entities/food";
+import { FoodDock, ReadOnlyNotice, useFoodAccess } from "@/features/log-food";
 import { t } from "@/shared/i18n";
-import { Button, EmptyState, Screen } from "@/shared/ui";
+import { Button, EmptyState, Screen, spacing } from "@/shared/ui";
 
+import { DaySummary } from "./DaySummary";
 import { FoodDayHeader } from "./FoodDayHeader";
+import { FoodDaySheet, type SheetRequest } from "./FoodDaySheet";
+import { ImportOffer } from "./ImportOffer";
 import { MealSection } from "./MealSection";
 
 export function FoodDayScreen(): ReactNode {
   const [date, selectDate] = useSelectedFoodDate();
   const entries = useFoodEntries(date);
-  const progress = useDayProgress(date);
-  const { isReadOnly, runWhenEditable } = useFoodAccess();
-  const [searchSlot, setSearchSlot] = useState<MealSlot | null>(null);
-  const [editedMeal, setEditedMeal] = useState<MealTarget | null>(null);
-  const [editedEntry, setEditedEntry] = useState<FoodEntry | null>(null);
+  const { isReadOnly, isLockShown, runWhenEditable } = useFoodAccess();
+  const isInvitationShown = isLockShown && entries.length === 0;
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const openDayMenu = (): void => setSheetRequest({ kind: "dayMenu", date });
 
   return (
     <>
       <Screen
         isTab
-        header={<FoodDayHeader date={date} onSelectDate={selectDate} />}
-        footer={<FoodActionBar date={date} />}
+        header={<FoodDayHeader date={date} onSelectDate={selectDate} onOpenMenu={openDayMenu} />}
+        footer={<FoodDock date={date} />}
       >
-        <DaySummaryCard progress={progress} emphasis="consumed" />
-        {isReadOnly && progress.hasEntries && <ReadOnlyNotice />}
-        {isReadOnly && !progress.hasEntries && (
-          <EmptyState icon="lock-closed-outline" title={t("food.locked.title")} message={t("food.locked.invitation")}>
-            <Button label={t("food.locked.seePlans")} onPress={runWhenEditable} />
+        <DaySummary date={date} onOpenNutrients={() => setSheetRequest({ kind: "dayNutrients", date })} />
+        {!isInvitationShown && <ReadOnlyNotice />}
+        {isInvitationShown && (
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t("foodLog.locked.title")}
+            message={t("foodLog.locked.invitation")}
+          >
+            <Button label={t("food.actions.seePlans")} onPress={runWhenEditable} />
           </EmptyState>
         )}
-        {MEAL_SLOTS.map(slot => (
-          <MealSection
-            key={slot}
-            date={date}
-            slot={slot}
-            entries={entries.filter(entry => entry.slot === slot)}
-            isReadOnly={isReadOnly}
-            onAdd={() => setSearchSlot(slot)}
-            onEditEntry={entry => runWhenEditable(() => setEditedEntry(entry))}
-            onEditMeal={() => setEditedMeal({ date, slot })}
-          />
-        ))}
-        {!isReadOnly && <RelogChips date={date} />}
+        <View style={styles.meals}>
+          {MEAL_SLOTS.map(slot => (
+            <MealSection
+              key={slot}
+              date={date}
+              slot={slot}
+              entries={entries.filter(entry => entry.slot === slot)}
+              isReadOnly={isReadOnly}
+              onAdd={() => setSheetRequest({ kind: "search", meal: { date, slot } })}
+              onOpenEntry={entry => setSheetRequest({ kind: isReadOnly ? "entryDetails" : "entryEditor", entry })}
+              onOpenMenu={() => setSheetRequest({ kind: "mealMenu", meal: { date, slot } })}
+            />
+          ))}
+        </View>
+        <ImportOffer />
       </Screen>
-      {searchSlot && <LogFoodSheet date={date} slot={searchSlot} onClose={() => setSearchSlot(null)} />}
-      {editedMeal && <MealEditorSheet meal={editedMeal} onClose={() => setEditedMeal(null)} />}
-      {editedEntry && (
-        <EntryEditorSheet key={editedEntry.id} entry={editedEntry} onClose={() => setEditedEntry(null)} />
-      )}
+      {sheetRequest && <FoodDaySheet request={sheetRequest} onClose={() => setSheetRequest(null)} />}
     </>
   );
 }
+
+// The first meal's header is the space below the summary.
+const styles = StyleSheet.create({ meals: { marginTop: -spacing.md } });

@@ -1,79 +1,94 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type FoodEntry, type MealSlot, type MealTarget, sumShownNutrients } from "@/entities/food";
-import { AddButton, formatKcal, joinDetails, useFoodLog } from "@/features/log-food";
+import { copyLoggedItem, type FoodEntry, type MealTarget, sumShownNutrients } from "@/entities/food";
+import { MacroLine } from "@/entities/food/ui";
+import { useUnits } from "@/entities/profile";
+import { useFoodLog } from "@/features/log-food";
 import { t } from "@/shared/i18n";
-import { IconButton, type IconName, RowGroup, SectionLabel, spacing } from "@/shared/ui";
+import { formatEnergy } from "@/shared/lib/units";
+import { AddButton, DoubleTapGuard, IconButton, RowGroup, spacing, Text, WrapRow } from "@/shared/ui";
 
-import { EmptyMealRow } from "./EmptyMealRow";
+import { EmptyMealRows } from "./EmptyMealRows";
 import { EntryRow } from "./EntryRow";
-
-const SLOT_ICONS: Record<MealSlot, IconName> = {
-  breakfast: "sunny-outline",
-  lunch: "partly-sunny-outline",
-  dinner: "moon-outline",
-  snack: "cafe-outline",
-};
 
 interface MealSectionProps extends MealTarget {
   entries: readonly FoodEntry[];
   isReadOnly: boolean;
   onAdd: () => void;
-  onEditEntry: (entry: FoodEntry) => void;
-  onEditMeal: () => void;
+  onOpenEntry: (entry: FoodEntry) => void;
+  onOpenMenu: () => void;
 }
 
-export function MealSection({
-  date,
-  slot,
-  entries,
-  isReadOnly,
-  onAdd,
-  onEditEntry,
-  onEditMeal,
-}: MealSectionProps): ReactNode {
-  const { deleteEntriesWithUndo } = useFoodLog();
-  const isEmpty = entries.length === 0;
-  if (isEmpty && isReadOnly) return null;
-
-  const slotName = t(`food.slotsInSentence.${slot}`);
-  const buttons = (
-    <View style={styles.buttons}>
-      {entries.length > 1 && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          color="secondaryText"
-          label={t("food.day.editMeal", { slot: slotName })}
-          onPress={onEditMeal}
-        />
+function MealHeader({ slot, entries, isReadOnly, onAdd, onOpenMenu }: MealSectionProps): ReactNode {
+  const { energyUnit } = useUnits();
+  const totals = sumShownNutrients(entries, energyUnit);
+  const hasEntries = entries.length > 0;
+  return (
+    <View style={styles.header}>
+      <WrapRow style={styles.totals}>
+        <Text role="heading" variant="caption" weight="semibold" color="secondaryText">
+          <Text variant="caption" weight="semibold" color="secondaryText" style={styles.slotName}>
+            {t(`food.slots.${slot}`)}
+          </Text>
+          {hasEntries && ` · ${formatEnergy(totals.kcal, energyUnit)}`}
+        </Text>
+        {hasEntries && <MacroLine nutrients={totals} variant="caption" />}
+      </WrapRow>
+      {!isReadOnly && (
+        <View style={styles.buttons}>
+          {hasEntries && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              color="secondaryText"
+              label={t("foodDay.menu.mealOptions", { slot: t(`food.slots.${slot}`) })}
+              onPress={onOpenMenu}
+            />
+          )}
+          <AddButton label={t("foodLog.addToSlot", { slot: t(`food.slotsInSentence.${slot}`) })} onPress={onAdd} />
+        </View>
       )}
-      <AddButton label={t("food.day.addToSlot", { slot: slotName })} onPress={onAdd} />
     </View>
   );
+}
+
+export function MealSection(props: MealSectionProps): ReactNode {
+  const { date, slot, entries, isReadOnly, onAdd, onOpenEntry } = props;
+  const { logItemsWithUndo, deleteEntriesWithUndo } = useFoodLog();
+  const [suggestionTapCount, setSuggestionTapCount] = useState(0);
+  if (entries.length === 0 && isReadOnly) return null;
+
+  function logSuggestion(suggestedEntries: FoodEntry[]): void {
+    logItemsWithUndo(suggestedEntries.map(copyLoggedItem), { date, slot });
+    setSuggestionTapCount(suggestionTapCount + 1);
+  }
+
   return (
-    <View style={styles.section}>
-      <SectionLabel
-        icon={SLOT_ICONS[slot]}
-        label={joinDetails([t(`food.slots.${slot}`), !isEmpty && formatKcal(sumShownNutrients(entries).kcal)])}
-        trailing={!isReadOnly && buttons}
-      />
-      <RowGroup>
-        {isEmpty && <EmptyMealRow date={date} slot={slot} onAdd={onAdd} />}
-        {entries.map(entry => (
-          <EntryRow
-            key={entry.id}
-            entry={entry}
-            onPress={() => onEditEntry(entry)}
-            onDelete={isReadOnly ? undefined : () => deleteEntriesWithUndo([entry])}
-          />
-        ))}
-      </RowGroup>
+    <View>
+      <MealHeader {...props} />
+      {entries.length === 0 ? (
+        <EmptyMealRows date={date} slot={slot} onLogAgain={logSuggestion} onSearch={onAdd} />
+      ) : (
+        <RowGroup>
+          {entries.map(entry => (
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              onPress={() => onOpenEntry(entry)}
+              onDelete={isReadOnly ? undefined : () => deleteEntriesWithUndo([entry])}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {suggestionTapCount > 0 && <DoubleTapGuard key={suggestionTapCount} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-  buttons: { flexDirection: "row", marginVertical: -spacing.md },
+  // The buttons' touch areas overlap the rows above and below, so the header is stacked over them.
+  header: { zIndex: 1, flexDirection: "row", alignItems: "center", minHeight: 36 },
+  totals: { flex: 1, alignItems: "center", justifyContent: "space-between", rowGap: 0, paddingVertical: spacing.xs },
+  slotName: { textTransform: "uppercase", letterSpacing: 0.6 },
+  buttons: { flexDirection: "row", marginVertical: -spacing.xs },
 });

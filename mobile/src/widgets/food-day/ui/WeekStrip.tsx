@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { getLastLoggableDate } from "@/entities/food";
 import { addDays, listIsoWeekDates } from "@/shared/lib/calendarDate";
 import { MIN_TOUCH_SIZE, spacing } from "@/shared/ui";
 
@@ -16,6 +17,7 @@ const FADE_DISTANCE = 240;
 export function WeekStrip(selection: DaySelectionProps): ReactNode {
   const { selectedDate, currentDate, onSelect } = selection;
   const dates = listIsoWeekDates(selectedDate);
+  const isLastWeek = dates.includes(getLastLoggableDate(currentDate));
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: Math.max(1 - Math.abs(offsetX.get()) / FADE_DISTANCE, 0),
@@ -29,7 +31,7 @@ export function WeekStrip(selection: DaySelectionProps): ReactNode {
     .onUpdate(({ translationX }) => offsetX.set(translationX))
     .onEnd(({ translationX }) => {
       const isForward = translationX < 0;
-      if (Math.abs(translationX) >= WEEK_CHANGE_DISTANCE && !(isForward && dates.includes(currentDate))) {
+      if (Math.abs(translationX) >= WEEK_CHANGE_DISTANCE && !(isForward && isLastWeek)) {
         onSelect(addDays(selectedDate, isForward ? 7 : -7));
         // The new week enters from the opposite side.
         offsetX.set(isForward ? FADE_DISTANCE : -FADE_DISTANCE);
@@ -53,7 +55,7 @@ export function WeekStrip(selection: DaySelectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: "hidden", paddingBottom: spacing.sm },
-  week: { flexDirection: "row", justifyContent: "center", paddingHorizontal: spacing.lg },
+  viewport: { overflow: "hidden", paddingBottom: spacing.xs },
+  week: { flexDirection: "row", justifyContent: "center", paddingHorizontal: spacing.sm },
   column: { flex: 1, minWidth: MIN_TOUCH_SIZE },
 });

@@ -2,15 +2,19 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "@/shared/ui";
 
+export const ROW_ICON_SIZE = 32;
+
 export const mealRowStyles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: 56,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    minHeight: 48,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
   },
-  label: { flex: 1, gap: 2 },
-  kcal: { fontVariant: ["tabular-nums"] },
+  icon: { width: ROW_ICON_SIZE, alignItems: "center" },
+  label: { flex: 1 },
+  energy: { fontVariant: ["tabular-nums"] },
 });

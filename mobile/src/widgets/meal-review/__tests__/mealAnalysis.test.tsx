@@ -59,7 +59,7 @@ describe("while analysing", () => {
 
 describe("failures", () => {
   test.each([
-    ["subscriptionRequired", /couldn’t confirm your subscription/, "See plans"],
+    ["subscriptionRequired", /hasn’t confirmed your renewal/, "Search foods"],
     ["tooManyFailedScans", /paused until midnight/, "Search foods"],
     ["photoNotSupported", /Descriptions still work/, "Describe it instead"],
     ["estimatorTimeout", /took too long/, "Search foods"],
@@ -84,7 +84,7 @@ describe("failures", () => {
     await pressControl("Try again");
 
     const [firstRequest, secondRequest] = listAnalysisRequests(services);
-    expect(secondRequest).toEqual(firstRequest);
+    expect(secondRequest).toEqual({ ...firstRequest, scanId: expect.any(String), lostScanIds: [firstRequest.scanId] });
     expect(queryReviewHeading()).toBeVisible();
   });
 
@@ -109,6 +109,16 @@ describe("failures", () => {
 
     expect(listAnalysisRequests(services)).toMatchObject([{ description: "two eggs" }]);
   });
+
+  test("offline, search reads the description instead", async () => {
+    const { services } = await startMealScan();
+    await act(async () => services.network.setOnline(false));
+    await submitDescription("150 g white rice\n100 g banana");
+
+    for (const name of ["Search foods", /^Add 2 foods/, "Done"]) await pressControl(name);
+
+    expect(screen.getByLabelText("Meal total: 284 kcal")).toBeVisible();
+  });
 });
 
 describe("access", () => {
@@ -116,6 +126,7 @@ describe("access", () => {
     const handleRequest = () => createAnalysisResponse({ quota: createScanQuota(19) });
     const { services, app } = await startMealScan({ handleRequest });
     await pressControl("Take photo");
+    await pressControl("Save to lunch");
 
     app.unmount();
     await renderApp(services, "/scan-meal");

@@ -25,7 +25,15 @@ describe("input", () => {
 
     const [{ imageBase64, ...otherFields }] = listAnalysisRequests(services);
     expect(atob(imageBase64)).toContain("JPEG of 1024 px");
-    expect(otherFields).toEqual({ note: "fried in butter", scaleHint, timeZone: services.clock.getTimeZone() });
+    expect(otherFields).toEqual({
+      note: "fried in butter",
+      scaleHint,
+      timeZone: services.clock.getTimeZone(),
+      region: services.region.getRegionCode(),
+      acceptsPartialItems: true,
+      scanId: expect.any(String),
+      lostScanIds: [],
+    });
   });
 
   test("a double tap on the shutter sends one request", async () => {
@@ -60,7 +68,16 @@ describe("input", () => {
 
     await submitDescription(" two eggs ");
 
-    expect(listAnalysisRequests(services)).toEqual([{ description: "two eggs", timeZone: expect.any(String) }]);
+    expect(listAnalysisRequests(services)).toEqual([
+      {
+        description: "two eggs",
+        timeZone: expect.any(String),
+        region: services.region.getRegionCode(),
+        acceptsPartialItems: true,
+        scanId: expect.any(String),
+        lostScanIds: [],
+      },
+    ]);
   });
 
   test("a blank description cannot be sent", async () => {

@@ -1,3 +1,4 @@
+import { createFoodCatalog } from "@steadyplate/food-catalog";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createPackagedProduct } from "../../../../test/fakes/createFakeOpenFoodFacts";
@@ -57,6 +58,45 @@ describe("the estimate", () => {
   });
 });
 
+describe("the kinds of item", () => {
+  function openReviewOf(item) {
+    const items = [{ assumptions: "", roughGuess: false, ...item }];
+    return openReview({ handleRequest: () => createAnalysisResponse({ items }) });
+  }
+
+  test("a dish names its ingredients", async () => {
+    const { id, name, per100g } = createFoodCatalog().findFoodByName("latte").food;
+    const { kcal, proteinG: p, carbsG: c, fatG: f } = per100g;
+
+    await openReviewOf({ name, catalogFoodId: id, grams: 100, kcal, p, c, f });
+
+    expect(getItemCard(name)).toHaveTextContent(/milk.* · Espresso/);
+  });
+
+  test("a food with only stated calories is saved without a weight or macros", async () => {
+    const { services } = await openReviewOf({ name: "Zorvik", grams: null, kcal: 140, p: null, c: null, f: null });
+
+    await pressControl("Save to lunch");
+
+    expect(readStoredEntries(services).map(({ grams, per100g }) => [grams, per100g])).toEqual([[null, { kcal: 140 }]]);
+  });
+
+  test("the other nutrients are listed, and a missing one is unknown", async () => {
+    await openReviewOf({ name: "Zorvik", grams: 50, kcal: 140, p: 1, c: 20, f: 6, otherNutrients: { fiberG: 3.5 } });
+
+    expect(screen.getByLabelText("Fibre: 3.5 g")).toBeVisible();
+    expect(screen.getByLabelText("Sugar: unknown")).toBeVisible();
+  });
+});
+
+test("cards and totals follow the unit preferences", async () => {
+  await openReview({ profile: { energyUnit: "kJ", foodUnit: "oz" } });
+
+  expect(getItemCard("White rice")).toHaveAccessibleName(/5.3 oz, 816 kJ$/);
+  expect(screen.getByLabelText("Meal total: 2,147 kJ")).toBeVisible();
+  expect(screen.getByText("6,221 kJ left after this meal")).toBeVisible();
+});
+
 describe("corrections", () => {
   test("a swap takes two taps and recalculates the total", async () => {
     await openReview();
@@ -101,6 +141,7 @@ describe("corrections", () => {
     const { services } = await openReview();
 
     await pressControl(/^White rice, /);
+    await pressControl("Change the numbers");
     await typeText("Calories", "300");
     await pressControl("Save");
     await pressControl("Save to lunch");

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import type { Nutrients } from "@/entities/food";
+import { formatRemainingKcal, type NutrientTotals } from "@/entities/food";
+import { MacroLine } from "@/entities/food/ui";
+import { useUnits } from "@/entities/profile";
 import { MealImage, type MealInput } from "@/features/estimate-meal";
-import { formatKcal, formatRemainingKcal, MacroLine } from "@/features/log-food";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
+import { formatEnergy, getEnergyFigure } from "@/shared/lib/units";
 import { Card, Figure, Icon, spacing, Text } from "@/shared/ui";
 
 const TILE_SIZE = 104;
@@ -14,12 +15,13 @@ const MIN_FULL_SIZE_WIDTH = 360;
 
 interface MealSummaryProps {
   input: MealInput | null;
-  totals: Nutrients;
+  totals: NutrientTotals;
   /** Of the day's target, once the meal is saved. Negative when over target. */
   remainingKcal: number;
 }
 
 export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps): ReactNode {
+  const { energyUnit } = useUnits();
   const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const isOverTarget = remainingKcal < 0;
   return (
@@ -33,11 +35,14 @@ export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps):
         </Card>
       )}
       <View style={styles.totals}>
-        <View accessible aria-live="polite" aria-label={t("meal.review.total", { kcal: formatKcal(totals.kcal) })}>
+        <View
+          accessible
+          aria-live="polite"
+          aria-label={t("meal.review.total", { kcal: formatEnergy(totals.kcal, energyUnit) })}
+        >
           <Figure
             variant={isCompact ? "figure" : "largeFigure"}
-            value={formatNumber(totals.kcal)}
-            unit={t("food.units.kcal")}
+            {...getEnergyFigure(totals.kcal, energyUnit)}
             unitColor="text"
           />
         </View>
@@ -49,7 +54,7 @@ export function MealSummary({ input, totals, remainingKcal }: MealSummaryProps):
             color={isOverTarget ? "error" : "secondaryText"}
             style={styles.totals}
           >
-            {t("meal.review.afterMeal", { remaining: formatRemainingKcal(remainingKcal) })}
+            {t("meal.review.afterMeal", { remaining: formatRemainingKcal(remainingKcal, energyUnit) })}
           </Text>
         </View>
       </View>

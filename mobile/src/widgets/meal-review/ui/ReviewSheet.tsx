@@ -1,24 +1,13 @@
 import type { ReactNode } from "react";
 
-import { type FoodItem, type MealSlot, sumShownNutrients } from "@/entities/food";
-import {
-  AddFoodSheet,
-  FoodEditorSheet,
-  formatKcal,
-  formatRemainingKcal,
-  joinDetails,
-  SwapFoodSheet,
-} from "@/features/log-food";
+import { addDraftItems, type DraftMeal, listDraftItems, type MealSlot, type UpdateDraftMeal } from "@/entities/food";
+import { AddFoodSheet, DraftRowSheet, type DraftSheetRequest, FoodPickerSheet } from "@/features/search-food";
 import { t } from "@/shared/i18n";
-import { Text } from "@/shared/ui";
-
-import type { DraftRow, MealDraft } from "../model/useMealDraft";
-
-export type SheetRequest = { kind: "add"; phrase?: string } | { kind: "edit" | "swap"; row: DraftRow };
 
 interface ReviewSheetProps {
-  request: SheetRequest;
-  draft: MealDraft;
+  request: DraftSheetRequest;
+  meal: DraftMeal;
+  updateMeal: UpdateDraftMeal;
   slot: MealSlot;
   /** What is left of the day's target without this meal. */
   availableKcal: number;
@@ -26,56 +15,22 @@ interface ReviewSheetProps {
 }
 
 /** Connects the food log's sheets to the draft. A change to the draft cannot fail, so each handler returns true. */
-export function ReviewSheet({ request, draft, slot, availableKcal, onClose }: ReviewSheetProps): ReactNode {
-  if (request.kind === "add") {
-    return (
-      <AddFoodSheet
-        title={t("meal.review.addFood")}
-        slot={slot}
-        initialQuery={request.phrase}
-        mealItems={draft.items}
-        onAdd={item => {
-          draft.addItem(item, request.phrase);
-          return true;
-        }}
-        onUndoAdd={() => {
-          draft.undoLastAddition();
-          return true;
-        }}
-        onClose={onClose}
-      />
-    );
-  }
-
-  const { kind, row } = request;
-
-  function replaceItem(item: FoodItem): boolean {
-    draft.replaceItem(row, item);
-    return true;
-  }
-
-  function renderTotals(editedItem: FoodItem): ReactNode {
-    const { kcal } = sumShownNutrients(draft.rows.map(({ id, item }) => (id === row.id ? editedItem : item)));
-    return (
-      <Text variant="detail" align="center" color={kcal > availableKcal ? "error" : "secondaryText"}>
-        {joinDetails([
-          t("meal.review.total", { kcal: formatKcal(kcal) }),
-          t("food.editor.dayTotal", { remaining: formatRemainingKcal(availableKcal - kcal) }),
-        ])}
-      </Text>
-    );
-  }
-
-  if (kind === "swap") return <SwapFoodSheet item={row.item} slot={slot} onSwap={replaceItem} onClose={onClose} />;
+export function ReviewSheet({ request, ...props }: ReviewSheetProps): ReactNode {
+  if (request.kind !== "add") return <DraftRowSheet {...request} {...props} PickerSheet={FoodPickerSheet} />;
+  const { meal, updateMeal, slot, onClose } = props;
   return (
-    <FoodEditorSheet
-      item={row.item}
+    <AddFoodSheet
+      title={t("meal.review.addFood")}
       slot={slot}
-      renderFooter={renderTotals}
-      onSave={replaceItem}
-      onDelete={() => {
-        draft.removeRowWithUndo(row);
-        onClose();
+      initialQuery={request.phrase}
+      mealItems={listDraftItems(meal)}
+      onAdd={items => {
+        updateMeal(currentMeal => addDraftItems(currentMeal, items, request.phrase));
+        return true;
+      }}
+      onUndoAdd={itemCount => {
+        updateMeal(currentMeal => ({ ...currentMeal, rows: currentMeal.rows.slice(0, -itemCount) }));
+        return true;
       }}
       onClose={onClose}
     />

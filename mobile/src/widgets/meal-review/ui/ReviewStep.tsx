@@ -1,31 +1,44 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { type FoodItem, type MealSlot, type MealTarget, sumShownNutrients } from "@/entities/food";
-import type { MealEstimate } from "@/features/estimate-meal";
-import { formatMealTarget, SlotChips, useDayProgress, useFoodLog, useSheetSubmit } from "@/features/log-food";
+import {
+  type DraftMeal,
+  type FoodItem,
+  formatMealTarget,
+  listDraftItems,
+  type MealSlot,
+  type MealTarget,
+  sumShownNutrients,
+  type UpdateDraftMeal,
+} from "@/entities/food";
+import { NutrientList } from "@/entities/food/ui";
+import { useUnits } from "@/entities/profile";
+import type { MealInput } from "@/features/estimate-meal";
+import { SlotChips, useDayProgress, useFoodLog } from "@/features/log-food";
+import { DraftMealList, type DraftSheetRequest } from "@/features/search-food";
 import { t } from "@/shared/i18n";
+import { subtractEnergy } from "@/shared/lib/units";
 import { useCurrentDate, useServices } from "@/shared/services";
 import {
   Button,
-  hideToast,
   IconButton,
   navigateBack,
   Notice,
   Screen,
   ScreenHeader,
-  spacing,
+  SectionLabel,
   useHardwareBack,
+  useSheetSubmit,
 } from "@/shared/ui";
 
-import { useMealDraft } from "../model/useMealDraft";
 import { MealSummary } from "./MealSummary";
-import { ReviewItemCard } from "./ReviewItemCard";
-import { ReviewSheet, type SheetRequest } from "./ReviewSheet";
-import { UnmatchedPhrasesCard } from "./UnmatchedPhrasesCard";
+import { ReviewSheet } from "./ReviewSheet";
 
 interface ReviewStepProps {
-  estimate: MealEstimate;
+  /** Null when the estimate was skipped without a photo or a description. */
+  input: MealInput | null;
+  meal: DraftMeal;
+  updateMeal: UpdateDraftMeal;
   target: MealTarget;
   onSlotChange: (slot: MealSlot) => void;
   /** Returns to the photo or the description. */
@@ -33,28 +46,35 @@ interface ReviewStepProps {
   onSaved: () => void;
 }
 
-export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, onSaved }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  input,
+  meal,
+  updateMeal,
+  target,
+  onSlotChange,
+  onDiscardEstimate,
+  onSaved,
+}: ReviewStepProps): ReactNode {
   const { dialogs } = useServices();
   const currentDate = useCurrentDate();
   const { logItemsWithUndo } = useFoodLog();
   const availableKcal = useDayProgress(target.date).remainingKcal;
-  const draft = useMealDraft(estimate);
-  const isEstimateSkipped = estimate.items.length === 0;
-  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(isEstimateSkipped ? { kind: "add" } : null);
-  const { input } = estimate;
+  const { energyUnit } = useUnits();
+  const items = listDraftItems(meal);
+  const hasRows = meal.rows.length > 0;
+  // Search can read the description of a skipped estimate, offline and without a scan.
+  const phrase = input?.mode === "description" ? input.description.replace(/\n+/g, ", ") : undefined;
+  const [sheetRequest, setSheetRequest] = useState<DraftSheetRequest | null>(hasRows ? null : { kind: "add", phrase });
   const note = input?.mode === "photo" && input.note !== "" ? input.note : undefined;
-  const totals = sumShownNutrients(draft.items);
-  const saveItems = useSheetSubmit((items: FoodItem[]) => logItemsWithUndo(items, { ...target, note }), onSaved);
+  const totals = sumShownNutrients(items, energyUnit);
+  const saveItems = useSheetSubmit(
+    (savedItems: FoodItem[]) => logItemsWithUndo(savedItems, { ...target, note }),
+    onSaved,
+  );
   useHardwareBack(confirmBack, sheetRequest === null);
 
-  function openSheet(request: SheetRequest): void {
-    // The toast's Undo would cover the sheet's close button.
-    hideToast();
-    setSheetRequest(request);
-  }
-
   async function confirmBack(): Promise<void> {
-    if (isEstimateSkipped && draft.items.length === 0) return onDiscardEstimate();
+    if (!hasRows) return onDiscardEstimate();
     const isConfirmed = await dialogs.requestConfirmation({
       title: t("meal.review.backTitle"),
       message: t("meal.review.backMessage"),
@@ -73,8 +93,8 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
       <SlotChips slot={target.slot} onChange={onSlotChange} />
       <Button
         label={t("meal.review.save", { meal: formatMealTarget(target, currentDate) })}
-        isDisabled={draft.items.length === 0}
-        onPress={() => saveItems(draft.items)}
+        isDisabled={items.length === 0}
+        onPress={() => saveItems(items)}
       />
     </>
   );
@@ -85,38 +105,25 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
         header={<ScreenHeader title={t("meal.review.title")} onBack={confirmBack} trailing={discardButton} />}
         footer={footer}
       >
-        <MealSummary input={input} totals={totals} remainingKcal={availableKcal - totals.kcal} />
-        {draft.unmatchedPhrases.length > 0 && (
-          <UnmatchedPhrasesCard
-            phrases={draft.unmatchedPhrases}
-            onSearch={phrase => openSheet({ kind: "add", phrase })}
-          />
-        )}
-        <View style={styles.list}>
-          {draft.rows.map(row => (
-            <ReviewItemCard
-              key={row.id}
-              item={row.item}
-              onEdit={() => openSheet({ kind: "edit", row })}
-              onSwap={() => openSheet({ kind: "swap", row })}
-              onRemove={() => draft.removeRowWithUndo(row)}
-            />
-          ))}
-          {draft.rows.length === 0 && <Notice icon="restaurant-outline" message={t("meal.review.empty")} />}
-          <Button
-            variant="link"
-            icon="add"
-            label={t("meal.review.addFood")}
-            onPress={() => openSheet({ kind: "add" })}
-            style={styles.addButton}
-          />
-        </View>
+        <MealSummary
+          input={input}
+          totals={totals}
+          remainingKcal={subtractEnergy(availableKcal, totals.kcal, energyUnit)}
+        />
+        <DraftMealList meal={meal} updateMeal={updateMeal} onOpenSheet={setSheetRequest} />
         {note && <Notice icon="chatbubble-outline" message={note} />}
+        {items.length > 0 && (
+          <View>
+            <SectionLabel label={t("meal.review.nutrients")} />
+            <NutrientList totals={totals} energyUnit={energyUnit} />
+          </View>
+        )}
       </Screen>
       {sheetRequest && (
         <ReviewSheet
           request={sheetRequest}
-          draft={draft}
+          meal={meal}
+          updateMeal={updateMeal}
           slot={target.slot}
           availableKcal={availableKcal}
           onClose={() => setSheetRequest(null)}
@@ -125,5 +132,3 @@ export function ReviewStep({ estimate, target, onSlotChange, onDiscardEstimate, 
     </>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: spacing.sm }, addButton: { alignSelf: "flex-start" } });

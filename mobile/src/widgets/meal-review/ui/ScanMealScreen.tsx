@@ -1,26 +1,44 @@
 import type { ReactNode } from "react";
 
 import { type RequestedMealTarget, useMealTarget } from "@/entities/food";
-import { MealScanSteps, useMealScan } from "@/features/estimate-meal";
+import {
+  type InitialScan,
+  MealScanSteps,
+  ScanDraftGate,
+  useMealScan,
+  useScanDraftStorage,
+} from "@/features/estimate-meal";
 import { useUnsavedChangesGuard } from "@/shared/ui";
 
 import { ReviewStep } from "./ReviewStep";
 
-/** Every step is in one route, so that the photo and the text never pass through route parameters or storage. */
-export function ScanMealScreen({ requestedTarget }: { requestedTarget: RequestedMealTarget }): ReactNode {
-  const scan = useMealScan();
-  const [target, setSlot] = useMealTarget(requestedTarget);
-  const estimate = scan.analysis.status === "finished" ? scan.analysis.estimate : null;
-  const leaveAfterSave = useUnsavedChangesGuard(scan.hasUnsavedInput || estimate !== null);
+interface ScanRequest extends InitialScan {
+  target: RequestedMealTarget;
+}
 
-  if (estimate === null) return <MealScanSteps scan={scan} />;
+/** Every step is in one route, so that going back and forth keeps the photo and the text. */
+function MealScanFlow({ request }: { request: ScanRequest }): ReactNode {
+  const scan = useMealScan(request);
+  const [target, setSlot] = useMealTarget(request.target);
+  const deleteDraft = useScanDraftStorage(scan, target);
+  const leaveAfterSave = useUnsavedChangesGuard(scan.hasUnsavedInput, deleteDraft);
+
+  if (scan.meal === null) return <MealScanSteps scan={scan} />;
   return (
     <ReviewStep
-      estimate={estimate}
+      input={scan.input}
+      meal={scan.meal}
+      updateMeal={scan.updateMeal}
       target={target}
       onSlotChange={setSlot}
       onDiscardEstimate={scan.resetAnalysis}
       onSaved={leaveAfterSave}
     />
+  );
+}
+
+export function ScanMealScreen({ request, shouldResume }: { request: ScanRequest; shouldResume: boolean }): ReactNode {
+  return (
+    <ScanDraftGate shouldResume={shouldResume} renderScan={draft => <MealScanFlow request={draft ?? request} />} />
   );
 }

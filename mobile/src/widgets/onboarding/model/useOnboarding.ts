@@ -1,12 +1,14 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
-import { createEmptyFormValues, type GoalFieldName, type GoalForm, saveGoal, useGoalForm } from "@/features/edit-goal";
+import { useIsOnboarded } from "@/entities/targets";
+import { createEmptyFormValues, type GoalFieldName, type GoalForm, useGoalForm } from "@/features/edit-goal";
 import { useAccountStores } from "@/shared/account";
-import { useCurrentDate } from "@/shared/services";
-import { useRunSave } from "@/shared/ui";
+import { getDefaultUnits } from "@/shared/lib/units";
+import { useServices } from "@/shared/services";
+import { trySetValue } from "@/shared/storage";
 
-const STEPS = ["caution", "unit", "body", "activity", "goal", "rate", "targets"] as const;
-export type OnboardingStep = (typeof STEPS)[number];
+import { createOnboardingDraftStore, type OnboardingOffers, type OnboardingStep, STEPS } from "./onboardingDraft";
+import { useFinishOnboarding } from "./useFinishOnboarding";
 
 const FIELD_NAMES_BY_STEP: Partial<Record<OnboardingStep, GoalFieldName[]>> = {
   body: ["sex", "age", "height"],
@@ -14,14 +16,13 @@ const FIELD_NAMES_BY_STEP: Partial<Record<OnboardingStep, GoalFieldName[]>> = {
   goal: ["weight", "goalWeight", "goalType"],
 };
 
-const IS_US_REGION = new Intl.NumberFormat().resolvedOptions().locale.includes("-US");
-const INITIAL_VALUES = createEmptyFormValues(IS_US_REGION ? "lb" : "kg");
-
-interface Onboarding {
+export interface Onboarding {
   form: GoalForm;
   step: OnboardingStep;
   stepNumber: number;
   stepCount: number;
+  offers: OnboardingOffers;
+  setOffers(offers: OnboardingOffers): void;
   goToPreviousStep(): void;
   /** Validates the step, and saves the answers after the last one. */
   goToNextStep(): void;
@@ -29,20 +30,32 @@ interface Onboarding {
 
 export function useOnboarding(): Onboarding {
   const stores = useAccountStores();
-  const currentDate = useCurrentDate();
-  const runSave = useRunSave();
-  const form = useGoalForm(INITIAL_VALUES);
-  const [step, setStep] = useState<OnboardingStep>("caution");
-  const steps = STEPS.filter(name => name !== "rate" || form.values.goalType !== "maintain");
+  const { crashReporter, region } = useServices();
+  const isOnboarded = useIsOnboarded();
+
+  const draftStore = stores.getStore(createOnboardingDraftStore);
+  const draft = draftStore.getState().value;
+  const [initialValues] = useState(
+    () => draft?.values ?? createEmptyFormValues(getDefaultUnits(region.getRegionCode())),
+  );
+  const [step, setStep] = useState(draft?.step ?? "caution");
+  const [offers, setOffers] = useState(draft?.offers ?? { shouldSaveWeighIn: false, shouldOpenImport: false });
+  const form = useGoalForm(initialValues);
+  const finishOnboarding = useFinishOnboarding(offers);
+  const { values, answers } = form;
+  const steps = STEPS.filter(name => name !== "rate" || values.goalType !== "maintain");
   const stepIndex = steps.indexOf(step);
 
+  useEffect(() => {
+    if (step !== "caution" && !isOnboarded) trySetValue(draftStore, { step, values, offers }, crashReporter);
+  }, [step, values, offers, isOnboarded, draftStore, crashReporter]);
+
   function goToNextStep(): void {
-    const { answers } = form;
     const firstError = form.validateFields(FIELD_NAMES_BY_STEP[step] ?? []);
     if (firstError) return;
     const nextStep = steps[stepIndex + 1];
     if (nextStep) setStep(nextStep);
-    else if (answers) runSave(() => saveGoal(stores, answers, { currentDate }));
+    else if (answers) finishOnboarding(answers);
   }
 
   return {
@@ -50,6 +63,8 @@ export function useOnboarding(): Onboarding {
     step,
     stepNumber: stepIndex + 1,
     stepCount: steps.length,
+    offers,
+    setOffers,
     goToPreviousStep: () => setStep(steps[stepIndex - 1] ?? step),
     goToNextStep,
   };

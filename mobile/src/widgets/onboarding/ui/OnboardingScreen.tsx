@@ -6,6 +6,7 @@ import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 import {
   Button,
+  DoubleTapGuard,
   IconButton,
   MIN_TOUCH_SIZE,
   ProgressBar,
@@ -16,17 +17,19 @@ import {
   WrapRow,
 } from "@/shared/ui";
 
-import { type OnboardingStep, useOnboarding } from "../model/useOnboarding";
+import type { OnboardingStep } from "../model/onboardingDraft";
+import { useOnboarding } from "../model/useOnboarding";
 import { StepContent } from "./StepContent";
 
 const NEXT_LABELS: Partial<Record<OnboardingStep, string>> = {
   caution: t("onboarding.acceptCaution"),
-  targets: t("onboarding.finish"),
+  plan: t("onboarding.finish"),
 };
 
 export function OnboardingScreen(): ReactNode {
   const { auth } = useServices();
-  const { form, step, stepNumber, stepCount, goToPreviousStep, goToNextStep } = useOnboarding();
+  const onboarding = useOnboarding();
+  const { step, stepNumber, stepCount, goToPreviousStep, goToNextStep } = onboarding;
   const isFirstStep = stepNumber === 1;
   useHardwareBack(goToPreviousStep, !isFirstStep);
 
@@ -34,6 +37,7 @@ export function OnboardingScreen(): ReactNode {
     <View style={styles.header}>
       <View style={styles.backButton}>
         {!isFirstStep && <IconButton icon="chevron-back" label={t("common.back")} onPress={goToPreviousStep} />}
+        <DoubleTapGuard />
       </View>
       <View style={styles.progress}>
         <ProgressBar
@@ -45,8 +49,14 @@ export function OnboardingScreen(): ReactNode {
       </View>
     </View>
   );
-  const footer = <Button label={NEXT_LABELS[step] ?? t("common.continue")} onPress={goToNextStep} />;
+  const footer = (
+    <View testID="onboarding-footer">
+      <Button label={NEXT_LABELS[step] ?? t("common.continue")} onPress={goToNextStep} />
+      <DoubleTapGuard />
+    </View>
+  );
 
+  // The key remounts both double-tap guards and resets the scroll position at each step.
   return (
     <Screen key={step} header={header} footer={footer}>
       <View style={styles.titles}>
@@ -55,7 +65,7 @@ export function OnboardingScreen(): ReactNode {
         </Text>
         <Text color="secondaryText">{t(`onboarding.steps.${step}.subtitle`)}</Text>
       </View>
-      <StepContent step={step} form={form} />
+      <StepContent onboarding={onboarding} />
       {isFirstStep && (
         <WrapRow style={styles.accountLinks}>
           <Button variant="link" label={t("onboarding.signOut")} onPress={auth.signOut} />

@@ -1,31 +1,19 @@
 import type { ReactNode } from "react";
 
-import { ActivityField, BodyFields, GoalFields, type GoalForm, RateField } from "@/features/edit-goal";
-import { TargetsWorking } from "@/features/edit-targets";
-import { t } from "@/shared/i18n";
-import { WEIGHT_UNITS } from "@/shared/lib/weightUnits";
-import { Advisories, RadioRow, RowGroup } from "@/shared/ui";
+import { ActivityField, BodyFields, GoalFields, RateField } from "@/features/edit-goal";
+import { Advisories } from "@/shared/ui";
 
-import type { OnboardingStep } from "../model/useOnboarding";
+import type { Onboarding } from "../model/useOnboarding";
+import { PlanStep } from "./PlanStep";
+import { UnitStep } from "./UnitStep";
 
-export function StepContent({ step, form }: { step: OnboardingStep; form: GoalForm }): ReactNode {
+export function StepContent({ onboarding }: { onboarding: Onboarding }): ReactNode {
+  const { step, form } = onboarding;
   switch (step) {
     case "caution":
       return <Advisories />;
     case "unit":
-      return (
-        <RowGroup>
-          {WEIGHT_UNITS.map(unit => (
-            <RadioRow
-              key={unit}
-              title={t(`onboarding.units.${unit}.title`)}
-              detail={t(`onboarding.units.${unit}.detail`)}
-              isSelected={form.values.unit === unit}
-              onPress={() => form.setUnit(unit)}
-            />
-          ))}
-        </RowGroup>
-      );
+      return <UnitStep form={form} />;
     case "body":
       return <BodyFields form={form} />;
     case "activity":
@@ -34,7 +22,7 @@ export function StepContent({ step, form }: { step: OnboardingStep; form: GoalFo
       return <GoalFields form={form} />;
     case "rate":
       return <RateField form={form} />;
-    case "targets":
-      return form.answers && <TargetsWorking inputs={form.answers} unit={form.answers.unit} />;
+    case "plan":
+      return form.answers && <PlanStep answers={form.answers} onboarding={onboarding} />;
   }
 }

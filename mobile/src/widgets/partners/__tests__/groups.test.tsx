@@ -4,6 +4,7 @@ import {
   leaveGroupContract,
   removeGroupMemberContract,
   renewJoinCodeContract,
+  reportMemberNameContract,
 } from "@steadyplate/contracts/groups";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -16,7 +17,7 @@ import {
   writeCheckIn,
   writeGroup,
 } from "../../../../test/partnerFixtures";
-import { advanceTimers, pressControl, typeText } from "../../../../test/renderApp";
+import { advanceTimers, doublePressControl, pressControl, typeText } from "../../../../test/renderApp";
 import { applyChange, refuseCalls, renderPartners } from "./renderPartners";
 
 const CLUB = { id: "club", kind: "group", name: "Run club", members: { sam: {}, maya: {} } };
@@ -54,6 +55,24 @@ describe("creating", () => {
     expect(await screen.findByRole("img", { name: "Code K 7 M P Q 2" })).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "Walkers" })).toBeOnTheScreen();
     expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  test("sends one request after a double tap", async () => {
+    const { services } = await openForm("Add a friend");
+    services.cloudFunctions.setHandler(createGroupContract, () => new Promise(() => undefined));
+    await typeText("Your name", "Sam");
+    await doublePressControl("Get a code");
+    expect(services.cloudFunctions.calls).toHaveLength(1);
+  });
+
+  test("repeats the requestId after a lost reply", async () => {
+    const { services } = await openForm("Add a friend");
+    await typeText("Your name", "Sam");
+    await pressControl("Get a code");
+    await screen.findByText(/This needs a connection/);
+    await pressControl("Get a code");
+    const [firstCall, secondCall] = services.cloudFunctions.calls;
+    expect(secondCall.request.requestId).toBe(firstCall.request.requestId);
   });
 
   test("asks for a missing name", async () => {
@@ -98,6 +117,18 @@ describe("joining", () => {
   });
 
   test.each([
+    [{ sam: {} }, /That’s your own code/],
+    [{ maya: {}, sam: {} }, /“Run club”, which you’re already in/],
+  ])("explains the code of the user's own group of %j", async (members, expectedMessage) => {
+    await renderPartners(createGroupDocuments({ ...CLUB, members }));
+    await pressControl("Add partners");
+    await pressControl(/^Join with a code/);
+    await submitJoinForm("k7mpq2");
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ reason: "alreadyPaired" }, /already in a pair with this friend/],
     [{ reason: "codeNotFound" }, /wrong or no longer valid/],
     [{ reason: "codeExpired" }, /That code has expired/],
     [{ reason: "groupFull" }, /is full/],
@@ -117,6 +148,28 @@ describe("a group's screen", () => {
     await applyChange(() => writeCheckIn(documents, { groupId: "club", scorePoints: 97 }));
     const descriptions = screen.getAllByText(/^Pace \d|^No check-ins yet/).map(text => text.props.children);
     expect(descriptions).toEqual(["Pace 92 + check-ins 5", "No check-ins yet"]);
+  });
+
+  test.each([
+    [true, "Pace 0 + check-ins 5"],
+    [false, "Check-in points only"],
+  ])("describes 5 points with hasPace %p as “%s”", async (hasPace, expectedText) => {
+    const { documents } = await openClub();
+    await applyChange(() => writeCheckIn(documents, { groupId: "club", hasPace }));
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("shows each score against its maximum", async () => {
+    await openClub();
+    expect(screen.getAllByText("/ 135")).toHaveLength(2);
+  });
+
+  test("lets a member report a partner's name", async () => {
+    const { services } = await openClub({ members: { maya: {}, sam: {} } });
+    services.cloudFunctions.setHandler(reportMemberNameContract, () => null);
+    await pressControl("Report the name Maya");
+    expect(await screen.findByText("Reported. Thank you.")).toBeOnTheScreen();
+    expect(services.cloudFunctions.calls).toMatchObject([{ request: { groupId: "club", memberId: "maya" } }]);
   });
 
   test("shares the code with its expiry", async () => {
@@ -194,24 +247,30 @@ describe("a group's screen", () => {
     expect(documents.getDocument("groups/club/memberships/sam").displayName).toBe("Samantha");
   });
 
-  test("shows sharing that was switched off offline as pending until it is sent", async () => {
-    const { services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
-    await applyChange(() => services.network.setOnline(false));
-    fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
-    await advanceTimers();
-    expect(screen.getByText(/^Still sees your last shared weight/)).toBeOnTheScreen();
-    await applyChange(() => services.network.setOnline(true));
-    expect(screen.getByText("Can’t see your weight")).toBeOnTheScreen();
-  });
+  describe("after sharing is switched off offline", () => {
+    let services;
+    beforeEach(async () => {
+      ({ services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } }));
+      await applyChange(() => services.network.setOnline(false));
+      fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
+      await advanceTimers();
+    });
 
-  test("warns before a sign-out that would leave a revocation unsent", async () => {
-    const { services } = await openClub({ members: { sam: { weightViewerIds: ["maya"] }, maya: {} } });
-    await applyChange(() => services.network.setOnline(false));
-    fireEvent(screen.getByLabelText("Share with Maya"), "valueChange", false);
-    await applyChange(() => router.navigate("/settings"));
-    services.dialogs.answer = false;
-    await pressControl(/^Sign out/);
-    expect(services.dialogs.confirmations).toMatchObject([{ message: expect.stringContaining("weight sharing") }]);
+    test("shows it as pending", () => {
+      expect(screen.getByText(/^Still sees your last shared weight/)).toBeOnTheScreen();
+    });
+
+    test("shows it as off on reconnection", async () => {
+      await applyChange(() => services.network.setOnline(true));
+      expect(screen.getByText("Can’t see your weight")).toBeOnTheScreen();
+    });
+
+    test("warns before a sign-out", async () => {
+      await applyChange(() => router.navigate("/settings"));
+      services.dialogs.answer = false;
+      await pressControl(/^Sign out/);
+      expect(services.dialogs.confirmations).toMatchObject([{ message: expect.stringContaining("weight sharing") }]);
+    });
   });
 
   test("distinguishes the sharing switches of two partners with the same name", async () => {

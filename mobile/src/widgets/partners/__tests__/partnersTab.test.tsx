@@ -23,6 +23,10 @@ function listListenerNames(services) {
   return [...services.partnerDatabase.observers.values()].sort();
 }
 
+function findObserver(services, listenerName) {
+  return [...services.partnerDatabase.observers].find(([, name]) => name === listenerName)[0];
+}
+
 test("a user without partners is offered the three ways to add one", async () => {
   await renderPartners(createFakeDocuments());
   expect(screen.getAllByRole("button", { name: /Add a friend|Create a group|Join with a code/ })).toHaveLength(3);
@@ -39,7 +43,7 @@ test("a partner's check-in appears while the tab is open", async () => {
   const documents = createGroupDocuments({ kind: "group", name: "Club", members: { sam: {}, maya: {}, aiko: {} } });
   await renderPartners(documents);
   await applyChange(() => writeCheckIn(documents));
-  expect(screen.getByRole("button", { name: "Club, 1 of 2 checked in today" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Club, 1 of 3 checked in today" })).toBeOnTheScreen();
 });
 
 test("today and this week are each partner's own", async () => {
@@ -95,12 +99,16 @@ test("the last known ticks and scores show after an offline restart", async () =
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
+test("the tab listens to the details of its groups", async () => {
+  const services = await renderPartners(createSharingDocuments());
+  expect(listListenerNames(services)).toEqual(["groups", "memberships", "nudges", "sharedDays", "sharedWeight"]);
+});
+
 test.each([
   ["another tab opens", () => openTab("Today")],
   ["the app goes to the background", services => applyChange(() => services.appLifecycle.setState("background"))],
 ])("the listeners of group details close when %s", async (_, hideScreen) => {
   const services = await renderPartners(createSharingDocuments());
-  expect(listListenerNames(services)).toEqual(["groups", "memberships", "nudges", "sharedDays", "sharedWeight"]);
   await hideScreen(services);
   expect(listListenerNames(services)).toEqual(["groups", "nudges"]);
 });
@@ -114,14 +122,61 @@ test("a failed listener is reopened by Try again", async () => {
   expect(newObservers).toHaveLength(failedObservers.length);
 });
 
-test("a refused write shows one toast, and a notice for as long as it is queued", async () => {
-  const { services } = createPartnerAccount(createGroupDocuments(), { weights: { "2027-01-07": 70 } });
-  services.partnerDatabase.interceptWrite = () => Promise.reject(new Error("permission-denied"));
-  await renderApp(services, "/partners");
-  expect(screen.getByText(/An update didn’t reach your partners/)).toBeOnTheScreen();
-  await advanceTimers(16_000);
-  expect(screen.queryByText(/An update didn’t reach your partners/)).toBeNull();
-  expect(screen.getByText(/Steadyplate keeps trying/)).toBeOnTheScreen();
+test("a weight disappears when its listener is denied", async () => {
+  const services = await renderPartners(createSharingDocuments());
+  await applyChange(findObserver(services, "sharedWeight").onAccessDenied);
+  expect(screen.queryByText("68.4 kg")).toBeNull();
+});
+
+test("a list of groups that is denied again on reopening shows a failure", async () => {
+  const services = await renderPartners(createGroupDocuments());
+  await applyChange(() => [1, 2].forEach(() => findObserver(services, "groups").onAccessDenied()));
+  expect(screen.getByText("Your partners couldn’t be updated.")).toBeOnTheScreen();
+});
+
+test("a group that cannot be stored shows a failure", async () => {
+  const documents = createGroupDocuments();
+  const { storageProvider } = await renderPartners(documents);
+  storageProvider.openStorage("account-sam").set = () => {
+    throw new Error("ENOSPC");
+  };
+  await applyChange(() => documents.updateDocument("groups/pair", { code: null }));
+  expect(screen.getByText("Your partners couldn’t be updated.")).toBeOnTheScreen();
+});
+
+describe("while Firestore is unreachable and the phone is online", () => {
+  let documents;
+  beforeEach(async () => {
+    documents = createGroupDocuments();
+    await applyChange(findObserver(await renderPartners(documents), "groups").onStale);
+  });
+
+  test("a notice says that the ticks may be outdated", () => {
+    expect(screen.getByText(/can’t reach Steadyplate/)).toBeOnTheScreen();
+  });
+
+  test("the next confirmed value removes the notice", async () => {
+    await applyChange(() => documents.updateDocument("groups/pair", { code: null }));
+    expect(screen.queryByText(/can’t reach Steadyplate/)).toBeNull();
+  });
+});
+
+describe("a refused write", () => {
+  beforeEach(async () => {
+    const { services } = createPartnerAccount(createGroupDocuments(), { weights: { "2027-01-07": 70 } });
+    services.partnerDatabase.interceptWrite = () => Promise.reject(new Error("permission-denied"));
+    await renderApp(services, "/partners");
+  });
+
+  test("shows a toast", () => {
+    expect(screen.getByText(/An update didn’t reach your partners/)).toBeOnTheScreen();
+  });
+
+  test("shows a notice and no second toast after its retries", async () => {
+    await advanceTimers(16_000);
+    expect(screen.queryByText(/An update didn’t reach your partners/)).toBeNull();
+    expect(screen.getByText(/Steadyplate keeps trying/)).toBeOnTheScreen();
+  });
 });
 
 test("a score without both trends says that it is check-in points only", async () => {

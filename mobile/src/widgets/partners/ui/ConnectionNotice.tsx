@@ -12,6 +12,7 @@ export function ConnectionNotice(): ReactNode {
   const stores = useAccountStores();
   const isOnline = useIsOnline();
   const hasListenerFailed = useAccountStore(createListenerStatusStore, state => state.hasFailed);
+  const isStale = useAccountStore(createListenerStatusStore, state => state.isStale);
   const hasPendingWrite = usePendingPartnerWriteCount() > 0;
   const hasRefusedWrite = useHasRefusedPartnerWrite();
 
@@ -32,5 +33,6 @@ export function ConnectionNotice(): ReactNode {
       />
     );
   }
+  if (isStale) return <Notice icon="cloud-offline-outline" message={t("partners.unreachable")} />;
   return hasRefusedWrite && <Notice icon="sync-outline" message={t("partners.queue.refusedNotice")} />;
 }

@@ -18,8 +18,8 @@ function describeGroup({ kind, memberIds }: Group, loadedMembers: MemberSummary[
     const isShared = loadedMembers.some(member => member.isCurrentUser && member.membership.weightViewerIds.length > 0);
     return isShared ? t("partners.group.weightShared") : t("partners.group.weightPrivate");
   }
-  const checkedInCount = loadedMembers.filter(member => !member.isCurrentUser && member.week.isCheckedInToday).length;
-  return t("partners.group.checkedInCount", { checkedInCount, partnerCount: memberCount - 1 });
+  const checkedInCount = loadedMembers.filter(member => member.week.isCheckedInToday).length;
+  return t("partners.group.checkedInCount", { checkedInCount, memberCount });
 }
 
 export function GroupCard({ group, ownWeek }: { group: Group; ownWeek: MemberWeek }): ReactNode {

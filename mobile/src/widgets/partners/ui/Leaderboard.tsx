@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { MemberWeek } from "@/entities/group";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate, getIsoWeekStart } from "@/shared/lib/calendarDate";
+import { MAX_TOTAL_POINTS, type MemberWeek } from "@/entities/group";
+import { formatDate, t } from "@/shared/i18n";
+import { type CalendarDate, getIsoWeekStart } from "@/shared/lib/calendarDate";
 import { Figure, RowGroup, spacing, Text } from "@/shared/ui";
 
 import type { MemberSummary } from "../model/useMemberSummaries";
 import { Avatar } from "./Avatar";
 import { ScoreBar } from "./ScoreBar";
 
-function describeScoreParts({ pacePoints, checkInPoints }: MemberWeek): string {
-  if (pacePoints > 0) return t("partners.score.parts", { pacePoints, checkInPoints });
+function describeScoreParts({ hasPace, pacePoints, checkInPoints }: MemberWeek): string {
+  if (hasPace) return t("partners.score.parts", { pacePoints, checkInPoints });
   return checkInPoints > 0 ? t("partners.score.checkInsOnly") : t("partners.score.noCheckIns");
 }
 
@@ -20,7 +20,7 @@ function describeWeek(week: MemberWeek, currentDate: CalendarDate): string {
   const status = describeScoreParts(week);
   return getIsoWeekStart(week.localDate) === getIsoWeekStart(currentDate)
     ? status
-    : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "EEEE") });
+    : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "weekday") });
 }
 
 export function Leaderboard({
@@ -38,17 +38,19 @@ export function Leaderboard({
           <Avatar name={membership.displayName} isCheckedIn={status !== "notCheckedIn"} />
           <View style={styles.content}>
             <View style={styles.line}>
-              <View style={styles.texts}>
-                <Text weight="semibold" numberOfLines={2}>
-                  {label}
-                </Text>
-                <Text variant="caption" color="secondaryText">
-                  {describeWeek(week, currentDate)}
-                </Text>
-              </View>
-              <Figure variant="title" value={String(week.totalPoints)} />
+              <Text weight="semibold" numberOfLines={2} style={styles.name}>
+                {label}
+              </Text>
+              <Figure
+                variant="heading"
+                value={String(week.totalPoints)}
+                unit={t("partners.score.outOf", { maxPoints: MAX_TOTAL_POINTS })}
+              />
             </View>
             <ScoreBar week={week} />
+            <Text variant="caption" color="secondaryText">
+              {describeWeek(week, currentDate)}
+            </Text>
           </View>
         </View>
       ))}
@@ -58,7 +60,7 @@ export function Leaderboard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  content: { flex: 1, gap: spacing.sm, paddingBottom: spacing.xs },
+  content: { flex: 1, gap: spacing.xs },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  texts: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_CHECK_IN_POINTS, MAX_PACE_POINTS } from "@/entities/group";
+import { MAX_CHECK_IN_POINTS, MAX_PACE_POINTS, MAX_TOTAL_POINTS } from "@/entities/group";
 import type { WeeklyScore } from "@/features/publish-shared-days";
 import { t } from "@/shared/i18n";
 import { Card, type ColorRole, Figure, radii, spacing, Text, useColors, WrapRow } from "@/shared/ui";
@@ -34,7 +34,11 @@ export function OwnScoreCard({ score }: { score: WeeklyScore }): ReactNode {
     <Card>
       <View style={styles.header}>
         <View style={styles.total}>
-          <Figure value={String(score.totalPoints)} unit={t("partners.score.unit")} unitColor="text" />
+          <Figure
+            value={String(score.totalPoints)}
+            unit={t("partners.score.unit", { maxPoints: MAX_TOTAL_POINTS })}
+            unitColor="text"
+          />
         </View>
         <ScoreInfoButton score={score} />
       </View>

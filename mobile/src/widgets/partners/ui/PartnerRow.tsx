@@ -2,11 +2,12 @@ import type { SharedWeightDocument } from "@steadyplate/contracts/groups";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useWeightUnit } from "@/entities/profile";
+import { MAX_TOTAL_POINTS } from "@/entities/group";
+import { useUnits } from "@/entities/profile";
 import { NudgeButton } from "@/features/send-nudge";
-import { t } from "@/shared/i18n";
-import { type CalendarDate, formatDate, getYear } from "@/shared/lib/calendarDate";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatDate, t } from "@/shared/i18n";
+import { type CalendarDate, getYear } from "@/shared/lib/calendarDate";
+import { formatWeight } from "@/shared/lib/units";
 import { Figure, spacing, Text } from "@/shared/ui";
 
 import type { MemberSummary } from "../model/useMemberSummaries";
@@ -14,14 +15,14 @@ import { Avatar } from "./Avatar";
 import { WeekTicks } from "./WeekTicks";
 
 function SharedWeight({ weight, localDate }: { weight: SharedWeightDocument; localDate: CalendarDate }): ReactNode {
-  const datePattern = getYear(weight.date) === getYear(localDate) ? "d MMM" : "d MMM yyyy";
+  const dateStyle = getYear(weight.date) === getYear(localDate) ? "shortDayMonth" : "shortDate";
   return (
     <View accessible>
       <Text weight="semibold" align="right">
-        {formatWeight(weight.weightKg, useWeightUnit())}
+        {formatWeight(weight.weightKg, useUnits().weightUnit)}
       </Text>
       <Text variant="caption" color="secondaryText" align="right">
-        {weight.date === localDate ? t("common.today") : formatDate(weight.date, datePattern)}
+        {weight.date === localDate ? t("common.today") : formatDate(weight.date, dateStyle)}
       </Text>
     </View>
   );
@@ -43,7 +44,7 @@ export function PartnerRow({ member, currentDate }: { member: MemberSummary; cur
             <Text variant="detail" color={isDue ? "secondaryText" : "success"}>
               {week.localDate === currentDate
                 ? status
-                : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "EEEE") })}
+                : t("partners.member.localDay", { status, weekday: formatDate(week.localDate, "weekday") })}
             </Text>
           </View>
           {weight && <SharedWeight weight={weight} localDate={week.localDate} />}
@@ -52,7 +53,11 @@ export function PartnerRow({ member, currentDate }: { member: MemberSummary; cur
         <View style={[styles.line, styles.weekLine]}>
           <WeekTicks name={label} week={week} />
           <View style={styles.points}>
-            <Figure variant="detail" value={String(week.totalPoints)} unit={t("partners.score.shortUnit")} />
+            <Figure
+              variant="detail"
+              value={String(week.totalPoints)}
+              unit={t("partners.score.outOf", { maxPoints: MAX_TOTAL_POINTS })}
+            />
           </View>
         </View>
       </View>

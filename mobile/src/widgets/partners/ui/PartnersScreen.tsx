@@ -20,7 +20,8 @@ function FirstLoadState(): ReactNode {
   const stores = useAccountStores();
   const isOnline = useIsOnline();
   const hasFailed = useAccountStore(createListenerStatusStore, state => state.hasFailed);
-  if (!isOnline) {
+  const isStale = useAccountStore(createListenerStatusStore, state => state.isStale);
+  if (!isOnline || isStale) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

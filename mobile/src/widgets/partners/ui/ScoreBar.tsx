@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { type DimensionValue, View } from "react-native";
 
-import { MAX_CHECK_IN_POINTS, MAX_PACE_POINTS, type MemberWeek } from "@/entities/group";
+import { MAX_TOTAL_POINTS, type MemberWeek } from "@/entities/group";
 import { createStyleSheetHook, radii } from "@/shared/ui";
 
 function getSegmentWidth(points: number): DimensionValue {
-  return `${(100 * points) / (MAX_PACE_POINTS + MAX_CHECK_IN_POINTS)}%`;
+  return `${(100 * points) / MAX_TOTAL_POINTS}%`;
 }
 
 export function ScoreBar({ week: { pacePoints, checkInPoints } }: { week: MemberWeek }): ReactNode {

@@ -2,16 +2,14 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_CHECK_IN_POINTS, MAX_PACE_POINTS, POINTS_PER_CHECK_IN } from "@/entities/group";
-import { useWeightUnit } from "@/entities/profile";
+import { useUnits } from "@/entities/profile";
 import { PACE_POINTS_PER_KG, type WeeklyScore } from "@/features/publish-shared-days";
 import { t } from "@/shared/i18n";
-import { formatSignedNumber } from "@/shared/lib/numbers";
-import { convertFromKg, formatRate } from "@/shared/lib/weightUnits";
+import { formatRate, getSignedWeightFigure } from "@/shared/lib/units";
 import { IconButton, NumberTile, SectionLabel, Sheet, spacing, Text, WrapRow } from "@/shared/ui";
 
 function ScoreExplanation({ score: { pace } }: { score: WeeklyScore }): ReactNode {
-  const unit = useWeightUnit();
-  const formatChange = (changeKg: number): string => formatSignedNumber(convertFromKg(changeKg, unit), 2);
+  const unit = useUnits().weightUnit;
   return (
     <>
       <SectionLabel
@@ -27,13 +25,11 @@ function ScoreExplanation({ score: { pace } }: { score: WeeklyScore }): ReactNod
         <WrapRow>
           <NumberTile
             label={t("partners.score.explanation.trendChange")}
-            value={formatChange(pace.trendChangeKg)}
-            unit={unit}
+            {...getSignedWeightFigure(pace.trendChangeKg, unit, 2)}
           />
           <NumberTile
             label={t("partners.score.explanation.plannedChange")}
-            value={formatChange(pace.plannedChangeKg)}
-            unit={unit}
+            {...getSignedWeightFigure(pace.plannedChangeKg, unit, 2)}
           />
         </WrapRow>
       )}

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { MemberWeek } from "@/entities/group";
-import { t } from "@/shared/i18n";
-import { formatDate, listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
+import { listIsoWeekDates } from "@/shared/lib/calendarDate";
 import { createStyleSheetHook, Icon, radii, Text } from "@/shared/ui";
 
 export function WeekTicks({ name, week: { checkInDates, localDate } }: { name: string; week: MemberWeek }): ReactNode {
   const styles = useStyleSheet();
-  const weekdays = checkInDates.map(date => formatDate(date, "EEEE")).join(", ");
+  const weekdays = checkInDates.map(date => formatDate(date, "weekday")).join(", ");
   const label = weekdays
     ? t("partners.member.checkInDays", { name, weekdays })
     : t("partners.member.noCheckInDays", { name });
@@ -30,7 +30,7 @@ export function WeekTicks({ name, week: { checkInDates, localDate } }: { name: s
               allowFontScaling={false}
               style={styles.letter}
             >
-              {formatDate(date, "EEEEE")}
+              {formatDate(date, "weekdayInitial")}
             </Text>
           </View>
         ),

@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
 
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl } from "../../../../test/renderApp";
-import { listShownDates, renderUnlocked } from "./photoScreenHelpers";
+import { advanceTimers, pressControl, selectSegment } from "../../../../test/renderApp";
+import { backgroundAndResume, listShownDates, renderUnlocked } from "./photoScreenHelpers";
 
 const DATES = ["2026-11-02", "2026-12-01", "2027-01-04"];
 /** Jest has no layout pass, so a frame keeps the window's width. */
@@ -59,6 +59,35 @@ describe("realign", () => {
     });
   });
 
+  it("keeps an unsaved alignment through a relock", async () => {
+    const services = await renderUnlocked(URL, DATES);
+    await pressControl("Zoom in");
+    await backgroundAndResume(services);
+    await pressControl("Unlock photos");
+    expect(await saveAlignment(services)).toMatchObject({ scale: 1.02 });
+  });
+
+  it.each([
+    ["a button", () => pressControl("Zoom in")],
+    ["a gesture", () => performGesture("align-pan", [{ translationX: 20, translationY: 0 }])],
+  ])("stays open when the user declines to discard a change made with %s", async (_, changeAlignment) => {
+    const services = await renderUnlocked(URL, DATES);
+    services.dialogs.answer = false;
+    await changeAlignment();
+    await pressControl("Close");
+    expect(services.dialogs.confirmations).toMatchObject([{ title: "Discard your changes?" }]);
+    expect(screen.getByRole("button", { name: "Zoom in" })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Close without a change", ["Close"]],
+    ["Save", ["Zoom in", "Save"]],
+  ])("leaves without a question on %s", async (_, buttonNames) => {
+    const services = await renderUnlocked(URL, DATES);
+    for (const buttonName of buttonNames) await pressControl(buttonName);
+    expect([services.dialogs.confirmations, screen.queryByRole("button", { name: "Zoom in" })]).toEqual([[], null]);
+  });
+
   it("resets a stored alignment", async () => {
     const services = await renderUnlocked(URL, DATES, { alignment: { offsetX: 0.2, scale: 2, rotationDeg: 5 } });
     await pressControl("Reset");
@@ -75,6 +104,11 @@ describe("compare", () => {
 
   it("starts with the first and the latest photo", async () => {
     expect(listComparedDates(await renderUnlocked("/vault/compare", DATES))).toEqual(["2026-11-02", "2027-01-04"]);
+  });
+
+  it("labels a thumbnail with its year", async () => {
+    await renderUnlocked("/vault/compare", DATES);
+    expect(screen.getByRole("radio", { name: "1 December 2026" })).toHaveTextContent("1 Dec 2026");
   });
 
   it("shows the difference of the two displayed weights", async () => {
@@ -97,6 +131,22 @@ describe("compare", () => {
     await pressControl(/^After/, "radio");
     await pressControl("2 November 2026", "radio");
     expect(listComparedDates(services)).toEqual(["2026-11-02", "2026-12-01"]);
+  });
+
+  it("keeps the selected pair through a relock", async () => {
+    const services = await renderUnlocked("/vault/compare", DATES);
+    await pressControl("1 December 2026", "radio");
+    await backgroundAndResume(services);
+    await pressControl("Unlock photos");
+    expect(listComparedDates(services)).toEqual(["2026-12-01", "2027-01-04"]);
+  });
+
+  it("keeps the selected pair through a look at another pose", async () => {
+    const services = await renderUnlocked("/vault/compare", DATES);
+    await pressControl("1 December 2026", "radio");
+    await selectSegment("Side");
+    await selectSegment("Front");
+    expect(listComparedDates(services)).toEqual(["2026-12-01", "2027-01-04"]);
   });
 
   it("never compares a photo with itself", async () => {

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { cameraMock } from "../../../../test/cameraMock";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
 import {
   backgroundAndResume,
   importPhoto,
@@ -46,6 +46,27 @@ describe("poses", () => {
     await renderWithPhotos("/check-in", ["2027-01-04"]);
     await selectDate(/^Photo date/, "2027-01-04");
     expect(screen.getByRole("radio", { name: "Side" })).toBeChecked();
+  });
+
+  it("starts a newly selected date at its first pose, not at today's next one", async () => {
+    await renderWithPhotos("/check-in", ["2027-01-07"]);
+    await selectDate(/^Photo date/, "2026-12-01");
+    expect(screen.getByRole("radio", { name: "Front" })).toBeChecked();
+  });
+
+  it("keeps a pose that the user chose before the date", async () => {
+    await renderWithPhotos("/check-in", []);
+    await pressControl("Back", "radio");
+    await selectDate(/^Photo date/, "2026-12-01");
+    expect(screen.getByRole("radio", { name: "Back" })).toBeChecked();
+  });
+
+  it("lets the pose of a library photo be corrected before saving", async () => {
+    const services = await renderWithPhotos("/check-in", ["2027-01-07"]);
+    await importPhoto(services, "2025-06-01");
+    await selectSegment("Front");
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)[0]).toMatchObject({ date: "2025-06-01", pose: "front" });
   });
 
   it("skips a pose", async () => {
@@ -116,6 +137,9 @@ describe("camera", () => {
 
   it.each([
     ["from the shutter", () => pressControl("Stop timer")],
+    ["on Skip", () => pressControl("Skip")],
+    ["on another pose", () => pressControl("Back", "radio")],
+    ["on another date", () => selectDate(/^Photo date/, "2026-12-01")],
     ["in the background", backgroundAndResume],
   ])("cancels the self-timer %s", async (_, cancelTimer) => {
     const services = await renderWithPhotos("/check-in", []);
@@ -198,6 +222,21 @@ describe("dates", () => {
     await importPhoto(services, captureDate);
     await pressControl("Save front photo");
     expect(readStoredPhotos(services)).toMatchObject([{ date: expectedDate }]);
+  });
+
+  it.each(["2026-12-24", "2027-01-07"])("keeps the chosen date %s for a library photo", async date => {
+    const services = await renderWithPhotos("/check-in", []);
+    await selectDate(/^Photo date/, date);
+    await importPhoto(services, "2025-06-01");
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)).toMatchObject([{ date }]);
+  });
+
+  it("keeps the route's past date for a library photo", async () => {
+    const services = await renderWithPhotos("/check-in?date=2026-12-24", []);
+    await importPhoto(services, "2025-06-01");
+    await pressControl("Save front photo");
+    expect(readStoredPhotos(services)).toMatchObject([{ date: "2026-12-24" }]);
   });
 
   it("keeps one date for poses taken across midnight", async () => {

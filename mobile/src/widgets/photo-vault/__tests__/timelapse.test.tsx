@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { createTestAccount } from "../../../../test/createTestAccount";
+import { saveTestPhotos } from "../../../../test/progressPhotos";
 import { advanceTimers, pressControl, selectSegment } from "../../../../test/renderApp";
 import { backgroundAndResume, listMountedImages, renderUnlocked, selectDate } from "./photoScreenHelpers";
 
@@ -56,6 +58,18 @@ describe("playback", () => {
     expect(screen.queryByRole("button", { name: "Export video" })).toBeNull();
     await pressControl("Use all dates");
     expect(screen.getByText("4 photos · 0.8 s")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["From", ["2025-03-03", "2025-04-07"]],
+    ["To", ["2027-01-05", "2027-01-06"]],
+  ])("does not reverse the range when %s lies beyond the next pose's photos", async (chipName, sideDates) => {
+    const account = createTestAccount();
+    await saveTestPhotos(account, sideDates, { pose: "side" });
+    await renderTimelapse({ services: account.services });
+    await selectDate(new RegExp(`^${chipName}:`), "2026-11-02");
+    await selectSegment("Side");
+    expect(screen.getAllByRole("button", { name: /^(From|To): 2 Nov 2026/ })).toHaveLength(2);
   });
 
   it("asks for photos of a pose that has none", async () => {

@@ -1,4 +1,4 @@
-import { deleteProgressPhoto, type ProgressPhoto } from "@/entities/progress-photo";
+import { deleteProgressPhotos, type ProgressPhoto } from "@/entities/progress-photo";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
@@ -17,7 +17,7 @@ export function useDeletePhoto(onDeleted: () => void): (photo: ProgressPhoto) =>
     });
     if (!isConfirmed) return;
     try {
-      await deleteProgressPhoto(stores, photoStore, photo);
+      await deleteProgressPhotos(stores, photoStore, [photo]);
       showToast({ message: t("photos.viewer.deleted") });
       onDeleted();
     } catch (error) {

@@ -1,9 +1,9 @@
-import { useWeightUnit } from "@/entities/profile";
+import { useUnits } from "@/entities/profile";
 import type { ProgressPhoto } from "@/entities/progress-photo";
 import { createWeighInStore, selectWeighIn } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
-import { formatDate } from "@/shared/lib/calendarDate";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatDate } from "@/shared/i18n";
+import { formatWeight } from "@/shared/lib/units";
 
 interface PhotoCaptions {
   /** Returns null when the photo's date has no weigh-in. */
@@ -13,7 +13,7 @@ interface PhotoCaptions {
 }
 
 export function usePhotoCaptions(): PhotoCaptions {
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   const weighInState = useAccountStore(createWeighInStore, state => state);
 
   function formatPhotoWeight(photo: ProgressPhoto): string | null {
@@ -23,7 +23,6 @@ export function usePhotoCaptions(): PhotoCaptions {
 
   return {
     formatPhotoWeight,
-    formatCaption: photo =>
-      [formatDate(photo.date, "d MMM yyyy"), formatPhotoWeight(photo)].filter(Boolean).join(" · "),
+    formatCaption: photo => [formatDate(photo.date, "shortDate"), formatPhotoWeight(photo)].filter(Boolean).join(" · "),
   };
 }

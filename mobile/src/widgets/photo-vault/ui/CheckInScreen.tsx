@@ -22,7 +22,7 @@ export function CheckInScreen({ date }: { date: CalendarDate | undefined }): Rea
 
   async function unlockOverlay(): Promise<void> {
     const failure = await unlockVault();
-    if (failure !== null) showToast({ message: t(`photos.vault.${failure}`), isError: true, position: "top" });
+    if (failure !== null) showToast({ message: t(`photos.vault.${failure}`), isError: true });
   }
 
   const overlay = referencePhoto && (isUnlocked ? { photo: referencePhoto } : { onUnlock: unlockOverlay });

@@ -10,6 +10,7 @@ import { radii, spacing, Text, Touchable } from "@/shared/ui";
 import { AlignedImage } from "@/shared/ui/photo";
 
 import { usePhotoCaptions } from "../model/usePhotoCaptions";
+import { MissingPhotosCard } from "./MissingPhotosCard";
 
 const COLUMN_COUNT = 3;
 const CELL_PADDING = spacing.xs;
@@ -30,6 +31,8 @@ export function PhotoGrid({ photos }: { photos: ProgressPhoto[] }): ReactNode {
       keyExtractor={photo => photo.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={MissingPhotosCard}
+      ListHeaderComponentStyle={styles.header}
       renderItem={({ item: photo }) => (
         <Touchable
           aria-label={t("photos.grid.photoLabel", { pose: formatPose(photo.pose), caption: formatCaption(photo) })}
@@ -51,6 +54,7 @@ export function PhotoGrid({ photos }: { photos: ProgressPhoto[] }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING },
+  header: { paddingHorizontal: CELL_PADDING },
   cell: { justifyContent: "flex-start", paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
   thumbnail: { marginBottom: spacing.xs, borderRadius: radii.tile },
 });

@@ -6,6 +6,7 @@ import { useVault, VaultGate } from "@/features/unlock-vault";
 import { t } from "@/shared/i18n";
 import { Chip, EmptyState, Screen, SegmentedPicker, spacing, TabHeader } from "@/shared/ui";
 
+import { MissingPhotosCard } from "./MissingPhotosCard";
 import { PhotoGrid } from "./PhotoGrid";
 import { TakePhotosButton } from "./TakePhotosButton";
 import { VaultActions } from "./VaultActions";
@@ -42,6 +43,7 @@ export function PhotoVaultScreen(): ReactNode {
           <PhotoGrid key={pose} photos={photos} />
         ) : (
           <ScrollView contentContainerStyle={styles.empty}>
+            <MissingPhotosCard />
             <EmptyState
               icon="body-outline"
               title={t(`photos.grid.emptyTitle.${pose}`)}

@@ -1,16 +1,16 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { formatPose, type ProgressPhoto, useGetPhotoSource, usePosePhotos } from "@/entities/progress-photo";
-import { t } from "@/shared/i18n";
-import { formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
 import { Button, IconButton, navigateBack, Screen, ScreenHeader, spacing, Text, WrapRow } from "@/shared/ui";
 import { AlignedImage, PhotoViewport } from "@/shared/ui/photo";
 
 import { useDeletePhoto } from "../model/useDeletePhoto";
 import { usePhotoCaptions } from "../model/usePhotoCaptions";
+import { EditPhotoSheet } from "./EditPhotoSheet";
 
 const MIN_SWIPE_DISTANCE = 32;
 
@@ -21,11 +21,13 @@ function showPhoto(photo: ProgressPhoto | undefined): void {
 export function PhotoViewer({ photo }: { photo: ProgressPhoto }): ReactNode {
   const getPhotoSource = useGetPhotoSource();
   const { formatCaption, formatPhotoWeight } = usePhotoCaptions();
+  const [isEditing, setIsEditing] = useState(false);
   const photos = usePosePhotos(photo.pose);
   const photoIndex = photos.indexOf(photo);
   const previousPhoto = photos[photoIndex - 1];
   const nextPhoto = photos[photoIndex + 1];
   const pose = formatPose(photo.pose);
+  const params = { pose: photo.pose, date: photo.date };
   const deletePhoto = useDeletePhoto(() =>
     photos.length > 1 ? showPhoto(previousPhoto ?? nextPhoto) : navigateBack(),
   );
@@ -37,24 +39,38 @@ export function PhotoViewer({ photo }: { photo: ProgressPhoto }): ReactNode {
   return (
     <Screen
       header={
-        <ScreenHeader title={t("photos.viewer.position", { pose, position: photoIndex + 1, total: photos.length })} />
+        <ScreenHeader
+          title={t("photos.viewer.position", { pose, position: photoIndex + 1, total: photos.length })}
+          trailing={
+            <IconButton
+              icon="share-outline"
+              label={t("photos.share.photo")}
+              onPress={() => router.navigate({ pathname: "/vault/share", params })}
+            />
+          }
+        />
       }
       footer={
         <WrapRow>
+          <IconButton
+            isFilled
+            icon="trash-outline"
+            color="error"
+            label={t("common.delete")}
+            onPress={() => deletePhoto(photo)}
+          />
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={t("photos.viewer.edit")}
+            onPress={() => setIsEditing(true)}
+            style={styles.action}
+          />
           <Button
             variant="secondary"
             icon="move-outline"
             label={t("photos.viewer.realign")}
-            onPress={() =>
-              router.navigate({ pathname: "/vault/align", params: { pose: photo.pose, date: photo.date } })
-            }
-            style={styles.action}
-          />
-          <Button
-            variant="destructive"
-            icon="trash-outline"
-            label={t("common.delete")}
-            onPress={() => deletePhoto(photo)}
+            onPress={() => router.navigate({ pathname: "/vault/align", params })}
             style={styles.action}
           />
         </WrapRow>
@@ -83,7 +99,7 @@ export function PhotoViewer({ photo }: { photo: ProgressPhoto }): ReactNode {
         />
         <View style={styles.caption}>
           <Text variant="subtitle" align="center">
-            {formatDate(photo.date, "d MMMM yyyy")}
+            {formatDate(photo.date, "longDate")}
           </Text>
           <Text color="secondaryText" align="center">
             {formatPhotoWeight(photo) ?? t("photos.noWeighIn")}
@@ -97,12 +113,13 @@ export function PhotoViewer({ photo }: { photo: ProgressPhoto }): ReactNode {
           onPress={() => showPhoto(nextPhoto)}
         />
       </View>
+      {isEditing && <EditPhotoSheet photo={photo} onClose={() => setIsEditing(false)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: "45%" },
+  action: { flexGrow: 1 },
   pager: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   caption: { flex: 1 },
 });

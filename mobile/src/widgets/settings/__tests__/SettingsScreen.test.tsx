@@ -22,16 +22,42 @@ describe("Units", () => {
   test("converts the weights on Today", async () => {
     await openSettings();
 
-    await selectOption("Units, Kilograms", "Pounds");
+    await selectOption("Units, kg, cm, g, kcal", "Pounds");
+    await pressControl("Back");
     await pressControl("Back");
 
     expect(screen.getByLabelText("Today: 154.8 lb")).toBeOnTheScreen();
   });
 
+  test("stone applies to weights on Today, and differences stay in pounds", async () => {
+    await openSettings();
+
+    await selectOption(/^Units/, "Stone and pounds");
+    await pressControl("Back");
+    await pressControl("Back");
+
+    expect(screen.getByLabelText("Today: 11 st 0.8 lb")).toBeOnTheScreen();
+    expect(screen.getByLabelText("To goal: 11.5 lb")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Pounds", "lb, cm, g, kcal"],
+    ["Feet and inches", "kg, ft, g, kcal"],
+    ["Ounces", "kg, cm, oz, kcal"],
+    ["Kilojoules", "kg, cm, g, kJ"],
+  ])("%s changes only its own preference", async (optionName, expectedSummary) => {
+    await openSettings();
+
+    await selectOption(/^Units/, optionName);
+    await pressControl("Back");
+
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  });
+
   test("leaves the stored readings unchanged", async () => {
     const { services } = await openSettings();
 
-    await selectOption("Units, Kilograms", "Pounds");
+    await selectOption("Units, kg, cm, g, kcal", "Pounds");
 
     expect(readWeights(services)).toEqual(WEIGHTS);
   });
@@ -61,6 +87,15 @@ describe("Appearance", () => {
 });
 
 describe("About", () => {
+  test.each(["/about", "/privacy", "/terms"])("%s links the operator's name to their address", async url => {
+    const { services } = createTestAccount();
+    await renderApp(services, url);
+
+    await pressControl("Test operator");
+
+    expect(services.externalLinks.calls).toEqual([["openUrl", "mailto:operator@example.com"]]);
+  });
+
   test.each([/not medical advice/, /disordered eating/, /No ads, no tracking/])("states %s", async expectedText => {
     await openSettings();
 

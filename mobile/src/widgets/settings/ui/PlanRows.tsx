@@ -1,17 +1,18 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useCurrentPlan, useTargets, useWeightUnit } from "@/entities/profile";
+import { useCurrentPlan, useUnits } from "@/entities/profile";
+import { useTargets } from "@/entities/targets";
 import { t } from "@/shared/i18n";
-import { formatNumber } from "@/shared/lib/numbers";
-import { formatWeight } from "@/shared/lib/weightUnits";
+import { formatEnergy, formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
 import { ListRow, RowGroup } from "@/shared/ui";
 
 export function PlanRows(): ReactNode {
   const { goalType, goalWeightKg } = useCurrentPlan();
   const { kcal } = useTargets(useCurrentDate());
-  const weight = formatWeight(goalWeightKg, useWeightUnit());
+  const { weightUnit, energyUnit } = useUnits();
+  const weight = formatWeight(goalWeightKg, weightUnit);
   return (
     <RowGroup>
       <ListRow
@@ -23,7 +24,7 @@ export function PlanRows(): ReactNode {
       <ListRow
         icon="pie-chart-outline"
         title={t("goal.targets.title")}
-        detail={`${formatNumber(kcal)} kcal`}
+        detail={formatEnergy(kcal, energyUnit)}
         onPress={() => router.navigate("/targets")}
       />
     </RowGroup>

@@ -1,30 +1,23 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { APPEARANCES, useAppearance } from "@/entities/preferences";
-import { createProfileStore, useProfile } from "@/entities/profile";
-import { useAccountStore } from "@/shared/account";
+import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { WEIGHT_UNITS } from "@/shared/lib/weightUnits";
+import { ListRow } from "@/shared/ui";
 
 import { ChoiceRow } from "./ChoiceRow";
 
-const UNIT_OPTIONS = WEIGHT_UNITS.map(value => ({
-  value,
-  title: t(`onboarding.units.${value}.title`),
-  detail: t(`onboarding.units.${value}.detail`),
-}));
 const APPEARANCE_OPTIONS = APPEARANCES.map(value => ({ value, title: t(`settings.appearance.${value}`) }));
 
 export function UnitRow(): ReactNode {
-  const profile = useProfile();
-  const saveItems = useAccountStore(createProfileStore, state => state.saveItems);
+  const { weightUnit, heightUnit, foodUnit, energyUnit } = useUnits();
   return (
-    <ChoiceRow
+    <ListRow
       icon="scale-outline"
-      title={t("settings.units")}
-      options={UNIT_OPTIONS}
-      value={profile.unit}
-      onChange={unit => saveItems([{ ...profile, unit }])}
+      title={t("units.title")}
+      value={[weightUnit, heightUnit, foodUnit, energyUnit].join(", ")}
+      onPress={() => router.navigate("/units")}
     />
   );
 }

@@ -1,13 +1,22 @@
+import { GOAL_DIRECTIONS } from "@/entities/profile";
 import {
   formatArrival,
-  GOAL_DIRECTIONS,
+  formatPlanDistance,
+  getGoalDistanceFigure,
   MAINTAIN_MARGIN_KG,
   PLAN_MARGIN_KG,
   type WeightProgress,
 } from "@/entities/weight";
 import { formatDayLabel, t } from "@/shared/i18n";
 import { roundTo } from "@/shared/lib/numbers";
-import { convertFromKg, formatWeight, formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+import {
+  formatFigure,
+  formatWeight,
+  formatWeightDifference,
+  formatWeightRange,
+  getDisplayedWeight,
+  type WeightUnit,
+} from "@/shared/lib/units";
 
 /** "weekly" is a free user who can weigh in, and "locked" one who has used the week's check-in. */
 export type WeighInAllowance = "daily" | "weekly" | "locked";
@@ -18,21 +27,17 @@ interface BannerFact {
 }
 
 function isDisplayedAsZero(differenceKg: number, unit: WeightUnit): boolean {
-  return roundTo(convertFromKg(Math.abs(differenceKg), unit), 1) === 0;
+  return getDisplayedWeight(Math.abs(differenceKg), unit) === 0;
 }
 
 function formatDistance(differenceKg: number, unit: WeightUnit): { distance: string } {
-  return { distance: formatWeight(roundTo(Math.abs(differenceKg), 3), unit) };
+  return { distance: formatWeightDifference(roundTo(Math.abs(differenceKg), 3), unit) };
 }
 
-function describeMaintainReason({ status, planDifferenceKg }: WeightProgress, unit: WeightUnit): string {
-  if (status === "onPace" || isDisplayedAsZero(planDifferenceKg, unit)) {
-    return t("today.reason.nearGoal", formatDistance(MAINTAIN_MARGIN_KG, unit));
-  }
-  return t(
-    planDifferenceKg > 0 ? "today.reason.aboveGoal" : "today.reason.belowGoal",
-    formatDistance(planDifferenceKg, unit),
-  );
+function describeMaintainReason(progress: WeightProgress, unit: WeightUnit): string {
+  if (progress.status === "onPace") return t("today.reason.nearGoal", formatDistance(MAINTAIN_MARGIN_KG, unit));
+  const distance = formatPlanDistance(progress, unit);
+  return t(progress.planDifferenceKg > 0 ? "today.reason.aboveGoal" : "today.reason.belowGoal", { distance });
 }
 
 function describeReason(progress: WeightProgress, unit: WeightUnit): string {
@@ -47,7 +52,7 @@ function describeReason(progress: WeightProgress, unit: WeightUnit): string {
     return t("today.reason.ahead", formatDistance(planDifferenceKg, unit));
   }
   if (status === "onPace") return t("today.reason.nearPlan", formatDistance(PLAN_MARGIN_KG, unit));
-  return t("today.reason.behind", formatDistance(planDifferenceKg, unit));
+  return t("today.reason.behind", { distance: formatPlanDistance(progress, unit) });
 }
 
 /** Names the banner's figure and gives the reason for its status, such as "7-day trend · 0.7 kg behind plan". */
@@ -56,18 +61,15 @@ export function describeEstimate(progress: WeightProgress, unit: WeightUnit): st
   const label = t(`today.estimate.${kind}`);
   if (kind === "startWeight") return label;
   if (kind === "reading") return `${label} · ${formatDayLabel(date, progress.date)}`;
-  // A plan has no planned weight at a mean date before its start.
-  if (kind === "average" && date < progress.plan.startDate) return label;
-  return [label, describeReason(progress, unit)].join(kind === "average" ? "\n" : " · ");
+  return `${label} · ${describeReason(progress, unit)}`;
 }
 
-/** Says how to get a trend, or returns null when there is one. */
+/** Says how to get a status with the weigh-ins that `allowance` permits, or returns null when there is one. */
 export function describeNextStep(progress: WeightProgress, allowance: WeighInAllowance): string | null {
   if (progress.status !== "insufficientData") return null;
   if (progress.latestReading === null) return t("today.banner.firstMessage");
-  const message = t("today.banner.missingReadings", { count: progress.missingReadingCount });
-  if (allowance === "daily") return message;
-  if (progress.estimate.kind !== "average") return `${message} ${t("today.banner.weeklyNote")}`;
+  if (allowance === "daily") return t("today.banner.missingDaily", { count: progress.missingReadingCounts.daily });
+  const message = t("today.banner.missingWeekly", { count: progress.missingReadingCounts.weekly });
   return allowance === "locked" ? `${message} ${t("today.banner.lockedNote")}` : message;
 }
 
@@ -86,14 +88,17 @@ function getReadingFact(
 export function listBannerFacts(progress: WeightProgress, unit: WeightUnit, allowance: WeighInAllowance): BannerFact[] {
   const { plan, date } = progress;
   const readingFact = getReadingFact(progress, unit, allowance);
-  const goalDistance = formatWeight(progress.goalDistanceKg, unit);
+  const goalDistance = formatFigure(getGoalDistanceFigure(progress, unit));
   if (plan.goalType === "maintain") {
-    const minimum = formatWeightValue(plan.goalWeightKg - MAINTAIN_MARGIN_KG, unit);
-    const maximum = formatWeight(plan.goalWeightKg + MAINTAIN_MARGIN_KG, unit);
+    const range = formatWeightRange(
+      plan.goalWeightKg - MAINTAIN_MARGIN_KG,
+      plan.goalWeightKg + MAINTAIN_MARGIN_KG,
+      unit,
+    );
     return [
       readingFact,
       { label: t("today.banner.fromGoal"), value: goalDistance },
-      { label: t("today.banner.range"), value: `${minimum}–${maximum}` },
+      { label: t("today.banner.range"), value: range },
     ];
   }
   return [

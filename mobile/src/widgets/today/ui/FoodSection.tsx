@@ -1,16 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useSelectedFoodDate } from "@/entities/food";
-import {
-  DaySummaryCard,
-  formatRemainingKcal,
-  LockedTargetsCard,
-  ReadOnlyNotice,
-  RelogChips,
-  useDayProgress,
-  useFoodAccess,
-} from "@/features/log-food";
+import { formatRemainingKcal, useSelectedFoodDate } from "@/entities/food";
+import { DaySummaryCard, LockedTargetsCard, ReadOnlyNotice, useDayProgress, useFoodAccess } from "@/features/log-food";
 import { t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
 import { Touchable } from "@/shared/ui";
@@ -19,24 +11,24 @@ export function FoodSection(): ReactNode {
   const currentDate = useCurrentDate();
   const progress = useDayProgress(currentDate);
   const [, selectFoodDate] = useSelectedFoodDate();
-  const { isReadOnly } = useFoodAccess();
+  const { isLockShown } = useFoodAccess();
 
   function openFoodDay(): void {
     selectFoodDate(currentDate);
     router.navigate("/food");
   }
 
-  if (isReadOnly && !progress.hasEntries) return <LockedTargetsCard targets={progress.targets} />;
+  if (isLockShown && !progress.hasEntries) return <LockedTargetsCard targets={progress.targets} />;
   return (
     <>
       <Touchable
-        aria-label={formatRemainingKcal(progress.remainingKcal)}
-        accessibilityHint={t("food.progress.openHint")}
+        aria-label={formatRemainingKcal(progress.remainingKcal, progress.energyUnit)}
+        accessibilityHint={t("foodLog.progress.openHint")}
         onPress={openFoodDay}
       >
         <DaySummaryCard progress={progress} emphasis="remaining" />
       </Touchable>
-      {isReadOnly ? <ReadOnlyNotice /> : <RelogChips date={currentDate} />}
+      <ReadOnlyNotice />
     </>
   );
 }

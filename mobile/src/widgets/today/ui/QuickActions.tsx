@@ -2,8 +2,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { getCheckInLockReason, getFeatureLockReason, useRunWhenUnlocked } from "@/entities/subscription";
-import { useCheckInHistory, useWeighInAccess } from "@/features/record-weigh-in";
+import {
+  getCheckInLockReason,
+  getFeatureLockReason,
+  useCheckInHistory,
+  useIsSubscriptionPending,
+  useRunWhenUnlocked,
+} from "@/entities/subscription";
+import { useWeighInAccess } from "@/features/record-weigh-in";
 import { t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
 import { createStyleSheetHook, Icon, type IconName, radii, spacing, Text, Touchable, WrapRow } from "@/shared/ui";
@@ -27,11 +33,12 @@ function ActionButton({
 }: ActionButtonProps): ReactNode {
   const styles = useStyleSheet();
   const flexBasis = 80 * useWindowDimensions().fontScale;
+  const isLockShown = !useIsSubscriptionPending() && isLocked;
   const color = isPrimary ? "onAccent" : "text";
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      accessibilityHint={isLocked ? t("today.actions.lockedHint") : undefined}
+      accessibilityHint={isLockShown ? t("today.actions.lockedHint") : undefined}
       onPress={() => onPress()}
       style={[styles.button, { flexBasis }, isPrimary && styles.primaryButton]}
     >
@@ -39,7 +46,7 @@ function ActionButton({
       <Text variant="detail" weight="semibold" color={color} align="center">
         {label}
       </Text>
-      {isLocked && (
+      {isLockShown && (
         <View style={styles.lock}>
           <Icon name="lock-closed" size={12} color="secondaryText" />
         </View>

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PaceStatus, WeightProgress } from "@/entities/weight";
 import { WeightSparkline } from "@/features/view-weight-chart";
 import { t } from "@/shared/i18n";
-import { formatWeightValue, type WeightUnit } from "@/shared/lib/weightUnits";
+import { getWeightFigure, type WeightUnit } from "@/shared/lib/units";
 import {
   type ColorRole,
   Figure,
@@ -45,38 +45,59 @@ const APPEARANCES: Record<PaceStatus, BannerColors & { icon: IconName }> = {
   outOfRange: { ...NEGATIVE_COLORS, icon: "alert-circle" },
 };
 
-/** At the default text size. With less room, the last fact moves to its own row. */
-const MIN_LAST_FACT_WIDTH = 96;
+/** At the default text size. With less room, the arrival moves to its own row. */
+const MIN_ARRIVAL_WIDTH = 96;
 
 interface StatusBannerProps {
   progress: WeightProgress;
   unit: WeightUnit;
   allowance: WeighInAllowance;
+  /** Reduces the vertical spacing, for a short window. */
+  isCompact: boolean;
   onPress: () => void;
   /** An action for the current status. */
   children?: ReactNode;
 }
 
-export function StatusBanner({ progress, unit, allowance, onPress, children }: StatusBannerProps): ReactNode {
+export function StatusBanner({
+  progress,
+  unit,
+  allowance,
+  isCompact,
+  onPress,
+  children,
+}: StatusBannerProps): ReactNode {
   const colors = useColors();
-  const lastFactStyle = { flexGrow: 1, flexBasis: MIN_LAST_FACT_WIDTH * useWindowDimensions().fontScale };
+  const minArrivalWidth = MIN_ARRIVAL_WIDTH * useWindowDimensions().fontScale;
+  // A maintain range keeps its natural width, so it moves to its own row instead of wrapping.
+  const lastFactStyle = progress.plan.goalType !== "maintain" && { flexGrow: 1, flexBasis: minArrivalWidth };
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
   const nextStep = describeNextStep(progress, allowance);
   return (
-    <View testID="status-banner" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      testID="status-banner"
+      style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor: colors[background] }]}
+    >
       <Touchable accessibilityHint={t("today.banner.hint")} onPress={onPress} hitSlop={spacing.lg}>
         <View style={styles.row}>
           <Icon name={isNewUser ? "sunny-outline" : icon} size={18} color={accent} />
-          <Text weight="semibold" color={accent} style={styles.fill}>
-            {isNewUser ? t("today.banner.firstTitle") : t(`weight.status.${progress.status}`)}
-          </Text>
+          <WrapRow style={styles.titles}>
+            <Text weight="semibold" color={accent}>
+              {isNewUser ? t("today.banner.firstTitle") : t(`weight.status.${progress.status}`)}
+            </Text>
+            {progress.estimate.kind === "average" && (
+              <Text variant="caption" color={detail}>
+                {t("weight.status.insufficientData")}
+              </Text>
+            )}
+          </WrapRow>
           <Icon name="chevron-forward" size={18} color={detail} />
         </View>
         <View style={styles.row}>
           <Figure
-            value={formatWeightValue(progress.estimate.weightKg, unit)}
-            unit={unit}
+            {...getWeightFigure(progress.estimate.weightKg, unit)}
+            variant={unit === "st" ? "figure" : "largeFigure"}
             color={text}
             unitColor={text}
           />
@@ -118,9 +139,11 @@ export function StatusBanner({ progress, unit, allowance, onPress, children }: S
 
 const styles = StyleSheet.create({
   banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  compactBanner: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
+  titles: { flex: 1, alignItems: "baseline", justifyContent: "space-between", rowGap: 0 },
   nextStep: { marginTop: spacing.sm },
-  facts: { columnGap: spacing.xl },
+  facts: { columnGap: spacing.xl, rowGap: spacing.xs },
   divider: { height: 1, opacity: 0.25 },
 });

@@ -1,17 +1,25 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import { calculateStreak, createWeighInStore, selectRecentWeighIns } from "@/entities/weight";
+import { useIsSubscriber } from "@/entities/subscription";
+import { createWeighInStore, selectStreak } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
-import { t } from "@/shared/i18n";
-import { formatDate } from "@/shared/lib/calendarDate";
+import { formatDate, t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
 import { createStyleSheetHook, Icon, IconButton, radii, spacing, TabHeader, Text } from "@/shared/ui";
 
-function StreakBadge({ dayCount }: { dayCount: number }): ReactNode {
+function StreakBadge(): ReactNode {
   const styles = useStyleSheet();
-  const streak = t("today.streak", { count: dayCount });
+  const weighInState = useAccountStore(createWeighInStore, state => state);
+  const currentDate = useCurrentDate();
+  const isSubscriber = useIsSubscriber();
+  const { period, count } = useMemo(
+    () => selectStreak(weighInState, currentDate, isSubscriber),
+    [weighInState, currentDate, isSubscriber],
+  );
+  if (count === 0) return null;
+  const streak = t(`today.streak.${period}`, { count });
   return (
     <View accessible aria-label={t("today.streakLabel", { streak })} style={styles.badge}>
       <Icon name="flame" size={16} color="accentText" />
@@ -25,14 +33,13 @@ function StreakBadge({ dayCount }: { dayCount: number }): ReactNode {
 export function TodayHeader(): ReactNode {
   const styles = useStyleSheet();
   const currentDate = useCurrentDate();
-  const streakDayCount = calculateStreak(useAccountStore(createWeighInStore, selectRecentWeighIns), currentDate);
   return (
     <TabHeader
       title={t("common.tabs.today")}
-      overline={formatDate(currentDate, "EEEE d MMMM")}
+      overline={formatDate(currentDate, "weekdayDayMonth")}
       trailing={
         <>
-          {streakDayCount > 0 && <StreakBadge dayCount={streakDayCount} />}
+          <StreakBadge />
           <View style={styles.settingsButton}>
             <IconButton
               icon="settings-outline"

@@ -1,21 +1,31 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
-import { FoodActionBar } from "@/features/log-food";
+import { FoodDock } from "@/features/log-food";
 import { useCurrentDate } from "@/shared/services";
 import { Screen } from "@/shared/ui";
 
 import { FoodSection } from "./FoodSection";
+import { InsightsCard } from "./InsightsCard";
+import { PromptSlot } from "./PromptSlot";
 import { QuickActions } from "./QuickActions";
 import { TodayHeader } from "./TodayHeader";
 import { WeightSection } from "./WeightSection";
 
+/** A shorter window cannot show the actions between the weight status and the calories without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 export function TodayScreen(): ReactNode {
   const currentDate = useCurrentDate();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <Screen isTab header={<TodayHeader />} footer={<FoodActionBar date={currentDate} />}>
-      <WeightSection />
-      <QuickActions />
+    <Screen isTab header={<TodayHeader />} footer={<FoodDock date={currentDate} />}>
+      <WeightSection isCompact={!isTallWindow} />
+      {isTallWindow && <QuickActions />}
       <FoodSection />
+      {!isTallWindow && <QuickActions />}
+      <PromptSlot />
+      <InsightsCard />
     </Screen>
   );
 }

@@ -1,36 +1,34 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useWeightUnit } from "@/entities/profile";
-import { useIsSubscriber } from "@/entities/subscription";
+import { useUnits } from "@/entities/profile";
+import { useIsSubscriber, useIsSubscriptionPending } from "@/entities/subscription";
+import { useWeightProgress } from "@/entities/weight";
 import { usePlanActions } from "@/features/edit-goal";
 import { useWeighInAccess } from "@/features/record-weigh-in";
-import { useWeightProgress } from "@/features/view-weight-chart";
 import { t } from "@/shared/i18n";
 import { Button } from "@/shared/ui";
 
-import { RestartOffer } from "./RestartOffer";
 import { StatusBanner } from "./StatusBanner";
 
-export function WeightSection(): ReactNode {
+export function WeightSection({ isCompact }: { isCompact: boolean }): ReactNode {
   const progress = useWeightProgress();
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   const isSubscriber = useIsSubscriber();
+  const isSubscriptionPending = useIsSubscriptionPending();
   const freeAllowance = useWeighInAccess().lockReason === null ? "weekly" : "locked";
-  const { restartPlan, switchToMaintain } = usePlanActions();
+  const { switchToMaintain } = usePlanActions();
   return (
-    <>
-      <StatusBanner
-        progress={progress}
-        unit={unit}
-        allowance={isSubscriber ? "daily" : freeAllowance}
-        onPress={() => router.navigate("/weight")}
-      >
-        {progress.arrival.kind === "reached" && (
-          <Button label={t("weight.plan.switchToMaintain")} onPress={switchToMaintain} />
-        )}
-      </StatusBanner>
-      <RestartOffer onRestart={restartPlan} />
-    </>
+    <StatusBanner
+      progress={progress}
+      unit={unit}
+      isCompact={isCompact}
+      allowance={isSubscriber || isSubscriptionPending ? "daily" : freeAllowance}
+      onPress={() => router.navigate("/weight")}
+    >
+      {progress.status === "goalReached" && (
+        <Button label={t("weight.plan.switchToMaintain")} onPress={switchToMaintain} />
+      )}
+    </StatusBanner>
   );
 }

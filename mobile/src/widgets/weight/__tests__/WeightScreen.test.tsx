@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { LineChart } from "react-native-gifted-charts";
 import { Path } from "react-native-svg";
@@ -12,9 +13,9 @@ import { createLinearWeights, createPlan, indexWeightsByDate } from "../../../..
 const FALLING_WEIGHTS = createLinearWeights(100, 69.7, -0.7);
 
 /** The default plan's weight today is 70 kg. */
-function openChart(weights, plan = {}) {
+function openChart(weights, plan = {}, unit = "kg") {
   return renderApp(
-    createTestAccount({ plan: createPlan(plan), weights: indexWeightsByDate(weights) }).services,
+    createTestAccount({ profile: { unit }, plan: createPlan(plan), weights: indexWeightsByDate(weights) }).services,
     "/weight",
   );
 }
@@ -36,6 +37,15 @@ test("the first weigh-in replaces the empty state with one dot", async () => {
   await pressControl("Weigh in");
   await saveWeight("70");
   expect(listDotXCoordinates()).toHaveLength(1);
+});
+
+test.each([
+  [[], 1],
+  [[70], 1],
+  [[70, 70], 0],
+])("with the readings %j there are %i import rows", async (weights, rowCount) => {
+  await openChart(weights);
+  expect(screen.queryAllByRole("button", { name: /^Import/ })).toHaveLength(rowCount);
 });
 
 test("dots are spaced by date", async () => {
@@ -68,7 +78,7 @@ test("readings around the spring clock change give trend 70.0, streak 3 and thre
 test("the tiles describe the selected range", async () => {
   await openChart(FALLING_WEIGHTS);
   await selectSegment("90d");
-  expect(screen.getByLabelText("Change in 90 days: −8.9 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Change in 90 days: −9.0 kg")).toBeOnTheScreen();
   expect(screen.getByLabelText("Current pace: −0.7 kg a week")).toBeOnTheScreen();
   expect(screen.getByLabelText("To goal (65.0 kg): 5.0 kg")).toBeOnTheScreen();
   expect(screen.getByLabelText("Arrival: Late February")).toBeOnTheScreen();
@@ -92,6 +102,33 @@ test("a weekly average is shown with the plan at its mean date", async () => {
   });
 });
 
+test("weekly readings give a pace and an arrival", async () => {
+  await openChart({ 0: 70, 7: 70.5, 14: 71 });
+  expect(screen.getByLabelText("Current pace: −0.5 kg a week")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Arrival: Mid March")).toBeOnTheScreen();
+});
+
+test("the bar shows the progress and the next milestone", async () => {
+  await openChart([69, 69, 69]);
+  expect(screen.getByRole("progressbar")).toHaveAccessibleName("2.0 of 6.0 kg lost. Next milestone 68.0 kg");
+});
+
+test("the weight axis is in stone and pounds", async () => {
+  await openChart([70, 70, 70], {}, "st");
+  expect(screen.getByText("11 st 1")).toBeOnTheScreen();
+});
+
+test("dates at a large text size are fewer and never truncated", async () => {
+  await openChart(FALLING_WEIGHTS);
+  const defaultLabels = screen.getAllByText(/^\d+ (Dec|Jan)$/);
+
+  fireEvent(defaultLabels[0], "layout", { nativeEvent: { layout: { height: 64 } } });
+
+  const labels = screen.getAllByText(/^\d+ (Dec|Jan)$/);
+  expect(labels.length).toBeLessThan(defaultLabels.length);
+  expect(labels[0]).not.toHaveProp("numberOfLines");
+});
+
 test("the legend names the monthly means of a long history", async () => {
   await openChart({ 0: 70, 1000: 80 });
   await selectSegment("All");
@@ -113,6 +150,13 @@ describe("selection", () => {
     expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
       text: "Trend · 9 Dec 2026: 72.9 kg, Reading: 72.6 kg, Plan: 73.0 kg",
     });
+  });
+
+  test("the marker of a weekly reading is under the cursor", async () => {
+    await openChart({ 0: 70, 21: 71, 42: 71, 63: 73, 84: 73, 91: 74, 98: 74 });
+    await dragToFirstDay();
+    const { left } = StyleSheet.flatten(screen.getByTestId("chart-cursor").props.style);
+    expect(screen.getByTestId("chart-marker")).toHaveStyle({ left });
   });
 
   test("a day before the first plan has no planned weight", async () => {
@@ -141,7 +185,7 @@ describe("screen readers", () => {
   test("get a summary", async () => {
     await openChart(FALLING_WEIGHTS);
     expect(screen.getByRole("adjustable")).toHaveAccessibleName(
-      "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 72.9 kg to 70.0 kg.",
+      "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 73.0 kg to 70.0 kg.",
     );
   });
 
@@ -172,5 +216,5 @@ test("a reading that is dated tomorrow after a change of time zone stays on the 
   const plan = { startDate: "2027-01-08" };
   await renderApp(createTestAccount({ plan, weights: { "2027-01-08": 70.2 } }).services, "/weight");
 
-  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: /^Reading · Fri 8 Jan: 70\.2 kg/ });
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: /^Reading · Tomorrow: 70\.2 kg/ });
 });

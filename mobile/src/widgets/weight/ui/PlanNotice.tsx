@@ -1,26 +1,28 @@
 import type { ReactNode } from "react";
 
-import { useWeightUnit } from "@/entities/profile";
-import type { WeightProgress } from "@/entities/weight";
+import { useUnits } from "@/entities/profile";
+import { formatPlanDistance, type WeightProgress } from "@/entities/weight";
 import { usePlanActions } from "@/features/edit-goal";
 import { t } from "@/shared/i18n";
-import { formatWeight } from "@/shared/lib/weightUnits";
 import { Notice } from "@/shared/ui";
 
 /** Offers a restart while the user is behind plan, and maintain once the goal is reached. */
 export function PlanNotice({ progress }: { progress: WeightProgress }): ReactNode {
   const { restartPlan, switchToMaintain } = usePlanActions();
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   if (progress.status === "behindPlan") {
     return (
       <Notice
         icon="refresh-outline"
-        message={t("weight.plan.behindMessage", { distance: formatWeight(Math.abs(progress.planDifferenceKg), unit) })}
-        action={{ label: t("weight.plan.restart"), onPress: restartPlan }}
+        message={t("weight.plan.behindMessage", { distance: formatPlanDistance(progress, unit) })}
+        action={{
+          label: t(progress.estimate.kind === "trend" ? "weight.plan.restart" : "goal.restartFromReading"),
+          onPress: restartPlan,
+        }}
       />
     );
   }
-  if (progress.arrival.kind === "reached") {
+  if (progress.status === "goalReached") {
     return (
       <Notice
         icon="trophy-outline"

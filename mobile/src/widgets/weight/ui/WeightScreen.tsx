@@ -1,32 +1,32 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { useWeightUnit } from "@/entities/profile";
-import { createWeighInStore } from "@/entities/weight";
+import { InsightsButton } from "@/entities/expenditure/ui";
+import { useUnits } from "@/entities/profile";
+import { createWeighInStore, selectRecentWeighIns, useWeightProgress } from "@/entities/weight";
 import { useWeighInAccess } from "@/features/record-weigh-in";
-import { useWeightProgress, WeightChart } from "@/features/view-weight-chart";
+import { ImportRow } from "@/features/transfer-csv";
+import { WeightChart } from "@/features/view-weight-chart";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
-import { formatWeight } from "@/shared/lib/weightUnits";
-import { Button, EmptyState, IconButton, ListRow, RowGroup, Screen, spacing, TabHeader } from "@/shared/ui";
+import { formatWeight } from "@/shared/lib/units";
+import { Button, EmptyState, IconButton, ListRow, RowGroup, Screen, TabHeader } from "@/shared/ui";
 
 import { PlanNotice } from "./PlanNotice";
 
 export function WeightScreen(): ReactNode {
   const progress = useWeightProgress();
-  const unit = useWeightUnit();
+  const unit = useUnits().weightUnit;
   const { openPad } = useWeighInAccess();
   // Unlike `progress.latestReading`, this includes a date that is still ahead after a change of time zone.
-  const hasReadings = useAccountStore(createWeighInStore, state => state.listPartitionNames().length > 0);
+  const recentReadingCount = useAccountStore(createWeighInStore, selectRecentWeighIns).length;
+  const hasReadings = recentReadingCount > 0;
+  // The first reading can be the onboarding weight.
+  const isImportOffered = recentReadingCount <= 1;
   const headerActions = (
     <>
-      <Button
-        variant="link"
-        label={t("weight.history.title")}
-        onPress={() => router.navigate("/weight-history")}
-        style={styles.historyButton}
-      />
+      <Button variant="link" label={t("weight.history.title")} onPress={() => router.navigate("/weight-history")} />
+      <InsightsButton />
       <IconButton isFilled icon="add" label={t("weight.weighIn")} onPress={openPad} />
     </>
   );
@@ -40,6 +40,7 @@ export function WeightScreen(): ReactNode {
         </EmptyState>
       )}
       <RowGroup>
+        {isImportOffered && <ImportRow />}
         <ListRow
           icon="flag-outline"
           title={t("weight.plan.goal")}
@@ -52,5 +53,3 @@ export function WeightScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ historyButton: { paddingHorizontal: spacing.sm } });

@@ -25,6 +25,9 @@ test.each([
   ["twenty-five almonds", "almonds", 25, null],
   ["2x150g yogurt", "yogurt", 300, "g"],
   ["two 6-oz steaks", "steaks", 12, "oz"],
+  ["two 0.5l beers", "beers", 1, "l"],
+  ["1 kg 200 g rice", "rice", 1200, "g"],
+  ["1 lb (16 oz) steak", "steak", 16, "oz"],
   ["1 lb 4 oz steak", "steak", 20, "oz"],
   ["a 330 ml can of cola", "cola", 330, "ml"],
   ["1 cup (240 ml) milk", "milk", 240, "ml"],
@@ -73,6 +76,10 @@ test.each([
   expect(parseFoodQuery(text)).toEqual({ foodName: text, amount: null });
 });
 
+test("does not read a time of day as a count", () => {
+  expect(parseFoodQuery("burger at 12").amount).toBeNull();
+});
+
 test("reads a size", () => {
   expect(parseFoodQuery("2 large eggs").amount).toEqual({ quantity: 2, unit: null, size: "large" });
 });
@@ -110,4 +117,11 @@ test("returns a positive finite quantity or no amount for any text", () => {
     }),
     { seed: 1, numRuns: 2_000 },
   );
+});
+
+test.each([
+  ["Starbucks venti latte", { foodName: "Starbucks latte", amount: { quantity: 1, unit: null, size: "large" } }],
+  ["McDonald's Big Breakfast", { foodName: "McDonald's Big Breakfast", amount: null }],
+])("reads only a menu size after the company in %j", (query, expected) => {
+  expect(parseFoodQuery(query)).toEqual(expected);
 });

@@ -46,16 +46,20 @@ test("takes the kind of food from the last noun of its name", () => {
   expect(resolveText("a slice", { name: "Apple pie", portions: [] }).grams).toBe(130);
 });
 
-test("takes the kind of food from the USDA description when the name is unknown", () => {
-  expect(resolveText("a slice", { name: "Tilsit", usdaDescription: "Cheese, tilsit", portions: [] }).grams).toBe(24);
+test("takes the kind of food from its noun when the variety is unknown", () => {
+  expect(resolveText("a slice", { name: "Tilsit cheese", portions: [] }).grams).toBe(24);
 });
 
-test("ignores a USDA portion that is far larger than what is served", () => {
-  expect(resolveText("a fillet", { name: "Salmon", portions: [{ label: "fillet", grams: 356 }] }).grams).toBe(160);
+test.each([
+  ["2", "Protein cookie", 60, 120],
+  ["1", "Margherita pizza", 335, 335],
+  ["20", "Roasted almonds", 28, 26],
+])("%s of the own food %j with a serving of %i g weigh %i g", (count, name, servingGrams, grams) => {
+  expect(resolveText(count, { name, portions: [{ label: "serving", grams: servingGrams }] }).grams).toBe(grams);
 });
 
 test("serves a dry food by its dry weight", () => {
-  const dryPasta = { name: "Pasta", usdaDescription: "Pasta, dry, enriched", foodGroupCode: "2000", portions: [] };
+  const dryPasta = { name: "Pasta", detail: "Dry", foodGroupCode: "2000", portions: [] };
   expect(resolvePortion(null, dryPasta).grams).toBe(65);
 });
 
@@ -65,7 +69,7 @@ test("does not serve a dish like the topping that ends its name", () => {
 
 test("prefers the food's own item to that of its kind", () => {
   const portions = [{ label: "cookie", grams: 7 }];
-  expect(resolveText("4", { name: "Gingersnaps", usdaDescription: "Cookies, gingersnaps", portions }).grams).toBe(28);
+  expect(resolveText("4", { name: "Ginger cookies", portions }).grams).toBe(28);
 });
 
 test("counts pieces instead of servings for a food without an item weight", () => {

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { createTestEntry, createTestFood, createTestItem, WHITE_RICE } from "../../../../../test/foodFixtures";
 import { applyFoodCorrection, copyLoggedItem, overwriteNutrient, scaleItem, swapFood } from "../foodItems";
 import { isValidItemGrams } from "../foodLimits";
-import { calculateNutrient, getShownNutrients } from "../nutrition";
+import { calculateNutrients, getShownNutrients } from "../nutrition";
 import { OUNCE } from "../portions";
 
 const BROWN_RICE = createTestFood("Brown rice", { kcal: 123 });
@@ -59,7 +59,7 @@ describe("overwriteNutrient", () => {
     fc.assert(
       fc.property(gramsArbitrary, fc.nat(1_000_000), (grams, hundredths) => {
         const item = overwriteNutrient(createTestItem({ grams }), "proteinG", hundredths / 100);
-        expect(calculateNutrient(item, "proteinG")).toBe(hundredths / 100);
+        expect(calculateNutrients(item).proteinG).toBe(hundredths / 100);
       }),
       { seed: 1 },
     );

@@ -1,28 +1,11 @@
 import fc from "fast-check";
 
 import { addDays } from "@/shared/lib/calendarDate";
-import { createRecordStorage } from "@/shared/storage";
 
-import { createMemoryStorageProvider } from "../../../../../test/fakes/createMemoryStorageProvider";
-import { createTestEntry, createTestFood } from "../../../../../test/foodFixtures";
+import { createTestFood } from "../../../../../test/foodFixtures";
 import { MEAL_SLOTS } from "../foodSchemas";
-import { createFoodEntryStore, createOwnFoodStore } from "../foodStores";
-import { findPreviousMeal } from "../logHistory";
 import { listRecentFoods, listRelogSuggestions } from "../recentFoods";
-
-const CURRENT_DATE = "2027-01-07";
-
-function createEntry(name, daysAgo, overrides = {}) {
-  return createTestEntry({ ...createTestFood(name), date: addDays(CURRENT_DATE, -daysAgo), ...overrides });
-}
-
-function createLunchQuery(entries, ownFoods = []) {
-  const storage = createRecordStorage(createMemoryStorageProvider().openStorage("test"), jest.fn());
-  createFoodEntryStore(storage).getState().saveItems(entries);
-  createOwnFoodStore(storage).getState().saveItems(ownFoods);
-  const log = createFoodEntryStore(storage).getState();
-  return { storage, log, ownFoods: createOwnFoodStore(storage).getState(), currentDate: CURRENT_DATE, slot: "lunch" };
-}
+import { createEntry, createLunchQuery, CURRENT_DATE } from "./suggestionFixtures";
 
 function getNames(recentFoods) {
   return recentFoods.map(({ lastEntry }) => lastEntry.name);
@@ -56,6 +39,10 @@ describe("listRecentFoods", () => {
 
   test("keeps foods after a break of a year", () => {
     expect(getNames(listRecentFoods(createLunchQuery([createEntry("Soup", 365)])))).toEqual(["Soup"]);
+  });
+
+  test("leaves out future days", () => {
+    expect(listRecentFoods(createLunchQuery([createEntry("Soup", -1)]))).toEqual([]);
   });
 
   test("leaves out calories-only entries", () => {
@@ -92,37 +79,25 @@ describe("listRelogSuggestions", () => {
     expect(getNames(listRelogSuggestions(createLunchQuery([createEntry("Soup", 0)])))).toEqual(["Soup"]);
   });
 
-  test("logging a suggestion never changes the order", () => {
+  test("leaves out future days, even the one that is logged to", () => {
+    const query = { ...createLunchQuery([createEntry("Soup", -1), createEntry("Pie", -2)]), date: "2027-01-09" };
+
+    expect(listRelogSuggestions(query)).toEqual([]);
+  });
+
+  test("logging a suggestion to any date never changes the order", () => {
+    const daysAgoArbitrary = fc.integer({ min: -7, max: 20 });
     const useArbitrary = fc.tuple(fc.constantFrom("A", "B", "C", "D"), fc.nat(20), fc.constantFrom(...MEAL_SLOTS));
+    const usesArbitrary = fc.array(useArbitrary, { minLength: 1, maxLength: 30, size: "max" });
     fc.assert(
-      fc.property(fc.array(useArbitrary, { minLength: 1 }), fc.nat(), (uses, index) => {
+      fc.property(usesArbitrary, daysAgoArbitrary, fc.nat(), (uses, targetDaysAgo, index) => {
+        const date = addDays(CURRENT_DATE, -targetDaysAgo);
+        const listNames = entries => getNames(listRelogSuggestions({ ...createLunchQuery(entries), date }));
         const entries = uses.map(([name, daysAgo, slot]) => createEntry(name, daysAgo, { slot }));
-        const names = getNames(listRelogSuggestions(createLunchQuery(entries)));
-        const loggedEntry = createEntry(names[index % names.length], 0);
-        expect(getNames(listRelogSuggestions(createLunchQuery([...entries, loggedEntry])))).toEqual(names);
+        const names = listNames(entries);
+        expect(listNames([...entries, createEntry(names[index % names.length], targetDaysAgo)])).toEqual(names);
       }),
       { seed: 1 },
     );
-  });
-});
-
-describe("findPreviousMeal", () => {
-  const { log } = createLunchQuery([
-    createEntry("Salad", 40),
-    createEntry("Soup", 20),
-    createEntry("Bread", 20),
-    createEntry("Stew", 1, { slot: "dinner" }),
-    createEntry("Wrap", 0),
-  ]);
-
-  test("returns the slot's entries from the last earlier day that had it", () => {
-    expect(findPreviousMeal(log, { date: CURRENT_DATE, slot: "lunch" }).map(({ name }) => name)).toEqual([
-      "Soup",
-      "Bread",
-    ]);
-  });
-
-  test("returns nothing for a slot that was never logged", () => {
-    expect(findPreviousMeal(log, { date: CURRENT_DATE, slot: "snack" })).toEqual([]);
   });
 });

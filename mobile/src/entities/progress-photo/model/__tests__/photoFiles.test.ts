@@ -1,6 +1,6 @@
 import { createTestAccount, openStores } from "../../../../../test/createTestAccount";
 import { readStoredPhotos, saveTestPhotos } from "../../../../../test/progressPhotos";
-import { deleteAllPhotoFiles, deleteOrphanedPhotoFiles, deleteProgressPhoto } from "../photoFiles";
+import { deleteAllPhotoFiles, deleteOrphanedPhotoFiles, deleteProgressPhotos } from "../photoFiles";
 import { createProgressPhotoStore } from "../progressPhotoStore";
 
 const DATE = "2027-01-04";
@@ -96,15 +96,15 @@ describe("deleteOrphanedPhotoFiles", () => {
     const { services } = await createAccountWithPhoto();
     const getString = jest.spyOn(services.storageProvider.openStorage("account-user-1"), "getString");
     await deleteAtNextStart(services);
-    expect(getString.mock.calls).toEqual([["pendingPhotoFiles/all"]]);
+    expect(getString.mock.calls).toEqual([["journal"], ["hasRedirects"], ["pendingPhotoFiles/all"]]);
   });
 });
 
-describe("deleteProgressPhoto", () => {
+describe("deleteProgressPhotos", () => {
   it("keeps the record when its file cannot be deleted", async () => {
     const { services, stores, photo } = await createAccountWithPhoto();
     services.photoStore.deletePhoto = () => Promise.reject(new Error("EIO"));
-    await expect(deleteProgressPhoto(stores, services.photoStore, photo)).rejects.toThrow("EIO");
+    await expect(deleteProgressPhotos(stores, services.photoStore, [photo])).rejects.toThrow("EIO");
     await expectOnlyPhoto(services, photo);
   });
 });

@@ -5,6 +5,8 @@ import { createProgressPhotoStore, selectPhoto, selectReferencePhoto } from "../
 let services;
 let state;
 
+const findReference = photo => selectReferencePhoto(state, photo, () => true);
+
 beforeEach(async () => {
   const account = createTestAccount();
   await saveTestPhotos(account, ["2026-08-10", "2026-11-02", "2026-11-20"]);
@@ -20,22 +22,22 @@ it.each([
   ["2026-08-01", "2026-08-10"],
   ["2025-01-01", "2026-08-10"],
 ])("aligns a new photo of %s with the photo of %s", (date, expectedDate) => {
-  expect(selectReferencePhoto(state, { date, pose: "front" }).date).toBe(expectedDate);
+  expect(findReference({ date, pose: "front" }).date).toBe(expectedDate);
 });
 
 it.each([
   ["2026-11-20", "2026-11-02"],
   ["2026-08-10", "2026-11-02"],
 ])("does not align the stored photo of %s with itself", (date, expectedDate) => {
-  expect(selectReferencePhoto(state, selectPhoto(state, date, "front")).date).toBe(expectedDate);
+  expect(findReference(selectPhoto(state, date, "front")).date).toBe(expectedDate);
 });
 
 it("returns null for a pose without photos", () => {
-  expect(selectReferencePhoto(state, { date: "2027-01-07", pose: "back" })).toBeNull();
+  expect(findReference({ date: "2027-01-07", pose: "back" })).toBeNull();
 });
 
 it("does not read the months before the result", () => {
   const getString = jest.spyOn(services.storageProvider.openStorage("account-user-1"), "getString");
-  selectReferencePhoto(state, { date: "2027-01-07", pose: "side" });
+  findReference({ date: "2027-01-07", pose: "side" });
   expect(getString).toHaveBeenCalledTimes(1);
 });

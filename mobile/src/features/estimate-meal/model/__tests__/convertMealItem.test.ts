@@ -1,7 +1,7 @@
 import { createFoodCatalog } from "@steadyplate/food-catalog";
 import fc from "fast-check";
 
-import { getShownNutrients } from "@/entities/food";
+import { formatItemAmount, getShownNutrients, OUNCE } from "@/entities/food";
 
 import { convertMealItem } from "../convertMealItem";
 
@@ -24,6 +24,12 @@ test("a catalog match keeps the server's name and gains household portions", () 
   expect(item.portions).toContainEqual({ label: "cup", grams: 158 });
 });
 
+test("a described amount keeps its unit", () => {
+  const item = convertMealItem(catalog, { ...MEAL_ITEM, grams: 170.1, serving: OUNCE }, "text");
+
+  expect(formatItemAmount(item)).toBe("6 oz · 170 g");
+});
+
 test("an id that the phone's catalog lacks is treated as no match", () => {
   const item = convertMealItem(catalog, { ...MEAL_ITEM, catalogFoodId: "00000" }, "scan");
 
@@ -43,4 +49,14 @@ test("an item shows the server's totals for any amount", () => {
     });
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  { kcal: 130, expectedFiberG: 0.4 },
+  { kcal: 200, expectedFiberG: undefined },
+])("rice estimated at $kcal kcal per 100 g has fiberG $expectedFiberG", ({ kcal, expectedFiberG }) => {
+  const { proteinG, carbsG, fatG } = catalog.getFood("20045").per100g;
+  const mealItem = { ...MEAL_ITEM, catalogFoodId: "20045", grams: 100, kcal, p: proteinG, c: carbsG, f: fatG };
+
+  expect(convertMealItem(catalog, mealItem, "text").per100g.fiberG).toBe(expectedFiberG);
 });

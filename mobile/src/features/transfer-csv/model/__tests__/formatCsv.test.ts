@@ -4,7 +4,8 @@ import Papa from "papaparse";
 import { addDays } from "@/shared/lib/calendarDate";
 
 import { formatFoodCsv, formatWeightCsv } from "../formatCsv";
-import { parseWeightCsv } from "../parseWeightCsv";
+import { runSteps } from "../steps";
+import { parseWeightCsv } from "../weight/parseWeightCsv";
 
 const ENTRY = {
   date: "2027-01-07",
@@ -12,11 +13,13 @@ const ENTRY = {
   name: "Crème brûlée",
   detail: "",
   grams: 250,
-  per100g: { kcal: 100, proteinG: 4, carbsG: 12, fatG: 4 },
+  portions: [],
+  per100g: { kcal: 100, proteinG: 4, carbsG: 12, fatG: 4, sodiumMg: 40 },
 };
 
 function readFoodRow(entry) {
-  return Papa.parse(formatFoodCsv([entry]), { header: true }).data[0];
+  const log = { listPartitionNames: () => [entry.date], peekPartition: () => [entry] };
+  return Papa.parse(runSteps(formatFoodCsv(log, "kcal")), { header: true }).data[0];
 }
 
 test("weigh-ins are exported in the user's unit, which the file names", () => {
@@ -26,7 +29,7 @@ test("weigh-ins are exported in the user's unit, which the file names", () => {
 });
 
 test("importing an export gives the same readings in any unit", () => {
-  const unitArbitrary = fc.constantFrom("kg", "lb");
+  const unitArbitrary = fc.constantFrom("kg", "lb", "st");
   fc.assert(
     fc.property(
       fc.array(fc.integer({ min: 20_000, max: 400_000 })),
@@ -52,4 +55,12 @@ test("a food row has the totals that the app shows", () => {
 
 test.each(["=1+1", "+1", "-1", "@SUM(A1)", " =1+1", "=1\n+1"])("the food name %j is exported as text", name => {
   expect(readFoodRow({ ...ENTRY, name }).food).toBe(`'${name}`);
+});
+
+test("stone is exported with its pounds", () => {
+  expect(formatWeightCsv([{ date: "2027-01-07", weightKg: 63.503 }], "st")).toContain("2027-01-07,10 st 0.0 lb,st");
+});
+
+test("a food row has its known nutrients, and leaves unknown ones empty", () => {
+  expect(readFoodRow(ENTRY)).toMatchObject({ sodium_mg: "100", fiber_g: "" });
 });

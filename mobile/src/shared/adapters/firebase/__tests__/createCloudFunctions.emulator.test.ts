@@ -52,7 +52,7 @@ describe("on a failing server", () => {
     server = createServer(handleRequest).listen(0, "127.0.0.1");
     await once(server, "listening");
     return createCloudFunctions(`http://127.0.0.1:${server.address().port}`, { getIdToken: async () => "secret-token" })
-      .callFunction(requestEmailCodeContract, { email: "anna@example.com" }, options)
+      .callFunction(requestEmailCodeContract, { email: "anna@example.com", requestId: "request-1" }, options)
       .catch(error => error);
   }
 

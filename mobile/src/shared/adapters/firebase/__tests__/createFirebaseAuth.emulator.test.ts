@@ -52,6 +52,23 @@ function disconnectNetwork() {
   jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("Network request failed"));
 }
 
+test("a first sign-in is not a return", async () => {
+  const { auth } = await startSignedInApp();
+  expect(auth.getCurrentUser().isReturning).toBe(false);
+});
+
+test("a sign-in to an account that was created a minute ago is a return", async () => {
+  const userId = randomUUID();
+  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
+  await fetch(`http://${host}/identitytoolkit.googleapis.com/v1/projects/${projectId}/accounts:batchCreate`, {
+    method: "POST",
+    headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
+    body: JSON.stringify({ users: [{ localId: userId, createdAt: String(Date.now() - 60_000) }] }),
+  });
+  const { auth } = await startSignedInApp(userId);
+  expect(auth.getCurrentUser().isReturning).toBe(true);
+});
+
 describe("after a restart", () => {
   test("the user is known before Firebase has answered", async () => {
     const { storageProvider, userId } = await startSignedInApp();
@@ -91,6 +108,30 @@ describe("after a restart", () => {
     await deleteUser((await startSignedInApp(userId)).firebaseAuth.currentUser);
     const { auth } = await startApp(storageProvider);
     await new Promise(auth.subscribe);
+    expect(auth.getCurrentUser()).toBeNull();
+  });
+});
+
+describe("on a full disk", () => {
+  function fillDisk(storageProvider) {
+    for (const storageId of ["device", "firebase-auth"]) {
+      storageProvider.openStorage(storageId).set = () => {
+        throw new Error("ENOSPC");
+      };
+    }
+  }
+
+  test("a restarted phone has its user and an ID token", async () => {
+    const { storageProvider, userId } = await startSignedInApp();
+    fillDisk(storageProvider);
+    const { auth } = await startApp(storageProvider);
+    expect([await auth.getIdToken(), auth.getCurrentUser().id]).toEqual([expect.any(String), userId]);
+  });
+
+  test("signing out takes effect", async () => {
+    const { auth, storageProvider } = await startSignedInApp();
+    fillDisk(storageProvider);
+    await auth.signOut();
     expect(auth.getCurrentUser()).toBeNull();
   });
 });

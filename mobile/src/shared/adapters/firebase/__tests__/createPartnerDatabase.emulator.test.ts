@@ -14,7 +14,7 @@ const WEIGHT = { date: "2027-01-07", weightKg: 70 };
 
 async function connectGroupOwner() {
   const { services, firestore, userId } = await connectEmulatorClient();
-  const request = { kind: "pair", displayName: "Sam", timeZone: "Europe/London" };
+  const request = { kind: "pair", requestId: "request-1", displayName: "Sam", timeZone: "Europe/London" };
   const { groupId } = await services.cloudFunctions.callFunction(createGroupContract, request);
   return { database: createPartnerDatabase(firestore), member: { groupId, userId } };
 }

@@ -3,6 +3,7 @@ import { disableNetwork, doc, enableNetwork, onSnapshot } from "firebase/firesto
 
 import { createDevReceipt } from "../../../../../../functions/dev/contracts";
 import { connectEmulatorClient } from "../../../../../test/connectEmulatorClient";
+import { retryListenerTests } from "../../../../../test/retryListenerTests";
 import { createSubscriptionSource } from "../createSubscriptionSource";
 
 const EXPIRES_AT = Date.UTC(2099, 0);
@@ -28,6 +29,8 @@ async function connectClient() {
       }),
   };
 }
+
+retryListenerTests();
 
 test("the listener receives no record, and then the one that a purchase writes", async () => {
   const client = await connectClient();

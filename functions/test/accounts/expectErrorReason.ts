@@ -1,0 +1,3 @@
+export function expectErrorReason(promise, reason, otherDetails = {}) {
+  return expect(promise).rejects.toMatchObject({ details: { reason, ...otherDetails } });
+}

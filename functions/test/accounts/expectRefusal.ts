@@ -1,3 +1,0 @@
-export function expectRefusal(promise, reason, otherDetails = {}) {
-  return expect(promise).rejects.toMatchObject({ details: { reason, ...otherDetails } });
-}

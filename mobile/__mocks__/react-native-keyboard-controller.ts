@@ -1,0 +1,1 @@
+export * from "react-native-keyboard-controller/jest";

@@ -1,0 +1,1 @@
+export { OwnFoodsScreen as default } from "@/widgets/own-foods";

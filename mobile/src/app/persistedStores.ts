@@ -1,0 +1,60 @@
+import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSavedMealStore } from "@/entities/food";
+import { createPlanStore, createProfileStore } from "@/entities/profile";
+import { createProgressPhotoStore } from "@/entities/progress-photo";
+import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
+import { createRestartAnsweredStore, createWeighInStore } from "@/entities/weight";
+import { createReminderSettingsStore } from "@/features/schedule-reminders";
+import { createDeletedDateStore } from "@/features/sync-health";
+import type { PersistedStores } from "@/shared/account";
+
+export const PERSISTED_STORES: PersistedStores = {
+  synced: [
+    createProfileStore,
+    createPlanStore,
+    createTargetsStore,
+    createFiberTargetStore,
+    createWeighInStore,
+    createOwnFoodStore,
+    createSavedMealStore,
+    createFoodEntryStore,
+    createDayMarkStore,
+  ],
+  backedUp: [createProgressPhotoStore, createReminderSettingsStore, createRestartAnsweredStore, createDeletedDateStore],
+  local: [
+    "createAnsweredWeekStore",
+    "createAppearanceStore",
+    "createCameraSettingsStore",
+    "createClockOffsetStore",
+    "createDayDigestStore",
+    "createDeferredRecordStore",
+    "createDismissedMilestoneStore",
+    "createGroupStore",
+    "createKnownAccountStore",
+    "createLastReceiptStore",
+    "createLastImportStore",
+    "createMembershipEditStore",
+    "createNewerRecordIdStore",
+    "createOnboardingDraftStore",
+    "createOpenPurchaseStore",
+    "createOutboxStore",
+    "createPendingDateStore",
+    "createPendingFileStore",
+    "createReceivedNudgeStore",
+    "createRecipeDraftStore",
+    "createScanConsentStore",
+    "createScanDraftStore",
+    "createScanQuotaStore",
+    "createSentNudgeStore",
+    "createSharedDayStore",
+    "createStampStore",
+    "createSubscriptionStore",
+    "createSyncOfferDismissedStore",
+    "createSyncSettingStore",
+    "createSyncStateMirrorStore",
+    "createSyncStateStore",
+    "createUnansweredScanStore",
+    "createUnconfirmedExpiryStore",
+    "createWeightSharingStore",
+    "createWriteQueueStore",
+  ],
+};

@@ -1,0 +1,3 @@
+export { CoverageCard } from "./CoverageCard";
+export { HistoryGate } from "./HistoryGate";
+export { InsightsButton } from "./InsightsButton";

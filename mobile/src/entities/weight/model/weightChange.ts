@@ -1,0 +1,40 @@
+import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
+
+import { listReadingsInWindow, type Reading } from "./readings";
+import { calculateTrendKg } from "./trend";
+import { calculateLinePoint } from "./trendLine";
+
+/** A reading this recent stands in for a missing trend at the start of a period. */
+const START_WINDOW_DAY_COUNT = 7;
+
+export interface WeightChange {
+  startDate: CalendarDate;
+  startKg: number;
+  endKg: number;
+}
+
+/** Returns the trend on `date`, else the value of the chart's line at `fallbackReading`, else that reading. */
+function findEndpoint(
+  weighIns: readonly Reading[],
+  date: CalendarDate,
+  fallbackReading?: Reading,
+): Reading | undefined {
+  const trendKg = calculateTrendKg(weighIns, date);
+  if (trendKg !== null) return { date, weightKg: trendKg };
+  return fallbackReading && (calculateLinePoint(weighIns, fallbackReading.date) ?? fallbackReading);
+}
+
+/** Returns the change in the `dayCount` days that end on `endDate`, or null without weights on two dates. */
+export function findWeightChange(
+  weighIns: readonly Reading[],
+  endDate: CalendarDate,
+  dayCount: number,
+): WeightChange | null {
+  const startDate = addDays(endDate, -dayCount);
+  const readings = listReadingsInWindow(weighIns, endDate, dayCount);
+  const earlierReading = listReadingsInWindow(weighIns, startDate, START_WINDOW_DAY_COUNT).at(-1);
+  const start = findEndpoint(weighIns, startDate, earlierReading ?? readings[0]);
+  const end = findEndpoint(weighIns, endDate, readings.at(-1));
+  if (!start || !end || start.date >= end.date) return null;
+  return { startDate: start.date, startKg: start.weightKg, endKg: end.weightKg };
+}

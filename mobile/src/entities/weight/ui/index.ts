@@ -1,0 +1,2 @@
+export { MilestoneBar } from "./MilestoneBar";
+export { PaceTile } from "./PaceTile";

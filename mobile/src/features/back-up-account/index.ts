@@ -1,0 +1,3 @@
+export { CreateBackupRow, RestoreBackupRow } from "./ui/BackupRows";
+export { CreateBackupScreen } from "./ui/CreateBackupScreen";
+export { RestoreBackupScreen } from "./ui/RestoreBackupScreen";

@@ -1,0 +1,1 @@
+export { GoalChoice } from "./ui/GoalChoice";

@@ -1,0 +1,112 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  getCalorieBar,
+  readStoredEntries,
+  startFoodApp,
+  submitManualFood,
+  typeFoodQuery,
+} from "../../../../test/foodActions";
+import { pressControl, typeText } from "../../../../test/renderApp";
+
+async function addFlapjack(fields) {
+  const { services } = await startFoodApp("/");
+  await pressControl("Manual entry");
+  await submitManualFood(fields);
+  return services;
+}
+
+async function openFlapjackForm() {
+  await pressControl("Search foods");
+  await pressControl(/^Flapjack, /);
+  await pressControl("Edit this food");
+}
+
+test("250 g of a food with 100 kcal per 100 g is 250 kcal", async () => {
+  await startFoodApp("/");
+  await pressControl("Manual entry");
+
+  await pressControl("Eaten in g", "radio");
+  await submitManualFood({ "Serving size": "100", Calories: "100", "Amount eaten": "250" });
+
+  expect(getCalorieBar("250")).toBeOnTheScreen();
+});
+
+test("a food of 0 kcal is saved", async () => {
+  const services = await addFlapjack({ Name: "Water", Calories: "0", Protein: "0", Carbs: "0", Fat: "0" });
+
+  expect(readStoredEntries(services)).toMatchObject([{ name: "Water", per100g: { kcal: 0 } }]);
+});
+
+test("missing calories are asked for, and saved once they are typed", async () => {
+  const services = await addFlapjack({ Calories: "" });
+  expect(screen.getByRole("alert")).toHaveTextContent("Calories: enter a number, or 0 for none.");
+
+  await typeText("Calories", "500");
+  await pressControl("Add");
+
+  expect(readStoredEntries(services)).toMatchObject([{ per100g: { kcal: 500 } }]);
+});
+
+test("is remembered for search without an entry in the log", async () => {
+  await addFlapjack({ "Serving size": "90" });
+  await pressControl("Undo");
+
+  await pressControl("Search foods");
+  await typeFoodQuery("flapj");
+
+  expect(screen.getByRole("button", { name: "Add Flapjack, 1 serving · 90 g, 500 kcal" })).toBeOnTheScreen();
+});
+
+test("a correction applies to the next entry and leaves the logged one", async () => {
+  const services = await addFlapjack();
+  await openFlapjackForm();
+
+  await typeText("Calories", "450");
+  await pressControl("Save");
+  await pressControl("Add");
+
+  expect(readStoredEntries(services).map(({ per100g }) => per100g.kcal)).toEqual([500, 450]);
+});
+
+test("a removed food leaves search and stays in the log", async () => {
+  const services = await addFlapjack();
+  await openFlapjackForm();
+
+  await pressControl("Remove");
+
+  expect(screen.getByText("What did you eat?")).toBeOnTheScreen();
+  expect(readStoredEntries(services)).toHaveLength(1);
+});
+
+test("2 typed for a food of 60 g is two servings, with the total shown", async () => {
+  await startFoodApp("/");
+  await pressControl("Manual entry");
+
+  await typeText("Serving size", "60");
+  await typeText("Calories", "220");
+  await typeText("Amount eaten", "2");
+
+  expect(screen.getByText("Total: 2 servings · 120 g · 440 kcal")).toBeOnTheScreen();
+});
+
+test("a serving corrected from 40 g to 100 g is logged as 100 g", async () => {
+  const services = await addFlapjack({ "Serving size": "40", Calories: "180", Carbs: "20" });
+  await openFlapjackForm();
+
+  await typeText("Serving size", "100");
+  await pressControl("Save");
+  await pressControl("Add");
+
+  expect(readStoredEntries(services).map(({ grams }) => grams)).toEqual([40, 100]);
+});
+
+test("fibre and sodium can be entered", async () => {
+  const { services } = await startFoodApp("/");
+  await pressControl("Manual entry");
+
+  await pressControl("More nutrients");
+  await submitManualFood({ "Serving size": "200", Fibre: "9", Sodium: "300" });
+
+  expect(readStoredEntries(services)).toMatchObject([{ per100g: { fiberG: 4.5, sodiumMg: 150 } }]);
+});

@@ -1,0 +1,2 @@
+export { useRecipeDrafts } from "./model/recipeDraftStore";
+export { RecipeScreen } from "./ui/RecipeScreen";

@@ -1,0 +1,2 @@
+export { useStorageFaultPrompt } from "./model/useStorageFaultPrompt";
+export { UnreadableGoalGate, UpdateGate } from "./ui/OnboardingGates";

@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { canStartCheckIn, useCheckInHistory } from "@/entities/subscription";
+import { t } from "@/shared/i18n";
+import { listIsoWeekDates } from "@/shared/lib/calendarDate";
+import { useCurrentDate } from "@/shared/services";
+import { Notice } from "@/shared/ui";
+
+/** Says what is still free once this week's check-in is used. */
+export function CheckInLimitNotice(): ReactNode {
+  const history = useCheckInHistory();
+  const currentDate = useCurrentDate();
+  if (canStartCheckIn(history, currentDate)) return null;
+
+  const date = listIsoWeekDates(currentDate).findLast(history.hasWeighIn);
+  const correctAction = {
+    label: t("paywall.checkInLimit.correct"),
+    onPress: () => router.replace({ pathname: "/weigh-in", params: { date } }),
+  };
+  return (
+    <Notice
+      icon="calendar-outline"
+      message={t("paywall.checkInLimit.nextFree")}
+      action={date === undefined ? undefined : correctAction}
+    />
+  );
+}

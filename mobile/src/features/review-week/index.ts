@@ -1,0 +1,2 @@
+export { useReviewPrompt } from "./model/useReviewPrompt";
+export { WeeklyReviewScreen } from "./ui/WeeklyReviewScreen";

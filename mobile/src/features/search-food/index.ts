@@ -1,0 +1,4 @@
+export { AddFoodSheet } from "./ui/AddFoodSheet";
+export { DraftMealList, type DraftSheetRequest } from "./ui/DraftMealList";
+export { DraftRowSheet } from "./ui/DraftRowSheet";
+export { FoodPickerSheet } from "./ui/FoodPickerSheet";

@@ -1,0 +1,110 @@
+import { createFoodCatalog, parseDescription } from "@steadyplate/food-catalog";
+
+import { formatItemAmount, getShownNutrients, listDraftItems } from "@/entities/food";
+
+import { createImportedFood, createTestFood } from "../../../../../test/foodFixtures";
+import { readTypedMeal } from "../readTypedMeal";
+import { searchLocalFoods } from "../searchResults";
+
+const catalog = createFoodCatalog();
+
+function readItems(query, { ownFoods = [], region } = {}) {
+  const request = { catalog, query, region, foodUnit: "g" };
+  const { yourFoods, everydayFoods, genericFoods } = searchLocalFoods(request, ownFoods);
+  const meal = readTypedMeal(request, ownFoods, [...yourFoods, ...everydayFoods, ...genericFoods].length > 0);
+  return meal && listDraftItems(meal);
+}
+
+test.each([
+  ["2 eggs, 150g rice and a latte", 3],
+  ["150g banana, brown rice 200", 2],
+  ["100g chicken 150g rice", 2],
+  ["apple + banana", 2],
+  ["coffee and cake", 2],
+  ["2 eggs on toast", 2],
+  ["salmon rice", 2],
+  ["fish and chips and a cola", 2],
+])("%j is %i foods", (query, expectedCount) => {
+  expect(readItems(query)).toHaveLength(expectedCount);
+});
+
+test.each([
+  "fish and chips",
+  "mac and cheese",
+  "macaroni and chee",
+  "2 gin and tonics",
+  "ham and cheese sandwich",
+  "ham and cheese sand",
+  "spaghetti with meatballs",
+  "chicken rice",
+  "0,5 l beer",
+  "2 eggs and",
+  "beans on toast",
+  "half an avocado",
+  "1 peanut but",
+  "Starbucks latte",
+  "kangaroo salad",
+  "turnip pizza",
+])("%j stays one food", query => {
+  expect(readItems(query)).toBeNull();
+});
+
+test.each([
+  ["burger at 12", "a burger"],
+  ["2 burgers at 12:30", "2 burgers"],
+  ["I had a banana", "a banana"],
+  ["150g rice for lunch", "150g rice"],
+  ["3 egg omelette", "3 pieces of omelette"],
+  ["half a chicken", "half a roast chicken"],
+  ["whole pizza", "1 pizza"],
+])("%j is offered as %j", (query, equivalentText) => {
+  const [{ name, grams }] = parseDescription(catalog, equivalentText).items;
+
+  expect(readItems(query)).toMatchObject([{ name, grams }]);
+});
+
+test("an own food whose name has “and” stays one food", () => {
+  const ownFoods = [createTestFood("Apple and banana")];
+
+  expect(readItems("apple and banana, 2 eggs", { ownFoods })[0].name).toBe("Apple and banana");
+});
+
+test("ounces stay in ounces", () => {
+  expect(formatItemAmount(readItems("6 oz salmon and a banana")[0])).toBe("6 oz · 170 g");
+});
+
+test("a dish keeps its recipe when its grams are rounded", () => {
+  expect(readItems("7 oz pad thai and a banana")[0].recipe).toBeDefined();
+});
+
+test.each(["hot chocolate 140 cal", "zorvik 140 cal"])("%j is one food with the stated calories", query => {
+  expect(readItems(query).map(item => getShownNutrients(item).kcal)).toEqual([140]);
+});
+
+test("a dish without an ingredient is one food", () => {
+  expect(readItems("burger no bun").map(({ name }) => name)).toEqual([expect.stringMatching(/^Burger, no .*bun$/)]);
+});
+
+test("the region decides what chips are", () => {
+  const [britishChips, americanChips] = ["GB", "US"].map(region => readItems("100g chips, a banana", { region })[0]);
+
+  expect(britishChips.per100g.kcal).toBeLessThan(americanChips.per100g.kcal);
+});
+
+describe("an own food of unknown weight", () => {
+  const ownFoods = [createImportedFood("Rice", 400), createImportedFood("Zorvik", 90)];
+
+  test("is counted in servings", () => {
+    expect(getShownNutrients(readItems("2 zorviks, a banana", { ownFoods })[0]).kcal).toBe(180);
+  });
+
+  test("gives way to the catalog for a mass", () => {
+    expect(readItems("150g rice, a banana", { ownFoods })[0]).toMatchObject({ name: "White rice", grams: 150 });
+  });
+
+  test("is one serving, marked as a guess, for a mass that the catalog cannot supply", () => {
+    const [item] = readItems("150g zorvik, a banana", { ownFoods });
+
+    expect([formatItemAmount(item), item.roughGuess]).toEqual(["1 serving", true]);
+  });
+});

@@ -1,0 +1,82 @@
+import {
+  type DescribedItem,
+  findAmounts,
+  isCatalogFood,
+  isMeasuredAmount,
+  parseDescription,
+  parseQueryForFood,
+  resolvePortion,
+  splitAmountWords,
+} from "@steadyplate/food-catalog";
+
+import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food } from "@/entities/food";
+
+import type { FoodSearchRequest } from "./searchResults";
+
+/** A comma between two digits is a decimal separator. */
+const SEPARATOR_PATTERN = /\D,|,\D|[;+&]|\b(and|with|plus|on)\b/i;
+const NEGATION_PATTERN = /\b(no|without)\b/i;
+const ENERGY_PATTERN = /\d\s*(k?cal|kj)/i;
+/** The parser's weight of one food is offered when it differs from the first row's by more than this factor. */
+const MAX_WEIGHT_RATIO = 1.5;
+
+/** True when `query` has a separator or several amounts. */
+export function isFoodList(query: string): boolean {
+  return SEPARATOR_PATTERN.test(query) || findAmounts(splitAmountWords(query)).length > 1;
+}
+
+/** A mass of an own food of unknown weight is read from the catalog if that has the name, or else is a guess. */
+function resolveUnknownWeight({ catalog, region }: FoodSearchRequest, item: DescribedItem<Food>): DescribedItem<Food> {
+  const { food, amount, text } = item;
+  if (!food || isCatalogFood(food) || !food.isWeightUnknown || !amount || !isMeasuredAmount(amount)) return item;
+  const catalogItem =
+    catalog.findFoodByName(food.name, { region }) && parseDescription(catalog, text, { region }).items[0];
+  return catalogItem ?? { ...item, assumptions: "", roughGuess: true };
+}
+
+function hasCount(query: string): boolean {
+  return /\bwhole\b/i.test(query) || findAmounts(splitAmountWords(query)).some(({ amount }) => !amount.unit);
+}
+
+/**
+ * True when the rows misread a query whose only food is `item`: they search for the other words of "a burger at 12",
+ * or count the eggs of "3 egg omelette" as omelets.
+ */
+function isMisreadByRows(
+  { catalog, query, region }: FoodSearchRequest,
+  { food, text, grams }: DescribedItem<Food>,
+  hasFullMatch: boolean,
+): boolean {
+  if (food === null || grams === null || !isCatalogFood(food)) return !hasFullMatch;
+  const [result] = catalog.searchFoods(hasFullMatch ? query : text, 1, { region });
+  if (result === undefined || result.matchLevel === "someWords") return false;
+  if (!hasFullMatch) return true;
+  const isUnfinishedName = result.matchLevel !== "exactName" && result.id !== food.id;
+  if (isUnfinishedName || !hasCount(query)) return false;
+  const rowGrams = resolvePortion(parseQueryForFood(query, result).amount, result, { region }).grams;
+  return Math.max(grams / rowGrams, rowGrams / grams) > MAX_WEIGHT_RATIO;
+}
+
+/**
+ * Reads the query as several foods, or as one that no row offers as it was typed, and otherwise returns null.
+ * `hasFullMatch` says that the first search result has every word of the query.
+ */
+export function readTypedMeal(
+  request: FoodSearchRequest,
+  ownFoods: readonly Food[],
+  hasFullMatch: boolean,
+): DraftMeal | null {
+  const { catalog, query, region, foodUnit } = request;
+  if (hasFullMatch && !isFoodList(query) && !NEGATION_PATTERN.test(query) && !hasCount(query)) return null;
+  const { items, unmatchedPhrases } = parseDescription(catalog, query, { region, ownFoods });
+  const isComplete = unmatchedPhrases.length === 0;
+  const isUnfinishedName = hasFullMatch && !isComplete;
+  const [firstItem] = items;
+  if (isUnfinishedName || firstItem === undefined) return null;
+
+  const hasOwnNumbers = ENERGY_PATTERN.test(query) || firstItem.name !== firstItem.food?.name;
+  const isPlainFood = items.length === 1 && !hasOwnNumbers;
+  if (isPlainFood && !(isComplete && isMisreadByRows(request, firstItem, hasFullMatch))) return null;
+  const foodItems = items.map(item => convertDescribedItem(resolveUnknownWeight(request, item), foodUnit));
+  return createDraftMeal(foodItems, unmatchedPhrases);
+}

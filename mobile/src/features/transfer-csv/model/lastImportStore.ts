@@ -1,0 +1,20 @@
+import { calendarDateSchema } from "@steadyplate/contracts/primitives";
+import * as z from "zod";
+
+import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
+
+const lastImportSchema = z.object({
+  /** The prefix of the ids of its food entries. */
+  id: z.string(),
+  /** The `createdAt` of its weigh-ins. */
+  createdAt: z.number(),
+  fileName: z.string(),
+  foodDates: z.array(calendarDateSchema),
+  ownFoodKeys: z.array(z.string()),
+});
+export type LastImport = z.infer<typeof lastImportSchema>;
+
+/** Identifies the items of the latest import, so that it can be undone after a look at the log or after a restart. */
+export function createLastImportStore(storage: RecordStorage): ValueStore<LastImport | null> {
+  return createValueStore(storage, { key: "lastImport", schema: lastImportSchema.nullable(), defaultValue: null });
+}

@@ -1,0 +1,11 @@
+import { en } from "./en";
+import { t } from "./translate";
+
+function hasLabel(storeName: string): storeName is keyof typeof en.storage.storeLabels {
+  return storeName in en.storage.storeLabels;
+}
+
+/** Returns what users call the contents of a store, or null for a store that they never see. */
+export function findStoreLabel(storeName: string): string | null {
+  return hasLabel(storeName) ? t(`storage.storeLabels.${storeName}`) : null;
+}

@@ -1,0 +1,1 @@
+export { OwnFoodsScreen } from "./ui/OwnFoodsScreen";

@@ -1,0 +1,30 @@
+/** The kinds of food that have an icon and a tint of their own. */
+export const FOOD_CATEGORIES = [
+  "fruit",
+  "vegetable",
+  "legume",
+  "nut",
+  "grain",
+  "cereal",
+  "bread",
+  "meat",
+  "poultry",
+  "fish",
+  "egg",
+  "dairy",
+  "fat",
+  "condiment",
+  "hotDrink",
+  "coldDrink",
+  "alcohol",
+  "sweet",
+  "dessert",
+  "snack",
+  "soup",
+  "salad",
+  "sandwich",
+  "pizza",
+  "mainDish",
+] as const;
+
+export type FoodCategory = (typeof FOOD_CATEGORIES)[number];

@@ -1,0 +1,67 @@
+import type { FoodPortion } from "../types";
+import { findTypicalPortions, type PortionedFood } from "./findTypicalPortions";
+import type { TypicalPortions } from "./typicalPortions";
+import { findUnit, ML_BY_VOLUME_UNIT, type Unit } from "./units";
+
+/** Everything that is known about the portions of one food. */
+export interface PortionSources {
+  ownPortions: FoodPortion[];
+  defaultPortion: FoodPortion;
+  /** One counted item. Null for a food that is not counted, such as rice. */
+  countPortion: FoodPortion | null;
+  kind: TypicalPortions;
+  group: TypicalPortions;
+}
+
+const DEFAULT_SERVING_GRAMS = 100;
+/** A packet's serving of this many typical items is of a food that is counted in items: "20 almonds". */
+const MIN_ITEM_COUNT_PER_SERVING = 10;
+const MIN_PIECE_COUNT = 5;
+const SMALL_PIECE_CATEGORIES: PortionedFood["category"][] = [
+  "vegetable",
+  "fruit",
+  "legume",
+  "nut",
+  "sweet",
+  "snack",
+  "fish",
+  "mainDish",
+];
+
+export function getLabelUnit({ label }: FoodPortion): Unit | null {
+  return findUnit(/^(fl oz|[a-z]+)/i.exec(label)?.[0] ?? "");
+}
+
+export function hasSmallItems({ countPortion, defaultPortion }: PortionSources): boolean {
+  return countPortion !== null && countPortion.grams * 3 < defaultPortion.grams;
+}
+
+function findStatedServing(portions: FoodPortion[]): FoodPortion | undefined {
+  const isVolume = (portion: FoodPortion): boolean => (getLabelUnit(portion) ?? "") in ML_BY_VOLUME_UNIT;
+  return portions.find(portion => getLabelUnit(portion) === "serving") ?? portions.find(portion => !isVolume(portion));
+}
+
+/** A food from outside the catalog is counted in its own serving, and only without one like others of its kind. */
+export function listPortionSources(food: PortionedFood, count: number): PortionSources {
+  const { kind, group } = findTypicalPortions(food);
+  const { portions: ownPortions, countPortion } = food;
+  const tables = { ownPortions, kind, group };
+  const [defaultPortion] = ownPortions;
+  if (countPortion !== undefined && defaultPortion) {
+    // "10 green beans" are pieces, not servings.
+    const countsPieces =
+      countPortion === null && count >= MIN_PIECE_COUNT && SMALL_PIECE_CATEGORIES.includes(food.category);
+    const piece = kind.piece ?? (countsPieces ? defaultPortion.grams / MIN_ITEM_COUNT_PER_SERVING : undefined);
+    return { ...tables, kind: { ...kind, piece }, defaultPortion, countPortion };
+  }
+
+  const item =
+    kind.item === undefined ? null : { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };
+  const serving = findStatedServing(ownPortions);
+  if (serving === undefined) {
+    const grams = kind.serving ?? kind.item ?? group.serving ?? DEFAULT_SERVING_GRAMS;
+    return { ...tables, defaultPortion: { label: "serving", grams }, countPortion: item };
+  }
+  const countsItems = item !== null && count > 2 && item.grams * MIN_ITEM_COUNT_PER_SERVING <= serving.grams;
+  return { ...tables, defaultPortion: serving, countPortion: countsItems ? item : serving };
+}

@@ -1,0 +1,31 @@
+import { createNounList } from "../text/wordList";
+import type { PortionedFood } from "./findTypicalPortions";
+import type { FoodAmount, PortionSize } from "./units";
+
+const PIZZA_GRAMS_BY_SIZE: Record<PortionSize, number> = { mini: 230, small: 380, medium: 620, large: 850 };
+const DEFAULT_PIZZA_GRAMS = 500;
+
+/** Estimates of the edible weight of foods that are usually eaten in parts, by the nouns that end their names. */
+const WHOLE_GRAMS_BY_NOUNS = Object.entries({
+  "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, duck": 700,
+  rib: 560,
+  "baguette, french bread": 250,
+  "cauliflower, butternut squash, cabbage": 650,
+  "papaya, coconut": 350,
+  watermelon: 4_500,
+  "melon, cantaloupe, honeydew, pineapple": 800,
+  "chocolate cake, vanilla cake, carrot cake, victoria sponge": 900,
+  "cheesecake, apple pie, pumpkin pie, pecan pie, cherry pie, quiche": 950,
+}).map(([nouns, grams]) => ({ nouns: createNounList(nouns), grams }));
+
+/** Returns the weight of the whole food when `amount` refers to it, as "half a chicken" and "a pizza" do. */
+export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: PortionedFood): number | undefined {
+  // A food from outside the catalog has no category, and is counted in its own serving.
+  if (food.category === undefined || (unit !== null && unit !== "whole")) return undefined;
+  if (food.category === "pizza" && food.portions.some(({ label }) => label === "slice")) {
+    return size ? PIZZA_GRAMS_BY_SIZE[size] : DEFAULT_PIZZA_GRAMS;
+  }
+  if (size !== undefined || (unit === null && quantity >= 1)) return undefined;
+  const ownPortion = food.portions.find(({ label }) => /^(whole|full rack)/.test(label));
+  return (ownPortion ?? WHOLE_GRAMS_BY_NOUNS.find(({ nouns }) => nouns.has(food.name)))?.grams;
+}

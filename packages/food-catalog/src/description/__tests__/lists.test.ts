@@ -1,0 +1,46 @@
+import { matchNames, parseItems } from "./helpers";
+
+test.each([
+  ["8 oz burger salad - lettuce, tomato, cheese, burger", "burger salad"],
+  ["10 oz taco salad: beef, beans, chips", "taco salad"],
+  ["1 chocolate, peanut, almond bar", "chocolate with almonds"],
+  ["16 oz mango, pineapple, kale smoothie", "smoothie"],
+  ["2 cups chicken, rice, vegetable soup", "soup"],
+])("adds no food for the ingredients listed in %j", (description, name) => {
+  expect(parseItems(description)).toMatchObject(matchNames([name]));
+});
+
+test.each([
+  ["400 g bowl: rice, chicken, beans", 400],
+  ["300 g yogurt - berries, granola", 300],
+  ["300 g salad with chicken, feta and ranch", 300],
+  ["muesli with raisins and nuts, 50 g", 50],
+  ["200 g of egg, cheese and sausage on an English muffin", 200],
+  ["30 g almonds, cashews, pecans", 30],
+])("divides the one amount of %j among its foods", (description, grams) => {
+  expect(parseItems(description).reduce((sum, item) => sum + item.grams, 0)).toBeCloseTo(grams, -1);
+});
+
+test.each([
+  ["a couple of soft drinks: 372 g of cola and 372 g of root beer", ["cola", "root beer"]],
+  ["3 pieces of fruit: apple, banana, orange", ["apple", "banana", "orange"]],
+  ["3 tacos (2 chicken, 1 beef)", ["chicken taco", "beef taco"]],
+  ["4 oz fish - salmon", ["salmon"]],
+  ["1 cup milk - almond", ["almond milk"]],
+])("counts the kinds listed in %j instead of their heading", (description, names) => {
+  expect(parseItems(description)).toMatchObject(matchNames(names));
+});
+
+test.each([
+  ["200 g chicken, rice, vegetable soup", 3],
+  ["200 g steak - fries, salad", 3],
+  ["200 g chicken (2 thighs)", 1],
+  ["200 g of bread with ham and cheese", 3],
+  ["rice - 200 g, chicken", 2],
+  ["200 g rice, snack: apple", 2],
+  ["8am: 200 g rice, 10am: apple", 2],
+  ["200 g cheese (cheddar), milk", 2],
+])("gives the amount of %j to the first of %i foods", (description, itemCount) => {
+  const items = parseItems(description);
+  expect({ grams: items[0].grams, itemCount: items.length }).toEqual({ grams: 200, itemCount });
+});

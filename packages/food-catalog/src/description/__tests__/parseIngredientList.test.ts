@@ -1,0 +1,48 @@
+import { parseIngredientList } from "../parseIngredientList";
+import { catalog, matchNames } from "./helpers";
+
+test.each([
+  ["1 onion, finely chopped", "onion", expect.closeTo(110, -2)],
+  ["2 x 400g tins chopped tomatoes", "tomatoes", 800],
+  ["1 (15 oz) can chickpeas, drained and rinsed", "chickpeas", expect.closeTo(255, 0)],
+  ["3 garlic cloves, crushed", "garlic", 9],
+  ["- 50g butter, plus extra for greasing", "butter", 50],
+  ["6 rashers bacon", "raw bacon", 168],
+  ["1 whole chicken", "raw whole chicken", 920],
+  ["1 bunch spring onions", "spring onion", 100],
+  ["1 cauliflower", "cauliflower", 650],
+  ["salt to taste", "salt", expect.closeTo(0.5, 0)],
+])("reads %j as one ingredient", (line, name, grams) => {
+  expect(parseIngredientList(catalog, line)).toMatchObject({
+    items: [{ ...matchNames([name])[0], grams }],
+    unmatchedPhrases: [],
+  });
+});
+
+test.each([
+  ["100 g rice", 365],
+  ["100 g cooked rice", 130],
+  ["100 g spaghetti", 371],
+  ["100 g ground beef", 215],
+  ["100 g lentils", 352],
+  ["100 g chicken breast", 120],
+  ["100 g pasta, cooked according to package directions", 371],
+  ["100 g chickpea pasta", 387],
+  ["100 g pork roast", 198],
+  ["100 g pork belly", 518],
+  ["100 g stew meat", 244],
+  ["100 g scallops", 69],
+])("%j has %i kcal", (line, kcal) => {
+  expect(parseIngredientList(catalog, line).items).toMatchObject([{ nutrients: { kcal: expect.closeTo(kcal, -1) } }]);
+});
+
+test("skips headings and lists an unknown line as unmatched", () => {
+  expect(parseIngredientList(catalog, "Ingredients\nServes 4\nFor the sauce:\n2 eggs\n\n1 tsp xqzv")).toMatchObject({
+    items: matchNames(["egg"]),
+    unmatchedPhrases: ["1 tsp xqzv"],
+  });
+});
+
+test("weighs rashers of bacon before cooking", () => {
+  expect(parseIngredientList(catalog, "6 rashers bacon").items).toMatchObject([{ grams: 168 }]);
+});

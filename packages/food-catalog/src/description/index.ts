@@ -1,0 +1,6 @@
+export { describeNutritionSource } from "./items/assumptions";
+export { scaleNutrients } from "./items/scaleItem";
+export { isCatalogFood } from "./names";
+export { parseDescription } from "./parseDescription";
+export { parseIngredientList } from "./parseIngredientList";
+export type { DescribedItem } from "./types";

@@ -1,0 +1,25 @@
+import type { FoodCatalog } from "../types";
+import { applyStatedNutrients } from "./items/applyStatedNutrients";
+import { calculateFoodWeight } from "./items/calculateFoodWeight";
+import { collectResult } from "./items/collectResult";
+import { createItem } from "./items/createItem";
+import { divideMixtureWeights } from "./items/divideMixtureWeights";
+import { combineAdditions } from "./phrases/combineAdditions";
+import { readPhrases } from "./phrases/readPhrases";
+import { refineFood } from "./phrases/refineFood";
+import type { DescriptionOptions, OwnFood, ParsedDescription } from "./types";
+
+/** Reads an English description of a meal, such as "2 eggs, 150g rice and a latte". */
+export function parseDescription<Food extends OwnFood = never>(
+  catalog: FoodCatalog,
+  description: string,
+  options: DescriptionOptions<Food> = {},
+): ParsedDescription<Food> {
+  const context = { ...options, catalog };
+  const phrases = readPhrases(description, context).map(phrase => refineFood(phrase, context));
+  const entries = divideMixtureWeights(combineAdditions(phrases, context), context).map(phrase => ({
+    phrase,
+    item: phrase.head && createItem(phrase, phrase.head, calculateFoodWeight(phrase, phrase.head, options)),
+  }));
+  return collectResult(applyStatedNutrients(entries)) as ParsedDescription<Food>;
+}

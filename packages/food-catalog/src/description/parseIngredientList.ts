@@ -1,0 +1,88 @@
+import { resolvePortion } from "../amounts/resolvePortion";
+import { type FoodAmount, isMeasuredAmount } from "../amounts/units";
+import { findWholeGrams } from "../amounts/wholeFoods";
+import type { FoodCatalog } from "../types";
+import type { Entry } from "./items/applyStatedNutrients";
+import { collectResult } from "./items/collectResult";
+import { createItem } from "./items/createItem";
+import { hasCategory, isCatalogFood } from "./names";
+import { readPhrases } from "./phrases/readPhrases";
+import { refineFood } from "./phrases/refineFood";
+import type { DescriptionOptions, OwnFood, ParseContext, ParsedDescription, Phrase } from "./types";
+
+/** The share of a can's stated weight that is left without its liquid. */
+const DRAINED_RATIO = 0.6;
+
+const HEADING_PATTERN = /^\W*(ingredients|serves|servings|makes|yield|for the)\b[^:]*(:[\s\d]*)?$|:\s*$/i;
+const CANNED_PATTERN = /\b(cans?|tins?|canned|tinned)\b/i;
+/** "Roast" is a state in "roast beef", and a cut in "chuck roast". */
+const STATE_PATTERN =
+  /\b(raw|dry|dried|uncooked|cooked|boiled|roasted|roast (beef|pork|lamb|ham|chicken|turkey|potatoes)|grilled|fried|baked|steamed|leftover)\b/i;
+const COOKED_FOOD_PATTERN =
+  /\b(cooked|boiled|roast(ed)?|baked|braised|grilled|broiled|browned|fried|steamed|simmered|pasta$|noodles$)\b/i;
+
+/** Removes cooking steps, which follow the measuring, and renames ingredients that are dishes outside a recipe. */
+const LINE_REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
+  [/\b((cooked|boiled|prepared) (according|as directed|per|until|(to )?al dente)|to be [a-z]+ed)\b\D*$/i, ""],
+  [/\b(beef )?stew(ing)? meat\b|\bbeef (chuck )?roast\b/i, "stewing beef"],
+  [/\bhamburger(?= *(,|$))/i, "ground beef"],
+  [/(?<!(breaded|frozen|fried|crispy) )\bchicken tenders\b/i, "chicken tenderloins"],
+];
+
+/** Returns the word that selects the form in which a recipe measures the food, if the default form differs. */
+function findStateWord({ head }: Phrase, line: string): string | null {
+  if (head === null || !isCatalogFood(head.food)) return null;
+  if (CANNED_PATTERN.test(line)) return "canned";
+  const isCookedByDefault = [head.food.name, head.food.detail].some(text => COOKED_FOOD_PATTERN.test(text));
+  if (STATE_PATTERN.test(line) || !isCookedByDefault) return null;
+  return hasCategory(head, ["grain", "cereal", "mainDish"]) ? "dry" : "raw";
+}
+
+function interpretAmount({ amount, head }: Phrase, line: string): FoodAmount | null {
+  if (amount === null) return /\bto taste\b/i.test(line) ? { quantity: 1, unit: "pinch" } : null;
+  const wholeAmount: FoodAmount = { ...amount, unit: "whole" };
+  if (amount.unit === null && head?.category === "vegetable" && findWholeGrams(wholeAmount, head.food))
+    return wholeAmount;
+
+  const isDrained = head !== null && isCatalogFood(head.food) && /\bdrained\b/i.test(head.food.detail);
+  const isCanWeight = isMeasuredAmount(amount) && /\b(can|tin)s?\b/i.test(line);
+  return isDrained && isCanWeight
+    ? { ...amount, quantity: amount.quantity * DRAINED_RATIO, isApproximate: true }
+    : amount;
+}
+
+function createEntry(typedPhrase: Phrase, line: string, context: ParseContext): Entry {
+  const stateWord = findStateWord(typedPhrase, line);
+  const modifiers: Phrase["modifiers"] = stateWord ? [{ type: "descriptor", text: stateWord }] : [];
+  const phrase = refineFood({ ...typedPhrase, modifiers: [...modifiers, ...typedPhrase.modifiers] }, context);
+  if (phrase.head === null) return { phrase, item: null };
+
+  const amount = interpretAmount(phrase, line);
+  return {
+    phrase,
+    item: createItem(phrase, phrase.head, { ...resolvePortion(amount, phrase.head.food, context), amount }),
+  };
+}
+
+/** After a line's first food, only "and pepper" or a food with its own amount is another ingredient. */
+function readLine(typedLine: string, context: ParseContext): Entry[] {
+  const line = LINE_REWRITE_RULES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    typedLine,
+  );
+  const phrases = readPhrases(line, context).filter(
+    ({ head, link, amount }, index) =>
+      index === 0 || (head !== null && (link === "and" || link === "comma" || amount !== null)),
+  );
+  return phrases.map(phrase => createEntry(phrase, phrases.length === 1 ? line : phrase.text, context));
+}
+
+/** Reads a recipe's ingredients, one on each line. Amounts are of the raw food, and are never corrected. */
+export function parseIngredientList<Food extends OwnFood = never>(
+  catalog: FoodCatalog,
+  text: string,
+  options: DescriptionOptions<Food> = {},
+): ParsedDescription<Food> {
+  const lines = text.split("\n").filter(line => !HEADING_PATTERN.test(line));
+  return collectResult(lines.flatMap(line => readLine(line, { ...options, catalog }))) as ParsedDescription<Food>;
+}

@@ -1,0 +1,110 @@
+import {
+  findIngredients,
+  findName,
+  getHeadNoun,
+  hasCategory,
+  isBaseOf,
+  isComposite,
+  isDish,
+  isDrink,
+  isNamedAfter,
+  isPlural,
+  isProtein,
+  isSide,
+  isSpiritMeasure,
+  mentionsName,
+} from "../names";
+import type { Course, FoodPhrase, NameToken, ParseContext } from "../types";
+import { INGREDIENT_CLASSES, INHERENT_PARTS, PLAIN_BASES } from "../words/foodNouns";
+import { isGrammarWord } from "../words/grammarWords";
+import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
+
+const MAX_GREEN_SALAD_KCAL_PER_100G = 40;
+
+/** Returns `text` and then `text` without each leading descriptor in turn: "nonfat greek yogurt", "greek yogurt", "yogurt". */
+function listPlainerNames(text: string): string[] {
+  const [firstWord = "", ...otherWords] = text.split(" ");
+  return otherWords.length > 0 && isGrammarWord(firstWord) ? [text, ...listPlainerNames(otherWords.join(" "))] : [text];
+}
+
+/** Returns the dish that is `main` with `addition`, such as pepperoni pizza for "pizza with pepperoni". */
+export function findCombinedDish(
+  { head, amount }: FoodPhrase,
+  addition: NameToken,
+  context: ParseContext,
+): NameToken | null {
+  // The amount of "2 eggs with toast" or "8 oz steak with fries" is not that of a combined dish.
+  const measuresMainOnly =
+    isPlural(head.text) || isProtein(head) || amount?.unit === "slice" || isSpiritMeasure(head, amount);
+  const linkedName = measuresMainOnly ? null : findName(context, `${head.text} with ${addition.text}`);
+  const hasNamedVarieties = isComposite(head) || (head.category === "dairy" && getHeadNoun(addition.text) === "fruit");
+  // A salad with chicken is not chicken salad, and protein powder in milk is not milk powder.
+  const isRenamedByAddition = head.category !== "salad" && getHeadNoun(head.text) !== "powder";
+  if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
+
+  const filledTexts = listPlainerNames(addition.text).flatMap(filling =>
+    listPlainerNames(head.text).map(text => `${filling} ${text}`),
+  );
+  return filledTexts.map(text => findName(context, text)).find(Boolean) ?? null;
+}
+
+/** A food with an amount of its own, or an extra one, is counted even if the dish has it too. */
+function canBeIngredient(main: FoodPhrase, addition: FoodPhrase): boolean {
+  const { amount, head } = addition;
+  if (INGREDIENT_CLASSES.has(head.text)) return !isWeighed(addition);
+  if (amount === null) return isWeighed(main) || !hasModifier(addition, /^extra$/);
+  if (isBaseOf(main.head, head)) return isArticle(amount) || amount.unit === "slice";
+  return isArticle(amount) && (head.category === "condiment" || INHERENT_PARTS.has(head.text));
+}
+
+function isAlwaysIncluded(dish: NameToken, name: NameToken): boolean {
+  const [, namedParts = ""] = dish.food.name.split(" with ");
+  const isFryingFat = name.category === "fat" && /\bfried\b/.test(dish.text);
+  return isFryingFat || isBaseOf(dish, name) || INHERENT_PARTS.has(name.text) || mentionsName(namedParts, name);
+}
+
+function isNeverIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
+  const dish = main.head;
+  const { head, link } = addition;
+  // The weight of a green salad cannot stand for the chicken in it.
+  const isGreenSalad = dish.category === "salad" && dish.food.per100g.kcal < MAX_GREEN_SALAD_KCAL_PER_100G;
+  if (isGreenSalad && head.category !== "vegetable") return true;
+  const isTopping =
+    PLAIN_BASES.has(dish.text) ||
+    dish.category === "bread" ||
+    (dish.category === "cereal" && head.category === "dairy");
+  if (isListedUnder(main, addition) && isTopping) return true;
+  if (isListedUnder(main, addition) && link === "contents" && isWeighed(main) && isDish(dish)) return false;
+  return isSide(head) || (isDish(head) && head.category !== dish.category) || (isDrink(head) && link !== "contents");
+}
+
+/** True when the catalog's figures for `main`, or its stated weight, already cover `addition`. */
+function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
+  const [dish, name] = [main.head, addition.head];
+  if (isAlwaysIncluded(dish, name)) return true;
+  if (isNeverIncluded(main, addition)) return false;
+
+  const describesContents = addition.link === "contents" || INGREDIENT_CLASSES.has(name.text);
+  const isMixture = (isComposite(dish) && !isDrink(dish)) || dish.category === "sweet";
+  if (isWeighed(main) && (describesContents || isMixture || dish.category === "dessert")) return true;
+  if (describesContents && (isMixture || dish.category === "dessert") && dish.category !== "salad") return true;
+
+  // The butter in a cake's recipe is not the butter that is spread on it.
+  const canRepeatRecipe =
+    addition.link === "contents" || (isComposite(dish) && !hasCategory(dish, ["dessert", "sweet", "bread"]));
+  return canRepeatRecipe && (isNamedAfter(dish, name) || findIngredients(dish, name).length > 0);
+}
+
+/** Removes the additions that only name an ingredient of the main food. */
+export function absorbIngredients(course: Course, context: ParseContext): Course {
+  let { main } = course;
+  const additions: FoodPhrase[] = [];
+  for (const addition of course.additions) {
+    const isIngredient = canBeIngredient(main, addition);
+    const dish = isIngredient ? findCombinedDish(main, addition.head, context) : null;
+    if (dish) main = { ...main, head: dish };
+    else if (!isIngredient || !isIncluded(main, addition)) additions.push(addition);
+    else main = { ...main, includedNames: [...main.includedNames, addition.head.text] };
+  }
+  return { main, additions };
+}

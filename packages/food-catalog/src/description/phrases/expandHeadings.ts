@@ -1,0 +1,81 @@
+import type { FoodAmount } from "../../amounts/units";
+import { findName, isComposite } from "../names";
+import type { FoodPhrase, ParseContext, Phrase } from "../types";
+import { GROUP_NAMES } from "../words/foodNouns";
+import { isUsualAddition } from "./applyAdditionWeight";
+import { hasHead, isArticle, isListedUnder, isWeighed, mergePhrases } from "./phrase";
+
+const MAX_ITEM_COUNT = 12;
+
+/** Returns the first of `nextPhrases` that a colon, dash or parenthesis lists under `heading`. */
+function listItems(heading: FoodPhrase, nextPhrases: Phrase[]): FoodPhrase[] {
+  if (nextPhrases[0]?.link !== "contents") return [];
+  const endIndex = nextPhrases.findIndex(
+    phrase =>
+      !hasHead(phrase) || !isListedUnder(heading, phrase) || !["contents", "comma", "and"].includes(phrase.link),
+  );
+  return nextPhrases.slice(0, endIndex === -1 ? undefined : endIndex).filter(hasHead);
+}
+
+/** Reads "1 cup milk - almond" as almond milk. */
+function readVariety(heading: FoodPhrase, [item, ...others]: FoodPhrase[], context: ParseContext): Phrase[] | null {
+  if (!item || others.length > 0 || item.amount !== null) return null;
+  if (isComposite(heading.head) || isUsualAddition(heading.head, item.head)) return null;
+  const head = findName(context, `${item.head.text} ${heading.head.text}`);
+  return head && [{ ...mergePhrases(heading, item), head }];
+}
+
+/** Reads "3 tacos (2 chicken, 1 beef)" as two varieties, because their counts add up to that of `heading`. */
+function readCountedVarieties(heading: FoodPhrase, items: FoodPhrase[], context: ParseContext): Phrase[] | null {
+  const { amount } = heading;
+  if (amount === null || items.length < 2) return null;
+  const varieties = items.map(item => ({
+    ...item,
+    head: item.amount?.unit === null ? findName(context, `${item.head.text} ${heading.head.text}`) : null,
+    amount: { ...amount, quantity: item.amount?.quantity ?? 0 },
+  }));
+  const totalCount = varieties.reduce((sum, variety) => sum + variety.amount.quantity, 0);
+  return totalCount === amount.quantity && varieties.every(hasHead) ? varieties : null;
+}
+
+/** Returns the more exact of the amount of `item` and its equal part of the amount of `heading`. */
+function selectItemAmount(heading: FoodPhrase, item: FoodPhrase, itemCount: number): FoodAmount | null {
+  if (isWeighed(item)) return itemCount === 1 ? mergePhrases(heading, item).amount : item.amount;
+  const isArticleOnly = itemCount === 1 && isArticle(item.amount);
+  if (item.amount !== null && !isArticleOnly && !isWeighed(heading)) return item.amount;
+  return heading.amount && { ...heading.amount, quantity: heading.amount.quantity / itemCount };
+}
+
+/** Reads "2 oz nuts - almonds, cashews" as 1 oz of each. */
+function readGroupMembers(heading: FoodPhrase, items: FoodPhrase[]): Phrase[] | null {
+  const { head, modifiers } = heading;
+  if (!GROUP_NAMES.has(head.text) || items.some(item => item.head.category !== head.category)) return null;
+  return items.map(item => ({
+    ...item,
+    modifiers: [...modifiers, ...item.modifiers],
+    amount: selectItemAmount(heading, item, items.length),
+  }));
+}
+
+function readItems(heading: FoodPhrase, items: FoodPhrase[], context: ParseContext): Phrase[] | undefined {
+  if (items.length === 0 || heading.head.category === null || "kcal" in heading.statedNutrients) return undefined;
+  const { link, listDepth, share } = heading;
+  const foods =
+    readVariety(heading, items, context) ??
+    readGroupMembers(heading, items) ??
+    readCountedVarieties(heading, items, context);
+  return foods?.map((food, index) => ({ ...food, link: index === 0 ? link : "comma", listDepth, share }));
+}
+
+/** Replaces a food by the list after it when that list says which kinds were eaten: "2 beers: a lager and a stout". */
+export function expandHeadings(phrases: Phrase[], context: ParseContext): Phrase[] {
+  let nextIndex = 0;
+  return phrases.flatMap((phrase, index) => {
+    if (index < nextIndex) return [];
+    if (!hasHead(phrase)) return [phrase];
+    const items = listItems(phrase, phrases.slice(index + 1, index + 1 + MAX_ITEM_COUNT));
+    const foods = readItems(phrase, items, context);
+    if (foods) nextIndex = index + 1 + items.length;
+    return foods ?? [phrase];
+  });
+}

@@ -1,0 +1,68 @@
+import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter } from "../names";
+import type { Course, FoodPhrase, Link, ParseContext, Phrase } from "../types";
+import { CARRIERS } from "../words/foodNouns";
+import { findCombinedDish } from "./absorbIngredients";
+import { isUsualAddition } from "./applyAdditionWeight";
+import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
+
+const MAX_ADDITION_COUNT = 15;
+
+function startsList(link: Link): boolean {
+  return link === "with" || link === "contents";
+}
+
+/** The fillings in a name that the catalog lacks become additions: "brie bagel". */
+function createCourse(main: FoodPhrase): Course {
+  const listLink = main.head.text.includes(" with ") ? "with" : undefined;
+  const includesFillings = isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]);
+  if (includesFillings || !isKindOf(main.head, CARRIERS)) return { main, additions: [], listLink };
+
+  const fillings = main.modifiers.filter(modifier => modifier.type === "name");
+  return {
+    main: { ...main, modifiers: main.modifiers.filter(({ type }) => type !== "name") },
+    additions: fillings.map(head => ({ ...createPhrase("with"), text: head.text, head })),
+    listLink,
+  };
+}
+
+/** True for a food that ends a list of additions: "with ham, cheese and a coffee". */
+function isMainFood({ head, amount }: FoodPhrase): boolean {
+  if (/(broth|stock)$/.test(head.text)) return false;
+  return isDish(head) || isDrink(head) || (amount !== null && isKindOf(head, CARRIERS));
+}
+
+function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase, context: ParseContext): boolean {
+  const { link, head, amount } = phrase;
+  if (additions.length >= MAX_ADDITION_COUNT) return false;
+  // "200 g of cola and a treat of 10 g chocolate" are two courses.
+  if (link === "contents" && isWeighed(main) && isWeighed(phrase)) return false;
+  if (startsList(link)) return true;
+  // A closing parenthesis ends the list: "a sandwich (ham, cheese), apple".
+  if (additions.some(addition => isListedUnder(phrase, addition)) && listLink === "contents") return false;
+  // The burger of "burger salad - lettuce, burger" is no second dish.
+  if (listLink && isListedUnder(main, phrase) && amount === null && isNamedAfter(main.head, head)) return true;
+  if (listLink && ["and", "comma", "adjacent"].includes(link) && !isMainFood(phrase)) return true;
+
+  // "Tea milk", "vodka and coke" and "pizza pepperoni" need no "with".
+  if (amount !== null || (link !== "adjacent" && link !== "and")) return false;
+  return isUsualAddition(main.head, head) || (link === "adjacent" && findCombinedDish(main, head, context) !== null);
+}
+
+/** Groups each known food with the foods that are listed as being in it, on it or with it. */
+export function groupCourses(phrases: Phrase[], context: ParseContext): (Course | Phrase)[] {
+  const groups: (Course | Phrase)[] = [];
+  let course: Course | null = null;
+  for (const phrase of phrases) {
+    if (!hasHead(phrase)) {
+      groups.push(phrase);
+      if (!startsList(phrase.link) && course?.additions.length === 0) course = null;
+    } else if (course && continuesCourse(course, phrase, context)) {
+      if (startsList(phrase.link)) course.listLink = phrase.link;
+      course.additions.push({ ...phrase, link: course.listLink ?? phrase.link });
+    } else {
+      course = createCourse(phrase);
+      groups.push(course);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,144 @@
+import { isMeasuredAmount } from "../../amounts/units";
+import { isPlural, isProtein } from "../names";
+import type { Link, Phrase, Token } from "../types";
+import { createPhrase, isFragment, mergePhrases } from "./phrase";
+
+/** The tokens between two runs of separators. */
+interface Segment {
+  link: Link;
+  listDepth: number;
+  tokens: Token[];
+}
+
+/** Of consecutive separators, the one that is latest in this list decides the link. */
+const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "with", "contents"];
+/** Bounds the work on text without punctuation or foods. */
+const MAX_PHRASE_LENGTH = 160;
+
+function combineLinks(first: Link, second: Link): Link {
+  // A negation reaches only the words directly after it: "no time for lunch, an apple".
+  if (!LINK_PRECEDENCE.includes(first) || !LINK_PRECEDENCE.includes(second)) return second;
+  // So does a preposition: "pizza with friends and a beer".
+  if ((first === "with" || first === "contents") && second !== "with") return second;
+  return LINK_PRECEDENCE.indexOf(first) > LINK_PRECEDENCE.indexOf(second) ? first : second;
+}
+
+function calculateListDepth(previousDepth: number, separatorText: string): number {
+  if (separatorText === ".") return 0;
+  if (separatorText === ")") return Math.max(0, previousDepth - 1);
+  return separatorText === ":" || separatorText === "(" ? previousDepth + 1 : previousDepth;
+}
+
+/** The colon of "rice, snack: an apple" starts a sentence, not a list of what is in the rice. */
+function replaceHeadingColons(tokens: Token[]): Token[] {
+  let followsFood = false;
+  return tokens.map(token => {
+    if (token.text === ":" && !followsFood) return { type: "separator", text: ".", link: "clause" };
+    if (token.type !== "separator" || token.link === "with" || token.link === "contents") followsFood = true;
+    else if (token.text === "," || token.text === ".") followsFood = false;
+    return token;
+  });
+}
+
+function splitSegments(tokens: Token[]): Segment[] {
+  let segment: Segment = { link: "clause", listDepth: 0, tokens: [] };
+  const segments = [segment];
+  for (const token of tokens) {
+    if (token.type !== "separator") {
+      segment.tokens.push(token);
+      continue;
+    }
+    const link = segment.tokens.length === 0 ? combineLinks(segment.link, token.link) : token.link;
+    segment = { link, listDepth: calculateListDepth(segment.listDepth, token.text), tokens: [] };
+    segments.push(segment);
+  }
+  return segments.filter(({ tokens }) => tokens.length > 0);
+}
+
+function readFields(token: Token, phrase: Phrase): Partial<Phrase> {
+  switch (token.type) {
+    case "name":
+      return { head: token };
+    case "amount":
+      return { amount: token.amount, isEach: token.isEach };
+    case "unit":
+      return { amount: { quantity: 1, unit: token.unit } };
+    case "nutrient": {
+      // Between a count and its food, the calories are those of one item: "half a 600 calorie sandwich".
+      const isPerItem = token.basis === "phrase" && phrase.amount?.unit === null && isFragment(phrase);
+      return { statedNutrients: { [token.key]: token.value }, nutrientBasis: isPerItem ? "each" : token.basis };
+    }
+    case "share":
+      return { share: token.share };
+    case "separator":
+      return {};
+    default:
+      return { modifiers: [token] };
+  }
+}
+
+/** True when `token` belongs to the next food. `nextToken` is the first name or amount after it. */
+function startsNextFood(
+  phrase: Phrase,
+  token: Token,
+  nextToken: Token | undefined,
+  hasTrailingAmounts: boolean,
+): boolean {
+  // Calories end a food, except in the singular of "a Quaker 90 calorie bar".
+  const followsCalories = !isFragment(phrase) && /(cals?|calories)$/.test(phrase.text);
+  if (token.type === "name") return phrase.head !== null || followsCalories;
+  if (token.type === "nutrient") return token.key in phrase.statedNutrients;
+  if (token.type !== "amount") {
+    const completesCount = token.type === "unit" && phrase.amount?.unit === null;
+    return (
+      (token.type === "word" && followsCalories) ||
+      (phrase.head !== null && nextToken?.type === "name" && !completesCount)
+    );
+  }
+  // A company may precede the amount of its food: "Starbucks grande latte".
+  const awaitsFood = isFragment({ ...phrase, modifiers: phrase.modifiers.filter(({ type }) => type !== "company") });
+  if (awaitsFood || nextToken?.type !== "name" || token.text.startsWith("x ")) return false;
+
+  // Each amount follows its food in "rice 100 g peas 50 g", but not in "toast 2 eggs milk 200 ml".
+  const isCountOfNext = token.amount.unit === null && isPlural(nextToken.text);
+  return !hasTrailingAmounts || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);
+}
+
+function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
+  const isAnchor = ({ type }: Token): boolean => type === "name" || type === "amount";
+  const anchors = tokens.filter(isAnchor);
+  // Meat and fish are the foods most often weighed, so "salmon 150 g rice" gives the weight of the salmon.
+  const startsWithProtein = anchors[0]?.type === "name" && isProtein(anchors[0]);
+  const hasMassSecond = anchors[1]?.type === "amount" && isMeasuredAmount(anchors[1].amount);
+  const hasTrailingAmounts = anchors.at(-1)?.type === "amount" || (startsWithProtein && hasMassSecond);
+
+  const phrases: Phrase[] = [];
+  let phrase = createPhrase(link, { listDepth });
+  let nextAnchorIndex = 0;
+  for (const token of tokens) {
+    if (isAnchor(token)) nextAnchorIndex += 1;
+    if (
+      phrase.text.length > MAX_PHRASE_LENGTH ||
+      startsNextFood(phrase, token, anchors[nextAnchorIndex], hasTrailingAmounts)
+    ) {
+      phrases.push(phrase);
+      phrase = createPhrase("adjacent", { listDepth });
+    }
+    // Without a count, "apple slices" says how the food was cut, not how much there was.
+    const isShape =
+      token.type === "unit" &&
+      isPlural(token.text) &&
+      phrase.amount === null &&
+      anchors[nextAnchorIndex]?.type !== "amount";
+    phrase = mergePhrases(
+      phrase,
+      createPhrase("adjacent", { text: token.text, ...(!isShape && readFields(token, phrase)) }),
+    );
+  }
+  return [...phrases, phrase];
+}
+
+/** Groups `tokens` into phrases of at most one name, each with the amount and the words next to it. */
+export function groupTokens(tokens: Token[]): Phrase[] {
+  return splitSegments(replaceHeadingColons(tokens)).flatMap(groupSegment);
+}

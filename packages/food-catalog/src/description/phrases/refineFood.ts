@@ -1,0 +1,103 @@
+import { isDryForm } from "../../amounts/findTypicalPortions";
+import { DIET_TERM, normalizeDietWords } from "../../text/normalizeDietWords";
+import { extractTerms, getNameKey } from "../../text/tokenize";
+import type { CatalogFood } from "../../types";
+import { createName, findIngredients, findName, getHeadNoun, isCatalogFood, isNamedAfter } from "../names";
+import type { NameToken, ParseContext, Phrase, WordToken } from "../types";
+import { ANIMALS } from "../words/foodNouns";
+import { isGrammarWord } from "../words/grammarWords";
+import { getTypedName, isArticle } from "./phrase";
+
+/** Each modifier costs one search of the catalog. */
+const MAX_SEARCHED_MODIFIER_COUNT = 4;
+const UNPREPARED_WORD_PATTERN = /\b(raw|dry|dried|uncooked)\b/;
+
+function isUnprepared(food: CatalogFood): boolean {
+  const isConcentrate = /\b(condensed|concentrate|dough|mix|unprepared)\b(?!.*\b(prepared|made|baked))/i.test(
+    food.detail,
+  );
+  return food.isUncooked || isDryForm(food) || isConcentrate;
+}
+
+/** True when `food` is a variety of `head`: a search for "unsweetened water" also finds coconut water, which is not. */
+function isVarietyOf(head: NameToken, food: CatalogFood, text: string): boolean {
+  const headNouns = [getHeadNoun(head.text), getHeadNoun(head.food.name)];
+  const hasSameNoun = headNouns.includes(getHeadNoun(food.name));
+  const knownTerms = extractTerms(`${text} ${head.food.name}`);
+  const hasOtherName = extractTerms(food.name).some(term => !knownTerms.includes(term) && !isGrammarWord(term));
+  return food.category === head.category && (hasSameNoun || ANIMALS.has(head.text)) && !hasOtherName;
+}
+
+function searchVariety({ catalog, region }: ParseContext, head: NameToken, text: string): NameToken | null {
+  const match = catalog.matchFood(text, { region });
+  if (match === null || match.unmatchedWords.length > 0 || !isVarietyOf(head, match.food, text)) return null;
+  if (UNPREPARED_WORD_PATTERN.test(text)) return createName(text, match.food);
+  const isUnrequestedDietForm = /\bdiet\b/i.test(match.food.detail) && !normalizeDietWords(text).includes(DIET_TERM);
+  if (isUnprepared(match.food) || isUnrequestedDietForm) return null;
+  // A variety is served like the common food, whose portions are the more realistic.
+  const { portions, countPortion } = isCatalogFood(head.food) && match.food.recipe === null ? head.food : match.food;
+  return createName(text, { ...match.food, portions, countPortion });
+}
+
+function isSearchable(modifier: NameToken | WordToken): boolean {
+  return modifier.type === "word" ? !modifier.isUnsearchable : modifier.text !== "extra";
+}
+
+function findVariety(context: ParseContext, head: NameToken, modifierText: string): NameToken | null {
+  const text = `${modifierText} ${head.text}`;
+  return findName(context, text) ?? searchVariety(context, head, text);
+}
+
+/** Identifies a food whose last word is no known name, by searching for one that has every word. */
+function searchUnknownFood(phrase: Phrase, context: ParseContext): Phrase {
+  const { head, modifiers, amount, text } = phrase;
+  const name = getTypedName(phrase);
+  const endsWithUnknownWord = modifiers.some(({ type, text }) => type === "word" && name.endsWith(text));
+  const isLikelyFood = head !== null || (amount !== null && !(isArticle(amount) && /^an?\b/.test(text)));
+  const match =
+    endsWithUnknownWord && modifiers.every(isSearchable) && head?.category !== null
+      ? context.catalog.matchFood(name, context)
+      : null;
+  if (match === null || match.unmatchedWords.length > 0 || isUnprepared(match.food)) return phrase;
+  // A lone word may be any English word, unless it starts a product's name, as "Raisinets" does.
+  const startsProductName = match.food.recipe === null && getNameKey(match.food.name).startsWith(getNameKey(name));
+  if (!isLikelyFood && !startsProductName) return phrase;
+  return { ...phrase, head: createName(name, match.food), modifiers: [], warning: `Closest match for “${name}”.` };
+}
+
+/**
+ * Replaces the food of `phrase` by the variety that accounts for the most modifiers: "rice" and "dry" give dry rice.
+ * The modifiers that the food does not account for remain.
+ */
+export function refineFood(typedPhrase: Phrase, context: ParseContext): Phrase {
+  const phrase = searchUnknownFood(typedPhrase, context);
+  const { head: typedHead, modifiers } = phrase;
+  if (typedHead === null || typedHead.category === null || modifiers.length === 0) return phrase;
+
+  // An ingredient changes the food more than a preparation does.
+  const searchedModifiers = ["name", "descriptor", "word"]
+    .flatMap(type => modifiers.filter(modifier => modifier.type === type && isSearchable(modifier)))
+    .slice(0, MAX_SEARCHED_MODIFIER_COUNT);
+  const fullText = modifiers
+    .filter(modifier => searchedModifiers.includes(modifier))
+    .map(({ text }) => text)
+    .join(" ");
+  const fullMatch = searchedModifiers.length > 1 ? findVariety(context, typedHead, fullText) : null;
+
+  let head = fullMatch ?? typedHead;
+  const usedModifiers = new Set(fullMatch ? searchedModifiers : []);
+  for (const modifier of fullMatch ? [] : searchedModifiers) {
+    const variety = findVariety(context, head, modifier.text);
+    if (variety !== null) usedModifiers.add(modifier);
+    head = variety ?? head;
+  }
+
+  const isIngredient = (name: NameToken): boolean => isNamedAfter(head, name) || findIngredients(head, name).length > 0;
+  return {
+    ...phrase,
+    head: { ...head, typedText: typedHead.typedText },
+    modifiers: modifiers.filter(
+      modifier => !usedModifiers.has(modifier) && !(modifier.type === "name" && isIngredient(modifier)),
+    ),
+  };
+}

@@ -1,0 +1,110 @@
+import { createNounList } from "../../text/wordList";
+import { getHeadNoun } from "../names";
+import type { Phrase } from "../types";
+import { isEatenAmount } from "./attachFragments";
+import { isArticle, mergePhrases } from "./phrase";
+
+const CONDIMENTS = createNounList("milk, cream, sugar, butter, cheese, mayo, ketchup, sauce, dressing, onion, pickle");
+
+/** In "without milk and sugar" the negation covers both foods; in "without milk and toast" it does not. */
+function continuesNegation({ link, head, amount }: Phrase): boolean {
+  return link === "or" || (link === "and" && amount === null && head !== null && CONDIMENTS.has(head.text));
+}
+
+/** True for "no bake cheesecake" and "no foam latte", in which the food itself is not negated. */
+function negatesModifier({ head, text, modifiers: [modifier] }: Phrase): boolean {
+  if (head === null || modifier === undefined || !text.startsWith(modifier.text)) return false;
+  return modifier.type === "word" || /^(crust|skin|foam|pulp|coating|breading|spread)$/.test(modifier.text);
+}
+
+function removeNegatedFoods(phrases: Phrase[]): Phrase[] {
+  const result: Phrase[] = [];
+  let isNegated = false;
+  for (const [index, phrase] of phrases.entries()) {
+    const { head, link, text } = phrase;
+    // With no food before it, a negated food is left out of the next one: "no bun burger".
+    const leadingName = result.length === 0 && link === "adjacent" ? phrases[index - 1]?.head : null;
+
+    isNegated = (link === "negation" && !negatesModifier(phrase)) || (isNegated && continuesNegation(phrase));
+    const previous = result.at(-1);
+    if (!isNegated) result.push(leadingName ? { ...phrase, omittedNames: [leadingName] } : phrase);
+    else if (previous) {
+      // The numbers that follow "burger no cheese" are the burger's.
+      const amount = head && text.startsWith(head.text) ? phrase.amount : null;
+      const merged = mergePhrases(previous, { ...phrase, text: "", head: null, modifiers: [], amount });
+      result.splice(-1, 1, { ...merged, omittedNames: previous.omittedNames.concat(head ?? []) });
+    }
+  }
+  return result;
+}
+
+/** Keeps one food of "chicken or turkey". In "chicken or turkey soup" the second has the noun that both share. */
+function selectAlternatives(phrases: Phrase[]): Phrase[] {
+  const result: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = result.at(-1);
+    if (phrase.link !== "or" || !previous?.head || !phrase.head) {
+      result.push(phrase);
+      continue;
+    }
+    const hasSharedNoun = phrase.amount === null && phrase.text.includes(" ") && !previous.head.text.includes(" ");
+    const selected = hasSharedNoun ? phrase : previous;
+    const warning = `Counted one of “${previous.head.text}” and “${phrase.head.text}”.`;
+    result.splice(-1, 1, { ...selected, link: previous.link, amount: previous.amount ?? phrase.amount, warning });
+  }
+  return result;
+}
+
+/** Returns the fraction that "ate half" or "left the fries" says was eaten, or null for any other amount. */
+function readShare({ link, amount }: Phrase): number | null {
+  const isFraction = amount !== null && (amount.unit === null || amount.unit === "serving") && amount.quantity < 1;
+  if (link === "uneaten") return isFraction ? 1 - amount.quantity : amount === null ? 0 : 0.75;
+  return isFraction ? amount.quantity : null;
+}
+
+function applyEatenAmount(served: Phrase, eaten: Phrase): Phrase {
+  const share = readShare(eaten);
+  return share === null ? { ...served, amount: eaten.amount, share: 1 } : { ...served, share };
+}
+
+/** True when `eaten` says how much of `served` was eaten: "ordered a pizza and had 2 slices of pizza". */
+function revisesAmount(served: Phrase, eaten: Phrase): boolean {
+  if (eaten.link === "uneaten") return true;
+  if (eaten.link !== "eaten" || eaten.amount === null) return false;
+  return (
+    served.amount === null || readShare(eaten) !== null || (isArticle(served.amount) && eaten.amount.unit !== null)
+  );
+}
+
+/** Applies each later statement of how much was eaten. A fraction that names no food covers the meal so far. */
+function applyEatenAmounts(phrases: Phrase[]): Phrase[] {
+  const result: Phrase[] = [];
+  const indexesByNoun = new Map<string, number>();
+  let mealStartIndex = 0;
+  let mainIndex = 0;
+  for (const phrase of phrases) {
+    const noun = getHeadNoun(phrase.head?.text ?? phrase.text);
+    const servedIndex = isEatenAmount(phrase) ? mainIndex : (indexesByNoun.get(noun) ?? -1);
+    const [served, main] = [result[servedIndex], result[mainIndex]];
+
+    if (isEatenAmount(phrase) && readShare(phrase) !== null) {
+      if (mealStartIndex === result.length) mealStartIndex = mainIndex;
+      result.push(...result.splice(mealStartIndex).map(food => applyEatenAmount(food, phrase)));
+      mealStartIndex = result.length;
+    } else if (served && (isEatenAmount(phrase) || revisesAmount(served, phrase))) {
+      result[servedIndex] = applyEatenAmount(served, phrase);
+    } else if (phrase.link !== "uneaten" || phrase.amount !== null) {
+      if (phrase.link !== "with") mainIndex = result.length;
+      indexesByNoun.set(noun, result.length);
+      result.push(phrase);
+    } else if (main && phrase.head) {
+      result[mainIndex] = { ...main, omittedNames: [...main.omittedNames, phrase.head] };
+    }
+  }
+  return result.filter(({ share, amount }) => share > 0 && amount?.quantity !== 0);
+}
+
+/** Removes the foods that were not eaten, and sets the share of those that were partly eaten. */
+export function selectEatenFoods(phrases: Phrase[]): Phrase[] {
+  return applyEatenAmounts(selectAlternatives(removeNegatedFoods(phrases)));
+}

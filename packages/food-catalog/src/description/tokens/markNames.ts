@@ -1,0 +1,141 @@
+import { findAmounts } from "../../amounts/findAmounts";
+import { findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, isStandardAmount } from "../../amounts/units";
+import { isStopWord } from "../../text/tokenize";
+import { createWordList } from "../../text/wordList";
+import { findName, isPlural, isProtein, isSpiritMeasure } from "../names";
+import type { NameToken, ParseContext, Token, WordToken } from "../types";
+import { CONTEXT_SENSES } from "../words/contextSenses";
+import { COMPOUND_HEADS } from "../words/foodNouns";
+import { ADJECTIVE_PATTERN, findWordRole, VERB_OR_ABSTRACT_PATTERN } from "../words/grammarWords";
+import { listOpenWords, replaceSpans } from "./replaceSpans";
+
+const MAX_NAME_WORD_COUNT = 7;
+const CONTEXT_TOKEN_COUNT = 4;
+
+const OFTEN_OMITTED_FOODS = createWordList(
+  "cheese, meat, bacon, mayo, onion, pickle, sugar, milk, butter, salt, ice, gravy",
+);
+
+/** Names whose second word starts no other name: "peanut butter toast" has no "butter toast". */
+const INDIVISIBLE_NAMES = createWordList(`peanut butter, almond butter, cashew butter, nut butter,
+  cream cheese, cottage cheese, sour cream, ice cream, sweet potato, egg white`);
+
+/** Returns the tokens for a word or phrase that names no food, or null when `text` has no such role. */
+function readGrammar(text: string, previousToken: Token | undefined): Token[] | null {
+  const role = findWordRole(text);
+  if (role === undefined) return null;
+  if (role === "ignored") return [];
+  // Elsewhere a company may stand for its food: "had a Subway".
+  if (role === "company")
+    return [{ type: /^(from|at|to|in)$/.test(previousToken?.text ?? "") ? "descriptor" : role, text }];
+  return [role === "descriptor" ? { type: "descriptor", text } : { type: "separator", text, link: role }];
+}
+
+function addTypedText(name: NameToken, tokens: Token[]): NameToken {
+  const typedWords = tokens.flatMap(token => (token.type === "word" && token.typedText) || []);
+  return typedWords.length === 0 ? name : { ...name, typedText: [...new Set(typedWords)].join(" ") };
+}
+
+/** True when `amount` belongs to the first of two foods that also form a dish: "2 eggs on toast", "8 oz steak and chips". */
+function measuresFirstFood(context: ParseContext, text: string, amount: FoodAmount | undefined): boolean {
+  const [firstText = "", secondText] = text.split(/ (?:and|with|on) /);
+  if (amount === undefined || secondText === undefined || COMPOUND_HEADS.has(secondText)) return false;
+  if (amount.unit === null) return amount.quantity > 1 && isPlural(firstText);
+  const firstName = findName(context, firstText);
+  if (firstName === null) return false;
+  return (amount.unit in GRAMS_BY_MASS_UNIT && isProtein(firstName)) || isSpiritMeasure(firstName, amount);
+}
+
+/** True for "cheese fries" after "no": a negation covers one food. */
+function startsWithOmittedFood(context: ParseContext, [firstWord = "", ...otherWords]: string[]): boolean {
+  const otherName = OFTEN_OMITTED_FOODS.has(firstWord) ? findName(context, otherWords.join(" ")) : null;
+  return otherName !== null && otherName.category !== "condiment";
+}
+
+/** True when the first word of `name` ends the name before it, as in "matcha latte with oat milk". */
+function splitsPreviousName(context: ParseContext, previousWord: string, name: NameToken): boolean {
+  const [firstWord, secondWord] = name.text.split(" ");
+  const previousText = `${previousWord} ${firstWord}`;
+  if (INDIVISIBLE_NAMES.has(previousText)) return true;
+  const isOpenWord = previousWord !== "" && !isStopWord(previousWord) && !findWordRole(previousWord);
+  return isOpenWord && secondWord === "with" && findName(context, previousText) !== null;
+}
+
+/** Also finds a word that was typed as two: "corn bread". */
+function findLongName(context: ParseContext, text: string): NameToken | null {
+  return findName(context, text) ?? (/^\w{3,} \w{3,}$/.test(text) ? findName(context, text.replace(" ", "")) : null);
+}
+
+/** Marks names and fixed phrases of several words. They take precedence over a count or size in them: "big mac". */
+export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
+  const words = listOpenWords(tokens);
+  const amountsByEndIndex = new Map<number, FoodAmount>();
+  const isMeasureWord = words.map(() => false);
+  for (const { amount, startIndex, endIndex } of findAmounts(words)) {
+    amountsByEndIndex.set(endIndex, amount);
+    if (isStandardAmount(amount) || words[endIndex - 1] === "of") isMeasureWord.fill(true, startIndex, endIndex);
+  }
+
+  return replaceSpans(tokens, MAX_NAME_WORD_COUNT, (text, startIndex, endIndex) => {
+    if (endIndex - startIndex === 1 || isMeasureWord.slice(startIndex, endIndex).includes(true)) return null;
+    const grammarTokens = readGrammar(text, tokens[startIndex - 1]);
+    if (grammarTokens !== null) return grammarTokens;
+
+    // The catalog's lookup ignores stop words, which at an edge or before an article separate two foods.
+    const edgeWords = [words[startIndex] ?? "", words[endIndex - 1] ?? ""];
+    const name =
+      edgeWords.some(isStopWord) || / (and|with) (an?|some) | (or|for|from) /.test(text)
+        ? null
+        : findLongName(context, text);
+    if (name === null || measuresFirstFood(context, text, amountsByEndIndex.get(startIndex))) return null;
+    if (splitsPreviousName(context, words[startIndex - 1] ?? "", name)) return null;
+
+    // "Chicken rice" is the dish "Chicken and rice", except in a longer list: "chicken rice broccoli".
+    const nextWord = words[endIndex] ?? "";
+    const omitsLink = endIndex - startIndex === 2 && /^\w+ (and|with) \w+$/.test(name.food.name);
+    if (omitsLink && nextWord !== "" && !findWordRole(nextWord) && findName(context, edgeWords[0] ?? "")) return null;
+
+    const isNegated = findWordRole(words[startIndex - 1] ?? "") === "negation";
+    if (isNegated && startsWithOmittedFood(context, words.slice(startIndex, endIndex))) return null;
+    return [addTypedText(name, tokens.slice(startIndex, endIndex))];
+  });
+}
+
+function findNameInContext(context: ParseContext, tokens: Token[], index: number): NameToken | null {
+  const text = tokens[index]?.text ?? "";
+  const nearbyTokens = tokens.slice(Math.max(0, index - CONTEXT_TOKEN_COUNT), index + CONTEXT_TOKEN_COUNT + 1);
+  const sense = CONTEXT_SENSES.find(
+    ({ words, contextWords }) =>
+      words.has(text) && nearbyTokens.some(token => token.text.split(" ").some(contextWords.has)),
+  );
+  const name = sense && findName({ ...context, region: sense.region }, sense.catalogName);
+  return name ?? findName(context, text);
+}
+
+/** An English ending shows that a word names no food, so that no list needs to have it. */
+function readUnknownWord(token: WordToken): Token[] {
+  const text = token.typedText ?? token.text;
+  if (ADJECTIVE_PATTERN.test(text)) return [];
+  return [VERB_OR_ABSTRACT_PATTERN.test(text) ? { type: "separator", text, link: "filler" } : { ...token, text }];
+}
+
+/** Classifies each remaining word as grammar, a unit or a food. An unknown word keeps the type `word`. */
+export function markSingleWords(tokens: Token[], context: ParseContext): Token[] {
+  return tokens.flatMap((token, index): Token[] => {
+    if (token.type !== "word") return [token];
+    const { text } = token;
+    const unit = findUnit(text);
+    const grammarTokens = unit === null ? readGrammar(text, tokens[index - 1]) : null;
+    if (grammarTokens !== null) return grammarTokens;
+    if (!/[^ -/:-@]/.test(text)) return [];
+
+    const name = findNameInContext(context, tokens, index);
+    const isBesideFood = [tokens[index - 1], tokens[index + 1]].some(
+      other => other?.type === "name" || (other?.type === "word" && !findWordRole(other.text)),
+    );
+    // "Wedges" alone is a food, and "lemon wedges" are pieces of one.
+    if (unit !== null && (name === null || isBesideFood) && !COMPOUND_HEADS.has(unit))
+      return [{ type: "unit", text, unit }];
+    return name ? [addTypedText(name, [token])] : readUnknownWord(token);
+  });
+}

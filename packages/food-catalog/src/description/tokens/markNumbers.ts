@@ -1,0 +1,64 @@
+import type { NutrientKey } from "@steadyplate/contracts/nutrients";
+
+import { findAmounts } from "../../amounts/findAmounts";
+import { readQuantity } from "../../amounts/readQuantity";
+import type { NutrientBasis, Token } from "../types";
+import { listOpenWords, replaceSpans } from "./replaceSpans";
+
+const KJ_PER_KCAL = 4.184;
+const MAX_NUTRIENT_WORD_COUNT = 6;
+
+const NUTRIENT_PATTERN =
+  /^(\d[\d.,]*) ?(k?cals?|(?:kilo)?calories?|kj|(?:g|grams) (?:of )?(?:protein|carbs?|fat))(?: (each|apiece|per [a-z]+|per \d+ (?:g|ml)|(?:in )?total|altogether))?$/;
+
+const MACRO_KEYS: [RegExp, NutrientKey][] = [
+  [/protein$/, "proteinG"],
+  [/carbs?$/, "carbsG"],
+  [/fat$/, "fatG"],
+];
+
+/** After these words, "30 g protein" or "100 g fat" is the start of a weighed food. */
+const FOOD_CONTINUATION_PATTERN = /^(powder|shake|bar|yogh?urt|granola|pasta|oats|pudding|free)s?$/;
+
+function parseBasis(text: string | undefined): NutrientBasis {
+  if (text === undefined) return "phrase";
+  if (/total|altogether/.test(text)) return "total";
+  return Number(/\d+/.exec(text)?.[0]) || "each";
+}
+
+/** Marks calories and macros that the text states, such as "140 cal each" and "20 g protein". */
+export function markNutrients(tokens: Token[]): Token[] {
+  return replaceSpans(tokens, MAX_NUTRIENT_WORD_COUNT, (text, _, endIndex) => {
+    const [, number = "", unit = "", basis] = NUTRIENT_PATTERN.exec(text) ?? [];
+    const quantity = number === "" ? undefined : readQuantity([number], 0)?.quantity;
+    if (quantity === undefined) return null;
+
+    const key = MACRO_KEYS.find(([pattern]) => pattern.test(unit))?.[1] ?? "kcal";
+    if (key !== "kcal" && FOOD_CONTINUATION_PATTERN.test(tokens[endIndex]?.text ?? "")) return null;
+    const value = unit === "kj" ? quantity / KJ_PER_KCAL : quantity;
+    return [{ type: "nutrient", text, key, value, basis: parseBasis(basis) }];
+  });
+}
+
+/** Marks the rewrite rules' "÷3" (three people shared) and "÷+3" (shared with three others). */
+export function markShares(tokens: Token[]): Token[] {
+  return tokens.map(token => {
+    const [, plusSign, count] = /^÷(\+?)(.+)/.exec(token.text) ?? [];
+    if (count === undefined) return token;
+    const personCount = (readQuantity([count], 0)?.quantity ?? 1) + (plusSign ? 1 : 0);
+    return { type: "share", text: "shared", share: 1 / Math.max(1, personCount) };
+  });
+}
+
+export function markAmounts(tokens: Token[]): Token[] {
+  const words = listOpenWords(tokens);
+  const result: Token[] = [];
+  let index = 0;
+  for (const { amount, startIndex, endIndex } of findAmounts(words)) {
+    const text = words.slice(startIndex, endIndex).join(" ");
+    const isEach = words[endIndex] === "each";
+    result.push(...tokens.slice(index, startIndex), { type: "amount", text, amount, isEach });
+    index = endIndex;
+  }
+  return result.concat(tokens.slice(index));
+}

@@ -1,0 +1,38 @@
+import { splitAmountWords } from "../../amounts/findAmounts";
+import { ABBREVIATIONS, getRewriteRules } from "../words/rewriteRules";
+import { replaceEmoji } from "./replaceEmoji";
+
+function expandAbbreviations(text: string): string {
+  return text.replace(/\bw\/(o(ut)?\b)?|\band\/or\b|\w+|[&+@]/g, word =>
+    Object.hasOwn(ABBREVIATIONS, word) ? ` ${ABBREVIATIONS[word]} ` : word,
+  );
+}
+
+/** Reduces punctuation to the five marks that have a role. A decimal mark, fraction bar or range dash is kept. */
+function normalizePunctuation(text: string): string {
+  return text
+    .replace(/[\n;!?]|\.(?!\d)/g, "\n.\n")
+    .replace(/([a-z])[.,/](?=\d)/g, "$1\n,\n")
+    .replace(/[,/](?!\d)|[|•]/g, "\n,\n")
+    .replace(/[:=—]|(\D) ?[-–] /g, "$1\n:\n")
+    .replace(/[([]/g, "\n(\n")
+    .replace(/[)\]]/g, "\n)\n");
+}
+
+/** Returns the lowercase words and punctuation marks of `description`, after the rewrite rules. */
+export function splitDescription(description: string): string[] {
+  let text = description
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(/([a-z])[\u0300-\u036f]+/g, "$1")
+    .normalize("NFC")
+    .replace(/(\d) ?["”]/g, "$1 inch ")
+    .replace(/['‘’"“”®™]|\u200d|\ufe0f/g, "")
+    .replace(/([a-z\d])-(?=[a-z])/g, "$1 ")
+    .replace(/(?:[^\S\n]|[_#*<>{}\\^`])+/g, " ");
+  text = replaceEmoji(expandAbbreviations(text)).replace(/ +/g, " ").trim();
+  for (const [pattern, replacement] of getRewriteRules()) text = text.replace(pattern, replacement);
+  return normalizePunctuation(text)
+    .split("\n")
+    .flatMap(part => (/^[.,:()]$/.test(part) ? [part] : splitAmountWords(part)));
+}

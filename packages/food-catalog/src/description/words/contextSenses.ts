@@ -1,0 +1,55 @@
+import { createWordList, type WordList } from "../../text/wordList";
+
+interface ContextSense {
+  words: WordList;
+  /** Nearby words that select this sense. */
+  contextWords: WordList;
+  catalogName: string;
+  /** The region in which `catalogName` has this sense. */
+  region?: string;
+}
+
+function createSense(words: string, contextWords: string, catalogName: string, region?: string): ContextSense {
+  return { words: createWordList(words), contextWords: createWordList(contextWords), catalogName, region };
+}
+
+/** Meanings that the context gives to an ambiguous word, whatever the phone's region. The first match applies. */
+export const CONTEXT_SENSES = [
+  createSense("chips", "salsa, guac, guacamole, queso, burrito, taco, tacos, nacho", "tortilla chips"),
+  createSense("chips", "chippy, chipper", "chip shop chips"),
+  createSense("chips", "packet, packets, pack, lays, ruffles, bbq, barbecue, dip, flavored", "potato chips"),
+  createSense(
+    "chips",
+    `fish, cod, haddock, scampi, steak, gammon, egg, eggs, sausage, sausages, pie, kebab, nuggets, gravy, curry, peas,
+    beans, oven, chunky, cheesy, portion, plate`,
+    "french fries",
+  ),
+  createSense("biscuit, biscuits", "gravy, buttermilk, sausage, chicken, egg, eggs, grits, kfc", "biscuit", "US"),
+  createSense("biscuit, biscuits", "tea, cuppa, chocolate, choc, ginger, dunked", "biscuit", "GB"),
+  createSense("fish, cod, haddock", "chips, chippy", "battered fish"),
+  createSense("porridge", "water", "oatmeal"),
+  createSense("bun, buns", "dog, dogs, brat, brats, frankfurter", "hot dog bun"),
+  createSense("bun, buns", "burger, cheeseburger, hamburger, whopper, no, without", "hamburger bun"),
+  createSense("greens", "cooked, boiled, braised, cornbread", "collard greens"),
+  createSense("popcorn", "movie, movies, cinema, theater, theatre", "movie theater popcorn"),
+  createSense("popcorn", "bag, bags, microwave", "microwave popcorn"),
+  createSense("sauce", "pasta, spaghetti, penne, ravioli, meatballs", "marinara sauce"),
+  createSense("dressing", "gravy", "stuffing"),
+  createSense("ramen", "pack, package, packet, maruchan, nissin", "instant noodles"),
+  createSense("pepperoni", "pizza", "pepperoni"),
+  createSense("pepperoni", "dominos, papa, hut, caesars, large, medium", "pepperoni pizza"),
+  createSense("pretzel", "a, 1, half, cheese, mustard", "soft pretzel"),
+  // The catalog does not tell these plurals from their singulars, so each is its own context.
+  createSense("mints", "mints", "breath mint"),
+  createSense("chocolates", "chocolates", "boxed chocolates"),
+  createSense("greens", "greens", "mixed greens"),
+  createSense("whites", "egg, eggs, yolk, yolks", "egg whites"),
+  createSense("bitter", "pint, pints, half", "ale"),
+  createSense("beans", "toast, jacket, chips, sausages, heinz, hash, fingers, waffles, mash", "baked beans"),
+  createSense("pepper", "salt, pinch, tsp, teaspoon, ground, cracked, taste", "black pepper"),
+  createSense("soda", "vodka, gin, whisky, whiskey, scotch, tequila, campari", "club soda"),
+  createSense("cream", "coffee, coffees, americano, brew", "half and half"),
+  createSense("oat", "latte, coffee, cappuccino, americano, tea, flat", "oat milk"),
+  createSense("soy", "sushi, rice, noodles, dumplings, tbsp, tsp, salmon", "soy sauce"),
+  createSense("squash", "glass, pint, orange, blackcurrant, ml, drank", "orange squash"),
+];

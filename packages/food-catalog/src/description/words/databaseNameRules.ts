@@ -1,0 +1,12 @@
+/** Rewrite rules for the wording of food databases and diet surveys, which diaries copy. */
+export const DATABASE_NAME_RULES: [pattern: RegExp, replacement: string][] = [
+  [/\b(alcoholic beverages?|crustaceans|mollusks|game meat|cereals ready to eat) ?,/, ""],
+  [/\b(whole|(part skim)|skim) milk (?=mozzarella|ricotta)/, "$2 "],
+  [/\b(yogurt|ricotta|mozzarella)((?:, (?:greek|plain))*), whole milk\b/, "$1$2, whole"],
+  [/\bcanned,? (water|juice|(heavy |light )?syrup) pack\b/, "canned in $1"],
+  [/\b(bread|toast)(?:,|:| -) ryeEND/, "rye $1"],
+  [/\bmeat and skin\b/, "skin on"],
+  [/\bblue or roquefort\b/, "blue"],
+  [/\b(fortified with|with added) vitamins? [a-e]( and (vitamin )?[a-e])?\b/, ""],
+  [/\b((?:tortilla |potato |corn )?chips) with (nacho cheese|cheese|ranch|barbecue) flavor\b/, "$2 $1"],
+];

@@ -1,0 +1,208 @@
+import { DATABASE_NAME_RULES } from "./databaseNameRules";
+
+type RewriteRule = [pattern: RegExp, replacement: string];
+
+/** Words and signs that are expanded before any rule applies. */
+export const ABBREVIATIONS: Record<string, string> = {
+  "&": "and",
+  "+": "and",
+  "@": "at",
+  n: "and",
+  "and/or": "and",
+  w: "with",
+  "w/": "with",
+  wiv: "with",
+  "w/o": "without",
+  "w/out": "without",
+  b4: "before",
+  bfast: "breakfast",
+  brekkie: "breakfast",
+  brekky: "breakfast",
+  cauli: "cauliflower",
+  chix: "chicken",
+  chkn: "chicken",
+  chx: "chicken",
+  decaffeinated: "decaf",
+  egs: "eggs",
+  maccas: "mcdonalds",
+  maccies: "mcdonalds",
+  mcds: "mcdonalds",
+  oatmilk: "oat milk",
+  ww: "whole wheat",
+};
+
+/** Sub-patterns that a rule refers to by name. The text is lowercase, so these names never occur in it. */
+const SUB_PATTERNS: Record<string, RegExp> = {
+  NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
+  MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
+  END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without)\b)/,
+  WORDS: /(?:[a-z]+ ){0,3}/,
+};
+
+const IMPLIED_WORD_RULES: RewriteRule[] = [
+  [/\bpb and j\b(?! sandwich)/, "pbj"],
+  [/\b5 (guys|hour energy)\b/, "five $1"],
+  [/\b7 layer\b/, "seven layer"],
+  [/(^|had |drank |then |and )(a|half a|a few|a couple( of)?|NUMBER) pints?END/, "$& of beer"],
+  [/(^|had |drank |then )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
+  [/\b(glass(es)?|bottles?) of (red|white)END/, "$& wine"],
+  [/\bon (white|brown|(whole )?wheat|wholemeal|granary|multigrain|rye)END/, "$& bread"],
+  [/(ml|oz|cups?|with|of) (semi )?skim(med)?END/, "$& milk"],
+  [
+    /\b(subway|jimmy johns|jersey mikes) (turkey|tuna|ham|chicken|meatball|veggie|club)( breast)?(END|(?= on ))/,
+    "$2 sub",
+  ],
+  [/\b(morning ?star( farms)?|boca|gardein)\b/, "veggie"],
+  [/\blean cuisine\b(?! meal)/, "$& meal"],
+  [/\bapples and cinnamon (?=(instant )?oatmeal)/, "apple cinnamon "],
+  [/\b(a|whole) loafEND/, "$& of bread"],
+  [/\ba footlongEND/, "$& sub"],
+  [/\b(ginger|chocolate|walnut|date|carrot|coconut|marble|blueberry|orange) loaf(?! cake)/, "$& cake"],
+  [/\b(apple|cherry|cranberry|raspberry|coffee) loaf( cake)?\b/, "$1 flavored loaf cake"],
+  [/\b(courgette|zucchini) loaf\b/, "zucchini bread"],
+  [/(?<!\b(in|on|with|into|inside) (half )?)\ba wrap(?= ?(\.|$)| (and an?|for|from|at)\b)/, "$& sandwich"],
+  [/\boats and honey (?=(granola )?bars?\b)/, ""],
+  [/\bscoops? (of )?proteinEND/, "$& powder"],
+  [/\bchicken noodleEND/, "$& soup"],
+  [/\bbars? (kind|rx|quest)\b(?! bar)/, "$1 bar"],
+  [/\b(turkey|chicken|ham|roast beef) (deli|lunch|luncheon) ?meat\b/, "deli $1"],
+  [
+    /\b(bacon|sausage|ham|steak), (egg|lettuce),? (and )?(cheese|tomato) (?=sandwich|biscuit|bagel|croissant|muffin|wrap)/,
+    "$1 $2 and $4 ",
+  ],
+  [/\bsalad (?=dressing on)/, "salad with "],
+  [/\ban? (chinese|indian)END/, "$& takeaway"],
+  // A fast-food meal has fries and, unless another drink is named, a cola.
+  [
+    /(\bmac|pounder|whopper|burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|chicken sandwich) (meal|combo)\b(?! deal| prep|.{0,30}fries)/,
+    "$1, fries, (cola)",
+  ],
+  [/ \(cola\)(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, ""],
+  [/, \(cola\)/, ", cola,"],
+];
+
+/** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
+const OTHER_NUMBER_RULES: RewriteRule[] = [
+  [/^ ?([-•▢]|\d+[.)]) /, ""],
+  [/\b\d\d?([:.]\d\d)? ?([ap]\.?m|o ?clock)\b|\b\d\d?:\d\d\b|\b\d\d?ish(?= ?([,.]|$|i ))/, ","],
+  [/([a-z]) (around|by) NUMBER(ish)?END/, "$1,"],
+  [/\b(number|table) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
+  [/\b([3-7]|15|three|four|five) (?=(bean|cheese) (salad|chill?i|soup|stew|pasta|omelet|omelette)\b)/, ""],
+  [/\b([3-5]|three|four|five) cheese (?=mac(aroni)? and)/, ""],
+  [/\b(half|quarter) (past|to) NUMBER\b/, ","],
+  [
+    /\b(at|before|until|till?|since) (about |around |like |half )?NUMBER([. ]?[0-5][05])?(ish)?\b(?![./]\d| ?MEASURE\b)/,
+    ",",
+  ],
+  [/\b(\d{1,3}|an?|one|two|half an) ?(min(ute)?s?|h(ou)?rs?|miles?|km?|steps)\b/, ","],
+  [/[$£€]\d+(\.\d+)?|(^| )\d\d?(st|nd|rd|th)\b|\b(day|week|meal) \d\d?(?= ?[:-])|\b100 ?%/, " "],
+];
+
+/** "÷3" marks a food that three people shared, and "÷+3" one that was shared with three others. */
+const SHARE_RULES: RewriteRule[] = [
+  [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) (?:between|among|by) (?:the )?(NUMBER)\b( of us)?/, " ÷$2 $1"],
+  [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) (NUMBER) ways\b/, " ÷$2 $1"],
+  [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) with (NUMBER) (?=friends|mates|other|people|cow|col)/, " ÷+$2 $1 "],
+  [/\b(shared|sharing(?! bag| size)|(?<!banana )split(?= (an?|the|some|it|with)\b)|went halves on)\b/, " ÷2 "],
+  [/, (half|a third|a quarter) of (each|both|everything)\b/, ", ate $1"],
+  [/\bleft overs?\b/, "leftover"],
+  [/\b(ate|had|drank|left) (about |only )?(\d\d) ?%(?= of| ?[,.)]|$)/, "$1 0.$3"],
+  [
+    /\b(left|threw away|threw|binned|saved|gave away|gave) (?=(about )?(half|most|some|the|a (third|quarter|bit)|\d[/.]\d+)\b)/,
+    "skipped ",
+  ],
+  [/\b(didnt|did not|dont|never) (eat|have|drink|touch|get)\b/, "skipped"],
+  [/\b(didnt|did not|couldnt|could not) finish\b/, "ate 2/3 of"],
+];
+
+const NEGATION_RULES: RewriteRule[] = [
+  [/\b(didnt|did not|dont) (add|use|take)\b/, "no"],
+  [/\bno (added sugar|sugar added)\b/, "unsweetened"],
+  [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
+  [/\b(no|zero) alcohol (?=beer|lager|wine)/, "alcohol free "],
+  [/\b(no|non|zero) fat\b|\b0 ?%( fat)?/, "nonfat"],
+  [/\b(zero sugar|(no|zero) cal(orie)?s?(?= [a-z]))\b/, "sugar free"],
+  [/\b(?:with )?(?:the )?(skin|bun|crusts?|fat) (taken off|cut off|removed|off)\b/, "without $1"],
+  [/\b([io]n a lettuce (wrap|bun)|lettuce wrapped|protein style)\b/, "no bun"],
+  [/\b((hard )?[a-z]{2,8}ed )?eggs?,? (no|without( the)?) yolks?\b/, "egg whites"],
+  [/\b(not (too )?(much|many|a lot of)|easy on the|light on the|hardly any)\b/, "with a bit of"],
+];
+
+const AMOUNT_RULES: RewriteRule[] = [
+  [/\b(oz|lbs?|tbsp|tsp|fl|approx|dr|mr|st|pcs?)\./, "$1 "],
+  [/([\d¼-¾]) ?c\.?(?= [a-z])/, "$1 cup"],
+  [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
+  [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
+  [/\ban? (NUMBER) pack of\b/, "$1"],
+  [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
+  [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
+  [/\b(family|party|share|sharing) sized? bag\b/, "$1 bag"],
+  [/(^|\b(an?|the) )(whole|entire) (?=(pint|bag|box|tub|jar|can|bottle|pack|packet|bar|loaf|sleeve|block)\b)/, "a "],
+  // The size of a burger's meat is no second amount: "a cheeseburger with two medium patties".
+  [
+    /(burger\b[^.]{0,40}? )((an?|NUMBER) WORDS(patty|patties)|(a )?(1\/[234]|quarter) (lb|pound)( of)? (meat|beef))\b/,
+    "$1meat",
+  ],
+  [/\b(12 inch|foot long)(?= WORDS(sub|sandwich))/, "footlong"],
+  [/\b(9|10) inch(?= WORDS(pizza))/, "small"],
+  [/\b1[12] inch(?= WORDS(pizza))/, "medium"],
+  [/\b1[3-8] inch(?= WORDS(pizza))/, "large"],
+  [/\bNUMBER(\.\d)? ?(inch(es)?|cm)\b/, ""],
+  [/\bindividual (school )?(container|carton|tub)\b/, "small serving"],
+  [/\bsingle serv(ing|e) (?!of)/, ""],
+  // "2 (14 oz) cans"
+  [/(^|[^\d./])(\d\d?) \((\d[\d.]* ?MEASURE) *\)/, "$1$2 x $3"],
+  // A brand or a fat content in parentheses is part of the name: "1 cup (Fage) yogurt", "low fat (1%) milk".
+  // "®" marks the start of a branded product's name.
+  [/(\d(?: [a-z]+){0,2}) \(([a-z ]{2,30})\) (?!(?:and|with|on|in)\b)(?=[a-z]|\d+%)/, "$1 ® $2 "],
+  [/\((\d%)\)/, "$1"],
+  // Plain "chicken" is a breast, but half a chicken is half of the bird.
+  [
+    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:rotisserie |[a-z]{2,8}ed )?chickenEND/,
+    "$1$2$3 roast chicken",
+  ],
+  // One piece of omelet is the amount that one egg makes.
+  [/\b(NUMBER) egg whites? (omelet(te)?|scramble)\b/, "$1 egg whites"],
+  [/\b(NUMBER) egg (scramble|frittata)\b/, "$1 scrambled eggs"],
+  [/\b(NUMBER) eggs? (?=WORDS(omelet))/, "$1 piece "],
+  [/\b(?:juice|zest)(?: and (?:juice|zest))? of ([^,\n]{1,12} (lemon|lime|orange)s?)\b/, "$1"],
+];
+
+const PREPARATION_RULES: RewriteRule[] = [
+  // What a food was made from does not say its state: "beans, from dried".
+  [/\b(made|prepared) from (an? )?((dry )?mix|powder|syrup) (with|and)\b/, "made with"],
+  [/\b((made|prepared) )?from (an? )?(dried|raw|fresh|(dry |box )?mix|powder|concentrate)\b/, ""],
+  [/\b(soy|tomato|cream) based\b/, "$1"],
+  [/\b(pre ?)?sweetened with (an? )?(low calorie|artificial) sweetener/, "unsweetened"],
+  [/\bpre ?sweetened( with sugar)?/, "sweetened"],
+  [/\b((old fashioned|rolled|steel cut|quick) )?oats,? cooked(?! (in|with))/, "oatmeal"],
+  // Under 70 g or 3 oz, the weight of oatmeal is that of its dry oats.
+  [/(^| )([2-6]\d ?g(rams?)?|[12](\.\d+)? ?(oz|ounces?))( of)? (instant )?(oatmeal|porridge)END/, "$1$2 oats"],
+  // The fat is counted as a food of its own, so the food must not also match its fried form.
+  [/\b((stir|pan) )?(fried|cooked|sauteed|roasted|tossed) (in|with)\b/, "with"],
+  [/\bbuttered (toast|bread|rolls?|crumpets?|bagels?|noodles|corn)\b(?! \(?\d)/, "$1 with butter"],
+  [/\bair ?fryer\b/, "fryer"],
+];
+
+let compiledRules: RewriteRule[] | undefined;
+
+function compileRule([{ source }, replacement]: RewriteRule): RewriteRule {
+  const expandedSource = source.replace(/[A-Z]{3,}/g, name => `(?:${SUB_PATTERNS[name]?.source})`);
+  return [new RegExp(expandedSource, "gm"), replacement];
+}
+
+/** Returns the replacements that are applied in order to the lowercase text. */
+export function getRewriteRules(): RewriteRule[] {
+  compiledRules ??= [
+    IMPLIED_WORD_RULES,
+    DATABASE_NAME_RULES,
+    OTHER_NUMBER_RULES,
+    SHARE_RULES,
+    NEGATION_RULES,
+    AMOUNT_RULES,
+    PREPARATION_RULES,
+  ]
+    .flat()
+    .map(compileRule);
+  return compiledRules;
+}

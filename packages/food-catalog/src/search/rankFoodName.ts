@@ -1,0 +1,28 @@
+import type { CatalogData } from "../data/catalogData";
+import { interpretQuery, type QueryWord } from "../text/interpretQuery";
+import { removeCompanyNames } from "../text/removeCompanyNames";
+import { type RankedFood, rankFoods } from "./rankFoods";
+
+export interface NameRanking {
+  words: QueryWord[];
+  rankedFoods: RankedFood[];
+  /** True when `words` leave out a company that the name has. */
+  omitsCompany: boolean;
+}
+
+/** Ranks the foods for `foodName`. A company's name is ignored unless USDA has that company's own food. */
+export function rankFoodName(data: CatalogData, foodName: string, dialect: number): NameRanking {
+  function rankText(text: string): NameRanking {
+    const words = interpretQuery(data.vocabulary, text);
+    return { words, rankedFoods: rankFoods(data, words, dialect), omitsCompany: text !== foodName };
+  }
+
+  const ranking = rankText(foodName);
+  const hasEveryWord = ranking.rankedFoods[0]?.matchTypes.every(
+    (matchType, index) =>
+      matchType === "exact" || matchType === "completion" || ranking.words[index]?.role === "optional",
+  );
+  if (hasEveryWord) return ranking;
+  const genericName = removeCompanyNames(foodName);
+  return genericName === foodName.trim() ? ranking : rankText(genericName);
+}
