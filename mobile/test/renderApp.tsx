@@ -20,6 +20,15 @@ export async function renderApp(services, initialUrl = "/") {
   return app;
 }
 
+/** Simulates a killed process: the account's storage receives no write while `app` unmounts. */
+export async function restartApp(app, services, initialUrl = "/") {
+  const storage = services.storageProvider.openStorage("account-user-1");
+  const setSpy = jest.spyOn(storage, "set").mockImplementation(() => undefined);
+  app.unmount();
+  setSpy.mockRestore();
+  return renderApp(services, initialUrl);
+}
+
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -28,6 +28,7 @@ export const PERSISTED_STORES: PersistedStores = {
     "createDayDigestStore",
     "createDeferredRecordStore",
     "createDismissedMilestoneStore",
+    "createFormDraftStore",
     "createGroupStore",
     "createKnownAccountStore",
     "createLastReceiptStore",

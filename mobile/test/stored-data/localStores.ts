@@ -27,6 +27,7 @@ import { createStampStore } from "@/features/sync-cloud/model/stampStore";
 import { createSyncOfferDismissedStore } from "@/features/sync-cloud/model/useSyncPrompts";
 import { createPendingDateStore, createSyncSettingStore } from "@/features/sync-health/model/healthSyncStores";
 import { createLastImportStore } from "@/features/transfer-csv/model/lastImportStore";
+import { createFormDraftStore } from "@/shared/storage/formDraftStore";
 import { createOnboardingDraftStore } from "@/widgets/onboarding/model/onboardingDraft";
 
 /** The factories that `PERSISTED_STORES.local` names without importing them. */
@@ -38,6 +39,7 @@ export const LOCAL_STORES = [
   createDayDigestStore,
   createDeferredRecordStore,
   createDismissedMilestoneStore,
+  createFormDraftStore,
   createGroupStore,
   createKnownAccountStore,
   createLastReceiptStore,

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useIsOnboarded } from "@/entities/targets";
 import { useIsRestoring } from "@/features/sync-cloud";
 import { useCurrentUser } from "@/shared/services";
+import { TransitionTapGuard } from "@/shared/ui";
 
 import { AccountProvider } from "../providers/AccountProvider";
 import { ScreenStack } from "./ScreenStack";
@@ -12,14 +13,17 @@ function OnboardingGuard(): ReactNode {
   const isRestoring = useIsRestoring();
   const isReady = useIsOnboarded() && !isRestoring;
   return (
-    <ScreenStack>
-      <Stack.Protected guard={isReady}>
-        <Stack.Screen name="(main)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isReady}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </ScreenStack>
+    <>
+      <ScreenStack>
+        <Stack.Protected guard={isReady}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isReady}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </ScreenStack>
+      <TransitionTapGuard contentKey={isReady} />
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { startDeletedAccountCleanup } from "@/features/delete-account";
 import { useCurrentUser, useServices } from "@/shared/services";
-import { hideToast } from "@/shared/ui";
+import { hideToast, TransitionTapGuard } from "@/shared/ui";
 
 import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
@@ -36,6 +36,7 @@ export function RootNavigator(): ReactNode {
                   <Stack.Screen name="sign-in" />
                 </Stack.Protected>
               </ScreenStack>
+              <TransitionTapGuard contentKey={user === null} />
             </QueryProvider>
           </CrashBoundary>
         </AppearanceProvider>

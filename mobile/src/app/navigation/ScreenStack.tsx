@@ -1,15 +1,12 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack, useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode } from "react";
 
-import { DoubleTapGuard, useColors } from "@/shared/ui";
+import { TransitionTapGuard, useColors } from "@/shared/ui";
 
-/** Absorbs the second tap of a double tap whose first tap closed the screen above this one. */
-function RefocusTapGuard(): ReactNode {
-  const isFocused = useIsFocused();
-  const [wasBlurred, setWasBlurred] = useState(false);
-  if (!isFocused && !wasBlurred) setWasBlurred(true);
-  return isFocused && wasBlurred && <DoubleTapGuard />;
+/** Absorbs the second tap of a double tap whose first tap opened or closed the screen above this one. */
+function FocusTapGuard(): ReactNode {
+  return <TransitionTapGuard contentKey={useIsFocused()} />;
 }
 
 // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.
@@ -17,7 +14,7 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
   return (
     <BottomSheetModalProvider>
       {children}
-      <RefocusTapGuard />
+      <FocusTapGuard />
     </BottomSheetModalProvider>
   );
 }

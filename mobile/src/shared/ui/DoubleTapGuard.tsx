@@ -12,3 +12,11 @@ export function DoubleTapGuard(): ReactNode {
   }, []);
   return isActive && <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }
+
+/** Renders a `DoubleTapGuard` after each change of `contentKey`, and none for its initial value. */
+export function TransitionTapGuard({ contentKey }: { contentKey: string | boolean }): ReactNode {
+  const [initialKey] = useState(contentKey);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (contentKey !== initialKey && !hasChanged) setHasChanged(true);
+  return hasChanged && <DoubleTapGuard key={String(contentKey)} />;
+}

@@ -5,7 +5,7 @@ export { Card } from "./Card";
 export { CardFigure } from "./CardFigure";
 export { Chip } from "./Chip";
 export { DateChip } from "./DateChip";
-export { DoubleTapGuard } from "./DoubleTapGuard";
+export { DoubleTapGuard, TransitionTapGuard } from "./DoubleTapGuard";
 export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { Figure } from "./Figure";
@@ -37,6 +37,7 @@ export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/col
 export { MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
 export { hideToast, showToast, showUndoToast } from "./toast";
 export { Touchable } from "./Touchable";
+export { useFormDraft } from "./useFormDraft";
 export { type JobRunner, useJobRunner } from "./useJobRunner";
 export { useRunSave } from "./useRunSave";
 export { useSheetSubmit } from "./useSheetSubmit";

@@ -12,6 +12,7 @@ import {
   SectionLabel,
   showToast,
   Text,
+  useFormDraft,
   useUnsavedChangesGuard,
 } from "@/shared/ui";
 
@@ -38,7 +39,9 @@ export function GoalScreen(): ReactNode {
   const { weightUnit, energyUnit } = storedAnswers.units;
   const sourceNote = describeTargetsSource(useTargets(useCurrentDate()), energyUnit);
   const hasWeighIns = weightKind !== "startWeight";
-  const form = useGoalForm(toFormValues(storedAnswers), storedAnswers);
+  const defaultValues = toFormValues(storedAnswers);
+  const form = useGoalForm(defaultValues, storedAnswers);
+  useFormDraft({ formKey: "goal", defaultValues, values: form.values, onRestore: form.setValues });
   const hasRate = form.values.goalType !== "maintain";
   const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
   const saveAnswers = useSaveGoal(storedAnswers, message => {

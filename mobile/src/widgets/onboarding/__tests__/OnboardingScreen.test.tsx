@@ -83,6 +83,11 @@ test("the next step's button is shielded from the second tap of a double tap", a
   expect(within(screen.getByTestId("onboarding-footer")).getByTestId("double-tap-guard")).toBeOnTheScreen();
 });
 
+test("Today is shielded from the second tap of a double tap on Start tracking", async () => {
+  await completeOnboarding();
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
+
 test("a restart keeps the step and every answer", async () => {
   await answerProfileSteps();
   await typeText("Current weight", "70");

@@ -1,0 +1,63 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { useEffect, useEffectEvent } from "react";
+
+import { useAccountStores } from "../account";
+import { t } from "../i18n";
+import { useServices } from "../services";
+import { trySetValue } from "../storage";
+import { createFormDraftStore, type FormDraft } from "../storage/formDraftStore";
+import { showToast } from "./toast";
+
+interface FormDraftOptions<Values> {
+  /** Unique in the app, and constant while the form is mounted. */
+  formKey: string;
+  defaultValues: Values;
+  /** Must be serializable as JSON. */
+  values: Values;
+  /** Receives the fields that differed from `defaultValues`. */
+  onRestore(changedValues: Partial<Values>): void;
+}
+
+function pickChangedValues<Values extends object>(values: Values, defaultValues: Values): FormDraft["changedValues"] {
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name as keyof Values]),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
+/**
+ * Stores a form's changed fields while it is mounted. Unmounting, after a save or a discard, deletes them, so only a
+ * restart leaves a draft. It is restored if the form mounts within a day with the same `defaultValues`.
+ */
+export function useFormDraft<Values extends object>(options: FormDraftOptions<Values>): void {
+  const { formKey, defaultValues, values, onRestore } = options;
+  const { clock, crashReporter } = useServices();
+  const store = useAccountStores().getStore(createFormDraftStore);
+  const defaultsJson = JSON.stringify(defaultValues);
+  const changedValues = pickChangedValues(values, defaultValues);
+  const changesJson = JSON.stringify(changedValues);
+  const hasChanges = Object.keys(changedValues).length > 0;
+
+  const restoreDraft = useEffectEvent(() => {
+    const draft = store.getState().value[formKey];
+    if (draft?.defaultsJson !== defaultsJson || clock.getTimeMs() - draft.savedAt > millisecondsInDay) return;
+    onRestore(draft.changedValues as Partial<Values>);
+    showToast({ message: t("common.draftRestored"), icon: "create-outline" });
+  });
+  const saveDraft = useEffectEvent(() => {
+    const draft = { defaultsJson, changedValues, savedAt: clock.getTimeMs() };
+    trySetValue(store, { ...store.getState().value, [formKey]: draft }, crashReporter);
+  });
+  const deleteDraft = useEffectEvent(() => {
+    const { [formKey]: draft, ...otherDrafts } = store.getState().value;
+    trySetValue(store, otherDrafts, crashReporter);
+  });
+
+  useEffect(() => restoreDraft(), []);
+  useEffect(() => {
+    if (hasChanges) saveDraft();
+  }, [hasChanges, changesJson, defaultsJson]);
+  useEffect(() => {
+    if (hasChanges) return () => deleteDraft();
+  }, [hasChanges]);
+}
