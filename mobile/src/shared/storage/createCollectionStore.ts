@@ -4,6 +4,7 @@ import { groupItems } from "../lib/groupItems";
 import type { Unsubscribe } from "../lib/subscriptions";
 import { createTransactionalStore } from "./createTransactionalStore";
 import type { ItemFormat } from "./decodeItem";
+import { getCompiledSchema } from "./getCompiledSchema";
 import type { RecordStorage } from "./recordStorage";
 
 /** How versions of an item from two phones are merged. */
@@ -125,7 +126,7 @@ export function createCollectionStore<Item>(
   return createTransactionalStore<CollectionState<Item>>(storage, updateState => {
     function changeItems({ savedItems, ...otherFields }: CollectionChange<Item>): void {
       // Validating here fails the save, where validating only on read would lose the item at the next start.
-      const change = { ...otherFields, savedItems: savedItems.map(item => itemSchema.parse(item)) };
+      const change = { ...otherFields, savedItems: savedItems.map(item => getCompiledSchema(itemSchema).parse(item)) };
       storage.runTransaction(() => {
         writeChange(change);
         updateState({ lastChange: change });

@@ -1,5 +1,7 @@
 import type { ZodType } from "zod";
 
+import { getCompiledSchema } from "./getCompiledSchema";
+
 export const FIRST_VERSION = 1;
 
 export interface Versioning {
@@ -33,7 +35,7 @@ export function decodeItem<Item>(
       if (migrateItem === undefined) return { status: "unreadable" };
       item = migrateItem(item);
     }
-    return { status: "decoded", item: format.itemSchema.parse(item) };
+    return { status: "decoded", item: getCompiledSchema(format.itemSchema).parse(item) };
   } catch {
     return { status: "unreadable" };
   }

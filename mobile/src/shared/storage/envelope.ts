@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { parseJson } from "../lib/parseJson";
+import { getCompiledSchema } from "./getCompiledSchema";
 
 const LIST_HEADER_PATTERN = /^\{"version":(\d+),"value":\[(?=\{"(\w+)":)/;
 
@@ -13,7 +14,7 @@ export function serializeEnvelope(version: number, value: unknown): string {
 
 /** Returns undefined unless `text` is the JSON of a value with its version. */
 export function parseEnvelope(text: string): Envelope | undefined {
-  return envelopeSchema.safeParse(parseJson(text)).data;
+  return getCompiledSchema(envelopeSchema).safeParse(parseJson(text)).data;
 }
 
 /**

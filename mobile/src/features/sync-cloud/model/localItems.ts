@@ -96,7 +96,8 @@ function omitIfEmpty<Value>(entries: [string, Value][]): Record<string, Value> |
 }
 
 export function getUnknownFields({ version, item }: ItemUpdate): Fields | undefined {
-  return omitIfEmpty(Object.entries(version.fields ?? {}).filter(([name, value]) => !isSubset(value, item?.[name])));
+  if (version.fields === null || version.fields === item) return undefined;
+  return omitIfEmpty(Object.entries(version.fields).filter(([name, value]) => !isSubset(value, item?.[name])));
 }
 
 export function formatStamps({ partitionNames }: LocalItem, version: ItemVersion): Omit<StampEntry, "recordId"> {

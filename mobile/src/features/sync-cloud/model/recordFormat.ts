@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { parseJson } from "@/shared/lib/parseJson";
 import type { SyncRecord, SyncWrite } from "@/shared/services/syncDatabase";
-import { decodeItem, getVersion } from "@/shared/storage";
+import { decodeItem, getCompiledSchema, getVersion } from "@/shared/storage";
 
 import { APP_FILLED_STAMP, type Fields, isSubset, type ItemVersion } from "./itemVersion";
 import { formatStamps, type LocalItem } from "./localItems";
@@ -39,7 +39,7 @@ export type DecodeFailure = "newer" | "unreadable";
 
 /** App version 1.0 writes no metadata, so the time of the upload stands in for its stamps. */
 function parseMetadata({ metadata, updatedAt }: SyncRecord): z.infer<typeof metadataSchema> | undefined {
-  if (metadata !== undefined) return metadataSchema.safeParse(parseJson(metadata)).data;
+  if (metadata !== undefined) return getCompiledSchema(metadataSchema).safeParse(parseJson(metadata)).data;
   return {
     version: UNSTAMPED_FORMAT_VERSION,
     stamp: updatedAt.seconds * 1000 + Math.ceil(updatedAt.nanoseconds / 1e6),
