@@ -9,13 +9,22 @@ export interface EverydayFood {
   /** Empty for a food that belongs to no swap group. */
   swapGroup: string;
   isStaple: boolean;
+  /** True for a row of varieties.csv, which ranks below the dishes. */
+  isVariety: boolean;
   aliases: string[];
   portions: FoodPortion[];
   rowIndex: number;
 }
 
+type FoodRow = Record<keyof EverydayFood, string>;
+
+/** Reads the foods that have a curated name, aliases and portions. */
 export function readEverydayFoods(): EverydayFood[] {
-  return readCsv<Record<keyof EverydayFood, string>>("everydayFoods.csv").map((row, rowIndex) => ({
+  const rows = [
+    ...readCsv<FoodRow>("everydayFoods.csv").map(row => ({ ...row, isVariety: false })),
+    ...readCsv<FoodRow>("varieties.csv").map(row => ({ ...row, swapGroup: "", isVariety: true })),
+  ];
+  return rows.map((row, rowIndex) => ({
     ...row,
     isStaple: row.isStaple === "true",
     aliases: splitList(row.aliases),

@@ -1,5 +1,4 @@
 import { MIN_COMMON_FOOD_PRIOR } from "../../src/data/decodeRanking";
-import { DIET_TERM } from "../../src/text/normalizeDietWords";
 import type { CatalogEntry } from "../catalogEntry";
 import { readCsv, splitList } from "../readCsv";
 import { createUncookedFormFinder, listUncookedWords } from "./findUncookedForm";
@@ -43,10 +42,12 @@ function listRegionalAliases(entries: CatalogEntry[]): AliasAssignment[] {
 }
 
 function listDietAliases(entries: CatalogEntry[]): AliasAssignment[] {
-  return readCsv<{ food: string; dietForm: string }>("dietForms.csv").map(({ food, dietForm }) => [
-    findEntry(entries, dietForm),
-    prefixNames(findEntry(entries, food), [DIET_TERM]),
-  ]);
+  return readCsv<Record<"dietForm" | "prefix" | "foods", string>>("dietForms.csv").map(
+    ({ dietForm, prefix, foods }) => [
+      findEntry(entries, dietForm),
+      splitList(foods).flatMap(food => prefixNames(findEntry(entries, food), [prefix])),
+    ],
+  );
 }
 
 function listUncookedAliases(entries: CatalogEntry[]): AliasAssignment[] {

@@ -118,6 +118,8 @@ describe("brands", () => {
     ["starbucks latte", "Latte"],
     ["greggs sausage roll", "Sausage roll"],
     ["sainsburys hummus", "Hummus"],
+    ["starbucks", "Coffee"],
+    ["Zaxby's", "Chicken tenders"],
   ])("leads from %s to the generic food", (query, expectedName) => {
     expect(searchNames(query, 1)).toEqual([expectedName]);
   });
@@ -144,6 +146,17 @@ describe("forms of a food", () => {
     "gatorade zero",
   ])("gives a drink without sugar for %s", query => {
     expect(catalog.searchFoods(query)[0].per100g.kcal).toBeLessThanOrEqual(5);
+  });
+
+  it.each([
+    ["plant-based cheddar", "Vegan cheese"],
+    ["quorn sausages", "Veggie sausage"],
+    ["guinness alcohol free", "Non-alcoholic beer"],
+    ["fat free ranch", "Fat-free ranch dressing"],
+    ["light syrup", "Light pancake syrup"],
+    ["coffee mate sugar free", "Sugar-free coffee creamer"],
+  ])("gives the diet form for %s", (query, expectedName) => {
+    expect(searchNames(query, 1)).toEqual([expectedName]);
   });
 
   it.each([

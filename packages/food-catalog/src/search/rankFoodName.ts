@@ -1,4 +1,5 @@
 import type { CatalogData } from "../data/catalogData";
+import { findChainFood } from "../text/findChainFood";
 import { interpretQuery, type QueryWord } from "../text/interpretQuery";
 import { removeCompanyNames } from "../text/removeCompanyNames";
 import { type RankedFood, rankFoods } from "./rankFoods";
@@ -24,5 +25,5 @@ export function rankFoodName(data: CatalogData, foodName: string, dialect: numbe
   );
   if (hasEveryWord) return ranking;
   const genericName = removeCompanyNames(foodName);
-  return genericName === foodName.trim() ? ranking : rankText(genericName);
+  return genericName === foodName.trim() ? ranking : rankText(genericName || findChainFood(foodName));
 }
