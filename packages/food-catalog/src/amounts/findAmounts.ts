@@ -96,14 +96,14 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
   const unit = twoWordUnit ?? findUnit(words[index] ?? "");
   const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
   // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
-  if (unit !== null && (index > startIndex || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
+  const halfEndIndex = skipAddedHalf(words, unitEndIndex);
+  const hasQuantity = index > startIndex || halfEndIndex !== null;
+  if (unit !== null && (hasQuantity || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
     amount.unit = unit;
     // "Tall" is a coffee shop's small size, but a tall glass is large.
     if (words[index - 1] === "tall") amount.size = "large";
-    index = unitEndIndex;
-    const halfEndIndex = skipAddedHalf(words, index);
     if (halfEndIndex !== null) amount.quantity += 0.5;
-    index = halfEndIndex ?? index;
+    index = halfEndIndex ?? unitEndIndex;
   }
 
   if (index === startIndex) return null;

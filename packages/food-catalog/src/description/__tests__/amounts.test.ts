@@ -13,7 +13,9 @@ test("ignores a USDA portion that is far larger than what is served", () => {
 test.each([
   ["coffee with sugar and milk", 30],
   ["granola with milk", 180],
-  ["coffee, milk", 244],
+  ["coffee, milk", 30],
+  ["coffee, 2 sugars, milk", 30],
+  ["coffee, a glass of milk", 244],
 ])("sizes the milk in %j by what it is poured into", (description, grams) => {
   expect(parseItems(description).at(-1).grams).toBe(grams);
 });
@@ -162,4 +164,16 @@ describe("stated numbers", () => {
   test("reads stated protein as a nutrient, not as a food", () => {
     expect(parseItems("xqzv 200 cal 20g protein")).toMatchObject([{ nutrients: { kcal: 200, proteinG: 20 } }]);
   });
+});
+
+test("counts bites of a food whose usual item is large", () => {
+  expect(parseItems("5 pieces salmon bites")).toMatchObject([{ grams: 90 }]);
+});
+
+test("reads half a lager as half a pint in Britain", () => {
+  expect(parseItems("half a lager", { region: "GB" })[0].amount).toEqual({ quantity: 0.5, unit: "pint" });
+});
+
+test("reads a unit and a half without an article", () => {
+  expect(parseItems("glass and a half of milk")[0].amount).toEqual({ quantity: 1.5, unit: "glass" });
 });

@@ -17,6 +17,8 @@ test.each([
   ["muesli with raisins and nuts, 50 g", 50],
   ["200 g of egg, cheese and sausage on an English muffin", 200],
   ["30 g almonds, cashews, pecans", 30],
+  ["240 g of pork and vegetables", 240],
+  ["a 300 g mixture of chicken, corn and beans", 300],
 ])("divides the one amount of %j among its foods", (description, grams) => {
   expect(parseItems(description).reduce((sum, item) => sum + item.grams, 0)).toBeCloseTo(grams, -1);
 });
@@ -43,4 +45,12 @@ test.each([
 ])("gives the amount of %j to the first of %i foods", (description, itemCount) => {
   const items = parseItems(description);
   expect({ grams: items[0].grams, itemCount: items.length }).toEqual({ grams: 200, itemCount });
+});
+
+test("counts an egg before a soup as a food of its own", () => {
+  expect(parseItems("1 egg and lentil soup")).toMatchObject(matchNames(["egg", "lentil soup"]));
+});
+
+test("counts two slices of toast under two eggs", () => {
+  expect(parseItems("2 poached eggs on brown toast")[1].amount).toEqual({ quantity: 2, unit: "slice" });
 });

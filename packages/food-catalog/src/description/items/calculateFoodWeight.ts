@@ -2,11 +2,12 @@ import { isDryForm } from "../../amounts/findTypicalPortions";
 import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSources";
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount, Unit } from "../../amounts/units";
+import { usesBritishNames } from "../../text/regions";
 import type { RegionOptions } from "../../types";
-import { getHeadNoun, hasCategory, isDrink, isPlural } from "../names";
+import { getHeadNoun, hasCategory, isDrink, isKindOf, isPlural } from "../names";
 import { hasModifier, isArticle } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
-import { MASS_NOUNS } from "../words/foodNouns";
+import { DRAUGHT_DRINKS, MASS_NOUNS } from "../words/foodNouns";
 
 export interface Weight extends ResolvedPortion {
   /** The amount that `grams` was calculated from. */
@@ -22,6 +23,8 @@ const MAX_PLAUSIBLE_KCAL = 2_500;
 const MIN_METRIC_QUANTITY = 20;
 const MAX_SMALL_ITEM_KCAL = 350;
 const MAX_TRACE_GRAMS = 2;
+const MAX_BITE_GRAMS = 70;
+const BITE_PATTERN = /\b(balls|bites|poppers|pearls|minis|tips|toothpicks?)\b/;
 
 const SMALLER_UNITS: Partial<Record<Unit, Unit>> = {
   kg: "g",
@@ -38,14 +41,28 @@ function isBiteSized({ food }: NameToken): boolean {
   return hasSmallItems(listPortionSources(food, 1));
 }
 
+/** True for "10 mozzarella balls" and "3 salmon bites", which are smaller than the food's usual item. */
+function countsBites({ text }: Phrase, amount: FoodAmount, { food }: NameToken): boolean {
+  if ((amount.unit ?? "piece") !== "piece" || amount.quantity < 3 || !BITE_PATTERN.test(text)) return false;
+  return resolvePortion(amount, food).grams > amount.quantity * MAX_BITE_GRAMS;
+}
+
 /** Returns the amount that the wording implies: "a fries" is a serving, "double vodka" is two. */
-function interpretAmount(phrase: Phrase, name: NameToken): FoodAmount | null {
+function interpretAmount(phrase: Phrase, name: NameToken, { region }: RegionOptions): FoodAmount | null {
   const { amount } = phrase;
   const multiplier = hasModifier(phrase, /^triple$/) ? 3 : hasModifier(phrase, /^double$/) ? 2 : 1;
   if (multiplier > 1 && hasCategory(name, ["alcohol", "meat", "poultry"]) && !amount?.unit) {
     return { quantity: (amount?.quantity ?? 1) * multiplier, unit: "serving" };
   }
   if (amount === null) return hasModifier(phrase, /^whole$/) ? { quantity: 1, unit: "whole" } : null;
+  if (
+    usesBritishNames(region) &&
+    /^half (of )?an? /.test(phrase.text) &&
+    amount.unit === null &&
+    isKindOf(name, DRAUGHT_DRINKS)
+  )
+    return { ...amount, unit: "pint" };
+  if (countsBites(phrase, amount, name)) return { ...amount, unit: "bite" };
   // "Half a cake" is of the whole cake, but a diary's "0.5 cake" counts servings.
   if (amount.unit === null && name.category === "dessert" && /^0?\./.test(phrase.text))
     return { ...amount, unit: "serving" };
@@ -109,7 +126,7 @@ function findLikelierUnit(
 export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: RegionOptions): Weight {
   if (phrase.impliedGrams) return { grams: phrase.impliedGrams, serving: null, isGuess: true, amount: null };
 
-  const amount = interpretAmount(phrase, name);
+  const amount = interpretAmount(phrase, name, options);
   if (amount === null) return { ...findUsualPortion(name), amount };
 
   const portion = resolvePortion(amount, name.food, options);

@@ -1,5 +1,7 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
+
 import { isMeasuredAmount } from "../../amounts/units";
-import { isCatalogFood, isDrink, isKindOf, isPlural, isSide } from "../names";
+import { hasCategory, isCatalogFood, isDrink, isKindOf, isPlural, isProtein, isSide } from "../names";
 import { hasHead, isArticle, isListedUnder, isWeighed } from "../phrases/phrase";
 import type { FoodPhrase, Link, ParseContext, Phrase } from "../types";
 import { ANIMALS, MIXTURE_BASES, PLAIN_BASES, SANDWICH_BREADS, SANDWICH_FILLINGS, SAUCES } from "../words/foodNouns";
@@ -9,11 +11,13 @@ import { calculateFoodWeight } from "./calculateFoodWeight";
 type FoodList = [main: FoodPhrase, ...parts: FoodPhrase[]];
 
 const PART_LINKS: Link[] = ["and", "comma", "with", "contents"];
+const LOOSE_CATEGORIES: FoodCategory[] = ["vegetable", "legume", "fruit", "grain", "mainDish", "condiment"];
 
 function continuesList([main]: FoodList, phrase: FoodPhrase): boolean {
   const { head, link, amount } = phrase;
   if (main.isTotalAmount && link !== "with" && link !== "contents" && !isListedUnder(main, phrase)) return false;
-  const isUnmeasured = amount === null || (isArticle(amount) && isKindOf(head, SANDWICH_BREADS));
+  const isUnmeasured =
+    amount === null || (isArticle(amount) && [SANDWICH_BREADS, SAUCES].some(nouns => isKindOf(head, nouns)));
   return isUnmeasured && PART_LINKS.includes(link) && isDrink(head) === isDrink(main.head);
 }
 
@@ -56,6 +60,19 @@ function isMixture(foods: FoodList): boolean {
   return ANIMALS.has(head.text) && parts.some(part => isKindOf(part.head, SAUCES));
 }
 
+/** True for foods that are mixed before they are measured: "1 cup peas and corn", "200 g of beef and vegetables". */
+function isMeasuredTogether([main, ...parts]: FoodList): boolean {
+  const [firstPart] = parts;
+  const isLooseFood = ({ head }: FoodPhrase): boolean =>
+    (isProtein(head) || hasCategory(head, LOOSE_CATEGORIES)) && !isSide(head);
+  if (firstPart?.link !== "and" || ![main, ...parts].every(isLooseFood)) return false;
+  if (isCatalogFood(main.head.food) && main.head.food.isUncooked) return false;
+  // Rice and pasta are usually measured alone.
+  if (main.amount?.unit === "cup") return main.head.category !== "grain";
+  const isMixedDish = parts.some(({ head }) => head.text === "vegetables" || isKindOf(head, SAUCES));
+  return isMixedDish && / of /.test(main.text);
+}
+
 /** True when the wording gives one amount for all the foods: "400 g bowl: rice, beans", "1 oz almonds and pecans". */
 function hasTotalAmount(foods: FoodList): boolean {
   const [main, ...parts] = foods;
@@ -65,6 +82,7 @@ function hasTotalAmount(foods: FoodList): boolean {
   if (main.text.startsWith(main.head.text)) return false;
   const isBase = PLAIN_BASES.has(main.head.text) || main.head.category === "salad";
   return (
+    isMeasuredTogether(foods) ||
     (isBase && parts.every(part => part.link === "contents" && isListedUnder(main, part))) ||
     foods.every(({ head }) => head.category === "nut" && isPlural(head.text))
   );

@@ -28,10 +28,10 @@ function findCappedGrams(main: NameToken, addition: NameToken): number | undefin
   return Math.min(resolvePortion(null, addition.food).grams, maxGrams);
 }
 
-/** Returns the weight of the fat that a measured vegetable, meat or fish was cooked in. */
+/** Returns the weight of the fat that a measured vegetable, egg, meat or fish was cooked in. */
 function findCookingFatGrams({ head, amount }: Phrase, addition: NameToken): number | undefined {
   if (!head || !amount || !isMeasuredAmount(amount) || addition.category !== "fat") return undefined;
-  if (!isProtein(head) && !hasCategory(head, ["vegetable", "legume"])) return undefined;
+  if (!isProtein(head) && !hasCategory(head, ["vegetable", "legume", "egg"])) return undefined;
   return Math.min(MAX_FAT_GRAMS, resolvePortion(amount, head.food).grams * COOKING_FAT_RATIO);
 }
 

@@ -35,7 +35,7 @@ function moveTrailingFields({ main: typedMain, additions }: Course): Course {
     return { main: { ...main, amount, statedNutrients, nutrientBasis }, additions: [] };
   }
   return {
-    main: { ...main, amount, isTotalAmount: movesAmount },
+    main: { ...main, amount, isTotalAmount: main.isTotalAmount || movesAmount },
     additions: [...others, movesAmount ? { ...last, amount: null } : last],
   };
 }

@@ -1,6 +1,6 @@
 import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter } from "../names";
 import type { Course, FoodPhrase, Link, ParseContext, Phrase } from "../types";
-import { CARRIERS } from "../words/foodNouns";
+import { CARRIERS, SWEETENERS } from "../words/foodNouns";
 import { findCombinedDish } from "./absorbIngredients";
 import { isUsualAddition } from "./applyAdditionWeight";
 import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
@@ -43,8 +43,12 @@ function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhra
   if (listLink && isListedUnder(main, phrase) && amount === null && isNamedAfter(main.head, head)) return true;
   if (listLink && ["and", "comma", "adjacent"].includes(link) && !isMainFood(phrase)) return true;
 
-  // "Tea milk", "vodka and coke" and "pizza pepperoni" need no "with".
-  if (amount !== null || (link !== "adjacent" && link !== "and")) return false;
+  // "Tea, milk", "vodka and coke" and "pizza pepperoni" need no "with".
+  if (!["adjacent", "and", "comma"].includes(link)) return false;
+  if (main.head.category === "hotDrink" && isKindOf(head, SWEETENERS)) return true;
+  if (amount !== null) return false;
+  if (link === "comma")
+    return hasCategory(main.head, ["hotDrink", "cereal", "bread"]) && isUsualAddition(main.head, head);
   return isUsualAddition(main.head, head) || (link === "adjacent" && findCombinedDish(main, head, context) !== null);
 }
 

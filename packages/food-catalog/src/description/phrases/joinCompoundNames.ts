@@ -108,6 +108,9 @@ function sharesHeadNoun(name: NameToken, phrase: Phrase, next: Phrase, food: Nam
   if (!namesIngredient || phrase.link === "with" || !isIngredientOf(name, food)) return false;
   if (isFlavor(name) || next.modifiers.some(modifier => modifier.type === "name" && modifier.isFlavor)) return true;
 
+  // Soup is not counted, so the count of "1 egg and tomato soup" is the egg's.
+  if (food.category === "soup" && name.category === "egg" && phrase.amount?.unit === null) return false;
+
   const isSweet = hasCategory(name, SWEET_INGREDIENTS);
   if (food.category === "snack")
     return hasCategory(name, ["dairy", "condiment"]) && /(chips|crisps|popcorn)$/.test(food.text);

@@ -1,4 +1,5 @@
 import { findName, isKindOf, isPlural } from "../names";
+import { splitRuns } from "../splitRuns";
 import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
 import { INGREDIENT_NAMED_FOODS } from "../words/ingredientNamedFoods";
 import { hasHead, mergePhrases } from "./phrase";
@@ -40,18 +41,12 @@ function joinRun(run: Phrase[], context: ParseContext): Phrase[] {
   return [[...modifierPhrases, food].reduce(mergePhrases)];
 }
 
-function continuesRun(previous: Phrase, { head, link, amount }: Phrase): boolean {
-  const isOpen = hasHead(previous) && !("kcal" in previous.statedNutrients);
+function continuesRun({ head, link, amount }: Phrase, run: Phrase[]): boolean {
+  const isOpen = run.slice(-1).every(previous => hasHead(previous) && !("kcal" in previous.statedNutrients));
   return isOpen && Boolean(head?.category) && amount === null && (link === "adjacent" || link === "and");
 }
 
 /** Joins the ingredients after an amount and the food that is named after them: "1 cup broccoli cheddar rice". */
 export function joinIngredientNames(phrases: Phrase[], context: ParseContext): Phrase[] {
-  const runs: Phrase[][] = [];
-  for (const [index, phrase] of phrases.entries()) {
-    const previous = phrases[index - 1];
-    if (previous && continuesRun(previous, phrase)) runs.at(-1)?.push(phrase);
-    else runs.push([phrase]);
-  }
-  return runs.flatMap(run => joinRun(run, context));
+  return splitRuns(phrases, continuesRun).flatMap(run => joinRun(run, context));
 }

@@ -1,4 +1,5 @@
 import { isFlavor, isPlural } from "../names";
+import { splitRuns } from "../splitRuns";
 import type { FoodPhrase, NameToken, Phrase } from "../types";
 import { LIST_NAMED_FOODS } from "../words/listNamedFoods";
 import { hasHead, mergePhrases } from "./phrase";
@@ -38,11 +39,5 @@ function joinList(list: Phrase[]): Phrase[] {
 
 /** Joins a comma-separated list of ingredients and the noun that ends it: "16 oz mango, pineapple, kale smoothie". */
 export function joinListedNames(phrases: Phrase[]): Phrase[] {
-  const lists: Phrase[][] = [];
-  for (const phrase of phrases) {
-    const list = lists.at(-1);
-    if (list && phrase.link === "comma" && phrase.amount === null) list.push(phrase);
-    else lists.push([phrase]);
-  }
-  return lists.flatMap(joinList);
+  return splitRuns(phrases, ({ link, amount }) => link === "comma" && amount === null).flatMap(joinList);
 }

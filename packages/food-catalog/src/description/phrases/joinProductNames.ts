@@ -1,6 +1,7 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { hasCategory, isDrink, isFlavor, isFlavoredBrand, isKindOf, isPlural } from "../names";
+import { splitRuns } from "../splitRuns";
 import type { NameToken, Phrase } from "../types";
 import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
@@ -64,11 +65,5 @@ function joinRun(run: Phrase[]): Phrase[] {
 
 /** Joins the names that directly follow one amount when they name one product: "25 Wheat Thins ranch crackers". */
 export function joinProductNames(phrases: Phrase[]): Phrase[] {
-  const runs: Phrase[][] = [];
-  for (const phrase of phrases) {
-    const run = runs.at(-1);
-    if (run?.[0] && continuesName(run[0], phrase)) run.push(phrase);
-    else runs.push([phrase]);
-  }
-  return runs.flatMap(joinRun);
+  return splitRuns(phrases, (phrase, [first]) => continuesName(first, phrase)).flatMap(joinRun);
 }

@@ -1,3 +1,4 @@
+import { readDiaryLine } from "../diary/readDiaryLine";
 import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { ParseContext, Phrase } from "../types";
 import { attachFragments } from "./attachFragments";
@@ -6,18 +7,29 @@ import { expandHeadings } from "./expandHeadings";
 import { groupTokens } from "./groupTokens";
 import { joinCompoundNames } from "./joinCompoundNames";
 import { joinIngredientNames } from "./joinIngredientNames";
-import { joinInvertedName } from "./joinInvertedName";
 import { joinListedNames } from "./joinListedNames";
 import { joinProductNames } from "./joinProductNames";
 import { mergeAppositions } from "./mergeAppositions";
 import { isProse, resolveProse } from "./resolveProse";
 import { selectEatenFoods } from "./selectEatenFoods";
 
-/** Returns one phrase for each food that `text` says was eaten. */
-export function readPhrases(text: string, context: ParseContext): Phrase[] {
+function readFreeText(text: string, context: ParseContext): Phrase[] {
   let phrases = groupTokens(tokenizeDescription(text, context));
-  phrases = joinListedNames(joinCompoundNames(joinInvertedName(phrases, context)));
+  phrases = joinListedNames(joinCompoundNames(phrases));
   phrases = joinIngredientNames(joinProductNames(attachVarieties(phrases)), context);
   phrases = mergeAppositions(expandHeadings(attachFragments(phrases), context));
-  return selectEatenFoods(isProse(text) ? resolveProse(phrases) : phrases);
+  return isProse(text) ? resolveProse(phrases) : phrases;
+}
+
+/** Returns one phrase for each food that `text` says was eaten. */
+export function readPhrases(text: string, context: ParseContext): Phrase[] {
+  const phrases: Phrase[] = [];
+  const pendingLines: string[] = [];
+  const readPendingLines = (): Phrase[] => readFreeText(pendingLines.splice(0).join("\n"), context);
+  for (const line of text.split("\n")) {
+    const linePhrases = readDiaryLine(line, context);
+    if (linePhrases === null) pendingLines.push(line);
+    else phrases.push(...readPendingLines(), ...linePhrases);
+  }
+  return selectEatenFoods([...phrases, ...readPendingLines()]);
 }

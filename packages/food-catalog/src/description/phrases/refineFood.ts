@@ -10,7 +10,9 @@ import { getTypedName, isArticle } from "./phrase";
 
 /** Each modifier costs one search of the catalog. */
 const MAX_SEARCHED_MODIFIER_COUNT = 4;
-const UNPREPARED_WORD_PATTERN = /\b(raw|dry|dried|uncooked)\b/;
+const UNPREPARED_WORD_PATTERN =
+  /\b(raw|dry|dried|dehydrated|uncooked|unprepared|unheated|condensed|concentrate|dough|powder)\b/;
+const PRESERVED_PATTERN = /\b(canned|tinned|syrup|sweetened|dried|dehydrated)\b/i;
 
 function isUnprepared(food: CatalogFood): boolean {
   const isConcentrate = /\b(condensed|concentrate|dough|mix|unprepared)\b(?!.*\b(prepared|made|baked))/i.test(
@@ -28,12 +30,18 @@ function isVarietyOf(head: NameToken, food: CatalogFood, text: string): boolean 
   return food.category === head.category && (hasSameNoun || ANIMALS.has(head.text)) && !hasOtherName;
 }
 
+/** True when `food` is in a form that `text` does not ask for: "red raspberries" are not in syrup. */
+export function hasUnrequestedForm(food: CatalogFood, text: string): boolean {
+  const isDiet = /\bdiet\b/i.test(food.detail) && !normalizeDietWords(text).includes(DIET_TERM);
+  const isPreserved = food.category === "fruit" && PRESERVED_PATTERN.test(food.detail) && !PRESERVED_PATTERN.test(text);
+  return isDiet || isPreserved || (isUnprepared(food) && !UNPREPARED_WORD_PATTERN.test(text));
+}
+
 function searchVariety({ catalog, region }: ParseContext, head: NameToken, text: string): NameToken | null {
   const match = catalog.matchFood(text, { region });
   if (match === null || match.unmatchedWords.length > 0 || !isVarietyOf(head, match.food, text)) return null;
+  if (hasUnrequestedForm(match.food, text)) return null;
   if (UNPREPARED_WORD_PATTERN.test(text)) return createName(text, match.food);
-  const isUnrequestedDietForm = /\bdiet\b/i.test(match.food.detail) && !normalizeDietWords(text).includes(DIET_TERM);
-  if (isUnprepared(match.food) || isUnrequestedDietForm) return null;
   // A variety is served like the common food, whose portions are the more realistic.
   const { portions, countPortion } = isCatalogFood(head.food) && match.food.recipe === null ? head.food : match.food;
   return createName(text, { ...match.food, portions, countPortion });

@@ -15,13 +15,18 @@ function markPunctuation(token: Token): Token {
     : token;
 }
 
+function endsPhrase(token: Token | undefined): boolean {
+  if (token?.type !== "word") return token === undefined || token.type === "separator";
+  return ["filler", "clause"].includes(findWordRole(token.text) ?? "");
+}
+
 /** Turns the food in "cheese flavored" into a flavor, and removes the one in "burger van". */
 function applySuffixes(tokens: Token[], context: ParseContext): Token[] {
   const result: Token[] = [];
   tokens.forEach((token, index) => {
     const hasSuffix = FLAVOR_SUFFIXES.has(token.text) && !/^(with|in)$/.test(tokens[index + 1]?.text ?? "");
     // At the end of a clause the flavor describes no following food: "for its chocolate flavor".
-    const isFlavor = hasSuffix && tokens[index + 1] !== undefined && tokens[index + 1]?.type !== "separator";
+    const isFlavor = hasSuffix && !endsPhrase(tokens[index + 1]);
     // A participle there describes the food before it: "donut glazed".
     const hidesFood = hasSuffix && (isFlavor || token.text.startsWith("flavo"));
     const isNonFood = NON_FOOD_SUFFIXES.has(token.text) && tokens[index + 1]?.text !== "like";
@@ -53,8 +58,8 @@ function markCompaniesAsFoods(tokens: Token[], context: ParseContext): Token[] {
   const hasFood = tokens.some(({ type }) => type === "name");
   return tokens.map((token, index) => {
     const next = tokens[index + 1];
-    const endsPhrase = next === undefined || (next.type === "separator" && next.link !== "contents");
-    const isFood = token.type === "company" && endsPhrase && (!hasFood || tokens[index - 1]?.type === "amount");
+    const isLast = next === undefined || (next.type === "separator" && next.link !== "contents");
+    const isFood = token.type === "company" && isLast && (!hasFood || tokens[index - 1]?.type === "amount");
     return (isFood && findName(context, token.text)) || token;
   });
 }

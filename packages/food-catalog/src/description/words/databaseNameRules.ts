@@ -5,6 +5,7 @@ export const DATABASE_NAME_RULES: [pattern: RegExp, replacement: string][] = [
   [/\b(yogurt|ricotta|mozzarella)((?:, (?:greek|plain))*), whole milk\b/, "$1$2, whole"],
   [/\bcanned,? (water|juice|(heavy |light )?syrup) pack\b/, "canned in $1"],
   [/\b(bread|toast)(?:,|:| -) ryeEND/, "rye $1"],
+  [/\bexclud(?:ing|ed|es) ([a-z]+)(?:, ([a-z]+))?,? (?:and|or)\b/, "excluding $1 or $2 or"],
   [/\bmeat and skin\b/, "skin on"],
   [/\bblue or roquefort\b/, "blue"],
   [/\b(fortified with|with added) vitamins? [a-e]( and (vitamin )?[a-e])?\b/, ""],

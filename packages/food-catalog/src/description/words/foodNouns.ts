@@ -70,6 +70,11 @@ export const SANDWICH_BREADS = createNounList("biscuit, english muffin, bagel, c
 
 export const SANDWICH_FILLINGS = createNounList("egg, cheese, sausage, bacon, ham, patty");
 
+export const SWEETENERS = createNounList("sugar, sweetener, stevia");
+
+/** In a British pub, half of one of these is half a pint. */
+export const DRAUGHT_DRINKS = createNounList("beer, lager, ale, stout, cider, shandy");
+
 export const SAUCES = createNounList("sauce, gravy");
 
 /** Foods that are served beside a dish, never in it. */
@@ -87,3 +92,8 @@ export const ANIMALS = createWordList("beef, pork, lamb, chicken, turkey");
 /** Nouns that name a whole dish and never one of its pieces. */
 export const MASS_NOUNS = createNounList(`chicken, duck, pork belly, brisket, london broil, tuna, tofu, tikka, calamari,
   scampi, shrimp cocktail, ravioli, gnocchi, cauliflower, broccoli`);
+
+/** Nouns that start an inverted name. "Bread" and "yogurt" more often start a list: "60 g bread, cheese". */
+export const LEADING_NOUNS =
+  createWordList(`cheese, fish, nuts, seeds, oil, soup, sauce, gravy, salad dressing, candies,
+  syrups, cookies, pie, strudel, puddings, beans, peppers, squash, pickles, sausage, bologna, frankfurter`);

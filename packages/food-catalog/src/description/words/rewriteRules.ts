@@ -36,6 +36,7 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without)\b)/,
+  LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
 
@@ -70,8 +71,11 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
     /\b(bacon|sausage|ham|steak), (egg|lettuce),? (and )?(cheese|tomato) (?=sandwich|biscuit|bagel|croissant|muffin|wrap)/,
     "$1 $2 and $4 ",
   ],
+  [/\ba la mode\b/, "with ice cream"],
+  [/(\bbagels? (with|and) )cc\b/, "$1cream cheese"],
+  [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
   [/\bsalad (?=dressing on)/, "salad with "],
-  [/\ban? (chinese|indian)END/, "$& takeaway"],
+  [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
   [
     /(\bmac|pounder|whopper|burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|chicken sandwich) (meal|combo)\b(?! deal| prep|.{0,30}fries)/,
@@ -147,9 +151,15 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\b(9|10) inch(?= WORDS(pizza))/, "small"],
   [/\b1[12] inch(?= WORDS(pizza))/, "medium"],
   [/\b1[3-8] inch(?= WORDS(pizza))/, "large"],
-  [/\bNUMBER(\.\d)? ?(inch(es)?|cm)\b/, ""],
+  [/\bLENGTH( (x|to|-) LENGTH)*( thick)?\b/, ""],
+  [/\bcubic inch(es)?\b/, "large cube"],
   [/\bindividual (school )?(container|carton|tub)\b/, "small serving"],
   [/\bsingle serv(ing|e) (?!of)/, ""],
+  // After a colon, the foods share the amount.
+  [
+    /(\d ?MEASURE)(?: of an? WORDS| )(?:(?:mix|blend) of|(?:mixture|medley|combination|dish|meal|entree) (?:of|with|featuring))\b/,
+    "$1 :",
+  ],
   // "2 (14 oz) cans"
   [/(^|[^\d./])(\d\d?) \((\d[\d.]* ?MEASURE) *\)/, "$1$2 x $3"],
   // A brand or a fat content in parentheses is part of the name: "1 cup (Fage) yogurt", "low fat (1%) milk".

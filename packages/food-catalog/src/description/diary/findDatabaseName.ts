@@ -1,0 +1,36 @@
+import { extractTerms } from "../../text/tokenize";
+import { createName, isDish } from "../names";
+import { isFragment } from "../phrases/phrase";
+import { hasUnrequestedForm } from "../phrases/refineFood";
+import type { NameToken, ParseContext } from "../types";
+import { LEADING_NOUNS } from "../words/foodNouns";
+import type { DiaryLine } from "./splitDiaryLine";
+import type { Field } from "./splitFields";
+
+/** Words of USDA's names that the catalog does not index. */
+const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry heat\b|\(?\bincludes .*/gi;
+
+/** In lowercase, parts that each name a food more often form a list: "60 g bread, cheese". */
+function canBeInverted({ name, isCapitalized }: DiaryLine, fields: Field[]): boolean {
+  const [noun = "", ...qualifiers] = name.split(/, ?/);
+  if (qualifiers.length === 0 || isCapitalized) return qualifiers.length > 0;
+  if (fields.slice(1).every(({ phrases }) => phrases.every(isFragment))) return false;
+  const foodCount = fields.filter(({ foods }) => foods.length > 0).length;
+  return foodCount <= qualifiers.length || (LEADING_NOUNS.has(noun) && !qualifiers.includes("milk"));
+}
+
+/** Returns the food that has every word of a name in a food database's order: "Pork, loin, chop, lean". */
+export function findDatabaseName(line: DiaryLine, fields: Field[], context: ParseContext): NameToken | null {
+  if (!canBeInverted(line, fields)) return null;
+  const text = line.name.replace(UNINDEXED_PATTERN, "").toLowerCase();
+  const match = context.catalog.matchFood(text, context);
+  if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;
+
+  const name = createName(match.food.name.toLowerCase(), match.food);
+  const firstName = fields[0]?.foods.at(-1)?.head;
+  // A dish can have every food of a list: "Egg, Bacon, Biscuit".
+  if (match.food.recipe !== null && (!line.isCapitalized || / (and|with|on) /.test(name.text))) return null;
+  if (firstName === undefined || firstName.category === name.category) return name;
+  const typedTerms = extractTerms(text);
+  return !isDish(name) && extractTerms(name.text).every(term => typedTerms.includes(term)) ? name : null;
+}

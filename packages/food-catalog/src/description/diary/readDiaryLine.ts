@@ -1,0 +1,103 @@
+import { isStandardAmount } from "../../amounts/units";
+import { findName, getHeadNoun, mentionsName } from "../names";
+import { isEatenAmount } from "../phrases/attachFragments";
+import { createPhrase, hasHead, mergePhrases } from "../phrases/phrase";
+import { tokenizeDescription } from "../tokens/tokenizeDescription";
+import type { FoodPhrase, NameToken, ParseContext, Phrase, Token } from "../types";
+import { findDatabaseName } from "./findDatabaseName";
+import { isOneName } from "./isOneName";
+import { calculateLineAmount, type Measure, readMeasure } from "./readMeasure";
+import { selectMainPhrase } from "./selectMainPhrase";
+import { type DiaryLine, splitDiaryLine } from "./splitDiaryLine";
+import { type Field, hasUnknownWord, splitFields } from "./splitFields";
+
+/** A plain amount is tokenized with its name, because rewrite rules span both: "3 Egg Omelet". */
+function tokenizeLine({ measure, name }: DiaryLine, context: ParseContext): [measure: Token[], name: Token[]] {
+  const measureTokens = tokenizeDescription(measure, context);
+  if (measureTokens.length > 1 || /,| - /.test(name)) return [measureTokens, tokenizeDescription(name, context)];
+  const tokens = tokenizeDescription(measure + name, context);
+  return [tokens.slice(0, 1), tokens.slice(1)];
+}
+
+/** True for an own food, "ate half", and the "a Coke" of a list. */
+function needsFreeTextRules(phrase: Phrase): boolean {
+  const { head, link, text } = phrase;
+  return head?.category === null || isEatenAmount(phrase) || link === "uneaten" || /^(an?|some) /.test(text);
+}
+
+/** True for the "2 Cookies" of "1 Latte, 2 Cookies". */
+function hasOwnQuantity({ head, amount, text }: Phrase): boolean {
+  return head !== null && amount !== null && (amount.quantity !== 1 || /^(1|one) /.test(text));
+}
+
+/** True when the line has a sign that it was copied from a food database, whatever foods its name has. */
+function isCopiedName({ name }: DiaryLine, { amount, nouns }: Measure, fields: Field[]): boolean {
+  const repeatsNouns = nouns.length > 0 && nouns.every(noun => mentionsName(name, noun));
+  const isUnknownProduct = amount.unit !== null && /, [A-Z]/.test(name) && fields.slice(0, 1).some(hasUnknownWord);
+  const foodlessCount = fields.filter(({ foods, link }) => foods.length === 0 && link !== "negation").length;
+  const isMostlyQualifiers = foodlessCount >= 2 && foodlessCount * 2 >= fields.length && !/, [^A-Z]/.test(name);
+  return repeatsNouns || isUnknownProduct || isMostlyQualifiers || fields.some(({ isMaker }) => isMaker);
+}
+
+/** One capital letter may be only that of a brand in a typed list: "2 Weetabix banana coffee". */
+function isTitleCase({ name, isCapitalized }: DiaryLine, phrases: Phrase[]): boolean {
+  return isCapitalized && phrases.every(({ head }) => head === null || !name.includes(` ${head.text}`));
+}
+
+/** Returns the words of `field` as modifiers of `main`. A maker's words select no variety. */
+function listModifiers({ phrases, isMaker }: Field, main: NameToken): Phrase["modifiers"] {
+  const tokens = phrases.flatMap(({ head, modifiers }) => [...modifiers, ...(head ? [head] : [])]);
+  return tokens.flatMap((token): Phrase["modifiers"] => {
+    if (token === main) return [];
+    if (isMaker && !tokens.includes(main)) return [{ type: "company", text: token.text }];
+    return token.type === "name" && (mentionsName(main.text, token) || token.food.name === main.food.name)
+      ? []
+      : [token];
+  });
+}
+
+/**
+ * Reads a line that is one amount and one name, as food diaries and databases write them: "2 slices Hovis - Bread,
+ * Wholemeal". Returns null for any other line.
+ */
+export function readDiaryLine(text: string, context: ParseContext): Phrase[] | null {
+  const line = splitDiaryLine(text.trim());
+  if (line === null || (!line.isCapitalized && !line.name.includes(","))) return null;
+  const [measureTokens, nameTokens] = tokenizeLine(line, context);
+  const measure = readMeasure(measureTokens);
+  if (measure === null) return null;
+
+  const fields = splitFields(nameTokens, line.name);
+  const phrases = fields.flatMap(field => field.phrases);
+  const isCopied = line.isCapitalized && isCopiedName(line, measure, fields);
+  if (phrases.some(needsFreeTextRules)) return null;
+  if (!isCopied && (measure.nouns.length > 0 || phrases.some(hasOwnQuantity))) return null;
+
+  const databaseName = findDatabaseName(line, fields, context);
+  const isName = isCopied || (isTitleCase(line, phrases) && isOneName(fields, context));
+  const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - /.test(line.name);
+  if (!databaseName && (!isName || isPlain)) return null;
+
+  const nouns = [...measure.nouns.map(noun => noun.text), measure.amount.unit ?? ""].map(getHeadNoun);
+  const head =
+    databaseName ??
+    selectMainPhrase(fields, nouns)?.head ??
+    measure.nouns[0] ??
+    (measure.amount.unit === "bar" ? findName(context, "bar") : null);
+  if (!head) return null;
+
+  const isAddition = ({ link, foods }: Field): boolean =>
+    link === "with" && !databaseName && !isStandardAmount(measure.amount) && foods.every(food => food.head !== head);
+  const otherFields = fields.filter(field => field.link === "negation" || isAddition(field));
+  const nameFields = fields.filter(field => !otherFields.includes(field));
+  const amount = calculateLineAmount(measure, nameTokens, head);
+  const measureText = measureTokens[0]?.text;
+  const phrase: FoodPhrase = {
+    ...nameFields.flatMap(field => field.phrases).reduce(mergePhrases, createPhrase("clause", { text: measureText })),
+    head,
+    amount,
+    isTotalAmount: isStandardAmount(amount),
+    modifiers: databaseName ? [] : [...measure.descriptors, ...nameFields.flatMap(field => listModifiers(field, head))],
+  };
+  return [phrase, ...otherFields.flatMap(field => field.phrases).filter(hasHead)];
+}
