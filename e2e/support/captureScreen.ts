@@ -2,29 +2,37 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
-const EXTRA_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 430, height: 880 },
-];
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_VIEWPORT = { width: 430, height: 880 };
+const LARGE_FONT_SCALE = 2;
 
-/** Runs in the page. Enlarges text as the phone's 200% setting does, and returns a function that restores it. */
-function enlargeText() {
-  const textSizes = [...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea")]
-    .filter(element => !element.closest("[role=tablist], [data-testid=dev-panel]"))
+/** Runs in the page. The app reads the root font size as its `fontScale` at the next resize. */
+function setRootFontScale(fontScale: number) {
+  document.documentElement.style.fontSize = `${fontScale * 100}%`;
+}
+
+/** Runs in the page. Scales text as a phone does, and returns a function that restores it. */
+function scaleText(fontScale: number) {
+  /** react-native-web omits both scaling props from the DOM, so they are read from the element's React ancestors. */
+  function getTextScale(element: HTMLElement): number {
+    const fiberKey = Object.keys(element).find(key => key.startsWith("__reactFiber"));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
+    }
+    return fontScale;
+  }
+
+  const scaledTexts = [...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea")]
+    .filter(element => !element.closest("[data-testid=dev-panel]"))
     .map(element => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    })
-    .filter(({ fontFamily, fontSize }) => !fontFamily.includes("ionicons") && fontSize <= 48);
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaleLength = length => (length === "normal" ? length : `${parseFloat(length) * getTextScale(element)}px`);
+      return { element, keyframe: { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) } };
+    });
   // An animation overrides the styles without changing the attributes that React manages.
-  const animations = textSizes.map(({ element, fontSize, lineHeight }) => {
-    const scale = fontSize >= 24 ? 1.4 : 2;
-    const keyframe = {
-      fontSize: `${fontSize * scale}px`,
-      lineHeight: lineHeight ? `${lineHeight * scale}px` : "normal",
-    };
-    return element.animate(keyframe, { fill: "forwards" });
-  });
+  const animations = scaledTexts.map(({ element, keyframe }) => element.animate(keyframe, { fill: "forwards" }));
   return () => animations.forEach(animation => animation.cancel());
 }
 
@@ -45,10 +53,17 @@ export async function captureScreen(page: Page, name: string) {
   }
 
   await captureVariant("light", "light", defaultViewport);
-  for (const viewport of EXTRA_VIEWPORTS) await captureVariant(viewport.width, "dark", viewport);
+  await captureVariant(SMALL_VIEWPORT.width, "dark", SMALL_VIEWPORT);
+
+  await page.evaluate(setRootFontScale, LARGE_FONT_SCALE);
   await page.setViewportSize(defaultViewport);
-  const restoreTextHandle = await page.evaluateHandle(enlargeText);
+  // The new `fontScale` can mount other elements, which must exist before their text is scaled.
+  await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 100))));
+  const restoreTextHandle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
   await captureVariant("large-text", "dark", defaultViewport);
   await restoreTextHandle.evaluate(restoreText => restoreText());
+  await page.evaluate(setRootFontScale, 1);
+
+  await captureVariant(LARGE_VIEWPORT.width, "dark", LARGE_VIEWPORT);
   await captureVariant("dark", "dark", defaultViewport);
 }
