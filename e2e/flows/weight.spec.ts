@@ -53,6 +53,6 @@ test.describe("with a decimal comma", () => {
 
     await page.goto("/targets");
 
-    await expect(getText(page, /× 7\.700 kcal/)).toBeVisible();
+    await expect(getText(page, /× 7\.700\skcal/)).toBeVisible();
   });
 });

@@ -1,4 +1,4 @@
-import { captureScreen, getButton, openTab, test } from "../support/fixtures";
+import { captureScreen, getButton, getText, openTab, test } from "../support/fixtures";
 import { openSampleFoodDay } from "../support/foodDay";
 
 test.beforeEach(({ page }) => openSampleFoodDay(page));
@@ -24,6 +24,24 @@ test("menus and copying", async ({ page }) => {
   await getButton(page, "Copy to Tomorrow").click();
   await getButton(page, "Day options").click();
   await captureScreen(page, "food-day-menu");
+});
+
+test("saving a meal and a recipe", async ({ page }) => {
+  await getButton(page, "Breakfast options").click();
+  await getButton(page, "Save as recipe").click();
+  await captureScreen(page, "food-save-as-recipe");
+  await getButton(page, "Close").click();
+  await getButton(page, "Breakfast options").click();
+  await getButton(page, "Save as meal").click();
+  await page.getByLabel("Name", { exact: true }).fill("Weekday breakfast");
+  await captureScreen(page, "food-save-as-meal");
+  await getButton(page, "Save meal").click();
+  await page.goto("/your-foods");
+  await getText(page, "Foods").click();
+  await captureScreen(page, "food-own-foods-empty");
+  await getText(page, "Meals").click();
+  await getButton(page, /^Weekday breakfast/).click();
+  await captureScreen(page, "food-saved-meal");
 });
 
 test("nutrients and the fibre bar", async ({ page }) => {

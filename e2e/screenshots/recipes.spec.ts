@@ -26,6 +26,9 @@ test("ingredients of a dish", async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, "recipe-dish");
+  await getButton(page, /^Black beans/).click();
+  await captureScreen(page, "recipe-ingredient");
+  await getButton(page, "Close").last().click();
   await getButton(page, "Fibre, sugar, salt and more").click();
   await captureScreen(page, "recipe-dish-nutrients");
 });

@@ -6,7 +6,8 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 // react-native-web always reports a `fontScale` of 1. After a resize, the root font size stands in for the phone's setting.
 const DEFAULT_ROOT_FONT_SIZE = 16;
 Dimensions.addEventListener("change", dimensions => {
-  dimensions.window.fontScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
+  dimensions.window.fontScale =
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
 });
 
 // A browser scrolls a clipped container to a focused field while its sheet is sliding in, which displaces the sheet.

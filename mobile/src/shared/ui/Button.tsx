@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { useControlColor } from "./containerContext";
+import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { useColors } from "./theme/colorSchemeContext";
@@ -32,16 +32,16 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const controlColor = useControlColor();
+  const controlFill = useControlFill();
   const contentColor = isDisabled ? "secondaryText" : CONTENT_COLORS[variant];
-  const backgroundColor = variant === "primary" && !isDisabled ? colors.accent : controlColor;
+  const fill = variant === "primary" && !isDisabled ? { backgroundColor: colors.accent } : controlFill;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, variant !== "link" && [styles.filled, { backgroundColor }], style]}
+      style={[styles.button, variant !== "link" && [styles.filled, fill], style]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[contentColor]} />

@@ -1,14 +1,16 @@
 import { type ReactNode, use } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { ContainerContext, useControlColor } from "./containerContext";
+import { ContainerContext, useControlFill } from "./containerContext";
 import { radii, spacing } from "./theme/measures";
 
 export function Card({ style, children, ...viewProps }: ViewProps): ReactNode {
-  const { isSheet } = use(ContainerContext);
+  const { background, isSheet } = use(ContainerContext);
   return (
-    <View style={[styles.card, { backgroundColor: useControlColor() }, style]} {...viewProps}>
-      <ContainerContext value={{ isSurface: true, isSheet }}>{children}</ContainerContext>
+    <View style={[styles.card, useControlFill(), style]} {...viewProps}>
+      <ContainerContext value={{ background: background === "surface" ? "raised" : "surface", isSheet }}>
+        {children}
+      </ContainerContext>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { useControlColor } from "./containerContext";
+import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { useColors } from "./theme/colorSchemeContext";
@@ -32,7 +32,7 @@ export function Chip({
   style,
 }: ChipProps): ReactNode {
   const colors = useColors();
-  const controlColor = useControlColor();
+  const controlFill = useControlFill();
   return (
     <Touchable
       role={isSelected === undefined ? "button" : selectionRole}
@@ -40,7 +40,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       accessibilityHint={detail}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : controlColor }, style]}
+      style={[styles.chip, isSelected ? { backgroundColor: colors.accent } : controlFill, style]}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? "onAccent" : "accentText"} />}
       <View style={styles.label}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useControlColor } from "./containerContext";
+import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { radii, spacing } from "./theme/measures";
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: useControlColor() }]}>
+      <View style={[styles.iconCircle, useControlFill()]}>
         <Icon name={icon} size={32} color="accentText" />
       </View>
       <Text role="heading" variant="subtitle" align="center">

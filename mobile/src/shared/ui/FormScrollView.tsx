@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, use, useRef } from "react";
-import type { ScrollViewProps } from "react-native";
+import type { LayoutChangeEvent, ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
@@ -21,12 +21,13 @@ interface FormScrollViewProps extends ScrollViewProps {
 }
 
 /** Keeps the focused input visible. Its screen or sheet already ends above the keyboard, so it adds no padding. */
-export function FormScrollView({ footerHeight = 0, ...scrollProps }: FormScrollViewProps): ReactNode {
+export function FormScrollView({ footerHeight = 0, onLayout, ...scrollProps }: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const keyboardHeight = useKeyboardState(state => state.height);
   const isKeyboardOpen = keyboardHeight > 0;
 
-  function handleLayout(): void {
+  function handleLayout(event: LayoutChangeEvent): void {
+    onLayout?.(event);
     if (isKeyboardOpen) scrollViewRef.current?.assureFocusedInputVisible();
   }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useControlColor } from "./containerContext";
+import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import type { ColorRole } from "./theme/colors";
 import { radii } from "./theme/measures";
@@ -18,13 +18,13 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color, isFilled = false, isDisabled }: IconButtonProps): ReactNode {
-  const backgroundColor = useControlColor();
+  const fill = useControlFill();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isFilled && { backgroundColor }]}
+      style={[styles.button, isFilled && fill]}
     >
       <Icon name={icon} size={isFilled ? 22 : 24} color={color} />
     </Touchable>

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Switch, View } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 
+import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
+import { useColors } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
 import { Touchable } from "./Touchable";
 
@@ -17,11 +18,11 @@ interface RowContentProps {
 }
 
 function RowContent({ title, value, detail, icon, isDestructive }: RowContentProps): ReactNode {
-  const styles = useStyleSheet();
+  const iconFill = useControlFill();
   return (
     <>
       {icon && (
-        <View style={styles.iconTile}>
+        <View style={[styles.iconTile, iconFill]}>
           <Icon name={icon} color={isDestructive ? "error" : "accentText"} />
         </View>
       )}
@@ -58,7 +59,6 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactNode {
-  const styles = useStyleSheet();
   const children = (
     <>
       <RowContent {...content} />
@@ -109,7 +109,6 @@ interface RadioRowProps extends RowContentProps {
 }
 
 export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactNode {
-  const styles = useStyleSheet();
   return (
     <Touchable
       role="radio"
@@ -129,7 +128,7 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
   );
 }
 
-const useStyleSheet = createStyleSheetHook(colors => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -144,10 +143,9 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.tile,
-    backgroundColor: colors.raised,
   },
   texts: { flex: 1 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
   sideValue: { maxWidth: "40%" },
   lineText: { maxWidth: "100%" },
-}));
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "./Button";
+import { getSurfaceFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
@@ -37,11 +38,12 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   notice: {
     flexDirection: "row",
     gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.raised,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   content: { flex: 1 },
   action: { alignSelf: "flex-start", marginBottom: -spacing.sm },

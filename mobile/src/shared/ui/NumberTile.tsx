@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type AmountFigure, formatFigure } from "../lib/units";
-import { useControlColor } from "./containerContext";
+import { useControlFill } from "./containerContext";
 import { Figure } from "./Figure";
 import { Text } from "./Text";
 import { radii, spacing } from "./theme/measures";
@@ -19,7 +19,7 @@ export function NumberTile({ label, leading, value, unit = "" }: NumberTileProps
     <View
       accessible
       aria-label={`${label}: ${formatFigure({ leading, value, unit })}`.trim()}
-      style={[styles.tile, { backgroundColor: useControlColor() }]}
+      style={[styles.tile, useControlFill()]}
     >
       <Text variant="caption" color="secondaryText">
         {label}

@@ -1,20 +1,23 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "./Card";
-import { createStyleSheetHook } from "./theme/colorSchemeContext";
+import { useControlFill } from "./containerContext";
 import { spacing } from "./theme/measures";
+
+function Divider(): ReactNode {
+  return <View style={[styles.divider, useControlFill()]} />;
+}
 
 /** A card of rows with a divider between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyleSheet();
   return (
     <Card style={styles.group}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
@@ -22,7 +25,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const useStyleSheet = createStyleSheetHook(colors => ({
+const styles = StyleSheet.create({
   group: { padding: 0, gap: 0, overflow: "hidden" },
-  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.raised },
-}));
+  divider: { height: 1, marginHorizontal: spacing.lg },
+});

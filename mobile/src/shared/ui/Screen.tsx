@@ -25,12 +25,21 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // An overflow within the bottom padding hides no content.
+  const hasDivider = isTab || Math.round(contentHeight - viewportHeight) > spacing.lg;
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" enabled={!isTab} keyboardVerticalOffset={frame.y} style={styles.fill}>
         {header}
         {isScrollable ? (
-          <FormScrollView footerHeight={footerHeight} contentContainerStyle={styles.content}>
+          <FormScrollView
+            footerHeight={footerHeight}
+            contentContainerStyle={styles.content}
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+          >
             {children}
           </FormScrollView>
         ) : (
@@ -38,7 +47,9 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
         )}
         <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
           <ToastOutlet />
-          {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isTab && styles.tabFooter, hasDivider && styles.dividedFooter]}>{footer}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -49,6 +60,13 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  tabFooter: { paddingTop: spacing.sm, paddingBottom: spacing.xs, borderTopWidth: 1, borderTopColor: colors.raised },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.page,
+  },
+  tabFooter: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  dividedFooter: { borderTopColor: colors.raised },
 }));

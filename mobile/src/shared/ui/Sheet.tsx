@@ -14,10 +14,10 @@ import { confirmDiscard, useHardwareBack } from "./navigation";
 import { SheetClosedListener } from "./SheetClosedListener";
 import { Text } from "./Text";
 import { ColorSchemeContext, createStyleSheetHook } from "./theme/colorSchemeContext";
-import { radii, spacing } from "./theme/measures";
+import { MAX_HEADER_FONT_SCALE, radii, spacing } from "./theme/measures";
 import { hideToast, useToastOutlet } from "./toast";
 
-const SHEET_CONTAINER = { isSurface: true, isSheet: true };
+const SHEET_CONTAINER = { background: "surface", isSheet: true } as const;
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
 interface SheetProps {
@@ -95,11 +95,11 @@ export function Sheet({
     <View style={styles.header}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.fill}>
-        <Text role="heading" variant="subtitle" numberOfLines={2}>
+        <Text role="heading" variant="subtitle" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="secondaryText">
+          <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

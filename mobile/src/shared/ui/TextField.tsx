@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, use, useState } from "react";
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
 import { t } from "../i18n";
-import { ContainerContext, useControlColor } from "./containerContext";
+import { ContainerContext, useControlFill } from "./containerContext";
 import { FieldError } from "./FieldError";
 import { Icon, type IconName } from "./Icon";
 import { SheetTextInput } from "./SheetTextInput";
@@ -37,10 +37,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
-  const backgroundColor = useControlColor();
+  const fill = useControlFill();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(ContainerContext).isSheet ? SheetTextInput : TextInput;
-  const focusColor = isFocused ? colors.secondaryText : backgroundColor;
+  const focusColor = isFocused ? colors.secondaryText : fill.backgroundColor;
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -50,11 +50,7 @@ export function TextField({
         </Text>
       )}
       <View
-        style={[
-          styles.field,
-          { backgroundColor, borderColor: error ? colors.error : focusColor },
-          !trailing && styles.endPadding,
-        ]}
+        style={[styles.field, fill, { borderColor: error ? colors.error : focusColor }, !trailing && styles.endPadding]}
       >
         {icon && <Icon name={icon} color="secondaryText" />}
         <Input

@@ -58,9 +58,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.secondaryText,
-    backgroundColor: colors.page,
+    backgroundColor: colors.raised,
   },
   message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));

@@ -5,6 +5,7 @@ import Toast from "react-native-toast-message";
 import { createStore, useStore } from "zustand";
 
 import { t } from "../i18n";
+import { ColorSchemeContext } from "./theme/colorSchemeContext";
 import { type ToastContent, ToastMessage } from "./ToastMessage";
 
 /** A toast this recent reports the action that changed the screen, so it moves to the next outlet instead of closing. */
@@ -58,7 +59,9 @@ function VisibleToast({ toast }: { toast: IdentifiedToast }): ReactNode {
   }, [toast]);
 
   const renderMessage = (): ReactNode => (
-    <ToastMessage {...toast} onClose={hideToast} onLayout={event => setHeight(event.nativeEvent.layout.height)} />
+    <ColorSchemeContext value="dark">
+      <ToastMessage {...toast} onClose={hideToast} onLayout={event => setHeight(event.nativeEvent.layout.height)} />
+    </ColorSchemeContext>
   );
   return (
     <View testID="toast" style={{ height, overflow: "hidden" }}>

@@ -8,7 +8,7 @@ import { formatDate, t } from "@/shared/i18n";
 import { type CalendarDate, countDaysBetween } from "@/shared/lib/calendarDate";
 import { formatNumber } from "@/shared/lib/numbers";
 import { formatFigure, formatWeight, getWeightChangeFigure } from "@/shared/lib/units";
-import { createStyleSheetHook, Figure, radii, spacing, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, Figure, getSurfaceFill, radii, spacing, Text, Touchable } from "@/shared/ui";
 
 import type { ComparedPair, Side } from "../model/comparedPair";
 
@@ -88,7 +88,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderWidth: 2,
     borderRadius: radii.control,
     borderColor: colors.surface,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   sideHeader: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
   activeSide: { borderColor: colors.accentText },

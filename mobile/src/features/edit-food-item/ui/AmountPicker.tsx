@@ -67,17 +67,20 @@ export function AmountPicker({
             onPress={onSwap}
             style={[styles.button, styles.swapButton]}
           />
-          {grams !== null &&
-            MULTIPLIERS.map(({ name, symbol, factor }) => (
-              <Button
-                key={name}
-                variant="secondary"
-                label={symbol}
-                accessibilityLabel={t(`foodEditor.${name}`)}
-                onPress={() => onChange(multiplyAmount(draft, factor))}
-                style={styles.button}
-              />
-            ))}
+          {grams !== null && (
+            <WrapRow>
+              {MULTIPLIERS.map(({ name, symbol, factor }) => (
+                <Button
+                  key={name}
+                  variant="secondary"
+                  label={symbol}
+                  accessibilityLabel={t(`foodEditor.${name}`)}
+                  onPress={() => onChange(multiplyAmount(draft, factor))}
+                  style={styles.button}
+                />
+              ))}
+            </WrapRow>
+          )}
         </WrapRow>
       )}
     </>

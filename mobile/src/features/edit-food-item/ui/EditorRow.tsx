@@ -26,5 +26,5 @@ export function EditorRow({ label, isExpanded, onPress }: EditorRowProps): React
 const styles = StyleSheet.create({
   // The touch area takes up the gap between two rows of a sheet.
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginVertical: -spacing.md / 2 },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
 });

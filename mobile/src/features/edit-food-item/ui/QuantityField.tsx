@@ -39,7 +39,7 @@ export function QuantityField({
           label={label}
           isLabelHidden
           style={inputProps.value !== "" && styles.filledInput}
-          containerStyle={{ width: FIELD_WIDTH * Math.min(fontScale, 1.6) }}
+          containerStyle={{ width: FIELD_WIDTH * Math.min(fontScale, 1.7) }}
         />
         <ScrollView
           horizontal

@@ -5,7 +5,7 @@ import { useCurrentMealSlot, useSheetMealTarget } from "@/entities/food";
 import { ManualFoodSheet, QuickAddSheet } from "@/features/edit-food-item";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { createStyleSheetHook, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
 
 import { useFoodAccess } from "../model/useFoodAccess";
 import { useFoodLog } from "../model/useFoodLog";
@@ -104,7 +104,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     minHeight: 48,
     paddingRight: spacing.xs,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   searchButton: {
     flex: 1,

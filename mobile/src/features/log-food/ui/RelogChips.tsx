@@ -85,7 +85,13 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
             <Icon name={isSlotPickerOpen ? "chevron-down" : "chevron-up"} size={12} color="accentText" />
           </View>
         </Touchable>
-        <ScrollView key={slot} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        <ScrollView
+          key={slot}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.chips}
+        >
           <UsualMealChip query={query} onPress={logAgain} />
           {suggestions.map(({ lastEntry }) => (
             <Chip
@@ -110,6 +116,8 @@ const styles = StyleSheet.create({
   // The chips scroll to the edge of the screen.
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginRight: -spacing.lg },
   slotRow: { flexDirection: "row", alignItems: "center", gap: 2 },
-  chips: { gap: spacing.sm, paddingRight: spacing.lg },
+  // The padding keeps the chips' shadows inside the scroll view, and the margin cancels its height.
+  scrollView: { marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingRight: spacing.lg, paddingVertical: spacing.xs },
   foodChip: { maxWidth: 260 },
 });

@@ -1,11 +1,16 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { MEAL_SLOTS, type MealSlot } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { Chip, spacing, WrapRow } from "@/shared/ui";
 
+/** At the default text size. A narrower window shows two rows of two. */
+const MIN_SINGLE_ROW_WIDTH = 290;
+
 export function SlotChips({ slot, onChange }: { slot: MealSlot; onChange: (slot: MealSlot) => void }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? "40%" : "auto";
   return (
     <WrapRow role="radiogroup" aria-label={t("food.meal")}>
       {MEAL_SLOTS.map(mealSlot => (
@@ -14,7 +19,7 @@ export function SlotChips({ slot, onChange }: { slot: MealSlot; onChange: (slot:
           label={t(`food.slots.${mealSlot}`)}
           isSelected={mealSlot === slot}
           onPress={() => onChange(mealSlot)}
-          style={styles.chip}
+          style={[styles.chip, { flexBasis }]}
         />
       ))}
     </WrapRow>

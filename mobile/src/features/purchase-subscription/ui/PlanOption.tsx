@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { t } from "@/shared/i18n";
 import type { Offer } from "@/shared/services/billing";
-import { createStyleSheetHook, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
 
 import { describeMonthlyPrice, formatPeriodPrice } from "../model/offerPricing";
 
@@ -72,7 +72,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.surface,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   selectedOption: { borderColor: colors.accent },
   plan: { flex: 1 },

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { t } from "@/shared/i18n";
 import { type AlignmentChange, FRAME_ASPECT_RATIO } from "@/shared/lib/photoAlignment";
-import { createStyleSheetHook, IconButton, type IconName, radii, spacing, Text } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, IconButton, type IconName, radii, spacing, Text } from "@/shared/ui";
 
 const MOVE_X_STEP = 0.01;
 const MOVE_Y_STEP = MOVE_X_STEP * FRAME_ASPECT_RATIO;
@@ -80,6 +80,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     gap: spacing.xs,
     marginHorizontal: -spacing.md,
   },
-  buttons: { flexDirection: "row", marginBottom: 2, borderRadius: radii.control, backgroundColor: colors.surface },
+  buttons: { flexDirection: "row", marginBottom: 2, borderRadius: radii.control, ...getSurfaceFill(colors) },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

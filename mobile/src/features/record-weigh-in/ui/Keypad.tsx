@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { t } from "@/shared/i18n";
 import { getDecimalMark } from "@/shared/lib/numbers";
-import { createStyleSheetHook, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, Icon, radii, spacing, Text, Touchable } from "@/shared/ui";
 
 import { DELETE_KEY } from "../model/padInput";
 
@@ -57,5 +57,5 @@ export function Keypad({ isTypingStone, onPressKey }: KeypadProps): ReactNode {
 const useStyleSheet = createStyleSheetHook(colors => ({
   keypad: { flexGrow: 1, maxHeight: 4 * MAX_KEY_HEIGHT + 3 * spacing.sm, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: "row", gap: spacing.sm },
-  key: { flex: 1, alignItems: "center", borderRadius: radii.control, backgroundColor: colors.surface },
+  key: { flex: 1, alignItems: "center", borderRadius: radii.control, ...getSurfaceFill(colors) },
 }));

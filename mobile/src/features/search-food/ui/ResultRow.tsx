@@ -6,7 +6,7 @@ import { FoodIcon } from "@/entities/food/ui";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { getEnergyFigure } from "@/shared/lib/units";
-import { createStyleSheetHook, Figure, spacing, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, Figure, spacing, SplitRow, Text, Touchable } from "@/shared/ui";
 
 interface ResultRowProps {
   /** What the row adds. The first item supplies the icon. */
@@ -49,8 +49,12 @@ export function ResultRow({
         {items[0] && <FoodIcon food={items[0]} />}
         <View style={styles.fill}>
           <View style={styles.line}>
-            {name}
-            <Figure variant="body" {...getEnergyFigure(totals.kcal, energyUnit)} />
+            <SplitRow
+              align="flex-start"
+              value={<Figure variant="body" {...getEnergyFigure(totals.kcal, energyUnit)} />}
+            >
+              {name}
+            </SplitRow>
           </View>
           <View style={styles.line}>
             <Text variant="caption" color="secondaryText" style={styles.fill}>

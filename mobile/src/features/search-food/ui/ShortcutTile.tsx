@@ -33,6 +33,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   tile: {
     flexGrow: 1,
     alignItems: "center",
+    justifyContent: "flex-start",
     gap: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

@@ -4,7 +4,7 @@ export const recipes = {
   namePlaceholder: "Like “Sunday chilli”",
   portions: "Portions",
   cookedWeight: "Cooked weight",
-  yieldHint: "One is enough. To log it by weight, weigh the whole dish after cooking.",
+  yieldHint: "Fill in either one. To log it by weight, weigh the whole dish after cooking.",
   ingredients: "Ingredients for the whole recipe",
   addIngredients: "Add ingredients",
   ingredientRemoved: "{{name}} removed",

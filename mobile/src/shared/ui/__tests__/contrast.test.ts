@@ -41,6 +41,11 @@ function calculateContrastRatio(...hexColors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+test("a toast's action, which is dark in both schemes, meets WCAG AA", () => {
+  const { accentText, raised } = colorsByScheme.dark;
+  expect(calculateContrastRatio(accentText, raised)).toBeGreaterThanOrEqual(4.5);
+});
+
 describe.each(Object.entries(colorsByScheme))("the %s scheme", (_scheme, colors) => {
   test.each(TEXT_PAIRS)("%s text on %s meets WCAG AA", (foreground, background) => {
     expect(calculateContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);

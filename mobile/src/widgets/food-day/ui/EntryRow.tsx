@@ -5,7 +5,7 @@ import { FoodIcon, FoodLabel } from "@/entities/food/ui";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { getEnergyFigure } from "@/shared/lib/units";
-import { SwipeToDelete, Text, Touchable } from "@/shared/ui";
+import { SplitRow, SwipeToDelete, Text, Touchable } from "@/shared/ui";
 
 import { mealRowStyles, ROW_ICON_SIZE } from "./mealRowStyles";
 
@@ -23,6 +23,11 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode
     entry.userEdited && t("food.edited"),
     entry.recipe ? t("foodDay.ingredientCount", { count: entry.recipe.ingredients.length }) : entry.detail,
   ]);
+  const energy = (
+    <Text weight="bold" style={mealRowStyles.energy}>
+      {getEnergyFigure(getShownNutrients(entry, units.energyUnit).kcal, units.energyUnit).value}
+    </Text>
+  );
   const row = (
     <Touchable
       aria-label={describeItem(entry, units)}
@@ -31,10 +36,9 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode
       style={mealRowStyles.row}
     >
       <FoodIcon food={entry} size={ROW_ICON_SIZE} />
-      <FoodLabel item={entry} details={details} weight="semibold" />
-      <Text weight="bold" style={mealRowStyles.energy}>
-        {getEnergyFigure(getShownNutrients(entry, units.energyUnit).kcal, units.energyUnit).value}
-      </Text>
+      <SplitRow value={energy}>
+        <FoodLabel item={entry} details={details} weight="semibold" />
+      </SplitRow>
     </Touchable>
   );
   if (onDelete === undefined) return row;

@@ -13,7 +13,7 @@ import { FoodIcon } from "@/entities/food/ui";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { type FoodUnit, formatEnergy, getEnergyFigure } from "@/shared/lib/units";
-import { createStyleSheetHook, Figure, radii, spacing, SwipeToDelete, Text, Touchable } from "@/shared/ui";
+import { createStyleSheetHook, Figure, radii, spacing, SplitRow, SwipeToDelete, Text, Touchable } from "@/shared/ui";
 
 import type { OwnFoodRow } from "../model/ownFoodRows";
 
@@ -55,13 +55,14 @@ export function OwnFoodListItem({ row, isFirst, isLast, onPress, onDelete }: Own
           style={styles.content}
         >
           {items[0] && <FoodIcon food={items[0]} />}
-          <View style={styles.texts}>
-            <Text weight="semibold">{row.name}</Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {details}
-            </Text>
-          </View>
-          <Figure variant="body" {...getEnergyFigure(kcal, energyUnit)} />
+          <SplitRow value={<Figure variant="body" {...getEnergyFigure(kcal, energyUnit)} />}>
+            <View style={styles.texts}>
+              <Text weight="semibold">{row.name}</Text>
+              <Text variant="caption" color="secondaryText" numberOfLines={2}>
+                {details}
+              </Text>
+            </View>
+          </SplitRow>
         </Touchable>
       </SwipeToDelete>
     </View>

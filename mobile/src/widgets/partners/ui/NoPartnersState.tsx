@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { t } from "@/shared/i18n";
-import { createStyleSheetHook, Icon, radii, spacing, Text } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, Icon, radii, spacing, Text } from "@/shared/ui";
 
 import { AddPartnerRows } from "./AddPartnerRows";
 
@@ -46,7 +46,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   centerCircle: {
     zIndex: 1,

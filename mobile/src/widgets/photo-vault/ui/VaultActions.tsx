@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import type { Pose } from "@/entities/progress-photo";
 import { t } from "@/shared/i18n";
-import { createStyleSheetHook, Icon, radii, spacing, Text, Touchable, WrapRow } from "@/shared/ui";
+import { createStyleSheetHook, getSurfaceFill, Icon, radii, spacing, Text, Touchable, WrapRow } from "@/shared/ui";
 
 export function VaultActions({ pose }: { pose: Pose }): ReactNode {
   const styles = useStyleSheet();
@@ -49,7 +49,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   primary: { backgroundColor: colors.accent },
 }));

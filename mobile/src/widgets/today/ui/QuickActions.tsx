@@ -12,7 +12,17 @@ import {
 import { useWeighInAccess } from "@/features/record-weigh-in";
 import { t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
-import { createStyleSheetHook, Icon, type IconName, radii, spacing, Text, Touchable, WrapRow } from "@/shared/ui";
+import {
+  createStyleSheetHook,
+  getSurfaceFill,
+  Icon,
+  type IconName,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  WrapRow,
+} from "@/shared/ui";
 
 interface ActionButtonProps {
   icon: IconName;
@@ -99,7 +109,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     minHeight: 72,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   primaryButton: { backgroundColor: colors.accent },
   lock: { position: "absolute", top: spacing.sm, right: spacing.sm },

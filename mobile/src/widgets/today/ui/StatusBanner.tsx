@@ -8,6 +8,7 @@ import { getWeightFigure, type WeightUnit } from "@/shared/lib/units";
 import {
   type ColorRole,
   Figure,
+  getSurfaceFill,
   Icon,
   type IconName,
   radii,
@@ -77,7 +78,11 @@ export function StatusBanner({
   return (
     <View
       testID="status-banner"
-      style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        isCompact && styles.compactBanner,
+        { ...getSurfaceFill(colors), backgroundColor: colors[background] },
+      ]}
     >
       <Touchable accessibilityHint={t("today.banner.hint")} onPress={onPress} hitSlop={spacing.lg}>
         <View style={styles.row}>

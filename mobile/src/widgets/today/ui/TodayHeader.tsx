@@ -7,7 +7,17 @@ import { createWeighInStore, selectStreak } from "@/entities/weight";
 import { useAccountStore } from "@/shared/account";
 import { formatDate, t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
-import { createStyleSheetHook, Icon, IconButton, radii, spacing, TabHeader, Text } from "@/shared/ui";
+import {
+  createStyleSheetHook,
+  getSurfaceFill,
+  Icon,
+  IconButton,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+  TabHeader,
+  Text,
+} from "@/shared/ui";
 
 function StreakBadge(): ReactNode {
   const styles = useStyleSheet();
@@ -23,7 +33,7 @@ function StreakBadge(): ReactNode {
   return (
     <View accessible aria-label={t("today.streakLabel", { streak })} style={styles.badge}>
       <Icon name="flame" size={16} color="accentText" />
-      <Text variant="detail" weight="medium">
+      <Text variant="detail" weight="medium" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {streak}
       </Text>
     </View>
@@ -61,7 +71,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     minHeight: 32,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    ...getSurfaceFill(colors),
   },
   // Aligns the icon, instead of its touch target, with the gutter.
   settingsButton: { marginRight: -spacing.sm },

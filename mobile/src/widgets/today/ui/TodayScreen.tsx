@@ -17,7 +17,8 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function TodayScreen(): ReactNode {
   const currentDate = useCurrentDate();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Screen isTab header={<TodayHeader />} footer={<FoodDock date={currentDate} />}>
       <WeightSection isCompact={!isTallWindow} />
