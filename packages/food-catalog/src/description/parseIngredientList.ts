@@ -8,12 +8,15 @@ import { createItem } from "./items/createItem";
 import { hasCategory, isCatalogFood } from "./names";
 import { readPhrases } from "./phrases/readPhrases";
 import { refineFood } from "./phrases/refineFood";
+import { readRecipeText } from "./readRecipeText";
 import type { DescriptionOptions, OwnFood, ParseContext, ParsedDescription, Phrase } from "./types";
 
 /** The share of a can's stated weight that is left without its liquid. */
 const DRAINED_RATIO = 0.6;
 
-const HEADING_PATTERN = /^\W*(ingredients|serves|servings|makes|yield|for the)\b[^:]*(:[\s\d]*)?$|:\s*$/i;
+/** A step of the method repeats foods that the list already has. */
+const INSTRUCTION_PATTERN =
+  /^[\W\d]*(add|bake|boil|bring|brown|chop|combine|cook|cover|drain|fry|heat|meanwhile|melt|mix|place|pour|preheat|put|season|serve|simmer|stir|tip|whisk)\b.*(\b(the|until|minutes|mins)\b|\.$)/i;
 const CANNED_PATTERN = /\b(cans?|tins?|canned|tinned)\b/i;
 /** "Roast" is a state in "roast beef", and a cut in "chuck roast". */
 const STATE_PATTERN =
@@ -21,8 +24,13 @@ const STATE_PATTERN =
 const COOKED_FOOD_PATTERN =
   /\b(cooked|boiled|roast(ed)?|baked|braised|grilled|broiled|browned|fried|steamed|simmered|pasta$|noodles$)\b/i;
 
-/** Removes cooking steps, which follow the measuring, and renames ingredients that are dishes outside a recipe. */
+/**
+ * Removes the imperial half of "450g/1lb" and cooking steps, which follow the measuring. Moves a fat content before its
+ * food, and renames ingredients that are dishes outside a recipe.
+ */
 const LINE_REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
+  [/(\d *(?:k?g|ml|l|litres?)) *\/(?: *[\d¼½¾][\d¼½¾./ ]*(?:fl\.? ?oz|oz|lbs?|pints?|cups?)\b)+/i, "$1"],
+  [/(?:\b(?:extra[ -])?lean )?\b((?:minced|ground) \w+|\w+ mince)\W+(\d+% fat)\)?/i, "$2 $1"],
   [/\b((cooked|boiled|prepared) (according|as directed|per|until|(to )?al dente)|to be [a-z]+ed)\b\D*$/i, ""],
   [/\b(beef )?stew(ing)? meat\b|\bbeef (chuck )?roast\b/i, "stewing beef"],
   [/\bhamburger(?= *(,|$))/i, "ground beef"],
@@ -83,6 +91,11 @@ export function parseIngredientList<Food extends OwnFood = never>(
   text: string,
   options: DescriptionOptions<Food> = {},
 ): ParsedDescription<Food> {
-  const lines = text.split("\n").filter(line => !HEADING_PATTERN.test(line));
-  return collectResult(lines.flatMap(line => readLine(line, { ...options, catalog }))) as ParsedDescription<Food>;
+  const { ingredientLines } = readRecipeText(text);
+  const instructionLines = ingredientLines.filter(line => INSTRUCTION_PATTERN.test(line));
+  const entries = ingredientLines
+    .filter(line => !instructionLines.includes(line))
+    .flatMap(line => readLine(line, { ...options, catalog }));
+  const result = collectResult(entries) as ParsedDescription<Food>;
+  return { ...result, unmatchedPhrases: [...result.unmatchedPhrases, ...instructionLines] };
 }

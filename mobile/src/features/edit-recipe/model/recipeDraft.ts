@@ -1,5 +1,5 @@
 import { NUTRIENT_KEYS } from "@steadyplate/contracts/nutrients";
-import type { DescribedItem } from "@steadyplate/food-catalog";
+import { type DescribedItem, readRecipeText } from "@steadyplate/food-catalog";
 
 import {
   convertDescribedItem,
@@ -52,7 +52,10 @@ export function convertDraftToFood({
   });
 }
 
-/** Adds the parsed `listText`. A line whose amount is outside the limits counts as unmatched. */
+/**
+ * Adds the parsed `listText`, whose title and portion count fill empty fields. A line whose amount is outside the
+ * limits counts as unmatched.
+ */
 export function addParsedList(
   draft: RecipeDraft,
   { items, unmatchedPhrases }: { items: DescribedItem<Food>[]; unmatchedPhrases: string[] },
@@ -60,8 +63,11 @@ export function addParsedList(
   const validItems = items.filter(({ grams }) => grams === null || isValidItemGrams(grams));
   const refusedLines = items.filter(item => !validItems.includes(item)).map(item => item.text);
   const ingredients = validItems.map(item => convertItemToIngredient(convertDescribedItem(item, draft.weightUnit)));
+  const { title, portionCount } = readRecipeText(draft.listText);
   return {
     ...draft,
+    name: draft.name || (title ?? ""),
+    portionText: draft.portionText || String(portionCount ?? ""),
     ingredients: [...draft.ingredients, ...ingredients],
     listText: "",
     unmatchedLines: [...new Set([...draft.unmatchedLines, ...unmatchedPhrases, ...refusedLines])],

@@ -11,6 +11,10 @@ test.each([
   ["1 whole chicken", "raw whole chicken", 920],
   ["1 bunch spring onions", "spring onion", 100],
   ["1 cauliflower", "cauliflower", 650],
+  ["450g/1lb lamb mince", "lamb", 450],
+  ["1kg/2lb 4oz potatoes", "potato", 1000],
+  ["100g/3½oz plain flour", "flour", 100],
+  ["Brown sugar, 50g", "brown sugar", 50],
   ["salt to taste", "salt", expect.closeTo(0.5, 0)],
 ])("reads %j as one ingredient", (line, name, grams) => {
   expect(parseIngredientList(catalog, line)).toMatchObject({
@@ -24,6 +28,8 @@ test.each([
   ["100 g cooked rice", 130],
   ["100 g spaghetti", 371],
   ["100 g ground beef", 215],
+  ["100g lean minced beef (5% fat)", 137],
+  ["100g beef mince, 5% fat", 137],
   ["100 g lentils", 352],
   ["100 g chicken breast", 120],
   ["100 g pasta, cooked according to package directions", 371],
@@ -45,4 +51,13 @@ test("skips headings and lists an unknown line as unmatched", () => {
 
 test("weighs rashers of bacon before cooking", () => {
   expect(parseIngredientList(catalog, "6 rashers bacon").items).toMatchObject([{ grams: 168 }]);
+});
+
+test("lists a step without a heading as unmatched, and does not count its foods again", () => {
+  const step = "1. Fry the onion in 1 tbsp oil for 5 minutes.";
+
+  expect(parseIngredientList(catalog, `1 onion\n1 tbsp oil\n${step}`)).toMatchObject({
+    items: matchNames(["onion", "oil"]),
+    unmatchedPhrases: [step],
+  });
 });

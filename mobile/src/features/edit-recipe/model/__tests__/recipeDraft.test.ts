@@ -48,3 +48,12 @@ test("a line with an amount over the limit is unmatched", () => {
     unmatchedLines: [expect.stringContaining("onions")],
   });
 });
+
+test.each([
+  ["fill empty fields", { name: "", portionText: "" }, { name: "Dhal", portionText: "6" }],
+  ["keep typed fields", { name: "My dhal", portionText: "4" }, { name: "My dhal", portionText: "4" }],
+])("a pasted title and portion count %s", (_, fields, expectedFields) => {
+  const draft = { ...DRAFT, ...fields, listText: "Dhal\nServes 6\n200 g lentils" };
+
+  expect(addParsedList(draft, { items: [], unmatchedPhrases: [] })).toMatchObject(expectedFields);
+});
