@@ -75,11 +75,13 @@ export {
   type MealTarget,
   type RequestedMealTarget,
 } from "./model/mealTarget";
+export { countServings } from "./model/formatServingCount";
 export {
   calculateNutrients,
   convertToPer100g,
   getShownNutrients,
   hasSameMainNutrients,
+  SODIUM_MG_PER_SALT_GRAM,
   sumShownNutrients,
   type NutrientTotals,
 } from "./model/nutrition";

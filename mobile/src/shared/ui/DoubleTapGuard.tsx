@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
@@ -19,4 +19,18 @@ export function TransitionTapGuard({ contentKey }: { contentKey: string | boolea
   const [hasChanged, setHasChanged] = useState(false);
   if (contentKey !== initialKey && !hasChanged) setHasChanged(true);
   return hasChanged && <DoubleTapGuard key={String(contentKey)} />;
+}
+
+/**
+ * Returns a function that runs `action` unless one with the same `controlKey` has just returned true. It suits controls
+ * that stay in position, whose neighbours must accept a tap at once.
+ */
+export function useDoubleTapFilter(): (controlKey: string, action: () => boolean) => void {
+  const recentKeysRef = useRef(new Set<string>());
+  return (controlKey, action) => {
+    const recentKeys = recentKeysRef.current;
+    if (recentKeys.has(controlKey) || !action()) return;
+    recentKeys.add(controlKey);
+    setTimeout(() => recentKeys.delete(controlKey), DOUBLE_TAP_TIMEOUT_MS);
+  };
 }

@@ -6,7 +6,7 @@ export { CardFigure } from "./CardFigure";
 export { Chip } from "./Chip";
 export { getSurfaceFill } from "./containerContext";
 export { DateChip } from "./DateChip";
-export { DoubleTapGuard, TransitionTapGuard } from "./DoubleTapGuard";
+export { DoubleTapGuard, TransitionTapGuard, useDoubleTapFilter } from "./DoubleTapGuard";
 export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { Figure } from "./Figure";

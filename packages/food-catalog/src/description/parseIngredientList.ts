@@ -21,6 +21,7 @@ const CANNED_PATTERN = /\b(cans?|tins?|canned|tinned)\b/i;
 /** "Roast" is a state in "roast beef", and a cut in "chuck roast". */
 const STATE_PATTERN =
   /\b(raw|dry|dried|uncooked|cooked|boiled|roasted|roast (beef|pork|lamb|ham|chicken|turkey|potatoes)|grilled|fried|baked|steamed|leftover)\b/i;
+const SOLD_COOKED_PATTERN = /\b((?<!green )beans|chickpeas)\b/i;
 const COOKED_FOOD_PATTERN =
   /\b(cooked|boiled|roast(ed)?|baked|braised|grilled|broiled|browned|fried|steamed|simmered|pasta$|noodles$)\b/i;
 
@@ -42,7 +43,7 @@ function findStateWord({ head }: Phrase, line: string): string | null {
   if (head === null || !isCatalogFood(head.food)) return null;
   if (CANNED_PATTERN.test(line)) return "canned";
   const isCookedByDefault = [head.food.name, head.food.detail].some(text => COOKED_FOOD_PATTERN.test(text));
-  if (STATE_PATTERN.test(line) || !isCookedByDefault) return null;
+  if (STATE_PATTERN.test(line) || !isCookedByDefault || SOLD_COOKED_PATTERN.test(head.food.name)) return null;
   return hasCategory(head, ["grain", "cereal", "mainDish"]) ? "dry" : "raw";
 }
 

@@ -3,7 +3,8 @@ const INGREDIENTS_HEADING_PATTERN = /^\W*ingredients\W*$/i;
 const END_HEADING_PATTERN =
   /^\W*((method|instructions|directions|preparation|steps|(recipe )?notes|nutrition( facts)?)\W*$|method:|step 1\b)/i;
 const SUBHEADING_PATTERN = /^\W*(ingredients|for the)\b[^:]*$|^\W*to (serve|garnish|finish)\W*$|:\s*$/i;
-const METADATA_PATTERN = /^\W*(serves|servings|makes|yield|(prep|preparation|cook|cooking|total)( time\b|(?=\W+\d)))\b/i;
+const METADATA_PATTERN =
+  /^\W*(serves|servings|makes|yield|(prep|preparation|cook|cooking|total)( time\b|(?=\W+\d)))\b/i;
 /** A range, such as "Serves 4-6", is left for the user to decide. */
 const PORTION_COUNT_PATTERN = /\b(?:serves|servings)(?::\s*| +)(\d+)\b(?! *(?:-|–|to|or) *\d)/i;
 const MAX_TITLE_LENGTH = 60;

@@ -1,7 +1,7 @@
-import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, listDates } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
-import { sumBy } from "@/shared/lib/numbers";
 
+import { applyFoodCorrection } from "./foodItems";
 import type { FoodEntry, MealSlot } from "./foodSchemas";
 import { selectOwnFood } from "./foodStores";
 import { iterateLoggedDates } from "./logHistory";
@@ -10,7 +10,8 @@ import { isOwnRecipe } from "./recipes";
 
 const PREVIOUS_MEAL_DAY_COUNT = 30;
 const USUAL_MEAL_DAY_COUNT = 7;
-const LEFTOVER_DAY_OFFSETS = [-3, -2, -1, 0];
+const LEFTOVER_DAY_COUNT = 3;
+const MAX_BATCH_DAY_COUNT = 14;
 /** A smaller remainder of a recipe is rounding error or scraps. */
 const MIN_LEFTOVER_SHARE = 0.05;
 const MAIN_MEAL_SLOTS: MealSlot[] = ["lunch", "dinner"];
@@ -56,19 +57,32 @@ function areSlotsInterchangeable(first: MealSlot, second: MealSlot): boolean {
   return first === second || (MAIN_MEAL_SLOTS.includes(first) && MAIN_MEAL_SLOTS.includes(second));
 }
 
-/** Returns the latest entry of an own recipe from the three days before `date` of which some is left, or null. */
-export function findLeftovers({ log, ownFoods, date, slot }: SuggestionQuery): FoodEntry | null {
-  const entries = LEFTOVER_DAY_OFFSETS.flatMap(offset => log.getPartition(addDays(date, offset))).filter(isOwnRecipe);
+/** Returns the entries of `date` and the `dayCount` days before it, oldest first. */
+function listEntriesUntil({ log, date }: SuggestionQuery, dayCount: number): FoodEntry[] {
+  return listDates(addDays(date, -dayCount), date).flatMap(log.getPartition);
+}
 
-  function hasRemainder({ foodKey }: FoodEntry): boolean {
-    // An entry whose ingredients were edited holds only its own portion of the recipe.
-    const recipe = selectOwnFood(ownFoods, foodKey)?.recipe;
-    const eatenGrams = sumBy(entries, entry => (entry.foodKey === foodKey ? (entry.grams ?? 0) : 0));
-    return recipe !== undefined && 1 - eatenGrams / recipe.finishedGrams >= MIN_LEFTOVER_SHARE;
+/** A portion belongs to a new batch when the previous batch was used up, or had not been eaten from for too long. */
+function hasRemainder(query: SuggestionQuery, foodKey: string): boolean {
+  const food = selectOwnFood(query.ownFoods, foodKey);
+  if (food?.recipe === undefined) return false;
+
+  let remainingShare = 0;
+  let expiryDate = "";
+  for (const entry of listEntriesUntil(query, MAX_BATCH_DAY_COUNT).filter(item => item.foodKey === foodKey)) {
+    if (remainingShare < MIN_LEFTOVER_SHARE || entry.date > expiryDate) remainingShare = 1;
+    // A portion counts at its current weight, which an edit of the entry or the recipe may have changed.
+    remainingShare -= (applyFoodCorrection(entry, food).grams ?? 0) / food.recipe.finishedGrams;
+    expiryDate = addDays(entry.date, LEFTOVER_DAY_COUNT);
   }
+  return remainingShare >= MIN_LEFTOVER_SHARE;
+}
 
-  const lastEntry = entries.findLast(
-    entry => entry.date < date && areSlotsInterchangeable(entry.slot, slot) && hasRemainder(entry),
-  );
+/** Returns the latest entry of an own recipe from the three days before `date` of which some is left, or null. */
+export function findLeftovers(query: SuggestionQuery): FoodEntry | null {
+  const { ownFoods, date, slot } = query;
+  const lastEntry = listEntriesUntil(query, LEFTOVER_DAY_COUNT)
+    .filter(entry => isOwnRecipe(entry) && entry.date < date && areSlotsInterchangeable(entry.slot, slot))
+    .findLast(entry => hasRemainder(query, entry.foodKey));
   return lastEntry ? applyOwnFood(lastEntry, ownFoods) : null;
 }

@@ -7,9 +7,8 @@ import type { EnergyUnit } from "@/shared/lib/units";
 import { createStyleSheetHook, spacing, Text, WrapRow } from "@/shared/ui";
 
 import { formatGrams, formatNutrient, getNutrientName } from "../model/formatFood";
-import type { NutrientTotals } from "../model/nutrition";
+import { type NutrientTotals, SODIUM_MG_PER_SALT_GRAM } from "../model/nutrition";
 
-const SALT_GRAMS_PER_SODIUM_MG = 2.5 / 1_000;
 /** The order of a nutrition label. */
 const ROW_KEYS: NutrientKey[] = ["kcal", "proteinG", "carbsG", "fiberG", "sugarG", "fatG", "saturatedFatG", "sodiumMg"];
 const INDENTED_KEYS: NutrientKey[] = ["fiberG", "sugarG", "saturatedFatG"];
@@ -62,7 +61,7 @@ export function NutrientList({ totals, energyUnit }: { totals: NutrientTotals; e
         name={t("food.salt")}
         totals={totals}
         nutrientKey="sodiumMg"
-        formatAmount={sodiumMg => formatGrams(sodiumMg * SALT_GRAMS_PER_SODIUM_MG)}
+        formatAmount={sodiumMg => formatGrams(sodiumMg / SODIUM_MG_PER_SALT_GRAM)}
       />
       {totals.incompleteKeys?.length ? (
         <Text variant="caption" color="secondaryText" style={styles.footnote}>

@@ -7,7 +7,7 @@ import {
   submitManualFood,
   typeFoodQuery,
 } from "../../../../test/foodActions";
-import { pressControl, typeText } from "../../../../test/renderApp";
+import { pressControl, restartApp, typeText } from "../../../../test/renderApp";
 
 async function addFlapjack(fields) {
   const { services } = await startFoodApp("/");
@@ -109,4 +109,63 @@ test("fibre and sodium can be entered", async () => {
   await submitManualFood({ "Serving size": "200", Fibre: "9", Sodium: "300" });
 
   expect(readStoredEntries(services)).toMatchObject([{ per100g: { fiberG: 4.5, sodiumMg: 150 } }]);
+});
+
+test("a label's 1.2 g of salt is saved as 480 mg of sodium", async () => {
+  const { services } = await startFoodApp("/");
+  await pressControl("Manual entry");
+
+  await pressControl("More nutrients");
+  await submitManualFood({ Salt: "1.2" });
+
+  expect(readStoredEntries(services)).toMatchObject([{ per100g: { sodiumMg: 480 } }]);
+});
+
+test("the salt field follows a later change of sodium", async () => {
+  await startFoodApp("/");
+  await pressControl("Manual entry");
+  await pressControl("More nutrients");
+  await typeText("Salt", "1.2");
+
+  await typeText("Sodium", "100");
+
+  expect(screen.getByLabelText("Salt")).toHaveDisplayValue("0.25");
+});
+
+describe("after a restart in a form that a search opened", () => {
+  async function restartDuringEntry() {
+    const { services, app } = await startFoodApp("/");
+    await pressControl("Search foods");
+    await typeFoodQuery("80g zorvik");
+    await pressControl("Enter it yourself");
+    await typeText("Calories", "250");
+    await pressControl("More nutrients");
+    await typeText("Fibre", "9");
+    await restartApp(app, services);
+    await pressControl("Manual entry");
+    return services;
+  }
+
+  test("manual entry shows the typed label", async () => {
+    await restartDuringEntry();
+
+    expect(screen.getByLabelText("Fibre")).toHaveDisplayValue("9");
+  });
+
+  test("the restored food can be added", async () => {
+    const services = await restartDuringEntry();
+
+    await pressControl("Add");
+
+    expect(readStoredEntries(services)).toMatchObject([{ name: "zorvik", grams: 80, per100g: { kcal: 250 } }]);
+  });
+
+  test("the next form is empty", async () => {
+    await restartDuringEntry();
+    await pressControl("Add");
+
+    await pressControl("Manual entry");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+  });
 });

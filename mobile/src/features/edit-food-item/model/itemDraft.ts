@@ -3,6 +3,7 @@ import { NUTRIENT_KEYS, type NutrientKey } from "@steadyplate/contracts/nutrient
 import {
   applyFoodCorrection,
   calculateNutrients,
+  countServings,
   findMillilitre,
   findServing,
   type Food,
@@ -40,7 +41,7 @@ export interface ItemDraft {
 }
 
 function formatQuantity(grams: number, serving: Portion | null): string {
-  return serving === null ? formatDecimalInput(grams) : formatDecimalInput(grams / serving.grams, 2);
+  return serving === null ? formatDecimalInput(grams) : formatDecimalInput(countServings(grams, serving), 2);
 }
 
 /** Returns the units that the item always has, the default one first. */

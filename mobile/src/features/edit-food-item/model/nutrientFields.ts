@@ -1,5 +1,6 @@
 import { NUTRIENT_KEYS, type NutrientKey } from "@steadyplate/contracts/nutrients";
 
+import { SODIUM_MG_PER_SALT_GRAM } from "@/entities/food";
 import { formatDecimalInput, parseDecimalInput } from "@/shared/lib/numbers";
 import { type EnergyUnit, KJ_PER_KCAL, parseEnergyInput } from "@/shared/lib/units";
 
@@ -21,4 +22,15 @@ export function formatNutrientInput(
 ): string {
   if (total === undefined) return "";
   return formatDecimalInput(key === "kcal" && energyUnit === "kJ" ? total * KJ_PER_KCAL : total, maxFractionDigits);
+}
+
+/** Text that is not a number is returned unchanged, so that the sodium field reports it. */
+export function convertSaltToSodiumText(saltText: string): string {
+  const saltG = parseDecimalInput(saltText);
+  return saltG === null ? saltText : formatDecimalInput(saltG * SODIUM_MG_PER_SALT_GRAM, 0);
+}
+
+export function convertSodiumToSaltText(sodiumText: string): string {
+  const sodiumMg = parseDecimalInput(sodiumText);
+  return sodiumMg === null ? "" : formatDecimalInput(sodiumMg / SODIUM_MG_PER_SALT_GRAM, 2);
 }

@@ -4,7 +4,16 @@ import type { ReactNode } from "react";
 
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { Notice, SectionLabel, Sheet, type SheetAction, SheetActions, TextField, useSheetSubmit } from "@/shared/ui";
+import {
+  Notice,
+  SectionLabel,
+  Sheet,
+  type SheetAction,
+  SheetActions,
+  TextField,
+  useFormDraft,
+  useSheetSubmit,
+} from "@/shared/ui";
 
 import {
   type FoodFormValues,
@@ -21,6 +30,8 @@ import { NutrientFieldGroup } from "./NutrientFieldGroup";
 import { QuantityField } from "./QuantityField";
 
 interface FoodFormSheetProps {
+  /** Identifies the input that is restored after a restart. */
+  formKey: string;
   title: string;
   subtitle: string;
   message?: string;
@@ -45,6 +56,7 @@ function formatNutritionLabel(values: FoodFormValues): string {
 
 /** The form for a food's name, serving size and nutrients. */
 export function FoodFormSheet({
+  formKey,
   title,
   subtitle,
   message,
@@ -67,7 +79,21 @@ export function FoodFormSheet({
     onSubmit: ({ value }) => submitValues(value),
   });
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
-  const { fiberG, sugarG, saturatedFatG, sodiumMg } = defaultValues;
+  const currentValues = useStore(form.store, state => state.values);
+  const { fiberG, sugarG, saturatedFatG, sodiumMg } = currentValues;
+  // The draft holds every field, because `defaultValues` differ with the search that opened the form.
+  useFormDraft<{ fields: FoodFormValues | null }>({
+    formKey,
+    defaultValues: { fields: null },
+    values: { fields: hasUnsavedChanges ? currentValues : null },
+    onRestore: ({ fields }) => fields && restoreValues(fields),
+  });
+
+  function restoreValues(values: FoodFormValues): void {
+    for (const name of Object.keys(values) as (keyof FoodFormValues)[]) {
+      if (values[name] !== defaultValues[name]) form.setFieldValue(name, values[name]);
+    }
+  }
 
   function rescaleKnownNutrients(): void {
     const grams = readServingGrams(form.state.values);
@@ -128,7 +154,7 @@ export function FoodFormSheet({
         {error => (
           <NutrientFieldGroup
             error={error}
-            isInitiallyExpanded={[fiberG, sugarG, saturatedFatG, sodiumMg].some(Boolean)}
+            hasOtherNutrients={[fiberG, sugarG, saturatedFatG, sodiumMg].some(Boolean)}
             renderField={key => (
               <form.Field key={key} name={key}>
                 {field => (

@@ -37,6 +37,7 @@ export function ManualFoodSheet({ prefill = {}, message, onAdd, onClose, childre
 
   return (
     <FoodFormSheet
+      formKey={`newFood/${prefill.barcode ?? ""}`}
       title={t("foodEditor.manual.title")}
       subtitle={t("foodEditor.manual.subtitle")}
       message={message}

@@ -1,20 +1,16 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type NutrientKey, NUTRIENTS } from "@steadyplate/contracts/nutrients";
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { getNutrientName } from "@/entities/food";
 import { MACRO_COLORS } from "@/entities/food/ui";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import type { EnergyUnit } from "@/shared/lib/units";
-import { createStyleSheetHook, MIN_TOUCH_SIZE, radii, spacing, Text, useColors } from "@/shared/ui";
+import { WrapRow } from "@/shared/ui";
 
-import { NUMBER_INPUT_PROPS } from "./numberInputProps";
-
-/** Four tiles share a line from 320 points wide at the default text size, and two otherwise. */
-const MIN_SINGLE_LINE_WIDTH = 320;
-const MIN_FULL_SIZE_WIDTH = 360;
+import { convertSaltToSodiumText, convertSodiumToSaltText } from "../model/nutrientFields";
+import { NutrientTile } from "./NutrientTile";
 
 interface NutrientFieldProps {
   nutrientKey: NutrientKey;
@@ -28,79 +24,41 @@ function getShortLabel(key: NutrientKey, energyUnit: EnergyUnit): string {
   return key === "saturatedFatG" ? t("foodEditor.saturatedFatShort") : t(`food.nutrients.${key}`);
 }
 
-/** An editable number tile. */
-export function NutrientField({ nutrientKey, text, hasError, onChangeText }: NutrientFieldProps): ReactNode {
-  const styles = useStyleSheet();
-  const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const [isFocused, setIsFocused] = useState(false);
-  const { energyUnit } = useUnits();
-  const dotColor = MACRO_COLORS[nutrientKey];
-  const flexBasis = width / fontScale < MIN_SINGLE_LINE_WIDTH ? "40%" : "20%";
-  const isCompact = width / fontScale < MIN_FULL_SIZE_WIDTH;
+/** Edits the sodium `text` as grams of salt, which British and European labels state instead. */
+function SaltTile({ text, hasError, onChangeText }: Omit<NutrientFieldProps, "nutrientKey">): ReactNode {
+  const [saltText, setSaltText] = useState("");
   return (
-    <View
-      style={[
-        styles.tile,
-        { flexBasis },
-        isCompact && styles.compactTile,
-        isFocused && styles.focusedTile,
-        hasError && styles.invalidTile,
-      ]}
-    >
-      <View aria-hidden style={styles.row}>
-        {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
-        <Text variant="caption" color="secondaryText">
-          {getShortLabel(nutrientKey, energyUnit)}
-        </Text>
-      </View>
-      <View style={styles.row}>
-        <BottomSheetTextInput
-          {...NUMBER_INPUT_PROPS}
-          aria-label={getNutrientName(nutrientKey, energyUnit)}
-          inputAccessoryViewButtonLabel={t("common.done")}
-          value={text}
-          maxFontSizeMultiplier={2}
-          selectionColor={colors.accent}
-          onChangeText={onChangeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[styles.input, isCompact && styles.compactInput]}
-        />
-        {nutrientKey !== "kcal" && (
-          <Text aria-hidden variant="caption" color="secondaryText">
-            {NUTRIENTS[nutrientKey].unit}
-          </Text>
-        )}
-      </View>
-    </View>
+    <NutrientTile
+      label={t("food.salt")}
+      unit={t("food.units.grams")}
+      text={convertSaltToSodiumText(saltText) === text ? saltText : convertSodiumToSaltText(text)}
+      hasError={hasError}
+      onChangeText={typedText => {
+        setSaltText(typedText);
+        onChangeText(convertSaltToSodiumText(typedText));
+      }}
+    />
   );
 }
 
-const useStyleSheet = createStyleSheetHook(colors => ({
-  tile: {
-    flexGrow: 1,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.raised,
-    backgroundColor: colors.raised,
-  },
-  compactTile: { paddingHorizontal: 6 },
-  compactInput: { fontSize: 16 },
-  focusedTile: { borderColor: colors.accent },
-  invalidTile: { borderColor: colors.error },
-  row: { flexDirection: "row", alignItems: "center" },
-  dot: { width: 6, height: 6, marginRight: spacing.xs, borderRadius: radii.pill },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    marginVertical: -spacing.xs,
-    padding: 0,
-    fontSize: 18,
-    fontWeight: "700",
-    color: colors.text,
-  },
-}));
+export function NutrientField({ nutrientKey, ...inputProps }: NutrientFieldProps): ReactNode {
+  const { energyUnit } = useUnits();
+  const tile = (
+    <NutrientTile
+      {...inputProps}
+      label={getShortLabel(nutrientKey, energyUnit)}
+      accessibilityLabel={getNutrientName(nutrientKey, energyUnit)}
+      unit={nutrientKey === "kcal" ? undefined : NUTRIENTS[nutrientKey].unit}
+      dotColor={MACRO_COLORS[nutrientKey]}
+    />
+  );
+  if (nutrientKey !== "sodiumMg") return tile;
+  return (
+    <WrapRow style={styles.fullLine}>
+      <SaltTile {...inputProps} />
+      {tile}
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({ fullLine: { flexBasis: "100%" } });

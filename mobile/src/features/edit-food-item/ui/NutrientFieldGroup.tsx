@@ -9,17 +9,19 @@ import { EditorRow } from "./EditorRow";
 
 interface NutrientFieldGroupProps {
   error?: string | null;
-  isInitiallyExpanded?: boolean;
+  /** Expands the group, which then stays expanded. */
+  hasOtherNutrients?: boolean;
   renderField: (key: NutrientKey) => ReactNode;
 }
 
 /** Lays out calories and macros, and the other nutrients on request. The error has the full width below them. */
 export function NutrientFieldGroup({
   error,
-  isInitiallyExpanded = false,
+  hasOtherNutrients = false,
   renderField,
 }: NutrientFieldGroupProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (hasOtherNutrients && !isExpanded) setIsExpanded(true);
   return (
     <View style={styles.group}>
       <WrapRow>{(isExpanded ? NUTRIENT_KEYS : MAIN_NUTRIENT_KEYS).map(renderField)}</WrapRow>

@@ -27,6 +27,7 @@ export function OwnFoodSheet({ food, onRemoved, onClose }: OwnFoodSheetProps): R
 
   return (
     <FoodFormSheet
+      formKey={`ownFood/${food.foodKey}`}
       title={t("foodEditor.manual.editTitle")}
       subtitle={t("foodEditor.manual.editSubtitle")}
       barcode={food.barcode}

@@ -11,7 +11,7 @@ import {
   typeFoodQuery,
 } from "../../../../test/foodActions";
 import { createRiceBowlEntry, readOwnFoods, RICE_BOWL } from "../../../../test/recipeFixtures";
-import { pressControl, renderApp, typeText } from "../../../../test/renderApp";
+import { pressControl, renderApp, typeText, advanceTimers } from "../../../../test/renderApp";
 
 async function writeRecipe(listText) {
   const { services, app } = await startFoodApp("/recipe");
@@ -101,4 +101,26 @@ test("undo restores a removed ingredient and keeps later changes", async () => {
   await pressControls("Undo", "Save recipe");
 
   expect(readOwnFoods(services)).toEqual([{ ...RICE_BOWL, name: "Tofu bowl" }]);
+});
+
+test.each([
+  ["300g rice", /^Add White rice, Raw.*1,095 kcal$/],
+  ["300g cooked rice", /^Add White rice, .*cooked, 300 g, 390 kcal$/],
+  ["100g rice and 100g lentils", /^Add 2 foods · 717 kcal$/],
+])("an ingredient search reads %j as a pasted list does", async (query, expectedLabel) => {
+  await startFoodApp("/recipe");
+  await pressControl("Add an ingredient");
+
+  await typeFoodQuery(query);
+
+  expect(screen.getAllByRole("button", { name: /^Add .* kcal$/ })[0]).toHaveAccessibleName(expectedLabel);
+});
+
+test("the line that replaces a dismissed one ignores the second tap of a double tap", async () => {
+  await writeRecipe("xqzvw\nwvzqx");
+  await advanceTimers(500);
+
+  await pressControl("Leave out “xqzvw”");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });

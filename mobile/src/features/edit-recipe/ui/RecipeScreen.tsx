@@ -3,7 +3,17 @@ import { type ReactNode, useState } from "react";
 import { useIsSubscriber, useRunWhenUnlocked } from "@/entities/subscription";
 import { NameField } from "@/features/edit-food-item";
 import { t } from "@/shared/i18n";
-import { Button, FieldError, Screen, ScreenHeader, Text, useSheetSubmit, useUnsavedChangesGuard } from "@/shared/ui";
+import {
+  Button,
+  DoubleTapGuard,
+  FieldError,
+  Screen,
+  ScreenHeader,
+  Text,
+  TransitionTapGuard,
+  useSheetSubmit,
+  useUnsavedChangesGuard,
+} from "@/shared/ui";
 
 import { getRecipeErrors } from "../model/recipeDraft";
 import { useRecipeEditor } from "../model/useRecipeEditor";
@@ -40,6 +50,7 @@ export function RecipeScreen({ foodKey }: { foodKey?: string }): ReactNode {
       <RecipeTotals draft={draft} hasValidYield={!errors.portions && !errors.cookedWeight}>
         <Button label={t("foodEditor.saveRecipe")} onPress={submitDraft} />
       </RecipeTotals>
+      <DoubleTapGuard />
     </>
   );
 
@@ -80,6 +91,7 @@ export function RecipeScreen({ foodKey }: { foodKey?: string }): ReactNode {
           onPress={() => runAndLeave(deleteRecipe)}
         />
       )}
+      <TransitionTapGuard contentKey={`${draft.unmatchedLines.length}/${draft.ingredients.length}`} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import {
 } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { Chip, Icon, spacing, Text, Touchable } from "@/shared/ui";
+import { Chip, Icon, spacing, Text, Touchable, useDoubleTapFilter } from "@/shared/ui";
 
 import { useFoodLog } from "../model/useFoodLog";
 import { useSuggestionQuery } from "../model/useSuggestionQuery";
@@ -60,11 +60,16 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
   const [isSlotPickerOpen, setIsSlotPickerOpen] = useState(false);
   const { foodUnit } = useUnits();
   const { logItemsWithUndo } = useFoodLog();
+  const runSingleTap = useDoubleTapFilter();
   const query = useSuggestionQuery({ date, slot });
   const suggestions = useMemo(() => listRelogSuggestions(query).slice(0, CHIP_COUNT), [query]);
   if (suggestions.length === 0) return null;
 
-  const logAgain = (entries: FoodEntry[]): boolean => logItemsWithUndo(entries.map(copyLoggedItem), { date, slot });
+  function logAgain(entries: FoodEntry[]): void {
+    const chipKey = entries.map(entry => entry.foodKey).join();
+    runSingleTap(chipKey, () => logItemsWithUndo(entries.map(copyLoggedItem), { date, slot }));
+  }
+
   return (
     <>
       {isSlotPickerOpen && <SlotChips slot={slot} onChange={setSlot} />}

@@ -6,8 +6,7 @@ import {
   parseDescription,
   parseQueryForFood,
   resolvePortion,
-  splitAmountWords,
-} from "@steadyplate/food-catalog";
+  splitAmountWords, parseIngredientList } from "@steadyplate/food-catalog";
 
 import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food } from "@/entities/food";
 
@@ -68,7 +67,8 @@ export function readTypedMeal(
 ): DraftMeal | null {
   const { catalog, query, region, foodUnit } = request;
   if (hasFullMatch && !isFoodList(query) && !NEGATION_PATTERN.test(query) && !hasCount(query)) return null;
-  const { items, unmatchedPhrases } = parseDescription(catalog, query, { region, ownFoods });
+  const parseText = request.isIngredient ? parseIngredientList : parseDescription;
+  const { items, unmatchedPhrases } = parseText(catalog, query, { region, ownFoods });
   const isComplete = unmatchedPhrases.length === 0;
   const isUnfinishedName = hasFullMatch && !isComplete;
   const [firstItem] = items;

@@ -5,8 +5,7 @@ import {
   isMeasuredAmount,
   type MatchLevel,
   parseFoodQuery,
-  searchOwnFoods,
-} from "@steadyplate/food-catalog";
+  searchOwnFoods, isCatalogFood, parseIngredientList } from "@steadyplate/food-catalog";
 
 import {
   addCatalogDetails,
@@ -32,6 +31,8 @@ export interface FoodSearchRequest {
   foodUnit: FoodUnit;
   /** The item to replace, when swapping. */
   swappedItem?: FoodItem;
+  /** The query is a line of a recipe, whose amounts are before cooking. */
+  isIngredient?: boolean;
 }
 
 /** The sections in display order. A generic food stands for a brand's, and a partial match lacks a word of the query. */
@@ -90,6 +91,13 @@ function findUncookedMatch({ catalog, query, region, swappedItem }: FoodSearchRe
   return matches.find(({ isUncooked, matchLevel }) => isUncooked && matchLevel !== "someWords");
 }
 
+/** Returns the uncooked food that a pasted list would give for the query, unless the query names an own food. */
+function findUncookedIngredient({ catalog, query, region }: FoodSearchRequest, ownFoods: readonly Food[]): CatalogFood | undefined {
+  const { items, unmatchedPhrases } = parseIngredientList(catalog, query, { region, ownFoods });
+  const food = items.length === 1 && unmatchedPhrases.length === 0 ? items[0]?.food : null;
+  return food && isCatalogFood(food) && food.isUncooked ? food : undefined;
+}
+
 /**
  * Returns the user's foods that the query names, as opposed to those that merely contain its words. Where the query is
  * a kind of food, as "rice" is for `namedFood` "White rice", it also names a recent food of that category. A main
@@ -134,7 +142,10 @@ export function searchLocalFoods(request: FoodSearchRequest, userFoods: readonly
   const namedFood = catalogMatches[0]?.matchLevel === "exactName" ? catalogMatches[0] : undefined;
   const namedUserFoods = selectNamedFoods(request, userMatches, namedFood);
   const isOutranked = userMatches.length > 0 && namedUserFoods.length === 0;
-  const bestFood = findUncookedMatch(request) ?? (isOutranked ? namedFood : undefined);
+  const uncookedFood = request.isIngredient
+    ? findUncookedIngredient(request, namedUserFoods.filter(food => getCatalogFoodId(food) === undefined))
+    : findUncookedMatch(request);
+  const bestFood = uncookedFood ?? (isOutranked ? namedFood : undefined);
   const bestMatch = bestFood ? [convertCatalogFood(bestFood)] : [];
   const recentMatches = userMatches.filter(food => food.usage !== undefined);
   const catalogFoods = excludeFoods(catalogMatches.map(convertCatalogFood), [...bestMatch, ...recentMatches]);

@@ -1,20 +1,19 @@
 import { isMeasuredAmount, parseFoodQuery, resolvePortion } from "@steadyplate/food-catalog";
 
-import { type DraftMeal, type FoodItem, getKnownGrams, type MealSlot, MILLILITRE } from "@/entities/food";
+import { type DraftMeal, getKnownGrams, type MealSlot, MILLILITRE } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
 import { formatAmountRangeError } from "@/features/edit-food-item";
 import { useServices } from "@/shared/services";
 
 import { createCandidate, type FoodCandidate } from "./createCandidate";
 import { isFoodList, readTypedMeal } from "./readTypedMeal";
-import { type LocalResults, type SearchableFood, searchLocalFoods } from "./searchResults";
+import { type LocalResults, type SearchableFood, searchLocalFoods, type FoodSearchRequest } from "./searchResults";
 import { type FoodGroup, useSavedMealSearch } from "./useSavedMealSearch";
 import { useUserFoods } from "./useUserFoods";
 
-interface FoodSearchOptions {
+interface FoodSearchOptions extends Pick<FoodSearchRequest, "swappedItem" | "isIngredient"> {
   /** Ranks the user's foods. */
   slot: MealSlot;
-  swappedItem?: FoodItem;
   /** Whether a result may add several foods. */
   allowsGroups: boolean;
 }
@@ -44,14 +43,14 @@ function splitQuery(query: string): { foodName: string; typedGrams?: number } {
 }
 
 /** Searches the user's foods and the catalog. */
-export function useFoodSearch(query: string, { slot, swappedItem, allowsGroups }: FoodSearchOptions): FoodSearchState {
+export function useFoodSearch(query: string, { slot, swappedItem, isIngredient, allowsGroups }: FoodSearchOptions): FoodSearchState {
   const { foodCatalog: catalog, region } = useServices();
   const { foodUnit } = useUnits();
   const { foodName, typedGrams } = splitQuery(query);
   const { userFoods, ownFoods } = useUserFoods(slot, foodName !== "");
   const matchingMeals = useSavedMealSearch(query);
 
-  const request = { catalog, query, region: region.getRegionCode() ?? undefined, foodUnit, swappedItem };
+  const request = { catalog, query, region: region.getRegionCode() ?? undefined, foodUnit, swappedItem, isIngredient };
   const results = searchLocalFoods(request, userFoods);
   const savedMeals = allowsGroups ? matchingMeals : [];
   const bestFood = Object.values(results).find(foods => foods.length > 0)?.[0];

@@ -6,7 +6,17 @@ import { useUnits } from "@/entities/profile";
 import { ManualFoodSheet, QuickAddSheet } from "@/features/edit-food-item";
 import { t } from "@/shared/i18n";
 import { formatEnergy } from "@/shared/lib/units";
-import { Button, createStyleSheetHook, Icon, MIN_TOUCH_SIZE, Sheet, spacing, Text, WrapRow } from "@/shared/ui";
+import {
+  Button,
+  createStyleSheetHook,
+  Icon,
+  MIN_TOUCH_SIZE,
+  Sheet,
+  spacing,
+  Text,
+  useDoubleTapFilter,
+  WrapRow,
+} from "@/shared/ui";
 
 import { FoodPickerSheet } from "./FoodPickerSheet";
 import { FoodSearch } from "./FoodSearch";
@@ -17,6 +27,8 @@ interface AddFoodSheetProps {
   /** Ranks the user's foods. */
   slot: MealSlot;
   initialQuery?: string;
+  /** Reads amounts as weighed before cooking. */
+  isIngredient?: boolean;
   /** The items of the meal so far, for the running total. */
   mealItems: readonly FoodItem[];
   /** Follows the running total. */
@@ -45,6 +57,7 @@ export function AddFoodSheet({
   title,
   slot,
   initialQuery,
+  isIngredient,
   mealItems,
   totalSuffix,
   onAdd,
@@ -56,6 +69,7 @@ export function AddFoodSheet({
 }: AddFoodSheetProps): ReactNode {
   const styles = useStyleSheet();
   const { energyUnit } = useUnits();
+  const runSingleTap = useDoubleTapFilter();
   const [additions, setAdditions] = useState<FoodItem[][]>([]);
   const [openForm, setOpenForm] = useState<"quickAdd" | "manualEntry" | null>(null);
   const lastAddition = additions.at(-1);
@@ -75,8 +89,10 @@ export function AddFoodSheet({
     return addItems([item]);
   }
 
-  function undoAdd(): void {
-    if (lastAddition && onUndoAdd(lastAddition.length)) setAdditions(additions.slice(0, -1));
+  function undoAdd(): boolean {
+    const isUndone = lastAddition !== undefined && onUndoAdd(lastAddition.length);
+    if (isUndone) setAdditions(additions.slice(0, -1));
+    return isUndone;
   }
 
   const shortcuts = (
@@ -98,7 +114,7 @@ export function AddFoodSheet({
       <Text variant="detail" numberOfLines={2} style={styles.confirmation}>
         {describeAddition(lastAddition)}
       </Text>
-      <Button variant="link" label={t("common.undo")} onPress={undoAdd} />
+      <Button variant="link" label={t("common.undo")} onPress={() => runSingleTap("undo", undoAdd)} />
       <Button label={t("common.done")} onPress={onClose} style={styles.doneButton} />
     </WrapRow>
   );
@@ -113,6 +129,7 @@ export function AddFoodSheet({
       <FoodSearch
         slot={slot}
         initialQuery={initialQuery}
+        isIngredient={isIngredient}
         allowsGroups
         PickerSheet={FoodPickerSheet}
         onSelect={addItems}

@@ -6,7 +6,7 @@ import type { FoodItem } from "@/entities/food";
 import { type FoodPicker, ServingSheet } from "@/features/edit-food-item";
 import { useStorePackagedFood } from "@/features/scan-barcode";
 import { t } from "@/shared/i18n";
-import { DoubleTapGuard, SectionLabel, spacing } from "@/shared/ui";
+import { DoubleTapGuard, SectionLabel, spacing, useDoubleTapFilter } from "@/shared/ui";
 
 import type { FoodCandidate } from "../model/createCandidate";
 import type { SearchableFood } from "../model/searchResults";
@@ -22,6 +22,8 @@ interface FoodSearchProps extends FoodPicker {
   initialQuery?: string;
   /** The item to replace, when swapping. */
   swappedItem?: FoodItem;
+  /** Reads amounts as weighed before cooking. */
+  isIngredient?: boolean;
   /** Unless it is true, `onSelect` always gets one item. */
   allowsGroups?: boolean;
   /** Returns whether the items were stored. The query is then cleared. */
@@ -41,6 +43,7 @@ export function FoodSearch({
   slot,
   initialQuery = "",
   swappedItem,
+  isIngredient,
   allowsGroups = false,
   PickerSheet,
   onSelect,
@@ -50,6 +53,7 @@ export function FoodSearch({
   footer,
 }: FoodSearchProps): ReactNode {
   const storePackagedFood = useStorePackagedFood();
+  const runSingleTap = useDoubleTapFilter();
   const listRef = useRef<BottomSheetScrollViewMethods>(null);
   const [query, setQuery] = useState(initialQuery);
   const [submittedName, setSubmittedName] = useState<string | null>(null);
@@ -57,7 +61,7 @@ export function FoodSearch({
   const [scannedItem, setScannedItem] = useState<FoodItem | null>(null);
   const [openGroup, setOpenGroup] = useState<FoodGroup | null>(null);
   const [resetCount, setResetCount] = useState(0);
-  const search = useFoodSearch(query, { slot, swappedItem, allowsGroups });
+  const search = useFoodSearch(query, { slot, swappedItem, isIngredient, allowsGroups });
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
@@ -87,6 +91,10 @@ export function FoodSearch({
     return selectItems([item]);
   }
 
+  function selectRow(items: FoodItem[]): void {
+    runSingleTap([query, ...items.map(item => item.foodKey)].join(), () => selectItems(items));
+  }
+
   function estimateQuery(): void {
     onEstimate?.(query);
     resetQuery();
@@ -106,7 +114,7 @@ export function FoodSearch({
         key={candidate.item.foodKey}
         {...candidate}
         swappedItem={swappedItem}
-        onSelect={() => selectItem(candidate.item)}
+        onSelect={() => selectRow([candidate.item])}
         onChooseAmount={() => setServingItem(candidate.item)}
       />
     );
@@ -154,7 +162,7 @@ export function FoodSearch({
               search={search}
               renderFood={renderFood}
               otherSources={otherSources}
-              onAddItems={selectItems}
+              onAddItems={selectRow}
               onOpenGroup={setOpenGroup}
             />
           )}

@@ -27,6 +27,14 @@ test.each([
   expect(formatServingCount(count * 10, { label, grams: 10 })).toBe(expectedText);
 });
 
+test.each([
+  [3.6, { label: "tsp", grams: 3.645 }, "1 tsp"],
+  [507.2, { label: "ml", grams: 1.01442 }, "500 ml"],
+  [3.5, { label: "tsp", grams: 3.645 }, "0.96 tsp"],
+])("%d g, rounded from the serving %j, reads as %s", (grams, serving, expectedText) => {
+  expect(formatServingCount(grams, serving)).toBe(expectedText);
+});
+
 test("three items of 44 kJ add up to 132 kJ", () => {
   const item = createTestItem({ per100g: { kcal: 10.4 }, grams: 100 });
 

@@ -77,12 +77,20 @@ describe("findLeftovers", () => {
     expect(findLeftovers(createLunchQuery([editedPortion], [chilli]))).toMatchObject({ name: "Chilli" });
   });
 
+  test.each([
+    ["a used-up batch", [4, 3, 2, 1]],
+    ["an abandoned batch", [9, 8, 1]],
+  ])("offers a new batch that follows %s", (_, agesInDays) => {
+    expect(findLeftovers(createLunchQuery(agesInDays.map(createPortion), [chilli]))).toMatchObject({ name: "Chilli" });
+  });
+
   test("does not offer a dinner for breakfast", () => {
     expect(findLeftovers({ ...createLunchQuery([createPortion(1)], [chilli]), slot: "breakfast" })).toBeNull();
   });
 
   test.each([
     ["every portion was logged", [createPortion(3), createPortion(2), createPortion(1)], [chilli]],
+    ["its portions were logged over a week", [createPortion(7), createPortion(4), createPortion(1)], [chilli]],
     ["it was last logged four days ago", [createPortion(4)], [chilli]],
     ["the recipe was deleted", [createPortion(1)], []],
     ["the dish is from the catalog", [{ ...createPortion(1), foodKey: "catalog:1" }], []],
