@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createPackagedProduct } from "../fakes/createFakeOpenFoodFacts";
 import { readStoredEntries, submitManualFood } from "../foodActions";
@@ -20,7 +20,7 @@ test("a barcode entered manually is found offline the next time", async () => {
   await scanBarcode(UNKNOWN_BARCODE);
   await submitManualFood({ Name: "Seed crackers", Calories: "450", Protein: "13,5" });
 
-  services.network.setOnline(false);
+  act(() => services.network.setOnline(false));
   await pressControl("Scan barcode");
   await scanBarcode(UNKNOWN_BARCODE);
   await pressControl("Add");

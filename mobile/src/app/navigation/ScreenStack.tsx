@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack, useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode } from "react";
 
-import { TransitionTapGuard, useColors } from "@/shared/ui";
+import { SheetHost, TransitionTapGuard, useColors } from "@/shared/ui";
 
 /** Absorbs the second tap of a double tap whose first tap opened or closed the screen above this one. */
 function FocusTapGuard(): ReactNode {
@@ -12,10 +11,10 @@ function FocusTapGuard(): ReactNode {
 // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       {children}
       <FocusTapGuard />
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }
 

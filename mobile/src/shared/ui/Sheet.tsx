@@ -12,6 +12,7 @@ import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { confirmDiscard, useHardwareBack } from "./navigation";
 import { SheetClosedListener } from "./SheetClosedListener";
+import { SheetClosingContext } from "./SheetHost";
 import { Text } from "./Text";
 import { ColorSchemeContext, createStyleSheetHook } from "./theme/colorSchemeContext";
 import { MAX_HEADER_FONT_SCALE, radii, spacing } from "./theme/measures";
@@ -59,6 +60,8 @@ export function Sheet({
   const { dialogs } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isDismissedRef = useRef(false);
+  const reportClosing = use(SheetClosingContext);
   const [container] = useState(createSheetContainer);
   // The portal renders `children` outside any provider between the screen and this component.
   const scheme = use(ColorSchemeContext);
@@ -75,8 +78,9 @@ export function Sheet({
       // dismiss() forces the closing animation, which the keyboard event would otherwise cancel.
       modal?.dismiss();
       Keyboard.dismiss();
+      if (!isDismissedRef.current) reportClosing();
     };
-  }, []);
+  }, [reportClosing]);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard(dialogs))) onClose();
@@ -84,6 +88,7 @@ export function Sheet({
 
   // The library also reports the dismissal that follows unmounting, when the caller may have opened another sheet.
   function handleDismiss(): void {
+    isDismissedRef.current = true;
     if (modalRef.current !== null) onClose();
   }
 

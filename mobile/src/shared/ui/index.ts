@@ -38,6 +38,7 @@ export type { ColorRole } from "./theme/colors";
 export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
 export { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
 export { hideToast, showToast, showUndoToast } from "./toast";
+export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";
 export { useFormDraft } from "./useFormDraft";
 export { type JobRunner, useJobRunner } from "./useJobRunner";

@@ -25,7 +25,7 @@ import { SaveAsRecipeSheet } from "./SaveAsRecipeSheet";
 /** Without a picker, nothing can be swapped and a dish's ingredients are not shown. */
 interface FoodEditorSheetProps extends Partial<FoodPicker> {
   item: FoodItem;
-  /** True when `children` hold unsaved changes. */
+  /** True when the rows of `renderRows` hold unsaved changes. */
   hasOtherChanges?: boolean;
   /** Returns whether the item was stored. The sheet then closes. */
   onSave: (item: FoodItem) => boolean;
@@ -34,8 +34,8 @@ interface FoodEditorSheetProps extends Partial<FoodPicker> {
   onClose: () => void;
   /** Renders the totals above the buttons for the item as edited so far. */
   renderFooter?: (item: FoodItem) => ReactNode;
-  /** Shown after the editor's own rows. */
-  children?: ReactNode;
+  /** Renders what follows the editor's own rows, for the item as edited so far. */
+  renderRows?: (item: FoodItem) => ReactNode;
 }
 
 interface FoodEditorProps extends FoodEditorSheetProps {
@@ -53,7 +53,7 @@ function FoodEditor({
   onEdit,
   onRename,
   renderFooter,
-  children,
+  renderRows,
 }: FoodEditorProps): ReactNode {
   const { draft, updateDraft, submitDraft } = useItemDraft(item, { onEdit, onSubmit: onSave });
   const [openSheet, setOpenSheet] = useState<"swap" | "details" | "saveAsRecipe" | null>(null);
@@ -110,7 +110,7 @@ function FoodEditor({
           onRemoved={onClose}
         />
       )}
-      {children}
+      {renderRows?.(draft.item)}
       {openSheet === "swap" && picker && (
         <picker.PickerSheet swappedItem={draft.item} slot={picker.slot} onSelect={onSave} onClose={closeSheet} />
       )}

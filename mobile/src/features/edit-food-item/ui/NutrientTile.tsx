@@ -1,8 +1,8 @@
-import { t } from "@/shared/i18n";
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { t } from "@/shared/i18n";
 import { type ColorRole, createStyleSheetHook, MIN_TOUCH_SIZE, radii, spacing, Text, useColors } from "@/shared/ui";
 
 import { NUMBER_INPUT_PROPS } from "./numberInputProps";

@@ -16,6 +16,6 @@ interface ServingSheetProps extends Partial<FoodPicker> {
 }
 
 /** The editor for a food that is about to be added. */
-export function ServingSheet({ onAdd, ...editorProps }: ServingSheetProps): ReactNode {
-  return <FoodEditorSheet {...editorProps} onSave={onAdd} />;
+export function ServingSheet({ onAdd, children, ...editorProps }: ServingSheetProps): ReactNode {
+  return <FoodEditorSheet {...editorProps} onSave={onAdd} renderRows={() => children} />;
 }

@@ -11,7 +11,7 @@ import {
   typeFoodQuery,
 } from "../../../../test/foodActions";
 import { createRiceBowlEntry, readOwnFoods, RICE_BOWL } from "../../../../test/recipeFixtures";
-import { pressControl, renderApp, typeText, advanceTimers } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, typeText } from "../../../../test/renderApp";
 
 async function writeRecipe(listText) {
   const { services, app } = await startFoodApp("/recipe");

@@ -80,7 +80,7 @@ export function RecipeIngredients({
           title={t("recipes.addIngredients")}
           slot={slot}
           initialQuery={search.line}
- isIngredient
+          isIngredient
           mealItems={ingredients.map(convertIngredientToItem)}
           onAdd={addItems}
           onUndoAdd={undoAddition}

@@ -22,6 +22,16 @@ test("a food is copied from its editor", async () => {
   expect(readStoredEntries(services, TOMORROW)).toMatchObject([{ name: "Soup", slot: "lunch" }]);
 });
 
+test("a food is copied with the amount that its editor shows", async () => {
+  const { services } = await startFoodApp("/food", { foodEntries });
+  await pressControls(/^White rice, /, "Double the amount", "Copy to other days");
+
+  await pressControl("Tomorrow", "checkbox");
+  await pressControl("Copy to Tomorrow");
+
+  expect(readStoredEntries(services, TOMORROW)).toMatchObject([{ name: "White rice", grams: 300 }]);
+});
+
 test("a meal is copied to several days, up to a week ahead", async () => {
   const services = await openCopySheet("Lunch options");
 

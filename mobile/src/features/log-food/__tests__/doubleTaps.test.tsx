@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { pressControls, readStoredEntries, startFoodApp } from "../../../../test/foodActions";
 import { createPieEntry, createTestEntry, SOUP } from "../../../../test/foodFixtures";
 import { advanceTimers, doublePressControl, pressControl } from "../../../../test/renderApp";
@@ -60,4 +62,13 @@ test("a double tap on the add sheet's Undo removes one food", async () => {
   await doublePressControl("Undo");
 
   expect(listNames()).toEqual(["Pie"]);
+});
+
+test("the add sheet's Undo ignores the second tap of a double tap that closed the sheet above it", async () => {
+  await startWithUsualLunch();
+  await pressControls("Search foods", /^Pie, /);
+
+  await pressControl("Add");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });

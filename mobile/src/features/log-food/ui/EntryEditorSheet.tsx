@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from "react";
 
-import { type FoodEntry, isSameMeal, joinDetails, type MealTarget } from "@/entities/food";
+import { type FoodEntry, type FoodItem, isSameMeal, joinDetails, type MealTarget } from "@/entities/food";
 import { EditorRow, FoodEditorSheet } from "@/features/edit-food-item";
 import { FoodPickerSheet } from "@/features/search-food";
 import { formatDayLabel, t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
 import { Notice } from "@/shared/ui";
 
+import { createEditedEntry } from "../model/logChanges";
 import { useFoodLog } from "../model/useFoodLog";
 import { CopyEntriesSheet } from "./CopyEntriesSheet";
 import { EditedTotals } from "./EditedTotals";
@@ -24,6 +25,29 @@ export function EntryEditorSheet({ entry, onClose }: { entry: FoodEntry; onClose
     if (deleteEntriesWithUndo([entry])) onClose();
   }
 
+  function renderRows(item: FoodItem): ReactNode {
+    return (
+      <>
+        <EditorRow
+          label={joinDetails([t(`food.slots.${target.slot}`), formatDayLabel(target.date, currentDate)])}
+          isExpanded={isMoveExpanded}
+          onPress={() => setIsMoveExpanded(!isMoveExpanded)}
+        />
+        {isMoveExpanded && <MoveFields target={target} onChange={setTarget} />}
+        <EditorRow label={t("foodLog.copy.action")} onPress={() => setIsCopyOpen(true)} />
+        {entry.note ? <Notice icon="chatbubble-outline" message={entry.note} /> : null}
+        {isCopyOpen && (
+          <CopyEntriesSheet
+            name={entry.name}
+            entries={[createEditedEntry({ entry, item }, target)]}
+            slot={target.slot}
+            onClose={() => setIsCopyOpen(false)}
+          />
+        )}
+      </>
+    );
+  }
+
   return (
     <FoodEditorSheet
       item={entry}
@@ -34,18 +58,7 @@ export function EntryEditorSheet({ entry, onClose }: { entry: FoodEntry; onClose
       onDelete={deleteEntry}
       onClose={onClose}
       renderFooter={item => <EditedTotals edits={[{ entry, item }]} target={target} />}
-    >
-      <EditorRow
-        label={joinDetails([t(`food.slots.${target.slot}`), formatDayLabel(target.date, currentDate)])}
-        isExpanded={isMoveExpanded}
-        onPress={() => setIsMoveExpanded(!isMoveExpanded)}
-      />
-      {isMoveExpanded && <MoveFields target={target} onChange={setTarget} />}
-      <EditorRow label={t("foodLog.copy.action")} onPress={() => setIsCopyOpen(true)} />
-      {entry.note ? <Notice icon="chatbubble-outline" message={entry.note} /> : null}
-      {isCopyOpen && (
-        <CopyEntriesSheet name={entry.name} entries={[entry]} slot={entry.slot} onClose={() => setIsCopyOpen(false)} />
-      )}
-    </FoodEditorSheet>
+      renderRows={renderRows}
+    />
   );
 }

@@ -4,9 +4,11 @@ import {
   isCatalogFood,
   isMeasuredAmount,
   parseDescription,
+  parseIngredientList,
   parseQueryForFood,
   resolvePortion,
-  splitAmountWords, parseIngredientList } from "@steadyplate/food-catalog";
+  splitAmountWords,
+} from "@steadyplate/food-catalog";
 
 import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food } from "@/entities/food";
 

@@ -2,10 +2,13 @@ import {
   type CatalogFood,
   createExactNamePredicate,
   type FoodCatalog,
+  isCatalogFood,
   isMeasuredAmount,
   type MatchLevel,
   parseFoodQuery,
-  searchOwnFoods, isCatalogFood, parseIngredientList } from "@steadyplate/food-catalog";
+  parseIngredientList,
+  searchOwnFoods,
+} from "@steadyplate/food-catalog";
 
 import {
   addCatalogDetails,
@@ -92,7 +95,10 @@ function findUncookedMatch({ catalog, query, region, swappedItem }: FoodSearchRe
 }
 
 /** Returns the uncooked food that a pasted list would give for the query, unless the query names an own food. */
-function findUncookedIngredient({ catalog, query, region }: FoodSearchRequest, ownFoods: readonly Food[]): CatalogFood | undefined {
+function findUncookedIngredient(
+  { catalog, query, region }: FoodSearchRequest,
+  ownFoods: readonly Food[],
+): CatalogFood | undefined {
   const { items, unmatchedPhrases } = parseIngredientList(catalog, query, { region, ownFoods });
   const food = items.length === 1 && unmatchedPhrases.length === 0 ? items[0]?.food : null;
   return food && isCatalogFood(food) && food.isUncooked ? food : undefined;
@@ -143,7 +149,10 @@ export function searchLocalFoods(request: FoodSearchRequest, userFoods: readonly
   const namedUserFoods = selectNamedFoods(request, userMatches, namedFood);
   const isOutranked = userMatches.length > 0 && namedUserFoods.length === 0;
   const uncookedFood = request.isIngredient
-    ? findUncookedIngredient(request, namedUserFoods.filter(food => getCatalogFoodId(food) === undefined))
+    ? findUncookedIngredient(
+        request,
+        namedUserFoods.filter(food => getCatalogFoodId(food) === undefined),
+      )
     : findUncookedMatch(request);
   const bestFood = uncookedFood ?? (isOutranked ? namedFood : undefined);
   const bestMatch = bestFood ? [convertCatalogFood(bestFood)] : [];

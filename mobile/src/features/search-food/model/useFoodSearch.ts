@@ -7,7 +7,7 @@ import { useServices } from "@/shared/services";
 
 import { createCandidate, type FoodCandidate } from "./createCandidate";
 import { isFoodList, readTypedMeal } from "./readTypedMeal";
-import { type LocalResults, type SearchableFood, searchLocalFoods, type FoodSearchRequest } from "./searchResults";
+import { type FoodSearchRequest, type LocalResults, type SearchableFood, searchLocalFoods } from "./searchResults";
 import { type FoodGroup, useSavedMealSearch } from "./useSavedMealSearch";
 import { useUserFoods } from "./useUserFoods";
 
@@ -43,7 +43,10 @@ function splitQuery(query: string): { foodName: string; typedGrams?: number } {
 }
 
 /** Searches the user's foods and the catalog. */
-export function useFoodSearch(query: string, { slot, swappedItem, isIngredient, allowsGroups }: FoodSearchOptions): FoodSearchState {
+export function useFoodSearch(
+  query: string,
+  { slot, swappedItem, isIngredient, allowsGroups }: FoodSearchOptions,
+): FoodSearchState {
   const { foodCatalog: catalog, region } = useServices();
   const { foodUnit } = useUnits();
   const { foodName, typedGrams } = splitQuery(query);
