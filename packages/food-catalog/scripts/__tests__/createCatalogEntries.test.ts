@@ -79,6 +79,7 @@ describe("default portions", () => {
   it.each([
     ["Almonds", 28, 1.2],
     ["Tater tots", 90, 7.9],
+    ["Chocolate sandwich cookie", 34, 11.5],
     ["Korean fried chicken", 229, 46],
     ["Cheese pizza", 107, 853],
   ])("serves %s by the portion and counts it by the item", (name, defaultGrams, itemGrams) => {

@@ -4,8 +4,10 @@ export type FoodPortions = Pick<CatalogFood, "portions" | "countPortion">;
 
 const UNCOUNTED_LABEL =
   /\b(serving|order|side|bowl|plate|platter|cup|mug|glass|pint|tbsp|tsp|fl oz|shot|pump|scoop|ladle|handful|can|bottle|jar|carton|container|tub|tube|pot|package|packet|pack|envelope|pouch|bag|box|bunch)\b/;
-const MAX_BITE_SIZED_GRAMS = 45;
-const MIN_BITE_SIZED_COUNT_PER_SERVING = 4;
+const BITE_SIZES = [
+  { maxGrams: 12, minCountPerServing: 2.5 },
+  { maxGrams: 45, minCountPerServing: 4 },
+];
 const MIN_SHARED_GRAMS = 240;
 const MIN_SERVING_COUNT_PER_SHARED_ITEM = 2.5;
 
@@ -13,9 +15,9 @@ export function isCountable({ label }: FoodPortion): boolean {
   return !UNCOUNTED_LABEL.test(label);
 }
 
-/** True for an almond or a nugget. */
+/** True for an almond, a sandwich cookie or a nugget. */
 export function isBiteSized({ grams }: FoodPortion, servingGrams: number): boolean {
-  return grams <= MAX_BITE_SIZED_GRAMS && grams * MIN_BITE_SIZED_COUNT_PER_SERVING <= servingGrams;
+  return BITE_SIZES.some(({ maxGrams, minCountPerServing }) => grams <= maxGrams && grams * minCountPerServing <= servingGrams);
 }
 
 /** True for a watermelon or a pizza. */

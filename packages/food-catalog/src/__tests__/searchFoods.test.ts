@@ -195,6 +195,7 @@ describe("partial matches", () => {
   it.each([
     ["kiwi smoothie", /smoothie/i],
     ["turnip pizza", /pizza/i],
+    ["cookie, pumpkin", /cookie/i],
     ["pasta with sauce", /pasta|spaghetti/i],
     ["kung pao duck", /^Kung pao/],
   ])("keeps the head noun of %s", (query, expectedName) => {

@@ -1,4 +1,5 @@
 import { DIET_TERM, normalizeDietWords } from "./normalizeDietWords";
+import { findRelatedTerms } from "./synonyms";
 import { isStopWord, splitWords, stemWord } from "./tokenize";
 import {
   findCloseCorrections,
@@ -43,6 +44,14 @@ const OPTIONAL_TERMS = new Set(
   whole`.split(/\s+/),
 );
 
+/** Kinds of food that a database names before their main ingredient: "cookie, pumpkin". */
+const LEADING_KINDS = new Set(
+  `bagel bread cake casserole cobbler cookies cracker crisp doughnut fritter juice muffin pancake pie pudding ravioli
+  roll sauce scone smoothie soup tea tortellini turnover waffle yogurt`
+    .split(/\s+/)
+    .map(stemWord),
+);
+
 const ACCOMPANIMENT_PREPOSITIONS = new Set(["with", "in", "on"]);
 const NEGATIONS = new Set(["no", "without"]);
 const MAX_WORD_COUNT = 12;
@@ -80,11 +89,18 @@ function selectContentWords(words: string[]): string[] {
   return [...new Set(words.filter(word => !isStopWord(word)))].slice(0, MAX_WORD_COUNT);
 }
 
-/** Makes the last modifier that is no state the head. If every word is optional, they all become required. */
+/** Returns the last of `modifiers`, or the first if that is a kind of food and the last is an ingredient. */
+function selectHead(modifiers: QueryWord[]): QueryWord | undefined {
+  const [first, last] = [modifiers[0], modifiers.at(-1)];
+  if (!first || !last) return undefined;
+  return LEADING_KINDS.has(stemWord(first.text)) && findRelatedTerms(stemWord(last.text)).length > 0 ? first : last;
+}
+
+/** Makes one modifier that is no state the head. If every word is optional, they all become required. */
 function assignHead(words: QueryWord[]): QueryWord[] {
   const hasRequiredWord = words.some(({ role }) => role !== "optional");
   const requiredWords = hasRequiredWord ? words : words.map((word): QueryWord => ({ ...word, role: "modifier" }));
-  const head = requiredWords.filter(({ role, text }) => role === "modifier" && !isStateWord(text)).pop();
+  const head = selectHead(requiredWords.filter(({ role, text }) => role === "modifier" && !isStateWord(text)));
   return requiredWords.map(word => (word === head ? { ...word, role: "head" } : word));
 }
 
