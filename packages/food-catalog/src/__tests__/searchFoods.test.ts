@@ -159,6 +159,17 @@ describe("forms of a food", () => {
     expect(searchNames(query, 1)).toEqual([expectedName]);
   });
 
+  it.each(["sam adams ipa", "sharp provolone cheese", "smoked chicken breast", "peach sweet tea"])(
+    "gives no diet form for %s",
+    query => {
+      expect(searchNames(query, 1)[0]).not.toMatch(/^(Non-alcoholic|Vegan|Meat-free|Unsweetened)/);
+    },
+  );
+
+  it("has no food with the bare name of a diet", () => {
+    expect(catalog.findFoodByName("plant based")).toBeNull();
+  });
+
   it.each([
     ["dry white wine", "White wine"],
     ["raw honey", "Honey"],

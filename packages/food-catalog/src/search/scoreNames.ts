@@ -32,6 +32,9 @@ const EXTRA_NAME_TERM_PENALTY = 0.7;
 const KIND_BONUS = 4;
 const FULL_NAME_BONUS = 4;
 const HEAD_BONUS = 1.5;
+const UNTYPED_DIET_PENALTY = 12;
+/** The first terms of the prefixes in dietForms.csv and of their synonyms. */
+const DIET_PREFIX_TERMS = new Set("diet fat light lite low nonalcoholic nonfat reduced vegan".split(" "));
 
 export function indexQuery(words: QueryWord[], dialect: number): IndexedQuery {
   const wordMatchesByTerm = new Map<string, WordMatch[]>();
@@ -81,6 +84,11 @@ function scoreName(name: FoodName, query: IndexedQuery, candidate: Candidate, ha
   return { score: score + KIND_BONUS + fullNameBonus + headBonus, fullNameWords: matchedWords, hasKind: true };
 }
 
+/** A diet form has the words of several foods: "sam adams ipa" must not find non-alcoholic beer. */
+function hasUntypedDietPrefix({ terms: [firstTerm = ""] }: FoodName, query: IndexedQuery): boolean {
+  return DIET_PREFIX_TERMS.has(firstTerm) && !query.wordMatchesByTerm.has(firstTerm);
+}
+
 /** Returns how well the query fits the best of a food's names. */
 export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candidate: Candidate): NameFit {
   const isTyped = (match: WordMatch): boolean =>
@@ -89,11 +97,16 @@ export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candi
   const isUnfinished = candidate.matchTypes.includes("completion") || candidate.matchTypes.includes("extension");
   let aliasPenalty = 0;
   let bestFit: NameFit = { score: -Infinity, fullNameWords: 0, hasKind };
+  let bestAlias: FoodName | undefined;
   names.forEach((name, nameIndex) => {
     const fit = scoreName(name, query, candidate, hasKind);
     fit.score -= aliasPenalty;
     if (nameIndex === 0) aliasPenalty = fit.score < 0 && isUnfinished ? UNSEEN_ALIAS_PENALTY : ALIAS_PENALTY;
-    if (fit.score > bestFit.score) bestFit = fit;
+    if (fit.score <= bestFit.score) return;
+    bestFit = fit;
+    if (nameIndex > 0) bestAlias = name;
   });
-  return bestFit;
+  return bestAlias && candidate.matchTypes.length > 1 && hasUntypedDietPrefix(bestAlias, query)
+    ? { score: bestFit.score - UNTYPED_DIET_PENALTY, fullNameWords: 0, hasKind: false }
+    : bestFit;
 }

@@ -2,7 +2,7 @@ export const DIET_TERM = "diet";
 
 const PHRASES_BY_TERM = Object.entries({
   [DIET_TERM]: /\b(sugar[ -]?free|sugarless|zero[ -](sugar|calories?|cal)|zero(?! ?(%|percent|fat|alcohol)))\b/gi,
-  nonalcoholic: /\b(non[ -]?alcoholic|alcohol[ -]free|(no|zero) alcohol)\b/gi,
+  nonalcoholic: /\b(non[ -]?alcoholic|alcohol[ -](free|removed)|de-?alcoholi[sz]ed|(no|zero) alcohol)\b/gi,
   // The makers in this pattern sell only substitutes for meat or cheese.
   vegan:
     /\b(vegan|plant[ -]based|(meat|dairy)[ -]free|non[ -]?dairy|quorn|gardein|tofurky|lightlife|linda mcc?artney['’]?s?|daiya|violife)\b/gi,
@@ -12,6 +12,6 @@ const PHRASES_BY_TERM = Object.entries({
 export function normalizeDietWords(name: string): string {
   return PHRASES_BY_TERM.reduce((text, [term, phrase]) => {
     const otherWords = text.replace(phrase, "");
-    return otherWords === text ? text : `${term} ${otherWords}`;
+    return otherWords === text || otherWords.trim() === "" ? text : `${term} ${otherWords}`;
   }, name);
 }
