@@ -5,6 +5,8 @@ import { FOOD_GROUPS } from "../foodGroups";
 
 const DRY_FOOD_GROUPS = [FOOD_GROUPS.grains, FOOD_GROUPS.legumes, FOOD_GROUPS.cereals];
 const SHARED_TERM_SCORE = 10;
+/** USDA's "Lentils, mature seeds, cooked" is "Lentils, raw" when uncooked. */
+const OPTIONAL_TERMS = [COOKED_TERM, "mature", "seed"];
 
 /** Returns the words that people use for the state of an uncooked food. */
 export function listUncookedWords({ foodGroupCode }: CatalogEntry): string[] {
@@ -18,7 +20,7 @@ export function createUncookedFormFinder(entries: CatalogEntry[]): (cooked: Cata
     .map(entry => ({ entry, terms: extractTerms(entry.description) }));
   return ({ description, foodGroupCode }) => {
     const cookedTerms = extractTerms(description);
-    const requiredTerms = extractTerms(description.split(",", 2).join()).filter(term => term !== COOKED_TERM);
+    const requiredTerms = extractTerms(description.split(",", 2).join()).filter(term => !OPTIONAL_TERMS.includes(term));
     return candidates
       .filter(
         ({ entry, terms }) =>

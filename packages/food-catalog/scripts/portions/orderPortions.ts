@@ -17,7 +17,9 @@ export function isCountable({ label }: FoodPortion): boolean {
 
 /** True for an almond, a sandwich cookie or a nugget. */
 export function isBiteSized({ grams }: FoodPortion, servingGrams: number): boolean {
-  return BITE_SIZES.some(({ maxGrams, minCountPerServing }) => grams <= maxGrams && grams * minCountPerServing <= servingGrams);
+  return BITE_SIZES.some(
+    ({ maxGrams, minCountPerServing }) => grams <= maxGrams && grams * minCountPerServing <= servingGrams,
+  );
 }
 
 /** True for a watermelon or a pizza. */

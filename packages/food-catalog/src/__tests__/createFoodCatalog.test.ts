@@ -56,7 +56,7 @@ describe("matchFood", () => {
     expect(catalog.matchFood(foodName)).toMatchObject({ food: { name }, isConfident: true, unmatchedWords: [] });
   });
 
-  it.each(["zorblat salad", "turnip milk", "table", "sauce"])("is not confident about %s", foodName => {
+  it.each(["zorblat salad", "turnip milk", "table", "powder"])("is not confident about %s", foodName => {
     expect(catalog.matchFood(foodName).isConfident).toBe(false);
   });
 

@@ -130,7 +130,7 @@ describe("brands", () => {
 });
 
 describe("forms of a food", () => {
-  it.each(["75g dry basmati rice", "dry fusilli", "raw mince", "dry red lentils", "raw sirloin"])(
+  it.each(["75g dry basmati rice", "dry fusilli", "raw mince", "dry red lentils", "dry black lentils", "raw sirloin"])(
     "gives the uncooked food for %s",
     query => {
       expect(catalog.searchFoods(query)[0].isUncooked).toBe(true);

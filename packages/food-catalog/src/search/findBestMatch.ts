@@ -18,7 +18,7 @@ function isReliableMatch({ text }: QueryWord, matchType: MatchType | undefined):
 
 /**
  * Returns the best food for `foodName`. The match is confident when `foodName` spells out one of the food's names and
- * the food accounts for every required word. "Sauce" therefore is no confident match for soy sauce.
+ * the food accounts for every required word. "Powder" therefore is no confident match for cocoa powder.
  */
 export function findBestMatch(data: CatalogData, foodName: string, dialect: number): BestMatch | null {
   const { words, rankedFoods } = rankFoodName(data, foodName, dialect);

@@ -84,9 +84,11 @@ function scoreName(name: FoodName, query: IndexedQuery, candidate: Candidate, ha
   return { score: score + KIND_BONUS + fullNameBonus + headBonus, fullNameWords: matchedWords, hasKind: true };
 }
 
-/** A diet form has the words of several foods: "sam adams ipa" must not find non-alcoholic beer. */
-function hasUntypedDietPrefix({ terms: [firstTerm = ""] }: FoodName, query: IndexedQuery): boolean {
-  return DIET_PREFIX_TERMS.has(firstTerm) && !query.wordMatchesByTerm.has(firstTerm);
+/** A diet form has the words of several foods, so it needs its prefix unless one alias has every word of the query. */
+function lacksDietPrefix({ terms }: FoodName, { wordMatchesByTerm }: IndexedQuery, { matchTypes }: Candidate): boolean {
+  const [prefix = ""] = terms;
+  if (!DIET_PREFIX_TERMS.has(prefix) || wordMatchesByTerm.has(prefix)) return false;
+  return terms.filter(term => wordMatchesByTerm.has(term)).length < matchTypes.length;
 }
 
 /** Returns how well the query fits the best of a food's names. */
@@ -106,7 +108,7 @@ export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candi
     bestFit = fit;
     if (nameIndex > 0) bestAlias = name;
   });
-  return bestAlias && candidate.matchTypes.length > 1 && hasUntypedDietPrefix(bestAlias, query)
+  return bestAlias && lacksDietPrefix(bestAlias, query, candidate)
     ? { score: bestFit.score - UNTYPED_DIET_PENALTY, fullNameWords: 0, hasKind: false }
     : bestFit;
 }
