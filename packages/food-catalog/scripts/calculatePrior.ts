@@ -44,7 +44,7 @@ export function calculateDishPrior({ aliases }: Dish, everydayFood: EverydayFood
 /** Estimates how likely a person is to mean `food`, whatever the query. */
 export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined, isIngredient: boolean): number {
   const uncookedPenalty = isUncooked(food) ? UNCOOKED_PENALTY : 0;
-  if (everydayFood?.isVariety) return MIN_COMMON_FOOD_PRIOR;
+  if (everydayFood?.isVariety) return MIN_COMMON_FOOD_PRIOR - uncookedPenalty;
   if (everydayFood) return Math.max(getEverydayPrior(everydayFood) - uncookedPenalty, MIN_EVERYDAY_PRIOR);
   if (isIngredient && !isUncooked(food)) return MIN_COMMON_FOOD_PRIOR;
 

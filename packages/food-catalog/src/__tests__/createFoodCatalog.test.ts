@@ -23,7 +23,10 @@ describe("getFood", () => {
       },
       category: "grain",
       recipe: null,
-      portions: [{ label: "cup", grams: 202 }],
+      portions: [
+        { label: "cup", grams: 202 },
+        { label: "pouch", grams: 250 },
+      ],
       countPortion: null,
     });
   });
