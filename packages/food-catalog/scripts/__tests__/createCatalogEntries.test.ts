@@ -88,6 +88,10 @@ describe("default portions", () => {
     expect([portions[0].grams, countPortion.grams]).toEqual([defaultGrams, itemGrams]);
   });
 
+  it("serves cola by the standard can", () => {
+    expect(findEntry("Cola").portions[0]).toEqual({ label: "can", grams: 370 });
+  });
+
   it("serves every Subway sub as a 6-inch sub", () => {
     const subs = entries.filter(({ description }) => description.startsWith("SUBWAY"));
 
