@@ -20,12 +20,14 @@ export async function renderApp(services, initialUrl = "/") {
   return app;
 }
 
-/** Simulates a killed process: the account's storage receives no write while `app` unmounts. */
+/** Simulates a killed process: storage receives no write while `app` unmounts. */
 export async function restartApp(app, services, initialUrl = "/") {
-  const storage = services.storageProvider.openStorage("account-user-1");
-  const setSpy = jest.spyOn(storage, "set").mockImplementation(() => undefined);
+  const storages = ["device", `account-${services.auth.getCurrentUser()?.id}`].map(
+    services.storageProvider.openStorage,
+  );
+  const setSpies = storages.map(storage => jest.spyOn(storage, "set").mockImplementation(() => undefined));
   app.unmount();
-  setSpy.mockRestore();
+  setSpies.forEach(spy => spy.mockRestore());
   return renderApp(services, initialUrl);
 }
 

@@ -45,6 +45,7 @@ export const PERSISTED_STORES: PersistedStores = {
     "createScanConsentStore",
     "createScanDraftStore",
     "createScanQuotaStore",
+    "createSentCodeStore",
     "createSentNudgeStore",
     "createSharedDayStore",
     "createStampStore",

@@ -20,6 +20,7 @@ import { createCameraSettingsStore } from "@/features/record-progress-photo/mode
 import { createAnsweredWeekStore } from "@/features/review-week/model/answeredWeekStore";
 import { createReceivedNudgeStore } from "@/features/send-nudge/model/receivedNudges";
 import { createSentNudgeStore } from "@/features/send-nudge/model/useSendNudge";
+import { createSentCodeStore } from "@/features/sign-in/model/useSentCode";
 import { createNewerRecordIdStore } from "@/features/sync-cloud/model/applyRecords";
 import { createOutboxStore } from "@/features/sync-cloud/model/outboxStore";
 import { createDeferredRecordStore } from "@/features/sync-cloud/model/reconcileSetups";
@@ -56,6 +57,7 @@ export const LOCAL_STORES = [
   createScanConsentStore,
   createScanDraftStore,
   createScanQuotaStore,
+  createSentCodeStore,
   createSentNudgeStore,
   createSharedDayStore,
   createStampStore,

@@ -4,7 +4,7 @@ import { act, screen } from "@testing-library/react-native";
 import { CloudFunctionError, ConnectionError } from "@/shared/services";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
-import { advanceTimers, pressControl, renderApp, typeText } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, restartApp, typeText } from "../../../../test/renderApp";
 import { filterAppleRedirect } from "..";
 
 const VALID_CODE = "123456";
@@ -39,6 +39,37 @@ async function requestCode(email = "user-1@example.com") {
 function countCalls(services, contract) {
   return services.cloudFunctions.calls.filter(({ name }) => name === contract.name).length;
 }
+
+describe("a restart while the user reads the email", () => {
+  let services, app;
+  beforeEach(async () => {
+    ({ services, app } = await renderSignIn({ time: "2027-01-07T09:00" }));
+    await requestCode();
+  });
+
+  test("verifies the code with the requestId that asked for it", async () => {
+    const restartedApp = await restartApp(app, services);
+    await typeText("Code", VALID_CODE);
+
+    const [codeRequest, verification] = services.cloudFunctions.calls.filter(({ request }) => request.email);
+    expect(verification.request.requestId).toBe(codeRequest.request.requestId);
+    expect(restartedApp.getPathname()).toBe("/");
+  });
+
+  test("starts again once the code has expired", async () => {
+    services.clock.setTime("2027-01-07T09:11");
+    await restartApp(app, services);
+
+    expect(screen.getByRole("button", { name: "Continue with email" })).toBeOnTheScreen();
+  });
+
+  test("leaves no address in storage after the sign-in", async () => {
+    await restartApp(app, services);
+    await typeText("Code", VALID_CODE);
+
+    expect(services.storageProvider.openStorage("device").getString("sentCode")).not.toContain("@");
+  });
+});
 
 describe("email", () => {
   test.each([

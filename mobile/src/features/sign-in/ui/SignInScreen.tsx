@@ -1,17 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { useRequestId } from "@/shared/services";
+import { useServices } from "@/shared/services";
 
-import type { SentCode } from "../model/useRequestCode";
+import { useSentCode } from "../model/useSentCode";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
 import { WelcomeStep } from "./WelcomeStep";
 
 export function SignInScreen(): ReactNode {
-  const requestId = useRequestId();
-  const [isEmailChosen, setIsEmailChosen] = useState(false);
-  const [email, setEmail] = useState("");
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const { idGenerator } = useServices();
+  const [sentCode, setSentCode] = useSentCode();
+  const [requestId] = useState(() => sentCode?.requestId ?? idGenerator.createId());
+  const [isEmailChosen, setIsEmailChosen] = useState(sentCode !== null);
+  const [email, setEmail] = useState(sentCode?.email ?? "");
 
   if (sentCode)
     return (
