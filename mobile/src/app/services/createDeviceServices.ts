@@ -3,6 +3,7 @@ import { Appearance } from "react-native";
 import { createExpoNetwork } from "@/shared/adapters/createExpoNetwork";
 import { createExpoNotifications } from "@/shared/adapters/createExpoNotifications";
 import { createExpoRegion } from "@/shared/adapters/createExpoRegion";
+import { createNativeDialogs } from "@/shared/adapters/createNativeDialogs";
 import { createScreenPrivacy } from "@/shared/adapters/createScreenPrivacy";
 import { expoBackgroundTasks } from "@/shared/adapters/expoBackgroundTasks";
 import { expoDeviceAuth } from "@/shared/adapters/expoDeviceAuth";
@@ -14,7 +15,6 @@ import { createHomeWidget } from "@/shared/adapters/home-widget/createHomeWidget
 import { NativeMealCamera } from "@/shared/adapters/meal-camera/NativeMealCamera";
 import { nativeAppLifecycle } from "@/shared/adapters/nativeAppLifecycle";
 import { NativeDateTimePicker } from "@/shared/adapters/NativeDateTimePicker";
-import { nativeDialogs } from "@/shared/adapters/nativeDialogs";
 import { nativeTextSharing } from "@/shared/adapters/nativeTextSharing";
 import type { DeviceServices } from "@/shared/services/services";
 
@@ -22,7 +22,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     backgroundTasks: expoBackgroundTasks,
     DateTimePicker: NativeDateTimePicker,
-    dialogs: nativeDialogs,
+    dialogs: createNativeDialogs(),
     documentPicker: expoDocumentPicker,
     network: createExpoNetwork(nativeAppLifecycle),
     notifications: createExpoNotifications(),

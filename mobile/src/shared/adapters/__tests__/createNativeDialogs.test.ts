@@ -1,10 +1,16 @@
 import { Alert } from "react-native";
 
-import { nativeDialogs } from "../nativeDialogs";
+import { createNativeDialogs } from "../createNativeDialogs";
+
+let dialogs, showAlert;
+beforeEach(() => {
+  jest.useFakeTimers();
+  dialogs = createNativeDialogs();
+  showAlert = jest.spyOn(Alert, "alert").mockImplementation().mockClear();
+});
 
 function openDialog(options = {}) {
-  const showAlert = jest.spyOn(Alert, "alert").mockImplementation();
-  const answer = nativeDialogs.requestConfirmation({
+  const answer = dialogs.requestConfirmation({
     title: "Title",
     message: "Message",
     confirmLabel: "Delete",
@@ -31,4 +37,18 @@ test("dismissing the dialog resolves to false", async () => {
 
 test("a destructive confirmation has the destructive style", () => {
   expect(openDialog({ isDestructive: true }).buttons.map(({ style }) => style)).toEqual(["cancel", "destructive"]);
+});
+
+test("the second request of a double tap resolves to false without an alert", async () => {
+  openDialog();
+  const { answer } = openDialog();
+  expect(await answer).toBe(false);
+  expect(showAlert).toHaveBeenCalledTimes(1);
+});
+
+test("a request that is repeated after 500 ms shows an alert", () => {
+  openDialog();
+  jest.advanceTimersByTime(500);
+  openDialog();
+  expect(showAlert).toHaveBeenCalledTimes(2);
 });
