@@ -8,6 +8,7 @@ import { t } from "@/shared/i18n";
 import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useRequestId, useServices } from "@/shared/services";
 import { Button, Notice, Screen, ScreenHeader, Text, TextField } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { describeGroupError } from "../model/describeGroupError";
 import { displayNameValidators, groupNameValidators } from "../model/fieldValidators";
@@ -32,6 +33,7 @@ export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode 
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => request.mutate(value),
   });
+  useFormApiDraft(`createGroup:${kind}`, form);
   useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
 
   return (

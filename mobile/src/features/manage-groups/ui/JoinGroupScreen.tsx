@@ -1,13 +1,15 @@
-import { joinGroupContract } from "@steadyplate/contracts/groups";
+import { joinCodeSchema, joinGroupContract } from "@steadyplate/contracts/groups";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
+import { useGroups } from "@/entities/group";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useServices } from "@/shared/services";
 import { Button, Screen, ScreenHeader, TextField } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { describeGroupError } from "../model/describeGroupError";
 import { displayNameValidators, getJoinCodeError } from "../model/fieldValidators";
@@ -29,7 +31,11 @@ export function JoinGroupScreen(): ReactNode {
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => request.mutate(value),
   });
-  useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
+  useFormApiDraft("joinGroup", form);
+  // After a lost reply, only the listener reports that the request succeeded.
+  const submittedCode = joinCodeSchema.safeParse(request.variables?.code).data;
+  const joinedGroup = useGroups()?.find(group => group.code === submittedCode);
+  useNavigateToGroup(request.data?.groupId ?? joinedGroup?.id, !useStore(form.store, state => state.isDefaultValue));
 
   function getRequestError(code: string): string | null {
     return request.isError && request.variables.code === code ? describeGroupError(request.error) : null;

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { t } from "@/shared/i18n";
 import { Button, Sheet } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { displayNameValidators } from "../model/fieldValidators";
 import { DisplayNameField } from "./DisplayNameField";
@@ -23,6 +24,7 @@ export function RenameSheet({ displayName, onSave, onClose }: RenameSheetProps):
       if (onSave(nameSchema.parse(value.displayName))) onClose();
     },
   });
+  useFormApiDraft("displayName", form);
   const isDefaultValue = useStore(form.store, state => state.isDefaultValue);
   return (
     <Sheet

@@ -13,11 +13,19 @@ import { createFakeDocuments } from "../../../../test/fakes/createFakePartnerSer
 import {
   CODE_EXPIRES_AT,
   createGroupDocuments,
+  createPartnerAccount,
   readStoredText,
   writeCheckIn,
   writeGroup,
 } from "../../../../test/partnerFixtures";
-import { advanceTimers, doublePressControl, pressControl, typeText } from "../../../../test/renderApp";
+import {
+  advanceTimers,
+  doublePressControl,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from "../../../../test/renderApp";
 import { applyChange, refuseCalls, renderPartners } from "./renderPartners";
 
 const CLUB = { id: "club", kind: "group", name: "Run club", members: { sam: {}, maya: {} } };
@@ -91,6 +99,14 @@ describe("creating", () => {
   });
 });
 
+test.each(["/groups/new?kind=pair", "/groups/join"])("a restart keeps the name typed on %s", async route => {
+  const { services } = createPartnerAccount(createFakeDocuments());
+  const app = await renderApp(services, route);
+  await typeText("Your name", "Sam");
+  await restartApp(app, services, route);
+  expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Sam");
+});
+
 describe("joining", () => {
   test("says what partners see", async () => {
     await openForm("Join with a code");
@@ -107,6 +123,13 @@ describe("joining", () => {
     });
     await submitJoinForm("k7m pq2");
     expect(await screen.findByText("Can’t see your weight")).toBeOnTheScreen();
+  });
+
+  test("opens the group when the listener reports a join whose reply was lost", async () => {
+    const { documents } = await openForm("Join with a code");
+    await submitJoinForm("k7mpq2");
+    await applyChange(() => writeGroup(documents, CLUB));
+    expect(await screen.findByRole("heading", { name: "Run club" })).toBeOnTheScreen();
   });
 
   test("refuses a malformed code without using up an attempt", async () => {
