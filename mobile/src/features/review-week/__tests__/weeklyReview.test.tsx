@@ -37,11 +37,22 @@ describe("the card on Today", () => {
     expect(screen.getByText("Trend 0.0 kg · 2,000 kcal a day · 7 full days")).toBeOnTheScreen();
   });
 
-  test("is shown together with a milestone note", async () => {
-    await renderApp(createPlateauAccount({ ...FAST_LOSS, plan: { ...FAST_LOSS.plan, goalWeightKg: 68 } }).services);
+  describe("with a milestone note", () => {
+    beforeEach(() =>
+      renderApp(createPlateauAccount({ ...FAST_LOSS, plan: { ...FAST_LOSS.plan, goalWeightKg: 68 } }).services),
+    );
 
-    expect(screen.getByText(/^Milestone 2 of 4/)).toBeOnTheScreen();
-    expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
+    test("is hidden by the note", () => {
+      expect(screen.getByText(/^Milestone 2 of 4/)).toBeOnTheScreen();
+      expect(screen.queryByText(CARD_TITLE)).toBeNull();
+    });
+
+    test("replaces the closed note, shielded from a second tap", async () => {
+      await pressControl("Close milestone note");
+
+      expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
+      expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+    });
   });
 
   test("stays dismissed after a restart", async () => {

@@ -1,32 +1,34 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { useScanDraftPrompt } from "@/features/estimate-meal";
 import { useStorageFaultPrompt } from "@/features/explain-storage-fault";
 import { useReviewPrompt } from "@/features/review-week";
 import { useSyncBlockedPrompt, useSyncOfferPrompt } from "@/features/sync-cloud";
-import { PromptCard } from "@/shared/ui";
+import { PromptCard, TransitionTapGuard } from "@/shared/ui";
 
 import { useMilestonePrompt } from "../model/useMilestonePrompt";
 import { useRestartPrompt } from "../model/useRestartPrompt";
 
-/** Shows at most one prompt, and the milestone note. Each hook returns null unless its prompt is due. */
+/** Shows at most one prompt. Each hook returns null unless its prompt is due. */
 export function PromptSlot(): ReactNode {
   const promptsByPriority = [
     // Data at risk comes first, then unfinished work, then offers.
     useStorageFaultPrompt(),
     useSyncBlockedPrompt(),
     useScanDraftPrompt(),
+    // A review is due every week, so it would hide every note from a user who ignores reviews.
+    useMilestonePrompt(),
     useReviewPrompt(),
     useRestartPrompt(),
     useSyncOfferPrompt(),
   ];
   const prompt = promptsByPriority.find(candidate => candidate !== null);
-  // The note and the weekly review each last a week, so either would otherwise hide the other until it expires.
-  const milestoneNote = useMilestonePrompt();
+  if (!prompt) return null;
   return (
-    <>
-      {prompt && <PromptCard {...prompt} />}
-      {milestoneNote && <PromptCard {...milestoneNote} />}
-    </>
+    <View>
+      <PromptCard {...prompt} />
+      <TransitionTapGuard contentKey={prompt.title} />
+    </View>
   );
 }

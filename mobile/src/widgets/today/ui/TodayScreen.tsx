@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { FoodDock } from "@/features/log-food";
+import { FoodDock, useFoodAccess } from "@/features/log-food";
 import { useCurrentDate } from "@/shared/services";
 import { Screen } from "@/shared/ui";
 
@@ -19,12 +19,14 @@ export function TodayScreen(): ReactNode {
   const currentDate = useCurrentDate();
   const { height, fontScale } = useWindowDimensions();
   const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  // A locked food log has no remaining calories to keep in view.
+  const areActionsFirst = useFoodAccess().isLockShown || isTallWindow;
   return (
     <Screen isTab header={<TodayHeader />} footer={<FoodDock date={currentDate} />}>
       <WeightSection isCompact={!isTallWindow} />
-      {isTallWindow && <QuickActions />}
+      {areActionsFirst && <QuickActions />}
       <FoodSection />
-      {!isTallWindow && <QuickActions />}
+      {!areActionsFirst && <QuickActions />}
       <PromptSlot />
       <InsightsCard />
     </Screen>
