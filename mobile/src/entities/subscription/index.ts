@@ -16,3 +16,4 @@ export {
   useIsSubscriber,
   useIsSubscriptionPending,
 } from "./model/subscriptionStore";
+export { formatNextFreeDate } from "./model/formatNextFreeDate";

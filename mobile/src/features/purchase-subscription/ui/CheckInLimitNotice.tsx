@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { canStartCheckIn, useCheckInHistory } from "@/entities/subscription";
+import { canStartCheckIn, formatNextFreeDate, useCheckInHistory } from "@/entities/subscription";
 import { t } from "@/shared/i18n";
 import { listIsoWeekDates } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
@@ -21,7 +21,7 @@ export function CheckInLimitNotice(): ReactNode {
   return (
     <Notice
       icon="calendar-outline"
-      message={t("paywall.checkInLimit.nextFree")}
+      message={t("paywall.checkInLimit.nextFree", { date: formatNextFreeDate(currentDate) })}
       action={date === undefined ? undefined : correctAction}
     />
   );

@@ -5,7 +5,7 @@ import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { toCalendarDate } from "@/shared/lib/calendarDate";
 
 import { ACTIVE_SUBSCRIPTION, createTestAccount } from "../../../../test/createTestAccount";
-import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, restartApp } from "../../../../test/renderApp";
 import { setTimeZone } from "../../../../test/setTimeZone";
 import { readWeights, saveWeight, typeWeight } from "../../../../test/weighInActions";
 
@@ -70,6 +70,35 @@ describe("the pad", () => {
     act(() => services.appLifecycle.setState("active"));
     await saveWeight("70");
     expect(readWeights(services)).toEqual({ "2027-01-08": 70 });
+  });
+
+  test("saves a weight typed before midnight to that day", async () => {
+    const { services } = await openPad({ isSubscriber: false, time: "2027-01-10T23:59" });
+    await typeWeight("70");
+    services.clock.setTime("2027-01-11T00:00");
+    await advanceTimers(60_000);
+    await pressControl("Save");
+    expect(readWeights(services)).toEqual({ "2027-01-10": 70 });
+  });
+
+  test.each([
+    ["2027-01-07T23:55", "Weight: 71 kg"],
+    ["2027-01-08T07:00", "Weight: 70.0 kg"],
+  ])("after typing 71 and a restart at %s, shows %p", async (restartTime, expectedLabel) => {
+    const { services, app } = await openPad({ time: "2027-01-07T23:50" });
+    await typeWeight("71");
+    services.clock.setTime(restartTime);
+    await restartApp(app, services, "/weigh-in");
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("moves a reading whole when storage fails at its old partition", async () => {
+    const { services } = await openRoute("/weigh-in?date=2027-01-01", { weights: { "2027-01-01": 70 } });
+    jest.spyOn(services.storageProvider.openStorage("account-user-1"), "remove").mockImplementation(() => {
+      throw new Error("No space left on device");
+    });
+    await saveWeight("70", "2026-12-31");
+    expect(readWeights(services)).toEqual({ "2026-12-31": 70 });
   });
 
   test("offers no future date", async () => {
@@ -176,9 +205,9 @@ describe("the free tier", () => {
     expect(app.getPathname()).toBe("/paywall");
   });
 
-  test("the paywall says that Monday is free", async () => {
-    await openPad(usedWeek);
-    expect(screen.getByText("Your next check-in is free on Monday.")).toBeOnTheScreen();
+  test("on a Monday, the paywall gives the date of the next free check-in", async () => {
+    await openPad({ ...usedWeek, time: "2027-01-04T09:00" });
+    expect(screen.getByText("Your next check-in is free on Monday 11 January.")).toBeOnTheScreen();
   });
 
   test("the paywall leads to a correction of this week's reading", async () => {

@@ -36,10 +36,12 @@ export function useSaveWeighIn(
     const context = { state, plans, unit, currentDate: clock.getCurrentDate(), editedDate };
     const confirmation = isChanged ? getSaveConfirmation(entry, context) : null;
     if (confirmation !== null && !(await dialogs.requestConfirmation(confirmation))) return false;
-    return runSave(() => {
-      if (isChanged) state.saveItems([{ ...entry, source: "manual", createdAt: clock.getTimeMs() }]);
-      if (movedWeighIn !== null) state.deleteItems([movedWeighIn]);
-    });
+    return runSave(() =>
+      state.changeItems({
+        savedItems: isChanged ? [{ ...entry, source: "manual", createdAt: clock.getTimeMs() }] : [],
+        deletedItems: movedWeighIn === null ? [] : [movedWeighIn],
+      }),
+    );
   }
 
   function showSavedToast({ date, weightKg }: Reading): void {

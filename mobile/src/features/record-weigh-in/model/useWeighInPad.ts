@@ -29,6 +29,7 @@ import { useUnsavedChangesGuard } from "@/shared/ui";
 import { getPadPrefill } from "./getPadPrefill";
 import { applyPadKey, formatPadText, splitPadText } from "./padInput";
 import { useDeleteWeighIn } from "./useDeleteWeighIn";
+import { usePadValues } from "./usePadValues";
 import { useSaveWeighIn } from "./useSaveWeighIn";
 
 interface WeighInPadState {
@@ -68,16 +69,14 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   const unit = useUnits().weightUnit;
   const currentDate = useCurrentDate();
   const weighInState = useAccountStore(createWeighInStore, state => state);
-  // Null follows the clock, so that a pad left open overnight saves to the new day.
-  const [selectedDate, selectDate] = useState(editedDate);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [{ selectedDate, typedText, keyPressDate }, setValues] = usePadValues(editedDate, unit);
   const [error, setError] = useState<string | null>(null);
   const leavePad = useUnsavedChangesGuard(Boolean(typedText) || (editedDate !== null && selectedDate !== editedDate));
   const saveWeighIn = useSaveWeighIn(editedDate, leavePad);
   const deleteWeighIn = useDeleteWeighIn();
   const runWhenUnlocked = useRunWhenUnlocked();
 
-  const date = selectedDate ?? currentDate;
+  const date = selectedDate ?? (typedText ? keyPressDate : currentDate);
   const lockReason = getSaveLockReason(useCheckInHistory(), date, editedDate);
   const prefill = getPadPrefill(weighInState, usePlans(), { date: editedDate ?? date, currentDate });
   const prefillText = formatPadText(prefill.weightKg, unit);
@@ -94,7 +93,15 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   function pressKey(key: string): void {
     haptics.playSelection();
     setError(null);
-    setTypedText(previousText => applyPadKey(previousText, prefillText, key, unit));
+    setValues(values => ({
+      ...values,
+      typedText: applyPadKey(values.typedText, prefillText, key, unit),
+      keyPressDate: currentDate,
+    }));
+  }
+
+  function selectDate(nextDate: CalendarDate): void {
+    setValues(values => ({ ...values, selectedDate: nextDate }));
   }
 
   function submitEntry(): void {

@@ -6,7 +6,7 @@ export const paywall = {
     checkInLimit: { title: "Check in every day", message: "The free plan has one check-in a week." },
     none: { title: "Get all of Steadyplate", message: "Your food and your weight, every day." },
   },
-  checkInLimit: { nextFree: "Your next check-in is free on Monday.", correct: "Correct this week’s weigh-in" },
+  checkInLimit: { nextFree: "Your next check-in is free on {{date}}.", correct: "Correct this week’s weigh-in" },
   benefits: {
     foodLog: "Food log with calories and macros",
     mealScan: "{{maxScanCount}} meal scans a day",

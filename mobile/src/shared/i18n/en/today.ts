@@ -11,7 +11,7 @@ export const today = {
     missingDaily_other: "{{count}} more daily weigh-ins start your trend.",
     missingWeekly_one: "1 more weekly weigh-in shows your pace.",
     missingWeekly_other: "{{count}} more weekly weigh-ins show your pace.",
-    lockedNote: "Your next free one is on Monday.",
+    lockedNote: "Your next free one is on {{date}}.",
     notWeighed: "Not yet",
     toGoal: "To goal",
     fromGoal: "From goal",

@@ -112,7 +112,7 @@ export const weight = {
   },
   locked: {
     title: "This week’s check-in is done",
-    message: "Your next free check-in opens on Monday. A subscription lets you weigh in every day.",
+    message: "Your next free check-in opens on {{date}}. A subscription lets you weigh in every day.",
     seePlans: "See plans",
     edit: "Edit a weigh-in",
   },

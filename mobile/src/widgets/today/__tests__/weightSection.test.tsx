@@ -94,7 +94,7 @@ describe("once the free check-in is used", () => {
     await openToday({ 2: 70.2 }, {}, false);
 
     expect(
-      screen.getByText("2 more weekly weigh-ins show your pace. Your next free one is on Monday."),
+      screen.getByText("2 more weekly weigh-ins show your pace. Your next free one is on Monday 11 January."),
     ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
 import { GOAL_DIRECTIONS } from "@/entities/profile";
+import { formatNextFreeDate } from "@/entities/subscription";
 import {
   formatArrival,
   formatPlanDistance,
@@ -70,7 +71,8 @@ export function describeNextStep(progress: WeightProgress, allowance: WeighInAll
   if (progress.latestReading === null) return t("today.banner.firstMessage");
   if (allowance === "daily") return t("today.banner.missingDaily", { count: progress.missingReadingCounts.daily });
   const message = t("today.banner.missingWeekly", { count: progress.missingReadingCounts.weekly });
-  return allowance === "locked" ? `${message} ${t("today.banner.lockedNote")}` : message;
+  if (allowance === "weekly") return message;
+  return `${message} ${t("today.banner.lockedNote", { date: formatNextFreeDate(progress.date) })}`;
 }
 
 /** Gives today's reading, or the week's reading while another weigh-in is locked. */
