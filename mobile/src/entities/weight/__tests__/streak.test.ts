@@ -17,7 +17,7 @@ describe("calculateStreak", () => {
     [2, "through yesterday before today's weigh-in", { 1: 70, 2: 70 }],
     [0, "once yesterday is missed", { 2: 70, 3: 70 }],
   ])("counts %i days %s", (expected, _, weights) => {
-    expect(calculateStreak(createReadings(weights), CURRENT_DATE)).toBe(expected);
+    expect(calculateStreak([createReadings(weights)], CURRENT_DATE)).toBe(expected);
   });
 
   // CURRENT_DATE is a Thursday.
@@ -28,11 +28,11 @@ describe("calculateStreak", () => {
     [2, "through last week before this week's weigh-in", { 10: 70, 11: 70 }],
     [0, "once last week is missed", { 11: 70 }],
   ])("counts %i weeks %s", (expected, _, weights) => {
-    expect(calculateStreak(createReadings(weights), CURRENT_DATE, "week")).toBe(expected);
+    expect(calculateStreak([createReadings(weights)], CURRENT_DATE, "week")).toBe(expected);
   });
 
   test("ignores readings after the date", () => {
-    expect(calculateStreak(createReadings([70, 70, 70]), getPastDate(1))).toBe(2);
+    expect(calculateStreak([createReadings([70, 70, 70])], getPastDate(1))).toBe(2);
   });
 });
 
@@ -49,6 +49,22 @@ describe("selectStreak", () => {
       period,
       count,
     });
+  });
+
+  test("a weigh-in that fills a gap joins the two streaks", () => {
+    const { stores } = createTestAccount({ weights: indexWeightsByDate({ 0: 70, 7: 70, 21: 70 }) });
+    const store = stores.getStore(createWeighInStore);
+    selectStreak(store.getState(), CURRENT_DATE, false);
+    store.getState().saveItems([{ date: getPastDate(14), weightKg: 70, source: "manual", createdAt: 0 }]);
+    expect(selectStreak(store.getState(), CURRENT_DATE, false).count).toBe(4);
+  });
+
+  test("reads no year before the one in which the streak is broken", () => {
+    const { stores } = createTestAccount({ weights: indexWeightsByDate({ 0: 70, 7: 70, 100: 70, 1000: 70 }) });
+    const state = stores.getStore(createWeighInStore).getState();
+    const getPartition = jest.fn(state.getPartition);
+    selectStreak({ ...state, getPartition }, CURRENT_DATE, false);
+    expect(getPartition.mock.calls).toEqual([["2027"], ["2026"]]);
   });
 
   test("keeps days for a daily subscriber who missed one", () => {

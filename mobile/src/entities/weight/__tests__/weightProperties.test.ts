@@ -38,7 +38,7 @@ describe.each(CLOCK_CHANGES)("in %s across the clock change of %s", (timeZone, c
         date: toCalendarDate(new Date(year, month - 1, day - 2 + index, 0, minute)),
         weightKg: 70,
       }));
-      expect(calculateStreak(readings, readings.at(-1).date)).toBe(readings.length);
+      expect(calculateStreak([readings], readings.at(-1).date)).toBe(readings.length);
     });
   });
 
@@ -54,7 +54,7 @@ describe.each(CLOCK_CHANGES)("in %s across the clock change of %s", (timeZone, c
     assertProperty(weightsArbitrary, dateArbitrary, (weights, date) => {
       let missedDaysAgo = 1;
       while (missedDaysAgo in weights) missedDaysAgo++;
-      expect(calculateStreak(createReadings(weights, date), date)).toBe(missedDaysAgo - (0 in weights ? 0 : 1));
+      expect(calculateStreak([createReadings(weights, date)], date)).toBe(missedDaysAgo - (0 in weights ? 0 : 1));
     });
   });
 
