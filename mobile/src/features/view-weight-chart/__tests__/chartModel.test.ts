@@ -40,6 +40,14 @@ describe("lines", () => {
     ]);
   });
 
+  test("only a line with an estimated point is drawn in the colour of estimates", () => {
+    const { estimateLines } = buildSeries(
+      { 0: 70, 7: 70, 14: 70, 88: 71, 89: 71, 90: 71, 91: 71, 92: 71 },
+      { range: "90d" },
+    );
+    expect(listLineSpans(estimateLines)).toEqual([[14, 0]]);
+  });
+
   test("the trend stops at the last reading before a gap, which the line spans", () => {
     const series = buildSeries({ ...createLinearWeights(5, 70), 20: 71, 21: 71, 22: 71, 23: 71 });
     expect(listLineSpans(series.trendLines)).toEqual([

@@ -32,6 +32,8 @@ export interface SampledReadings {
   lines: Polylines;
   /** The parts of `lines` that are not estimated. */
   trendLines: Polylines;
+  /** Those of `lines` that `trendLines` does not cover completely. */
+  estimateLines: Polylines;
 }
 
 /** Replaces a first point that precedes `startDate` with the line's point on that date. */
@@ -63,6 +65,7 @@ export function sampleByDay(
   const earlierReading = history.findLast(reading => reading.date < startDate);
   const earlierPoint = earlierReading === undefined ? null : calculateLinePoint(history, earlierReading.date);
   const points = [earlierPoint, ...samples.map(sample => sample.smoothed)].filter(point => point !== null);
+  const lineRuns = splitIntoRuns(points, isWithinLineGap);
   const trendRuns = splitIntoRuns(points, (previous, next) => previous.kind === next.kind).filter(
     run => run[0]?.kind === "trend",
   );
@@ -71,8 +74,9 @@ export function sampleByDay(
   return {
     samples,
     dots: readings,
-    lines: clipLines(splitIntoRuns(points, isWithinLineGap)),
+    lines: clipLines(lineRuns),
     trendLines: clipLines(trendRuns),
+    estimateLines: clipLines(lineRuns.filter(run => run.some(point => point.kind === "estimate"))),
   };
 }
 
@@ -88,6 +92,7 @@ export function sampleByPeriod(readings: readonly Reading[], period: ChartPeriod
     dots: means,
     lines,
     trendLines: lines,
+    estimateLines: [],
   };
 }
 

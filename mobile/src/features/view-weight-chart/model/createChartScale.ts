@@ -66,6 +66,7 @@ function fitWeightAxis(weightsKg: readonly number[], weightUnit: WeightUnit): We
 
 export function createChartScale(series: ChartSeries, unit: WeightUnit, width: number, height: number): ChartScale {
   const axis = fitWeightAxis(listPlottedWeightsKg(series), unit);
+  const startDayIndex = toDayIndex(series.startDate);
   const dayWidth = (width - 2 * PLOT_INSET) / countDaysBetween(series.startDate, series.endDate);
   const unitHeight = (height - 2 * PLOT_INSET) / (axis.maximum - axis.minimum);
   const getTickY = (tick: number): number => PLOT_INSET + (axis.maximum - tick) * unitHeight;
@@ -75,9 +76,9 @@ export function createChartScale(series: ChartSeries, unit: WeightUnit, width: n
     unit,
     axis,
     dayWidth,
-    getX: date => PLOT_INSET + countDaysBetween(series.startDate, date) * dayWidth,
+    getX: date => PLOT_INSET + (toDayIndex(date) - startDayIndex) * dayWidth,
     getY: weightKg => getTickY(convertFromKg(weightKg, axis.unit)),
     getTickY,
-    getDayIndex: x => toDayIndex(series.startDate) + (x - PLOT_INSET) / dayWidth,
+    getDayIndex: x => startDayIndex + (x - PLOT_INSET) / dayWidth,
   };
 }

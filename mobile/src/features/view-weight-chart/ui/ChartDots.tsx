@@ -12,10 +12,10 @@ function getDotRadius(dotCount: number): number {
   return dotCount > 31 ? 2.25 : 3;
 }
 
-/** Returns a subpath of two half circles that starts at the top. */
-function buildCirclePath(x: number, y: number, radius: number): string {
+/** Returns two half circles, relative to the top of the circle. */
+function buildCirclePath(radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0 0`;
-  return `M${x} ${y - radius} ${arc} ${2 * radius} ${arc} ${-2 * radius}`;
+  return `${arc} ${2 * radius} ${arc} ${-2 * radius}`;
 }
 
 interface ChartDotsProps {
@@ -27,12 +27,13 @@ interface ChartDotsProps {
 export const ChartDots = memo(function ChartDots({ series: { dots, resolution }, scale }: ChartDotsProps): ReactNode {
   const colors = useColors();
   const radius = getDotRadius(dots.length);
+  const circlePath = buildCirclePath(radius);
   const isDaily = resolution === "day";
   return (
     <Svg width={scale.width} height={scale.height} style={styles.layer}>
       <Path
         testID="chart-dots"
-        d={dots.map(dot => buildCirclePath(scale.getX(dot.date), scale.getY(dot.weightKg), radius)).join(" ")}
+        d={dots.map(dot => `M${scale.getX(dot.date)} ${scale.getY(dot.weightKg) - radius} ${circlePath}`).join(" ")}
         fill={isDaily ? colors.secondaryText : colors.trend}
         fillOpacity={isDaily ? 0.75 : 1}
       />

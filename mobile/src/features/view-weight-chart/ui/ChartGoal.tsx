@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { type TextStyle, View } from "react-native";
 
 import { MAINTAIN_MARGIN_KG } from "@/entities/weight";
@@ -24,7 +24,13 @@ function getLabelAlignment({ dots }: ChartSeries, scale: ChartScale, goalY: numb
 }
 
 /** Draws the range of a maintain plan, or the line of another goal when the axis includes it. */
-export function ChartGoal({ series, scale }: { series: ChartSeries; scale: ChartScale }): ReactNode {
+export const ChartGoal = memo(function ChartGoal({
+  series,
+  scale,
+}: {
+  series: ChartSeries;
+  scale: ChartScale;
+}): ReactNode {
   const styles = useStyleSheet();
   const { goalType, goalWeightKg, startDate } = series.currentPlan;
 
@@ -55,7 +61,7 @@ export function ChartGoal({ series, scale }: { series: ChartSeries; scale: Chart
       </Text>
     </View>
   );
-}
+});
 
 const useStyleSheet = createStyleSheetHook(colors => ({
   range: { position: "absolute", backgroundColor: colors.success, opacity: MAINTAIN_RANGE_OPACITY },

@@ -30,6 +30,8 @@ export const ChartLines = memo(function ChartLines({
         value: scale.height - scale.getY(weightKg),
         // Without a label, the library prints `x` under each point of the first series.
         label: " ",
+        // With `hideDataPoints` alone, the library still creates elements for each point.
+        hideDataPoint: true,
       }));
       // An item without a value breaks the line.
       return lineIndex === 0 ? items : [{ ...items[0], value: undefined }, ...items];
@@ -45,7 +47,7 @@ export const ChartLines = memo(function ChartLines({
         strokeDashArray1={plan.dashPattern}
         zIndex1={1}
         hideDataPoints1
-        data2={convertToData(series.lines)}
+        data2={convertToData(series.estimateLines)}
         color2={colors[estimate.color]}
         thickness2={estimate.width}
         strokeLinecap2="round"

@@ -65,6 +65,13 @@ test("two readings between gaps give two dots and numeric paths", async () => {
   ).toMatch(/^[ML\d. ]+$/);
 });
 
+test("a line without an estimated point is drawn once, through every day", async () => {
+  await openChart(FALLING_WEIGHTS);
+  const paths = within(screen.getByTestId("chart-lines")).UNSAFE_queryAllByType(Path);
+  const solidPaths = paths.filter(({ props }) => props.strokeDasharray === undefined);
+  expect(solidPaths.map(({ props }) => props.d.match(/[ML]/g).length)).toEqual([30]);
+});
+
 test("readings around the spring clock change give trend 70.0, streak 3 and three dots", async () => {
   setTimeZone("Europe/Berlin");
   const weights = { "2026-03-28": 70, "2026-03-29": 71, "2026-03-30": 69 };
