@@ -15,7 +15,9 @@ export interface Transition {
 }
 
 function calculateDotProduct(first: Vector, second: Vector): number {
-  return first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) sum += (first[index] ?? 0) * (second[index] ?? 0);
+  return sum;
 }
 
 /** Returns `vector` + `factor` × `addend`. */
