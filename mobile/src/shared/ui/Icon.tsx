@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, memo, type ReactNode } from "react";
 
 import type { ColorRole } from "./theme/colors";
 import { useColors } from "./theme/colorSchemeContext";
@@ -12,6 +12,6 @@ interface IconProps {
   color?: ColorRole;
 }
 
-export function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

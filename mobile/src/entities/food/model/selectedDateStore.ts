@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -33,11 +34,14 @@ export function useSelectedFoodDate(): [CalendarDate, (date: CalendarDate) => vo
     if (selection?.selectedOn !== clock.getCurrentDate()) store.setState(null);
   });
 
-  function selectDate(requestedDate: CalendarDate): void {
-    const lastDate = getLastLoggableDate(currentDate);
-    const date = requestedDate < lastDate ? requestedDate : lastDate;
-    store.setState(date === currentDate ? null : { date, selectedOn: currentDate });
-  }
+  const selectDate = useCallback(
+    (requestedDate: CalendarDate): void => {
+      const lastDate = getLastLoggableDate(currentDate);
+      const date = requestedDate < lastDate ? requestedDate : lastDate;
+      store.setState(date === currentDate ? null : { date, selectedOn: currentDate });
+    },
+    [store, currentDate],
+  );
 
   return [selection?.date ?? currentDate, selectDate];
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useCurrentMealSlot, useSheetMealTarget } from "@/entities/food";
@@ -35,7 +35,7 @@ function LogFormSheet({ FormSheet, date, onClose }: LogFormSheetProps): ReactNod
 }
 
 /** The ways to log food to `date`. It is a screen's footer, so a growing list cannot move its controls. */
-export function FoodDock({ date }: { date: CalendarDate }): ReactNode {
+export const FoodDock = memo(function FoodDock({ date }: { date: CalendarDate }): ReactNode {
   const styles = useStyleSheet();
   const { width, fontScale } = useWindowDimensions();
   const slot = useCurrentMealSlot();
@@ -95,7 +95,7 @@ export function FoodDock({ date }: { date: CalendarDate }): ReactNode {
       {sheetName === "manualEntry" && <LogFormSheet FormSheet={ManualFoodSheet} date={date} onClose={closeSheet} />}
     </View>
   );
-}
+});
 
 const useStyleSheet = createStyleSheetHook(colors => ({
   dock: { gap: 6 },

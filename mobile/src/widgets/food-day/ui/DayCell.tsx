@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatRemainingKcal, getLastLoggableDate, joinDetails, useDayMark } from "@/entities/food";
@@ -19,18 +19,24 @@ export interface DaySelectionProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-interface DayCellProps extends DaySelectionProps {
+interface DayCellProps extends Omit<DaySelectionProps, "selectedDate"> {
   date: CalendarDate;
+  isSelected: boolean;
   hasWeekday?: boolean;
 }
 
 /** A day of the week strip or the month sheet, with its energy as a ring against that day's target. */
-export function DayCell({ date, hasWeekday = false, selectedDate, currentDate, onSelect }: DayCellProps): ReactNode {
+export const DayCell = memo(function DayCell({
+  date,
+  isSelected,
+  hasWeekday = false,
+  currentDate,
+  onSelect,
+}: DayCellProps): ReactNode {
   const styles = useStyleSheet();
   const { totals, targets, remainingKcal, isOverTarget, hasEntries, energyUnit } = useDayProgress(date);
   const isIncomplete = useDayMark(date)?.isComplete === false;
   const isPlanned = hasEntries && date > currentDate;
-  const isSelected = date === selectedDate;
   const isCurrentDate = date === currentDate;
   const withinTargetColor = isPlanned || isIncomplete ? "secondaryText" : "text";
   const unselectedColor = isCurrentDate ? "accentText" : "text";
@@ -82,7 +88,7 @@ export function DayCell({ date, hasWeekday = false, selectedDate, currentDate, o
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyleSheet = createStyleSheetHook(colors => ({
   cell: { alignSelf: "stretch", alignItems: "center", minWidth: 0 },

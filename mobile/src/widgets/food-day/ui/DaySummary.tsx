@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useDayMark } from "@/entities/food";
@@ -8,8 +8,15 @@ import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
 import { Icon, spacing, Text, Touchable } from "@/shared/ui";
 
+import type { SheetRequest } from "./FoodDaySheet";
+
+interface DaySummaryProps {
+  date: CalendarDate;
+  onOpenSheet: (request: SheetRequest) => void;
+}
+
 /** The day's totals, and the reason when they are left out of averages. */
-export function DaySummary({ date, onOpenNutrients }: { date: CalendarDate; onOpenNutrients: () => void }): ReactNode {
+export const DaySummary = memo(function DaySummary({ date, onOpenSheet }: DaySummaryProps): ReactNode {
   const progress = useDayProgress(date);
   const isFuture = date > useCurrentDate();
   const isIncomplete = useDayMark(date)?.isComplete === false;
@@ -18,7 +25,11 @@ export function DaySummary({ date, onOpenNutrients }: { date: CalendarDate; onOp
       <View>
         <DaySummaryCard progress={progress} emphasis="consumed" />
         {/* The button covers the card instead of wrapping it, so that screen readers still reach each figure. */}
-        <Touchable aria-label={t("foodDay.openNutrients")} onPress={onOpenNutrients} style={styles.button}>
+        <Touchable
+          aria-label={t("foodDay.openNutrients")}
+          onPress={() => onOpenSheet({ kind: "dayNutrients", date })}
+          style={styles.button}
+        >
           <Icon name="chevron-forward" size={18} color="secondaryText" />
         </Touchable>
       </View>
@@ -29,7 +40,7 @@ export function DaySummary({ date, onOpenNutrients }: { date: CalendarDate; onOp
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },

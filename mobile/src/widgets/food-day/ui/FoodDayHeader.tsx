@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { InsightsButton } from "@/entities/expenditure/ui";
@@ -10,6 +10,7 @@ import { useCurrentDate, useServices } from "@/shared/services";
 import { Icon, IconButton, spacing, Text, Touchable } from "@/shared/ui";
 
 import { MAX_FONT_SCALE } from "./DayCell";
+import type { SheetRequest } from "./FoodDaySheet";
 import { MonthSheet } from "./MonthSheet";
 import { WeekStrip } from "./WeekStrip";
 
@@ -19,10 +20,14 @@ const MIN_REGULAR_WIDTH = 360;
 interface FoodDayHeaderProps {
   date: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
-  onOpenMenu: () => void;
+  onOpenSheet: (request: SheetRequest) => void;
 }
 
-export function FoodDayHeader({ date, onSelectDate, onOpenMenu }: FoodDayHeaderProps): ReactNode {
+export const FoodDayHeader = memo(function FoodDayHeader({
+  date,
+  onSelectDate,
+  onOpenSheet,
+}: FoodDayHeaderProps): ReactNode {
   const { haptics } = useServices();
   const currentDate = useCurrentDate();
   const slot = useCurrentMealSlot();
@@ -30,11 +35,14 @@ export function FoodDayHeader({ date, onSelectDate, onOpenMenu }: FoodDayHeaderP
   const [isMonthOpen, setIsMonthOpen] = useState(false);
   const monthVariant = useWindowDimensions().width < MIN_REGULAR_WIDTH ? "body" : "subtitle";
 
-  function selectDate(nextDate: CalendarDate): void {
-    haptics.playSelection();
-    setIsMonthOpen(false);
-    onSelectDate(nextDate);
-  }
+  const selectDate = useCallback(
+    (nextDate: CalendarDate): void => {
+      haptics.playSelection();
+      setIsMonthOpen(false);
+      onSelectDate(nextDate);
+    },
+    [haptics, onSelectDate],
+  );
 
   const selection = { selectedDate: date, currentDate, onSelect: selectDate };
   return (
@@ -69,13 +77,17 @@ export function FoodDayHeader({ date, onSelectDate, onOpenMenu }: FoodDayHeaderP
           label={t("food.actions.scanMeal")}
           onPress={() => openScanner("mealScan", { date, slot })}
         />
-        <IconButton icon="ellipsis-horizontal" label={t("foodDay.menu.dayOptions")} onPress={onOpenMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t("foodDay.menu.dayOptions")}
+          onPress={() => onOpenSheet({ kind: "dayMenu", date })}
+        />
       </View>
       <WeekStrip {...selection} />
       {isMonthOpen && <MonthSheet {...selection} onClose={() => setIsMonthOpen(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.lg, paddingRight: spacing.sm },

@@ -18,16 +18,15 @@ export function FoodDayScreen(): ReactNode {
   const { isReadOnly, isLockShown, runWhenEditable } = useFoodAccess();
   const isInvitationShown = isLockShown && entries.length === 0;
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
-  const openDayMenu = (): void => setSheetRequest({ kind: "dayMenu", date });
 
   return (
     <>
       <Screen
         isTab
-        header={<FoodDayHeader date={date} onSelectDate={selectDate} onOpenMenu={openDayMenu} />}
+        header={<FoodDayHeader date={date} onSelectDate={selectDate} onOpenSheet={setSheetRequest} />}
         footer={<FoodDock date={date} />}
       >
-        <DaySummary date={date} onOpenNutrients={() => setSheetRequest({ kind: "dayNutrients", date })} />
+        <DaySummary date={date} onOpenSheet={setSheetRequest} />
         {!isInvitationShown && <ReadOnlyNotice />}
         {isInvitationShown && (
           <EmptyState
@@ -40,16 +39,7 @@ export function FoodDayScreen(): ReactNode {
         )}
         <View style={styles.meals}>
           {MEAL_SLOTS.map(slot => (
-            <MealSection
-              key={slot}
-              date={date}
-              slot={slot}
-              entries={entries.filter(entry => entry.slot === slot)}
-              isReadOnly={isReadOnly}
-              onAdd={() => setSheetRequest({ kind: "search", meal: { date, slot } })}
-              onOpenEntry={entry => setSheetRequest({ kind: isReadOnly ? "entryDetails" : "entryEditor", entry })}
-              onOpenMenu={() => setSheetRequest({ kind: "mealMenu", meal: { date, slot } })}
-            />
+            <MealSection key={slot} date={date} slot={slot} isReadOnly={isReadOnly} onOpenSheet={setSheetRequest} />
           ))}
         </View>
         <ImportOffer />

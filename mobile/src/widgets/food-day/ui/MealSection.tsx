@@ -1,26 +1,38 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
-import { copyLoggedItem, type FoodEntry, type MealTarget, sumShownNutrients } from "@/entities/food";
+import {
+  copyLoggedItem,
+  createFoodEntryStore,
+  type FoodEntry,
+  type MealTarget,
+  sumShownNutrients,
+} from "@/entities/food";
 import { MacroLine } from "@/entities/food/ui";
 import { useUnits } from "@/entities/profile";
 import { useFoodLog } from "@/features/log-food";
+import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { formatEnergy } from "@/shared/lib/units";
 import { AddButton, DoubleTapGuard, IconButton, RowGroup, spacing, Text, WrapRow } from "@/shared/ui";
 
 import { EmptyMealRows } from "./EmptyMealRows";
 import { EntryRow } from "./EntryRow";
+import type { SheetRequest } from "./FoodDaySheet";
 
 interface MealSectionProps extends MealTarget {
-  entries: readonly FoodEntry[];
   isReadOnly: boolean;
+  onOpenSheet: (request: SheetRequest) => void;
+}
+
+interface MealHeaderProps extends Pick<MealSectionProps, "slot" | "isReadOnly"> {
+  entries: readonly FoodEntry[];
   onAdd: () => void;
-  onOpenEntry: (entry: FoodEntry) => void;
   onOpenMenu: () => void;
 }
 
-function MealHeader({ slot, entries, isReadOnly, onAdd, onOpenMenu }: MealSectionProps): ReactNode {
+function MealHeader({ slot, entries, isReadOnly, onAdd, onOpenMenu }: MealHeaderProps): ReactNode {
   const { energyUnit } = useUnits();
   const totals = sumShownNutrients(entries, energyUnit);
   const hasEntries = entries.length > 0;
@@ -52,11 +64,23 @@ function MealHeader({ slot, entries, isReadOnly, onAdd, onOpenMenu }: MealSectio
   );
 }
 
-export function MealSection(props: MealSectionProps): ReactNode {
-  const { date, slot, entries, isReadOnly, onAdd, onOpenEntry } = props;
+/** Renders again only when its own entries change. */
+export const MealSection = memo(function MealSection({
+  date,
+  slot,
+  isReadOnly,
+  onOpenSheet,
+}: MealSectionProps): ReactNode {
+  const entries = useAccountStore(
+    createFoodEntryStore,
+    useShallow(log => log.getPartition(date).filter(entry => entry.slot === slot)),
+  );
   const { logItemsWithUndo, deleteEntriesWithUndo } = useFoodLog();
   const [suggestionTapCount, setSuggestionTapCount] = useState(0);
   if (entries.length === 0 && isReadOnly) return null;
+
+  const openSearch = (): void => onOpenSheet({ kind: "search", meal: { date, slot } });
+  const openMenu = (): void => onOpenSheet({ kind: "mealMenu", meal: { date, slot } });
 
   function logSuggestion(suggestedEntries: FoodEntry[]): void {
     logItemsWithUndo(suggestedEntries.map(copyLoggedItem), { date, slot });
@@ -65,16 +89,16 @@ export function MealSection(props: MealSectionProps): ReactNode {
 
   return (
     <View>
-      <MealHeader {...props} />
+      <MealHeader slot={slot} entries={entries} isReadOnly={isReadOnly} onAdd={openSearch} onOpenMenu={openMenu} />
       {entries.length === 0 ? (
-        <EmptyMealRows date={date} slot={slot} onLogAgain={logSuggestion} onSearch={onAdd} />
+        <EmptyMealRows date={date} slot={slot} onLogAgain={logSuggestion} onSearch={openSearch} />
       ) : (
         <RowGroup>
           {entries.map(entry => (
             <EntryRow
               key={entry.id}
               entry={entry}
-              onPress={() => onOpenEntry(entry)}
+              onPress={() => onOpenSheet({ kind: isReadOnly ? "entryDetails" : "entryEditor", entry })}
               onDelete={isReadOnly ? undefined : () => deleteEntriesWithUndo([entry])}
             />
           ))}
@@ -83,7 +107,7 @@ export function MealSection(props: MealSectionProps): ReactNode {
       {suggestionTapCount > 0 && <DoubleTapGuard key={suggestionTapCount} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The buttons' touch areas overlap the rows above and below, so the header is stacked over them.

@@ -11,12 +11,12 @@ import { DayCell, type DaySelectionProps, MAX_FONT_SCALE } from "./DayCell";
 const WEEK_COUNT = 6;
 
 /** The days of `month` (`YYYY-MM`), in weeks from Monday. */
-export function MonthGrid({ month, ...selection }: DaySelectionProps & { month: string }): ReactNode {
+export function MonthGrid({ month, selectedDate, ...cellProps }: DaySelectionProps & { month: string }): ReactNode {
   const weeks = Array.from({ length: WEEK_COUNT }, (_, index) => listIsoWeekDates(addDays(`${month}-01`, index * 7)));
   return (
     <View>
       <View aria-hidden style={styles.weekdays}>
-        {listIsoWeekDates(selection.currentDate).map(date => (
+        {listIsoWeekDates(cellProps.currentDate).map(date => (
           <Text
             key={date}
             variant="caption"
@@ -33,7 +33,7 @@ export function MonthGrid({ month, ...selection }: DaySelectionProps & { month: 
         <View key={dates[0]} style={styles.week}>
           {dates.map(date => (
             <View key={date} style={styles.column}>
-              {date.startsWith(month) && <DayCell {...selection} date={date} />}
+              {date.startsWith(month) && <DayCell {...cellProps} date={date} isSelected={date === selectedDate} />}
             </View>
           ))}
         </View>

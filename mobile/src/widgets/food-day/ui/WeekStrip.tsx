@@ -14,8 +14,7 @@ const WEEK_CHANGE_DISTANCE = 48;
 const FADE_DISTANCE = 240;
 
 /** The week of the selected date. A swipe selects the same weekday in the previous or next week. */
-export function WeekStrip(selection: DaySelectionProps): ReactNode {
-  const { selectedDate, currentDate, onSelect } = selection;
+export function WeekStrip({ selectedDate, currentDate, onSelect }: DaySelectionProps): ReactNode {
   const dates = listIsoWeekDates(selectedDate);
   const isLastWeek = dates.includes(getLastLoggableDate(currentDate));
   const offsetX = useSharedValue(0);
@@ -45,7 +44,13 @@ export function WeekStrip(selection: DaySelectionProps): ReactNode {
         <Animated.View style={[styles.week, animatedStyle]}>
           {dates.map(date => (
             <View key={date} style={styles.column}>
-              <DayCell {...selection} date={date} hasWeekday />
+              <DayCell
+                date={date}
+                isSelected={date === selectedDate}
+                currentDate={currentDate}
+                onSelect={onSelect}
+                hasWeekday
+              />
             </View>
           ))}
         </Animated.View>
