@@ -18,7 +18,7 @@ const NAME_PATTERN = new RegExp(
     "100 grand",
     "1000 island",
     "omega 3",
-    "(\\d+|seven|nine|twelve) (grain|layer)",
+    "(\\d+|seven|nine|twelve) ((whole )?grains?(?! of)|layer)",
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",

@@ -31,7 +31,8 @@ export function findName({ catalog, region }: ParseContext, text: string): NameT
   // USDA lists some foods only unprepared, such as ramen noodle soup. A shorter name then finds the form that is eaten.
   if (!match.isCommon && text.includes(" ") && isDryForm(match.food) && !DRY_FORM_PATTERN.test(text)) return null;
   // Beside another food, the one-word name of a rare food is more often part of a brand: "Grey Goose vodka".
-  const isRareWord = !match.isCommon && !text.includes(" ") && match.food.category !== "fish";
+  const isRareWord =
+    !match.isCommon && !text.includes(" ") && match.food.category !== "fish" && !COMPOUND_HEADS.has(text);
   return { ...createName(text, match.food), ...(isRareWord && { isFlavor: true }) };
 }
 

@@ -7,6 +7,7 @@ import { divideMixtureWeights } from "./items/divideMixtureWeights";
 import { combineAdditions } from "./phrases/combineAdditions";
 import { readPhrases } from "./phrases/readPhrases";
 import { refineFood } from "./phrases/refineFood";
+import { selectDryForm } from "./phrases/selectDryForm";
 import type { DescriptionOptions, OwnFood, ParsedDescription } from "./types";
 
 /** Reads an English description of a meal, such as "2 eggs, 150g rice and a latte". */
@@ -16,7 +17,7 @@ export function parseDescription<Food extends OwnFood = never>(
   options: DescriptionOptions<Food> = {},
 ): ParsedDescription<Food> {
   const context = { ...options, catalog };
-  const phrases = readPhrases(description, context).map(phrase => refineFood(phrase, context));
+  const phrases = readPhrases(description, context).map(phrase => refineFood(selectDryForm(phrase, context), context));
   const entries = divideMixtureWeights(combineAdditions(phrases, context), context).map(phrase => ({
     phrase,
     item: phrase.head && createItem(phrase, phrase.head, calculateFoodWeight(phrase, phrase.head, options)),

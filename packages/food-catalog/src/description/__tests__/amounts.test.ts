@@ -177,3 +177,27 @@ test("reads half a lager as half a pint in Britain", () => {
 test("reads a unit and a half without an article", () => {
   expect(parseItems("glass and a half of milk")[0].amount).toEqual({ quantity: 1.5, unit: "glass" });
 });
+
+test.each([
+  ["10 carrot sticks", 70],
+  ["120 g protein pancakes", 120],
+  ["250 g beef and broccoli", 250],
+  ["200 g ham and cheese croissant", 200],
+])("gives the one food of %j %i g", (description, grams) => {
+  expect(parseItems(description)).toMatchObject([{ grams }]);
+});
+
+test.each(["40 g porridge", "2 oz penne", "25 g hot chocolate", "30 g dried kiwi"])(
+  "selects the dry form for %j",
+  description => {
+    expect(parseItems(description)[0].food.per100g.kcal).toBeGreaterThan(250);
+  },
+);
+
+test("keeps a small mass of cooked pasta cooked", () => {
+  expect(parseItems("50 g cooked pasta")[0].food.isUncooked).toBe(false);
+});
+
+test("counts four triangles as one sandwich", () => {
+  expect(parseItems("4 ham sandwich triangles")[0].grams).toBe(parseItems("1 ham sandwich")[0].grams);
+});

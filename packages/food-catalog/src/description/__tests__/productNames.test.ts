@@ -49,3 +49,7 @@ test.each([
 test("keeps a count that a company's name separates from the size", () => {
   expect(parseItems("2 McDonald's small fries")).toMatchObject([{ grams: 150 }]);
 });
+
+test.each(["matcha cookie", "oatmeal stout", "red wine gravy", "twix bar"])("reads %j as one food", description => {
+  expect(parseItems(description)).toHaveLength(1);
+});

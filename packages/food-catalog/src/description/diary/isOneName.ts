@@ -16,7 +16,7 @@ import {
 } from "../names";
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { FoodPhrase, NameToken, ParseContext } from "../types";
-import { AMBIGUOUS_FLAVORS, ANIMALS, LEADING_NOUNS } from "../words/foodNouns";
+import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
 import { isKindOfClass, isProduct } from "./selectMainPhrase";
 import type { Field } from "./splitFields";
 
@@ -41,8 +41,11 @@ function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): b
   if (isUsualAddition(noun, name) && !isFlavor(name)) return false;
   if (isFlavor(name) || isFlavor(noun) || mentionsName(name.text, noun) || mentionsName(noun.text, name)) return true;
   if (isKindOfClass(name, noun) || isKindOfClass(noun, name)) return true;
-  if (name.category === noun.category && isFlavoredBrand(noun)) return true;
-  if (LEADING_NOUNS.has(noun.text) && hasCategory(noun, ["condiment", "soup", "fat"])) return !isSide(name);
+  if (isFlavoredBrand(noun) && (name.category === noun.category || name.category === "dessert")) return true;
+  // A list of foods rarely starts with a condiment, and a snack's flavors are savory foods.
+  if (hasCategory(noun, ["condiment", "fat"]) || noun.text === "soup") return !isSide(name) && !isDrink(name);
+  if (noun.category === "snack" && hasCategory(name, ["condiment", "dairy"]))
+    return !/(milk|yogh?urt)$/.test(name.text);
   if (hasCategory(noun, FLAVORED_CATEGORIES) && AMBIGUOUS_FLAVORS.has(name.text)) return true;
   if (ANIMALS.has(name.text) && (isProtein(noun) || noun.category === "mainDish")) return true;
   const variety = isPlural(name.text) ? null : findName(context, `${name.text} ${noun.text}`);

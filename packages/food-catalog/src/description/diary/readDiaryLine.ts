@@ -4,6 +4,7 @@ import { isEatenAmount } from "../phrases/attachFragments";
 import { createPhrase, hasHead, mergePhrases } from "../phrases/phrase";
 import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { FoodPhrase, NameToken, ParseContext, Phrase, Token } from "../types";
+import { CLASS_NOUNS } from "../words/foodNouns";
 import { findDatabaseName } from "./findDatabaseName";
 import { isOneName } from "./isOneName";
 import { calculateLineAmount, type Measure, readMeasure } from "./readMeasure";
@@ -32,7 +33,10 @@ function hasOwnQuantity({ head, amount, text }: Phrase): boolean {
 
 /** True when the line has a sign that it was copied from a food database, whatever foods its name has. */
 function isCopiedName({ name }: DiaryLine, { amount, nouns }: Measure, fields: Field[]): boolean {
-  const repeatsNouns = nouns.length > 0 && nouns.every(noun => mentionsName(name, noun));
+  const categories = fields.flatMap(({ foods }) => foods.map(({ head }) => head.category));
+  const isRepeated = (noun: NameToken): boolean =>
+    mentionsName(name, noun) || (CLASS_NOUNS.has(noun.text) && categories.includes(noun.category));
+  const repeatsNouns = nouns.length > 0 && nouns.every(isRepeated);
   const isUnknownProduct = amount.unit !== null && /, [A-Z]/.test(name) && fields.slice(0, 1).some(hasUnknownWord);
   const foodlessCount = fields.filter(({ foods, link }) => foods.length === 0 && link !== "negation").length;
   const isMostlyQualifiers = foodlessCount >= 2 && foodlessCount * 2 >= fields.length && !/, [^A-Z]/.test(name);
@@ -71,11 +75,11 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   const phrases = fields.flatMap(field => field.phrases);
   const isCopied = line.isCapitalized && isCopiedName(line, measure, fields);
   if (phrases.some(needsFreeTextRules)) return null;
-  if (!isCopied && (measure.nouns.length > 0 || phrases.some(hasOwnQuantity))) return null;
+  if (!isCopied && (measure.nouns.length > 0 || phrases.filter(hasHead).slice(1).some(hasOwnQuantity))) return null;
 
   const databaseName = findDatabaseName(line, fields, context);
   const isName = isCopied || (isTitleCase(line, phrases) && isOneName(fields, context));
-  const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - /.test(line.name);
+  const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name);
   if (!databaseName && (!isName || isPlain)) return null;
 
   const nouns = [...measure.nouns.map(noun => noun.text), measure.amount.unit ?? ""].map(getHeadNoun);

@@ -1,7 +1,7 @@
 import { getNameKey } from "../../text/tokenize";
-import { getHeadNoun, hasCategory, isComposite, isFlavor, isFlavoredBrand, isKindOf } from "../names";
+import { getHeadNoun, hasCategory, isDish, isFlavor, isFlavoredBrand } from "../names";
 import type { FoodPhrase, NameToken } from "../types";
-import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS } from "../words/foodNouns";
+import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import type { Field } from "./splitFields";
 
 /** What each sign that a name says what the food is adds to its score. */
@@ -20,7 +20,11 @@ const SCORES = {
 };
 
 export function isProduct(name: NameToken): boolean {
-  return isComposite(name) || isKindOf(name, AMBIGUOUS_HEADS) || hasCategory(name, ["snack", "dessert"]);
+  return (
+    isDish(name) ||
+    [COMPOUND_HEADS, AMBIGUOUS_HEADS].some(nouns => nouns.has(name.text)) ||
+    hasCategory(name, ["snack", "dessert"])
+  );
 }
 
 function scoreName({ head, link }: FoodPhrase, field: Field, fieldIndex: number, nouns: string[]): number {

@@ -31,5 +31,7 @@ export function splitDiaryLine(line: string): DiaryLine | null {
   const capitalizedWord = otherWords.find(({ index }) => /^(\d+% )?\(?[A-Z].*[a-z]/.test(line.slice(index)));
   const nameIndex = (capitalizedWord ?? otherWords[0])?.index;
   if (!nameIndex || OPEN_LIST_PATTERN.test(line.slice(0, nameIndex))) return null;
-  return { measure: line.slice(0, nameIndex), name: line.slice(nameIndex), isCapitalized: Boolean(capitalizedWord) };
+  // A second bare number starts the name: "1 100 Calorie Pack".
+  const measure = line.slice(0, nameIndex).replace(/ \d+ $/, " ");
+  return { measure, name: line.slice(measure.length), isCapitalized: capitalizedWord !== undefined };
 }

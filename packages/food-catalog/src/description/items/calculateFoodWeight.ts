@@ -64,11 +64,13 @@ function interpretAmount(phrase: Phrase, name: NameToken, { region }: RegionOpti
     return { ...amount, unit: "pint" };
   if (countsBites(phrase, amount, name)) return { ...amount, unit: "bite" };
   // "Half a cake" is of the whole cake, but a diary's "0.5 cake" counts servings.
-  if (amount.unit === null && name.category === "dessert" && /^0?\./.test(phrase.text))
+  if (amount.unit === null && name.category === "dessert" && /^0?\.[2-9]/.test(phrase.text))
     return { ...amount, unit: "serving" };
   // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
   if (amount.unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
     return { ...amount, unit: null };
+  if (getHeadNoun(name.food.name) === "sandwich" && /\b(triangle|square|wedge)s?\b/.test(phrase.text))
+    return { ...amount, quantity: amount.quantity / 4, unit: null };
   if (amount.unit === "square" && hasCategory(name, ["pizza", "mainDish", "dessert", "bread"]))
     return { ...amount, unit: "piece", size: amount.size ?? "small" };
   if (amount.unit === null && name.category === "vegetable" && hasModifier(phrase, /^(baby|pearl|cocktail|cherry)$/))

@@ -10,6 +10,7 @@ import { calculateFoodWeight } from "./calculateFoodWeight";
 
 type FoodList = [main: FoodPhrase, ...parts: FoodPhrase[]];
 
+const MAX_MIXTURE_SERVING_GRAMS = 320;
 const PART_LINKS: Link[] = ["and", "comma", "with", "contents"];
 const LOOSE_CATEGORIES: FoodCategory[] = ["vegetable", "legume", "fruit", "grain", "mainDish", "condiment"];
 
@@ -56,8 +57,9 @@ function isMixture(foods: FoodList): boolean {
   if (head.category === "alcohol") return firstPart.head.category === "coldDrink";
   if (isSandwich(foods)) return true;
   if (parts.some(part => isSide(part.head))) return false;
-  if (firstPart.link === "with" || firstPart.link === "contents") return isKindOf(head, MIXTURE_BASES);
-  return ANIMALS.has(head.text) && parts.some(part => isKindOf(part.head, SAUCES));
+  const isAdded = firstPart.link === "with" || firstPart.link === "contents";
+  const isSaucedMeat = ANIMALS.has(head.text) && parts.some(part => isKindOf(part.head, SAUCES));
+  return isAdded ? isKindOf(head, MIXTURE_BASES) || (isSaucedMeat && parts.length > 1) : isSaucedMeat;
 }
 
 /** True for foods that are mixed before they are measured: "1 cup peas and corn", "200 g of beef and vegetables". */
@@ -97,7 +99,8 @@ function divideWeight(foods: FoodList, context: ParseContext): Phrase[] {
   const statedGrams = calculateFoodWeight(main, main.head, context).grams;
   const usualGrams = foods.reduce((sum, phrase) => sum + getUsualGrams(phrase), 0);
   // Below the geometric mean, the stated weight is nearer to a serving of `main` than to one of the mixture.
-  if (!isTotal && statedGrams < Math.sqrt(getUsualGrams(main) * usualGrams)) return foods;
+  if (!isTotal && statedGrams < Math.sqrt(getUsualGrams(main) * Math.min(usualGrams, MAX_MIXTURE_SERVING_GRAMS)))
+    return foods;
 
   return foods.map(phrase => ({
     ...phrase,

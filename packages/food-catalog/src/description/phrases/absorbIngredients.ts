@@ -15,7 +15,7 @@ import {
   mentionsName,
 } from "../names";
 import type { Course, FoodPhrase, NameToken, ParseContext } from "../types";
-import { INGREDIENT_CLASSES, INHERENT_PARTS, PLAIN_BASES } from "../words/foodNouns";
+import { INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
 import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
 
@@ -37,7 +37,8 @@ export function findCombinedDish(
   const measuresMainOnly =
     isPlural(head.text) || isProtein(head) || amount?.unit === "slice" || isSpiritMeasure(head, amount);
   const linkedName = measuresMainOnly ? null : findName(context, `${head.text} with ${addition.text}`);
-  const hasNamedVarieties = isComposite(head) || (head.category === "dairy" && getHeadNoun(addition.text) === "fruit");
+  const hasNamedVarieties =
+    isComposite(head) || (hasCategory(head, ["dairy", "bread"]) && MIXED_IN_NOUNS.has(addition.text));
   // A salad with chicken is not chicken salad, and protein powder in milk is not milk powder.
   const isRenamedByAddition = head.category !== "salad" && getHeadNoun(head.text) !== "powder";
   if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
@@ -45,14 +46,20 @@ export function findCombinedDish(
   const filledTexts = listPlainerNames(addition.text).flatMap(filling =>
     listPlainerNames(head.text).map(text => `${filling} ${text}`),
   );
-  return filledTexts.map(text => findName(context, text)).find(Boolean) ?? null;
+  // Without its descriptor, "protein bar with chocolate" would be a chocolate bar.
+  return (
+    filledTexts
+      .map(text => findName(context, text))
+      .find(name => name && (name.category !== "sweet" || head.category === "sweet")) ?? null
+  );
 }
 
 /** A food with an amount of its own, or an extra one, is counted even if the dish has it too. */
 function canBeIngredient(main: FoodPhrase, addition: FoodPhrase): boolean {
   const { amount, head } = addition;
   if (INGREDIENT_CLASSES.has(head.text)) return !isWeighed(addition);
-  if (amount === null) return isWeighed(main) || !hasModifier(addition, /^extra$/);
+  if (hasModifier(addition, /^extra$/)) return amount === null && isWeighed(main);
+  if (amount === null) return true;
   if (isBaseOf(main.head, head)) return isArticle(amount) || amount.unit === "slice";
   return isArticle(amount) && (head.category === "condiment" || INHERENT_PARTS.has(head.text));
 }
@@ -92,7 +99,8 @@ function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   // The butter in a cake's recipe is not the butter that is spread on it.
   const canRepeatRecipe =
     addition.link === "contents" || (isComposite(dish) && !hasCategory(dish, ["dessert", "sweet", "bread"]));
-  return canRepeatRecipe && (isNamedAfter(dish, name) || findIngredients(dish, name).length > 0);
+  const isCookedSide = hasCategory(dish, ["vegetable", "legume", "egg"]) && isWeighed(main);
+  return (canRepeatRecipe || isCookedSide) && (isNamedAfter(dish, name) || findIngredients(dish, name).length > 0);
 }
 
 /** Removes the additions that only name an ingredient of the main food. */

@@ -45,7 +45,8 @@ export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
     findUsualGrams(main.head, addition.head) ??
     findCappedGrams(main.head, addition.head);
   const { quantity = 1, unit = null } = main.amount ?? {};
-  const isItemUnit = [null, "slice", "mug", "bowl"].includes(unit) || (unit === "cup" && isDrink(main.head));
+  if (unit === "serving" && grams === undefined) return { ...sharedAddition, amount: main.amount };
+  const isItemUnit = [null, "slice", "mug", "bowl", "serving"].includes(unit) || (unit === "cup" && isDrink(main.head));
   const isCount = isItemUnit && quantity <= MAX_TOPPED_ITEM_COUNT;
   const itemCount = isCount && !hasCategory(main.head, ["egg", "cereal"]) ? quantity : 1;
   return { ...sharedAddition, impliedGrams: grams && grams * itemCount };

@@ -26,9 +26,9 @@ function createCourse(main: FoodPhrase): Course {
 }
 
 /** True for a food that ends a list of additions: "with ham, cheese and a coffee". */
-function isMainFood({ head, amount }: FoodPhrase): boolean {
+function isMainFood({ head, amount, text }: FoodPhrase): boolean {
   if (/(broth|stock)$/.test(head.text)) return false;
-  return isDish(head) || isDrink(head) || (amount !== null && isKindOf(head, CARRIERS));
+  return isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, CARRIERS));
 }
 
 function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase, context: ParseContext): boolean {

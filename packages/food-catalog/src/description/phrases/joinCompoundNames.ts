@@ -14,7 +14,15 @@ import {
   isProtein,
 } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
+import {
+  AMBIGUOUS_FLAVORS,
+  AMBIGUOUS_HEADS,
+  ANIMALS,
+  CLASS_NOUNS,
+  COMPOUND_HEADS,
+  FLAVORING_DRINKS,
+  FLAVORS,
+} from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
 
 const SAVORY_INGREDIENTS: FoodCategory[] = [
@@ -43,6 +51,12 @@ function restatesName(first: NameToken, second: NameToken): boolean {
   const hasSameNoun = [second.food.name, second.text].map(getHeadNoun).includes(getHeadNoun(first.food.name));
   if (hasSameNoun && isBrand(first) && (second.text.includes(" ") || !isBrand(second))) return true;
   if (isProtein(first) && second.text.endsWith("meat")) return true;
+  if (
+    /^bars?$/.test(second.text) &&
+    first.category === "sweet" &&
+    first.food.portions.some(({ label }) => label.endsWith("bar"))
+  )
+    return true;
   if (second.text === "cheese" && isCheese(first)) return true;
   // A plain food is listed before the next one, or is its ingredient: "apple orange", "milk cheese", "pork steak".
   const isPlainFood = hasCategory(first, ["fruit", "vegetable", "dairy", "meat", "grain", "bread"]) || isFlavor(first);
@@ -58,12 +72,15 @@ function selectMoreExactName(brand: NameToken, foodClass: NameToken): NameToken 
   if (!extractTerms(foodClass.food.name).includes(getHeadNoun(foodClass.text))) return brand;
   const brandTerms = extractTerms(brand.food.name);
   const varietyTerms = extractTerms(foodClass.text).slice(0, -1);
-  return varietyTerms.every(term => brandTerms.includes(term)) ? brand : foodClass;
+  return varietyTerms.every(term => brandTerms.includes(term) || (brand.category === "bread" && FLAVORS.has(term)))
+    ? brand
+    : foodClass;
 }
 
 function isIngredientOf(ingredient: NameToken, food: NameToken): boolean {
   if (isPlural(ingredient.text)) return false;
   if (isFlavor(ingredient) || hasCategory(ingredient, SWEET_INGREDIENTS)) return true;
+  if (FLAVORING_DRINKS.has(ingredient.text)) return !isDish(food) && food.category !== "alcohol";
   if (hasCategory(food, SWEET_FOODS)) return hasCategory(ingredient, ["dairy", "cereal", "vegetable"]);
   return hasCategory(ingredient, SAVORY_INGREDIENTS);
 }

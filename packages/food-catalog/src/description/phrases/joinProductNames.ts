@@ -1,5 +1,6 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
+import { createNounList } from "../../text/wordList";
 import { hasCategory, isDrink, isFlavor, isFlavoredBrand, isKindOf, isPlural } from "../names";
 import { splitRuns } from "../splitRuns";
 import type { NameToken, Phrase } from "../types";
@@ -8,6 +9,7 @@ import { mergePhrases } from "./phrase";
 
 const PRODUCT_KINDS: FoodCategory[][] = [["snack", "sweet", "dessert"], ["cereal"], ["coldDrink"], ["hotDrink"]];
 const FLAVOR_CATEGORIES: FoodCategory[] = ["fruit", "nut", "condiment"];
+const SPOONED_NOUNS = createNounList("sauce, dressing, dip, salsa, relish, chutney");
 const MAX_NAME_COUNT = 5;
 
 /** True for the start of a diary line that names a maker: "1 cup Trader Joe's mandarin orange chicken". */
@@ -45,7 +47,8 @@ function findProductHead(phrase: Phrase, names: NameToken[]): NameToken | null {
   const isFlavoredProduct =
     hasCategory(first, FLAVOR_CATEGORIES) &&
     (last.category === "dessert" || (hasCategory(last, ["sweet", "coldDrink"]) && isKindOf(last, COMPOUND_HEADS)));
-  return agreesWithCount || isWeighedProduct || isFlavoredProduct ? last : null;
+  const isSpoonedCondiment = (amount.unit === "tbsp" || amount.unit === "tsp") && isKindOf(last, SPOONED_NOUNS);
+  return isSpoonedCondiment || agreesWithCount || isWeighedProduct || isFlavoredProduct ? last : null;
 }
 
 function continuesName(first: Phrase, { link, amount, text }: Phrase): boolean {

@@ -2,7 +2,7 @@ import { isDryForm } from "../../amounts/findTypicalPortions";
 import { DIET_TERM, normalizeDietWords } from "../../text/normalizeDietWords";
 import { extractTerms, getNameKey } from "../../text/tokenize";
 import type { CatalogFood } from "../../types";
-import { createName, findIngredients, findName, getHeadNoun, isCatalogFood, isNamedAfter } from "../names";
+import { createName, findIngredients, findName, getHeadNoun, isBrand, isCatalogFood, isNamedAfter } from "../names";
 import type { NameToken, ParseContext, Phrase, WordToken } from "../types";
 import { ANIMALS } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
@@ -12,6 +12,9 @@ import { getTypedName, isArticle } from "./phrase";
 const MAX_SEARCHED_MODIFIER_COUNT = 4;
 const UNPREPARED_WORD_PATTERN =
   /\b(raw|dry|dried|dehydrated|uncooked|unprepared|unheated|condensed|concentrate|dough|powder)\b/;
+/** Modifiers that change a food's calories severalfold. */
+const DECISIVE_WORD_PATTERN = /^(raw|dry|dried|uncooked|diet|zero|sugar free|light|lite|non alcoholic|alcohol free)$/;
+const MIN_DRIED_FRUIT_KCAL_PER_100G = 200;
 const PRESERVED_PATTERN = /\b(canned|tinned|syrup|sweetened|dried|dehydrated)\b/i;
 
 function isUnprepared(food: CatalogFood): boolean {
@@ -26,7 +29,9 @@ function isVarietyOf(head: NameToken, food: CatalogFood, text: string): boolean 
   const headNouns = [getHeadNoun(head.text), getHeadNoun(head.food.name)];
   const hasSameNoun = headNouns.includes(getHeadNoun(food.name));
   const knownTerms = extractTerms(`${text} ${head.food.name}`);
-  const hasOtherName = extractTerms(food.name).some(term => !knownTerms.includes(term) && !isGrammarWord(term));
+  const hasOtherName = extractTerms(food.name).some(
+    term => !knownTerms.includes(term) && !isGrammarWord(term) && !term.endsWith("%"),
+  );
   return food.category === head.category && (hasSameNoun || ANIMALS.has(head.text)) && !hasOtherName;
 }
 
@@ -51,9 +56,16 @@ function isSearchable(modifier: NameToken | WordToken): boolean {
   return modifier.type === "word" ? !modifier.isUnsearchable : modifier.text !== "extra";
 }
 
+/** An alias has no varieties of its own, so "dry black lentils" are found as dry lentils. */
 function findVariety(context: ParseContext, head: NameToken, modifierText: string): NameToken | null {
   const text = `${modifierText} ${head.text}`;
-  return findName(context, text) ?? searchVariety(context, head, text);
+  const variety = findName(context, text) ?? searchVariety(context, head, text);
+  if (variety !== null || !DECISIVE_WORD_PATTERN.test(modifierText)) return variety;
+  const plainText = `${modifierText} ${head.food.name.toLowerCase()}`;
+  const plainVariety = isBrand(head) ? (findName(context, plainText) ?? searchVariety(context, head, plainText)) : null;
+  const isFreshFruit = head.category === "fruit" && head.food.per100g.kcal < MIN_DRIED_FRUIT_KCAL_PER_100G;
+  const driedFruit = modifierText === "dried" && isFreshFruit ? findName(context, "dried fruit") : null;
+  return plainVariety ?? (driedFruit && { ...driedFruit, typedText: text });
 }
 
 /** Identifies a food whose last word is no known name, by searching for one that has every word. */
@@ -103,7 +115,7 @@ export function refineFood(typedPhrase: Phrase, context: ParseContext): Phrase {
   const isIngredient = (name: NameToken): boolean => isNamedAfter(head, name) || findIngredients(head, name).length > 0;
   return {
     ...phrase,
-    head: { ...head, typedText: typedHead.typedText },
+    head: { ...head, typedText: head.typedText ?? typedHead.typedText },
     modifiers: modifiers.filter(
       modifier => !usedModifiers.has(modifier) && !(modifier.type === "name" && isIngredient(modifier)),
     ),

@@ -1,8 +1,22 @@
 import { isMeasuredAmount } from "../../amounts/units";
-import { hasCategory, isBrand, isProtein } from "../names";
+import { createNounList } from "../../text/wordList";
+import {
+  findIngredients,
+  getHeadNoun,
+  hasCategory,
+  isBrand,
+  isDish,
+  isDrink,
+  isKindOf,
+  isPlural,
+  isProtein,
+  mentionsName,
+} from "../names";
 import type { FoodPhrase, Phrase } from "../types";
-import { hasHead, mergePhrases } from "./phrase";
+import { CLASS_NOUNS, GROUP_NAMES } from "../words/foodNouns";
+import { hasHead, isArticle, mergePhrases } from "./phrase";
 
+const SIDE_DISHES = createNounList("rice, soup, garden salad, greek salad, potato salad, macaroni and cheese");
 const MIN_PROSE_WORD_COUNT = 8;
 
 /** True for full sentences, whose writer puts a comma or a word between two foods. */
@@ -16,28 +30,45 @@ function isMeatWithSide(first: FoodPhrase, second: FoodPhrase): boolean {
   return isProtein(first.head) && hasCategory(second.head, ["grain", "vegetable", "legume"]);
 }
 
-/** The last name says what the food is, unless it is the class of a brand. */
-function mergeAdjacentNames(first: FoodPhrase, second: FoodPhrase): Phrase {
+/** True when the two names are one: "76 g cassava roll", "280 g of cheese and bean nachos". */
+function isOneName(first: FoodPhrase, second: FoodPhrase): boolean {
+  const { head, link, text } = second;
+  if (link === "adjacent") return !isMeatWithSide(first, second);
+  const isIngredient =
+    !isPlural(first.head.text) && (isProtein(first.head) || hasCategory(first.head, ["dairy", "nut"]));
+  const isNamedDish = text.includes(" ") && (isDish(head) || head.category === "sweet") && !isKindOf(head, SIDE_DISHES);
+  return link === "and" && isIngredient && isNamedDish && first.modifiers.length === 0;
+}
+
+/** The last name says what the food is, unless it is the class of the first: "kombucha tea". */
+function mergeNames(first: FoodPhrase, second: FoodPhrase): Phrase {
   const phrase = mergePhrases(first, second);
-  if (isBrand(first.head) && first.head.category === second.head.category) return phrase;
+  const isBrandOfClass = isBrand(first.head) && first.head.category === second.head.category;
+  const isDrinkOfClass = isDrink(first.head) && isDrink(second.head) && CLASS_NOUNS.has(second.head.text);
+  if (isBrandOfClass || isDrinkOfClass) return phrase;
   return { ...phrase, head: second.head, modifiers: [...phrase.modifiers, first.head] };
 }
 
-/**
- * Resolves each name that no conjunction or comma joins to the measured food before it. An adjacent name is part of
- * that food's, as in "76 g cassava roll". Any other is a remark, as in "to soak up the sauce", and stays unmatched.
- */
+/** True when `remark` only comments on `food`: "to soak up the sauce", "lo mein, a noodle dish". */
+function isRemark(food: FoodPhrase, remark: FoodPhrase): boolean {
+  const { head, link, amount } = remark;
+  if (amount === null) return link === "filler";
+  if (!isArticle(amount) || link !== "comma") return false;
+  const isClass = GROUP_NAMES.has(getHeadNoun(head.text)) && head.category === food.head.category;
+  return isClass || mentionsName(head.text, food.head) || findIngredients(food.head, head).length > 0;
+}
+
+/** Joins each name that continues that of the measured food before it, and leaves each remark unmatched. */
 export function resolveProse(phrases: Phrase[]): Phrase[] {
   const result: Phrase[] = [];
   for (const phrase of phrases) {
     const previous = result.at(-1);
     const followsMeasuredFood = previous?.amount && isMeasuredAmount(previous.amount) && hasHead(previous);
-    const isBareName = hasHead(phrase) && phrase.amount === null && !("kcal" in phrase.statedNutrients);
 
-    if (!followsMeasuredFood || !isBareName) result.push(phrase);
-    else if (phrase.link === "filler") result.push({ ...phrase, head: null, modifiers: [phrase.head] });
-    else if (phrase.link !== "adjacent" || isMeatWithSide(previous, phrase)) result.push(phrase);
-    else result.splice(-1, 1, mergeAdjacentNames(previous, phrase));
+    if (!followsMeasuredFood || !hasHead(phrase) || "kcal" in phrase.statedNutrients) result.push(phrase);
+    else if (isRemark(previous, phrase)) result.push({ ...phrase, head: null, amount: null, modifiers: [phrase.head] });
+    else if (phrase.amount === null && isOneName(previous, phrase)) result.splice(-1, 1, mergeNames(previous, phrase));
+    else result.push(phrase);
   }
   return result;
 }

@@ -1,8 +1,8 @@
 import { findAmounts } from "../../amounts/findAmounts";
-import { findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, isStandardAmount } from "../../amounts/units";
-import { isStopWord } from "../../text/tokenize";
+import { findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, isStandardAmount, type Unit } from "../../amounts/units";
+import { isStopWord, stemWord } from "../../text/tokenize";
 import { createWordList } from "../../text/wordList";
-import { findName, isPlural, isProtein, isSpiritMeasure } from "../names";
+import { findName, hasCategory, isPlural, isSpiritMeasure } from "../names";
 import type { NameToken, ParseContext, Token, WordToken } from "../types";
 import { CONTEXT_SENSES } from "../words/contextSenses";
 import { COMPOUND_HEADS } from "../words/foodNouns";
@@ -11,10 +11,14 @@ import { listOpenWords, replaceSpans } from "./replaceSpans";
 
 const MAX_NAME_WORD_COUNT = 7;
 const CONTEXT_TOKEN_COUNT = 4;
+const CUT_UNITS: (Unit | null)[] = ["stick", "slice", "square"];
 
 const OFTEN_OMITTED_FOODS = createWordList(
   "cheese, meat, bacon, mayo, onion, pickle, sugar, milk, butter, salt, ice, gravy",
 );
+
+/** Meats that people weigh apart from their side dish. */
+const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
 
 /** Names whose second word starts no other name: "peanut butter toast" has no "butter toast". */
 const INDIVISIBLE_NAMES = createWordList(`peanut butter, almond butter, cashew butter, nut butter,
@@ -40,10 +44,11 @@ function addTypedText(name: NameToken, tokens: Token[]): NameToken {
 function measuresFirstFood(context: ParseContext, text: string, amount: FoodAmount | undefined): boolean {
   const [firstText = "", secondText] = text.split(/ (?:and|with|on) /);
   if (amount === undefined || secondText === undefined || COMPOUND_HEADS.has(secondText)) return false;
-  if (amount.unit === null) return amount.quantity > 1 && isPlural(firstText);
+  if (amount.unit !== null && amount.unit in GRAMS_BY_MASS_UNIT && WEIGHED_MEATS.has(firstText))
+    return !secondText.includes(" ");
   const firstName = findName(context, firstText);
-  if (firstName === null) return false;
-  return (amount.unit in GRAMS_BY_MASS_UNIT && isProtein(firstName)) || isSpiritMeasure(firstName, amount);
+  if (firstName === null || amount.unit !== null) return firstName !== null && isSpiritMeasure(firstName, amount);
+  return amount.quantity > 1 && isPlural(firstText) && !hasCategory(firstName, ["legume", "vegetable"]);
 }
 
 /** True for "cheese fries" after "no": a negation covers one food. */
@@ -61,6 +66,16 @@ function splitsPreviousName(context: ParseContext, previousWord: string, name: N
   return isOpenWord && secondWord === "with" && findName(context, previousText) !== null;
 }
 
+/** True for an alias that only adds a unit to its food's name, whose count is of that unit: "10 carrot sticks". */
+function endsWithUnit(context: ParseContext, { text, food }: NameToken): boolean {
+  const [, foodText = "", lastWord = ""] = /^(.+) (\w+)$/.exec(text) ?? [];
+  return (
+    CUT_UNITS.includes(findUnit(lastWord)) &&
+    findName(context, foodText)?.food.name === food.name &&
+    !food.name.includes(stemWord(lastWord))
+  );
+}
+
 /** Also finds a word that was typed as two: "corn bread". */
 function findLongName(context: ParseContext, text: string): NameToken | null {
   return findName(context, text) ?? (/^\w{3,} \w{3,}$/.test(text) ? findName(context, text.replace(" ", "")) : null);
@@ -72,7 +87,8 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
   const amountsByEndIndex = new Map<number, FoodAmount>();
   const isMeasureWord = words.map(() => false);
   for (const { amount, startIndex, endIndex } of findAmounts(words)) {
-    amountsByEndIndex.set(endIndex, amount);
+    // "200 g of chicken and rice" is the weight of the dish.
+    if (words[endIndex - 1] !== "of" || amount.unit !== "g") amountsByEndIndex.set(endIndex, amount);
     if (isStandardAmount(amount) || words[endIndex - 1] === "of") isMeasureWord.fill(true, startIndex, endIndex);
   }
 
@@ -88,6 +104,7 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
         ? null
         : findLongName(context, text);
     if (name === null || measuresFirstFood(context, text, amountsByEndIndex.get(startIndex))) return null;
+    if (endsWithUnit(context, name)) return null;
     if (splitsPreviousName(context, words[startIndex - 1] ?? "", name)) return null;
 
     // "Chicken rice" is the dish "Chicken and rice", except in a longer list: "chicken rice broccoli".
@@ -113,7 +130,9 @@ function findNameInContext(context: ParseContext, tokens: Token[], index: number
 }
 
 /** An English ending shows that a word names no food, so that no list needs to have it. */
-function readUnknownWord(token: WordToken): Token[] {
+function readUnknownWord(token: WordToken, previousToken: Token | undefined): Token[] {
+  // The spelling correction may have split one typed word in two.
+  if (token.typedText && previousToken?.type === "word" && previousToken.typedText === token.typedText) return [];
   const text = token.typedText ?? token.text;
   if (ADJECTIVE_PATTERN.test(text)) return [];
   return [VERB_OR_ABSTRACT_PATTERN.test(text) ? { type: "separator", text, link: "filler" } : { ...token, text }];
@@ -136,6 +155,6 @@ export function markSingleWords(tokens: Token[], context: ParseContext): Token[]
     // "Wedges" alone is a food, and "lemon wedges" are pieces of one.
     if (unit !== null && (name === null || isBesideFood) && !COMPOUND_HEADS.has(unit))
       return [{ type: "unit", text, unit }];
-    return name ? [addTypedText(name, [token])] : readUnknownWord(token);
+    return name ? [addTypedText(name, [token])] : readUnknownWord(token, tokens[index - 1]);
   });
 }

@@ -2,7 +2,9 @@ import type { NutrientKey } from "@steadyplate/contracts/nutrients";
 
 import { findAmounts } from "../../amounts/findAmounts";
 import { readQuantity } from "../../amounts/readQuantity";
-import type { NutrientBasis, Token } from "../types";
+import { findName } from "../names";
+import type { NutrientBasis, ParseContext, Token } from "../types";
+import { findWordRole } from "../words/grammarWords";
 import { listOpenWords, replaceSpans } from "./replaceSpans";
 
 const KJ_PER_KCAL = 4.184;
@@ -17,8 +19,13 @@ const MACRO_KEYS: [RegExp, NutrientKey][] = [
   [/fat$/, "fatG"],
 ];
 
-/** After these words, "30 g protein" or "100 g fat" is the start of a weighed food. */
-const FOOD_CONTINUATION_PATTERN = /^(powder|shake|bar|yogh?urt|granola|pasta|oats|pudding|free)s?$/;
+/** True when "30 g protein" or "100 g fat" is the start of a weighed food, such as protein powder. */
+function startsFoodName(unitText: string, nextWord: string, context: ParseContext): boolean {
+  const name = `${unitText.split(" ").at(-1)} ${nextWord}`;
+  return (
+    name === "fat free" || (/^[a-z]{3,}$/.test(nextWord) && !findWordRole(nextWord) && findName(context, name) !== null)
+  );
+}
 
 function parseBasis(text: string | undefined): NutrientBasis {
   if (text === undefined) return "phrase";
@@ -27,14 +34,14 @@ function parseBasis(text: string | undefined): NutrientBasis {
 }
 
 /** Marks calories and macros that the text states, such as "140 cal each" and "20 g protein". */
-export function markNutrients(tokens: Token[]): Token[] {
+export function markNutrients(tokens: Token[], context: ParseContext): Token[] {
   return replaceSpans(tokens, MAX_NUTRIENT_WORD_COUNT, (text, _, endIndex) => {
     const [, number = "", unit = "", basis] = NUTRIENT_PATTERN.exec(text) ?? [];
     const quantity = number === "" ? undefined : readQuantity([number], 0)?.quantity;
     if (quantity === undefined) return null;
 
     const key = MACRO_KEYS.find(([pattern]) => pattern.test(unit))?.[1] ?? "kcal";
-    if (key !== "kcal" && FOOD_CONTINUATION_PATTERN.test(tokens[endIndex]?.text ?? "")) return null;
+    if (key !== "kcal" && startsFoodName(unit, tokens[endIndex]?.text ?? "", context)) return null;
     const value = unit === "kj" ? quantity / KJ_PER_KCAL : quantity;
     return [{ type: "nutrient", text, key, value, basis: parseBasis(basis) }];
   });
@@ -56,7 +63,7 @@ export function markAmounts(tokens: Token[]): Token[] {
   let index = 0;
   for (const { amount, startIndex, endIndex } of findAmounts(words)) {
     const text = words.slice(startIndex, endIndex).join(" ");
-    const isEach = words[endIndex] === "each";
+    const isEach = words[endIndex] === "each" || words[startIndex - 1] === "each";
     result.push(...tokens.slice(index, startIndex), { type: "amount", text, amount, isEach });
     index = endIndex;
   }

@@ -28,7 +28,7 @@ function applySuffixes(tokens: Token[], context: ParseContext): Token[] {
     // At the end of a clause the flavor describes no following food: "for its chocolate flavor".
     const isFlavor = hasSuffix && !endsPhrase(tokens[index + 1]);
     // A participle there describes the food before it: "donut glazed".
-    const hidesFood = hasSuffix && (isFlavor || token.text.startsWith("flavo"));
+    const hidesFood = hasSuffix && (isFlavor || /^(flavo|style)/.test(token.text));
     const isNonFood = NON_FOOD_SUFFIXES.has(token.text) && tokens[index + 1]?.text !== "like";
     const previous = hidesFood || isNonFood ? result.at(-1) : undefined;
     const isOpenWord = previous?.type === "word" && !findWordRole(previous.text);
@@ -77,7 +77,7 @@ function removeMealHeadings(tokens: Token[]): Token[] {
 export function tokenizeDescription(description: string, context: ParseContext): Token[] {
   let tokens = splitDescription(description).map((text): Token => ({ type: "word", text }));
   tokens = markOwnFoods(tokens, context.ownFoods).map(markPunctuation);
-  tokens = markShares(markNutrients(tokens));
+  tokens = markShares(markNutrients(tokens, context));
   tokens = correctSpelling(tokens, context.catalog);
   tokens = markLongNames(tokens, context);
   tokens = applySuffixes(tokens, context).filter(token => !isIgnored(token));

@@ -48,7 +48,7 @@ export const CONTEXT_SENSES = [
   createSense("beans", "toast, jacket, chips, sausages, heinz, hash, fingers, waffles, mash", "baked beans"),
   createSense("pepper", "salt, pinch, tsp, teaspoon, ground, cracked, taste", "black pepper"),
   createSense("soda", "vodka, gin, whisky, whiskey, scotch, tequila, campari", "club soda"),
-  createSense("cream", "coffee, coffees, americano, brew", "half and half"),
+  createSense("cream, creams", "coffee, coffees, americano, brew, decaf, tea, sugars, splenda", "half and half"),
   createSense("oat", "latte, coffee, cappuccino, americano, tea, flat", "oat milk"),
   createSense("soy", "sushi, rice, noodles, dumplings, tbsp, tsp, salmon", "soy sauce"),
   createSense("squash", "glass, pint, orange, blackcurrant, ml, drank", "orange squash"),

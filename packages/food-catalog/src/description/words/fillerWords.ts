@@ -53,7 +53,7 @@ export const FILLER_WORDS = `
   friend friends mate mates family wife husband hubby partner boyfriend girlfriend bf gf son daughter kid toddler
   mom mum dad mother father sister brother nan grandma colleague colleagues coworker coworkers boss people others guys
   top bottom inside outside hungry starving thirsty thirst full tired bored stressed hungover sick hydrated hydrate
-  hydration energized energy boost taste tasted tooth sweetness creaminess crunch texture touch hint note comfort
+  hydration energized energy taste tasted tooth sweetness creaminess crunch texture touch hint note comfort
   perfection goodness refreshment calcium caffeine vitamins vitamin diameter diam dia parts part condiment condiments mixture contrast fizz topping toppings filling
   please pls thanks hello hi hey ok okay yes yeah yep oh oops ugh lol lmao omg tbh idk haha yum sorry etc though tho
   high low long short new old right enough ever never many lot bit sure able ready happy glad sad fun fine busy

@@ -11,7 +11,7 @@ export const COMPOUND_HEADS = createNounList(`
   cheesecake, cupcake, muffin, brownie, flapjack, loaf, cookie, wafer, donut, doughnut, pastry, danish, scone, crumble,
   cobbler, pudding, mousse, ice cream, gelato, sorbet, sundae, bar, candy, smoothie, shake, milkshake, juice, drink,
   latte, cappuccino, macchiato, mocha, flat white, frappuccino, martini, margarita, daiquiri, liqueur, baby food,
-  burrito bowl, rice bowl, poke bowl, trail mix, alfredo
+  burrito bowl, rice bowl, poke bowl, trail mix, alfredo, marmalade, stout, porter, ale
 `);
 
 /** Foods that are named after an ingredient or listed after it. In the middle of a list they are separate. */
@@ -40,6 +40,10 @@ export const AMBIGUOUS_FLAVORS = createWordList(`
   chocolate, choc, dark chocolate, milk chocolate, white chocolate, chocolate chip, fudge, honey, sugar, ranch,
   teriyaki, mustard, pesto, chili, chilli, pepper, curry, fruit, vegetable, veggie, balsamic, dill, horseradish
 `);
+
+/** Drinks that desserts and sauces are named after. */
+export const FLAVORING_DRINKS = createWordList(`matcha, chai, mocha, earl grey, rum, bourbon, whiskey, whisky, brandy,
+  champagne, red wine, white wine`);
 
 /** Nouns that can repeat what the name before them already says: "Chardonnay wine". */
 export const CLASS_NOUNS = createNounList(`
@@ -74,6 +78,9 @@ export const SWEETENERS = createNounList("sugar, sweetener, stevia");
 
 /** In a British pub, half of one of these is half a pint. */
 export const DRAUGHT_DRINKS = createNounList("beer, lager, ale, stout, cider, shandy");
+
+/** Foods that are in a bread or yogurt, not on it. */
+export const MIXED_IN_NOUNS = createNounList("fruit, raisins");
 
 export const SAUCES = createNounList("sauce, gravy");
 

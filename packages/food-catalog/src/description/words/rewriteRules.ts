@@ -35,7 +35,7 @@ export const ABBREVIATIONS: Record<string, string> = {
 const SUB_PATTERNS: Record<string, RegExp> = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
-  END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without)\b)/,
+  END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without|between|shared|split)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
@@ -43,23 +43,25 @@ const SUB_PATTERNS: Record<string, RegExp> = {
 const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\bpb and j\b(?! sandwich)/, "pbj"],
   [/\b5 (guys|hour energy)\b/, "five $1"],
+  [/\bahoy!/, "ahoy"],
+  [/\bchippy (tea|dinner|supper)\b/, "fish and chips"],
   [/\b7 layer\b/, "seven layer"],
   [/(^|had |drank |then |and )(a|half a|a few|a couple( of)?|NUMBER) pints?END/, "$& of beer"],
   [/(^|had |drank |then )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
   [/\b(glass(es)?|bottles?) of (red|white)END/, "$& wine"],
   [/\bon (white|brown|(whole )?wheat|wholemeal|granary|multigrain|rye)END/, "$& bread"],
-  [/(ml|oz|cups?|with|of) (semi )?skim(med)?END/, "$& milk"],
+  [/(ml|oz|cups?|pints?|with|of) (semi )?skim(med)?END/, "$& milk"],
   [
-    /\b(subway|jimmy johns|jersey mikes) (turkey|tuna|ham|chicken|meatball|veggie|club)( breast)?(END|(?= on ))/,
-    "$2 sub",
+    /\b((?:subway|jimmy johns|jersey mikes|6 inch|six inch|footlong)\)? +)(turkey|tuna|ham|chicken|roast beef|meatball|veggie|club)( breast)?(END|(?= on ))/,
+    "$1$2 sub",
   ],
   [/\b(morning ?star( farms)?|boca|gardein)\b/, "veggie"],
   [/\blean cuisine\b(?! meal)/, "$& meal"],
   [/\bapples and cinnamon (?=(instant )?oatmeal)/, "apple cinnamon "],
   [/\b(a|whole) loafEND/, "$& of bread"],
   [/\ba footlongEND/, "$& sub"],
-  [/\b(ginger|chocolate|walnut|date|carrot|coconut|marble|blueberry|orange) loaf(?! cake)/, "$& cake"],
-  [/\b(apple|cherry|cranberry|raspberry|coffee) loaf( cake)?\b/, "$1 flavored loaf cake"],
+  [/\b(ginger|chocolate|walnut|carrot|coconut|marble|blueberry|orange) loaf(?! cake)/, "$& cake"],
+  [/\b(apple|apricot|cherry|cranberry|date|fig|raspberry|coffee|honey) loaf( cake)?\b/, "$1 flavored loaf cake"],
   [/\b(courgette|zucchini) loaf\b/, "zucchini bread"],
   [/(?<!\b(in|on|with|into|inside) (half )?)\ba wrap(?= ?(\.|$)| (and an?|for|from|at)\b)/, "$& sandwich"],
   [/\boats and honey (?=(granola )?bars?\b)/, ""],
@@ -71,6 +73,8 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
     /\b(bacon|sausage|ham|steak), (egg|lettuce),? (and )?(cheese|tomato) (?=sandwich|biscuit|bagel|croissant|muffin|wrap)/,
     "$1 $2 and $4 ",
   ],
+  [/\bcoffee (?=cream (and |no |NUMBER )?sugar)/, "coffee with "],
+  [/\b(tuna|pork|turkey|lamb|fish|prawn|duck) bowl\b/, "$1 rice bowl"],
   [/\ba la mode\b/, "with ice cream"],
   [/(\bbagels? (with|and) )cc\b/, "$1cream cheese"],
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
@@ -78,7 +82,7 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
   [
-    /(\bmac|pounder|whopper|burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|chicken sandwich) (meal|combo)\b(?! deal| prep|.{0,30}fries)/,
+    /(\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich) (box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
     "$1, fries, (cola)",
   ],
   [/ \(cola\)(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, ""],
@@ -108,6 +112,7 @@ const SHARE_RULES: RewriteRule[] = [
   [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) (NUMBER) ways\b/, " ÷$2 $1"],
   [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) with (NUMBER) (?=friends|mates|other|people|cow|col)/, " ÷+$2 $1 "],
   [/\b(shared|sharing(?! bag| size)|(?<!banana )split(?= (an?|the|some|it|with)\b)|went halves on)\b/, " ÷2 "],
+  [/ between (?:the )?([2-6]|two|three|four)( of us)?(?= ?([,.]|$))/, " ÷$1 "],
   [/, (half|a third|a quarter) of (each|both|everything)\b/, ", ate $1"],
   [/\bleft overs?\b/, "leftover"],
   [/\b(ate|had|drank|left) (about |only )?(\d\d) ?%(?= of| ?[,.)]|$)/, "$1 0.$3"],
@@ -123,6 +128,7 @@ const NEGATION_RULES: RewriteRule[] = [
   [/\b(didnt|did not|dont) (add|use|take)\b/, "no"],
   [/\bno (added sugar|sugar added)\b/, "unsweetened"],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
+  [/\b(7 ?up|sprite|pepsi|bru) free\b/, "diet $1"],
   [/\b(no|zero) alcohol (?=beer|lager|wine)/, "alcohol free "],
   [/\b(no|non|zero) fat\b|\b0 ?%( fat)?/, "nonfat"],
   [/\b(zero sugar|(no|zero) cal(orie)?s?(?= [a-z]))\b/, "sugar free"],
@@ -186,11 +192,9 @@ const PREPARATION_RULES: RewriteRule[] = [
   [/\b(pre ?)?sweetened with (an? )?(low calorie|artificial) sweetener/, "unsweetened"],
   [/\bpre ?sweetened( with sugar)?/, "sweetened"],
   [/\b((old fashioned|rolled|steel cut|quick) )?oats,? cooked(?! (in|with))/, "oatmeal"],
-  // Under 70 g or 3 oz, the weight of oatmeal is that of its dry oats.
-  [/(^| )([2-6]\d ?g(rams?)?|[12](\.\d+)? ?(oz|ounces?))( of)? (instant )?(oatmeal|porridge)END/, "$1$2 oats"],
   // The fat is counted as a food of its own, so the food must not also match its fried form.
   [/\b((stir|pan) )?(fried|cooked|sauteed|roasted|tossed) (in|with)\b/, "with"],
-  [/\bbuttered (toast|bread|rolls?|crumpets?|bagels?|noodles|corn)\b(?! \(?\d)/, "$1 with butter"],
+  [/\bbuttered (bread|rolls?|crumpets?|bagels?)\b(?! \(?\d)/, "$1 with butter"],
   [/\bair ?fryer\b/, "fryer"],
 ];
 

@@ -43,7 +43,7 @@ test.each([
   "half an avocado",
   "1 peanut but",
   "Starbucks latte",
-  "kangaroo salad",
+  "wombat salad",
   "turnip pizza",
 ])("%j stays one food", query => {
   expect(readItems(query)).toBeNull();
