@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { getAllCameraDevices } from "react-native-vision-camera";
+import { type CameraDevice, VisionCamera } from "react-native-vision-camera";
 
 import { useServices } from "../../services";
 import type { MealCameraProps } from "../../services/mealCamera";
@@ -10,8 +10,17 @@ import { ExpoMealCamera } from "./ExpoMealCamera";
 /** Uses the LiDAR camera where the phone has one, and the ordinary camera elsewhere or after any depth error. */
 export function NativeMealCamera(props: MealCameraProps): ReactNode {
   const { crashReporter } = useServices();
-  // `useCameraDevices` can be empty on the first render, which would start one camera and then the other.
-  const [device] = useState(() => getAllCameraDevices().find(({ type }) => type === "lidar-depth"));
+  // `useCameraDevices` is empty until the devices have loaded, which would start one camera and then the other.
+  const [devices, setDevices] = useState<CameraDevice[] | null>(null);
+  useEffect(() => {
+    VisionCamera.createDeviceFactory().then(
+      factory => setDevices(factory.cameraDevices),
+      error => {
+        crashReporter.reportError(error);
+        setDevices([]);
+      },
+    );
+  }, [crashReporter]);
   const ordinaryCamera = <ExpoMealCamera {...props} />;
 
   function handleDepthError(error: unknown): void {
@@ -19,6 +28,8 @@ export function NativeMealCamera(props: MealCameraProps): ReactNode {
     props.onStatusChange("starting");
   }
 
+  if (devices === null) return null;
+  const device = devices.find(({ type }) => type === "lidar-depth");
   if (device === undefined) return ordinaryCamera;
   return (
     <ErrorBoundary fallback={ordinaryCamera} onError={handleDepthError}>

@@ -33,7 +33,7 @@ async function renderCamera({
   devices = [WIDE_ANGLE_DEVICE, LIDAR_DEVICE],
   isFlashOn = false,
 } = {}) {
-  nativeCameraMock.listeners.devicesChanged(devices);
+  nativeCameraMock.listDevices.mockResolvedValue(devices);
   const ref = createRef();
   const onStatusChange = jest.fn();
   const reportError = jest.fn();
@@ -77,6 +77,14 @@ describe("the ordinary camera", () => {
 
     expect(cameraMock.props).not.toBeNull();
     expect(nativeCameraMock.configure).not.toHaveBeenCalled();
+  });
+
+  test("starts when the devices cannot be listed", async () => {
+    nativeCameraMock.listDevices.mockRejectedValueOnce(new Error("Device discovery failed"));
+
+    await renderCamera();
+
+    expect(cameraMock.props).not.toBeNull();
   });
 });
 

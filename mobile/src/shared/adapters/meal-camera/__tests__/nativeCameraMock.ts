@@ -4,6 +4,7 @@ export const WIDE_ANGLE_DEVICE = { type: "wide-angle", hasFlash: true };
 /** The native objects beneath VisionCamera's JavaScript, after its `*.nitro.ts` specifications. */
 export const nativeCameraMock = {
   listeners: {},
+  listDevices: jest.fn(async () => []),
   configure: jest.fn(),
   start: jest.fn(),
   stop: jest.fn(),
@@ -29,7 +30,7 @@ function createListenerMethod(eventName: string) {
 
 const cameraFactory = {
   createDeviceFactory: async () => ({
-    cameraDevices: [],
+    cameraDevices: await nativeCameraMock.listDevices(),
     addOnCameraDevicesChangedListener: createListenerMethod("devicesChanged"),
   }),
   createCameraSession: async () => ({
