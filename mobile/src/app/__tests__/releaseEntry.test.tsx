@@ -8,10 +8,9 @@ import { deleteApp, getApps } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
 import { AppRegistry, AppState, Linking } from "react-native";
 
-import { openDeviceStorage } from "@/shared/services/openDeviceStorage";
-
 import { createTestAccount } from "../../../test/createTestAccount";
 import { createTestServices } from "../../../test/createTestServices";
+import { RELEASE_SETTINGS, storeSession } from "../../../test/releaseFixtures";
 import { advanceTimers, openTab, pressControl, typeText } from "../../../test/renderApp";
 import { createReleaseServices } from "../services/createReleaseServices";
 import { startApp } from "../startApp";
@@ -46,15 +45,6 @@ jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () => ({
 jest.mock("react-native-health-connect", () => jest.requireActual("react-native-health-connect/src/constants"));
 jest.mock("react-native-vision-camera", () => ({}));
 
-const SETTINGS = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: "test-key",
-  EXPO_PUBLIC_FIREBASE_APP_ID: "test-app",
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: "demo-steadyplate",
-  EXPO_PUBLIC_FUNCTIONS_URL: "https://functions.invalid",
-  EXPO_PUBLIC_APPLE_SERVICES_ID: "com.steadyplate.test",
-  EXPO_PUBLIC_OPERATOR_NAME: "Test operator",
-  EXPO_PUBLIC_CONTACT_EMAIL: "contact@example.com",
-};
 let mockStorageProvider;
 const requirePrototype = Object.getPrototypeOf(require);
 
@@ -70,7 +60,7 @@ class OfflineXmlHttpRequest {
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-07T12:30") });
   jest.clearAllMocks();
-  Object.assign(process.env, SETTINGS);
+  Object.assign(process.env, RELEASE_SETTINGS);
   mockStorageProvider = createTestServices().storageProvider;
   AppState.currentState = "active";
   jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
@@ -94,18 +84,9 @@ afterEach(async () => {
   Socket.prototype.connect.mockRestore();
 });
 
-/** Stores what an earlier launch leaves: the account's records, the last user and Firebase's session. */
 function storeSignedInAccount() {
   const { services } = createTestAccount({ weights: { "2027-01-06": 69.8, "2027-01-07": 69.6 } });
-  const user = services.auth.getCurrentUser();
-  const stsTokenManager = { refreshToken: "refresh-token", accessToken: "expired-token", expirationTime: 1 };
-  openDeviceStorage(services).writeRecord("currentUser", user);
-  services.storageProvider
-    .openStorage("firebase-auth")
-    .set(
-      `firebase:authUser:${SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY}:[DEFAULT]`,
-      JSON.stringify({ uid: user.id, email: user.email, emailVerified: true, isAnonymous: false, stsTokenManager }),
-    );
+  storeSession(services);
   mockStorageProvider = services.storageProvider;
 }
 
@@ -179,7 +160,7 @@ test("the app hides the splash screen that it keeps during start-up", async () =
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-test.each(Object.keys(SETTINGS))("a missing %s fails with its name", variableName => {
+test.each(Object.keys(RELEASE_SETTINGS))("a missing %s fails with its name", variableName => {
   process.env[variableName] = "";
   expect(createReleaseServices).toThrow(variableName);
 });
