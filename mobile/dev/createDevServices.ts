@@ -1,8 +1,8 @@
 import { initializeApp } from "firebase/app";
-import { connectAuthEmulator, initializeAuth } from "firebase/auth";
+import { connectAuthEmulator, initializeAuth, type Persistence } from "firebase/auth";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 
-import { createRemoteServices } from "@/app/services/createRemoteServices";
+import { createRemoteServices, type FirebaseClients } from "@/app/services/createRemoteServices";
 import { createRuntimeServices } from "@/app/services/createRuntimeServices";
 import type { Services } from "@/shared/services";
 
@@ -16,17 +16,18 @@ const PROJECT_ID = "demo-steadyplate";
 /** As configured in firebase.dev.json. */
 const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
-export function createDevServices(): Services {
-  const platform = loadPlatform();
-  const runtimeServices = createRuntimeServices();
-
+function connectToEmulators(persistence: Persistence): FirebaseClients {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: "demo" });
-  const firebaseAuth = initializeAuth(app, {
-    persistence: platform.createAuthPersistence(runtimeServices.storageProvider),
-  });
+  const firebaseAuth = initializeAuth(app, { persistence });
   connectAuthEmulator(firebaseAuth, `http://${DEV_HOST}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, DEV_HOST, EMULATOR_PORTS.firestore);
+  return { firebaseAuth, firestore };
+}
+
+export function createDevServices(): Services {
+  const platform = loadPlatform();
+  const runtimeServices = createRuntimeServices();
   const functionsUrl = `http://${DEV_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 
   const services = {
@@ -34,7 +35,11 @@ export function createDevServices(): Services {
     ...runtimeServices,
     ...platform.createDeviceServices(),
     ...createRemoteServices(
-      { firebaseAuth, firestore, functionsUrl, openFoodFactsSettings: readOpenFoodFactsSettings() },
+      {
+        initializeFirebase: () => connectToEmulators(platform.createAuthPersistence(runtimeServices.storageProvider)),
+        functionsUrl,
+        openFoodFactsSettings: readOpenFoodFactsSettings(),
+      },
       runtimeServices,
     ),
   };

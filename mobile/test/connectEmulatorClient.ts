@@ -34,7 +34,7 @@ export async function connectEmulatorClient({
     services.storageProvider.openStorage("device"),
     services.crashReporter.reportError,
   );
-  const auth = createFirebaseAuth(firebaseAuth, deviceStorage);
+  const auth = createFirebaseAuth(async () => firebaseAuth, deviceStorage);
   // The Auth emulator accepts unsigned JSON as a custom token.
   await auth.signInWithCustomToken(JSON.stringify({ uid: userId }));
   const cloudFunctions = createCloudFunctions(
@@ -42,7 +42,7 @@ export async function connectEmulatorClient({
     auth,
   );
   return {
-    services: { ...services, auth, cloudFunctions, serverClock: createServerClock(firebaseAuth) },
+    services: { ...services, auth, cloudFunctions, serverClock: createServerClock(async () => firebaseAuth) },
     firestore,
     userId,
   };

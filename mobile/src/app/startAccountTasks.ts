@@ -11,9 +11,21 @@ import { startHealthSync } from "@/features/sync-health";
 import { startVaultLock } from "@/features/unlock-vault";
 import { startWidgetUpdates } from "@/features/update-native-widgets";
 import type { AccountTask } from "@/shared/account";
-import { combineUnsubscribes } from "@/shared/lib/subscriptions";
+import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
 
 import { PERSISTED_STORES } from "./persistedStores";
+
+/** Starts `startTask` after the first frame. It must not depend on seeing every write. */
+function deferTask(startTask: AccountTask): AccountTask {
+  return (stores, services) => {
+    let stopTask: Unsubscribe | undefined;
+    const timeoutId = setTimeout(() => (stopTask = startTask(stores, services)), 0);
+    return () => {
+      clearTimeout(timeoutId);
+      stopTask?.();
+    };
+  };
+}
 
 const ACCOUNT_TASKS: AccountTask[] = [
   // First, so that it tracks the writes of the other tasks.
@@ -23,8 +35,8 @@ const ACCOUNT_TASKS: AccountTask[] = [
   startLostScanReporting,
   startReminderScheduling,
   startHealthSync,
-  startWidgetUpdates,
-  startTemporaryFileCleanup,
+  deferTask(startWidgetUpdates),
+  deferTask(startTemporaryFileCleanup),
   startVaultLock,
   startGroupListener,
   startPartnerPublishing,

@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as createHttpClient } from "axios";
 import * as z from "zod";
 
 import { CloudFunctionError, ConnectionError } from "../../services";
@@ -16,7 +16,7 @@ export function createCloudFunctions(functionsUrl: string, auth: Pick<Auth, "get
   return {
     callFunction: async (contract, request, { signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
       const idToken = await auth.getIdToken();
-      const response = await axios
+      const response = await createHttpClient()
         .post(
           `${functionsUrl}/${contract.name}`,
           { data: request ?? null },

@@ -51,9 +51,11 @@ export function rethrowAuthError(error: unknown): never {
 }
 
 /** Firebase reports the restored user only after a network request, so the last user is also kept in `storage`. */
-export function createFirebaseAuth(firebaseAuth: FirebaseAuth, storage: RecordStorage): Auth {
+export function createFirebaseAuth(loadFirebaseAuth: () => Promise<FirebaseAuth>, storage: RecordStorage): Auth {
   const userStore = createValueStore(storage, { key: "currentUser", schema: userSchema, defaultValue: null });
-  onAuthStateChanged(firebaseAuth, firebaseUser => {
+  let isObserving = false;
+
+  function storeUser(firebaseUser: User | null): void {
     const user = firebaseUser && convertUser(firebaseUser);
     try {
       userStore.getState().setValue(user);
@@ -61,28 +63,41 @@ export function createFirebaseAuth(firebaseAuth: FirebaseAuth, storage: RecordSt
       // On a full disk the change applies to this launch, and Firebase reports it again at the next.
       userStore.setState({ value: user });
     }
-  });
+  }
+
+  async function loadObservedAuth(): Promise<FirebaseAuth> {
+    const firebaseAuth = await loadFirebaseAuth();
+    if (!isObserving) onAuthStateChanged(firebaseAuth, storeUser);
+    isObserving = true;
+    return firebaseAuth;
+  }
 
   async function getFirebaseUser(): Promise<User | null> {
+    const firebaseAuth = await loadObservedAuth();
     await firebaseAuth.authStateReady();
     return firebaseAuth.currentUser;
   }
 
   return {
     getCurrentUser: () => userStore.getState().value,
-    subscribe: userStore.subscribe,
+    subscribe: listener => {
+      void loadObservedAuth();
+      return userStore.subscribe(listener);
+    },
     getIdToken: async () => (await getFirebaseUser())?.getIdToken().catch(rethrowAuthError) ?? null,
     signInWithCustomToken: async customToken => {
-      await signInWithCustomToken(firebaseAuth, customToken).catch(rethrowAuthError);
+      await signInWithCustomToken(await loadObservedAuth(), customToken).catch(rethrowAuthError);
     },
     signInWithApple: async authorization => {
-      await signInWithCredential(firebaseAuth, createAppleCredential(authorization)).catch(rethrowAuthError);
+      await signInWithCredential(await loadObservedAuth(), createAppleCredential(authorization)).catch(
+        rethrowAuthError,
+      );
     },
     reauthenticateWithApple: async authorization => {
       const user = await getFirebaseUser();
       if (user === null) throw new Error("reauthenticateWithApple requires a signed-in user");
       await reauthenticateWithCredential(user, createAppleCredential(authorization)).catch(rethrowAuthError);
     },
-    signOut: () => signOut(firebaseAuth),
+    signOut: async () => signOut(await loadObservedAuth()),
   };
 }

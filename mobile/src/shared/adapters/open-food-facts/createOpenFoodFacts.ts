@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse } from "axios";
+import { type AxiosResponse, create as createHttpClient } from "axios";
 import * as z from "zod";
 
 import { APP_VERSION } from "../../config/appVersion";
@@ -52,7 +52,7 @@ export function createOpenFoodFacts(settings: OpenFoodFactsSettings, clock: Cloc
 
   async function sendRequest(limiter: RateLimiter, url: string, parameters: object = {}): Promise<AxiosResponse> {
     limiter.reserveRequest();
-    const response = await axios
+    const response = await createHttpClient()
       .get(url, {
         params: { fields: FIELD_NAMES, ...parameters },
         headers: { "User-Agent": `Steadyplate/${APP_VERSION} (${contactEmail})` },

@@ -30,7 +30,10 @@ async function startApp(storageProvider = createMemoryStorageProvider()) {
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT, apiKey: "demo" });
   const firebaseAuth = initializeAuth(app, { persistence: createAuthPersistence(storageProvider) });
   connectAuthEmulator(firebaseAuth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, { disableWarnings: true });
-  const auth = createFirebaseAuth(firebaseAuth, createRecordStorage(storageProvider.openStorage("device"), jest.fn()));
+  const auth = createFirebaseAuth(
+    async () => firebaseAuth,
+    createRecordStorage(storageProvider.openStorage("device"), jest.fn()),
+  );
   return { auth, firebaseAuth, storageProvider };
 }
 
