@@ -19,7 +19,7 @@ interface UnitWeight extends FoodPortion {
 
 const IMPERIAL_PINT_ML = 568;
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.72, medium: 1, large: 1.35 };
-const SERVINGS_BY_UNIT: UnitTable = { plate: 1.2, side: 0.8, footlong: 2 };
+const SERVINGS_BY_UNIT: UnitTable = { plate: 1.2, side: 0.8, footlong: 2, bucket: 5 };
 const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
   bite: 18,
   tube: 100,

@@ -38,6 +38,7 @@ const UNIT_ALIASES = {
   bag: ["packet", "pack", "package", "pouch", "sachet", "envelope", "pkt", "pkg"],
   "sharing bag": ["share bag", "family bag", "party bag"],
   serving: ["portion", "helping", "order", "stack", "basket", "drink"],
+  bucket: [],
   bunch: [],
   side: [],
   bite: ["mouthful", "forkful"],

@@ -24,7 +24,7 @@ test.each([
 test.each([
   ["For my lunch I had 250 g of chicken and bean nachos.", "nachos"],
   ["For my lunch I had 250 g of a taco, tostada, or burrito.", "taco"],
-  ["For a snack I had 120 g of mango, a tropical fruit.", "mango"],
+  ["For a snack I had 120 g of mango, a juicy fruit.", "mango"],
   ["For a snack I had 300 g of kombucha tea today.", "kombucha"],
 ])("counts one food in %j", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));

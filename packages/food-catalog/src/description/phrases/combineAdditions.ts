@@ -11,13 +11,16 @@ import { hasModifier, isArticle, isWeighed } from "./phrase";
 const MIN_SERVING_COUNT = 0.25;
 
 /** True when the weight that follows `addition` is that of `main`: "pasta with pesto 300 g", but not "30 g". */
-function isMainFoodWeight(main: FoodPhrase, addition: FoodPhrase): boolean {
+function isMainFoodWeight(main: FoodPhrase, addition: FoodPhrase, additionCount: number): boolean {
   if (!isWeighed(addition) || isWeighed(main) || !addition.text.startsWith(addition.head.text)) return false;
   const { grams } = resolvePortion(addition.amount, addition.head.food);
   const mainServingCount = grams / resolvePortion(null, main.head.food).grams;
   const additionServingCount = grams / resolvePortion(null, addition.head.food).grams;
   if (isComposite(main.head) || main.head.category === "sweet") return mainServingCount >= MIN_SERVING_COUNT;
-  return !isProtein(addition.head) && additionServingCount > Math.max(mainServingCount, 1 / mainServingCount);
+  if (isProtein(addition.head)) return false;
+  // The last of several additions is rarely the only one that was weighed.
+  if (additionCount > 1 && mainServingCount >= 1) return true;
+  return additionServingCount > Math.max(mainServingCount, 1 / mainServingCount);
 }
 
 /** The end of "bar with nuts, 35 g", "wrap with ham 320 cal" and "pie with cream, shared" is about the whole dish. */
@@ -28,7 +31,7 @@ function moveTrailingFields({ main: typedMain, additions }: Course): Course {
   const isComplete = "kcal" in main.statedNutrients || others.some(({ amount }) => amount !== null);
   if (!last || isComplete || isSide(last.head)) return { main, additions };
 
-  const movesAmount = isMainFoodWeight(main, last);
+  const movesAmount = isMainFoodWeight(main, last, additions.length);
   const amount = movesAmount ? last.amount : main.amount;
   if ("kcal" in last.statedNutrients && (movesAmount || (last.amount === null && isComposite(main.head)))) {
     const { statedNutrients, nutrientBasis } = last;

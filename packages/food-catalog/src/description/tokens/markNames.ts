@@ -13,9 +13,8 @@ const MAX_NAME_WORD_COUNT = 7;
 const CONTEXT_TOKEN_COUNT = 4;
 const CUT_UNITS: (Unit | null)[] = ["stick", "slice", "square"];
 
-const OFTEN_OMITTED_FOODS = createWordList(
-  "cheese, meat, bacon, mayo, onion, pickle, sugar, milk, butter, salt, ice, gravy",
-);
+const OFTEN_OMITTED_FOODS = createWordList(`cheese, meat, bacon, egg, mayo, ketchup, mustard, onion, pickle, tomato,
+  lettuce, avocado, rice, sugar, honey, jam, syrup, lemon, milk, cream, butter, salt, ice, gravy`);
 
 /** Meats that people weigh apart from their side dish. */
 const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
@@ -113,7 +112,8 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
     if (omitsLink && nextWord !== "" && !findWordRole(nextWord) && findName(context, edgeWords[0] ?? "")) return null;
 
     const isNegated = findWordRole(words[startIndex - 1] ?? "") === "negation";
-    if (isNegated && startsWithOmittedFood(context, words.slice(startIndex, endIndex))) return null;
+    if (isNegated && !INDIVISIBLE_NAMES.has(text) && startsWithOmittedFood(context, words.slice(startIndex, endIndex)))
+      return null;
     return [addTypedText(name, tokens.slice(startIndex, endIndex))];
   });
 }

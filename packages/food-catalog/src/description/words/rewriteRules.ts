@@ -81,6 +81,7 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\bsalad (?=dressing on)/, "salad with "],
   [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
+  [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken, fries, (cola)"],
   [
     /(\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich) (box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
     "$1, fries, (cola)",
@@ -156,7 +157,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\b(12 inch|foot long)(?= WORDS(sub|sandwich))/, "footlong"],
   [/\b(9|10) inch(?= WORDS(pizza))/, "small"],
   [/\b1[12] inch(?= WORDS(pizza))/, "medium"],
-  [/\b1[3-8] inch(?= WORDS(pizza))/, "large"],
+  [/\b1[3-8] inch(?= WORDS(pizza))|\b1[0-4] inch(?= WORDS(tortilla))|\b([6-9]|1\d) inch(?= WORDS(pancake))/, "large"],
   [/\bLENGTH( (x|to|-) LENGTH)*( thick)?\b/, ""],
   [/\bcubic inch(es)?\b/, "large cube"],
   [/\bindividual (school )?(container|carton|tub)\b/, "small serving"],
