@@ -193,7 +193,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "chili powder, curry powder, garlic powder, onion powder": { serving: 3 },
   "powder, whey, protein isolate": { serving: 30, scoop: 30, cup: 100 },
 
-  "chips, pretzel, cheese puff": { item: 2, piece: 2, serving: 30, cup: 28, handful: 22, bag: 40, bowl: 55 },
+  "chips, pretzel, cheese puff": { item: 2, piece: 2, serving: 30, cup: 28, handful: 22, bag: 32, bowl: 55 },
   "chocolate chip": { item: 0.5, serving: 15, cup: 168 },
   popcorn: { serving: 28, cup: 9, bag: 70, bowl: 35, handful: 6 },
   cookie: { item: 15, serving: 30, bag: 56, tube: 150 },
@@ -249,9 +249,9 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "0600": { serving: 120, cup: 245 }, // Soups and sauces
   "0700": { serving: 56, cup: 140, slice: 25 }, // Sausages and luncheon meats
   "0800": { serving: 40, cup: 40 }, // Breakfast cereals
-  "0900": { serving: 120, cup: 160, slice: 20 }, // Fruits
+  "0900": { serving: 120, cup: 160, slice: 20, can: 400 }, // Fruits
   "1000": { serving: 130, cup: 140, slice: 28 }, // Pork
-  "1100": { serving: 85, cup: 140, slice: 15 }, // Vegetables
+  "1100": { serving: 85, cup: 140, slice: 15, can: 250 }, // Vegetables
   "1200": { serving: 28, cup: 135, handful: 28 }, // Nuts and seeds
   "1300": { serving: 140, cup: 140, slice: 28 }, // Beef
   "1400": { serving: 300, cup: 240, can: 355, bottle: 500 }, // Beverages
@@ -263,7 +263,7 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "2000": { serving: 160, cup: 165 }, // Grains and pasta
   "2100": { serving: 180, cup: 200 }, // Fast foods
   "2200": { serving: 250, cup: 220 }, // Prepared dishes
-  "2500": { serving: 30, cup: 45, handful: 28, bag: 40 }, // Snacks
+  "2500": { serving: 30, cup: 45, handful: 28, bag: 32 }, // Snacks
   "3500": { serving: 100 }, // American Indian and Alaska Native foods
   "3600": { serving: 280, cup: 190 }, // Restaurant dishes
 };

@@ -35,6 +35,10 @@ test.each([
   ["1 Starbucks Latte, 2 Cookies", ["latte", "cookie"]],
   ["2 Weetabix banana coffee", ["weetabix", "banana", "coffee"]],
   ["2 eggs, toast and Nutella", ["egg", "toast", "hazelnut"]],
+  ["200g Chicken Rice Broccoli", ["chicken", "rice", "broccoli"]],
+  ["1 Wendys - Cheeseburger, Fries, Coke", ["cheeseburger", "fries", "cola"]],
+  ["2 Eggs, Fried, Toast, Buttered", ["egg", "toast"]],
+  ["2 tacos at Taco Bell, Pepsi", ["taco", "cola"]],
   ["1 Banana and a Coffee", ["banana", "coffee"]],
 ])("keeps the foods of the capitalized list %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));

@@ -5,10 +5,12 @@ import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
 import { LEADING_NOUNS } from "../words/foodNouns";
 import type { DiaryLine } from "./splitDiaryLine";
-import type { Field } from "./splitFields";
+import { type Field, hasUnknownWord } from "./splitFields";
 
 /** Words of USDA's names that the catalog does not index. */
 const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry heat\b|\(?\bincludes .*/gi;
+/** A list of this many parts does not match one food by chance. */
+const MIN_UNMISTAKABLE_FIELD_COUNT = 5;
 
 /** In lowercase, parts that each name a food more often form a list: "60 g bread, cheese". */
 function canBeInverted({ name, isCapitalized }: DiaryLine, fields: Field[]): boolean {
@@ -30,7 +32,9 @@ export function findDatabaseName(line: DiaryLine, fields: Field[], context: Pars
   const firstName = fields[0]?.foods.at(-1)?.head;
   // A dish can have every food of a list: "Egg, Bacon, Biscuit".
   if (match.food.recipe !== null && (!line.isCapitalized || / (and|with|on) /.test(name.text))) return null;
-  if (firstName === undefined || firstName.category === name.category) return name;
   const typedTerms = extractTerms(text);
-  return !isDish(name) && extractTerms(name.text).every(term => typedTerms.includes(term)) ? name : null;
+  const isSpelledOut = extractTerms(name.text).every(term => typedTerms.includes(term));
+  const isSameKind = firstName === undefined || firstName.category === name.category;
+  if (!isSameKind) return isSpelledOut && !isDish(name) ? name : null;
+  return isSpelledOut || fields.some(hasUnknownWord) || fields.length >= MIN_UNMISTAKABLE_FIELD_COUNT ? name : null;
 }

@@ -1,8 +1,8 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
+import { createNounList, createWordList } from "../../text/wordList";
 import {
   findName,
-  getHeadNoun,
   hasCategory,
   isBrand,
   isDish,
@@ -15,57 +15,93 @@ import {
   mentionsName,
 } from "../names";
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
-import type { FoodPhrase, NameToken, ParseContext } from "../types";
+import type { NameToken, ParseContext } from "../types";
 import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
 import { isKindOfClass, isProduct } from "./selectMainPhrase";
 import type { Field } from "./splitFields";
 
-const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink"];
+const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
+/** Foods of these categories are rarely named after another food. */
+const PLAIN_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "grain", "egg", "fat", "hotDrink"];
+/** Nouns that a food of their own category narrows: "Cheese, Brie". */
+const GROUP_NOUNS = createWordList(`cheese, fish, nuts, seeds, soda, juice, soup, spice, candy, cereal, pastry, cookies,
+  crackers, beef, pork, lamb`);
+/** Nouns that any ingredient narrows: "Sauce, Honey Mustard". */
+const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus, salsa, oil");
 
 /** True for two foods of a list that lacks its comma: "Eggs Bacon", "Burger Fries", "Chicken Broccoli". */
 function isListPair(first: NameToken, second: NameToken): boolean {
+  if (isFlavoredBrand(first) || isKindOfClass(first, second)) return false;
   if (isPlural(first.text) && !isBrand(first)) return first.category !== second.category;
-  if (isDish(first) || isProtein(first)) return isSide(second) || isDrink(second) || second.category === "vegetable";
-  return isDrink(first) && !isDrink(second) && isUsualAddition(first, second);
+  if (isSide(second) && (isDish(first) || isProtein(first) || first.category === "egg")) return true;
+  return (
+    (hasCategory(second, PLAIN_CATEGORIES) && first.category !== "condiment") || isDrink(first) !== isDrink(second)
+  );
 }
 
-function isCompound(foods: FoodPhrase[]): boolean {
+function isCompound({ foods }: Field): boolean {
   return foods.every(({ head, link }, index) => {
     const previous = foods[index - 1];
     return previous === undefined || (link !== "and" && !isListPair(previous.head, head));
   });
 }
 
+/** True when the catalog has a variety of `noun` that is named after `name`. */
+function hasVariety(noun: NameToken, name: NameToken, context: ParseContext): boolean {
+  const variety = findName(context, `${name.text} ${noun.text}`);
+  return variety?.category === noun.category && !/ (and|with|on) /.test(variety.food.name);
+}
+
+/** True for two names of one kind of food: "Chicken, Drumsticks", "Lager, Light Beer". */
+function isSameKind(name: NameToken, noun: NameToken): boolean {
+  if (mentionsName(name.text, noun) || mentionsName(noun.text, name)) return true;
+  const isGroup = [name, noun].some(({ text }) => GROUP_NOUNS.has(text)) || isFlavoredBrand(noun);
+  const hasNoun = mentionsName(name.food.name, noun);
+  return name.category === noun.category && (isGroup || hasNoun);
+}
+
 /** True when `name`, after a comma or dash, says which kind `noun` is: "Chips, Tortilla", but not "Coffee, Milk". */
 function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
-  if (isUsualAddition(noun, name) && !isFlavor(name)) return false;
-  if (isFlavor(name) || isFlavor(noun) || mentionsName(name.text, noun) || mentionsName(noun.text, name)) return true;
-  if (isKindOfClass(name, noun) || isKindOfClass(noun, name)) return true;
-  if (isFlavoredBrand(noun) && (name.category === noun.category || name.category === "dessert")) return true;
-  // A list of foods rarely starts with a condiment, and a snack's flavors are savory foods.
-  if (hasCategory(noun, ["condiment", "fat"]) || noun.text === "soup") return !isSide(name) && !isDrink(name);
-  if (noun.category === "snack" && hasCategory(name, ["condiment", "dairy"]))
-    return !/(milk|yogh?urt)$/.test(name.text);
-  if (hasCategory(noun, FLAVORED_CATEGORIES) && AMBIGUOUS_FLAVORS.has(name.text)) return true;
-  if (ANIMALS.has(name.text) && (isProtein(noun) || noun.category === "mainDish")) return true;
-  const variety = isPlural(name.text) ? null : findName(context, `${name.text} ${noun.text}`);
+  if (isSameKind(name, noun)) return true;
+  if (isPlural(name.text) || (isUsualAddition(noun, name) && !isFlavor(name))) return false;
+  if (MIXTURE_NOUNS.has(noun.text) && !isSeparateCourse(name)) return true;
+  if (name.category === "condiment" && noun.category === "condiment") return false;
   return (
-    variety !== null &&
-    (variety.category === noun.category || getHeadNoun(variety.food.name) === getHeadNoun(noun.text)) &&
-    !/ (and|with|on) /.test(variety.food.name)
+    isFlavor(name) ||
+    isFlavor(noun) ||
+    (noun.category === "snack" && hasCategory(name, ["condiment", "mainDish", "vegetable"])) ||
+    (ANIMALS.has(name.text) && isProduct(noun) && noun.category !== "salad") ||
+    (AMBIGUOUS_FLAVORS.has(name.text) && hasCategory(noun, FLAVORED_CATEGORIES)) ||
+    (name.category === "dessert" && isFlavoredBrand(noun)) ||
+    (name.category !== "grain" && hasVariety(noun, name, context))
   );
 }
 
-/** True when the foods of `fields` read as one name, in normal or inverted order, and not as a list. */
-export function isOneName(fields: Field[], context: ParseContext): boolean {
-  const foodFields = fields.filter(({ foods, link }) => foods.length > 0 && link !== "negation");
-  const [first, qualifier, ...others] = foodFields;
-  const noun = first?.foods.at(-1)?.head;
-  if (first === undefined || noun === undefined || !isCompound(first.foods)) return false;
-  if (qualifier === undefined) return true;
+function isSeparateCourse(name: NameToken): boolean {
+  return isDish(name) || isDrink(name) || isSide(name) || name.category === "bread";
+}
 
-  const qualifiesNoun = ({ link, foods }: Field): boolean =>
-    link === "or" || (link !== "with" && foods.some(({ head }) => isQualifier(head, noun, context)));
-  const hasOnlyIngredients = ({ foods }: Field): boolean => !foods.some(({ head }) => isProduct(head) || isDrink(head));
-  return qualifiesNoun(qualifier) && others.every(field => qualifiesNoun(field) || hasOnlyIngredients(field));
+function listFoodFields(fields: Field[]): Field[] {
+  return fields.filter(({ foods, link, isMaker }) => foods.length > 0 && link !== "negation" && !isMaker);
+}
+
+function qualifiesNoun({ link, foods }: Field, noun: NameToken, context: ParseContext): boolean {
+  return link === "or" || (link !== "with" && foods.some(({ head }) => isQualifier(head, noun, context)));
+}
+
+/** True when a field adds a dish, drink or side to the first food: "Wendy's - Burger, Fries". */
+export function isMealList(fields: Field[], context: ParseContext): boolean {
+  const [first, ...others] = listFoodFields(fields);
+  const noun = first?.foods.at(-1)?.head;
+  const addsCourse = ({ foods, link }: Field): boolean =>
+    link !== "with" && foods.some(({ head }) => isSeparateCourse(head) && head.category !== noun?.category);
+  return noun !== undefined && others.some(field => addsCourse(field) && !qualifiesNoun(field, noun, context));
+}
+
+/** True when the foods of `fields` start as one name does, in normal or inverted order. */
+export function isOneName(fields: Field[], context: ParseContext): boolean {
+  const [first, second] = listFoodFields(fields);
+  const noun = first?.foods.at(-1)?.head;
+  if (first === undefined || noun === undefined || !isCompound(first)) return false;
+  return second === undefined || qualifiesNoun(second, noun, context);
 }

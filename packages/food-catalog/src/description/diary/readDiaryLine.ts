@@ -6,9 +6,9 @@ import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { FoodPhrase, NameToken, ParseContext, Phrase, Token } from "../types";
 import { CLASS_NOUNS } from "../words/foodNouns";
 import { findDatabaseName } from "./findDatabaseName";
-import { isOneName } from "./isOneName";
+import { isMealList, isOneName } from "./isOneName";
 import { calculateLineAmount, type Measure, readMeasure } from "./readMeasure";
-import { selectMainPhrase } from "./selectMainPhrase";
+import { isProduct, selectMainPhrase } from "./selectMainPhrase";
 import { type DiaryLine, splitDiaryLine } from "./splitDiaryLine";
 import { type Field, hasUnknownWord, splitFields } from "./splitFields";
 
@@ -20,9 +20,10 @@ function tokenizeLine({ measure, name }: DiaryLine, context: ParseContext): [mea
   return [tokens.slice(0, 1), tokens.slice(1)];
 }
 
-/** True for an own food, "ate half", and the "a Coke" of a list. */
-function needsFreeTextRules(phrase: Phrase): boolean {
+/** True for an own food, "ate half", the "a Coke" of a list, and calories before a further food. */
+function needsFreeTextRules(phrase: Phrase, index: number, phrases: Phrase[]): boolean {
   const { head, link, text } = phrase;
+  if (/cal(ories|s)?$/.test(text) && phrases.slice(index + 1).some(hasHead)) return true;
   return head?.category === null || isEatenAmount(phrase) || link === "uneaten" || /^(an?|some) /.test(text);
 }
 
@@ -36,16 +37,16 @@ function isCopiedName({ name }: DiaryLine, { amount, nouns }: Measure, fields: F
   const categories = fields.flatMap(({ foods }) => foods.map(({ head }) => head.category));
   const isRepeated = (noun: NameToken): boolean =>
     mentionsName(name, noun) || (CLASS_NOUNS.has(noun.text) && categories.includes(noun.category));
+  if (!nouns.every(noun => isRepeated(noun) || isProduct(noun))) return false;
   const repeatsNouns = nouns.length > 0 && nouns.every(isRepeated);
   const isUnknownProduct = amount.unit !== null && /, [A-Z]/.test(name) && fields.slice(0, 1).some(hasUnknownWord);
-  const foodlessCount = fields.filter(({ foods, link }) => foods.length === 0 && link !== "negation").length;
-  const isMostlyQualifiers = foodlessCount >= 2 && foodlessCount * 2 >= fields.length && !/, [^A-Z]/.test(name);
-  return repeatsNouns || isUnknownProduct || isMostlyQualifiers || fields.some(({ isMaker }) => isMaker);
+  return repeatsNouns || isUnknownProduct || fields.some(({ isMaker }) => isMaker);
 }
 
 /** One capital letter may be only that of a brand in a typed list: "2 Weetabix banana coffee". */
 function isTitleCase({ name, isCapitalized }: DiaryLine, phrases: Phrase[]): boolean {
-  return isCapitalized && phrases.every(({ head }) => head === null || !name.includes(` ${head.text}`));
+  const mainText = name.replace(/\(.*?\)/g, "");
+  return isCapitalized && phrases.every(({ head }) => head === null || !mainText.includes(` ${head.text}`));
 }
 
 /** Returns the words of `field` as modifiers of `main`. A maker's words select no variety. */
@@ -80,7 +81,7 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   const databaseName = findDatabaseName(line, fields, context);
   const isName = isCopied || (isTitleCase(line, phrases) && isOneName(fields, context));
   const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name);
-  if (!databaseName && (!isName || isPlain)) return null;
+  if (!databaseName && (!isName || isPlain || isMealList(fields, context))) return null;
 
   const nouns = [...measure.nouns.map(noun => noun.text), measure.amount.unit ?? ""].map(getHeadNoun);
   const head =

@@ -14,7 +14,7 @@ const AMOUNT_WORD_PATTERN = /^([^a-z]*\d[^%]*|[¼-¾]|fl|fluid|of|small|medium|l
 /** Matches a word, or parentheses that hold no brand. */
 const WORD_PATTERN = /\((?:[^A-Z)]|[^)\d]*\d)[^)]*\)|\S+/g;
 /** Before a capital letter, these show that it starts a later food of a list: "2 eggs, Coke". */
-const OPEN_LIST_PATTERN = /([,:;+&-]|\b(with|w\/?|on|in|an?|some)) *$/;
+const OPEN_LIST_PATTERN = /([,:;+&-]|\b(with|w\/?|on|in|at|from|an?|some)) *$/;
 
 /** Any other size or unit may start a name: "Big Mac", "Pot Roast". */
 function isAmountWord(word: string): boolean {

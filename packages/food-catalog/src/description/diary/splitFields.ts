@@ -1,9 +1,10 @@
 import { isBrand, isDish } from "../names";
 import { groupTokens } from "../phrases/groupTokens";
 import { joinCompoundNames } from "../phrases/joinCompoundNames";
-import { hasHead } from "../phrases/phrase";
+import { hasHead, isFragment } from "../phrases/phrase";
 import { splitRuns } from "../splitRuns";
 import type { FoodPhrase, Link, Phrase, Token } from "../types";
+import { GROUP_NAMES } from "../words/foodNouns";
 
 /** A part of a copied name, such as each of the three in "Fage, Greek Yogurt, Honey". */
 export interface Field {
@@ -23,11 +24,12 @@ export function hasUnknownWord({ phrases }: Field): boolean {
 /** A maker's name can have a food in it only before a dash: "Alpen Light - Fudge Bar". */
 function isMakerField(field: Field, name: string): boolean {
   const [, makerText = "", separator] = /^(.+?)( - |, (?=[A-Z\d])|\) (?=[A-Z]))/.exec(name) ?? [];
-  if (field.foods.length === 0) return separator !== undefined;
+  if (field.foods.length === 0) return separator !== undefined && !field.phrases.every(isFragment);
   const lowercaseText = makerText.toLowerCase().replace(/['’]/g, "");
   const isInMaker = ({ head }: FoodPhrase): boolean =>
     lowercaseText.includes(head.typedText ?? head.text) && !isDish(head);
-  const isUnusual = hasUnknownWord(field) || field.foods.some(({ head }) => isBrand(head));
+  const isUnusual =
+    hasUnknownWord(field) || field.foods.some(({ head }) => isBrand(head) && !GROUP_NAMES.has(head.text));
   return separator !== ", " && field.foods.every(isInMaker) && isUnusual;
 }
 

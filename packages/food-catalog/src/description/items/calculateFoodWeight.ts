@@ -4,7 +4,7 @@ import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePorti
 import type { FoodAmount, Unit } from "../../amounts/units";
 import { usesBritishNames } from "../../text/regions";
 import type { RegionOptions } from "../../types";
-import { getHeadNoun, hasCategory, isDrink, isKindOf, isPlural } from "../names";
+import { getHeadNoun, hasCategory, isDrink, isKindOf, isPlural, isSide } from "../names";
 import { hasModifier, isArticle } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS, MASS_NOUNS } from "../words/foodNouns";
@@ -84,6 +84,8 @@ function interpretAmount(phrase: Phrase, name: NameToken, { region }: RegionOpti
     return { ...amount, unit: "serving" };
   // "1 orange chicken" is an order of the dish, not one of its pieces.
   if (isArticle(amount) && MASS_NOUNS.has(name.text) && isBiteSized(name)) return { ...amount, unit: "serving" };
+  // "1 large meatball" is one piece, whereas "1 large fry" is a serving.
+  if (isArticle(amount) && amount.size && isBiteSized(name) && !isSide(name)) return { ...amount, unit: "piece" };
   const isLiquid = (isDrink(name) && !isDryForm(name.food)) || name.text.endsWith("milk");
   return amount.unit === "oz" && isLiquid ? { ...amount, unit: "fl oz" } : amount;
 }

@@ -93,7 +93,7 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
 const OTHER_NUMBER_RULES: RewriteRule[] = [
   [/^ ?([-•▢]|\d+[.)]) /, ""],
-  [/\b\d\d?([:.]\d\d)? ?([ap]\.?m|o ?clock)\b|\b\d\d?:\d\d\b|\b\d\d?ish(?= ?([,.]|$|i ))/, ","],
+  [/\b\d\d?([:.]\d\d)? ?([ap]\.?m|o ?clock|noon)\b|\b\d\d?:\d\d\b|\b\d\d?ish(?= ?([,.]|$|i ))/, ","],
   [/([a-z]) (around|by) NUMBER(ish)?END/, "$1,"],
   [/\b(number|table) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
   [/\b([3-7]|15|three|four|five) (?=(bean|cheese) (salad|chill?i|soup|stew|pasta|omelet|omelette)\b)/, ""],
