@@ -103,7 +103,7 @@ test("manual entry", async ({ page }) => {
 test("first use", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await page.evaluate(() => {
-    for (const key of Object.keys(localStorage).filter(key => key.includes("foodEntries/")))
+    for (const key of Object.keys(localStorage).filter(key => /foodEntries\/|ownFoods\//.test(key)))
       localStorage.removeItem(key);
   });
   await page.goto("/food");

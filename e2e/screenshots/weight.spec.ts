@@ -113,9 +113,8 @@ const CASES = {
 /** Replaces the account's records in local storage, where MMKV keeps them in a browser, and restarts the app. */
 async function loadCase(page, { account = "Subscriber", unit = "kg", isRestartAnswered = true, plans, weighIns }) {
   await signInTestAccount(page, account);
-  if (account === "Subscriber") {
-    await page.waitForFunction(() => Object.keys(localStorage).some(key => key.endsWith("\\subscription")));
-  }
+  await getButton(page, account === "Subscriber" ? "Change meal" : "See plans").waitFor();
+  await expect(getText(page, /^Checking your subscription/)).toBeHidden();
   // Keeps these records out of the test account's shared days, and its nudges out of the screenshots.
   await page.route(/google\.firestore|\/databases\//, route => route.abort());
   await page.evaluate(

@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test";
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_VIEWPORT = { width: 430, height: 880 };
 const LARGE_FONT_SCALE = 2;
+const ANIMATION_DURATION_MS = 600;
 
 /** Runs in the page. The app reads the root font size as its `fontScale` at the next resize. */
 function setRootFontScale(fontScale: number) {
@@ -36,6 +37,12 @@ function scaleText(fontScale: number) {
   return () => animations.forEach(animation => animation.cancel());
 }
 
+/** Sheets and transitions animate from JavaScript, which Playwright cannot finish early. */
+async function waitForLayout(page: Page) {
+  await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
 /** Writes `screenshots/{name}.{dark,light,320,430,large-text}.png`, without the dev panel. */
 export async function captureScreen(page: Page, name: string) {
   const defaultViewport = page.viewportSize();
@@ -44,8 +51,7 @@ export async function captureScreen(page: Page, name: string) {
   async function captureVariant(variantName, colorScheme, viewport) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    // Sheets and transitions animate from JavaScript, which Playwright cannot finish early.
-    await page.waitForTimeout(600);
+    await waitForLayout(page);
     await page.screenshot({
       path: path.resolve(__dirname, `../../screenshots/${name}.${variantName}.png`),
       clip: { x: 0, y: panelHeight, width: viewport.width, height: viewport.height - panelHeight },
@@ -58,7 +64,7 @@ export async function captureScreen(page: Page, name: string) {
   await page.evaluate(setRootFontScale, LARGE_FONT_SCALE);
   await page.setViewportSize(defaultViewport);
   // The new `fontScale` can mount other elements, which must exist before their text is scaled.
-  await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 100))));
+  await waitForLayout(page);
   const restoreTextHandle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
   await captureVariant("large-text", "dark", defaultViewport);
   await restoreTextHandle.evaluate(restoreText => restoreText());

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
+    gap: 6,
     maxWidth: "100%",
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { AmountFigure } from "../lib/units";
 import { Text } from "./Text";
@@ -23,9 +23,10 @@ export function Figure({
   color,
   unitColor = "secondaryText",
 }: FigureProps): ReactNode {
+  const columnGap = spacing.xs * useWindowDimensions().fontScale;
   const parts = leading ? [leading, { value, unit }] : [{ value, unit }];
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, { columnGap }]}>
       {parts.map((part, index) => (
         <Fragment key={index}>
           <Text variant={variant} color={color} weight="bold" style={[styles.value, index > 0 && styles.minorValue]}>
@@ -43,7 +44,7 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
   value: { flexShrink: 1, fontVariant: ["tabular-nums"] },
   minorValue: { marginLeft: spacing.xs },
 });

@@ -95,7 +95,7 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowP
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}
-          trackColor={{ true: colors.accent, false: colors.secondaryText }}
+          trackColor={{ true: colors.accent, false: colors.switchOffTrack }}
           thumbColor={colors.onDark}
         />
       }

@@ -41,7 +41,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[barStyle, { backgroundColor: colors.raised }]}
+      style={[barStyle, { backgroundColor: colors.line }]}
     >
       <View style={[barStyle, fillStyle, { width: `${percentage}%` }]} />
     </View>

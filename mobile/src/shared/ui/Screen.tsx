@@ -28,7 +28,8 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // An overflow within the bottom padding hides no content.
-  const hasDivider = isTab || Math.round(contentHeight - viewportHeight) > spacing.lg;
+  const hasOverflow = contentHeight - viewportHeight > spacing.lg;
+  const hasDivider = isTab || (hasOverflow && Boolean(footer));
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" enabled={!isTab} keyboardVerticalOffset={frame.y} style={styles.fill}>
@@ -47,9 +48,8 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
         )}
         <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
           <ToastOutlet />
-          {footer ? (
-            <View style={[styles.footer, isTab && styles.tabFooter, hasDivider && styles.dividedFooter]}>{footer}</View>
-          ) : null}
+          <View style={[styles.divider, !hasDivider && styles.hidden]} />
+          {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -64,9 +64,8 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.page,
   },
   tabFooter: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  dividedFooter: { borderTopColor: colors.raised },
+  divider: { height: 1, backgroundColor: colors.line },
+  hidden: { opacity: 0 },
 }));

@@ -5,7 +5,7 @@ import { t } from "../i18n";
 import { IconButton } from "./IconButton";
 import { navigateBack } from "./navigation";
 import { Text } from "./Text";
-import { MIN_TOUCH_SIZE, spacing } from "./theme/measures";
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "./theme/measures";
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,7 +28,14 @@ export function ScreenHeader({
         label={isModal ? t("common.close") : t("common.back")}
         onPress={onBack}
       />
-      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.trailing}>{trailing}</View>

@@ -15,7 +15,7 @@ import { SheetClosedListener } from "./SheetClosedListener";
 import { SheetClosingContext } from "./SheetHost";
 import { Text } from "./Text";
 import { ColorSchemeContext, createStyleSheetHook } from "./theme/colorSchemeContext";
-import { MAX_HEADER_FONT_SCALE, radii, spacing } from "./theme/measures";
+import { MAX_FIXED_FONT_SCALE, radii, spacing } from "./theme/measures";
 import { hideToast, useToastOutlet } from "./toast";
 
 const SHEET_CONTAINER = { background: "surface", isSheet: true } as const;
@@ -104,7 +104,7 @@ export function Sheet({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "./Text";
-import { MAX_HEADER_FONT_SCALE, spacing } from "./theme/measures";
+import { MAX_FIXED_FONT_SCALE, spacing } from "./theme/measures";
 
 interface TabHeaderProps {
   title: string;
@@ -16,7 +16,7 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps): ReactN
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline ? (
-          <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {overline}
           </Text>
         ) : null}

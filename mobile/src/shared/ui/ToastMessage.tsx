@@ -6,7 +6,7 @@ import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { createStyleSheetHook } from "./theme/colorSchemeContext";
-import { radii, spacing } from "./theme/measures";
+import { MAX_FIXED_FONT_SCALE, radii, spacing } from "./theme/measures";
 
 export interface ToastContent {
   message: string;
@@ -30,7 +30,7 @@ export function ToastMessage({ message, isError, icon, action, onClose, onLayout
         ) : (
           <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "error" : "success"} />
         )}
-        <Text variant="detail" style={styles.message}>
+        <Text variant="detail" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.message}>
           {message}
         </Text>
         {action && (

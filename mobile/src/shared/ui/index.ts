@@ -36,7 +36,7 @@ export { Text } from "./Text";
 export { TextField } from "./TextField";
 export type { ColorRole } from "./theme/colors";
 export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
-export { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
+export { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
 export { hideToast, showToast, showUndoToast } from "./toast";
 export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";

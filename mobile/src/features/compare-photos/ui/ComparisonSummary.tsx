@@ -83,6 +83,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   sides: { flexDirection: "row", gap: spacing.sm },
   side: {
     flex: 1,
+    justifyContent: "flex-start",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 2,

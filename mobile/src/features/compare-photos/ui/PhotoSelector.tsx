@@ -10,6 +10,7 @@ import { AlignedImage } from "@/shared/ui/photo";
 const THUMBNAIL_WIDTH = 48;
 const OUTLINED_THUMBNAIL_HEIGHT = 72;
 const LABEL_HEIGHT = 34;
+const MAX_LABEL_SCALE = 1.4;
 
 interface PhotoSelectorProps {
   photos: ProgressPhoto[];
@@ -20,7 +21,7 @@ interface PhotoSelectorProps {
 /** A horizontal list of thumbnails, which scrolls to `selectedPhoto`. */
 export function PhotoSelector({ photos, selectedPhoto, onSelect }: PhotoSelectorProps): ReactNode {
   const styles = useStyleSheet();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const getThumbnailSource = useGetPhotoSource("thumbnail");
   const listRef = useRef<FlashListRef<ProgressPhoto>>(null);
   const selectedIndex = photos.findIndex(photo => photo.id === selectedPhoto.id);
@@ -48,7 +49,12 @@ export function PhotoSelector({ photos, selectedPhoto, onSelect }: PhotoSelector
             <View style={[styles.outline, index === selectedIndex && styles.selectedOutline]}>
               <AlignedImage source={getThumbnailSource(photo)} frameWidth={THUMBNAIL_WIDTH} style={styles.thumbnail} />
             </View>
-            <Text variant="caption" align="center" color={index === selectedIndex ? "text" : "secondaryText"}>
+            <Text
+              variant="caption"
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              color={index === selectedIndex ? "text" : "secondaryText"}
+            >
               {`${formatDate(photo.date, "shortDayMonth")}\n${formatDate(photo.date, "year")}`}
             </Text>
           </Touchable>

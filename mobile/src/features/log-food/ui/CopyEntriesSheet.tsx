@@ -12,7 +12,7 @@ import { formatDates, formatEntrySummary } from "../model/formatLog";
 import { useFoodLog } from "../model/useFoodLog";
 import { SlotChips } from "./SlotChips";
 
-const MIN_CHIP_WIDTH = 88;
+const MIN_CHIP_WIDTH = 86;
 
 interface CopyEntriesSheetProps {
   /** Names `entries` in the title. */

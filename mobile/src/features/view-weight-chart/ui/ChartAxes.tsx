@@ -73,6 +73,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  rule: { height: 1, backgroundColor: colors.raised },
+  rule: { height: 1, backgroundColor: colors.line },
   dateLabel: { position: "absolute" },
 }));

@@ -6,6 +6,7 @@ import { formatCompactWeight, getWeightFigure, type WeightUnit } from "@/shared/
 import { Figure, Icon, spacing, Text, Touchable } from "@/shared/ui";
 
 import type { SampleDescription } from "../model/describeChart";
+import { MAX_LABEL_SCALE } from "./ChartAxes";
 
 interface ChartReadoutProps {
   /** Null when the range has no reading. */
@@ -15,20 +16,27 @@ interface ChartReadoutProps {
   onClear?: () => void;
 }
 
+/** Its labels scale like those of the axes: a line that wrapped during a drag would move the chart. */
 export function ChartReadout({ description, unit, onClear }: ChartReadoutProps): ReactNode {
   const figure = description?.weightKg ? getWeightFigure(description.weightKg, unit) : { value: "–", unit };
   return (
     <View style={styles.readout}>
-      <Text variant="detail" color="secondaryText" style={styles.title}>
+      <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.title}>
         {description?.title ?? t("weight.chart.emptyRange")}
       </Text>
       <View style={styles.values}>
         <Figure {...figure} unitColor="text" />
         <View style={unit === "st" && styles.detailRow}>
           {description?.details.map(({ label, weightKg }) => (
-            <Text key={label} variant="detail" color="secondaryText" align="right">
+            <Text
+              key={label}
+              variant="detail"
+              color="secondaryText"
+              align="right"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {label}{" "}
-              <Text variant="detail" weight="bold" style={styles.detailValue}>
+              <Text variant="detail" weight="bold" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.detailValue}>
                 {formatCompactWeight(weightKg, unit)}
               </Text>
             </Text>

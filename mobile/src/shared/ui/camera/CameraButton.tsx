@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 import { createStyleSheetHook } from "../theme/colorSchemeContext";
-import { radii, spacing } from "../theme/measures";
+import { MAX_FIXED_FONT_SCALE, radii, spacing } from "../theme/measures";
 import { Touchable } from "../Touchable";
 
 interface CameraButtonProps {
@@ -31,7 +31,13 @@ export function CameraButton({ icon, label, text, onPress, isActive, isDisabled 
     >
       <Icon name={icon} size={text === undefined ? 24 : 20} color={contentColor} />
       {text !== undefined && (
-        <Text variant="detail" weight="semibold" color={contentColor} style={styles.text}>
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={contentColor}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.text}
+        >
           {text}
         </Text>
       )}

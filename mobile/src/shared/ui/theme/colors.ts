@@ -13,6 +13,7 @@ const commonRoles = {
   negativeBannerAccent: palette.red200,
   /** Text on banners, cameras and photos. */
   onDark: palette.gray50,
+  switchOffTrack: palette.gray500,
   cameraBackground: palette.black,
   scrim: "rgba(0, 0, 0, 0.6)",
 };
@@ -22,6 +23,8 @@ const darkRoles = {
   page: palette.black,
   surface: palette.gray900,
   raised: palette.gray800,
+  /** Rules and tracks that must also show on the page. */
+  line: palette.gray800,
   shadow: "transparent",
   text: palette.gray50,
   secondaryText: palette.gray400,
@@ -46,6 +49,7 @@ const lightRoles: Colors = {
   page: palette.gray100,
   surface: palette.white,
   raised: palette.gray200,
+  line: palette.gray300,
   shadow: "rgba(30, 50, 100, 0.14)",
   text: palette.gray900,
   secondaryText: palette.gray600,

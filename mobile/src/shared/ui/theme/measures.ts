@@ -6,8 +6,8 @@ export const radii = { tile: 8, control: 12, card: 16, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** A header does not scroll, so larger text would take the height that its content needs. */
-export const MAX_HEADER_FONT_SCALE = 1.5;
+/** For headers and toasts, which do not scroll: larger text would take the height that the content needs. */
+export const MAX_FIXED_FONT_SCALE = 1.5;
 
 export const textStyles = {
   caption: { fontSize: 12, lineHeight: 16 },

@@ -27,7 +27,7 @@ export function DayRing({ fraction, color, isFilled, children }: DayRingProps): 
     <View style={styles.container}>
       <View aria-hidden style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...circleProps} stroke={colors.raised} />
+          <Circle {...circleProps} stroke={colors.line} />
           {fraction > 0 && (
             <Circle
               {...circleProps}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { formatPose, POSE_OPTIONS, type ProgressPhoto } from "@/entities/progress-photo";
 import { t } from "@/shared/i18n";
@@ -29,6 +30,7 @@ export function EditPhotoSheet({ photo, onClose }: { photo: ProgressPhoto; onClo
             label={label}
             isSelected={pose === target.pose}
             onPress={() => setTarget({ ...target, pose })}
+            style={styles.chip}
           />
         ))}
       </WrapRow>
@@ -44,3 +46,5 @@ export function EditPhotoSheet({ photo, onClose }: { photo: ProgressPhoto; onClo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

@@ -48,6 +48,8 @@ const APPEARANCES: Record<PaceStatus, BannerColors & { icon: IconName }> = {
 
 /** At the default text size. With less room, the arrival moves to its own row. */
 const MIN_ARRIVAL_WIDTH = 96;
+/** Keeps the facts on one row, and so the calories on the screen. The Weight tab shows them at full scale. */
+const MAX_FACT_FONT_SCALE = 1.3;
 
 interface StatusBannerProps {
   progress: WeightProgress;
@@ -60,6 +62,40 @@ interface StatusBannerProps {
   children?: ReactNode;
 }
 
+function BannerFacts({
+  progress,
+  unit,
+  allowance,
+}: Pick<StatusBannerProps, "progress" | "unit" | "allowance">): ReactNode {
+  const colors = useColors();
+  const minArrivalWidth = MIN_ARRIVAL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FACT_FONT_SCALE);
+  // A maintain range keeps its natural width, so it moves to its own row instead of wrapping.
+  const lastFactStyle = progress.plan.goalType !== "maintain" && { flexGrow: 1, flexBasis: minArrivalWidth };
+  const { text, detail } = APPEARANCES[progress.status];
+  return (
+    <>
+      <View style={[styles.divider, { backgroundColor: colors[detail] }]} />
+      <WrapRow style={styles.facts}>
+        {listBannerFacts(progress, unit, allowance).map(({ label, value }, index, facts) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            style={index === facts.length - 1 && lastFactStyle}
+          >
+            <Text variant="caption" color={detail} maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}>
+              {label}
+            </Text>
+            <Text weight="semibold" color={text} maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </WrapRow>
+    </>
+  );
+}
+
 export function StatusBanner({
   progress,
   unit,
@@ -69,11 +105,10 @@ export function StatusBanner({
   children,
 }: StatusBannerProps): ReactNode {
   const colors = useColors();
-  const minArrivalWidth = MIN_ARRIVAL_WIDTH * useWindowDimensions().fontScale;
-  // A maintain range keeps its natural width, so it moves to its own row instead of wrapping.
-  const lastFactStyle = progress.plan.goalType !== "maintain" && { flexGrow: 1, flexBasis: minArrivalWidth };
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
+  // Before the first reading, the instruction needs the height of the facts.
+  const hasFacts = !(isCompact && isNewUser);
   const nextStep = describeNextStep(progress, allowance);
   return (
     <View
@@ -119,24 +154,7 @@ export function StatusBanner({
           </Text>
         )}
       </Touchable>
-      <View style={[styles.divider, { backgroundColor: colors[detail] }]} />
-      <WrapRow style={styles.facts}>
-        {listBannerFacts(progress, unit, allowance).map(({ label, value }, index, facts) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${value}`}
-            style={index === facts.length - 1 && lastFactStyle}
-          >
-            <Text variant="caption" color={detail}>
-              {label}
-            </Text>
-            <Text weight="semibold" color={text}>
-              {value}
-            </Text>
-          </View>
-        ))}
-      </WrapRow>
+      {hasFacts && <BannerFacts progress={progress} unit={unit} allowance={allowance} />}
       {children}
     </View>
   );
@@ -149,6 +167,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   titles: { flex: 1, alignItems: "baseline", justifyContent: "space-between", rowGap: 0 },
   nextStep: { marginTop: spacing.sm },
-  facts: { columnGap: spacing.xl, rowGap: spacing.xs },
+  facts: { columnGap: 20, rowGap: spacing.xs },
   divider: { height: 1, opacity: 0.25 },
 });

@@ -12,7 +12,7 @@ import {
   getSurfaceFill,
   Icon,
   IconButton,
-  MAX_HEADER_FONT_SCALE,
+  MAX_FIXED_FONT_SCALE,
   radii,
   spacing,
   TabHeader,
@@ -33,7 +33,7 @@ function StreakBadge(): ReactNode {
   return (
     <View accessible aria-label={t("today.streakLabel", { streak })} style={styles.badge}>
       <Icon name="flame" size={16} color="accentText" />
-      <Text variant="detail" weight="medium" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="detail" weight="medium" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {streak}
       </Text>
     </View>
