@@ -83,6 +83,7 @@ test("last meal scan of the day", async ({ page }) => {
   await expect(getButton(page, "Undo")).toHaveCount(0);
   await captureScreen(page, "meal-review-empty");
 
+  await page.route("**/refreshScanQuota", route => route.fulfill({ json: { result: result.quota } }));
   await getButton(page, "Discard meal").click();
   await getButton(page, "Scan meal").click();
   await expect(getText(page, "Daily limit reached")).toBeVisible();

@@ -18,6 +18,8 @@ interface ButtonProps {
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Aligns the button, and a label that wraps, with the text above it. */
+  isStartAligned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,26 +31,28 @@ export function Button({
   accessibilityLabel = label,
   isDisabled = false,
   isLoading = false,
+  isStartAligned = false,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const controlFill = useControlFill();
   const contentColor = isDisabled ? "secondaryText" : CONTENT_COLORS[variant];
-  const fill = variant === "primary" && !isDisabled ? { backgroundColor: colors.accent } : controlFill;
+  const enabledFill = variant === "primary" ? { backgroundColor: colors.accent } : controlFill;
+  const fill = isDisabled ? { backgroundColor: colors.raised } : enabledFill;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, variant !== "link" && [styles.filled, fill], style]}
+      style={[styles.button, variant !== "link" && [styles.filled, fill], isStartAligned && styles.startAligned, style]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[contentColor]} />
       ) : (
         icon && <Icon name={icon} color={contentColor} />
       )}
-      <Text color={contentColor} weight="semibold" align="center" style={styles.label}>
+      <Text color={contentColor} weight="semibold" align={isStartAligned ? undefined : "center"} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
   // A disabled button changes its colours instead of fading, so that its label stays readable.
   button: { opacity: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   filled: { minHeight: 52, borderRadius: radii.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  startAligned: { alignSelf: "flex-start" },
   label: { flexShrink: 1 },
 });

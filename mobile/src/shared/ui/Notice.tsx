@@ -28,7 +28,7 @@ export function Notice({ message, isError = false, icon, action }: NoticeProps):
         <Text role={isError ? "alert" : undefined} aria-live="polite" variant="detail">
           {message}
         </Text>
-        {action && <Button variant="link" {...action} style={styles.action} />}
+        {action && <Button variant="link" isStartAligned {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -46,5 +46,5 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     ...getSurfaceFill(colors),
   },
   content: { flex: 1 },
-  action: { alignSelf: "flex-start", marginBottom: -spacing.sm },
+  action: { marginBottom: -spacing.sm },
 }));

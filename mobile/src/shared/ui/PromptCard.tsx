@@ -30,7 +30,7 @@ export function PromptCard({ title, message, action, dismissAction }: Prompt): R
         <Text variant="detail" color="secondaryText">
           {message}
         </Text>
-        {action && <Button variant="link" {...action} style={styles.button} />}
+        {action && <Button variant="link" isStartAligned {...action} />}
       </View>
       <IconButton icon="close" color="secondaryText" {...dismissAction} />
     </Card>
@@ -41,5 +41,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "flex-start", gap: 0, padding: spacing.xs, paddingLeft: spacing.lg },
   content: { flex: 1, gap: 2, paddingTop: spacing.md },
   contentWithoutAction: { paddingBottom: spacing.md },
-  button: { alignSelf: "flex-start" },
 });

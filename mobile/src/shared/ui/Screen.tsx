@@ -47,8 +47,8 @@ export function Screen({ header, footer, isTab = false, isScrollable = true, chi
           <View style={styles.fill}>{children}</View>
         )}
         <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <ToastOutlet />
           <View style={[styles.divider, !hasDivider && styles.hidden]} />
+          <ToastOutlet />
           {footer ? <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

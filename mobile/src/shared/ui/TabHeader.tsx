@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 128, paddingRight: spacing.sm },
   trailing: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

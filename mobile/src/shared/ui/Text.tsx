@@ -9,7 +9,7 @@ import { textStyles, type TextVariant } from "./theme/measures";
 const FONT_WEIGHTS = { regular: "400", medium: "500", semibold: "600", bold: "700" } as const;
 
 const SCALED_HEADING_SIZE = 34;
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:kcal|kJ|kg|lb|st|g|mg|ml|oz)\b)/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:kcal|kJ|kg|lb|st|g|mg|ml|oz|cm)\b)/g;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -50,7 +50,7 @@ export function ToastMessage({ message, isError, icon, action, onClose, onLayout
 }
 
 const useStyleSheet = createStyleSheetHook(colors => ({
-  container: { alignSelf: "stretch", paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  container: { alignSelf: "stretch", paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { WeightUnit } from "@/shared/lib/units";
 import { spacing, WrapRow } from "@/shared/ui";
 
+/** Keeps the three columns on one line. */
+export const MAX_CELL_FONT_SCALE = 1.5;
 /** At the default text size. */
 const WEIGHT_COLUMN_WIDTHS = { kg: 76, lb: 76, st: 100 };
 
@@ -16,7 +18,7 @@ interface HistoryColumnsProps {
 
 /** Aligns the cells of a history row with the column labels. The figures move below a day that needs the width. */
 export function HistoryColumns({ unit, day, trend, weight }: HistoryColumnsProps): ReactNode {
-  const minWidth = WEIGHT_COLUMN_WIDTHS[unit] * useWindowDimensions().fontScale;
+  const minWidth = WEIGHT_COLUMN_WIDTHS[unit] * Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
   return (
     <WrapRow style={styles.row}>
       <View style={styles.day}>{day}</View>

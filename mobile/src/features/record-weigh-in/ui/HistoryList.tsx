@@ -12,7 +12,7 @@ import { createStyleSheetHook, radii, spacing, Text } from "@/shared/ui";
 
 import { describeWeek } from "../model/describeWeek";
 import { useDeleteWeighIn } from "../model/useDeleteWeighIn";
-import { HistoryColumns } from "./HistoryColumns";
+import { MAX_CELL_FONT_SCALE, HistoryColumns } from "./HistoryColumns";
 import { HistoryRow } from "./HistoryRow";
 import { WeekHeader } from "./WeekHeader";
 
@@ -22,7 +22,7 @@ function isSameWeek(weighIn: WeighIn, other: WeighIn | undefined): boolean {
 
 function ColumnLabel({ name }: { name: "swipeHint" | "trend" | "weight" }): ReactNode {
   return (
-    <Text variant="caption" color="secondaryText">
+    <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
       {t(`weight.history.${name}`)}
     </Text>
   );

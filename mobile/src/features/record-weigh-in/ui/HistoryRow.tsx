@@ -7,7 +7,7 @@ import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { formatCompactWeight, formatWeight, type WeightUnit } from "@/shared/lib/units";
 import { spacing, SwipeToDelete, Text, Touchable } from "@/shared/ui";
 
-import { HistoryColumns } from "./HistoryColumns";
+import { HistoryColumns, MAX_CELL_FONT_SCALE } from "./HistoryColumns";
 
 interface HistoryRowProps {
   weighIn: WeighIn;
@@ -42,7 +42,7 @@ export function HistoryRow({ weighIn, trendKg, currentDate, unit, onEdit, onDele
           unit={unit}
           day={
             <>
-              <Text>{formatDayOfWeek(weighIn.date, currentDate)}</Text>
+              <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>{formatDayOfWeek(weighIn.date, currentDate)}</Text>
               {weighIn.source !== "manual" && (
                 <Text variant="caption" color="secondaryText">
                   {t(`weight.history.source.${weighIn.source}`)}
@@ -51,12 +51,17 @@ export function HistoryRow({ weighIn, trendKg, currentDate, unit, onEdit, onDele
             </>
           }
           trend={
-            <Text variant="detail" color={hasTrend ? "trend" : "secondaryText"} style={styles.number}>
+            <Text
+              variant="detail"
+              color={hasTrend ? "trend" : "secondaryText"}
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              style={styles.number}
+            >
               {hasTrend ? formatCompactWeight(trendKg, unit) : "–"}
             </Text>
           }
           weight={
-            <Text weight="semibold" style={styles.number}>
+            <Text weight="semibold" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.number}>
               {weight}
             </Text>
           }

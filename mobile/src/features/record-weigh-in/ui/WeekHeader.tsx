@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { spacing, Text, WrapRow } from "@/shared/ui";
 
 import type { WeekDescription } from "../model/describeWeek";
+import { MAX_CELL_FONT_SCALE } from "./HistoryColumns";
 
 export function WeekHeader({ title, average, change }: WeekDescription): ReactNode {
   return (
@@ -13,16 +14,22 @@ export function WeekHeader({ title, average, change }: WeekDescription): ReactNo
       aria-label={[title, average, change].filter(Boolean).join(", ")}
       style={styles.header}
     >
-      <Text variant="caption" weight="medium" color="secondaryText" style={styles.title}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        weight="medium"
+        color="secondaryText"
+        style={styles.title}
+      >
         {title}
       </Text>
       {average !== null && (
-        <Text variant="detail" color="secondaryText">
+        <Text variant="detail" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} color="secondaryText">
           {average}
         </Text>
       )}
       {change !== null && (
-        <Text variant="detail" weight="semibold">
+        <Text variant="detail" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} weight="semibold">
           {change}
         </Text>
       )}

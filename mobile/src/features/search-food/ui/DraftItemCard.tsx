@@ -20,6 +20,7 @@ import {
   IconButton,
   radii,
   spacing,
+  SplitRow,
   SwipeToDelete,
   Text,
   Touchable,
@@ -58,8 +59,12 @@ export function DraftItemCard({ item, onEdit, onSwap, onRemove }: DraftItemCardP
           style={styles.content}
         >
           <View style={styles.titleRow}>
-            <FoodLabel item={item} weight="semibold" />
-            <Figure variant="body" {...getEnergyFigure(nutrients.kcal, units.energyUnit)} />
+            <SplitRow
+              align="flex-start"
+              value={<Figure variant="body" {...getEnergyFigure(nutrients.kcal, units.energyUnit)} />}
+            >
+              <FoodLabel item={item} weight="semibold" />
+            </SplitRow>
           </View>
           <WrapRow style={styles.amountRow}>
             <View style={styles.amount}>
