@@ -53,6 +53,7 @@ export {
   describeTotal,
   formatFoodAmount,
   formatGrams,
+  formatIngredientAmount,
   formatItemAmount,
   formatMealTarget,
   formatNutrient,

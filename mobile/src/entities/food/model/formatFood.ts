@@ -14,10 +14,10 @@ import {
 } from "@/shared/lib/units";
 
 import type { Food, FoodItem } from "./foodSchemas";
-import { formatServingCount } from "./formatServingCount";
+import { countServings, formatServingCount } from "./formatServingCount";
 import type { MealTarget } from "./mealTarget";
 import { getShownNutrients, type NutrientTotals } from "./nutrition";
-import { findMillilitre, UNWEIGHED_SERVING } from "./portions";
+import { findMillilitre, isMeasuringUnit, UNWEIGHED_SERVING } from "./portions";
 
 function formatAmountNumber(amount: number): string {
   return amount < 20 ? formatDecimalInput(amount) : formatNumber(amount);
@@ -74,6 +74,14 @@ export function formatItemAmount(item: FoodItem, foodUnit: FoodUnit = "g"): stri
   const amount = formatFoodAmount(item, grams, foodUnit);
   if (serving === null || serving.label === (findMillilitre(item)?.label ?? foodUnit)) return amount;
   return joinDetails([formatServingCount(grams, serving), amount]);
+}
+
+/** Like `formatItemAmount`, without a count that is no multiple of 0.25, such as the 0.17 onions in a portion. */
+export function formatIngredientAmount(item: FoodItem, foodUnit: FoodUnit): string {
+  const { grams, serving } = item;
+  const isCounted = grams !== null && serving !== null && !isMeasuringUnit(serving);
+  const isUneven = isCounted && countServings(grams, serving) % 0.25 !== 0;
+  return formatItemAmount(isUneven ? { ...item, serving: null } : item, foodUnit);
 }
 
 export function listItemWarnings({ isUncooked, roughGuess }: FoodItem): string[] {

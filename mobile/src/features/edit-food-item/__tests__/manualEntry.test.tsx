@@ -38,9 +38,13 @@ test("a food of 0 kcal is saved", async () => {
   expect(readStoredEntries(services)).toMatchObject([{ name: "Water", per100g: { kcal: 0 } }]);
 });
 
-test("missing calories are asked for, and saved once they are typed", async () => {
-  const services = await addFlapjack({ Calories: "" });
+test("missing calories are asked for", async () => {
+  await addFlapjack({ Calories: "" });
   expect(screen.getByRole("alert")).toHaveTextContent("Calories: enter a number, or 0 for none.");
+});
+
+test("a refused food is saved once its calories are typed", async () => {
+  const services = await addFlapjack({ Calories: "" });
 
   await typeText("Calories", "500");
   await pressControl("Add");

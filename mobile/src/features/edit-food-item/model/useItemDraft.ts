@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import type { FoodItem } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
+import { useFormDraft } from "@/shared/ui";
 
 import { createItemDraft, isDraftValid, type ItemDraft } from "./itemDraft";
 
@@ -23,12 +24,22 @@ export function useItemDraft(
   const units = useUnits();
   const [initialDraft] = useState(() => createItemDraft(item, units));
   const [draft, setDraft] = useState(initialDraft);
+  // Only a dish has enough input to be worth a write at each keystroke.
+  useFormDraft({
+    formKey: `dish/${item.foodKey}`,
+    defaultValues: { dish: item.recipe && initialDraft.item },
+    values: { dish: item.recipe && draft.item },
+    onRestore: ({ dish }) => dish && updateDraft(createItemDraft(dish, units)),
+  });
+
+  function updateDraft(nextDraft: ItemDraft): void {
+    setDraft(nextDraft);
+    onEdit();
+  }
+
   return {
     draft,
-    updateDraft: nextDraft => {
-      setDraft(nextDraft);
-      onEdit();
-    },
+    updateDraft,
     submitDraft: () => {
       // `createItemDraft` fills in `serving`, which sync would merge as a change of amount.
       if (isDraftValid(draft)) onSubmit(draft === initialDraft ? item : draft.item);

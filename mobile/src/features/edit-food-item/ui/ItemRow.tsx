@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { type FoodItem, formatItemAmount, joinDetails } from "@/entities/food";
+import { type FoodItem, formatIngredientAmount, joinDetails } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { formatNumber } from "@/shared/lib/numbers";
@@ -21,7 +21,7 @@ interface ItemRowProps {
 export function ItemRow({ item, energy, note, onPress, onSwap }: ItemRowProps): ReactNode {
   const styles = useStyleSheet();
   const { foodUnit, energyUnit } = useUnits();
-  const amount = formatItemAmount(item, foodUnit);
+  const amount = formatIngredientAmount(item, foodUnit);
   const label = joinDetails([item.name, item.detail, amount, `${formatNumber(energy)} ${energyUnit}`, note], ", ");
   const content = (
     <>

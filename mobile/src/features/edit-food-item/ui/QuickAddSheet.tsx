@@ -7,6 +7,7 @@ import { type FoodItem, getNutrientName, MAX_FOOD_NAME_LENGTH } from "@/entities
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
 import { Button, FieldError, Sheet, TextField, useSheetSubmit, WrapRow } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { getNutrientError } from "../model/inputErrors";
 import { createQuickAddItem } from "../model/manualFood";
@@ -34,6 +35,7 @@ export function QuickAddSheet({ onAdd, onClose, children }: QuickAddSheetProps):
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => submitItem(createQuickAddItem(value, units.energyUnit)),
   });
+  useFormApiDraft("quickAdd", form);
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
   const getError = (key: NutrientKey, text: string): string | null => getNutrientError(key, text, null, units);
 

@@ -39,10 +39,15 @@ test("a pasted recipe is one row in search, as one portion", async () => {
   expect(screen.getByRole("button", { name: /^Add Zorvik, .*1 portion · 125 g, 310 kcal/ })).toBeOnTheScreen();
 });
 
-test("an unmatched line blocks the save until it is left out", async () => {
+test("an unmatched line blocks the save", async () => {
   const { services } = await writeRecipe("400 g bananas\nxqzvw");
   await pressControl("Save recipe");
   expect(readOwnFoods(services)).toEqual([]);
+});
+
+test("a recipe is saved once its unmatched line is left out", async () => {
+  const { services } = await writeRecipe("400 g bananas\nxqzvw");
+  await pressControl("Save recipe");
 
   await pressControls("Leave out “xqzvw”", "Save recipe");
 

@@ -60,13 +60,21 @@ describe("delete", () => {
     expect(getCalorieBar("200")).toBeOnTheScreen();
   });
 
-  test("a swipe deletes the entry until it is undone", async () => {
+  test("a swipe deletes the entry", async () => {
     const entry = createTestEntry();
     const { services } = await startFoodApp("/food", { foodEntries: [entry] });
 
     fireEvent(screen.getByRole("button", { name: /^White rice, / }), "swipeableOpen");
     await advanceTimers();
     expect(readStoredEntries(services)).toEqual([]);
+  });
+
+  test("undo restores a swiped entry", async () => {
+    const entry = createTestEntry();
+    const { services } = await startFoodApp("/food", { foodEntries: [entry] });
+
+    fireEvent(screen.getByRole("button", { name: /^White rice, / }), "swipeableOpen");
+    await advanceTimers();
 
     await pressControl("Undo");
     expect(readStoredEntries(services)).toEqual([entry]);

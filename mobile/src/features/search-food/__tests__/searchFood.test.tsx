@@ -157,6 +157,12 @@ test("the rows that replace a result ignore the second tap of a double tap", asy
 
   await pressControl(/^Add Banana, 1 medium/);
   expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
+
+test("the rows that replace a result accept taps after half a second", async () => {
+  await searchFood("banana", { foodEntries: [createTestEntry()] });
+
+  await pressControl(/^Add Banana, 1 medium/);
 
   await advanceTimers(500);
   expect(screen.queryByTestId("double-tap-guard")).toBeNull();

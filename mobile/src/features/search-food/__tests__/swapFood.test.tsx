@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getCalorieBar, openEntryEditor, readStoredEntries, typeFoodQuery } from "../../../../test/foodActions";
 import { openTab, pressControl } from "../../../../test/renderApp";
 
-test("150 g of white rice becomes brown rice, and the item, meal, day and Today totals update", async () => {
+test("150 g of white rice becomes brown rice, and the item, meal and day totals update", async () => {
   await openEntryEditor();
 
   await pressControl("Swap food");
@@ -14,6 +14,15 @@ test("150 g of white rice becomes brown rice, and the item, meal, day and Today 
   expect(screen.getByRole("heading", { name: "Lunch · 285 kcal" })).toBeOnTheScreen();
   expect(getCalorieBar("385")).toBeOnTheScreen();
   expect(screen.getByLabelText("Carbs: 38 of 247 g")).toBeOnTheScreen();
+});
+
+test("a swap updates Today", async () => {
+  await openEntryEditor();
+
+  await pressControl("Swap food");
+  await typeFoodQuery("brown rice");
+  await pressControl(/^Swap to Brown rice, Long-grain, cooked/);
+
   await openTab("Today");
   expect(screen.getByRole("button", { name: "1,615 kcal left" })).toBeOnTheScreen();
 });

@@ -4,15 +4,17 @@ import {
   isCatalogFood,
   isMeasuredAmount,
   parseDescription,
+  parseFoodQuery,
   parseIngredientList,
   parseQueryForFood,
   resolvePortion,
+  searchOwnFoods,
   splitAmountWords,
 } from "@steadyplate/food-catalog";
 
-import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food } from "@/entities/food";
+import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food, isOwnRecipe } from "@/entities/food";
 
-import type { FoodSearchRequest } from "./searchResults";
+import { type FoodSearchRequest, isMainDishOrSoup } from "./searchResults";
 
 /** A comma between two digits is a decimal separator. */
 const SEPARATOR_PATTERN = /\D,|,\D|[;+&]|\b(and|with|plus|on)\b/i;
@@ -33,6 +35,22 @@ function resolveUnknownWeight({ catalog, region }: FoodSearchRequest, item: Desc
   const catalogItem =
     catalog.findFoodByName(food.name, { region }) && parseDescription(catalog, text, { region }).items[0];
   return catalogItem ?? { ...item, assumptions: "", roughGuess: true };
+}
+
+/** Reads "chilli" as the own recipe "Sunday chilli", which the rows also rank above the catalog's dish. */
+function resolveOwnRecipe(
+  { catalog, query, region }: FoodSearchRequest,
+  recipes: readonly Food[],
+  item: DescribedItem<Food>,
+): DescribedItem<Food> {
+  const { food, name, text } = item;
+  const isUnchangedDish = food !== null && isCatalogFood(food) && isMainDishOrSoup(food) && name === food.name;
+  const [recipe] = isUnchangedDish && !ENERGY_PATTERN.test(query) ? searchOwnFoods(recipes, text) : [];
+  if (recipe === undefined) return item;
+
+  const alias = { ...recipe, name: parseFoodQuery(text).foodName };
+  const [aliasItem] = parseDescription(catalog, text, { region, ownFoods: [alias] }).items;
+  return aliasItem?.food === alias ? { ...aliasItem, food: recipe, name: recipe.name } : item;
 }
 
 function hasCount(query: string): boolean {
@@ -79,6 +97,9 @@ export function readTypedMeal(
   const hasOwnNumbers = ENERGY_PATTERN.test(query) || firstItem.name !== firstItem.food?.name;
   const isPlainFood = items.length === 1 && !hasOwnNumbers;
   if (isPlainFood && !(isComplete && isMisreadByRows(request, firstItem, hasFullMatch))) return null;
-  const foodItems = items.map(item => convertDescribedItem(resolveUnknownWeight(request, item), foodUnit));
+  const recipes = ownFoods.filter(isOwnRecipe);
+  const foodItems = items
+    .map(item => resolveUnknownWeight(request, resolveOwnRecipe(request, recipes, item)))
+    .map(item => convertDescribedItem(item, foodUnit));
   return createDraftMeal(foodItems, unmatchedPhrases);
 }

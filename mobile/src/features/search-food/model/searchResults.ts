@@ -104,10 +104,14 @@ function findUncookedIngredient(
   return food && isCatalogFood(food) && food.isUncooked ? food : undefined;
 }
 
+export function isMainDishOrSoup({ category }: CatalogFood): boolean {
+  return category === "mainDish" || category === "soup";
+}
+
 /**
  * Returns the user's foods that the query names, as opposed to those that merely contain its words. Where the query is
  * a kind of food, as "rice" is for `namedFood` "White rice", it also names a recent food of that category. A main
- * dish also names the own recipes that have its words.
+ * dish or soup also names the own recipes that have its words.
  */
 function selectNamedFoods(
   { catalog, query }: FoodSearchRequest,
@@ -124,7 +128,7 @@ function selectNamedFoods(
   }
 
   function isOfKind(food: SearchableFood): boolean {
-    if (isOwnRecipe(food) && namedFood?.category === "mainDish") return true;
+    if (isOwnRecipe(food) && namedFood && isMainDishOrSoup(namedFood)) return true;
     if (food.usage === undefined || !food.name.toLowerCase().includes(foodName.toLowerCase())) return false;
     return addCatalogDetails(catalog, food).category === kindCategory;
   }

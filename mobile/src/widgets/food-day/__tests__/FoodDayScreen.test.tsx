@@ -71,12 +71,19 @@ describe("selecting a day", () => {
     expect(getCalorieBar("500")).toBeOnTheScreen();
   });
 
-  test("a past day keeps its own target", async () => {
+  test("a new target applies from its start date", async () => {
     const { services, stores } = createTestAccount();
     const newTargets = { startDate: "2027-01-07", kcal: 1600, proteinG: 100, carbsG: 200, fatG: 44, source: "manual" };
     stores.getStore(createTargetsStore).getState().saveItems([newTargets]);
     await renderApp(services, "/food");
     expect(screen.getByText("/ 1,600 kcal")).toBeOnTheScreen();
+  });
+
+  test("a past day keeps its own target", async () => {
+    const { services, stores } = createTestAccount();
+    const newTargets = { startDate: "2027-01-07", kcal: 1600, proteinG: 100, carbsG: 200, fatG: 44, source: "manual" };
+    stores.getStore(createTargetsStore).getState().saveItems([newTargets]);
+    await renderApp(services, "/food");
 
     await pressControl(YESTERDAY_LABEL);
 

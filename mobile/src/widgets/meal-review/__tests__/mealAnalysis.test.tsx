@@ -98,11 +98,17 @@ describe("failures", () => {
     expect(screen.getByText(/20 scans left today/)).toBeVisible();
   });
 
-  test("offline, a description is kept and can be sent after reconnecting", async () => {
+  test("offline, a description needs a connection", async () => {
     const { services } = await startMealScan();
     await act(async () => services.network.setOnline(false));
     await submitDescription("two eggs");
     expect(screen.getByRole("alert")).toHaveTextContent(/needs a connection/);
+  });
+
+  test("a description typed offline can be sent after reconnecting", async () => {
+    const { services } = await startMealScan();
+    await act(async () => services.network.setOnline(false));
+    await submitDescription("two eggs");
 
     await act(async () => services.network.setOnline(true));
     await pressControl("Try again");
@@ -172,9 +178,13 @@ describe("access", () => {
     expect(readStoredEntries(services)).toMatchObject([{ name: "Chicken breast", grams: 150 }]);
   });
 
-  test("a deep link leads a free user to the plans, without starting the camera", async () => {
-    const { app } = await startMealScan({ isSubscriber: false });
+  test("a deep link does not start a free user's camera", async () => {
+    await startMealScan({ isSubscriber: false });
     expect(screen.queryByTestId("meal-camera")).toBeNull();
+  });
+
+  test("a deep link leads a free user to the plans", async () => {
+    const { app } = await startMealScan({ isSubscriber: false });
 
     await pressControl("See plans");
 

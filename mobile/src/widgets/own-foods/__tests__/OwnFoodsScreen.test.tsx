@@ -43,12 +43,19 @@ test("the list can be limited to recipes", async () => {
   expect(listRowNames()).toEqual(["Rice bowl"]);
 });
 
-test.each(NAMES)("a swipe deletes %s until it is undone", async name => {
+test.each(NAMES)("a swipe deletes %s", async name => {
   await openOwnFoods();
 
   fireEvent(screen.getByRole("button", { name: new RegExp(`^${name}, `) }), "swipeableOpen");
   await advanceTimers();
   expect(listRowNames()).not.toContain(name);
+});
+
+test.each(NAMES)("undo restores %s", async name => {
+  await openOwnFoods();
+
+  fireEvent(screen.getByRole("button", { name: new RegExp(`^${name}, `) }), "swipeableOpen");
+  await advanceTimers();
 
   await pressControl("Undo");
   expect(listRowNames()).toEqual(NAMES);

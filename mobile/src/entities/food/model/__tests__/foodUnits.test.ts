@@ -1,7 +1,7 @@
 import { formatEnergy } from "@/shared/lib/units";
 
 import { createTestItem } from "../../../../../test/foodFixtures";
-import { formatItemAmount } from "../formatFood";
+import { formatIngredientAmount, formatItemAmount } from "../formatFood";
 import { formatServingCount } from "../formatServingCount";
 import { sumShownNutrients } from "../nutrition";
 import { GRAM, OUNCE } from "../portions";
@@ -33,6 +33,15 @@ test.each([
   [3.5, { label: "tsp", grams: 3.645 }, "0.96 tsp"],
 ])("%d g, rounded from the serving %j, reads as %s", (grams, serving, expectedText) => {
   expect(formatServingCount(grams, serving)).toBe(expectedText);
+});
+
+test.each([
+  [25, "25 g"],
+  [75, "0.5 large · 75 g"],
+])("%d g of an ingredient of 150 g reads as %s", (grams, expectedText) => {
+  const item = createTestItem({ grams, serving: { label: "large", grams: 150 } });
+
+  expect(formatIngredientAmount(item, "g")).toBe(expectedText);
 });
 
 test("three items of 44 kJ add up to 132 kJ", () => {

@@ -3,6 +3,7 @@ import { createFoodCatalog, parseDescription } from "@steadyplate/food-catalog";
 import { formatItemAmount, getShownNutrients, listDraftItems } from "@/entities/food";
 
 import { createImportedFood, createTestFood } from "../../../../../test/foodFixtures";
+import { RICE_BOWL } from "../../../../../test/recipeFixtures";
 import { readTypedMeal } from "../readTypedMeal";
 import { searchLocalFoods } from "../searchResults";
 
@@ -107,4 +108,14 @@ describe("an own food of unknown weight", () => {
 
     expect([formatItemAmount(item), item.roughGuess]).toEqual(["1 serving", true]);
   });
+});
+
+test.each([
+  ["dhal and 2 chapatis", "Easy dhal", { name: "Easy dhal", foodKey: RICE_BOWL.foodKey, grams: 250 }],
+  ["300g chilli and a beer", "Big chilli", { name: "Big chilli", grams: 300 }],
+  ["2 portions of soup and bread", "Leek soup", { name: "Leek soup", grams: 500 }],
+  ["rice and a beer", "Rice bowl", { name: "White rice" }],
+  ["lamb curry and a beer", "Chicken curry", { name: "Lamb curry" }],
+])("%j with the own recipe %j starts with %j", (query, name, expectedItem) => {
+  expect(readItems(query, { ownFoods: [{ ...RICE_BOWL, name }], region: "GB" })[0]).toMatchObject(expectedItem);
 });
