@@ -131,7 +131,7 @@ async function loadCase(page, { account = "Subscriber", unit = "kg", isRestartAn
       );
       writeRecord("plans/all", plans);
       writeRecord("profile/current", [{ ...profile, unit }], 2);
-      writeRecord("answeredReviewWeek", new Date().toLocaleDateString("sv"));
+      writeRecord("answeredReviewWeek/current", [{ endDate: new Date().toLocaleDateString("sv") }]);
       writeRecord("restartOfferAnswered", isRestartAnswered);
     },
     { unit, isRestartAnswered, plans, weighIns },

@@ -2,7 +2,8 @@ import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSav
 import { createPlanStore, createProfileStore } from "@/entities/profile";
 import { getSyncState } from "@/entities/sync";
 import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
-import { createWeighInStore } from "@/entities/weight";
+import { createDismissedMilestoneStore, createWeighInStore } from "@/entities/weight";
+import { createAnsweredWeekStore } from "@/features/review-week/model/answeredWeekStore";
 import { createSyncTask } from "@/features/sync-cloud/model/createSyncTask";
 import { createOutboxStore } from "@/features/sync-cloud/model/outboxStore";
 import { requestSync, setSyncMode } from "@/features/sync-cloud/model/syncActions";
@@ -30,6 +31,8 @@ export const SYNCED_STORES = [
   createSavedMealStore,
   createFoodEntryStore,
   createDayMarkStore,
+  createAnsweredWeekStore,
+  createDismissedMilestoneStore,
 ];
 
 export function createWeighIn(date: string, weightKg = 70) {

@@ -2,7 +2,8 @@ import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSav
 import { createPlanStore, createProfileStore } from "@/entities/profile";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
-import { createRestartAnsweredStore, createWeighInStore } from "@/entities/weight";
+import { createDismissedMilestoneStore, createRestartAnsweredStore, createWeighInStore } from "@/entities/weight";
+import { createAnsweredWeekStore } from "@/features/review-week";
 import { createReminderSettingsStore } from "@/features/schedule-reminders";
 import { createDeletedDateStore } from "@/features/sync-health";
 import type { PersistedStores } from "@/shared/account";
@@ -18,16 +19,16 @@ export const PERSISTED_STORES: PersistedStores = {
     createSavedMealStore,
     createFoodEntryStore,
     createDayMarkStore,
+    createAnsweredWeekStore,
+    createDismissedMilestoneStore,
   ],
   backedUp: [createProgressPhotoStore, createReminderSettingsStore, createRestartAnsweredStore, createDeletedDateStore],
   local: [
-    "createAnsweredWeekStore",
     "createAppearanceStore",
     "createCameraSettingsStore",
     "createClockOffsetStore",
     "createDayDigestStore",
     "createDeferredRecordStore",
-    "createDismissedMilestoneStore",
     "createFormDraftStore",
     "createGroupStore",
     "createKnownAccountStore",

@@ -6,7 +6,6 @@ import { createPendingFileStore } from "@/entities/progress-photo/model/pendingF
 import { createSubscriptionStore, createUnconfirmedExpiryStore } from "@/entities/subscription/model/subscriptionStore";
 import { createClockOffsetStore } from "@/entities/sync/model/hybridClock";
 import { createSyncStateMirrorStore, createSyncStateStore } from "@/entities/sync/model/syncStateStore";
-import { createDismissedMilestoneStore } from "@/entities/weight/model/milestoneNote";
 import { createKnownAccountStore } from "@/features/delete-account/model/knownAccounts";
 import { createRecipeDraftStore } from "@/features/edit-recipe/model/recipeDraftStore";
 import { createUnansweredScanStore } from "@/features/estimate-meal/model/lostScans";
@@ -17,7 +16,6 @@ import { createWeightSharingStore } from "@/features/publish-shared-days/model/w
 import { createWriteQueueStore } from "@/features/publish-shared-days/model/writeQueueStore";
 import { createLastReceiptStore, createOpenPurchaseStore } from "@/features/purchase-subscription/model/openPurchase";
 import { createCameraSettingsStore } from "@/features/record-progress-photo/model/useCameraSettings";
-import { createAnsweredWeekStore } from "@/features/review-week/model/answeredWeekStore";
 import { createReceivedNudgeStore } from "@/features/send-nudge/model/receivedNudges";
 import { createSentNudgeStore } from "@/features/send-nudge/model/useSendNudge";
 import { createSentCodeStore } from "@/features/sign-in/model/useSentCode";
@@ -33,13 +31,11 @@ import { createOnboardingDraftStore } from "@/widgets/onboarding/model/onboardin
 
 /** The factories that `PERSISTED_STORES.local` names without importing them. */
 export const LOCAL_STORES = [
-  createAnsweredWeekStore,
   createAppearanceStore,
   createCameraSettingsStore,
   createClockOffsetStore,
   createDayDigestStore,
   createDeferredRecordStore,
-  createDismissedMilestoneStore,
   createFormDraftStore,
   createGroupStore,
   createKnownAccountStore,

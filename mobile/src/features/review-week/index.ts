@@ -1,2 +1,3 @@
+export { createAnsweredWeekStore } from "./model/answeredWeekStore";
 export { useReviewPrompt } from "./model/useReviewPrompt";
 export { WeeklyReviewScreen } from "./ui/WeeklyReviewScreen";

@@ -11,4 +11,5 @@ export { parseFaultKey, type StorageFault } from "./faultStore";
 export { getCompiledSchema } from "./getCompiledSchema";
 export { memoizeSelector } from "./memoizeSelector";
 export { createRecordStorage, type RecordStorage } from "./recordStorage";
+export { createSingleItemStore, selectSingleItem } from "./singleItemStore";
 export { trySetValue } from "./trySetValue";

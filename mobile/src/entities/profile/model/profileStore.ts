@@ -12,12 +12,12 @@ import {
 import {
   type CollectionState,
   type CollectionStore,
-  createCollectionStore,
+  createSingleItemStore,
   type RecordStorage,
+  selectSingleItem,
 } from "@/shared/storage";
 
 export const ACTIVITY_LEVELS = [1, 2, 3, 4, 5] as const;
-const PROFILE_KEY = "current";
 
 const profileSchema = z.object({
   /** The weight unit. It keeps its version 1 name, which older apps read from the cloud copy. */
@@ -38,20 +38,17 @@ function migrateProfileToVersion2(item: unknown): unknown {
   return { heightUnit: getDefaultHeightUnit(profile.unit), foodUnit: "g", energyUnit: "kcal", ...profile };
 }
 
-/** Holds at most one item. It is a collection so that private sync treats it like the other synced stores. */
 export function createProfileStore(storage: RecordStorage): CollectionStore<Profile> {
-  return createCollectionStore(storage, {
+  return createSingleItemStore(storage, {
     name: "profile",
     itemSchema: profileSchema,
     version: 2,
     migrations: { 2: migrateProfileToVersion2 },
-    getPartitionName: () => PROFILE_KEY,
-    getItemKey: () => PROFILE_KEY,
   });
 }
 
 export function selectProfile(state: CollectionState<Profile>): Profile | null {
-  return state.getPartition(PROFILE_KEY)[0] ?? null;
+  return selectSingleItem(state);
 }
 
 export function useProfile(): Profile {

@@ -4,7 +4,7 @@ import * as z from "zod";
 import { getEffectiveItem, getLatestItem, GOAL_DIRECTIONS, type Plan } from "@/entities/profile";
 import { addDays, type CalendarDate } from "@/shared/lib/calendarDate";
 import type { WeightUnit } from "@/shared/lib/units";
-import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
+import { type CollectionStore, createSingleItemStore, type RecordStorage } from "@/shared/storage";
 
 import { getCurrentWeight } from "./currentWeight";
 import { type MilestoneProgress, summarizeMilestones } from "./milestones";
@@ -16,12 +16,8 @@ const milestoneSchema = z.object({ startDate: calendarDateSchema, weightKg: z.nu
 type Milestone = z.infer<typeof milestoneSchema>;
 
 /** Holds the milestone of the last note that the user closed. */
-export function createDismissedMilestoneStore(storage: RecordStorage): ValueStore<Milestone | null> {
-  return createValueStore(storage, {
-    key: "dismissedMilestone",
-    schema: milestoneSchema.nullable(),
-    defaultValue: null,
-  });
+export function createDismissedMilestoneStore(storage: RecordStorage): CollectionStore<Milestone> {
+  return createSingleItemStore(storage, { name: "dismissedMilestone", itemSchema: milestoneSchema });
 }
 
 interface NoteOptions {

@@ -29,7 +29,7 @@ async function renderReview(overrides?) {
 describe("the card on Today", () => {
   test("shows last week's figures, although the week before was dismissed", async () => {
     const { services, stores } = createPlateauAccount();
-    stores.getStore(createAnsweredWeekStore).getState().setValue("2026-12-27");
+    stores.getStore(createAnsweredWeekStore).getState().saveItems([{ endDate: "2026-12-27" }]);
 
     await renderApp(services);
 

@@ -1,13 +1,11 @@
 import { calendarDateSchema } from "@steadyplate/contracts/primitives";
+import * as z from "zod";
 
-import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
+import { type CollectionStore, createSingleItemStore, type RecordStorage } from "@/shared/storage";
 
-/** Holds the Sunday of the last week whose review the user answered or dismissed. */
-export function createAnsweredWeekStore(storage: RecordStorage): ValueStore<CalendarDate | null> {
-  return createValueStore(storage, {
-    key: "answeredReviewWeek",
-    schema: calendarDateSchema.nullable(),
-    defaultValue: null,
-  });
+const answeredWeekSchema = z.object({ endDate: calendarDateSchema });
+
+/** Holds the last week whose review the user answered or dismissed. */
+export function createAnsweredWeekStore(storage: RecordStorage): CollectionStore<z.infer<typeof answeredWeekSchema>> {
+  return createSingleItemStore(storage, { name: "answeredReviewWeek", itemSchema: answeredWeekSchema });
 }

@@ -34,7 +34,7 @@ export function useAnswerReview(): (answer: ReviewAnswer) => void {
       const { kcal, maintenanceKcal: expenditureKcal } = suggestion;
       acceptMeasuredTargets(stores, targetInputs, { kcal, expenditureKcal }, currentDate);
     }
-    answeredWeekStore.getState().setValue(getLastWeekEnd(currentDate));
+    answeredWeekStore.getState().saveItems([{ endDate: getLastWeekEnd(currentDate) }]);
   }
 
   function describeAnswer({ suggestion, restartedPlan }: ReviewAnswer): string | null {

@@ -4,6 +4,7 @@ import { usePlans, useUnits } from "@/entities/profile";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useCurrentDate } from "@/shared/services";
+import { selectSingleItem } from "@/shared/storage";
 import { type Prompt, useRunSave } from "@/shared/ui";
 
 import { createAnsweredWeekStore } from "./answeredWeekStore";
@@ -14,8 +15,9 @@ import { getLastWeekEnd } from "./weekFigures";
 /** Due from Monday until it is answered, if the user had a plan last week and that week has a figure. */
 export function useReviewPrompt(): Prompt | null {
   const weekEnd = getLastWeekEnd(useCurrentDate());
-  const answeredWeek = useAccountStore(createAnsweredWeekStore, state => state);
-  const isAnswered = answeredWeek.value !== null && answeredWeek.value >= weekEnd;
+  const answeredWeek = useAccountStore(createAnsweredWeekStore, selectSingleItem);
+  const saveItems = useAccountStore(createAnsweredWeekStore, state => state.saveItems);
+  const isAnswered = answeredWeek !== null && answeredWeek.endDate >= weekEnd;
   const isPending = usePlans().some(plan => plan.startDate <= weekEnd) && !isAnswered;
   const week = useWeekFigures(isPending);
   const units = useUnits();
@@ -26,6 +28,6 @@ export function useReviewPrompt(): Prompt | null {
     title: t("review.prompt.title", { dates: formatWeekDates(week) }),
     message: formatWeekSummary(week, units),
     action: { label: t("review.prompt.open"), onPress: () => router.navigate("/weekly-review") },
-    dismissAction: { label: t("review.prompt.dismiss"), onPress: () => runSave(() => answeredWeek.setValue(weekEnd)) },
+    dismissAction: { label: t("review.prompt.dismiss"), onPress: () => runSave(() => saveItems([{ endDate: weekEnd }])) },
   };
 }

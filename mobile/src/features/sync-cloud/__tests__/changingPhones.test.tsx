@@ -14,6 +14,7 @@ import {
   runFirstSync,
 } from "../../../../test/syncFixtures";
 import { saveWeight } from "../../../../test/weighInActions";
+import { createLinearWeights, getPastDate, indexWeightsByDate } from "../../../../test/weightFixtures";
 
 const OFFER_TITLE = "Your log is only on this phone";
 
@@ -54,6 +55,25 @@ describe("a returning account without a cloud copy", () => {
     expect(await screen.findByText("Your log is back, and cloud sync is on.")).toBeOnTheScreen();
   });
 });
+
+test.each(["Dismiss this week’s review", "Close milestone note"])(
+  "after a restore, the card that was closed with %p stays closed",
+  async buttonName => {
+    const { oldServices, newServices } = createPhones({
+      plan: { startDate: getPastDate(28), startWeightKg: 74, goalWeightKg: 68 },
+      weights: indexWeightsByDate(createLinearWeights(29, 70, -1)),
+    });
+    await renderApp(oldServices);
+    await pressControl(buttonName);
+    screen.unmount();
+    await runFirstSync(oldServices);
+
+    await renderApp(newServices);
+    await screen.findByText("On pace");
+
+    expect(screen.queryByRole("button", { name: buttonName })).toBeNull();
+  },
+);
 
 describe("after a restore, the plan restart offer", () => {
   async function restorePlan(startDate) {

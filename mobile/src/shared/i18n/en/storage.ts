@@ -11,6 +11,8 @@ export const storage = {
     savedMeals: "Your saved meals",
     foodEntries: "Logged foods",
     dayMarks: "Days marked complete or incomplete",
+    answeredReviewWeek: "Last weekly review",
+    dismissedMilestone: "Last milestone",
     progressPhotos: "Progress photos",
     reminders: "Reminder settings",
     healthSyncSetting: "Health sync setting",

@@ -9,11 +9,13 @@ import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { formatWeight, formatWeightDifference } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
+import { selectSingleItem } from "@/shared/storage";
 import { type Prompt, useRunSave } from "@/shared/ui";
 
 export function useMilestonePrompt(): Prompt | null {
   const weighIns = useAccountStore(createWeighInStore, selectRecentWeighIns);
-  const { value: dismissedMilestone, setValue } = useAccountStore(createDismissedMilestoneStore, state => state);
+  const dismissedMilestone = useAccountStore(createDismissedMilestoneStore, selectSingleItem);
+  const saveItems = useAccountStore(createDismissedMilestoneStore, state => state.saveItems);
   const unit = useUnits().weightUnit;
   const note = findNewMilestone(weighIns, usePlans(), { date: useCurrentDate(), unit, dismissedMilestone });
   const runSave = useRunSave();
@@ -27,6 +29,6 @@ export function useMilestonePrompt(): Prompt | null {
       reachedCount,
       totalCount: milestonesKg.length,
     }),
-    dismissAction: { label: t("today.milestone.dismiss"), onPress: () => runSave(() => setValue(note.milestone)) },
+    dismissAction: { label: t("today.milestone.dismiss"), onPress: () => runSave(() => saveItems([note.milestone])) },
   };
 }
