@@ -9,6 +9,7 @@ export {
   type TargetInputs,
 } from "./model/calculateTargets";
 export { captureGoal } from "./model/captureGoal";
+export { reconcileTargets } from "./model/reconcileTargets";
 export {
   acceptMeasuredTargets,
   recalculateTargets,
@@ -17,7 +18,7 @@ export {
 } from "./model/saveTargets";
 export { createTargetsStore, useTargets, type DailyTargets, type Targets } from "./model/targetsStore";
 export { useIsOnboarded } from "./model/useIsOnboarded";
-export { useTargetInputs } from "./model/useTargetInputs";
+export { useTargetInputs } from "./model/targetInputs";
 export {
   GOAL_STORE_NAMES,
   type GoalHistory,

@@ -1,4 +1,4 @@
-export { useCurrentWeight, type WeightEstimate } from "./model/currentWeight";
+export { getCurrentWeight, useCurrentWeight, type WeightEstimate } from "./model/currentWeight";
 export { findJumpReference } from "./model/findJumpReference";
 export { formatArrival } from "./model/formatArrival";
 export { createDismissedMilestoneStore, findNewMilestone } from "./model/milestoneNote";

@@ -3,7 +3,7 @@ import type { AccountStores } from "@/shared/account";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 
 import { calculateTargets, type TargetInputs } from "./calculateTargets";
-import { createTargetsStore, type DailyTargets, type Targets } from "./targetsStore";
+import { createTargetsStore, type DailyTargets, targetBasisSchema, type Targets } from "./targetsStore";
 
 function readLatestTargets(stores: AccountStores): Targets | undefined {
   return selectHistory(stores.getStore(createTargetsStore).getState()).at(-1);
@@ -30,7 +30,8 @@ export function saveCalculatedTargets(stores: AccountStores, inputs: TargetInput
   const source = inputs.measurement
     ? { source: "measured" as const, expenditureKcal: inputs.measurement.expenditureKcal }
     : { source: "formula" as const };
-  const targets = { startDate, kcal, proteinG, carbsG, fatG, proteinGPerKg, fatPercent, ...source };
+  const basis = targetBasisSchema.parse(inputs);
+  const targets = { startDate, kcal, proteinG, carbsG, fatG, proteinGPerKg, fatPercent, basis, ...source };
   stores.runTransaction(() => {
     saveAllowedRate(stores, inputs, startDate);
     saveLatestItem(stores.getStore(createTargetsStore), targets);

@@ -6,7 +6,7 @@ import {
   saveProgressPhoto,
   selectPhotosById,
 } from "@/entities/progress-photo";
-import { GOAL_STORE_NAMES, type GoalSource, readGoalHistory, resolveGoalConflict } from "@/entities/targets";
+import { GOAL_STORE_NAMES, type GoalSource, readGoalHistory, reconcileTargets, resolveGoalConflict } from "@/entities/targets";
 
 import { getPhotoEntryName } from "./backupFormat";
 import { type BackupJob, type BackupStore, listBackupStores } from "./backupJob";
@@ -72,4 +72,5 @@ export async function restoreBackup(job: BackupJob, preview: BackupPreview, choi
       await restoreItems(job, archive, store, missingItems);
     });
   }
+  reconcileTargets(job.stores, job.services.clock.getCurrentDate());
 }

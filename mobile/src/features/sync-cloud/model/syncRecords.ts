@@ -1,6 +1,7 @@
 import { MAX_SYNC_PAYLOAD_BYTES } from "@steadyplate/contracts/syncRecords";
 
 import { getSyncState, refreshClockOffset, type Replica, resetCursor, updateReplica } from "@/entities/sync";
+import { reconcileTargets } from "@/entities/targets";
 import { APP_VERSION } from "@/shared/config/appVersion";
 
 import { type CloudHead, commitHead, readHead } from "./cloudHead";
@@ -46,6 +47,7 @@ async function downloadUpToHead(run: SyncRun, head: CloudHead): Promise<void> {
   await pullRecords(run);
   markRestoredPartitions(run);
   compareSetups(run);
+  if (!head.isIncomplete) reconcileTargets(stores, run.services.clock.getCurrentDate());
   updateReplica(stores, {
     headPayload: head.payload,
     isDownloadIncomplete: false,

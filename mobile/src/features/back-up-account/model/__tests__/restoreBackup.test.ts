@@ -1,7 +1,7 @@
 import { createFoodEntryStore, createOwnFoodStore, createSavedMealStore } from "@/entities/food";
 import { createPlanStore, createProfileStore } from "@/entities/profile";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
-import { createTargetsStore } from "@/entities/targets";
+import { createTargetsStore, saveCalculatedTargets } from "@/entities/targets";
 import { createRestartAnsweredStore, createWeighInStore } from "@/entities/weight";
 import { addDays } from "@/shared/lib/calendarDate";
 import { listAllItems } from "@/shared/storage";
@@ -245,4 +245,16 @@ describe("a photo whose pose was corrected after the backup", () => {
     await restoreArchive(account, archive);
     expect(await readPhotos(account)).toEqual(expectedPhotos);
   });
+});
+
+test("the backup's later targets are recalculated for the goal that this phone has set since", async () => {
+  const body = { sex: "f", age: 30, heightCm: 165, activity: 2, weightKg: 70 };
+  saveCalculatedTargets(account.stores, { ...body, goalType: "lose", ratePerWeekKg: 0.5 }, "2027-01-06");
+  const newAccount = createTestAccount();
+  const [plan] = readItems(newAccount, createPlanStore);
+  getState(newAccount, createPlanStore).saveItems([{ ...plan, startDate: DATE, goalType: "gain", goalWeightKg: 75 }]);
+
+  await restoreArchive(newAccount, await backUpAccount(account));
+
+  expect(readItems(newAccount, createTargetsStore).at(-1).kcal).toBe(2503);
 });
