@@ -20,8 +20,8 @@ export interface DataCoverage {
 
 export const REQUIRED_COUNTS: DataCounts = { loggedDays: 14, weighIns: 4, spanDays: 10 };
 const RECENT_DAY_COUNT = 56;
-const REQUIRED_LATEST_COUNTS: DataCounts = { loggedDays: 4, weighIns: 1, spanDays: 0 };
-const LATEST_DAY_COUNT = 10;
+const MIN_LAST_WEEK_LOGGED_DAYS = 3;
+const MAX_WEIGH_IN_GAP_DAYS = 10;
 /** A weigh-in counts when one of these numbers of days earlier is a complete day. */
 const PAIRING_DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7];
 
@@ -46,11 +46,11 @@ function countData({ weighIns, countedDates, date }: CoverageInputs, dayCount: n
   };
 }
 
-export function hasRequiredCounts(counts: DataCounts, required = REQUIRED_COUNTS): boolean {
+export function hasRequiredCounts(counts: DataCounts): boolean {
   return (
-    counts.loggedDays >= required.loggedDays &&
-    counts.weighIns >= required.weighIns &&
-    counts.spanDays >= required.spanDays
+    counts.loggedDays >= REQUIRED_COUNTS.loggedDays &&
+    counts.weighIns >= REQUIRED_COUNTS.weighIns &&
+    counts.spanDays >= REQUIRED_COUNTS.spanDays
   );
 }
 
@@ -60,6 +60,8 @@ export function assessCoverage(inputs: CoverageInputs): DataCoverage {
   const recentCounts = countData(inputs, RECENT_DAY_COUNT);
   if (!hasRequiredCounts(totalCounts)) return { status: "insufficient", totalCounts, recentCounts };
   const isCurrent =
-    hasRequiredCounts(recentCounts) && hasRequiredCounts(countData(inputs, LATEST_DAY_COUNT), REQUIRED_LATEST_COUNTS);
+    hasRequiredCounts(recentCounts) &&
+    countData(inputs, 7).loggedDays >= MIN_LAST_WEEK_LOGGED_DAYS &&
+    countData(inputs, MAX_WEIGH_IN_GAP_DAYS).weighIns > 0;
   return { status: isCurrent ? "current" : "stale", totalCounts, recentCounts };
 }

@@ -21,6 +21,8 @@ test.each([
   ["five consecutive weigh-ins", "insufficient", listPastDates(28), listPastDates(5)],
   ["food and weights of different months", "insufficient", listPastDates(30, 100), listPastDates(30)],
   ["data from over a year ago", "insufficient", listPastDates(300, 400), listPastDates(300, 400)],
+  ["three logged days in the last week", "current", listPastDates(40, 5), listPastDates(50)],
+  ["two logged days in the last week", "stale", listPastDates(40, 6), listPastDates(50)],
   ["a week without food", "stale", listPastDates(40, 8), listPastDates(50)],
   ["ten days without a weigh-in", "stale", listPastDates(40), listPastDates(30, 10)],
   ["one week after a gap of months", "stale", RESUMED_DATES, RESUMED_DATES],
