@@ -57,6 +57,7 @@ export const PERSISTED_STORES: PersistedStores = {
     "createSyncStateStore",
     "createUnansweredScanStore",
     "createUnconfirmedExpiryStore",
+    "createUnfinishedRestoreStore",
     "createWeightSharingStore",
     "createWriteQueueStore",
   ],

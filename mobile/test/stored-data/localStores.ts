@@ -6,6 +6,7 @@ import { createPendingFileStore } from "@/entities/progress-photo/model/pendingF
 import { createSubscriptionStore, createUnconfirmedExpiryStore } from "@/entities/subscription/model/subscriptionStore";
 import { createClockOffsetStore } from "@/entities/sync/model/hybridClock";
 import { createSyncStateMirrorStore, createSyncStateStore } from "@/entities/sync/model/syncStateStore";
+import { createUnfinishedRestoreStore } from "@/features/back-up-account/model/useUnfinishedRestorePrompt";
 import { createKnownAccountStore } from "@/features/delete-account/model/knownAccounts";
 import { createRecipeDraftStore } from "@/features/edit-recipe/model/recipeDraftStore";
 import { createUnansweredScanStore } from "@/features/estimate-meal/model/lostScans";
@@ -64,6 +65,7 @@ export const LOCAL_STORES = [
   createSyncStateStore,
   createUnansweredScanStore,
   createUnconfirmedExpiryStore,
+  createUnfinishedRestoreStore,
   createWeightSharingStore,
   createWriteQueueStore,
 ];

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { createTestServices } from "../../../../test/createTestServices";
 import { readStoredPhotos, saveTestPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, restartApp } from "../../../../test/renderApp";
 import { readWeights } from "../../../../test/weighInActions";
 import { backUpAccount } from "../model/__tests__/backupFixtures";
 
@@ -60,6 +60,14 @@ describe("creating a backup", () => {
     expect([services.fileSharing.sharedFiles, services.temporaryFiles.files.size]).toEqual([[], 0]);
   });
 
+  test("a second tap while the share sheet opens does not share again", async () => {
+    delayMethod(services.fileSharing, "shareFile");
+    await pressControl("Create backup");
+    await pressControl("Save or send");
+    await advanceTimers(2000);
+    expect(services.fileSharing.sharedFiles).toHaveLength(1);
+  });
+
   test("a full disk is explained", async () => {
     services.temporaryFiles.remainingWriteCount = 3;
     await pressControl("Create backup");
@@ -80,6 +88,20 @@ describe("restoring a backup", () => {
     await pressControl("Restore");
     await pressControl("Done");
     expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  });
+
+  test("after a restart during a restore, Today offers to finish it", async () => {
+    const services = await openBackup(createTestServices());
+    services.photoStore.putPhoto = () => new Promise(() => undefined);
+    await pressControl("Restore");
+    await restartApp(screen, services);
+    expect(screen.getByRole("button", { name: "Finish the restore" })).toBeOnTheScreen();
+  });
+
+  test("after a complete restore, Today does not offer to finish it", async () => {
+    await openBackup(createTestServices());
+    for (const name of ["Restore", "Done"]) await pressControl(name);
+    expect(screen.queryByRole("button", { name: "Finish the restore" })).toBeNull();
   });
 
   test("the preview restores nothing", async () => {

@@ -6,7 +6,13 @@ import {
   saveProgressPhoto,
   selectPhotosById,
 } from "@/entities/progress-photo";
-import { GOAL_STORE_NAMES, type GoalSource, readGoalHistory, reconcileTargets, resolveGoalConflict } from "@/entities/targets";
+import {
+  GOAL_STORE_NAMES,
+  type GoalSource,
+  readGoalHistory,
+  reconcileTargets,
+  resolveGoalConflict,
+} from "@/entities/targets";
 
 import { getPhotoEntryName } from "./backupFormat";
 import { type BackupJob, type BackupStore, listBackupStores } from "./backupJob";

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { createVaultStore, useVault } from "@/features/unlock-vault";
 import { type PersistedStores, useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useServices } from "@/shared/services";
 
 import { type BackupFile, createBackup } from "./createBackup";
@@ -13,7 +14,7 @@ interface BackupCreation {
   progress: number | null;
   errorMessage: string | null;
   startBackup(includePhotos: boolean): Promise<void>;
-  shareBackup(file: BackupFile): Promise<void>;
+  shareBackup(file: BackupFile): void;
   cancelJob(): void;
 }
 
@@ -25,15 +26,14 @@ export function useBackupCreation(persistedStores: PersistedStores): BackupCreat
   const [file, setFile] = useState<BackupFile | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function shareBackup({ uri }: BackupFile): Promise<void> {
-    setErrorMessage(null);
-    try {
-      await fileSharing.shareFile(uri, "application/zip");
-    } catch (error) {
+  const { mutate: shareBackup } = useExclusiveMutation({
+    mutationFn: ({ uri }: BackupFile) => fileSharing.shareFile(uri, "application/zip"),
+    onMutate: () => setErrorMessage(null),
+    onError: error => {
       crashReporter.reportError(error);
       setErrorMessage(t("common.unexpectedError"));
-    }
-  }
+    },
+  });
 
   async function startBackup(includePhotos: boolean): Promise<void> {
     setErrorMessage(null);
@@ -46,7 +46,7 @@ export function useBackupCreation(persistedStores: PersistedStores): BackupCreat
     const result = await runJob(job => createBackup(job, { includePhotos }));
     if (result.status === "succeeded") {
       setFile(result.value);
-      await shareBackup(result.value);
+      shareBackup(result.value);
     } else if (result.status !== "cancelled") {
       setErrorMessage(t(result.status === "oversized" ? "backup.create.tooLarge" : "backup.create.failed"));
     }

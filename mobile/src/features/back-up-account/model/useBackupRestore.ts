@@ -1,11 +1,12 @@
 import { useEffect, useState } from "react";
 
-import type { PersistedStores } from "@/shared/account";
+import { type PersistedStores, useAccountStore } from "@/shared/account";
 import { useServices } from "@/shared/services";
 
 import { type BackupPreview, countRestoredItems, previewBackup, type RestoreChoices } from "./previewBackup";
 import { restoreBackup } from "./restoreBackup";
 import { type JobFailure, useBackupJob } from "./useBackupJob";
+import { createUnfinishedRestoreStore } from "./useUnfinishedRestorePrompt";
 
 type RestoreState =
   | { step: "start" | "upToDate" }
@@ -24,6 +25,7 @@ interface BackupRestore {
 export function useBackupRestore(persistedStores: PersistedStores): BackupRestore {
   const { documentPicker, haptics, temporaryFiles } = useServices();
   const { progress, runJob, cancelJob } = useBackupJob(persistedStores);
+  const setIsUnfinished = useAccountStore(createUnfinishedRestoreStore, store => store.setValue);
   const [state, setState] = useState<RestoreState>({ step: "start" });
   const [pickedUri, setPickedUri] = useState<string | null>(null);
   useEffect(() => {
@@ -46,7 +48,11 @@ export function useBackupRestore(persistedStores: PersistedStores): BackupRestor
   }
 
   async function startRestore(preview: BackupPreview, choices: RestoreChoices): Promise<void> {
-    const { status } = await runJob(job => restoreBackup(job, preview, choices));
+    const { status } = await runJob(async job => {
+      setIsUnfinished(true);
+      await restoreBackup(job, preview, choices);
+      setIsUnfinished(false);
+    });
     if (status !== "succeeded") return setState({ step: status === "cancelled" ? status : "failed", preview, choices });
     haptics.playSuccess();
     setState({ step: "done", preview, choices });

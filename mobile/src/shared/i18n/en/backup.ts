@@ -44,6 +44,10 @@ export const backup = {
     stoppedTitle: "The restore didn’t finish",
     cancelled: "What was restored so far stays on this phone. Continue now, or restore the same file later.",
     failed: "What was restored so far stays on this phone. Check that your phone has free space, then continue.",
+    unfinished: {
+      message: "Only part of your backup is on this phone. Choose the same file again to add the rest.",
+      resume: "Finish the restore",
+    },
     refusedTitle: "This file can’t be restored",
     errors: {
       foreign: "It isn’t a Steadyplate backup. Look for a ZIP file whose name starts with “steadyplate-backup”.",

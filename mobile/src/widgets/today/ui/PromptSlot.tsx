@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useUnfinishedRestorePrompt } from "@/features/back-up-account";
 import { useScanDraftPrompt } from "@/features/estimate-meal";
 import { useStorageFaultPrompt } from "@/features/explain-storage-fault";
 import { useReviewPrompt } from "@/features/review-week";
@@ -16,6 +17,7 @@ export function PromptSlot(): ReactNode {
     // Data at risk comes first, then unfinished work, then offers.
     useStorageFaultPrompt(),
     useSyncBlockedPrompt(),
+    useUnfinishedRestorePrompt(),
     useScanDraftPrompt(),
     // A review is due every week, so it would hide every note from a user who ignores reviews.
     useMilestonePrompt(),
