@@ -187,3 +187,13 @@ describe("where exact alarms need a permission", () => {
     expect(scheduleNotification).not.toHaveBeenCalled();
   });
 });
+
+test("a reminder that a backup enables is scheduled on a phone that had no permission yet", async () => {
+  ({ services, stores } = createTestAccount({ time: "2027-01-07T06:00" }));
+  stopTask = startReminderScheduling(stores, services);
+
+  setReminder("morning", "07:00");
+  await flushPromises();
+
+  expect(listScheduledTimes()[0]).toBe("01-07 07:00");
+});

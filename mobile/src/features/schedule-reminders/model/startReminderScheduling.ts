@@ -11,7 +11,12 @@ import { type Services, subscribeToDateChange, subscribeToForeground } from "@/s
 
 import { type PlannerInput, planReminders } from "./planReminders";
 import { reconcileReminders } from "./reconcileReminders";
-import { createPermissionStore, createReminderSettingsStore } from "./reminderStores";
+import { createPermissionStore, createReminderSettingsStore, type ReminderSettings } from "./reminderStores";
+import { requestReminderPermission } from "./requestReminderPermission";
+
+function hasEnabledReminder(settings: ReminderSettings): boolean {
+  return Object.values(settings).some(reminder => reminder.isEnabled);
+}
 
 /** Reads today, yesterday and the date of the latest save, which can be any date. */
 function listFoodLogTimes(stores: AccountStores, { clock }: Services): number[] {
@@ -57,7 +62,13 @@ export const startReminderScheduling: AccountTask = (stores, services) => {
 
   handleForeground();
   return combineUnsubscribes(
-    stores.getStore(createReminderSettingsStore).subscribe(runner.scheduleRun),
+    stores.getStore(createReminderSettingsStore).subscribe((state, previousState) => {
+      // A restored backup enables reminders on a phone that has never requested the permission.
+      if (hasEnabledReminder(state.value) && !hasEnabledReminder(previousState.value)) {
+        requestReminderPermission(stores, services);
+      }
+      runner.scheduleRun();
+    }),
     stores.getStore(createWeighInStore).subscribe(runner.scheduleRun),
     stores.getStore(createProgressPhotoStore).subscribe(runner.scheduleRun),
     stores.getStore(createFoodEntryStore).subscribe(runner.scheduleRun),

@@ -12,6 +12,7 @@ import {
   type ReminderKind,
   type ReminderSettings,
 } from "./reminderStores";
+import { requestReminderPermission } from "./requestReminderPermission";
 
 interface RemindersModel {
   settings: ReminderSettings;
@@ -27,7 +28,8 @@ interface RemindersModel {
 }
 
 export function useReminders(): RemindersModel {
-  const { crashReporter, externalLinks, notifications } = useServices();
+  const services = useServices();
+  const { crashReporter, externalLinks, notifications } = services;
   const stores = useAccountStores();
   const settings = useAccountStore(createReminderSettingsStore, state => state.value);
   const permission = useAccountStore(createPermissionStore, state => state.permission);
@@ -46,13 +48,7 @@ export function useReminders(): RemindersModel {
   }
 
   function enableReminder(kind: ReminderKind): void {
-    if (!updateReminder(kind, { isEnabled: true })) return;
-    const permissionStore = stores.getStore(createPermissionStore);
-    permissionStore.setState({ isRequesting: true });
-    notifications
-      .requestPermission()
-      .then(result => permissionStore.setState({ permission: result }), crashReporter.reportError)
-      .finally(() => permissionStore.setState({ isRequesting: false }));
+    if (updateReminder(kind, { isEnabled: true })) requestReminderPermission(stores, services);
   }
 
   function showFailure(error: unknown): void {

@@ -97,7 +97,7 @@ export const sync = {
       "This can’t be undone. Your phones keep what they already have, but anything that’s only in the cloud is lost.",
   },
   toast: {
-    restored: "Your log is back, and cloud sync is on.",
+    restored: "Your log is back, and sync is on. Photos and reminders don’t sync.",
     partlyRestored: "Only part of your log could be restored. Your cloud copy is unchanged. Check for an app update.",
     deleted: "Cloud copy deleted.",
     deletedRemotely: "Sync is off: the cloud copy was deleted from another phone.",
@@ -106,7 +106,7 @@ export const sync = {
   restore: {
     checking: "Checking your account…",
     running: { title: "Welcome back", message: "Restoring your log from your cloud copy." },
-    photosHint: "Progress photos aren’t included.",
+    photosHint: "Progress photos and reminders aren’t included.",
     checkFailed: {
       title: "Can’t check for your log",
       message: "If you’ve used cloud sync before, get online and try again to restore your log.",
