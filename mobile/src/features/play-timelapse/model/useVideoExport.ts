@@ -4,6 +4,7 @@ import { useGetPhotoSource } from "@/entities/progress-photo";
 import { useAccountStores } from "@/shared/account";
 import { formatDate, t } from "@/shared/i18n";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
+import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
 import { useServices } from "@/shared/services";
 import type { BinaryFileWriter } from "@/shared/services/files";
 import { useBackgroundListener } from "@/shared/services/useBackgroundListener";
@@ -25,7 +26,7 @@ export interface VideoExport {
   startExport: () => void;
   /** Cancels a running export, or discards the finished video. */
   closeExport: () => void;
-  shareVideo: (videoUri: string) => Promise<void>;
+  shareVideo: (videoUri: string) => void;
 }
 
 /**
@@ -76,14 +77,13 @@ export function useVideoExport({ pose, photos, photosPerSecond }: Timelapse): Vi
     setState({ status: "ready", file, videoUri: file.getUri() });
   }
 
-  async function shareVideo(videoUri: string): Promise<void> {
-    try {
-      await fileSharing.shareFile(videoUri, "video/mp4");
-    } catch (error) {
+  const { mutate: shareVideo } = useExclusiveMutation({
+    mutationFn: (videoUri: string) => fileSharing.shareFile(videoUri, "video/mp4"),
+    onError: error => {
       crashReporter.reportError(error);
       showToast({ message: t("photos.timelapse.shareFailed"), isError: true });
-    }
-  }
+    },
+  });
 
   return {
     state,

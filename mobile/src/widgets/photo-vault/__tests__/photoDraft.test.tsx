@@ -27,6 +27,12 @@ function resolveOnResume({ appLifecycle }, value) {
 }
 
 describe("unsaved photo", () => {
+  it("is covered against the second tap of a double tap on the shutter", async () => {
+    await renderWithPhotos("/check-in", []);
+    await pressControl("Take photo");
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  });
+
   it.each(["Save front photo", "Retake", "Close"])("leaves no temporary file after %s", async buttonName => {
     const services = await renderWithPhotos("/photos", []);
     await pressControl("Take photos");

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { saveTestPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, selectSegment } from "../../../../test/renderApp";
+import { advanceTimers, doublePressControl, pressControl, selectSegment } from "../../../../test/renderApp";
 import { backgroundAndResume, listMountedImages, renderUnlocked, selectDate } from "./photoScreenHelpers";
 
 const DATES = ["2026-10-05", "2026-11-02", "2026-12-01", "2027-01-04"];
@@ -107,10 +107,10 @@ describe("export", () => {
     expect(services.temporaryFiles.files.get(screen.getByTestId("video-player").props.uri)).toBe("first,second");
   });
 
-  it("shares the finished file as an MP4", async () => {
+  it("shares the finished file as one MP4, even with a double tap", async () => {
     const services = await renderTimelapse();
     await exportVideo();
-    await pressControl("Share or save video");
+    await doublePressControl("Share or save video");
     expect(services.fileSharing.sharedFiles).toEqual([
       { fileName: "steadyplate-front-timelapse.mp4", mimeType: "video/mp4", contents: "first,second" },
     ]);

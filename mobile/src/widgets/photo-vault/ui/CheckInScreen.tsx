@@ -4,7 +4,7 @@ import { CheckInStep, useCheckIn } from "@/features/record-progress-photo";
 import { AppSwitcherCover, LockedScreen, useVault } from "@/features/unlock-vault";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { Button, ScreenHeader, showToast } from "@/shared/ui";
+import { Button, ScreenHeader, showToast, TransitionTapGuard } from "@/shared/ui";
 
 /**
  * Taking a photo works while the vault is locked. Seeing a stored photo as the overlay needs it unlocked,
@@ -38,6 +38,8 @@ export function CheckInScreen({ date }: { date: CalendarDate | undefined }): Rea
       ) : (
         <CheckInStep checkIn={checkIn} overlay={overlay} />
       )}
+      {/* Save replaces the shutter, and the shutter Save, at the same position. */}
+      <TransitionTapGuard contentKey={draft === null} />
     </AppSwitcherCover>
   );
 }
