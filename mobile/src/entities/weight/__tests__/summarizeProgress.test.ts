@@ -106,6 +106,7 @@ describe("a distance near the margin", () => {
 
 test.each([
   ["190.4 lb to 180.0 lb", 86.342, 81.647, "10.4 lb"],
+  ["180.03 lb to 180.0 lb", 81.66, 81.647, "Under 0.1 lb"],
   ["179.0 lb, past 180.0 lb,", 81.193, 81.647, "0.0 lb"],
 ])("the goal distance from %s agrees with the displayed weights", (_name, trendKg, goalWeightKg, expected) => {
   const progress = summarizeWeights([trendKg, trendKg, trendKg], { startWeightKg: 87, goalWeightKg });

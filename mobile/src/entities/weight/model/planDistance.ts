@@ -46,5 +46,10 @@ export function getGoalDistanceFigure(progress: WeightProgress, unit: WeightUnit
   // Subtracts the displayed weights, so that the figure agrees with them on screen.
   const distance =
     getDisplayedWeight(progress.plan.goalWeightKg, unit) - getDisplayedWeight(progress.estimate.weightKg, unit);
-  return getWeightDifferenceFigure(convertToKg(distance, getDecimalWeightUnit(unit)), unit);
+  const decimalUnit = getDecimalWeightUnit(unit);
+  if (distance !== 0 || progress.plan.goalType === "maintain" || progress.arrival.kind === "reached") {
+    return getWeightDifferenceFigure(convertToKg(distance, decimalUnit), unit);
+  }
+  const step = getWeightDifferenceFigure(convertToKg(0.1, decimalUnit), unit);
+  return { ...step, value: t("weight.under", { distance: step.value }) };
 }

@@ -19,6 +19,7 @@ export const weight = {
     notAtCurrentPace: "Not at current pace",
     overOneYear: "More than a year away",
   },
+  under: "Under {{distance}}",
   justOver: { inSentence: "just over {{distance}}", standalone: "Just over {{distance}}" },
   milestones: {
     completed: { lose: "{{completed}} of {{total}} lost", gain: "{{completed}} of {{total}} gained" },
