@@ -152,7 +152,11 @@ test("cloud sync and restore", async ({ page, secondPage }) => {
     await captureState(secondPage, "Restore paused", "restore-paused");
     await secondPage.unrouteAll({ behavior: "ignoreErrors" });
     await secondPage.reload();
-    await captureState(secondPage, "Your log is back, and sync is on. Photos and reminders don’t sync.", "restore-done");
+    await captureState(
+      secondPage,
+      "Your log is back, and sync is on. Photos and reminders don’t sync.",
+      "restore-done",
+    );
   });
 
   await test.step("a record from a newer version", async () => {

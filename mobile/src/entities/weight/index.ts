@@ -9,7 +9,7 @@ export { calculateMeanReading, findLatestReading, fitLine, listReadingsInWindow,
 export { createRestartAnsweredStore, inferRestartAnswered, isRestartOfferDue } from "./model/restartOffer";
 export { selectStreak, type Streak } from "./model/streak";
 export { summarizeProgress, type WeightProgress } from "./model/summarizeProgress";
-export { calculateTrendKg } from "./model/trend";
+export { calculateTrendKg, calculateTrendLagKg } from "./model/trend";
 export { calculateLinePoint, isWithinLineGap, MAX_LINE_GAP_DAYS, type LinePoint } from "./model/trendLine";
 export { useWeightProgress } from "./model/useWeightProgress";
 export {

@@ -9,7 +9,11 @@ export function createSingleItemStore<Item>(
   storage: RecordStorage,
   definition: ItemFormat<Item> & { name: string },
 ): CollectionStore<Item> {
-  return createCollectionStore(storage, { ...definition, getPartitionName: () => ITEM_KEY, getItemKey: () => ITEM_KEY });
+  return createCollectionStore(storage, {
+    ...definition,
+    getPartitionName: () => ITEM_KEY,
+    getItemKey: () => ITEM_KEY,
+  });
 }
 
 export function selectSingleItem<Item>(state: CollectionState<Item>): Item | null {

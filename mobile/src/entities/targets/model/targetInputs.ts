@@ -14,13 +14,18 @@ interface StoredGoal {
 }
 
 /** Rounds `currentKg` to its displayed value, so that the Goal and Targets screens calculate the same targets. */
-export function getTargetInputs({ profile, plan, targets }: StoredGoal, currentKg: number, date: CalendarDate): TargetInputs {
+export function getTargetInputs(
+  { profile, plan, targets }: StoredGoal,
+  currentKg: number,
+  date: CalendarDate,
+): TargetInputs {
   const { unit, sex, birthYear, heightCm, activity } = profile;
   const { goalType, chosenRatePerWeekKg: ratePerWeekKg } = plan;
   const { kcal, expenditureKcal, proteinGPerKg, fatPercent, basis = { goalType, ratePerWeekKg } } = targets;
   const age = getYear(date) - birthYear;
   const weightKg = convertToKg(getDisplayedWeight(currentKg, unit), getDecimalWeightUnit(unit));
-  const measurement = expenditureKcal === undefined ? undefined : { expenditureKcal, acceptedTarget: { ...basis, kcal } };
+  const measurement =
+    expenditureKcal === undefined ? undefined : { expenditureKcal, acceptedTarget: { ...basis, kcal } };
   return { sex, age, heightCm, activity, weightKg, goalType, ratePerWeekKg, proteinGPerKg, fatPercent, measurement };
 }
 

@@ -1,10 +1,13 @@
-import { addDays, type CalendarDate, getIsoWeekStart } from "@/shared/lib/calendarDate";
+import { addDays, type CalendarDate, countDaysBetween, getIsoWeekStart } from "@/shared/lib/calendarDate";
+import { clamp } from "@/shared/lib/numbers";
 
 import { calculateMeanKg, calculateMeanReading, listReadingsInWindow, type Reading } from "./readings";
 
 const TREND_DAY_COUNT = 7;
 const RECENT_AVERAGE_DAY_COUNT = 28;
 export const MIN_READING_COUNT = 3;
+/** Limits the effect of a mistyped reading. */
+const MAX_TREND_LAG_KG = 0.5;
 
 /** Returns the mean of the 7 calendar days that end on `date`, or null when they hold fewer than 3 readings. */
 export function calculateTrendKg(weighIns: readonly Reading[], date: CalendarDate): number | null {
@@ -21,6 +24,14 @@ export function calculateTrendChangeKg(
   const trendKg = calculateTrendKg(weighIns, date);
   const earlierTrendKg = calculateTrendKg(weighIns, addDays(date, -dayCount));
   return trendKg === null || earlierTrendKg === null ? null : trendKg - earlierTrendKg;
+}
+
+/** Returns the signed change, at the last week's pace, from the mean date of the trend's readings to `date`. */
+export function calculateTrendLagKg(weighIns: readonly Reading[], date: CalendarDate): number {
+  const weeklyChangeKg = calculateTrendChangeKg(weighIns, date, 7);
+  if (weeklyChangeKg === null) return 0;
+  const meanDate = calculateMeanReading(listReadingsInWindow(weighIns, date, TREND_DAY_COUNT)).date;
+  return clamp((weeklyChangeKg * countDaysBetween(meanDate, date)) / 7, -MAX_TREND_LAG_KG, MAX_TREND_LAG_KG);
 }
 
 /**

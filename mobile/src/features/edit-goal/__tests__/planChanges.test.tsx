@@ -2,9 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { createProfileStore, selectProfile } from "@/entities/profile";
 import { readGoalHistory } from "@/entities/targets";
+import { summarizeProgress } from "@/entities/weight";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
 import { doublePressControl, pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
+import { createLinearWeights, createReadings, indexWeightsByDate } from "../../../../test/weightFixtures";
 
 function createTrendWeights(weightKg) {
   return { "2027-01-05": weightKg, "2027-01-06": weightKg, "2027-01-07": weightKg };
@@ -118,6 +120,47 @@ describe("past the goal", () => {
     await openRoute("/goal", { trendKg: 64 });
 
     expect(screen.queryByRole("button", { name: /^Restart plan/ })).toBeNull();
+  });
+});
+
+describe("after losing 1 kg a week down to 70 kg", () => {
+  const weights = indexWeightsByDate(createLinearWeights(15, 70, -1));
+
+  test("a gain of exactly the chosen rate is on pace on each of its first 21 days", async () => {
+    const { readPlans } = await openRoute("/goal", { weights });
+    await selectSegment("Gain");
+    await typeText("Goal weight", "75");
+    const gainReadings = createReadings(createLinearWeights(21, 71.5, 0.5), "2027-01-28");
+    const readings = [...createReadings(createLinearWeights(15, 70, -1)), ...gainReadings];
+
+    await saveChoice("0.5 kg a week");
+
+    const statuses = gainReadings.map(({ date }) => summarizeProgress(readings, readPlans().at(-1), date).status);
+    expect(new Set(statuses)).toEqual(new Set(["onPace"]));
+  });
+
+  test("a gain goal names its start weight", async () => {
+    await openRoute("/goal", { weights });
+
+    await selectSegment("Gain");
+
+    expect(screen.getByText(/^Your trend of 70.4 kg .* starts today from 70.0 kg/)).toBeOnTheScreen();
+  });
+
+  test("another loss rate starts from the trend", async () => {
+    const { readPlans } = await openRoute("/goal", { weights });
+
+    await saveChoice("0.25 kg a week");
+
+    expect(readPlans().at(-1).startWeightKg).toBe(70.4);
+  });
+
+  test("a change of activity keeps a gain plan", async () => {
+    const { readPlans } = await openRoute("/goal", { weights, plan: { goalType: "gain", goalWeightKg: 75 } });
+
+    await saveChoice("Very active");
+
+    expect(readPlans()).toHaveLength(1);
   });
 });
 

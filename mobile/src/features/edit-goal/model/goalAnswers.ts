@@ -20,6 +20,8 @@ export interface GoalAnswers extends TargetInputs {
   goalWeightKg: number;
   /** The start weight of a plan that begins today. */
   startWeightKg: number;
+  /** Today's estimated weight minus the trend. */
+  trendLagKg?: number;
 }
 
 const amountInputSchema = z.object({ major: z.string(), minor: z.string() });

@@ -36,6 +36,14 @@ export function isNewPlan(answers: GoalAnswers, storedAnswers?: GoalAnswers): bo
   return hasChangedAnswer(answers, storedAnswers, ["goalType", "goalWeightKg", "ratePerWeekKg", "startWeightKg"]);
 }
 
+/**
+ * Returns the start weight of a new `goalType` plan. The lag of a trend that moves against that goal is removed,
+ * because it would leave a user who follows the plan exactly behind it.
+ */
+export function getPlanStartKg(goalType: Plan["goalType"], { startWeightKg, trendLagKg = 0 }: GoalAnswers): number {
+  return trendLagKg * GOAL_DIRECTIONS[goalType] < 0 ? roundTo(startWeightKg + trendLagKg, 3) : startWeightKg;
+}
+
 export function createPlan(answers: GoalAnswers, startDate: CalendarDate): Plan {
   return {
     goalType: answers.goalType,

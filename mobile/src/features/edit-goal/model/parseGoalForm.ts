@@ -14,7 +14,7 @@ import {
 } from "@/shared/lib/units";
 
 import { type AmountText, type GoalAnswers, type GoalFormValues, isAmountEmpty } from "./goalAnswers";
-import { findGoalOffer, findGoalWeightError, type GoalOffer, isNewPlan } from "./goalRules";
+import { findGoalOffer, findGoalWeightError, getPlanStartKg, type GoalOffer, isNewPlan } from "./goalRules";
 
 export type GoalFieldName = keyof GoalFormValues;
 type ParsedField = { value: number; error?: undefined } | { value?: undefined; error: string };
@@ -94,5 +94,6 @@ export function parseGoalForm(values: GoalFormValues, storedAnswers?: GoalAnswer
   const offer = findGoalOffer(answers);
   const isStoredMaintainPlan = goalType === "maintain" && !isNewPlan(answers, storedAnswers);
   if (offer && !isStoredMaintainPlan) return { answers: null, errors: { goalType: offer.message }, offer };
-  return { answers, errors: {}, offer };
+  const startWeightKg = isNewPlan(answers, storedAnswers) ? getPlanStartKg(goalType, answers) : answers.startWeightKg;
+  return { answers: { ...answers, startWeightKg }, errors: {}, offer };
 }

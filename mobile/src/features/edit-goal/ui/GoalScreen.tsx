@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 
+import type { Plan } from "@/entities/profile";
 import { type Targets, useTargets } from "@/entities/targets";
+import type { WeightEstimate } from "@/entities/weight";
 import { t } from "@/shared/i18n";
 import { type EnergyUnit, formatEnergy, formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
@@ -16,8 +18,8 @@ import {
   useUnsavedChangesGuard,
 } from "@/shared/ui";
 
-import { toFormValues } from "../model/goalAnswers";
-import { hasDistanceToGoal } from "../model/goalRules";
+import { type GoalAnswers, toFormValues } from "../model/goalAnswers";
+import { getPlanStartKg, hasDistanceToGoal } from "../model/goalRules";
 import { useCurrentGoal } from "../model/useCurrentGoal";
 import { useGoalForm } from "../model/useGoalForm";
 import { usePlanActions } from "../model/usePlanActions";
@@ -33,14 +35,29 @@ function describeTargetsSource({ source, kcal, expenditureKcal }: Targets, unit:
   return expenditureKcal ? t("goal.measuredNote", { energy: formatEnergy(expenditureKcal, unit) }) : null;
 }
 
-export function GoalScreen(): ReactNode {
+function describePlanStart(
+  goalType: Plan["goalType"],
+  answers: GoalAnswers,
+  weightKind: WeightEstimate["kind"],
+): string {
+  const weight = formatWeight(answers.weightKg, answers.units.weightUnit);
+  const startWeight = formatWeight(getPlanStartKg(goalType, answers), answers.units.weightUnit);
+  if (weightKind === "average") return t("goal.newPlanFromReadingNote", { weight, reading: startWeight });
+  return t(startWeight === weight ? "goal.newPlanNote" : "goal.newPlanAgainstTrendNote", { weight, startWeight });
+}
+
+export function GoalScreen({ initialGoalType }: { initialGoalType?: Plan["goalType"] }): ReactNode {
   const { restartPlan } = usePlanActions();
   const { answers: storedAnswers, weightKind } = useCurrentGoal();
-  const { weightUnit, energyUnit } = storedAnswers.units;
+  const { energyUnit } = storedAnswers.units;
   const sourceNote = describeTargetsSource(useTargets(useCurrentDate()), energyUnit);
   const hasWeighIns = weightKind !== "startWeight";
   const defaultValues = toFormValues(storedAnswers);
   const form = useGoalForm(defaultValues, storedAnswers);
+  const selectInitialGoalType = useEffectEvent(() => {
+    if (initialGoalType) form.setGoalType(initialGoalType);
+  });
+  useEffect(() => selectInitialGoalType(), []);
   useFormDraft({ formKey: "goal", defaultValues, values: form.values, onRestore: form.setValues });
   const hasRate = form.values.goalType !== "maintain";
   const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
@@ -71,10 +88,7 @@ export function GoalScreen(): ReactNode {
       {sourceNote && <Notice message={sourceNote} />}
       {hasWeighIns && (
         <Text variant="detail" color="secondaryText">
-          {t(weightKind === "average" ? "goal.newPlanFromReadingNote" : "goal.newPlanNote", {
-            weight: formatWeight(storedAnswers.weightKg, weightUnit),
-            reading: formatWeight(storedAnswers.startWeightKg, weightUnit),
-          })}
+          {describePlanStart(form.values.goalType, storedAnswers, weightKind)}
         </Text>
       )}
       {hasWeighIns && hasRate && hasDistanceToGoal(storedAnswers) && (

@@ -5,7 +5,7 @@ import { createTargetsStore, readGoalHistory } from "@/entities/targets";
 import { formatEnergy } from "@/shared/lib/units";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
-import { pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
+import { pressControl, renderApp, restartApp, selectSegment, typeText } from "../../../../test/renderApp";
 
 async function openTargetsScreen(account = {}) {
   const { services } = createTestAccount(account);
@@ -181,4 +181,24 @@ describe("with measured targets", () => {
 
     expect(readTargets()).toMatchObject([targets, { source: "formula", kcal: 1403 }]);
   });
+});
+
+test("unsaved targets are restored after a restart", async () => {
+  const { services } = createTestAccount();
+  const app = await renderApp(services, "/targets");
+  await selectSegment("Formula");
+  await typeText("Protein", "2.2");
+
+  await restartApp(app, services, "/targets");
+
+  expect(screen.getByLabelText("Protein")).toHaveDisplayValue("2.2");
+});
+
+test("Maintain instead needs only Save on the goal form", async () => {
+  const { services } = await openTargetsScreen({ targets: { source: "measured", expenditureKcal: 1200, kcal: 1200 } });
+
+  await pressControl("Maintain instead");
+  await pressControl("Save");
+
+  expect(readGoalHistory(openStores(services)).plans.at(-1)).toMatchObject({ goalType: "maintain", goalWeightKg: 70 });
 });

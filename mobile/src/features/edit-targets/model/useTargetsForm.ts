@@ -18,6 +18,7 @@ import { formatDecimalInput, parseDecimalInput } from "@/shared/lib/numbers";
 import { formatEnergyInput } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
 import { showToast, useRunSave, useUnsavedChangesGuard } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { createManualTargetsSchema } from "./manualTargets";
 
@@ -70,6 +71,7 @@ export function useTargetsForm(): TargetsForm {
     },
     onSubmit: saveAndLeave,
   });
+  useFormApiDraft("targets", form);
   const { values, fieldMeta, submissionAttempts } = useStore(form.store, state => state);
   const hasTypedText = Object.entries(fieldMeta).some(([name, meta]) => name !== "source" && !meta.isDefaultValue);
   const leaveAfterSave = useUnsavedChangesGuard(hasTypedText);

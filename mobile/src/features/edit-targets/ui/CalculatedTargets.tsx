@@ -38,7 +38,7 @@ export function CalculatedTargets({ form }: { form: TargetsForm }): ReactNode {
       {targets.hasNoDeficit && (
         <Notice
           message={t("goal.errors.noDeficit", { energy: formatEnergy(CALORIE_FLOORS[inputs.sex], units.energyUnit) })}
-          action={{ label: t("goal.offers.maintain"), onPress: () => router.navigate("/goal") }}
+          action={{ label: t("goal.offers.maintain"), onPress: () => router.navigate("/goal?goalType=maintain") }}
         />
       )}
       <TargetsCard targets={targets} energyUnit={units.energyUnit} />

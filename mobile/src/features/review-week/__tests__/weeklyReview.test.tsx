@@ -9,7 +9,7 @@ import {
   createTargets,
   repeatIntake,
 } from "../../../../test/insightsFixtures";
-import { doublePressControl, pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, doublePressControl, pressControl, renderApp } from "../../../../test/renderApp";
 import { createLinearWeights, getPastDate, indexWeightsByDate } from "../../../../test/weightFixtures";
 import { createAnsweredWeekStore } from "../model/answeredWeekStore";
 
@@ -29,7 +29,10 @@ async function renderReview(overrides?) {
 describe("the card on Today", () => {
   test("shows last week's figures, although the week before was dismissed", async () => {
     const { services, stores } = createPlateauAccount();
-    stores.getStore(createAnsweredWeekStore).getState().saveItems([{ endDate: "2026-12-27" }]);
+    stores
+      .getStore(createAnsweredWeekStore)
+      .getState()
+      .saveItems([{ endDate: "2026-12-27" }]);
 
     await renderApp(services);
 
@@ -140,7 +143,7 @@ test("a suggestion limited by the calorie floor names the plan's new pace", asyn
   expect(screen.getByText(/^This changes your plan’s pace from 0.5 kg to/)).toBeOnTheScreen();
 });
 
-test("a suggestion without a deficit leads to the goal form", async () => {
+test("a suggestion without a deficit leads to the goal form with Maintain selected", async () => {
   await renderReview({
     profile: { birthYear: 1960, heightCm: 150, activity: 1 },
     targets: createTargets({ kcal: 1400 }),
@@ -150,7 +153,7 @@ test("a suggestion without a deficit leads to the goal form", async () => {
 
   await pressControl("Maintain instead");
 
-  expect(screen).toHavePathname("/goal");
+  expect(screen.getByLabelText("Weight to hold")).toBeOnTheScreen();
 });
 
 test("a suggestion with a deficit does not offer to maintain", async () => {
@@ -165,6 +168,15 @@ test("a fast loss on a fast plan leads to the choice of pace", async () => {
   await pressControl("Choose a gentler pace");
 
   expect(screen).toHavePathname("/goal");
+});
+
+test("the rows that replace Switch to maintain are covered against a second tap", async () => {
+  await renderReview({ ...FAST_LOSS, plan: { ...FAST_LOSS.plan, goalWeightKg: 71 } });
+  await advanceTimers(500);
+
+  await pressControl("Switch to maintain");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });
 
 test("under-eating repeats the caution", async () => {

@@ -28,6 +28,9 @@ export function useReviewPrompt(): Prompt | null {
     title: t("review.prompt.title", { dates: formatWeekDates(week) }),
     message: formatWeekSummary(week, units),
     action: { label: t("review.prompt.open"), onPress: () => router.navigate("/weekly-review") },
-    dismissAction: { label: t("review.prompt.dismiss"), onPress: () => runSave(() => saveItems([{ endDate: weekEnd }])) },
+    dismissAction: {
+      label: t("review.prompt.dismiss"),
+      onPress: () => runSave(() => saveItems([{ endDate: weekEnd }])),
+    },
   };
 }

@@ -53,7 +53,11 @@ export function SuggestionCard({ suggestion, currentTargets }: SuggestionCardPro
         </Text>
       )}
       {suggestion.hasNoDeficit && (
-        <Button variant="secondary" label={t("goal.offers.maintain")} onPress={() => router.navigate("/goal")} />
+        <Button
+          variant="secondary"
+          label={t("goal.offers.maintain")}
+          onPress={() => router.navigate("/goal?goalType=maintain")}
+        />
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { useUnits } from "@/entities/profile";
 import { useRestartedPlan } from "@/features/edit-goal";
 import { t } from "@/shared/i18n";
 import { formatEnergy } from "@/shared/lib/units";
-import { Button, Screen, ScreenHeader } from "@/shared/ui";
+import { Button, Screen, ScreenHeader, TransitionTapGuard } from "@/shared/ui";
 
 import { isBehind, isCaution } from "../model/advice";
 import { useAnswerReview } from "../model/useAnswerReview";
@@ -54,6 +54,7 @@ function LoadedWeeklyReview(): ReactNode {
         />
       )}
       <CoverageCard coverage={coverage} />
+      <TransitionTapGuard contentKey={progress.plan.goalType} />
     </Screen>
   );
 }

@@ -52,7 +52,9 @@ describe("a returning account without a cloud copy", () => {
     await screen.findByText("Your log is on your old phone");
     await runFirstSync(oldServices);
     await pressControl("Check again");
-    expect(await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync."),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -106,7 +108,9 @@ test("a restore warns that the old phone's first upload is unfinished, and compl
   oldServices.network.setOnline(true);
   await runFirstSync(oldServices);
   await pressControl("Check again");
-  expect(await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync."),
+  ).toBeOnTheScreen();
   expect(getLocalWeights(openStores(newServices))).toEqual(weights);
 });
 

@@ -144,7 +144,9 @@ describe("the restore gate", () => {
   test("leads a returning user to Today with their data", async () => {
     const { services } = await createNewPhone();
     await renderApp(services);
-    expect(await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Your log is back, and sync is on. Photos and reminders don’t sync."),
+    ).toBeOnTheScreen();
     expect(queryToday()).toBeOnTheScreen();
     expect(getLocalWeights(openStores(services))).toEqual(WEIGHTS);
   });

@@ -22,6 +22,8 @@ export const goal = {
   rateDetail_other: "{{energy}} a day · about {{count}} weeks",
   rateLimited: "Held at {{rate}} a week by the {{energy}} minimum",
   newPlanNote: "A new goal or pace starts today, from {{weight}}. Past days keep their plan and targets.",
+  newPlanAgainstTrendNote:
+    "Your trend of {{weight}} runs a few days behind. A new goal or pace starts today from {{startWeight}}. Past days keep their plan and targets.",
   newPlanFromReadingNote:
     "Your current average is {{weight}}. A new goal or pace starts a new plan today from your last weigh-in, {{reading}}.",
   restartFromReading: "Restart from last weigh-in",
