@@ -54,7 +54,8 @@ describe("the card on Today", () => {
       await pressControl("Close milestone note");
 
       expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
-      expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+      // One of the guards covers the toast's Undo.
+  expect(screen.getAllByTestId("double-tap-guard")).toHaveLength(2);
     });
   });
 

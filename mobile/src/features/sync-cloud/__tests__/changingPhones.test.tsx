@@ -58,24 +58,22 @@ describe("a returning account without a cloud copy", () => {
   });
 });
 
-test.each(["Dismiss this week’s review", "Close milestone note"])(
-  "after a restore, the card that was closed with %p stays closed",
-  async buttonName => {
-    const { oldServices, newServices } = createPhones({
-      plan: { startDate: getPastDate(28), startWeightKg: 74, goalWeightKg: 68 },
-      weights: indexWeightsByDate(createLinearWeights(29, 70, -1)),
-    });
-    await renderApp(oldServices);
-    await pressControl(buttonName);
-    screen.unmount();
-    await runFirstSync(oldServices);
+test("after a restore, a closed milestone note and a dismissed review stay closed", async () => {
+  const buttonNames = ["Close milestone note", "Dismiss this week’s review"];
+  const { oldServices, newServices } = createPhones({
+    plan: { startDate: getPastDate(28), startWeightKg: 74, goalWeightKg: 68 },
+    weights: indexWeightsByDate(createLinearWeights(29, 70, -1)),
+  });
+  await renderApp(oldServices);
+  for (const name of buttonNames) await pressControl(name);
+  screen.unmount();
+  await runFirstSync(oldServices);
 
-    await renderApp(newServices);
-    await screen.findByText("On pace");
+  await renderApp(newServices);
+  await screen.findByText("On pace");
 
-    expect(screen.queryByRole("button", { name: buttonName })).toBeNull();
-  },
-);
+  expect(buttonNames.filter(name => screen.queryByRole("button", { name }))).toEqual([]);
+});
 
 describe("after a restore, the plan restart offer", () => {
   async function restorePlan(startDate) {
