@@ -7,7 +7,7 @@ import { LOCAL_STORES } from "./localStores";
 import { ACCOUNT_STORAGE_ID, loadStoredData } from "./storedDataFixtures";
 
 const STORE_FACTORIES = [...PERSISTED_STORES.synced, ...PERSISTED_STORES.backedUp, ...LOCAL_STORES];
-const DEVICE_STORE_NAMES = ["createAppearanceStore", "createKnownAccountStore"];
+const DEVICE_STORE_NAMES = ["createAppearanceStore", "createKnownAccountStore", "createSentCodeStore"];
 
 function readAllItems(store, storage) {
   if (store.listDigests) return store.listDigests(createFoodEntryStore(storage).getState(), "2026-12-01", "2026-12-31");
