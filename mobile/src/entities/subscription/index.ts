@@ -1,5 +1,6 @@
 export {
   canStartCheckIn,
+  findOtherCheckInDate,
   getCheckInLockReason,
   getFeatureLockReason,
   getNextCheckInDate,

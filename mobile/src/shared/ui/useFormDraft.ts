@@ -16,6 +16,8 @@ interface FormDraftOptions<Values> {
   values: Values;
   /** Receives the fields that differed from `defaultValues`. */
   onRestore(changedValues: Partial<Values>): void;
+  /** Pass false when the form reports a restored draft itself. */
+  hasToast?: boolean;
 }
 
 function pickChangedValues<Values extends object>(values: Values, defaultValues: Values): FormDraft["changedValues"] {
@@ -30,7 +32,7 @@ function pickChangedValues<Values extends object>(values: Values, defaultValues:
  * restart leaves a draft. It is restored if the form mounts within a day with the same `defaultValues`.
  */
 export function useFormDraft<Values extends object>(options: FormDraftOptions<Values>): void {
-  const { formKey, defaultValues, values, onRestore } = options;
+  const { formKey, defaultValues, values, onRestore, hasToast = true } = options;
   const { clock, crashReporter } = useServices();
   const store = useAccountStores().getStore(createFormDraftStore);
   const defaultsJson = JSON.stringify(defaultValues);
@@ -42,7 +44,7 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
     const draft = store.getState().value[formKey];
     if (draft?.defaultsJson !== defaultsJson || clock.getTimeMs() - draft.savedAt > millisecondsInDay) return;
     onRestore(draft.changedValues as Partial<Values>);
-    showToast({ message: t("common.draftRestored"), icon: "create-outline" });
+    if (hasToast) showToast({ message: t("common.draftRestored"), icon: "create-outline" });
   });
   const saveDraft = useEffectEvent(() => {
     const draft = { defaultsJson, changedValues, savedAt: clock.getTimeMs() };

@@ -31,11 +31,16 @@ function listCheckInDatesOfWeek(history: CheckInHistory, date: CalendarDate): Ca
   return listIsoWeekDates(date).filter(weekDate => history.hasWeighIn(weekDate) || history.hasPhoto(weekDate));
 }
 
-/** A free user saves a weight or a photo to one date in each ISO week. */
-export function getCheckInLockReason(history: CheckInHistory, date: CalendarDate): LockReason | null {
+/** Returns the date that has used the free check-in in the ISO week of `date`, or null when `date` is unlocked. */
+export function findOtherCheckInDate(history: CheckInHistory, date: CalendarDate): CalendarDate | null {
   if (history.isSubscriber) return null;
   const checkInDates = listCheckInDatesOfWeek(history, date);
-  return checkInDates.length === 0 || checkInDates.includes(date) ? null : "checkInLimit";
+  return checkInDates.includes(date) ? null : (checkInDates[0] ?? null);
+}
+
+/** A free user saves a weight or a photo to one date in each ISO week. */
+export function getCheckInLockReason(history: CheckInHistory, date: CalendarDate): LockReason | null {
+  return findOtherCheckInDate(history, date) === null ? null : "checkInLimit";
 }
 
 /** The pad is locked for a free user once the week has a weigh-in. Editing a stored reading is always free. */

@@ -92,6 +92,14 @@ describe("the pad", () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  test("reports a restored weight without a toast", async () => {
+    const { services, app } = await openPad();
+    await typeWeight("71");
+    await restartApp(app, services, "/weigh-in");
+    expect(screen.getByText(/^Restored what you entered/)).toBeOnTheScreen();
+    expect(screen.queryByTestId("toast")).toBeNull();
+  });
+
   test("moves a reading whole when storage fails at its old partition", async () => {
     const { services } = await openRoute("/weigh-in?date=2027-01-01", { weights: { "2027-01-01": 70 } });
     jest.spyOn(services.storageProvider.openStorage("account-user-1"), "remove").mockImplementation(() => {
@@ -239,6 +247,11 @@ describe("the free tier", () => {
     const { app } = await openPad({ isSubscriber: false, photoDate: "2027-01-05" });
     await saveWeight("70", date);
     expect(app.getPathname()).toBe(expectedPath);
+  });
+
+  test("the pad names the date of the photo that has used the week's check-in", async () => {
+    await openPad({ isSubscriber: false, photoDate: "2027-01-05" });
+    expect(screen.getByText("That week’s free check-in is Tuesday 5 January.")).toBeOnTheScreen();
   });
 
   test("a purchase unlocks the pad of a deep link", async () => {

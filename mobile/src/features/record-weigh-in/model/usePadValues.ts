@@ -12,18 +12,28 @@ interface PadValues {
   keyPressDate: CalendarDate;
 }
 
-/** Holds the pad's input. After a restart it is restored on the same day only, because the defaults hold the date. */
-export function usePadValues(
-  editedDate: CalendarDate | null,
-  unit: WeightUnit,
-): [PadValues, Dispatch<SetStateAction<PadValues>>] {
+interface PadValuesState extends PadValues {
+  /** True from the restore of a draft until the next change. */
+  isRestored: boolean;
+  setValues: Dispatch<SetStateAction<PadValues>>;
+}
+
+/** Holds the pad's input. A draft is restored on the same day only, because its `defaultValues` hold `keyPressDate`. */
+export function usePadValues(editedDate: CalendarDate | null, unit: WeightUnit): PadValuesState {
   const emptyInput = { selectedDate: editedDate, typedText: null };
   const [values, setValues] = useState<PadValues>({ ...emptyInput, keyPressDate: useCurrentDate() });
+  const [restoredValues, setRestoredValues] = useState<PadValues | null>(null);
   useFormDraft({
     formKey: `weighIn:${unit}`,
     defaultValues: { ...values, ...emptyInput },
     values,
-    onRestore: changedValues => setValues({ ...values, ...changedValues }),
+    onRestore: changedValues => {
+      const nextValues = { ...values, ...changedValues };
+      setValues(nextValues);
+      setRestoredValues(nextValues);
+    },
+    // A toast would move the keypad during typing.
+    hasToast: false,
   });
-  return [values, setValues];
+  return { ...values, isRestored: values === restoredValues, setValues };
 }

@@ -3,8 +3,7 @@ import { useState } from "react";
 import { usePlans, useUnits } from "@/entities/profile";
 import {
   type CheckInHistory,
-  getCheckInLockReason,
-  type LockReason,
+  findOtherCheckInDate,
   useCheckInHistory,
   useRunWhenUnlocked,
 } from "@/entities/subscription";
@@ -44,15 +43,14 @@ interface WeighInPadState {
   deleteEntry: () => void;
 }
 
-/** A reading that moves from `editedDate` no longer uses the free check-in of that date. */
-function getSaveLockReason(
-  history: CheckInHistory,
-  date: CalendarDate,
-  editedDate: CalendarDate | null,
-): LockReason | null {
+/**
+ * Returns the date whose free check-in locks `date`, or null. A reading that moves from `editedDate` no longer uses
+ * the check-in of that date.
+ */
+function findLockingDate(history: CheckInHistory, date: CalendarDate, editedDate: CalendarDate | null): CalendarDate | null {
   if (date === editedDate) return null;
   const hasWeighIn = (weekDate: CalendarDate): boolean => weekDate !== editedDate && history.hasWeighIn(weekDate);
-  return getCheckInLockReason({ ...history, hasWeighIn }, date);
+  return findOtherCheckInDate({ ...history, hasWeighIn }, date);
 }
 
 function describeInvalidInput({ minor = "" }: AmountInput, unit: WeightUnit): string {
@@ -69,7 +67,7 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   const unit = useUnits().weightUnit;
   const currentDate = useCurrentDate();
   const weighInState = useAccountStore(createWeighInStore, state => state);
-  const [{ selectedDate, typedText, keyPressDate }, setValues] = usePadValues(editedDate, unit);
+  const { selectedDate, typedText, keyPressDate, isRestored, setValues } = usePadValues(editedDate, unit);
   const [error, setError] = useState<string | null>(null);
   const leavePad = useUnsavedChangesGuard(Boolean(typedText) || (editedDate !== null && selectedDate !== editedDate));
   const saveWeighIn = useSaveWeighIn(editedDate, leavePad);
@@ -77,13 +75,14 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
   const runWhenUnlocked = useRunWhenUnlocked();
 
   const date = selectedDate ?? (typedText ? keyPressDate : currentDate);
-  const lockReason = getSaveLockReason(useCheckInHistory(), date, editedDate);
+  const lockingDate = findLockingDate(useCheckInHistory(), date, editedDate);
   const prefill = getPadPrefill(weighInState, usePlans(), { date: editedDate ?? date, currentDate });
   const prefillText = formatPadText(prefill.weightKg, unit);
   const input = splitPadText(typedText ?? prefillText);
 
   function getHint(): string {
-    if (lockReason !== null) return t("weight.pad.lockedDate");
+    if (lockingDate !== null) return t("weight.pad.lockedDate", { date: formatDate(lockingDate, "weekdayDayMonth") });
+    if (isRestored) return t("common.draftRestored");
     if (editedDate !== null && date !== editedDate) {
       return t("weight.pad.movedFrom", { date: formatDate(editedDate, "dayMonth") });
     }
@@ -106,6 +105,7 @@ export function useWeighInPad(editedDate: CalendarDate | null): WeighInPadState 
 
   function submitEntry(): void {
     const weightKg = parseWeightInput(input, unit);
+    const lockReason = lockingDate === null ? null : "checkInLimit";
     if (weightKg === null) setError(describeInvalidInput(input, unit));
     else runWhenUnlocked(lockReason, () => void saveWeighIn({ date, weightKg }));
   }

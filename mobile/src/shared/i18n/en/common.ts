@@ -17,7 +17,7 @@ export const common = {
   percentage: "{{percentage}}%",
   saveFailed: "That wasn’t saved. Check that your phone has free space, then try again.",
   unexpectedError: "Something went wrong. Please try again.",
-  draftRestored: "Restored what you entered earlier. It isn’t saved yet.",
+  draftRestored: "Restored what you entered. Not saved yet.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered here hasn’t been saved.",

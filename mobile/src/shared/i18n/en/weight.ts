@@ -97,7 +97,7 @@ export const weight = {
       startWeight: "Your starting weight. Type to replace it.",
     },
     movedFrom: "Saving moves this weigh-in from {{date}}.",
-    lockedDate: "Your free check-in for that week is on another day.",
+    lockedDate: "That week’s free check-in is {{date}}.",
     outOfRange: "Enter a weight from {{minimum}} to {{maximum}}.",
     tooManyPounds: "A stone has 14 pounds. Enter 0 to 13 pounds.",
     replaceTitle: "Replace this day’s weigh-in?",
