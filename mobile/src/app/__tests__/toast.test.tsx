@@ -54,6 +54,15 @@ test("a toast's action is shielded from the second tap of a double tap", async (
   expect(toast.queryByTestId("double-tap-guard")).toBeNull();
 });
 
+test("the screen is shielded from the second tap of a double tap on Undo", async () => {
+  await logQuickAdd();
+  await advanceTimers(1000);
+
+  await pressControl("Undo");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
+
 test("a failed save is shown inside the open sheet", async () => {
   const { services } = await startFoodApp("/food");
   await pressControl("Quick add");

@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { startDeletedAccountCleanup } from "@/features/delete-account";
 import { useCurrentUser, useServices } from "@/shared/services";
-import { hideToast, TransitionTapGuard } from "@/shared/ui";
+import { hideToast, ToastActionTapGuard, TransitionTapGuard } from "@/shared/ui";
 
 import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
@@ -37,6 +37,7 @@ export function RootNavigator(): ReactNode {
                 </Stack.Protected>
               </ScreenStack>
               <TransitionTapGuard contentKey={user === null} />
+              <ToastActionTapGuard />
             </QueryProvider>
           </CrashBoundary>
         </AppearanceProvider>

@@ -37,7 +37,7 @@ export { TextField } from "./TextField";
 export type { ColorRole } from "./theme/colors";
 export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
 export { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
-export { hideToast, showToast, showUndoToast } from "./toast";
+export { hideToast, showToast, showUndoToast, ToastActionTapGuard } from "./toast";
 export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";
 export { useFormDraft } from "./useFormDraft";

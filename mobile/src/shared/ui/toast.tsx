@@ -5,6 +5,7 @@ import Toast from "react-native-toast-message";
 import { createStore, useStore } from "zustand";
 
 import { t } from "../i18n";
+import { TransitionTapGuard } from "./DoubleTapGuard";
 import { ColorSchemeContext } from "./theme/colorSchemeContext";
 import { type ToastContent, ToastMessage } from "./ToastMessage";
 
@@ -19,9 +20,11 @@ interface ToastState {
   toast: IdentifiedToast | null;
   /** The outlets of the focused screen and its sheets. The highest id is the topmost. */
   outletIds: number[];
+  /** The id of the last toast whose action was pressed. */
+  pressedToastId: number | null;
 }
 
-const toastStore = createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
+const toastStore = createStore<ToastState>(() => ({ toast: null, outletIds: [], pressedToastId: null }));
 let lastId = 0;
 
 function createId(): number {
@@ -60,7 +63,11 @@ function VisibleToast({ toast }: { toast: IdentifiedToast }): ReactNode {
 
   const renderMessage = (): ReactNode => (
     <ColorSchemeContext value="dark">
-      <ToastMessage {...toast} onClose={hideToast} onLayout={event => setHeight(event.nativeEvent.layout.height)} />
+      <ToastMessage
+        {...toast}
+        onClose={() => toastStore.setState({ toast: null, pressedToastId: toast.id })}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      />
     </ColorSchemeContext>
   );
   return (
@@ -90,4 +97,10 @@ export function useToastOutlet(): ReactNode {
 
 export function ToastOutlet(): ReactNode {
   return useToastOutlet();
+}
+
+/** Absorbs the second tap of a double tap on a toast's action, because other controls move into the toast's space. */
+export function ToastActionTapGuard(): ReactNode {
+  const pressedToastId = useStore(toastStore, state => state.pressedToastId);
+  return <TransitionTapGuard contentKey={String(pressedToastId)} />;
 }

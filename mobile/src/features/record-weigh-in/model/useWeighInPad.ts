@@ -47,7 +47,11 @@ interface WeighInPadState {
  * Returns the date whose free check-in locks `date`, or null. A reading that moves from `editedDate` no longer uses
  * the check-in of that date.
  */
-function findLockingDate(history: CheckInHistory, date: CalendarDate, editedDate: CalendarDate | null): CalendarDate | null {
+function findLockingDate(
+  history: CheckInHistory,
+  date: CalendarDate,
+  editedDate: CalendarDate | null,
+): CalendarDate | null {
   if (date === editedDate) return null;
   const hasWeighIn = (weekDate: CalendarDate): boolean => weekDate !== editedDate && history.hasWeighIn(weekDate);
   return findOtherCheckInDate({ ...history, hasWeighIn }, date);

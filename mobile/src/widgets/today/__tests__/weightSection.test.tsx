@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { Dimensions } from "react-native";
 
 import { createPlanStore, selectHistory } from "@/entities/profile";
 import { colorsByScheme } from "@/shared/ui/theme/colors";
@@ -172,4 +173,19 @@ test.each([
   const { app } = await openToday(weights, {}, isSubscriber);
   await pressControl(label);
   expect(app.getPathname()).toBe(expectedPath);
+});
+
+describe("in a short window", () => {
+  const defaultWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 568, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    ["a subscriber's calories precede the actions", true, /kcal left/],
+    ["a free user's actions precede the offer", false, /Weigh in/],
+  ])("%s", async (_, isSubscriber, expectedText) => {
+    await openToday([70], {}, isSubscriber);
+    const [firstButton] = screen.getAllByRole("button", { name: /^Weigh in$|kcal left|See plans/ });
+    expect(firstButton).toHaveTextContent(expectedText);
+  });
 });
