@@ -10,6 +10,7 @@ import type { NameToken, OwnFood, ParseContext } from "./types";
 import { DISH_BASES } from "./words/dishParts";
 import { COMPOUND_HEADS, FLAVORED_PRODUCTS, FLAVORS, SIDES } from "./words/foodNouns";
 
+export const FLAVOR_CATEGORIES: FoodCategory[] = ["fruit", "nut", "condiment"];
 const DISH_CATEGORIES: FoodCategory[] = ["soup", "salad", "sandwich", "pizza", "mainDish"];
 const DRINK_CATEGORIES: FoodCategory[] = ["hotDrink", "coldDrink", "alcohol"];
 const PROTEIN_CATEGORIES: FoodCategory[] = ["meat", "poultry", "fish"];

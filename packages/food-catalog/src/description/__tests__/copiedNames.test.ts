@@ -10,6 +10,7 @@ test.each([
   ["1 slice Bread, whole wheat, toasted", "whole.wheat"],
   ["4 ounce Pork, loin, chop, lean", "pork"],
   ["100 g pork, fresh, loin, tenderloin, cooked, roasted", "tenderloin"],
+  ["1 bar Northgate - Almond Sea Salt", "bar"],
   ["5 cookies Vanilla Wafers", "vanilla wafer"],
   ["3 tablespoons Pinto Bean Salsa", "salsa"],
 ])("reads the copied name in %j as one food", (description, name) => {

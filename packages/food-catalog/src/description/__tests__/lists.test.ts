@@ -27,6 +27,7 @@ test.each([
   ["a couple of soft drinks: 372 g of cola and 372 g of root beer", ["cola", "root beer"]],
   ["3 pieces of fruit: apple, banana, orange", ["apple", "banana", "orange"]],
   ["3 tacos (2 chicken, 1 beef)", ["chicken taco", "beef taco"]],
+  ["fish (haddock), chips", ["fried fish", "fries"]],
   ["4 oz fish - salmon", ["salmon"]],
   ["1 cup milk - almond", ["almond milk"]],
 ])("counts the kinds listed in %j instead of their heading", (description, names) => {
@@ -53,4 +54,11 @@ test("counts an egg before a soup as a food of its own", () => {
 
 test("counts two slices of toast under two eggs", () => {
   expect(parseItems("2 poached eggs on brown toast")[1].amount).toEqual({ quantity: 2, unit: "slice" });
+});
+
+test.each([
+  ["tea no cream doughnut", ["tea", "doughnut"]],
+  ["2 cups grilled chicken salad with ranch", ["salad", "ranch"]],
+])("loses no food of %j", (description, names) => {
+  expect(parseItems(description)).toMatchObject(matchNames(names));
 });

@@ -50,6 +50,9 @@ test("keeps a count that a company's name separates from the size", () => {
   expect(parseItems("2 McDonald's small fries")).toMatchObject([{ grams: 150 }]);
 });
 
-test.each(["matcha cookie", "oatmeal stout", "red wine gravy", "twix bar"])("reads %j as one food", description => {
-  expect(parseItems(description)).toHaveLength(1);
-});
+test.each(["matcha cookie", "oatmeal stout", "red wine gravy", "twix bar", "coffee cake slice"])(
+  "reads %j as one food",
+  description => {
+    expect(parseItems(description)).toHaveLength(1);
+  },
+);

@@ -50,7 +50,7 @@ test.each([
 test.each([
   ["toast, no butter", ["toast"]],
   ["coffee without sugar", ["coffee"]],
-  ["no sugar coffee", ["coffee"]],
+  ["no sugar coffee", ["sugar free coffee"]],
   ["tea without milk and sugar", ["tea"]],
   ["tea without milk and toast", ["tea", "toast"]],
   ["a burger with no cheese or mayo, fries", ["1 burger", "fries"]],

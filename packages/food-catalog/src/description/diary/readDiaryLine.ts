@@ -1,21 +1,25 @@
-import { isStandardAmount } from "../../amounts/units";
-import { findName, getHeadNoun, mentionsName } from "../names";
+import { findName, FLAVOR_CATEGORIES, getHeadNoun, hasCategory, mentionsName } from "../names";
 import { isEatenAmount } from "../phrases/attachFragments";
-import { createPhrase, hasHead, mergePhrases } from "../phrases/phrase";
+import { createPhrase, hasHead } from "../phrases/phrase";
 import { tokenizeDescription } from "../tokens/tokenizeDescription";
-import type { FoodPhrase, NameToken, ParseContext, Phrase, Token } from "../types";
+import type { NameToken, ParseContext, Phrase, Token } from "../types";
 import { CLASS_NOUNS } from "../words/foodNouns";
 import { findDatabaseName } from "./findDatabaseName";
 import { isMealList, isOneName } from "./isOneName";
+import { mergeFields } from "./mergeFields";
 import { calculateLineAmount, type Measure, readMeasure } from "./readMeasure";
 import { isProduct, selectMainPhrase } from "./selectMainPhrase";
 import { type DiaryLine, splitDiaryLine } from "./splitDiaryLine";
 import { type Field, hasUnknownWord, splitFields } from "./splitFields";
 
+/** True for a line that the free text rules read as well, so that it need not be tokenized twice. */
+function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
+  return isCapitalized ? !hasNote && /^[a-z]+( [a-z]+)?$/i.test(name) : !name.includes(",");
+}
+
 /** A plain amount is tokenized with its name, because rewrite rules span both: "3 Egg Omelet". */
-function tokenizeLine({ measure, name }: DiaryLine, context: ParseContext): [measure: Token[], name: Token[]] {
-  const measureTokens = tokenizeDescription(measure, context);
-  if (measureTokens.length > 1 || /,| - /.test(name)) return [measureTokens, tokenizeDescription(name, context)];
+function tokenizeLine({ measure, name, hasNote }: DiaryLine, context: ParseContext): [measure: Token[], name: Token[]] {
+  if (hasNote || /,| - /.test(name)) return [tokenizeDescription(measure, context), tokenizeDescription(name, context)];
   const tokens = tokenizeDescription(measure + name, context);
   return [tokens.slice(0, 1), tokens.slice(1)];
 }
@@ -49,16 +53,14 @@ function isTitleCase({ name, isCapitalized }: DiaryLine, phrases: Phrase[]): boo
   return isCapitalized && phrases.every(({ head }) => head === null || !mainText.includes(` ${head.text}`));
 }
 
-/** Returns the words of `field` as modifiers of `main`. A maker's words select no variety. */
-function listModifiers({ phrases, isMaker }: Field, main: NameToken): Phrase["modifiers"] {
-  const tokens = phrases.flatMap(({ head, modifiers }) => [...modifiers, ...(head ? [head] : [])]);
-  return tokens.flatMap((token): Phrase["modifiers"] => {
-    if (token === main) return [];
-    if (isMaker && !tokens.includes(main)) return [{ type: "company", text: token.text }];
-    return token.type === "name" && (mentionsName(main.text, token) || token.food.name === main.food.name)
-      ? []
-      : [token];
-  });
+/** The unit names the food when the name gives only its flavor: "1 bar Caramel Sea Salt". */
+function selectHead({ amount, nouns }: Measure, fields: Field[], context: ParseContext): NameToken | null {
+  const headNouns = [...nouns.map(({ text }) => text), amount.unit ?? ""].map(getHeadNoun);
+  const head = selectMainPhrase(fields, headNouns)?.head ?? null;
+  const unitName = nouns[0] ?? (amount.unit === "bar" ? findName(context, "bar") : null);
+  const isFlavorOnly =
+    head === null || (unitName !== null && isProduct(unitName) && hasCategory(head, FLAVOR_CATEGORIES));
+  return isFlavorOnly ? unitName : head;
 }
 
 /**
@@ -67,7 +69,7 @@ function listModifiers({ phrases, isMaker }: Field, main: NameToken): Phrase["mo
  */
 export function readDiaryLine(text: string, context: ParseContext): Phrase[] | null {
   const line = splitDiaryLine(text.trim());
-  if (line === null || (!line.isCapitalized && !line.name.includes(","))) return null;
+  if (line === null || isSimpleLine(line)) return null;
   const [measureTokens, nameTokens] = tokenizeLine(line, context);
   const measure = readMeasure(measureTokens);
   if (measure === null) return null;
@@ -83,26 +85,9 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name);
   if (!databaseName && (!isName || isPlain || isMealList(fields, context))) return null;
 
-  const nouns = [...measure.nouns.map(noun => noun.text), measure.amount.unit ?? ""].map(getHeadNoun);
-  const head =
-    databaseName ??
-    selectMainPhrase(fields, nouns)?.head ??
-    measure.nouns[0] ??
-    (measure.amount.unit === "bar" ? findName(context, "bar") : null);
-  if (!head) return null;
-
-  const isAddition = ({ link, foods }: Field): boolean =>
-    link === "with" && !databaseName && !isStandardAmount(measure.amount) && foods.every(food => food.head !== head);
-  const otherFields = fields.filter(field => field.link === "negation" || isAddition(field));
-  const nameFields = fields.filter(field => !otherFields.includes(field));
+  const head = databaseName ?? selectHead(measure, fields, context);
+  if (head === null) return null;
   const amount = calculateLineAmount(measure, nameTokens, head);
-  const measureText = measureTokens[0]?.text;
-  const phrase: FoodPhrase = {
-    ...nameFields.flatMap(field => field.phrases).reduce(mergePhrases, createPhrase("clause", { text: measureText })),
-    head,
-    amount,
-    isTotalAmount: isStandardAmount(amount),
-    modifiers: databaseName ? [] : [...measure.descriptors, ...nameFields.flatMap(field => listModifiers(field, head))],
-  };
-  return [phrase, ...otherFields.flatMap(field => field.phrases).filter(hasHead)];
+  const main = createPhrase("clause", { text: measureTokens[0]?.text, modifiers: measure.descriptors });
+  return mergeFields({ ...main, head, amount }, fields, databaseName !== null);
 }

@@ -4,6 +4,8 @@ import { findUnit, isStandardAmount } from "../../amounts/units";
 export interface DiaryLine {
   measure: string;
   name: string;
+  /** True when `measure` has more than a quantity, a size and a common unit. */
+  hasNote: boolean;
   /** A capital letter after an amount starts a copied name. A typed list of foods rarely has one there. */
   isCapitalized: boolean;
 }
@@ -33,5 +35,6 @@ export function splitDiaryLine(line: string): DiaryLine | null {
   if (!nameIndex || OPEN_LIST_PATTERN.test(line.slice(0, nameIndex))) return null;
   // A second bare number starts the name: "1 100 Calorie Pack".
   const measure = line.slice(0, nameIndex).replace(/ \d+ $/, " ");
-  return { measure, name: line.slice(measure.length), isCapitalized: capitalizedWord !== undefined };
+  const hasNote = nameIndex !== otherWords[0]?.index || /[a-z].*\d|[,(]/i.test(measure);
+  return { measure, name: line.slice(measure.length), hasNote, isCapitalized: capitalizedWord !== undefined };
 }

@@ -1,13 +1,9 @@
-import { isDryForm } from "../../amounts/findTypicalPortions";
-import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSources";
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount, Unit } from "../../amounts/units";
-import { usesBritishNames } from "../../text/regions";
 import type { RegionOptions } from "../../types";
-import { getHeadNoun, hasCategory, isDrink, isKindOf, isPlural, isSide } from "../names";
-import { hasModifier, isArticle } from "../phrases/phrase";
+import { getHeadNoun, isDrink, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { DRAUGHT_DRINKS, MASS_NOUNS } from "../words/foodNouns";
+import { interpretAmount } from "./interpretAmount";
 
 export interface Weight extends ResolvedPortion {
   /** The amount that `grams` was calculated from. */
@@ -23,8 +19,6 @@ const MAX_PLAUSIBLE_KCAL = 2_500;
 const MIN_METRIC_QUANTITY = 20;
 const MAX_SMALL_ITEM_KCAL = 350;
 const MAX_TRACE_GRAMS = 2;
-const MAX_BITE_GRAMS = 70;
-const BITE_PATTERN = /\b(balls|bites|poppers|pearls|minis|tips|toothpicks?)\b/;
 
 const SMALLER_UNITS: Partial<Record<Unit, Unit>> = {
   kg: "g",
@@ -36,59 +30,6 @@ const SMALLER_UNITS: Partial<Record<Unit, Unit>> = {
   cup: "g",
 };
 const LARGER_UNITS: Partial<Record<Unit, Unit>> = { g: "kg", ml: "l" };
-
-function isBiteSized({ food }: NameToken): boolean {
-  return hasSmallItems(listPortionSources(food, 1));
-}
-
-/** True for "10 mozzarella balls" and "3 salmon bites", which are smaller than the food's usual item. */
-function countsBites({ text }: Phrase, amount: FoodAmount, { food }: NameToken): boolean {
-  if ((amount.unit ?? "piece") !== "piece" || amount.quantity < 3 || !BITE_PATTERN.test(text)) return false;
-  return resolvePortion(amount, food).grams > amount.quantity * MAX_BITE_GRAMS;
-}
-
-/** Returns the amount that the wording implies: "a fries" is a serving, "double vodka" is two. */
-function interpretAmount(phrase: Phrase, name: NameToken, { region }: RegionOptions): FoodAmount | null {
-  const { amount } = phrase;
-  const multiplier = hasModifier(phrase, /^triple$/) ? 3 : hasModifier(phrase, /^double$/) ? 2 : 1;
-  if (multiplier > 1 && hasCategory(name, ["alcohol", "meat", "poultry"]) && !amount?.unit) {
-    return { quantity: (amount?.quantity ?? 1) * multiplier, unit: "serving" };
-  }
-  if (amount === null) return hasModifier(phrase, /^whole$/) ? { quantity: 1, unit: "whole" } : null;
-  if (
-    usesBritishNames(region) &&
-    /^half (of )?an? /.test(phrase.text) &&
-    amount.unit === null &&
-    isKindOf(name, DRAUGHT_DRINKS)
-  )
-    return { ...amount, unit: "pint" };
-  if (countsBites(phrase, amount, name)) return { ...amount, unit: "bite" };
-  // "Half a cake" is of the whole cake, but a diary's "0.5 cake" counts servings.
-  if (amount.unit === null && name.category === "dessert" && /^0?\.[2-9]/.test(phrase.text))
-    return { ...amount, unit: "serving" };
-  // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
-  if (amount.unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
-    return { ...amount, unit: null };
-  if (getHeadNoun(name.food.name) === "sandwich" && /\b(triangle|square|wedge)s?\b/.test(phrase.text))
-    return { ...amount, quantity: amount.quantity / 4, unit: null };
-  if (amount.unit === "square" && hasCategory(name, ["pizza", "mainDish", "dessert", "bread"]))
-    return { ...amount, unit: "piece", size: amount.size ?? "small" };
-  if (amount.unit === null && name.category === "vegetable" && hasModifier(phrase, /^(baby|pearl|cocktail|cherry)$/))
-    return { ...amount, size: "mini" };
-  // "6 California roll" counts pieces, whereas "6 California rolls" counts rolls.
-  const isCutRoll = name.text.endsWith(" roll") && name.food.portions.some(({ label }) => label === "piece");
-  if (amount.unit === null && amount.quantity > 3 && isCutRoll) return { ...amount, unit: "piece" };
-  // A scoop of a shake is the powder for one serving.
-  if (amount.unit === "scoop" && name.text.endsWith("shake")) return { ...amount, unit: "serving" };
-  if (isArticle(amount) && isPlural(name.text) && (!/^(1|one)\b/.test(phrase.text) || isBiteSized(name)))
-    return { ...amount, unit: "serving" };
-  // "1 orange chicken" is an order of the dish, not one of its pieces.
-  if (isArticle(amount) && MASS_NOUNS.has(name.text) && isBiteSized(name)) return { ...amount, unit: "serving" };
-  // "1 large meatball" is one piece, whereas "1 large fry" is a serving.
-  if (isArticle(amount) && amount.size && isBiteSized(name) && !isSide(name)) return { ...amount, unit: "piece" };
-  const isLiquid = (isDrink(name) && !isDryForm(name.food)) || name.text.endsWith("milk");
-  return amount.unit === "oz" && isLiquid ? { ...amount, unit: "fl oz" } : amount;
-}
 
 /** Without an amount, "egg" is one egg, "eggs" and "bacon" are a serving, and "onion" is a serving because that is less. */
 function findUsualPortion({ text, food, category }: NameToken): ResolvedPortion {

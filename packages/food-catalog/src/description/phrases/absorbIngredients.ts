@@ -20,6 +20,7 @@ import { isGrammarWord } from "../words/grammarWords";
 import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
 
 const MAX_GREEN_SALAD_KCAL_PER_100G = 40;
+const MAX_UNDRESSED_SALAD_KCAL_PER_100G = 100;
 
 /** Returns `text` and then `text` without each leading descriptor in turn: "nonfat greek yogurt", "greek yogurt", "yogurt". */
 function listPlainerNames(text: string): string[] {
@@ -76,6 +77,8 @@ function isNeverIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   // The weight of a green salad cannot stand for the chicken in it.
   const isGreenSalad = dish.category === "salad" && dish.food.per100g.kcal < MAX_GREEN_SALAD_KCAL_PER_100G;
   if (isGreenSalad && head.category !== "vegetable") return true;
+  const isUndressed = dish.category === "salad" && dish.food.per100g.kcal < MAX_UNDRESSED_SALAD_KCAL_PER_100G;
+  if (isUndressed && getHeadNoun(head.food.name) === "dressing") return true;
   const isTopping =
     PLAIN_BASES.has(dish.text) ||
     dish.category === "bread" ||

@@ -1,5 +1,5 @@
 import type { FoodAmount } from "../../amounts/units";
-import { findName, isComposite } from "../names";
+import { findName, isComposite, mentionsName } from "../names";
 import type { FoodPhrase, ParseContext, Phrase } from "../types";
 import { GROUP_NAMES } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
@@ -49,7 +49,9 @@ function selectItemAmount(heading: FoodPhrase, item: FoodPhrase, itemCount: numb
 /** Reads "2 oz nuts - almonds, cashews" as 1 oz of each. */
 function readGroupMembers(heading: FoodPhrase, items: FoodPhrase[]): Phrase[] | null {
   const { head, modifiers } = heading;
-  if (!GROUP_NAMES.has(head.text) || items.some(item => item.head.category !== head.category)) return null;
+  const isMember = (item: FoodPhrase): boolean =>
+    item.head.category === head.category || mentionsName(item.head.food.name, head);
+  if (!GROUP_NAMES.has(head.text) || !items.every(isMember)) return null;
   return items.map(item => ({
     ...item,
     modifiers: [...modifiers, ...item.modifiers],

@@ -1,5 +1,5 @@
-import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter } from "../names";
-import type { Course, FoodPhrase, Link, ParseContext, Phrase } from "../types";
+import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
+import type { Course, FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
 import { CARRIERS, SWEETENERS } from "../words/foodNouns";
 import { findCombinedDish } from "./absorbIngredients";
 import { isUsualAddition } from "./applyAdditionWeight";
@@ -15,11 +15,14 @@ function startsList(link: Link): boolean {
 function createCourse(main: FoodPhrase): Course {
   const listLink = main.head.text.includes(" with ") ? "with" : undefined;
   const includesFillings = isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]);
-  if (includesFillings || !isKindOf(main.head, CARRIERS)) return { main, additions: [], listLink };
-
-  const fillings = main.modifiers.filter(modifier => modifier.type === "name");
+  const isFilling = (name: NameToken): boolean =>
+    isKindOf(main.head, CARRIERS) ||
+    (main.head.category === "bread" && !isPlural(name.text) && (isProtein(name) || name.category === "egg"));
+  const fillings = includesFillings
+    ? []
+    : main.modifiers.filter(modifier => modifier.type === "name").filter(isFilling);
   return {
-    main: { ...main, modifiers: main.modifiers.filter(({ type }) => type !== "name") },
+    main: { ...main, modifiers: main.modifiers.filter(modifier => !fillings.some(name => name === modifier)) },
     additions: fillings.map(head => ({ ...createPhrase("with"), text: head.text, head })),
     listLink,
   };

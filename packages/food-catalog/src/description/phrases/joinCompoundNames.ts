@@ -57,6 +57,7 @@ function restatesName(first: NameToken, second: NameToken): boolean {
     first.food.portions.some(({ label }) => label.endsWith("bar"))
   )
     return true;
+  if (second.text === "bread" && first.category === "bread" && !isPlural(first.text)) return true;
   if (second.text === "cheese" && isCheese(first)) return true;
   // A plain food is listed before the next one, or is its ingredient: "apple orange", "milk cheese", "pork steak".
   const isPlainFood = hasCategory(first, ["fruit", "vegetable", "dairy", "meat", "grain", "bread"]) || isFlavor(first);

@@ -1,14 +1,13 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { createNounList } from "../../text/wordList";
-import { hasCategory, isDrink, isFlavor, isFlavoredBrand, isKindOf, isPlural } from "../names";
+import { FLAVOR_CATEGORIES, hasCategory, isDrink, isFlavor, isFlavoredBrand, isKindOf, isPlural } from "../names";
 import { splitRuns } from "../splitRuns";
 import type { NameToken, Phrase } from "../types";
 import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
 
 const PRODUCT_KINDS: FoodCategory[][] = [["snack", "sweet", "dessert"], ["cereal"], ["coldDrink"], ["hotDrink"]];
-const FLAVOR_CATEGORIES: FoodCategory[] = ["fruit", "nut", "condiment"];
 const SPOONED_NOUNS = createNounList("sauce, dressing, dip, salsa, relish, chutney");
 const MAX_NAME_COUNT = 5;
 

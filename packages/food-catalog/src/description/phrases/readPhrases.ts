@@ -14,6 +14,7 @@ import { isProse, resolveProse } from "./resolveProse";
 import { selectEatenFoods } from "./selectEatenFoods";
 
 function readFreeText(text: string, context: ParseContext): Phrase[] {
+  if (text === "") return [];
   let phrases = groupTokens(tokenizeDescription(text, context));
   phrases = joinListedNames(joinCompoundNames(phrases));
   phrases = joinIngredientNames(joinProductNames(attachVarieties(phrases)), context);

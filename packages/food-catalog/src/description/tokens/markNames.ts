@@ -56,13 +56,13 @@ function startsWithOmittedFood(context: ParseContext, [firstWord = "", ...otherW
   return otherName !== null && otherName.category !== "condiment";
 }
 
-/** True when the first word of `name` ends the name before it, as in "matcha latte with oat milk". */
+/** True when the first word of `name` ends the name before it: "matcha latte with oat milk" and "carrot cake slice". */
 function splitsPreviousName(context: ParseContext, previousWord: string, name: NameToken): boolean {
   const [firstWord, secondWord] = name.text.split(" ");
   const previousText = `${previousWord} ${firstWord}`;
   if (INDIVISIBLE_NAMES.has(previousText)) return true;
   const isOpenWord = previousWord !== "" && !isStopWord(previousWord) && !findWordRole(previousWord);
-  return isOpenWord && secondWord === "with" && findName(context, previousText) !== null;
+  return isOpenWord && /^(with|slices?)$/.test(secondWord ?? "") && findName(context, previousText) !== null;
 }
 
 /** True for an alias that only adds a unit to its food's name, whose count is of that unit: "10 carrot sticks". */

@@ -20,7 +20,7 @@ export const CONTEXT_SENSES = [
   createSense("chips", "packet, packets, pack, lays, ruffles, bbq, barbecue, dip, flavored", "potato chips"),
   createSense(
     "chips",
-    `fish, cod, haddock, scampi, steak, gammon, egg, eggs, sausage, sausages, pie, kebab, nuggets, gravy, curry, peas,
+    `fish, cod, haddock, scampi, steak, gammon, egg, eggs, sausage, sausages, pie, kebab, doner, nuggets, gravy, curry, peas,
     beans, oven, chunky, cheesy, portion, plate`,
     "french fries",
   ),

@@ -11,7 +11,8 @@ export const COMPOUND_HEADS = createNounList(`
   cheesecake, cupcake, muffin, brownie, flapjack, loaf, cookie, wafer, donut, doughnut, pastry, danish, scone, crumble,
   cobbler, pudding, mousse, ice cream, gelato, sorbet, sundae, bar, candy, smoothie, shake, milkshake, juice, drink,
   latte, cappuccino, macchiato, mocha, flat white, frappuccino, martini, margarita, daiquiri, liqueur, baby food,
-  burrito bowl, rice bowl, poke bowl, trail mix, alfredo, marmalade, stout, porter, ale
+  burrito bowl, rice bowl, poke bowl, ramen bowl, noodle bowl, buddha bowl,
+  trail mix, alfredo, marmalade, stout, porter, ale
 `);
 
 /** Foods that are named after an ingredient or listed after it. In the middle of a list they are separate. */

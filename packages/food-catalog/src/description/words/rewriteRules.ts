@@ -59,6 +59,8 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\blean cuisine\b(?! meal)/, "$& meal"],
   [/\bapples and cinnamon (?=(instant )?oatmeal)/, "apple cinnamon "],
   [/\b(a|whole) loafEND/, "$& of bread"],
+  [/\b(a|whole) (sourdough|rye|white|wholemeal|granary) loafEND/, "$1 loaf of $2 bread"],
+  [/(^|\d |of )cheese balls\b/, "$1cheese puffs"],
   [/\ba footlongEND/, "$& sub"],
   [/\b(ginger|chocolate|walnut|carrot|coconut|marble|blueberry|orange) loaf(?! cake)/, "$& cake"],
   [/\b(apple|apricot|cherry|cranberry|date|fig|raspberry|coffee|honey) loaf( cake)?\b/, "$1 flavored loaf cake"],
@@ -80,10 +82,11 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
   [/\bsalad (?=dressing on)/, "salad with "],
   [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
+  [/nugget(?= meal| combo)/, "nuggets"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
   [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken, fries, (cola)"],
   [
-    /(\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets?|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich) (box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
+    /(\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich) (box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
     "$1, fries, (cola)",
   ],
   [/ \(cola\)(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, ""],
@@ -129,6 +132,7 @@ const NEGATION_RULES: RewriteRule[] = [
   [/\b(didnt|did not|dont) (add|use|take)\b/, "no"],
   [/\bno (added sugar|sugar added)\b/, "unsweetened"],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
+  [/(^|\ban? )no sugar (?=[a-z])(?!(and|or|in|on) )/, "$1sugar free "],
   [/\b(7 ?up|sprite|pepsi|bru) free\b/, "diet $1"],
   [/\b(no|zero) alcohol (?=beer|lager|wine)/, "alcohol free "],
   [/\b(no|non|zero) fat\b|\b0 ?%( fat)?/, "nonfat"],
@@ -179,7 +183,7 @@ const AMOUNT_RULES: RewriteRule[] = [
     "$1$2$3 roast chicken",
   ],
   // One piece of omelet is the amount that one egg makes.
-  [/\b(NUMBER) egg whites? (omelet(te)?|scramble)\b/, "$1 egg whites"],
+  [/\b(NUMBER) egg whites? (omelet(te)?|scramble|frittata)\b/, "$1 egg whites"],
   [/\b(NUMBER) egg (scramble|frittata)\b/, "$1 scrambled eggs"],
   [/\b(NUMBER) eggs? (?=WORDS(omelet))/, "$1 piece "],
   [/\b(?:juice|zest)(?: and (?:juice|zest))? of ([^,\n]{1,12} (lemon|lime|orange)s?)\b/, "$1"],
@@ -189,6 +193,8 @@ const PREPARATION_RULES: RewriteRule[] = [
   // What a food was made from does not say its state: "beans, from dried".
   [/\b(made|prepared) from (an? )?((dry )?mix|powder|syrup) (with|and)\b/, "made with"],
   [/\b((made|prepared) )?from (an? )?(dried|raw|fresh|(dry |box )?mix|powder|concentrate)\b/, ""],
+  [/\b(from|out of) (a|the) (can|tin|jar|box|carton)END/, ""],
+  [/\bwith an? (?=([a-z]+ ){1,2}(coating|filling|topping|center|centre)\b)/, "with "],
   [/\b(soy|tomato|cream) based\b/, "$1"],
   [/\b(pre ?)?sweetened with (an? )?(low calorie|artificial) sweetener/, "unsweetened"],
   [/\bpre ?sweetened( with sugar)?/, "sweetened"],
