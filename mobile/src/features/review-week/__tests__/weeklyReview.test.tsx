@@ -54,8 +54,7 @@ describe("the card on Today", () => {
       await pressControl("Close milestone note");
 
       expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
-      // One of the guards covers the toast's Undo.
-  expect(screen.getAllByTestId("double-tap-guard")).toHaveLength(2);
+      expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
     });
   });
 
@@ -177,7 +176,8 @@ test("the rows that replace Switch to maintain are covered against a second tap"
 
   await pressControl("Switch to maintain");
 
-  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  // One of the guards covers the toast's Undo.
+  expect(screen.getAllByTestId("double-tap-guard")).toHaveLength(2);
 });
 
 test("under-eating repeats the caution", async () => {
