@@ -32,7 +32,8 @@ export function isSubset(part: unknown, whole: unknown): boolean {
   if (part === undefined || part === whole) return true;
   if (!isObject(part) || !isObject(whole)) return false;
   if (Array.isArray(part) && part.length !== whole.length) return false;
-  return Object.keys(part).every(key => isSubset(part[key], whole[key]));
+  for (const key in part) if (!isSubset(part[key], whole[key])) return false;
+  return true;
 }
 
 export function isEqual(first: unknown, second: unknown): boolean {

@@ -10,7 +10,7 @@ import { getFirstUnsentStamp, getLocalVersion, readLocalItem, saveMergedItems } 
 import { createOutboxStore, type PendingChange } from "./outboxStore";
 import { isSetupDeferred } from "./reconcileSetups";
 import { encodeRecords } from "./recordFormat";
-import { findCollection, parseRecordId } from "./syncedCollections";
+import { findCollection, type ItemAddress, parseRecordId } from "./syncedCollections";
 import { BATCH_SIZE, type SyncRun } from "./syncRun";
 
 interface Batch {
@@ -32,8 +32,7 @@ function isOversized({ payload }: SyncWrite): boolean {
   return new TextEncoder().encode(payload).length > MAX_SYNC_PAYLOAD_BYTES;
 }
 
-function createWrites(run: SyncRun, recordId: string): SyncWrite[] {
-  const { kind, partitionName, itemKey } = parseRecordId(recordId);
+function createWrites(run: SyncRun, { kind, partitionName, itemKey }: ItemAddress): SyncWrite[] {
   const collection = findCollection(run.collections, kind);
   if (collection === undefined) return [];
   const local = readLocalItem(run, collection, itemKey, [partitionName]);
@@ -51,8 +50,9 @@ export function createBatch(run: SyncRun): Batch {
   const batch: Batch = { writes: new Map(), changes: [], hasMoreChanges: false, oversizedCount: 0 };
   let payloadLength = 0;
   for (const change of stores.getStore(createOutboxStore).getState().getChanges().values()) {
-    if (isSetupDeferred(stores, parseRecordId(change.recordId).kind)) continue;
-    const writes = createWrites(run, change.recordId);
+    const address = parseRecordId(change.recordId);
+    if (isSetupDeferred(stores, address.kind)) continue;
+    const writes = createWrites(run, address);
     if (writes.some(({ id }) => newerIds.has(id))) continue;
     if (writes.some(isOversized)) {
       batch.oversizedCount++;

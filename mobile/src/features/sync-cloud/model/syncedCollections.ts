@@ -13,7 +13,7 @@ export interface SyncContext {
   services: Services;
 }
 
-interface ItemAddress {
+export interface ItemAddress {
   /** The name of the collection. */
   kind: string;
   partitionName: string;
