@@ -5,7 +5,13 @@ export {
   getThumbnailPath,
   saveProgressPhoto,
 } from "./model/photoFiles";
-export { useGetPhotoSource, useHasPhotoFile, useMissingPhotos, usePosePhotos } from "./model/photoHooks";
+export {
+  useGetPhotoSource,
+  useHasPhotoFile,
+  useMissingPhotos,
+  usePosePhotos,
+  usePreloadPhotos,
+} from "./model/photoHooks";
 export { formatPose, parsePose, POSE_OPTIONS } from "./model/poses";
 export {
   createProgressPhotoStore,

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 
 import { useAccountStore, useAccountStores } from "@/shared/account";
 import type { AlignedImageSource } from "@/shared/lib/photoAlignment";
@@ -7,6 +7,9 @@ import { listAllItems } from "@/shared/storage";
 
 import { getThumbnailPath } from "./photoFiles";
 import { createProgressPhotoStore, type Pose, type ProgressPhoto } from "./progressPhotoStore";
+
+const PRELOAD_BATCH_MONTH_COUNT = 3;
+const PRELOAD_INTERVAL_MS = 16;
 
 /** Limits the native calls to one for each record. */
 const verifiedPhotos = new WeakSet<ProgressPhoto>();
@@ -23,6 +26,20 @@ export function useHasPhotoFile(): (photo: ProgressPhoto | null) => boolean {
     },
     [photoStore, userId],
   );
+}
+
+/** Reads the records and checks their files, one batch a frame, so that a later `usePosePhotos` finds both cached. */
+export function usePreloadPhotos(): void {
+  const photoState = useAccountStore(createProgressPhotoStore, state => state);
+  const hasFile = useHasPhotoFile();
+  useEffect(() => {
+    const pendingMonths = [...photoState.listPartitionNames()];
+    const intervalId = setInterval(() => {
+      pendingMonths.splice(0, PRELOAD_BATCH_MONTH_COUNT).flatMap(photoState.getPartition).forEach(hasFile);
+      if (pendingMonths.length === 0) clearInterval(intervalId);
+    }, PRELOAD_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [photoState, hasFile]);
 }
 
 /** Returns the photos of `pose` that have a file, oldest first. */

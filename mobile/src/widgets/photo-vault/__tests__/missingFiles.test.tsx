@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { readStoredPhotos, saveTestPhotos } from "../../../../test/progressPhotos";
-import { pressControl, renderApp } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp } from "../../../../test/renderApp";
 import { listShownDates, takeAndSavePhoto } from "./photoScreenHelpers";
 
 const INTACT_DATES = ["2026-11-02", "2026-12-01"];
@@ -49,4 +49,26 @@ test("a new photo replaces the missing one without a question", async () => {
   const services = await renderWithMissingFile("/check-in?date=2027-01-04");
   await takeAndSavePhoto();
   expect([services.dialogs.confirmations, readStoredPhotos(services).length]).toEqual([[], 3]);
+});
+
+describe("file checks", () => {
+  let hasPhoto;
+  beforeEach(async () => {
+    const account = createTestAccount();
+    await saveTestPhotos(account, INTACT_DATES);
+    hasPhoto = jest.spyOn(account.services.photoStore, "hasPhoto");
+    await renderApp(account.services, "/photos");
+  });
+
+  test("none delays the locked screen", () => {
+    expect(screen.getByRole("button", { name: "Unlock photos" })).toBeOnTheScreen();
+    expect(hasPhoto).not.toHaveBeenCalled();
+  });
+
+  test("those made while the vault is locked are not repeated on unlocking", async () => {
+    await advanceTimers(100);
+    hasPhoto.mockClear();
+    await pressControl("Unlock photos");
+    expect(hasPhoto).not.toHaveBeenCalled();
+  });
 });
