@@ -9,7 +9,7 @@ test("a double tap on a result's add button adds that food only", async ({ page 
   await page.getByLabel("Food to search for").fill("mango");
 
   await getButton(page, /^Add .*mango/i)
-    .nth(3)
+    .last()
     .dblclick({ delay: 80 });
 
   await expect(getText(page, /^Added .*mango/i)).toBeVisible();
