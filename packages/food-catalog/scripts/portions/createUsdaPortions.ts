@@ -16,7 +16,7 @@ const REFERENCE_SERVING_GRAMS = 85;
 /** A household measure within this factor of the typical serving replaces it, because "1 cup" is easier to picture. */
 const MAX_MEASURE_RATIO = 1.27;
 const ITEM_LABEL =
-  /^(medium|large|regular|item|fruit|sandwich|burger|6-inch sub|bar|link|piece|fillet|steak|chop|entr[eé]e)\b/;
+  /^(medium|large|regular|item|fruit|sandwich|burger|6-inch sub|bar|cookie|cracker|link|patty|piece|fillet|steak|chop|entr[eé]e)\b/;
 const COPIED_UNITS = ["slice", "cup"] as const;
 
 /** USDA's "fillet" of salmon is a whole side of the fish, and its "bar" of chocolate weighs 7 g. */
