@@ -8,8 +8,9 @@ const DEFAULT_PIZZA_GRAMS = 500;
 /** Estimates of the edible weight of foods that are usually eaten in parts, by the nouns that end their names. */
 const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, duck": 700,
+  goose: 2_000,
   rib: 560,
-  "baguette, french bread": 250,
+  "baguette, french bread, focaccia": 250,
   "cauliflower, butternut squash, cabbage": 650,
   "papaya, coconut": 350,
   watermelon: 4_500,

@@ -5,6 +5,7 @@ test.each([
   ["10 oz taco salad: beef, beans, chips", "taco salad"],
   ["1 chocolate, peanut, almond bar", "chocolate with almonds"],
   ["16 oz mango, pineapple, kale smoothie", "smoothie"],
+  ["12 oz smoothie (mango, apple juice)", "smoothie"],
   ["2 cups chicken, rice, vegetable soup", "soup"],
 ])("adds no food for the ingredients listed in %j", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));

@@ -3,12 +3,14 @@ import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSour
 import { resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount } from "../../amounts/units";
 import { usesBritishNames } from "../../text/regions";
+import { createNounList } from "../../text/wordList";
 import type { RegionOptions } from "../../types";
 import { getHeadNoun, hasCategory, isDrink, isKindOf, isPlural, isSide } from "../names";
 import { hasModifier, isArticle } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS, MASS_NOUNS } from "../words/foodNouns";
 
+const QUARTERED_NOUNS = createNounList("sandwich, tortilla, pita bread, naan");
 const MAX_BITE_GRAMS = 70;
 const BITE_PATTERN = /\b(balls|bites|poppers|pearls|minis|tips|toothpicks?)\b/;
 
@@ -44,7 +46,7 @@ export function interpretAmount(phrase: Phrase, name: NameToken, { region }: Reg
   // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
   if (amount.unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
     return { ...amount, unit: null };
-  if (getHeadNoun(name.food.name) === "sandwich" && /\b(triangle|square|wedge)s?\b/.test(phrase.text))
+  if (QUARTERED_NOUNS.has(name.food.name) && /\b(triangle|square|wedge)s?\b/.test(phrase.text))
     return { ...amount, quantity: amount.quantity / 4, unit: null };
   if (amount.unit === "square" && hasCategory(name, ["pizza", "mainDish", "dessert", "bread"]))
     return { ...amount, unit: "piece", size: amount.size ?? "small" };

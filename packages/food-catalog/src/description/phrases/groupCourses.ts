@@ -42,8 +42,10 @@ function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhra
   if (startsList(link)) return true;
   // A closing parenthesis ends the list: "a sandwich (ham, cheese), apple".
   if (additions.some(addition => isListedUnder(phrase, addition)) && listLink === "contents") return false;
-  // The burger of "burger salad - lettuce, burger" is no second dish.
-  if (listLink && isListedUnder(main, phrase) && amount === null && isNamedAfter(main.head, head)) return true;
+  // The burger of "burger salad - lettuce, burger" is no second dish, nor is the juice in a measured smoothie.
+  const isPart = (): boolean =>
+    isNamedAfter(main.head, head) || (isWeighed(main) && isDrink(main.head) && isDrink(head));
+  if (listLink && isListedUnder(main, phrase) && amount === null && isPart()) return true;
   if (listLink && ["and", "comma", "adjacent"].includes(link) && !isMainFood(phrase)) return true;
 
   // "Tea, milk", "vodka and coke" and "pizza pepperoni" need no "with".

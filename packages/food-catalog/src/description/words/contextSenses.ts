@@ -25,7 +25,7 @@ export const CONTEXT_SENSES = [
     "french fries",
   ),
   createSense("biscuit, biscuits", "gravy, buttermilk, sausage, chicken, egg, eggs, grits, kfc", "biscuit", "US"),
-  createSense("biscuit, biscuits", "tea, cuppa, chocolate, choc, ginger, dunked", "biscuit", "GB"),
+  createSense("biscuit, biscuits", "tea, cuppa, brew, chocolate, choc, ginger, dunked", "biscuit", "GB"),
   createSense("fish, cod, haddock", "chips, chippy", "battered fish"),
   createSense("porridge", "water", "oatmeal"),
   createSense("bun, buns", "dog, dogs, brat, brats, frankfurter", "hot dog bun"),
