@@ -24,6 +24,7 @@ async function importPhoto(page: Page, date: string, buffer: Buffer) {
   await getButton(page, "Choose from library").click();
   await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
   await expect(getButton(page, "Retake")).toBeVisible();
+  await expect(page.getByTestId("double-tap-guard")).toHaveCount(0);
 }
 
 async function savePhoto(page: Page) {

@@ -5,7 +5,14 @@ import { readGoalHistory } from "@/entities/targets";
 import { summarizeProgress } from "@/entities/weight";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
-import { doublePressControl, pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
+import {
+  doublePressControl,
+  pressControl,
+  renderApp,
+  restartApp,
+  selectSegment,
+  typeText,
+} from "../../../../test/renderApp";
 import { createLinearWeights, createReadings, indexWeightsByDate } from "../../../../test/weightFixtures";
 
 function createTrendWeights(weightKg) {
@@ -213,4 +220,15 @@ test("the height unit changes apart from the weight unit and keeps the height", 
   await pressControl("Save");
 
   expect(readProfile()).toMatchObject({ unit: "kg", heightUnit: "ft", heightCm: 166 });
+});
+
+test("an unsaved goal is restored on the next morning, when the trend has changed", async () => {
+  const { services } = createTestAccount({ weights: indexWeightsByDate(createLinearWeights(15, 70, -2)) });
+  const app = await renderApp(services, "/goal");
+  await typeText("Goal weight", "62");
+  services.clock.setTime("2027-01-08T06:00");
+
+  await restartApp(app, services, "/goal");
+
+  expect(screen.getByLabelText("Goal weight")).toHaveDisplayValue("62");
 });

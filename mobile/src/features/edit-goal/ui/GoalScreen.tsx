@@ -18,7 +18,7 @@ import {
   useUnsavedChangesGuard,
 } from "@/shared/ui";
 
-import { type GoalAnswers, toFormValues } from "../model/goalAnswers";
+import { EMPTY_AMOUNT, type GoalAnswers, toFormValues } from "../model/goalAnswers";
 import { getPlanStartKg, hasDistanceToGoal } from "../model/goalRules";
 import { useCurrentGoal } from "../model/useCurrentGoal";
 import { useGoalForm } from "../model/useGoalForm";
@@ -58,7 +58,14 @@ export function GoalScreen({ initialGoalType }: { initialGoalType?: Plan["goalTy
     if (initialGoalType) form.setGoalType(initialGoalType);
   });
   useEffect(() => selectInitialGoalType(), []);
-  useFormDraft({ formKey: "goal", defaultValues, values: form.values, onRestore: form.setValues });
+  // A weigh-in or midnight changes the current weight, which must not invalidate the draft.
+  const omittedValues = hasWeighIns && { weight: EMPTY_AMOUNT };
+  useFormDraft({
+    formKey: "goal",
+    defaultValues: { ...defaultValues, ...omittedValues },
+    values: { ...form.values, ...omittedValues },
+    onRestore: form.setValues,
+  });
   const hasRate = form.values.goalType !== "maintain";
   const leaveAfterSave = useUnsavedChangesGuard(form.hasChanges);
   const saveAnswers = useSaveGoal(storedAnswers, message => {
