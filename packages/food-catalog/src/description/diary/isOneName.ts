@@ -63,13 +63,14 @@ function isSameKind(name: NameToken, noun: NameToken): boolean {
 /** True when `name`, after a comma or dash, says which kind `noun` is: "Chips, Tortilla", but not "Coffee, Milk". */
 function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
   if (isSameKind(name, noun)) return true;
-  if (isPlural(name.text) || (isUsualAddition(noun, name) && !isFlavor(name))) return false;
+  if (!isFlavor(name) && (isPlural(name.text) || isUsualAddition(noun, name))) return false;
   if (MIXTURE_NOUNS.has(noun.text) && !isSeparateCourse(name)) return true;
   if (name.category === "condiment" && noun.category === "condiment") return false;
   return (
     isFlavor(name) ||
     isFlavor(noun) ||
-    (noun.category === "snack" && hasCategory(name, ["condiment", "mainDish", "vegetable"])) ||
+    (noun.category === "snack" &&
+      (hasCategory(name, ["condiment", "mainDish", "vegetable"]) || name.text === "sour cream")) ||
     (ANIMALS.has(name.text) && isProduct(noun) && noun.category !== "salad") ||
     (AMBIGUOUS_FLAVORS.has(name.text) && hasCategory(noun, FLAVORED_CATEGORIES)) ||
     (name.category === "dessert" && isFlavoredBrand(noun)) ||

@@ -14,7 +14,7 @@ import { type Field, hasUnknownWord, splitFields } from "./splitFields";
 
 /** True for a line that the free text rules read as well, so that it need not be tokenized twice. */
 function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
-  return isCapitalized ? !hasNote && /^[a-z]+( [a-z]+)?$/i.test(name) : !name.includes(",");
+  return isCapitalized ? !hasNote && /^[a-z]+$/i.test(name) : !name.includes(",");
 }
 
 /** A plain amount is tokenized with its name, because rewrite rules span both: "3 Egg Omelet". */
