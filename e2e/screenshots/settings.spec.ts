@@ -13,6 +13,9 @@ test.beforeEach(async ({ page }) => {
 
 test("settings and about", async ({ page }) => {
   await captureScreen(page, "settings");
+  await getButton(page, /^Appearance/).click();
+  await captureScreen(page, "settings-appearance");
+  await getButton(page, "Close").click();
   await getButton(page, /^Units/).click();
   await captureScreen(page, "settings-units");
   await getButton(page, "Back").click();

@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text role="heading" variant="subtitle" align="center">
         {title}
       </Text>
-      <Text color="secondaryText" align="center">
+      <Text color="secondaryText" align="center" style={styles.message}>
         {message}
       </Text>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
+  message: { alignSelf: "stretch" },
   actions: { alignSelf: "stretch", gap: spacing.sm, marginTop: spacing.lg },
 });

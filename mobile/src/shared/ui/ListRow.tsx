@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, Switch, useWindowDimensions, View } from "react-native";
 
 import { useControlFill } from "./containerContext";
 import { Icon, type IconName } from "./Icon";
@@ -8,9 +8,12 @@ import { useColors } from "./theme/colorSchemeContext";
 import { radii, spacing } from "./theme/measures";
 import { Touchable } from "./Touchable";
 
+/** Larger text would break inside a word in the column beside `detail`. */
+const MAX_SIDE_VALUE_FONT_SCALE = 1.3;
+
 interface RowContentProps {
   title: string;
-  /** Shown opposite `title`. In a row without `detail`, it moves below `title` when both do not fit on one line. */
+  /** Shown opposite `title`. Without `detail`, or with large text, it moves below `title` when it does not fit. */
   value?: string;
   detail?: string;
   icon?: IconName;
@@ -19,6 +22,7 @@ interface RowContentProps {
 
 function RowContent({ title, value, detail, icon, isDestructive }: RowContentProps): ReactNode {
   const iconFill = useControlFill();
+  const isValueAtSide = useWindowDimensions().fontScale <= MAX_SIDE_VALUE_FONT_SCALE && Boolean(detail);
   return (
     <>
       {icon && (
@@ -31,7 +35,7 @@ function RowContent({ title, value, detail, icon, isDestructive }: RowContentPro
           <Text color={isDestructive ? "error" : "text"} style={styles.lineText}>
             {title}
           </Text>
-          {value && !detail ? (
+          {value && !isValueAtSide ? (
             <Text color="secondaryText" style={styles.lineText}>
               {value}
             </Text>
@@ -43,7 +47,7 @@ function RowContent({ title, value, detail, icon, isDestructive }: RowContentPro
           </Text>
         ) : null}
       </View>
-      {value && detail ? (
+      {value && isValueAtSide ? (
         <Text color="secondaryText" align="right" style={styles.sideValue}>
           {value}
         </Text>

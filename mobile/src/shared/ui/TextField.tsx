@@ -15,6 +15,8 @@ interface TextFieldProps extends TextInputProps {
   /** Keeps `label` for screen readers only, as in a search field. */
   isLabelHidden?: boolean;
   error?: string | null;
+  /** Draws the error border for a field whose message its caller shows. */
+  isInvalid?: boolean;
   icon?: IconName;
   /** Shown after the value, such as "g". */
   unit?: string;
@@ -27,6 +29,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   icon,
   unit,
   trailing,
@@ -50,7 +53,12 @@ export function TextField({
         </Text>
       )}
       <View
-        style={[styles.field, fill, { borderColor: error ? colors.error : focusColor }, !trailing && styles.endPadding]}
+        style={[
+          styles.field,
+          fill,
+          { borderColor: isInvalid ? colors.error : focusColor },
+          !trailing && styles.endPadding,
+        ]}
       >
         {icon && <Icon name={icon} color="secondaryText" />}
         <Input
@@ -58,7 +66,7 @@ export function TextField({
           // Adds a button above the number pads of iOS, which have no return key.
           inputAccessoryViewButtonLabel={t("common.done")}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.secondaryText}
+          placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           onFocus={event => {
             setIsFocused(true);

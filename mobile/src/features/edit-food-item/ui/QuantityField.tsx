@@ -38,6 +38,7 @@ export function QuantityField({
           {...inputProps}
           label={label}
           isLabelHidden
+          isInvalid={Boolean(error)}
           style={inputProps.value !== "" && styles.filledInput}
           containerStyle={{ width: FIELD_WIDTH * Math.min(fontScale, 1.7) }}
         />

@@ -41,6 +41,7 @@ export function AmountField({ label, unit, value, placeholder, error, onChange }
           {...majorProps}
           label={t(`goal.amountParts.${unit}`, { label })}
           isLabelHidden
+          isInvalid={Boolean(error)}
           inputMode="numeric"
           maxLength={2}
           containerStyle={styles.column}
@@ -48,6 +49,7 @@ export function AmountField({ label, unit, value, placeholder, error, onChange }
         <TextField
           label={t(`goal.amountParts.${minorUnit}`, { label })}
           isLabelHidden
+          isInvalid={Boolean(error)}
           unit={minorUnit}
           inputMode="decimal"
           maxLength={4}

@@ -82,7 +82,7 @@ export function ImportCsvScreen(): ReactNode {
       );
     case "refused":
       return (
-        <Screen header={header} footer={anotherFileButton}>
+        <Screen header={header} footer={<Button label={t("csv.chooseAnotherFile")} onPress={chooseFile} />}>
           <EmptyState icon="alert-circle-outline" title={t("csv.refusedTitle")} message={state.message} />
         </Screen>
       );

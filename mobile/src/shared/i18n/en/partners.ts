@@ -100,7 +100,7 @@ export const partners = {
     displayNamePlaceholder: "What partners call you",
     displayNameError: "Enter a name of up to 40 characters.",
     groupName: "Group name",
-    groupNamePlaceholder: "For example, Sunday walkers",
+    groupNamePlaceholder: "Like “Sunday walkers”",
     groupNameError: "Enter a group name of up to 40 characters.",
     code: "Invitation code",
     codePlaceholder: "ABC234",

@@ -3,6 +3,7 @@ import { colorsByScheme } from "../theme/colors";
 const TEXT_ROLES = [
   "text",
   "secondaryText",
+  "placeholder",
   "accentText",
   "error",
   "success",
@@ -16,7 +17,7 @@ const TEXT_ROLES = [
 const FOREGROUNDS_BY_BACKGROUND = {
   page: TEXT_ROLES,
   surface: TEXT_ROLES,
-  raised: ["text", "secondaryText", "error", "warning"],
+  raised: ["text", "secondaryText", "placeholder", "error", "warning"],
   accent: ["onAccent"],
   warningSurface: ["warning"],
   positiveBanner: ["onDark", "positiveBannerAccent"],

@@ -7,6 +7,7 @@ export const palette = {
   gray300: "#D9E1EF",
   gray400: "#9CA3AF",
   gray500: "#7C8696",
+  gray550: "#616978",
   gray600: "#4B5563",
   gray800: "#1F2937",
   gray900: "#111827",

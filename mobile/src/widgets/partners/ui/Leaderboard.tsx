@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { flex: 1, gap: spacing.xs },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

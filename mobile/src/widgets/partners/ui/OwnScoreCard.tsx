@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start" },
   total: { flex: 1, marginVertical: -spacing.xs },
   parts: { alignItems: "center", justifyContent: "space-between" },
-  part: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", gap: spacing.xs },
+  part: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
 });

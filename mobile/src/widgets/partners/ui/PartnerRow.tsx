@@ -1,6 +1,6 @@
 import type { SharedWeightDocument } from "@steadyplate/contracts/groups";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_TOTAL_POINTS } from "@/entities/group";
 import { useUnits } from "@/entities/profile";
@@ -13,6 +13,8 @@ import { Figure, spacing, Text } from "@/shared/ui";
 import type { MemberSummary } from "../model/useMemberSummaries";
 import { Avatar } from "./Avatar";
 import { WeekTicks } from "./WeekTicks";
+
+const MIN_NAME_WIDTH = 96;
 
 function SharedWeight({ weight, localDate }: { weight: SharedWeightDocument; localDate: CalendarDate }): ReactNode {
   const dateStyle = getYear(weight.date) === getYear(localDate) ? "shortDayMonth" : "shortDate";
@@ -30,6 +32,7 @@ function SharedWeight({ weight, localDate }: { weight: SharedWeightDocument; loc
 
 export function PartnerRow({ member, currentDate }: { member: MemberSummary; currentDate: CalendarDate }): ReactNode {
   const { membership, label, week, weight } = member;
+  const { fontScale } = useWindowDimensions();
   const isDue = member.status === "notCheckedIn";
   const status = t(`partners.member.${member.status}`);
   return (
@@ -37,7 +40,7 @@ export function PartnerRow({ member, currentDate }: { member: MemberSummary; cur
       <Avatar name={membership.displayName} isCheckedIn={!isDue} />
       <View style={styles.content}>
         <View style={styles.line}>
-          <View accessible style={styles.identity}>
+          <View accessible style={[styles.identity, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <Text weight="semibold" numberOfLines={2}>
               {label}
             </Text>
@@ -69,7 +72,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { flex: 1, gap: spacing.sm },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  identity: { flexGrow: 1, flexShrink: 1 },
   points: { minWidth: 60, alignItems: "flex-end" },
   weekLine: { justifyContent: "space-between", columnGap: spacing.xs },
 });

@@ -25,7 +25,7 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     height: 8,
     overflow: "hidden",
     borderRadius: radii.pill,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.line,
   },
   pace: { backgroundColor: colors.protein },
   checkIns: { backgroundColor: colors.success },
