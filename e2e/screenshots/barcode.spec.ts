@@ -85,6 +85,8 @@ test("packaged food search", async ({ page }) => {
 test("scanned swap", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await page.goto("/food");
+  // The log is read-only until the subscription has loaded.
+  await getButton(page, "Change meal").waitFor();
   await getButton(page, / g, \d+ kcal$/)
     .first()
     .click();

@@ -35,7 +35,7 @@ export function RestoreBackupScreen({ persistedStores }: { persistedStores: Pers
       );
     case "refused":
       return (
-        <Screen header={header} footer={anotherFileButton}>
+        <Screen header={header} footer={<Button label={t("backup.restore.chooseAnotherFile")} onPress={chooseFile} />}>
           <EmptyState
             icon="alert-circle-outline"
             title={t("backup.restore.refusedTitle")}

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { createBarcodeFoodKey } from "@/entities/food";
+import { FoodIcon } from "@/entities/food/ui";
 import { t } from "@/shared/i18n";
 import { createStyleSheetHook, spacing, Text, Touchable } from "@/shared/ui";
 
@@ -22,6 +24,7 @@ export function IncompleteProductRow({
       onPress={onPress}
       style={styles.row}
     >
+      <FoodIcon food={{ foodKey: createBarcodeFoodKey(prefill.barcode), name, barcode: prefill.barcode }} />
       <View style={styles.label}>
         <Text weight="medium" numberOfLines={3}>
           {name}
