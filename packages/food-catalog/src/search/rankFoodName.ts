@@ -1,7 +1,8 @@
 import type { CatalogData } from "../data/catalogData";
 import { findChainFood } from "../text/findChainFood";
-import { interpretQuery, type QueryWord } from "../text/interpretQuery";
+import { interpretQuery, isShortPrefix, markUnfinished, type QueryWord } from "../text/interpretQuery";
 import { removeCompanyNames } from "../text/removeCompanyNames";
+import { findFoodIndexByName } from "./findFoodIndexByName";
 import { type RankedFood, rankFoods } from "./rankFoods";
 
 export interface NameRanking {
@@ -14,7 +15,10 @@ export interface NameRanking {
 /** Ranks the foods for `foodName`. A company's name is ignored unless USDA has that company's own food. */
 export function rankFoodName(data: CatalogData, foodName: string, dialect: number): NameRanking {
   function rankText(text: string): NameRanking {
-    const words = interpretQuery(data.vocabulary, text);
+    const typedWords = interpretQuery(data.vocabulary, text);
+    // "Wat" is a word of "misir wat", but alone it is the start of "water". "Egg" is a whole name.
+    const isUnfinished = isShortPrefix(typedWords) && findFoodIndexByName(data, text, dialect) === undefined;
+    const words = isUnfinished ? typedWords.map(markUnfinished) : typedWords;
     return { words, rankedFoods: rankFoods(data, words, dialect), omitsCompany: text !== foodName };
   }
 

@@ -1,5 +1,5 @@
 import type { FoodName, Ranking } from "../data/decodeRanking";
-import type { MatchType, QueryWord, WordRole } from "../text/interpretQuery";
+import { isShortPrefix, type MatchType, type QueryWord, type WordRole } from "../text/interpretQuery";
 import { findRelatedTerms } from "../text/synonyms";
 import { stemWord } from "../text/tokenize";
 import type { Candidate } from "./findCandidates";
@@ -14,6 +14,7 @@ interface WordMatch {
 export interface IndexedQuery {
   wordMatchesByTerm: Map<string, WordMatch[]>;
   dialect: number;
+  isShortPrefix: boolean;
 }
 
 export interface NameFit {
@@ -25,8 +26,10 @@ export interface NameFit {
 }
 
 export const ALIAS_PENALTY = 0.7;
-/** For a prefix that only an alias has: "la" lists lamb before Beer, whose alias is "lager". */
-const UNSEEN_ALIAS_PENALTY = 4;
+/** For a short prefix that only an alias has: "la" lists lamb before Beer, whose alias is "lager". */
+const ALIAS_PREFIX_PENALTY = 9;
+/** For any other part of an alias: "honey" lists honey mustard before Wheat bread, alias "honey wheat bread". */
+const PARTIAL_ALIAS_PENALTY = 4;
 const NAME_WORD_BONUS = 2;
 const EXTRA_NAME_TERM_PENALTY = 0.7;
 const KIND_BONUS = 4;
@@ -45,7 +48,7 @@ export function indexQuery(words: QueryWord[], dialect: number): IndexedQuery {
     matchTypesByTerm.forEach(addMatch);
     findRelatedTerms(stemWord(text)).forEach(term => addMatch(undefined, term));
   });
-  return { wordMatchesByTerm, dialect };
+  return { wordMatchesByTerm, dialect, isShortPrefix: isShortPrefix(words) };
 }
 
 /** Bonuses count only for the match type that set the penalty, so an exact "milk" gets no bonus from "milkshake". */
@@ -91,19 +94,27 @@ function lacksDietPrefix({ terms }: FoodName, { wordMatchesByTerm }: IndexedQuer
   return terms.filter(term => wordMatchesByTerm.has(term)).length < matchTypes.length;
 }
 
+/** Returns the penalty for matching an alias of a food whose displayed name has no word of the query. */
+function getHiddenAliasPenalty({ hasKind }: NameFit, query: IndexedQuery, { matchTypes }: Candidate): number {
+  const isUnfinished = matchTypes.includes("completion") || matchTypes.includes("extension");
+  if (isUnfinished) return query.isShortPrefix ? ALIAS_PREFIX_PENALTY : PARTIAL_ALIAS_PENALTY;
+  return matchTypes.length === 1 && !hasKind ? PARTIAL_ALIAS_PENALTY : ALIAS_PENALTY;
+}
+
 /** Returns how well the query fits the best of a food's names. */
 export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candidate: Candidate): NameFit {
   const isTyped = (match: WordMatch): boolean =>
     match.matchType !== undefined && match.role !== "accompaniment" && isScoredMatch(match, candidate);
   const hasKind = kinds.some(terms => terms.every(term => query.wordMatchesByTerm.get(term)?.some(isTyped)));
-  const isUnfinished = candidate.matchTypes.includes("completion") || candidate.matchTypes.includes("extension");
-  let aliasPenalty = 0;
+  const isQueryTerm = (term: string): boolean => query.wordMatchesByTerm.has(term);
+  let isNameUnmatched = false;
   let bestFit: NameFit = { score: -Infinity, fullNameWords: 0, hasKind };
   let bestAlias: FoodName | undefined;
   names.forEach((name, nameIndex) => {
+    if (nameIndex > 0 && !name.terms.some(isQueryTerm)) return;
     const fit = scoreName(name, query, candidate, hasKind);
-    fit.score -= aliasPenalty;
-    if (nameIndex === 0) aliasPenalty = fit.score < 0 && isUnfinished ? UNSEEN_ALIAS_PENALTY : ALIAS_PENALTY;
+    if (nameIndex === 0) isNameUnmatched = fit.score < 0;
+    else fit.score -= isNameUnmatched ? getHiddenAliasPenalty(fit, query, candidate) : ALIAS_PENALTY;
     if (fit.score <= bestFit.score) return;
     bestFit = fit;
     if (nameIndex > 0) bestAlias = name;

@@ -56,6 +56,7 @@ const ACCOMPANIMENT_PREPOSITIONS = new Set(["with", "in", "on"]);
 const NEGATIONS = new Set(["no", "without"]);
 const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 30;
+const MAX_SHORT_PREFIX_LENGTH = 3;
 
 function findMatchTypes(vocabulary: Vocabulary, word: string, compounds: string[]): Map<string, MatchType> {
   const matchTypesByTerm = new Map<string, MatchType>();
@@ -123,4 +124,18 @@ export function interpretQuery(vocabulary: Vocabulary, query: string): QueryWord
   });
   const excludesSugar = negationIndex !== -1 && allWords.includes("sugar", negationIndex);
   return [...assignHead(queryWords), ...(excludesSugar ? interpretWord(vocabulary, DIET_TERM, [], "optional") : [])];
+}
+
+/** True for a query of one word that is short enough to start many unrelated words. */
+export function isShortPrefix(words: QueryWord[]): boolean {
+  return words.length === 1 && words.every(({ text }) => text.length <= MAX_SHORT_PREFIX_LENGTH);
+}
+
+/** Returns `word` with its extensions as completions, although it is a term itself. */
+export function markUnfinished(word: QueryWord): QueryWord {
+  const matchTypesByTerm = new Map(word.matchTypesByTerm);
+  for (const [term, matchType] of matchTypesByTerm) {
+    if (matchType === "extension") matchTypesByTerm.set(term, "completion");
+  }
+  return { ...word, matchTypesByTerm };
 }
