@@ -29,6 +29,10 @@ describe("searchFoods", () => {
     ["a cooking method that USDA lacks", "poached halibut", "Halibut"],
     ["an accompaniment", "green tea with honey", "Green tea"],
     ["a prefix that an alias of another food has", "la", "Lamb"],
+    ["a short prefix of a brand", "ten", "Chicken tenders"],
+    ["a short prefix that is a word of a rare dish", "wat", "Water"],
+    ["one word of another food's alias", "skim", "Skim milk"],
+    ["a sauce that a dish is named after", "beef gravy", "Gravy"],
     ["a dish among many cooked forms", "barbecued chicken", "Barbecue chicken"],
     ["a negation", "coffee no sugar", "Coffee"],
     ["a mass", "150g chicken", "Chicken breast"],
@@ -44,6 +48,10 @@ describe("searchFoods", () => {
     const names = searchNames("chicken", 100);
     expect(names.slice(0, 3)).toContain("Chicken thigh");
     expect(names.indexOf("Chicken noodle soup")).toBeGreaterThan(names.indexOf("Chicken wing"));
+  });
+
+  it("lists foods that are named after a word before foods that have it as a flavor", () => {
+    expect(searchNames("mango", 6)).toEqual(Array(6).fill(expect.stringMatching(/mango/i)));
   });
 
   it.each(["rice", "pasta", "lentils", "teff", "chicken thigh", "swordfish"])("lists cooked %s first", query => {

@@ -29,6 +29,8 @@ const NAME_PATTERN = new RegExp(
     "mini (cheddars|rolls?|wheats|babybels?)",
     "thin mints?",
     "pound cakes?",
+    "cubed? steaks?",
+    "over medium",
     "honey bunches",
     "spoon size",
     "pot (pies?|roast|stickers?)",
@@ -102,6 +104,7 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
     amount.unit = unit;
     // "Tall" is a coffee shop's small size, but a tall glass is large.
     if (words[index - 1] === "tall") amount.size = "large";
+    if (/^slivers?$/.test(words[index] ?? "")) amount.size = "mini";
     if (halfEndIndex !== null) amount.quantity += 0.5;
     index = halfEndIndex ?? unitEndIndex;
   }

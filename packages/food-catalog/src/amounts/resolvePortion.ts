@@ -1,5 +1,6 @@
 import { usesBritishNames } from "../text/regions";
 import type { FoodPortion, RegionOptions } from "../types";
+import { findBritishMl } from "./findBritishMl";
 import type { PortionedFood } from "./findTypicalPortions";
 import { getLabelUnit, hasSmallItems, listPortionSources, type PortionSources } from "./listPortionSources";
 import type { FoodAmount, PortionSize, Unit, UnitTable } from "./units";
@@ -17,7 +18,6 @@ interface UnitWeight extends FoodPortion {
   isGuess: boolean;
 }
 
-const IMPERIAL_PINT_ML = 568;
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.72, medium: 1, large: 1.35 };
 const SERVINGS_BY_UNIT: UnitTable = { plate: 1.2, side: 0.8, footlong: 2, bucket: 5 };
 const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
@@ -88,19 +88,28 @@ function calculateVolumeWeight(label: string, volumeMl: number, sources: Portion
   };
 }
 
+/** A piece of bread, cake or pizza is its slice. */
+function findOwnPortion(unit: Unit, { ownPortions, kind }: PortionSources): FoodPortion | undefined {
+  const findByUnit = (labelUnit: Unit): FoodPortion | undefined =>
+    ownPortions.find(portion => getLabelUnit(portion) === labelUnit);
+  const isSlice = unit === "piece" && kind.slice !== undefined && kind.slice === kind.piece;
+  return findByUnit(unit) ?? (isSlice ? findByUnit("slice") : undefined);
+}
+
 function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
-  const { ownPortions, kind, group } = sources;
+  const { countPortion, kind, group } = sources;
   if (unit === "serving") return calculateServingWeight(sources);
 
   const kindGrams = kind[unit];
-  const ownPortion = ownPortions.find(portion => getLabelUnit(portion) === unit);
+  const ownPortion = findOwnPortion(unit, sources);
   const standardMl = ML_BY_VOLUME_UNIT[unit];
   if (ownPortion) return { ...ownPortion, isGuess: unit === "bowl" || unit === "plate" };
   if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !standardMl && unit !== "slice" };
   if (standardMl) return calculateVolumeWeight(unit, standardMl, sources);
   // A pretzel stick is one pretzel, and a whole egg is one egg.
   const itemUnits: Unit[] = hasSmallItems(sources) ? ["piece", "stick", "square"] : ["piece", "whole"];
-  if (itemUnits.includes(unit)) return calculateItemWeight(sources, 1);
+  // A piece of an uncounted food, such as roasted vegetables, is less than its serving.
+  if (itemUnits.includes(unit) && (countPortion || group[unit] === undefined)) return calculateItemWeight(sources, 1);
 
   const informalMl = ML_BY_INFORMAL_UNIT[unit];
   if (informalMl && group[unit] === undefined)
@@ -113,6 +122,9 @@ function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
 function calculateSizedUnitWeight({ quantity, unit, size }: FoodAmount, sources: PortionSources): UnitWeight {
   if (size === undefined)
     return unit === null ? calculateItemWeight(sources, quantity) : calculateUnitWeight(unit, sources);
+
+  const labeledPortion = sources.ownPortions.find(({ label }) => label === `${size} ${unit}`);
+  if (labeledPortion) return { ...labeledPortion, isGuess: false };
 
   // "A large fries" is a large serving, not one large fry.
   const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
@@ -129,8 +141,9 @@ function calculateSizedUnitWeight({ quantity, unit, size }: FoodAmount, sources:
 function calculateAmountUnitWeight(amount: FoodAmount, food: PortionedFood, region: string | undefined): UnitWeight {
   const { quantity, unit } = amount;
   const sources = listPortionSources(food, quantity);
-  if (unit === "pint")
-    return calculateVolumeWeight(unit, usesBritishNames(region) ? IMPERIAL_PINT_ML : CUP_ML * 2, sources);
+  const britishMl = usesBritishNames(region) && findBritishMl(amount, food);
+  if (britishMl) return calculateVolumeWeight(unit ?? sources.defaultPortion.label, britishMl, sources);
+  if (unit === "pint") return calculateVolumeWeight(unit, CUP_ML * 2, sources);
 
   const wholeGrams = findWholeGrams(amount, food);
   return wholeGrams ? { label: "whole", grams: wholeGrams, isGuess: true } : calculateSizedUnitWeight(amount, sources);

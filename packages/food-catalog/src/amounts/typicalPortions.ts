@@ -5,7 +5,7 @@ export type TypicalPortions = UnitTable & { item?: number };
 
 /** Estimates of common US portions as eaten, keyed by the comma-separated nouns that end a food's name. */
 export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
-  egg: { item: 50, serving: 100, cup: 220 },
+  egg: { item: 50, slice: 8, serving: 100, cup: 220 },
   "scrambled egg": { item: 61, serving: 122, cup: 220 },
   "fried egg": { item: 46, serving: 92 },
   "egg white": { item: 33, serving: 99, cup: 243 },
@@ -57,7 +57,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "rice cake, crispbread": { item: 9, serving: 18 },
   "rice, couscous, quinoa, bulgur, barley": { serving: 160, cup: 170, bowl: 240, plate: 280, scoop: 100 },
   "pasta, spaghetti, macaroni, noodle, penne": { serving: 200, cup: 140, bowl: 260, plate: 280 },
-  "oatmeal, porridge, grits": { serving: 234, cup: 234, bowl: 260 },
+  "oatmeal, porridge, grits, overnight oats": { serving: 234, cup: 234, bowl: 260 },
   oat: { serving: 40, cup: 81, bowl: 50, scoop: 40, bag: 35 },
   "granola, muesli": { serving: 50, cup: 115, bowl: 70, handful: 30 },
   "cereal, ready to eat, corn flakes": { serving: 38, cup: 30, bowl: 42 },
@@ -68,14 +68,16 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
 
   "chicken, turkey, duck, beef, pork, lamb, veal": { serving: 130, cup: 140, slice: 28, piece: 110 },
   "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 120, fillet: 172 },
-  "turkey breast": { serving: 110, cup: 140, slice: 28 },
+  "turkey breast": { serving: 110, cup: 140, slice: 28, piece: 42 },
   "thigh, drumstick": { item: 90, serving: 160 },
   wing: { item: 34, serving: 135 },
-  "turkey wing, turkey leg, turkey drumstick, turkey thigh, chicken leg": { item: 180 },
+  "turkey wing, turkey thigh, chicken leg": { item: 180 },
+  "turkey leg, turkey drumstick": { item: 320 },
   "nugget, mcnugget": { item: 16, serving: 96 },
   "tender, chicken strip, chicken finger, fish stick": { item: 32, serving: 128 },
   "steak, sirloin, ribeye": { item: 200, slice: 30, piece: 110 },
   "steak bite, burnt end, gizzard, chicken liver": { piece: 25 },
+  "pork loin, pork tenderloin, brisket, pot roast, leg of lamb, roast turkey": { slice: 45, serving: 130, cup: 140 },
   "pork chop": { item: 150 },
   "lamb chop": { item: 70, serving: 140 },
   rib: { item: 38, serving: 155 },
@@ -119,7 +121,9 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   mango: { item: 210, slice: 25, serving: 165 },
   avocado: { item: 150, slice: 15, serving: 70 },
   watermelon: { item: 4500, slice: 286, piece: 120, serving: 280, cup: 152 },
-  "melon, cantaloupe, honeydew, pineapple": { item: 800, slice: 90, piece: 35, serving: 160, cup: 165 },
+  cantaloupe: { item: 550, slice: 70, piece: 20, serving: 160, cup: 160 },
+  "fruit salad": { piece: 150, serving: 120, bowl: 180 },
+  "melon, honeydew, pineapple": { item: 800, slice: 90, piece: 35, serving: 160, cup: 165 },
   "grape, cherry": { item: 5.5, serving: 120, cup: 150, handful: 70 },
   strawberry: { item: 13, serving: 110, cup: 150, handful: 75 },
   "berry, blueberry, raspberry, blackberry": { item: 2, serving: 75, cup: 140, handful: 50 },
@@ -129,7 +133,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "lemon juice, lime juice, peel": { serving: 12 },
   concentrate: { serving: 60 },
   potato: { item: 173, serving: 200, cup: 156, slice: 25 },
-  "sweet potato": { item: 130, cup: 200 },
+  "sweet potato": { item: 130, slice: 25, cup: 200 },
   "mashed potato, potato salad": { serving: 190, cup: 210, scoop: 110 },
   "fry, french fry": { item: 4, serving: 117, cup: 60, handful: 35, plate: 200, bag: 117 },
   "onion ring": { item: 15, serving: 100 },
@@ -143,7 +147,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   radish: { item: 4.5, slice: 1, serving: 45 },
   "spring onion, jalapeno, chili pepper, green chili, serrano pepper": { item: 15, slice: 2, bunch: 100 },
   "cilantro, parsley, chives, ginger, ginger root, seaweed": { serving: 5, bunch: 40 },
-  eggplant: { item: 400, slice: 30, serving: 100 },
+  eggplant: { item: 400, slice: 30, piece: 30, serving: 100 },
   "broccoli, cauliflower": { piece: 15, serving: 85, cup: 140 },
   carrot: { item: 61, stick: 7, slice: 3, serving: 75 },
   "baby carrot": { item: 10, serving: 85 },
@@ -197,11 +201,13 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "chocolate chip": { item: 0.5, serving: 15, cup: 168 },
   popcorn: { serving: 28, cup: 9, bag: 70, bowl: 35, handful: 6 },
   cookie: { item: 15, serving: 30, bag: 56, tube: 150 },
-  brownie: { item: 56, square: 56 },
+  brownie: { item: 56, square: 56, slice: 56, cup: 120 },
   "doughnut, donut, eclair": { item: 60 },
-  "cake, cheesecake": { item: 95, slice: 95, piece: 95, bite: 10 },
+  cake: { item: 95, slice: 95, piece: 95, bite: 10, cup: 100, bowl: 120 },
+  cheesecake: { item: 95, slice: 95, piece: 95, bite: 10, cup: 200, bowl: 150 },
+  "cobbler, shortcake": { slice: 150, cup: 200, bowl: 200 },
   "cupcake, snack cake": { item: 50 },
-  "pie, quiche": { item: 130, slice: 130, piece: 130 },
+  "pie, quiche": { item: 130, slice: 130, piece: 130, cup: 200, bowl: 200 },
   "pot pie": { item: 270 },
   "chocolate, candy": { serving: 40, square: 10, piece: 10, bar: 45, handful: 35, bag: 48 },
   "gummy candy, jelly bean": { item: 2.5, serving: 35, cup: 180 },
@@ -215,6 +221,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "pudding, custard, flan, gelatin dessert, apple crisp, applesauce": { serving: 120, cup: 255, container: 110 },
   pizza: { item: 750, slice: 107, piece: 107, serving: 107 },
   "burger, hamburger, cheeseburger, sandwich, sub, burrito, wrap": { serving: 190 },
+  nachos: { cup: 110 },
   quesadilla: { slice: 48, piece: 48 },
   "hot dog, hotdog, taco": { serving: 95 },
   "dumpling, potsticker, pierogi, sushi": { item: 30, piece: 30, serving: 180 },
@@ -249,9 +256,9 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "0600": { serving: 120, cup: 245 }, // Soups and sauces
   "0700": { serving: 56, cup: 140, slice: 25 }, // Sausages and luncheon meats
   "0800": { serving: 40, cup: 40 }, // Breakfast cereals
-  "0900": { serving: 120, cup: 160, slice: 20, can: 400 }, // Fruits
+  "0900": { serving: 120, cup: 160, slice: 20, piece: 20, can: 400 }, // Fruits
   "1000": { serving: 130, cup: 140, slice: 28 }, // Pork
-  "1100": { serving: 85, cup: 140, slice: 15, can: 250 }, // Vegetables
+  "1100": { serving: 85, cup: 140, slice: 15, piece: 20, can: 250 }, // Vegetables
   "1200": { serving: 28, cup: 135, handful: 28 }, // Nuts and seeds
   "1300": { serving: 140, cup: 140, slice: 28 }, // Beef
   "1400": { serving: 300, cup: 240, can: 355, bottle: 500 }, // Beverages
@@ -259,7 +266,7 @@ export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "1600": { serving: 120, cup: 180 }, // Legumes
   "1700": { serving: 130, cup: 140, slice: 28 }, // Lamb, veal and game
   "1800": { serving: 55, cup: 60, slice: 35 }, // Baked products
-  "1900": { serving: 40, cup: 190 }, // Sweets
+  "1900": { serving: 40, cup: 190, handful: 35 }, // Sweets
   "2000": { serving: 160, cup: 165 }, // Grains and pasta
   "2100": { serving: 180, cup: 200 }, // Fast foods
   "2200": { serving: 250, cup: 220 }, // Prepared dishes

@@ -1,0 +1,32 @@
+import { createFoodCatalog } from "../../createFoodCatalog";
+import { parseFoodQuery } from "../parseFoodQuery";
+import { resolvePortion } from "../resolvePortion";
+
+const catalog = createFoodCatalog();
+
+function resolveGrams(query, region?) {
+  const { amount, foodName } = parseFoodQuery(query);
+  return Math.round(resolvePortion(amount, catalog.searchFoods(foodName)[0], { region }).grams);
+}
+
+test.each([
+  ["several pieces of a large fruit are cuts", "4 pieces mango", 168],
+  ["several pieces of a steak are cuts", "4 pieces steak", 88],
+  ["one piece of a fruit is the fruit", "1 piece apple", 182],
+  ["a count without a unit is of whole fruits", "3 apples", 546],
+  ["pieces of a sausage are links", "3 pieces bratwurst", 255],
+  ["a piece of an uncounted vegetable is less than its serving", "2 pieces roasted vegetables", 40],
+  ["a piece of bread is its slice", "1 piece sourdough", 50],
+  ["a sliver is less than a slice", "1 sliver apple pie", 46],
+  ["a size and a unit select the portion with both", "1 mini can cola", 230],
+])("%s: %s", (_, query, expectedGrams) => {
+  expect(resolveGrams(query)).toBe(expectedGrams);
+});
+
+test.each([
+  ["1 can cola", 370, 343],
+  ["1 can beer", 356, 442],
+  ["1 shot vodka", 42, 23],
+])("%s weighs %i g in the US and %i g in Britain", (query, americanGrams, britishGrams) => {
+  expect([resolveGrams(query, "US"), resolveGrams(query, "GB")]).toEqual([americanGrams, britishGrams]);
+});
