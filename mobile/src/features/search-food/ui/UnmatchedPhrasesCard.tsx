@@ -40,7 +40,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.raised,
-    backgroundColor: colors.surface,
   },
   messageRow: { flexDirection: "row", gap: spacing.sm },
   message: { flex: 1 },
