@@ -12,6 +12,13 @@ test.each([
   ["100 g pork, fresh, loin, tenderloin, cooked, roasted", "tenderloin"],
   ["1 bar Northgate - Almond Sea Salt", "bar"],
   ["5 cookies Vanilla Wafers", "vanilla wafer"],
+  ["1 cup Cottage Cheese, 1% Fat", "low-fat cottage cheese"],
+  ["1 cup cottage cheese, 2% fat", "low-fat cottage cheese"],
+  ["1 cup Sauce, Pasta, Carbonara", "sauce"],
+  ["1 Buns, Hamburger", "bun"],
+  ["3 Ryvita, Crispbread, Sourdough", "crispbread"],
+  ["2 pieces Bread, Focaccia", "focaccia"],
+  ["0.25 cup Cashews, Buffalo Wing", "cashews"],
   ["3 tablespoons Pinto Bean Salsa", "salsa"],
 ])("reads the copied name in %j as one food", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));
@@ -40,6 +47,11 @@ test.each([
   ["1 Wendys - Cheeseburger, Fries, Coke", ["cheeseburger", "fries", "cola"]],
   ["2 Eggs, Fried, Toast, Buttered", ["egg", "toast"]],
   ["2 tacos at Taco Bell, Pepsi", ["taco", "cola"]],
+  ["1 cup Rice, Chicken, Broccoli", ["rice", "chicken", "broccoli"]],
+  ["0.5 cup Rice, Chicken", ["rice", "chicken"]],
+  ["6 ounces Salmon, Asparagus", ["salmon", "asparagus"]],
+  ["2 pieces Toast, Eggs, Bacon", ["toast", "egg", "bacon"]],
+  ["0.5 Bagel and Yogurt", ["bagel", "yogurt"]],
   ["1 Banana and a Coffee", ["banana", "coffee"]],
 ])("keeps the foods of the capitalized list %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));

@@ -18,14 +18,14 @@ import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
 import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
 import { isKindOfClass, isProduct } from "./selectMainPhrase";
-import type { Field } from "./splitFields";
+import { type Field, hasUnknownWord } from "./splitFields";
 
 const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
 /** Foods of these categories are rarely named after another food. */
 const PLAIN_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "grain", "egg", "fat", "hotDrink"];
 /** Nouns that a food of their own category narrows: "Cheese, Brie". */
 const GROUP_NOUNS = createWordList(`cheese, fish, nuts, seeds, soda, juice, soup, spice, candy, cereal, pastry, cookies,
-  crackers, beef, pork, lamb`);
+  crackers, greens, squash, beef, pork, lamb`);
 /** Nouns that any ingredient narrows: "Sauce, Honey Mustard". */
 const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus, salsa, oil");
 
@@ -69,8 +69,7 @@ function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): b
   return (
     isFlavor(name) ||
     isFlavor(noun) ||
-    (noun.category === "snack" &&
-      (hasCategory(name, ["condiment", "mainDish", "vegetable"]) || name.text === "sour cream")) ||
+    (noun.category === "snack" && (hasCategory(name, ["condiment", "vegetable"]) || name.text === "sour cream")) ||
     (ANIMALS.has(name.text) && isProduct(noun) && noun.category !== "salad") ||
     (AMBIGUOUS_FLAVORS.has(name.text) && hasCategory(noun, FLAVORED_CATEGORIES)) ||
     (name.category === "dessert" && isFlavoredBrand(noun)) ||
@@ -79,7 +78,7 @@ function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): b
 }
 
 function isSeparateCourse(name: NameToken): boolean {
-  return isDish(name) || isDrink(name) || isSide(name) || name.category === "bread";
+  return isDish(name) || isDrink(name) || isSide(name) || hasCategory(name, ["bread", "snack"]);
 }
 
 function listFoodFields(fields: Field[]): Field[] {
@@ -90,13 +89,23 @@ function qualifiesNoun({ link, foods }: Field, noun: NameToken, context: ParseCo
   return link === "or" || (link !== "with" && foods.some(({ head }) => isQualifier(head, noun, context)));
 }
 
-/** True when a field adds a dish, drink or side to the first food: "Wendy's - Burger, Fries". */
+/** True for a list of foods in the form of a copied name: "Wendy's - Burger, Fries", "0.5 cup Rice, Chicken, Peas". */
 export function isMealList(fields: Field[], context: ParseContext): boolean {
   const [first, ...others] = listFoodFields(fields);
   const noun = first?.foods.at(-1)?.head;
-  const addsCourse = ({ foods, link }: Field): boolean =>
-    link !== "with" && foods.some(({ head }) => isSeparateCourse(head) && head.category !== noun?.category);
-  return noun !== undefined && others.some(field => addsCourse(field) && !qualifiesNoun(field, noun, context));
+  if (noun === undefined) return false;
+  const otherNames = others
+    .filter(field => field.link !== "with" && !qualifiesNoun(field, noun, context))
+    .flatMap(({ foods }) => foods.at(-1)?.head ?? [])
+    .filter(({ category }) => category !== noun.category);
+  const isMainCourse = isDish(noun) || isProtein(noun);
+  const isAccompaniment = (name: NameToken): boolean =>
+    isDrink(name) ||
+    (isSide(name) && (isMainCourse || isDrink(noun))) ||
+    (hasCategory(name, ["grain", "vegetable"]) && isMainCourse) ||
+    (isProtein(name) && hasCategory(noun, ["grain", "vegetable"]));
+  const hasOnlyOtherFoods = otherNames.length > 1 && otherNames.length === fields.length - 1;
+  return otherNames.some(isAccompaniment) || (hasOnlyOtherFoods && !fields.some(hasUnknownWord));
 }
 
 /** True when the foods of `fields` start as one name does, in normal or inverted order. */

@@ -12,6 +12,9 @@ import { isProduct, selectMainPhrase } from "./selectMainPhrase";
 import { type DiaryLine, splitDiaryLine } from "./splitDiaryLine";
 import { type Field, hasUnknownWord, splitFields } from "./splitFields";
 
+/** Matches "with" anywhere, and "and" or "on" before the first comma: "Toast and Eggs", but not "Dip, Kale and Feta". */
+const LINKED_FOODS_PATTERN = /\b(with|w)\b|^[^,]*(\b(and|on)\b|[&+])/i;
+
 /** True for a line that the free text rules read as well, so that it need not be tokenized twice. */
 function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
   return isCapitalized ? !hasNote && /^[a-z]+$/i.test(name) : !name.includes(",");
@@ -50,7 +53,10 @@ function isCopiedName({ name }: DiaryLine, { amount, nouns }: Measure, fields: F
 /** One capital letter may be only that of a brand in a typed list: "2 Weetabix banana coffee". */
 function isTitleCase({ name, isCapitalized }: DiaryLine, phrases: Phrase[]): boolean {
   const mainText = name.replace(/\(.*?\)/g, "");
-  return isCapitalized && phrases.every(({ head }) => head === null || !mainText.includes(` ${head.text}`));
+  return (
+    isCapitalized &&
+    phrases.every(({ head }) => head === null || /^\d/.test(head.text) || !mainText.includes(` ${head.text}`))
+  );
 }
 
 /** The unit names the food when the name gives only its flavor: "1 bar Caramel Sea Salt". */
@@ -81,7 +87,8 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   if (!isCopied && (measure.nouns.length > 0 || phrases.filter(hasHead).slice(1).some(hasOwnQuantity))) return null;
 
   const databaseName = findDatabaseName(line, fields, context);
-  const isName = isCopied || (isTitleCase(line, phrases) && isOneName(fields, context));
+  const isExportedName = line.isExported && !LINKED_FOODS_PATTERN.test(line.name);
+  const isName = isCopied || (isTitleCase(line, phrases) && (isExportedName || isOneName(fields, context)));
   const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name);
   if (!databaseName && (!isName || isPlain || isMealList(fields, context))) return null;
 

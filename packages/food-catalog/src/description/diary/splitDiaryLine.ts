@@ -8,6 +8,8 @@ export interface DiaryLine {
   hasNote: boolean;
   /** A capital letter after an amount starts a copied name. A typed list of foods rarely has one there. */
   isCapitalized: boolean;
+  /** True when `measure` is in a form that apps print and people rarely type: "0.33 cup", "3 ounces", "1 Buns". */
+  isExported: boolean;
 }
 
 const MAX_LINE_LENGTH = 200;
@@ -17,6 +19,7 @@ const AMOUNT_WORD_PATTERN = /^([^a-z]*\d[^%]*|[¼-¾]|fl|fluid|of|small|medium|l
 const WORD_PATTERN = /\((?:[^A-Z)]|[^)\d]*\d)[^)]*\)|\S+/g;
 /** Before a capital letter, these show that it starts a later food of a list: "2 eggs, Coke". */
 const OPEN_LIST_PATTERN = /([,:;+&-]|\b(with|w\/?|on|in|at|from|an?|some)) *$/;
+const EXPORTED_AMOUNT_PATTERN = /^(0\.|\d+\.\d\d|1 [A-Z][a-z]+[^su]s,|\S+ (ounce|gram|tablespoon|teaspoon|piece)s? )/;
 
 /** Any other size or unit may start a name: "Big Mac", "Pot Roast". */
 function isAmountWord(word: string): boolean {
@@ -36,5 +39,11 @@ export function splitDiaryLine(line: string): DiaryLine | null {
   // A second bare number starts the name: "1 100 Calorie Pack".
   const measure = line.slice(0, nameIndex).replace(/ \d+ $/, " ");
   const hasNote = nameIndex !== otherWords[0]?.index || /[a-z].*\d|[,(]/i.test(measure);
-  return { measure, name: line.slice(measure.length), hasNote, isCapitalized: capitalizedWord !== undefined };
+  return {
+    measure,
+    name: line.slice(measure.length),
+    hasNote,
+    isCapitalized: capitalizedWord !== undefined,
+    isExported: EXPORTED_AMOUNT_PATTERN.test(line),
+  };
 }
