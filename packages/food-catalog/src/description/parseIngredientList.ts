@@ -21,7 +21,7 @@ const CANNED_PATTERN = /\b(cans?|tins?|canned|tinned)\b/i;
 /** "Roast" is a state in "roast beef", and a cut in "chuck roast". */
 const STATE_PATTERN =
   /\b(raw|dry|dried|uncooked|cooked|boiled|roasted|roast (beef|pork|lamb|ham|chicken|turkey|potatoes)|grilled|fried|baked|steamed|leftover)\b/i;
-const SOLD_COOKED_PATTERN = /\b((?<!green )beans|chickpeas)\b/i;
+const SOLD_COOKED_PATTERN = /\b((?<!green )beans|chickpeas|eyed peas)\b/i;
 const COOKED_FOOD_PATTERN =
   /\b(cooked|boiled|roast(ed)?|baked|braised|grilled|broiled|browned|fried|steamed|simmered|pasta$|noodles$)\b/i;
 
@@ -53,7 +53,9 @@ function interpretAmount({ amount, head }: Phrase, line: string): FoodAmount | n
   if (amount.unit === null && head?.category === "vegetable" && findWholeGrams(wholeAmount, head.food))
     return wholeAmount;
 
-  const isDrained = head !== null && isCatalogFood(head.food) && /\bdrained\b/i.test(head.food.detail);
+  const foodText = head !== null && isCatalogFood(head.food) ? `${head.food.name} ${head.food.detail}` : "";
+  const isDrained =
+    /\bdrained\b/i.test(foodText) || (head?.category === "legume" && /\b(cooked|boiled)\b/i.test(foodText));
   const isCanWeight = isMeasuredAmount(amount) && /\b(can|tin)s?\b/i.test(line);
   return isDrained && isCanWeight
     ? { ...amount, quantity: amount.quantity * DRAINED_RATIO, isApproximate: true }

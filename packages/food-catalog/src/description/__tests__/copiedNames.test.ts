@@ -12,13 +12,13 @@ test.each([
   ["100 g pork, fresh, loin, tenderloin, cooked, roasted", "tenderloin"],
   ["1 bar Northgate - Almond Sea Salt", "bar"],
   ["5 cookies Vanilla Wafers", "vanilla wafer"],
-  ["1 cup Cottage Cheese, 1% Fat", "low-fat cottage cheese"],
+  ["1 cup Cottage Cheese, 1% Fat", "1% cottage cheese"],
   ["1 cup cottage cheese, 2% fat", "low-fat cottage cheese"],
   ["1 cup Sauce, Pasta, Carbonara", "sauce"],
   ["1 Buns, Hamburger", "bun"],
   ["3 Ryvita, Crispbread, Sourdough", "crispbread"],
   ["2 pieces Bread, Focaccia", "focaccia"],
-  ["0.25 cup Cashews, Buffalo Wing", "cashews"],
+  ["0.5 Veggie Burger, Spicy Black Bean", "burger"],
   ["3 tablespoons Pinto Bean Salsa", "salsa"],
 ])("reads the copied name in %j as one food", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));
@@ -51,10 +51,15 @@ test.each([
   ["0.5 cup Rice, Chicken", ["rice", "chicken"]],
   ["6 ounces Salmon, Asparagus", ["salmon", "asparagus"]],
   ["2 pieces Toast, Eggs, Bacon", ["toast", "egg", "bacon"]],
+  ["2 tbsp Hummus, Popcorn", ["hummus", "popcorn"]],
   ["0.5 Bagel and Yogurt", ["bagel", "yogurt"]],
   ["1 Banana and a Coffee", ["banana", "coffee"]],
 ])("keeps the foods of the capitalized list %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));
+});
+
+test("applies the calories in a name to each counted item", () => {
+  expect(parseItems("2 slice (Sara Lee) 45 Calorie Bread")).toMatchObject([{ nutrients: { kcal: 90 } }]);
 });
 
 test("reads each line of a pasted diary", () => {

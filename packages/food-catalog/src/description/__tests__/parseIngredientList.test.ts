@@ -64,3 +64,7 @@ test("lists a step without a heading as unmatched, and does not count its foods 
     unmatchedPhrases: [step],
   });
 });
+
+test("drains a can of legumes that the catalog has only cooked", () => {
+  expect(parseIngredientList(catalog, "400g can lentils").items).toMatchObject([{ grams: 240 }]);
+});

@@ -69,8 +69,13 @@ function isMeasuredTogether([main, ...parts]: FoodList): boolean {
     (isProtein(head) || hasCategory(head, LOOSE_CATEGORIES)) && !isSide(head);
   if (firstPart?.link !== "and" || ![main, ...parts].every(isLooseFood)) return false;
   if (isCatalogFood(main.head.food) && main.head.food.isUncooked) return false;
-  // Rice and pasta are usually measured alone.
-  if (main.amount?.unit === "cup") return main.head.category !== "grain";
+  // Rice and pasta are usually measured alone, and so is a vegetable before meat or a dish.
+  const mixedCategories: FoodCategory[] = main.head.category === "fruit" ? ["fruit"] : ["vegetable", "legume", "grain"];
+  if (main.amount?.unit === "cup")
+    return (
+      main.head.category !== "grain" &&
+      parts.every(({ head }) => hasCategory(head, mixedCategories) || SAUCES.has(head.text))
+    );
   const isMixedDish = parts.some(({ head }) => head.text === "vegetables" || isKindOf(head, SAUCES));
   return isMixedDish && / of /.test(main.text);
 }

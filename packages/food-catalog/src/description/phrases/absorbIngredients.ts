@@ -7,6 +7,7 @@ import {
   isComposite,
   isDish,
   isDrink,
+  isKindOf,
   isNamedAfter,
   isPlural,
   isProtein,
@@ -15,17 +16,20 @@ import {
   mentionsName,
 } from "../names";
 import type { Course, FoodPhrase, NameToken, ParseContext } from "../types";
-import { INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
+import { CARRIERS, INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
 import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
 
 const MAX_GREEN_SALAD_KCAL_PER_100G = 40;
 const MAX_UNDRESSED_SALAD_KCAL_PER_100G = 100;
+/** Without its descriptor, "protein bar with chocolate" would be a chocolate bar. */
+const DEFINING_DESCRIPTORS = ["protein", "energy", "fried"];
 
 /** Returns `text` and then `text` without each leading descriptor in turn: "nonfat greek yogurt", "greek yogurt", "yogurt". */
 function listPlainerNames(text: string): string[] {
   const [firstWord = "", ...otherWords] = text.split(" ");
-  return otherWords.length > 0 && isGrammarWord(firstWord) ? [text, ...listPlainerNames(otherWords.join(" "))] : [text];
+  const isOptional = otherWords.length > 0 && isGrammarWord(firstWord) && !DEFINING_DESCRIPTORS.includes(firstWord);
+  return isOptional ? [text, ...listPlainerNames(otherWords.join(" "))] : [text];
 }
 
 /** Returns the dish that is `main` with `addition`, such as pepperoni pizza for "pizza with pepperoni". */
@@ -40,19 +44,15 @@ export function findCombinedDish(
   const linkedName = measuresMainOnly ? null : findName(context, `${head.text} with ${addition.text}`);
   const hasNamedVarieties =
     isComposite(head) || (hasCategory(head, ["dairy", "bread"]) && MIXED_IN_NOUNS.has(addition.text));
-  // A salad with chicken is not chicken salad, and protein powder in milk is not milk powder.
-  const isRenamedByAddition = head.category !== "salad" && getHeadNoun(head.text) !== "powder";
+  // A salad with chicken is not chicken salad, powder in milk is not milk powder, and cake with ice cream is two foods.
+  const isRenamedByAddition =
+    head.category !== "salad" && getHeadNoun(head.text) !== "powder" && !addition.text.endsWith("ice cream");
   if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
 
   const filledTexts = listPlainerNames(addition.text).flatMap(filling =>
     listPlainerNames(head.text).map(text => `${filling} ${text}`),
   );
-  // Without its descriptor, "protein bar with chocolate" would be a chocolate bar.
-  return (
-    filledTexts
-      .map(text => findName(context, text))
-      .find(name => name && (name.category !== "sweet" || head.category === "sweet")) ?? null
-  );
+  return filledTexts.map(text => findName(context, text)).find(name => name !== null) ?? null;
 }
 
 /** A food with an amount of its own, or an extra one, is counted even if the dish has it too. */
@@ -85,7 +85,10 @@ function isNeverIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
     (dish.category === "cereal" && head.category === "dairy");
   if (isListedUnder(main, addition) && isTopping) return true;
   if (isListedUnder(main, addition) && link === "contents" && isWeighed(main) && isDish(dish)) return false;
-  return isSide(head) || (isDish(head) && head.category !== dish.category) || (isDrink(head) && link !== "contents");
+  const isOtherCourse = isDish(head)
+    ? head.category !== dish.category || (link === "with" && isKindOf(head, CARRIERS))
+    : link === "with" && isDish(dish) && isComposite(head) && hasCategory(head, ["sweet", "dessert", "snack"]);
+  return isSide(head) || isOtherCourse || (isDrink(head) && link !== "contents");
 }
 
 /** True when the catalog's figures for `main`, or its stated weight, already cover `addition`. */

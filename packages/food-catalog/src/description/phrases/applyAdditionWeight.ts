@@ -47,7 +47,9 @@ export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
   const { quantity = 1, unit = null } = main.amount ?? {};
   if (unit === "serving" && grams === undefined) return { ...sharedAddition, amount: main.amount };
   const isItemUnit = [null, "slice", "mug", "bowl", "serving"].includes(unit) || (unit === "cup" && isDrink(main.head));
-  const isCount = isItemUnit && quantity <= MAX_TOPPED_ITEM_COUNT;
+  // The slices of "2 slices of ham on bread" share the bread.
+  const isCount =
+    isItemUnit && quantity <= MAX_TOPPED_ITEM_COUNT && !(unit === "slice" && addition.head.category === "bread");
   const itemCount = isCount && !hasCategory(main.head, ["egg", "cereal"]) ? quantity : 1;
   return { ...sharedAddition, impliedGrams: grams && grams * itemCount };
 }

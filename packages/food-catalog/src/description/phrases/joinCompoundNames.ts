@@ -1,5 +1,7 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
+import { resolvePortion } from "../../amounts/resolvePortion";
+import { isStandardAmount } from "../../amounts/units";
 import { extractTerms } from "../../text/tokenize";
 import {
   getHeadNoun,
@@ -22,6 +24,8 @@ import {
   COMPOUND_HEADS,
   FLAVORING_DRINKS,
   FLAVORS,
+  SLICED_DISHES,
+  WEIGHED_MEATS,
 } from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
 
@@ -38,6 +42,8 @@ const SAVORY_INGREDIENTS: FoodCategory[] = [
 const SWEET_INGREDIENTS: FoodCategory[] = ["fruit", "nut", "sweet"];
 const SWEET_FOODS: FoodCategory[] = ["sweet", "dessert", "coldDrink", "hotDrink", "alcohol", "dairy", "cereal"];
 const MAX_MODIFIER_COUNT = 8;
+const MIN_DISH_SERVING_COUNT = 0.2;
+const MAX_MEAT_GRAMS = 230;
 /** Milk, cream, butter and yogurt have less. */
 const MIN_CHEESE_PROTEIN_PER_100G = 14;
 
@@ -113,30 +119,45 @@ function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: 
   return AMBIGUOUS_FLAVORS.has(name.text) || (AMBIGUOUS_HEADS.has(food.text) && isIngredientOf(name, food));
 }
 
+/** True when the amount of `phrase` suits `name` and not `food`: "30 g cheese and beef stew". */
+function measuresIngredient({ amount, text }: Phrase, name: NameToken, food: NameToken): boolean {
+  if (amount === null) return false;
+  // Soup is not counted, so the count of "1 egg and tomato soup" is the egg's.
+  if (amount.unit === null) return food.category === "soup" && name.category === "egg";
+  if (amount.unit === "slice") return !isKindOf(food, SLICED_DISHES);
+  if (amount.unit === "cup") return hasCategory(food, ["sandwich", "pizza"]);
+  if (!isStandardAmount(amount) || /^an? | of /.test(text)) return false;
+  const { grams } = resolvePortion(amount, food.food);
+  if (WEIGHED_MEATS.has(name.text)) return grams <= MAX_MEAT_GRAMS;
+  return grams < resolvePortion(null, food.food).grams * MIN_DISH_SERVING_COUNT;
+}
+
+/** True when foods of the kind of `food` are named after a list that has `name`: "leek and bacon soup". */
+function canBeListedIn(name: NameToken, food: NameToken, { amount }: Phrase): boolean {
+  if (food.category === "snack")
+    return name.category === "dairy" && /(?<!(tortilla|corn|potato|pita) )(chips|crisps|popcorn)$/.test(food.text);
+  if (!isKindOf(food, COMPOUND_HEADS) || hasCategory(food, ["salad", "grain"]) || /rice$/.test(food.text)) return false;
+  if (/juice$/.test(food.text)) return hasCategory(name, ["fruit", "vegetable"]) && Boolean(amount?.unit);
+  if (/smoothie$/.test(food.text)) return hasCategory(name, [...SWEET_INGREDIENTS, "vegetable"]);
+  if (/(crumble|pie|muffin|cake)$/.test(food.text) && hasCategory(name, SWEET_INGREDIENTS)) return true;
+  if (food.category === "sandwich") return name.category !== "fruit";
+  const isSavory = isProtein(name) || isCheese(name) || hasCategory(name, ["egg", "vegetable", "legume"]);
+  return isSavory && (isDish(food) || food.category === "egg");
+}
+
 /** True when `name` starts a list of ingredients that ends in the name of `next`: "ham and cheese sandwich". */
 function sharesHeadNoun(name: NameToken, phrase: Phrase, next: Phrase, food: NameToken): boolean {
-  const namesIngredient = food.text.includes(" ") || next.modifiers.some(({ type }) => type === "name");
+  const nameModifiers = next.modifiers.filter(modifier => modifier.type === "name");
   // "Ham, cheese and tomato sandwich" is one food; "salmon, miso soup" is two.
-  const isListItem =
-    next.link === "comma" &&
-    (name.category !== "vegetable" || phrase.amount !== null) &&
-    !next.text.includes(" and ") &&
-    !next.modifiers.some(({ type }) => type === "name");
-  if (isListItem || hasCategory(food, ["condiment", "fat"]) || /(yogh?urt|milk)$/.test(name.text)) return false;
-  if (!namesIngredient || phrase.link === "with" || !isIngredientOf(name, food)) return false;
-  if (isFlavor(name) || next.modifiers.some(modifier => modifier.type === "name" && modifier.isFlavor)) return true;
-
-  // Soup is not counted, so the count of "1 egg and tomato soup" is the egg's.
-  if (food.category === "soup" && name.category === "egg" && phrase.amount?.unit === null) return false;
-
-  const isSweet = hasCategory(name, SWEET_INGREDIENTS);
-  if (food.category === "snack")
-    return hasCategory(name, ["dairy", "condiment"]) && /(chips|crisps|popcorn)$/.test(food.text);
-  if (!isKindOf(food, COMPOUND_HEADS) || hasCategory(food, ["salad", "grain"])) return false;
-  if (/juice$/.test(food.text)) return Boolean(phrase.amount?.unit);
-  if (food.text.endsWith("smoothie")) return isSweet || name.category === "vegetable";
-  if (/(crumble|pie|muffin|cake)$/.test(food.text) && isSweet) return true;
-  return name.category !== "fruit" && (isDish(food) || food.category === "egg") && !/rice$/.test(food.text);
+  const continuesList = next.link === "and" || next.text.includes(" and ");
+  const namesIngredient = nameModifiers.length > 0 || (continuesList && food.text.includes(" "));
+  const isWholeFood =
+    (COMPOUND_HEADS.has(name.text) && hasCategory(name, ["sweet", "dessert"])) ||
+    /^some |(yogh?urt|milk)$/.test(phrase.text);
+  if (!namesIngredient || phrase.link === "with" || hasCategory(food, ["condiment", "fat"])) return false;
+  if (isWholeFood || !isIngredientOf(name, food)) return false;
+  if (isFlavor(name) || nameModifiers.some(modifier => modifier.isFlavor)) return true;
+  return canBeListedIn(name, food, phrase) && !measuresIngredient(phrase, name, food);
 }
 
 function mergeNames(first: Phrase, second: Phrase, head: NameToken, modifier: NameToken | null): Phrase {

@@ -39,7 +39,8 @@ function isVarietyOf(head: NameToken, food: CatalogFood, text: string): boolean 
 export function hasUnrequestedForm(food: CatalogFood, text: string): boolean {
   const isDiet = /\bdiet\b/i.test(food.detail) && !normalizeDietWords(text).includes(DIET_TERM);
   const isPreserved = food.category === "fruit" && PRESERVED_PATTERN.test(food.detail) && !PRESERVED_PATTERN.test(text);
-  return isDiet || isPreserved || (isUnprepared(food) && !UNPREPARED_WORD_PATTERN.test(text));
+  const isVegan = food.name.startsWith("Vegan") && !/\b(vegan|dairy|plant)\b/.test(text);
+  return isDiet || isVegan || isPreserved || (isUnprepared(food) && !UNPREPARED_WORD_PATTERN.test(text));
 }
 
 function searchVariety({ catalog, region }: ParseContext, head: NameToken, text: string): NameToken | null {

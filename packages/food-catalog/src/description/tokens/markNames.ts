@@ -5,7 +5,7 @@ import { createWordList } from "../../text/wordList";
 import { findName, hasCategory, isPlural, isSpiritMeasure } from "../names";
 import type { NameToken, ParseContext, Token, WordToken } from "../types";
 import { CONTEXT_SENSES } from "../words/contextSenses";
-import { COMPOUND_HEADS } from "../words/foodNouns";
+import { COMPOUND_HEADS, WEIGHED_MEATS } from "../words/foodNouns";
 import { ADJECTIVE_PATTERN, findWordRole, VERB_OR_ABSTRACT_PATTERN } from "../words/grammarWords";
 import { listOpenWords, replaceSpans } from "./replaceSpans";
 
@@ -15,9 +15,6 @@ const CUT_UNITS: (Unit | null)[] = ["stick", "slice", "square"];
 
 const OFTEN_OMITTED_FOODS = createWordList(`cheese, meat, bacon, egg, mayo, ketchup, mustard, onion, pickle, tomato,
   lettuce, avocado, rice, sugar, honey, jam, syrup, lemon, milk, cream, butter, salt, ice, gravy`);
-
-/** Meats that people weigh apart from their side dish. */
-const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
 
 /** Names whose second word starts no other name: "peanut butter toast" has no "butter toast". */
 const INDIVISIBLE_NAMES = createWordList(`peanut butter, almond butter, cashew butter, nut butter,

@@ -41,9 +41,12 @@ export function markNutrients(tokens: Token[], context: ParseContext): Token[] {
     if (quantity === undefined) return null;
 
     const key = MACRO_KEYS.find(([pattern]) => pattern.test(unit))?.[1] ?? "kcal";
-    if (key !== "kcal" && startsFoodName(unit, tokens[endIndex]?.text ?? "", context)) return null;
+    const nextWord = tokens[endIndex]?.text ?? "";
+    if (key !== "kcal" && startsFoodName(unit, nextWord, context)) return null;
     const value = unit === "kj" ? quantity / KJ_PER_KCAL : quantity;
-    return [{ type: "nutrient", text, key, value, basis: parseBasis(basis) }];
+    // The singular before a name describes one item: "2 slices of 45 calorie bread".
+    const isAdjective = text.endsWith("calorie") && tokens[endIndex]?.type === "word" && nextWord !== "and";
+    return [{ type: "nutrient", text, key, value, basis: isAdjective ? "each" : parseBasis(basis) }];
   });
 }
 

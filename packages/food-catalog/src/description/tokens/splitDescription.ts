@@ -22,6 +22,7 @@ function normalizePunctuation(text: string): string {
 /** Returns the lowercase words and punctuation marks of `description`, after the rewrite rules. */
 export function splitDescription(description: string): string[] {
   let text = description
+    .replace(/([\d¼-¾] ?)T\b(?![ -]?[Bb]one)/g, "$1tbsp")
     .toLowerCase()
     .normalize("NFD")
     .replace(/([a-z])[\u0300-\u036f]+/g, "$1")

@@ -7,7 +7,7 @@ export const DISH_BASES = (
   [
     [
       "sandwich, sub, toastie, panini, blt, grilled cheese, sloppy joe, melt",
-      "bread, toast, roll, bun, rye, sourdough, muffin, baguette, bagel, croissant, biscuit",
+      "bread, toast, roll, bun, rye, sourdough, english muffin, baguette, bagel, croissant, biscuit",
     ],
     ["wrap, burrito, taco, quesadilla, fajita", "tortilla, shell, wrap"],
     ["burger, hamburger, cheeseburger, whopper, hot dog", "bun, roll, bread"],

@@ -71,6 +71,10 @@ export const PLAIN_BASES = createWordList(`coffee, iced coffee, tea, yogurt, gre
 export const MIXTURE_BASES = createNounList(`pasta, spaghetti, noodle, fries, pancake, waffle, oatmeal, grits,
   scrambled eggs, refried beans, garlic bread, breadstick, popcorn, mixed nuts, pot roast, salad`);
 
+export const SLICED_DISHES = createNounList(
+  "pizza, flatbread, pie, quiche, tart, frittata, lasagna, bake, cake, cheesecake, loaf",
+);
+
 export const SANDWICH_BREADS = createNounList("biscuit, english muffin, bagel, croissant, bun, roll, bread");
 
 export const SANDWICH_FILLINGS = createNounList("egg, cheese, sausage, bacon, ham, patty");
@@ -97,9 +101,12 @@ export const INGREDIENT_CLASSES = createWordList("fruit, meat, meats, poultry, s
 
 export const ANIMALS = createWordList("beef, pork, lamb, chicken, turkey");
 
+/** Meats that people weigh apart from their side dish. */
+export const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
+
 /** Nouns that name a whole dish and never one of its pieces. */
 export const MASS_NOUNS = createNounList(`chicken, duck, pork belly, brisket, london broil, tuna, tofu, tikka, calamari,
-  scampi, shrimp cocktail, ravioli, gnocchi, cauliflower, broccoli`);
+  scampi, shrimp cocktail, ravioli, gnocchi, cauliflower, broccoli, edamame`);
 
 /** Nouns that start an inverted name. "Bread" and "yogurt" more often start a list: "60 g bread, cheese". */
 export const LEADING_NOUNS =

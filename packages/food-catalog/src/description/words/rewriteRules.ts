@@ -24,11 +24,15 @@ export const ABBREVIATIONS: Record<string, string> = {
   chx: "chicken",
   decaffeinated: "decaf",
   egs: "eggs",
+  ff: "fat free",
+  lf: "low fat",
   maccas: "mcdonalds",
   maccies: "mcdonalds",
   mcds: "mcdonalds",
   oatmilk: "oat milk",
+  sf: "sugar free",
   ww: "whole wheat",
+  za: "pizza",
 };
 
 /** Sub-patterns that a rule refers to by name. The text is lowercase, so these names never occur in it. */
@@ -37,17 +41,19 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without|between|shared|split)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
+  INTENTION:
+    /was going to|was gonna|wanted|planned|meant to|thought about|(?:nearly|almost) (?:had|got)|craved|craving|fancied/,
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
 
 const IMPLIED_WORD_RULES: RewriteRule[] = [
-  [/\bpb and j\b(?! sandwich)/, "pbj"],
+  [/\bwith pb and j\b(?! sandwich)/, "with peanut butter and jam"],
   [/\b5 (guys|hour energy)\b/, "five $1"],
   [/\bahoy!/, "ahoy"],
   [/\bchippy (tea|dinner|supper)\b/, "fish and chips"],
   [/\b7 layer\b/, "seven layer"],
   [/(^|had |drank |then |and )(a|half a|a few|a couple( of)?|NUMBER) pints?END/, "$& of beer"],
-  [/(^|had |drank |then )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
+  [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and) )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
   [/\b(glass(es)?|bottles?) of (red|white)END/, "$& wine"],
   [/\bon (white|brown|(whole )?wheat|wholemeal|granary|multigrain|rye)END/, "$& bread"],
   [/(ml|oz|cups?|pints?|with|of) (semi )?skim(med)?END/, "$& milk"],
@@ -77,6 +83,7 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   ],
   [/\bcoffee (?=cream (and |no |NUMBER )?sugar)/, "coffee with "],
   [/\b(tuna|pork|turkey|lamb|fish|prawn|duck) bowl\b/, "$1 rice bowl"],
+  [/\bon a muffin\b/, "on an english muffin"],
   [/\ba la mode\b/, "with ice cream"],
   [/(\bbagels? (with|and) )cc\b/, "$1cream cheese"],
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
@@ -129,6 +136,11 @@ const SHARE_RULES: RewriteRule[] = [
 ];
 
 const NEGATION_RULES: RewriteRule[] = [
+  // A plan that another food replaced: "was going to have pizza but had soup", but not "but had 3".
+  [
+    /\bINTENTION [^.,\n]{1,40}?,? but (?:i )?(?:had|ate|got|chose|ordered|made|went (?:for|with)|ended up|settled for) (?!(NUMBER|half)( slices| pieces)?END|of )/,
+    ". had ",
+  ],
   [/\b(didnt|did not|dont) (add|use|take)\b/, "no"],
   [/\bno (added sugar|sugar added)\b/, "unsweetened"],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
@@ -148,6 +160,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/([\d¼-¾]) ?c\.?(?= [a-z])/, "$1 cup"],
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
   [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
+  [/ twiceEND/, " x2"],
   [/\ban? (NUMBER) pack of\b/, "$1"],
   [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
   [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
@@ -183,9 +196,9 @@ const AMOUNT_RULES: RewriteRule[] = [
     "$1$2$3 roast chicken",
   ],
   // One piece of omelet is the amount that one egg makes.
-  [/\b(NUMBER) egg whites? (omelet(te)?|scramble|frittata)\b/, "$1 egg whites"],
+  [/\b(?!1 |one )(NUMBER) egg whites? (omelet(te)?|scramble|frittata)\b/, "$1 egg whites"],
   [/\b(NUMBER) egg (scramble|frittata)\b/, "$1 scrambled eggs"],
-  [/\b(NUMBER) eggs? (?=WORDS(omelet))/, "$1 piece "],
+  [/\b(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
   [/\b(?:juice|zest)(?: and (?:juice|zest))? of ([^,\n]{1,12} (lemon|lime|orange)s?)\b/, "$1"],
 ];
 

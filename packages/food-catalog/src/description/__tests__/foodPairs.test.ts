@@ -1,0 +1,64 @@
+import { matchNames, parseItems, parseText, sumKcal } from "./helpers";
+
+const FOODS = [
+  "guac",
+  "salsa",
+  "a cookie",
+  "a brownie",
+  "30g cheese",
+  "8 oz steak",
+  "3 slices bacon",
+  "1 cup beans",
+  "1 tbsp peanut butter",
+  "a bowl of cereal",
+  "orange juice",
+  "tortilla chips",
+  "tomato soup",
+  "beef stew",
+  "chicken curry",
+  "chocolate cake",
+  "berry smoothie",
+];
+const FOOD_PAIRS = FOODS.flatMap(first => FOODS.filter(second => second !== first).map(second => [first, second]));
+
+describe.each([" and ", " + ", " & ", ", ", "\n"])("two foods joined by %j", separator => {
+  test("give two items", () => {
+    const descriptions = FOOD_PAIRS.map(pair => pair.join(separator));
+    expect(descriptions.filter(description => parseItems(description).length !== 2)).toEqual([]);
+  });
+
+  test("have the sum of their calories", () => {
+    const hasOtherTotal = ([first, second]) =>
+      Math.abs(sumKcal(first + separator + second) - sumKcal(first) - sumKcal(second)) > 1;
+    expect(FOOD_PAIRS.filter(hasOtherTotal)).toEqual([]);
+  });
+});
+
+test.each([
+  ["Guac + chips", ["guacamole", "tortilla chips"]],
+  ["a ham sandwich with a blueberry muffin", ["ham sandwich", "blueberry muffin"]],
+  ["300g lasagna with chicken wrap", ["lasagna", "chicken wrap"]],
+  ["300g lasagna with cookie", ["lasagna", "cookie"]],
+  ["protein bar with ice cream", ["protein bar", "ice cream"]],
+  ["slice of birthday cake w ice cream", ["cake", "ice cream"]],
+  ["3 beers and 2 shots", ["beer", "vodka"]],
+  ["2 slices of bread with pb and j", ["bread", "peanut butter", "jam"]],
+])("counts each food of %j once", (description, names) => {
+  expect(parseItems(description)).toMatchObject(matchNames(names));
+});
+
+test("does not multiply the bread under counted slices", () => {
+  expect(parseItems("3 slices of ham on bread")[1].grams).toBe(60);
+});
+
+test.each([
+  "was going to have pizza but had soup",
+  "wanted a burger and fries, but I went with soup",
+  "almost got a burrito but ended up with soup",
+])("omits the planned food of %j", description => {
+  expect(parseText(description)).toMatchObject({ items: matchNames(["soup"]), unmatchedPhrases: [] });
+});
+
+test("keeps a planned food whose amount changed", () => {
+  expect(parseItems("was going to have 1 cookie but had 3")).toMatchObject([{ amount: { quantity: 3 } }]);
+});
