@@ -85,3 +85,22 @@ test.each([
   expect(user).toMatchObject({ uid, email: `${account}@example.com`, emailVerified: true });
   expect(await callFunction("refreshSubscription", {})).toEqual({ subscription });
 });
+
+describe("isFirstSignIn", () => {
+  async function verifyNewCode(email) {
+    await callFunction("requestEmailCode", { email, requestId });
+    return callFunction("verifyEmailCode", { email, requestId, code: codesByRecipient.get(email) });
+  }
+
+  test("is true when the reply to the first verification was lost", async () => {
+    const email = createEmail();
+    await verifyNewCode(email);
+    expect(await verifyNewCode(email)).toMatchObject({ isFirstSignIn: true });
+  });
+
+  test("is false once a phone has signed in", async () => {
+    const email = createEmail();
+    await signInWithEmail(email);
+    expect(await verifyNewCode(email)).toMatchObject({ isFirstSignIn: false });
+  });
+});

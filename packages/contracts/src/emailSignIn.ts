@@ -37,5 +37,9 @@ export const requestEmailCodeContract = defineContract({
 export const verifyEmailCodeContract = defineContract({
   name: "verifyEmailCode",
   requestSchema: codeRequestSchema.extend({ code: z.string().length(EMAIL_CODE_LENGTH).regex(/^\d+$/) }),
-  responseSchema: z.object({ customToken: z.string() }),
+  responseSchema: z.object({
+    customToken: z.string(),
+    /** True until a phone has signed in, although a request whose reply was lost may have created the account. */
+    isFirstSignIn: z.boolean().optional(),
+  }),
 });

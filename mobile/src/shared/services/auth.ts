@@ -4,7 +4,7 @@ export interface AuthUser {
   id: string;
   email: string | null;
   isLinkedToApple: boolean;
-  /** Whether the account existed before its latest sign-in. */
+  /** Whether the account was in use before its latest sign-in. */
   isReturning: boolean;
 }
 
@@ -32,7 +32,8 @@ export interface Auth {
   getCurrentUser(): AuthUser | null;
   subscribe(listener: () => void): Unsubscribe;
   getIdToken(): Promise<string | null>;
-  signInWithCustomToken(customToken: string): Promise<void>;
+  /** With `isFirstSignIn`, the user is not returning, whatever the age of the account. */
+  signInWithCustomToken(customToken: string, options?: { isFirstSignIn?: boolean }): Promise<void>;
   signInWithApple(authorization: AppleAuthorization): Promise<void>;
   /** Renews the current user's sign-in time. Rejects with `AccountMismatchError` for another Apple account. */
   reauthenticateWithApple(authorization: AppleAuthorization): Promise<void>;

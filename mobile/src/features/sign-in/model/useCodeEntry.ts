@@ -25,14 +25,14 @@ export function useCodeEntry(
   const { auth, cloudFunctions } = useServices();
   const [code, setCode] = useState("");
   // A code is single-use, so a retry after a network error reuses the token that it gave.
-  const customTokenRef = useRef<string | null>(null);
+  const responseRef = useRef<{ customToken: string; isFirstSignIn?: boolean }>(null);
   const resend = useRequestCode(onSent);
   const verification = useExclusiveMutation({
     mutationFn: async (enteredCode: string) => {
-      customTokenRef.current ??= (
-        await cloudFunctions.callFunction(verifyEmailCodeContract, { email, requestId, code: enteredCode })
-      ).customToken;
-      await auth.signInWithCustomToken(customTokenRef.current);
+      const request = { email, requestId, code: enteredCode };
+      responseRef.current ??= await cloudFunctions.callFunction(verifyEmailCodeContract, request);
+      const { customToken, isFirstSignIn } = responseRef.current;
+      await auth.signInWithCustomToken(customToken, { isFirstSignIn });
     },
     onError: error => {
       if (error instanceof CloudFunctionError && error.details.reason === "wrongCode") setCode("");

@@ -29,13 +29,13 @@ const userSchema = z
   })
   .nullable();
 
-function convertUser({ uid, email, providerData, metadata }: User): AuthUser {
+function convertUser({ uid, email, providerData, metadata }: User, isNew: boolean): AuthUser {
   const signInDelayMs = Date.parse(metadata.lastSignInTime ?? "") - Date.parse(metadata.creationTime ?? "");
   return {
     id: uid,
     email,
     isLinkedToApple: providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID),
-    isReturning: signInDelayMs > MAX_FIRST_SIGN_IN_DELAY_MS,
+    isReturning: !isNew && signInDelayMs > MAX_FIRST_SIGN_IN_DELAY_MS,
   };
 }
 
@@ -54,9 +54,15 @@ export function rethrowAuthError(error: unknown): never {
 export function createFirebaseAuth(loadFirebaseAuth: () => Promise<FirebaseAuth>, storage: RecordStorage): Auth {
   const userStore = createValueStore(storage, { key: "currentUser", schema: userSchema, defaultValue: null });
   let isObserving = false;
+  let isFirstSignIn = false;
+
+  function isKnownAsNew({ uid }: User): boolean {
+    const storedUser = userStore.getState().value;
+    return storedUser?.id === uid ? !storedUser.isReturning : isFirstSignIn;
+  }
 
   function storeUser(firebaseUser: User | null): void {
-    const user = firebaseUser && convertUser(firebaseUser);
+    const user = firebaseUser && convertUser(firebaseUser, isKnownAsNew(firebaseUser));
     try {
       userStore.getState().setValue(user);
     } catch {
@@ -85,10 +91,12 @@ export function createFirebaseAuth(loadFirebaseAuth: () => Promise<FirebaseAuth>
       return userStore.subscribe(listener);
     },
     getIdToken: async () => (await getFirebaseUser())?.getIdToken().catch(rethrowAuthError) ?? null,
-    signInWithCustomToken: async customToken => {
+    signInWithCustomToken: async (customToken, options) => {
+      isFirstSignIn = options?.isFirstSignIn ?? false;
       await signInWithCustomToken(await loadObservedAuth(), customToken).catch(rethrowAuthError);
     },
     signInWithApple: async authorization => {
+      isFirstSignIn = false;
       await signInWithCredential(await loadObservedAuth(), createAppleCredential(authorization)).catch(
         rethrowAuthError,
       );

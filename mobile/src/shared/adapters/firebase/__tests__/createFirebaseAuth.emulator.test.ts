@@ -60,16 +60,31 @@ test("a first sign-in is not a return", async () => {
   expect(auth.getCurrentUser().isReturning).toBe(false);
 });
 
-test("a sign-in to an account that was created a minute ago is a return", async () => {
-  const userId = randomUUID();
-  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
-  await fetch(`http://${host}/identitytoolkit.googleapis.com/v1/projects/${projectId}/accounts:batchCreate`, {
-    method: "POST",
-    headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
-    body: JSON.stringify({ users: [{ localId: userId, createdAt: String(Date.now() - 60_000) }] }),
+describe("a sign-in to an account that was created a minute ago", () => {
+  async function signInToOlderAccount(options?) {
+    const userId = randomUUID();
+    const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
+    await fetch(`http://${host}/identitytoolkit.googleapis.com/v1/projects/${projectId}/accounts:batchCreate`, {
+      method: "POST",
+      headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
+      body: JSON.stringify({ users: [{ localId: userId, createdAt: String(Date.now() - 60_000) }] }),
+    });
+    const app = await startApp();
+    await app.auth.signInWithCustomToken(JSON.stringify({ uid: userId }), options);
+    return app;
+  }
+
+  test("is a return", async () => {
+    const { auth } = await signInToOlderAccount();
+    expect(auth.getCurrentUser().isReturning).toBe(true);
   });
-  const { auth } = await startSignedInApp(userId);
-  expect(auth.getCurrentUser().isReturning).toBe(true);
+
+  test("is not a return with isFirstSignIn, also after a restart", async () => {
+    const { storageProvider } = await signInToOlderAccount({ isFirstSignIn: true });
+    const { auth } = await startApp(storageProvider);
+    await auth.getIdToken();
+    expect(auth.getCurrentUser().isReturning).toBe(false);
+  });
 });
 
 describe("after a restart", () => {
