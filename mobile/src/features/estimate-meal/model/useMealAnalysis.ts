@@ -26,6 +26,9 @@ type Analysis =
   | { status: "failed"; failure: AnalysisFailure }
   | { status: "finished"; meal: DraftMeal };
 
+/** Returns the meal if the phone can read `description` itself, and otherwise null. */
+export type LocalMealReader = (description: string) => DraftMeal | null;
+
 export interface MealAnalysis {
   analysis: Analysis;
   /** Does nothing while a request is pending. */
@@ -39,7 +42,7 @@ export interface MealAnalysis {
 }
 
 /** It does not use TanStack Query, whose cache would hold the photo and the text after the screen closes. */
-export function useMealAnalysis(initialMeal: DraftMeal | null): MealAnalysis {
+export function useMealAnalysis(initialMeal: DraftMeal | null, readLocalMeal: LocalMealReader): MealAnalysis {
   const services = useServices();
   const { clock, cloudFunctions, crashReporter, foodCatalog, network } = services;
   const stores = useAccountStores();
@@ -56,6 +59,8 @@ export function useMealAnalysis(initialMeal: DraftMeal | null): MealAnalysis {
   }
 
   async function requestAnalysis(input: MealInput, signal: AbortSignal): Promise<Analysis> {
+    const localMeal = input.mode === "description" ? readLocalMeal(input.description) : null;
+    if (localMeal) return { status: "finished", meal: localMeal };
     if (countRemainingScans(quotaStore.getState().value, clock.getTimeMs()) === 0) return { status: "idle" };
     if (!network.isOnline()) return { status: "failed", failure: "needsConnection" };
     if (!(await requestScanConsent(stores, services)) || signal.aborted) return { status: "idle" };

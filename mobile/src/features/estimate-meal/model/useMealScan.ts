@@ -8,7 +8,7 @@ import type { MealCameraHandle } from "@/shared/services/mealCamera";
 import type { AnalysisFailure } from "./analysisFailure";
 import type { InputMode, MealInput, MealPhoto } from "./mealInput";
 import type { ScanDraft } from "./scanDraft";
-import { type MealAnalysis, useMealAnalysis } from "./useMealAnalysis";
+import { type LocalMealReader, type MealAnalysis, useMealAnalysis } from "./useMealAnalysis";
 import { useMealPhoto } from "./useMealPhoto";
 import { useRemainingScanCount } from "./useRemainingScanCount";
 
@@ -40,11 +40,14 @@ export interface MealScan extends MealAnalysis {
 }
 
 /** Holds a meal from the first photo or word until it is saved. */
-export function useMealScan(initial: InitialScan): MealScan {
+export function useMealScan(initial: InitialScan, readLocalMeal: LocalMealReader): MealScan {
   const { images } = useServices();
   const isOnline = useIsOnline();
   const remainingScanCount = useRemainingScanCount();
-  const { analysis, analyzeMeal, skipAnalysis, updateMeal, resetAnalysis } = useMealAnalysis(initial.meal ?? null);
+  const { analysis, analyzeMeal, skipAnalysis, updateMeal, resetAnalysis } = useMealAnalysis(
+    initial.meal ?? null,
+    readLocalMeal,
+  );
   const { photo, isPreparing, preparePhoto, cancelPreparation, discardPhoto } = useMealPhoto(initial.photo ?? null);
   const [mode, setMode] = useState(initial.mode ?? "photo");
   const [note, setNote] = useState(initial.note ?? "");

@@ -53,6 +53,15 @@ function resolveOwnRecipe(
   return aliasItem?.food === alias ? { ...aliasItem, food: recipe, name: recipe.name } : item;
 }
 
+function resolveOwnFoods(
+  request: FoodSearchRequest,
+  ownFoods: readonly Food[],
+  items: DescribedItem<Food>[],
+): DescribedItem<Food>[] {
+  const recipes = ownFoods.filter(isOwnRecipe);
+  return items.map(item => resolveUnknownWeight(request, resolveOwnRecipe(request, recipes, item)));
+}
+
 function hasCount(query: string): boolean {
   return /\bwhole\b/i.test(query) || findAmounts(splitAmountWords(query)).some(({ amount }) => !amount.unit);
 }
@@ -97,9 +106,16 @@ export function readTypedMeal(
   const hasOwnNumbers = ENERGY_PATTERN.test(query) || firstItem.name !== firstItem.food?.name;
   const isPlainFood = items.length === 1 && !hasOwnNumbers;
   if (isPlainFood && !(isComplete && isMisreadByRows(request, firstItem, hasFullMatch))) return null;
-  const recipes = ownFoods.filter(isOwnRecipe);
-  const foodItems = items
-    .map(item => resolveUnknownWeight(request, resolveOwnRecipe(request, recipes, item)))
-    .map(item => convertDescribedItem(item, foodUnit));
+  const foodItems = resolveOwnFoods(request, ownFoods, items).map(item => convertDescribedItem(item, foodUnit));
   return createDraftMeal(foodItems, unmatchedPhrases);
+}
+
+/** Returns null unless the query names one of `ownFoods` and has no unmatched phrase. */
+export function readOwnMeal(request: FoodSearchRequest, ownFoods: readonly Food[]): DraftMeal | null {
+  const { catalog, query, region, foodUnit } = request;
+  const description = parseDescription(catalog, query, { region, ownFoods });
+  const items = resolveOwnFoods(request, ownFoods, description.items);
+  const hasOwnFood = items.some(({ food }) => food !== null && !isCatalogFood(food));
+  if (!hasOwnFood || description.unmatchedPhrases.length > 0) return null;
+  return createDraftMeal(items.map(item => convertDescribedItem(item, foodUnit)));
 }

@@ -8,6 +8,7 @@ import {
   useMealScan,
   useScanDraftStorage,
 } from "@/features/estimate-meal";
+import { useOwnMealReader } from "@/features/search-food";
 import { useUnsavedChangesGuard } from "@/shared/ui";
 
 import { ReviewStep } from "./ReviewStep";
@@ -18,7 +19,7 @@ interface ScanRequest extends InitialScan {
 
 /** Every step is in one route, so that going back and forth keeps the photo and the text. */
 function MealScanFlow({ request }: { request: ScanRequest }): ReactNode {
-  const scan = useMealScan(request);
+  const scan = useMealScan(request, useOwnMealReader());
   const [target, setSlot] = useMealTarget(request.target);
   const deleteDraft = useScanDraftStorage(scan, target);
   const leaveAfterSave = useUnsavedChangesGuard(scan.hasUnsavedInput, deleteDraft);

@@ -1,0 +1,33 @@
+import { createOwnFoodStore } from "@/entities/food";
+
+import { openStores } from "../../../../test/createTestAccount";
+import { readStoredEntries } from "../../../../test/foodActions";
+import { listAnalysisRequests, startMealScan, submitDescription } from "../../../../test/mealScanActions";
+import { RICE_BOWL } from "../../../../test/recipeFixtures";
+import { pressControl, restartApp } from "../../../../test/renderApp";
+
+async function describeWithOwnRecipe(description) {
+  const { services, app } = await startMealScan();
+  openStores(services).getStore(createOwnFoodStore).getState().saveItems([RICE_BOWL]);
+  await restartApp(app, services, "/scan-meal");
+  await submitDescription(description);
+  return services;
+}
+
+test("a description logs a portion of the own recipe that it names", async () => {
+  const services = await describeWithOwnRecipe("rice bowl and a banana");
+
+  await pressControl(/^Save/);
+
+  expect(readStoredEntries(services)).toMatchObject([{ foodKey: RICE_BOWL.foodKey, grams: 250 }, { name: "Banana" }]);
+});
+
+test.each([
+  ["rice bowl and a banana", 0],
+  ["a banana", 1],
+  ["rice bowl and zorvik", 1],
+])("%j uses %d scans", async (description, expectedCount) => {
+  const services = await describeWithOwnRecipe(description);
+
+  expect(listAnalysisRequests(services)).toHaveLength(expectedCount);
+});
