@@ -50,9 +50,9 @@ export function formatDecimalInput(value: number, maxFractionDigits = 1): string
 
 /**
  * Parses a non-negative number typed with either decimal mark, or returns null.
- * Three fraction digits are refused, because "1,200" can also mean 1200.
+ * Three fraction digits need a zero integer part, because "1,200" can also mean 1200.
  */
 export function parseDecimalInput(text: string): number | null {
   const normalizedText = text.trim().replace(",", ".");
-  return /^(\d+\.?\d{0,2}|\.\d{1,2})$/.test(normalizedText) ? Number(normalizedText) : null;
+  return /^(\d+\.?\d{0,2}|0?\.\d{1,3})$/.test(normalizedText) ? Number(normalizedText) : null;
 }

@@ -125,6 +125,16 @@ test("a label's 1.2 g of salt is saved as 480 mg of sodium", async () => {
   expect(readStoredEntries(services)).toMatchObject([{ per100g: { sodiumMg: 480 } }]);
 });
 
+test("the error for a mistyped salt amount names salt", async () => {
+  await startFoodApp("/");
+  await pressControl("Manual entry");
+  await pressControl("More nutrients");
+
+  await submitManualFood({ Salt: "1..2" });
+
+  expect(screen.getByText(/^Salt or sodium: enter a number/)).toBeOnTheScreen();
+});
+
 test("the salt field follows a later change of sodium", async () => {
   await startFoodApp("/");
   await pressControl("Manual entry");

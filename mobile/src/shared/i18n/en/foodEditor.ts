@@ -59,6 +59,7 @@ export const foodEditor = {
     servingSizeRequired: "Enter a serving size, or give the amount eaten in servings.",
     nutrientRequired: "{{nutrient}}: enter a number, or 0 for none.",
     nutrientInvalid: "{{nutrient}}: enter a number, like 12 or 12.5.",
+    saltInvalid: "Salt or sodium: enter a number, like 1.2 or 480.",
     nutrientTooLarge: "{{nutrient}} can be at most {{limit}}.",
     nutrientTooDense: "{{nutrient}} can be at most {{limit}} in {{amount}} of food. Check the amount.",
   },

@@ -7,6 +7,7 @@ test.each([
   ["0", 0],
   [",5", 0.5],
   ["70.", 70],
+  ["0.125", 0.125],
 ])("parseDecimalInput reads %j as %d", (text, expectedValue) => {
   expect(parseDecimalInput(text)).toBe(expectedValue);
 });
