@@ -7,6 +7,10 @@ const METADATA_PATTERN =
   /^\W*(serves|servings|makes|yield|(prep|preparation|cook|cooking|total)( time\b|(?=\W+\d)))\b/i;
 /** A range, such as "Serves 4-6", is left for the user to decide. */
 const PORTION_COUNT_PATTERN = /\b(?:serves|servings)(?::\s*| +)(\d+)\b(?! *(?:-|–|to|or) *\d)/i;
+/** A yield with another unit, such as "Makes 500 ml", is not a portion count. */
+const YIELD_COUNT_PATTERN = /^\W*(?:makes|yields?):? *(\d+)(?: (?:servings|portions))? *$/im;
+/** The labels of a recipe card's scaling and unit buttons: "1x 2x 3x", "US Customary - Metric". */
+const BUTTON_LABELS_PATTERN = /^(?:(?:[\d½./]+ ?x|us customary|metric)[ |–-]*)+$/i;
 const MAX_TITLE_LENGTH = 60;
 
 interface RecipeText {
@@ -24,7 +28,7 @@ function countHeaderLines(lines: readonly string[]): number {
 }
 
 function isContentLine(line: string): boolean {
-  return !SUBHEADING_PATTERN.test(line) && !METADATA_PATTERN.test(line);
+  return ![SUBHEADING_PATTERN, METADATA_PATTERN, BUTTON_LABELS_PATTERN].some(pattern => pattern.test(line));
 }
 
 /** Separates the ingredients of a copied recipe from its title, metadata, headings and method. */
@@ -36,7 +40,7 @@ export function readRecipeText(text: string): RecipeText {
   const hasTitle = headerLineCount > 0 && isContentLine(firstLine) && firstLine.length <= MAX_TITLE_LENGTH;
   return {
     title: hasTitle ? firstLine : null,
-    portionCount: Number(PORTION_COUNT_PATTERN.exec(text)?.[1]) || null,
+    portionCount: Number((PORTION_COUNT_PATTERN.exec(text) ?? YIELD_COUNT_PATTERN.exec(text))?.[1]) || null,
     ingredientLines: lines.slice(headerLineCount, endIndex < 0 ? undefined : endIndex).filter(isContentLine),
   };
 }
