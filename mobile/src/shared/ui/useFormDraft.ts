@@ -16,6 +16,8 @@ interface FormDraftOptions<Values> {
   values: Values;
   /** Receives the fields that differed from `defaultValues`. */
   onRestore(changedValues: Partial<Values>): void;
+  /** Returns false for a draft that belongs to another record, which then stays stored. */
+  canRestore?(changedValues: Partial<Values>): boolean;
   /** Pass false when the form reports a restored draft itself. */
   hasToast?: boolean;
 }
@@ -27,12 +29,26 @@ function pickChangedValues<Values extends object>(values: Values, defaultValues:
   return Object.fromEntries(changedEntries);
 }
 
+function isExpired(draft: FormDraft, currentTimeMs: number): boolean {
+  return currentTimeMs - draft.savedAt > millisecondsInDay;
+}
+
+/** Returns a function that deletes the draft of `formKey`, if there is one. */
+export function useDeleteFormDraft(formKey: string): () => void {
+  const { crashReporter } = useServices();
+  const store = useAccountStores().getStore(createFormDraftStore);
+  return () => {
+    const { [formKey]: draft, ...otherDrafts } = store.getState().value;
+    if (draft) trySetValue(store, otherDrafts, crashReporter);
+  };
+}
+
 /**
  * Stores a form's changed fields while it is mounted. Unmounting, after a save or a discard, deletes them, so only a
  * restart leaves a draft. It is restored if the form mounts within a day with the same `defaultValues`.
  */
 export function useFormDraft<Values extends object>(options: FormDraftOptions<Values>): void {
-  const { formKey, defaultValues, values, onRestore, hasToast = true } = options;
+  const { formKey, defaultValues, values, onRestore, canRestore = () => true, hasToast = true } = options;
   const { clock, crashReporter } = useServices();
   const store = useAccountStores().getStore(createFormDraftStore);
   const defaultsJson = JSON.stringify(defaultValues);
@@ -42,18 +58,18 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
 
   const restoreDraft = useEffectEvent(() => {
     const draft = store.getState().value[formKey];
-    if (draft?.defaultsJson !== defaultsJson || clock.getTimeMs() - draft.savedAt > millisecondsInDay) return;
-    onRestore(draft.changedValues as Partial<Values>);
+    if (draft?.defaultsJson !== defaultsJson || isExpired(draft, clock.getTimeMs())) return;
+    const draftValues = draft.changedValues as Partial<Values>;
+    if (!canRestore(draftValues)) return;
+    onRestore(draftValues);
     if (hasToast) showToast({ message: t("common.draftRestored"), icon: "create-outline" });
   });
   const saveDraft = useEffectEvent(() => {
     const draft = { defaultsJson, changedValues, savedAt: clock.getTimeMs() };
-    trySetValue(store, { ...store.getState().value, [formKey]: draft }, crashReporter);
+    const validEntries = Object.entries(store.getState().value).filter(([, other]) => !isExpired(other, draft.savedAt));
+    trySetValue(store, { ...Object.fromEntries(validEntries), [formKey]: draft }, crashReporter);
   });
-  const deleteDraft = useEffectEvent(() => {
-    const { [formKey]: draft, ...otherDrafts } = store.getState().value;
-    trySetValue(store, otherDrafts, crashReporter);
-  });
+  const deleteDraft = useEffectEvent(useDeleteFormDraft(formKey));
 
   useEffect(() => restoreDraft(), []);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { NUTRIENT_KEYS, type Nutrients } from "@steadyplate/contracts/nutrients";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
@@ -81,11 +81,13 @@ export function FoodFormSheet({
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
   const currentValues = useStore(form.store, state => state.values);
   const { fiberG, sugarG, saturatedFatG, sodiumMg } = currentValues;
-  // The draft holds every field, because `defaultValues` differ with the search that opened the form.
-  useFormDraft<{ fields: FoodFormValues | null }>({
+  // The draft holds every field, so that a form without a name can continue one that a search prefilled.
+  const [defaultsJson] = useState(() => JSON.stringify(defaultValues));
+  useFormDraft<{ fields?: FoodFormValues; defaultsJson?: string }>({
     formKey,
-    defaultValues: { fields: null },
-    values: { fields: hasUnsavedChanges ? currentValues : null },
+    defaultValues: {},
+    values: hasUnsavedChanges ? { fields: currentValues, defaultsJson } : {},
+    canRestore: draft => defaultValues.name === "" || draft.defaultsJson === defaultsJson,
     onRestore: ({ fields }) => fields && restoreValues(fields),
   });
 

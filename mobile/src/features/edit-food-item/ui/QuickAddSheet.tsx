@@ -18,6 +18,8 @@ import { NutrientField } from "./NutrientField";
 const MIN_FIELD_WIDTH = 130;
 
 interface QuickAddSheetProps {
+  /** Identifies what the item is added to, such as a date. Input is restored after a restart only for the same key. */
+  destinationKey: string;
   /** Returns whether the item was stored. The sheet then closes. */
   onAdd: (item: FoodItem) => boolean;
   onClose: () => void;
@@ -26,7 +28,7 @@ interface QuickAddSheetProps {
 }
 
 /** Adds an item without a weight. Only its calories are required. */
-export function QuickAddSheet({ onAdd, onClose, children }: QuickAddSheetProps): ReactNode {
+export function QuickAddSheet({ destinationKey, onAdd, onClose, children }: QuickAddSheetProps): ReactNode {
   const units = useUnits();
   const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
   const submitItem = useSheetSubmit(onAdd, onClose);
@@ -35,7 +37,7 @@ export function QuickAddSheet({ onAdd, onClose, children }: QuickAddSheetProps):
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => submitItem(createQuickAddItem(value, units.energyUnit)),
   });
-  useFormApiDraft("quickAdd", form);
+  useFormApiDraft(`quickAdd/${destinationKey}/${units.energyUnit}`, form);
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
   const getError = (key: NutrientKey, text: string): string | null => getNutrientError(key, text, null, units);
 

@@ -5,6 +5,7 @@ import { copyLoggedItem, type FoodItem, getNameError } from "@/entities/food";
 import { t } from "@/shared/i18n";
 import { useServices } from "@/shared/services";
 import { Button, Sheet, showToast, Text, useSheetSubmit } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { useSavedMealActions } from "../model/useOwnFoods";
 import { NameField } from "./NameField";
@@ -31,6 +32,7 @@ export function SaveAsMealSheet({ items, onClose }: SaveAsMealSheetProps): React
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => submitName(value.name.trim()),
   });
+  useFormApiDraft(`saveAsMeal/${items.map(item => item.foodKey).join()}`, form);
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
 
   return (

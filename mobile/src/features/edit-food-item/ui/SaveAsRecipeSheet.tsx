@@ -13,6 +13,7 @@ import { t } from "@/shared/i18n";
 import { parseDecimalInput, sumBy } from "@/shared/lib/numbers";
 import { useServices } from "@/shared/services";
 import { Button, Sheet, showToast, TextField, useSheetSubmit } from "@/shared/ui";
+import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { useOwnFoods } from "../model/useOwnFoods";
 import { NameField } from "./NameField";
@@ -51,6 +52,7 @@ export function SaveAsRecipeSheet({
     validationLogic: revalidateLogic(),
     onSubmit: ({ value }) => submitValues(value),
   });
+  useFormApiDraft(`saveAsRecipe/${items.map(item => item.foodKey).join()}`, form);
   const hasUnsavedChanges = useStore(form.store, state => !state.isDefaultValue);
 
   return (

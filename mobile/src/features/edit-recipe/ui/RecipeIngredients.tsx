@@ -77,6 +77,7 @@ export function RecipeIngredients({
       </Card>
       {search && (
         <AddFoodSheet
+          destinationKey="recipe"
           title={t("recipes.addIngredients")}
           slot={slot}
           initialQuery={search.line}

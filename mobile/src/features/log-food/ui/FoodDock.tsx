@@ -28,7 +28,7 @@ function LogFormSheet({ FormSheet, date, onClose }: LogFormSheetProps): ReactNod
   const [target, setSlot] = useSheetMealTarget({ date });
   const { logItemsWithUndo } = useFoodLog();
   return (
-    <FormSheet onAdd={item => logItemsWithUndo([item], target)} onClose={onClose}>
+    <FormSheet destinationKey={target.date} onAdd={item => logItemsWithUndo([item], target)} onClose={onClose}>
       <MealTargetChips target={target} onSlotChange={setSlot} />
     </FormSheet>
   );

@@ -67,6 +67,7 @@ export function LogFoodSheet({ date, slot, onClose }: LogFoodSheetProps): ReactN
 
   return (
     <AddFoodSheet
+      destinationKey={target.date}
       title={t("foodLog.addToSlot", { slot: formatMealTarget(target, currentDate) })}
       slot={target.slot}
       mealItems={entries.filter(entry => entry.slot === target.slot)}

@@ -24,6 +24,8 @@ import { ShortcutTile } from "./ShortcutTile";
 
 interface AddFoodSheetProps {
   title: string;
+  /** Identifies what the foods are added to, such as a date. */
+  destinationKey: string;
   /** Ranks the user's foods. */
   slot: MealSlot;
   initialQuery?: string;
@@ -55,6 +57,7 @@ function describeAddition(items: readonly FoodItem[]): string {
 /** Adds any number of foods. The running total is in the header, where the keyboard cannot cover it. */
 export function AddFoodSheet({
   title,
+  destinationKey,
   slot,
   initialQuery,
   isIngredient,
@@ -138,7 +141,9 @@ export function AddFoodSheet({
         shortcuts={shortcuts}
         footer={footer}
       />
-      {openForm === "quickAdd" && <QuickAddSheet onAdd={addItem} onClose={() => setOpenForm(null)} />}
+      {openForm === "quickAdd" && (
+        <QuickAddSheet destinationKey={destinationKey} onAdd={addItem} onClose={() => setOpenForm(null)} />
+      )}
       {openForm === "manualEntry" && <ManualFoodSheet onAdd={addItem} onClose={() => setOpenForm(null)} />}
     </Sheet>
   );

@@ -20,6 +20,7 @@ export function ReviewSheet({ request, ...props }: ReviewSheetProps): ReactNode 
   const { meal, updateMeal, slot, onClose } = props;
   return (
     <AddFoodSheet
+      destinationKey="mealReview"
       title={t("meal.review.addFood")}
       slot={slot}
       initialQuery={request.phrase}

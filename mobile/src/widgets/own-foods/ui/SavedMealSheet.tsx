@@ -14,7 +14,7 @@ import {
 import { FoodPickerSheet } from "@/features/search-food";
 import { t } from "@/shared/i18n";
 import { getDisplayedEnergy } from "@/shared/lib/units";
-import { Button, FieldError, Sheet, SheetActions, useSheetSubmit } from "@/shared/ui";
+import { Button, FieldError, Sheet, SheetActions, useFormDraft, useSheetSubmit } from "@/shared/ui";
 
 interface SavedMealFormProps {
   initialMeal: SavedMeal;
@@ -32,6 +32,7 @@ function SavedMealForm({ initialMeal, onEdit, onSave, onDelete }: SavedMealFormP
   const { name, items } = meal;
   const requestedItem = request ? items[request.index] : undefined;
   const closeSheet = (): void => setRequest(null);
+  useFormDraft({ formKey: `savedMeal/${meal.id}`, defaultValues: initialMeal, values: meal, onRestore: updateMeal });
 
   function updateMeal(changes: Partial<SavedMeal>): void {
     setMeal({ ...meal, ...changes });
