@@ -40,7 +40,7 @@ export { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/me
 export { hideToast, showToast, showUndoToast, ToastActionTapGuard } from "./toast";
 export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";
-export { useFormDraft } from "./useFormDraft";
+export { useDeleteFormDraft, useFormDraft } from "./useFormDraft";
 export { type JobRunner, useJobRunner } from "./useJobRunner";
 export { useRunSave } from "./useRunSave";
 export { useSheetSubmit } from "./useSheetSubmit";

@@ -6,12 +6,13 @@ import type { TextInput } from "react-native";
 import type { Group } from "@/entities/group";
 import { t } from "@/shared/i18n";
 import { useExclusiveMutation } from "@/shared/lib/useExclusiveMutation";
-import { useRequestId, useServices } from "@/shared/services";
+import { useServices } from "@/shared/services";
 import { Button, Notice, Screen, ScreenHeader, Text, TextField } from "@/shared/ui";
 import { useFormApiDraft } from "@/shared/ui/useFormApiDraft";
 
 import { describeGroupError } from "../model/describeGroupError";
 import { displayNameValidators, groupNameValidators } from "../model/fieldValidators";
+import { useCreateRequestId } from "../model/useCreateRequestId";
 import { useDefaultDisplayName } from "../model/useDefaultDisplayName";
 import { useNavigateToGroup } from "../model/useNavigateToGroup";
 import { DisplayNameField } from "./DisplayNameField";
@@ -19,19 +20,19 @@ import { VisibilitySummary } from "./VisibilitySummary";
 
 export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode {
   const { clock, cloudFunctions } = useServices();
-  const requestId = useRequestId();
+  const getRequestId = useCreateRequestId(kind);
   const displayNameRef = useRef<TextInput>(null);
   const request = useExclusiveMutation({
-    mutationFn: (values: { name: string; displayName: string }) =>
+    mutationFn: (values: { name: string; displayName: string; requestId: string }) =>
       cloudFunctions.callFunction(
         createGroupContract,
-        createGroupContract.requestSchema.parse({ ...values, kind, requestId, timeZone: clock.getTimeZone() }),
+        createGroupContract.requestSchema.parse({ ...values, kind, timeZone: clock.getTimeZone() }),
       ),
   });
   const form = useForm({
     defaultValues: { name: "", displayName: useDefaultDisplayName() },
     validationLogic: revalidateLogic(),
-    onSubmit: ({ value }) => request.mutate(value),
+    onSubmit: ({ value }) => request.mutate({ ...value, requestId: getRequestId() }),
   });
   useFormApiDraft(`createGroup:${kind}`, form);
   useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));

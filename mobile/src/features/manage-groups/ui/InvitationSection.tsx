@@ -8,6 +8,7 @@ import { toCalendarDate } from "@/shared/lib/calendarDate";
 import { useClockValue, useServices } from "@/shared/services";
 import { Button, Card, createStyleSheetHook, Notice, radii, SectionLabel, showToast, spacing, Text } from "@/shared/ui";
 
+import { useDeleteCreateRequest } from "../model/useCreateRequestId";
 import { useRenewCode } from "../model/useGroupActions";
 import { useOwnMembership } from "../model/useOwnMembership";
 
@@ -60,6 +61,7 @@ export function InvitationSection({ group }: { group: Group }): ReactNode {
   const expiresAt = group.codeExpiresAt ?? 0;
   const validCode = useClockValue(clock => expiresAt > clock.getTimeMs()) ? group.code : null;
   const renewal = useRenewCode(group.id, validCode);
+  useDeleteCreateRequest(group.kind);
   const memberCount = group.memberIds.length;
   const mainVariant = memberCount === 1 ? "primary" : "secondary";
 
