@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { startDeletedAccountCleanup } from "@/features/delete-account";
 import { useCurrentUser, useServices } from "@/shared/services";
-import { hideToast, ToastActionTapGuard, TransitionTapGuard } from "@/shared/ui";
+import { hideToast, LastTouchProvider, ToastActionTapGuard, TransitionTapGuard } from "@/shared/ui";
 
 import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
@@ -28,16 +28,18 @@ export function RootNavigator(): ReactNode {
         <AppearanceProvider>
           <CrashBoundary>
             <QueryProvider>
-              <ScreenStack>
-                <Stack.Protected guard={user !== null}>
-                  <Stack.Screen name="(account)" />
-                </Stack.Protected>
-                <Stack.Protected guard={user === null}>
-                  <Stack.Screen name="sign-in" />
-                </Stack.Protected>
-              </ScreenStack>
-              <TransitionTapGuard contentKey={user === null} />
-              <ToastActionTapGuard />
+              <LastTouchProvider>
+                <ScreenStack>
+                  <Stack.Protected guard={user !== null}>
+                    <Stack.Screen name="(account)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={user === null}>
+                    <Stack.Screen name="sign-in" />
+                  </Stack.Protected>
+                </ScreenStack>
+                <TransitionTapGuard contentKey={user === null} />
+                <ToastActionTapGuard />
+              </LastTouchProvider>
             </QueryProvider>
           </CrashBoundary>
         </AppearanceProvider>

@@ -5,7 +5,7 @@ import { SheetHost, TransitionTapGuard, useColors } from "@/shared/ui";
 
 /** Absorbs the second tap of a double tap whose first tap opened or closed the screen above this one. */
 function FocusTapGuard(): ReactNode {
-  return <TransitionTapGuard contentKey={useIsFocused()} />;
+  return <TransitionTapGuard isLimitedToLastTouch contentKey={useIsFocused()} />;
 }
 
 // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.

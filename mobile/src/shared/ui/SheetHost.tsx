@@ -12,7 +12,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SheetClosingContext value={reportClosing}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      <TransitionTapGuard contentKey={String(closingCount)} />
+      <TransitionTapGuard isLimitedToLastTouch contentKey={String(closingCount)} />
     </SheetClosingContext>
   );
 }

@@ -38,6 +38,7 @@ export type { ColorRole } from "./theme/colors";
 export { ColorSchemeContext, createStyleSheetHook, useColors } from "./theme/colorSchemeContext";
 export { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "./theme/measures";
 export { hideToast, showToast, showUndoToast, ToastActionTapGuard } from "./toast";
+export { LastTouchProvider } from "./LastTouchProvider";
 export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";
 export { useDeleteFormDraft, useFormDraft } from "./useFormDraft";

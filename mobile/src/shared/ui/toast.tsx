@@ -102,5 +102,5 @@ export function ToastOutlet(): ReactNode {
 /** Absorbs the second tap of a double tap on a toast's action, because other controls move into the toast's space. */
 export function ToastActionTapGuard(): ReactNode {
   const pressedToastId = useStore(toastStore, state => state.pressedToastId);
-  return <TransitionTapGuard contentKey={String(pressedToastId)} />;
+  return <TransitionTapGuard isLimitedToLastTouch contentKey={String(pressedToastId)} />;
 }

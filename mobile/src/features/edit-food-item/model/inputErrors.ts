@@ -46,7 +46,8 @@ export function getNutrientError(
   const nutrient = getNutrientName(key, energyUnit);
   if (text.trim() === "") return key === "kcal" ? t("foodEditor.errors.nutrientRequired", { nutrient }) : null;
   const total = parseNutrientInput(key, text, energyUnit);
-  if (total === null) return t(`foodEditor.errors.${key === "sodiumMg" ? "saltInvalid" : "nutrientInvalid"}`, { nutrient });
+  if (total === null)
+    return t(`foodEditor.errors.${key === "sodiumMg" ? "saltInvalid" : "nutrientInvalid"}`, { nutrient });
 
   const maxTotal = getNutrientLimit(key, grams);
   if (total <= maxTotal) return null;
