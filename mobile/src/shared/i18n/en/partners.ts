@@ -11,7 +11,8 @@ export const partners = {
   },
   queue: {
     refusedToast: "An update didn’t reach your partners. It’s saved and will be tried again.",
-    refusedNotice: "Some of your changes haven’t reached your partners yet. Steadyplate keeps trying.",
+    refusedNotice:
+      "Some of your changes haven’t reached your partners yet. Steadyplate keeps trying. Check that your phone’s date is right.",
   },
   empty: {
     title: "Steadier together",

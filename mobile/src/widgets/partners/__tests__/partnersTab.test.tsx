@@ -175,7 +175,7 @@ describe("a refused write", () => {
   test("shows a notice and no second toast after its retries", async () => {
     await advanceTimers(16_000);
     expect(screen.queryByText(/An update didn’t reach your partners/)).toBeNull();
-    expect(screen.getByText(/Steadyplate keeps trying/)).toBeOnTheScreen();
+    expect(screen.getByText(/Steadyplate keeps trying\. Check that your phone’s date/)).toBeOnTheScreen();
   });
 });
 
