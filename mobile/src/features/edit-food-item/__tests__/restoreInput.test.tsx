@@ -53,6 +53,19 @@ test("a quick add typed for yesterday is not restored for today", async () => {
   expect(screen.getByLabelText("Calories")).toHaveDisplayValue("");
 });
 
+test("a quick add is not restored in another account", async () => {
+  const { services, app } = await startFoodApp("/");
+  await pressControl("Quick add");
+  await typeText("Calories", "320");
+  (await restartApp(app, services)).unmount();
+
+  await services.auth.signInWithCustomToken("user-2");
+  await renderApp(createTestAccount({ services }).services);
+  await pressControl("Quick add");
+
+  expect(screen.getByLabelText("Calories")).toHaveDisplayValue("");
+});
+
 test("a new food's label is not restored in the form of another food", async () => {
   const { services, app } = await startFoodApp("/");
   await pressControl("Manual entry");
