@@ -18,6 +18,7 @@ interface UnitWeight extends FoodPortion {
   isGuess: boolean;
 }
 
+const RETAIL_CONTAINER_GRAMS = 350;
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.35, small: 0.72, medium: 1, large: 1.35 };
 const SERVINGS_BY_UNIT: UnitTable = { plate: 1.2, side: 0.8, footlong: 2, bucket: 5 };
 const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
@@ -96,7 +97,7 @@ function findOwnPortion(unit: Unit, { ownPortions, kind }: PortionSources): Food
   return findByUnit(unit) ?? (isSlice ? findByUnit("slice") : undefined);
 }
 
-function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
+function calculateUnitWeight(unit: Unit, sources: PortionSources, count: number): UnitWeight {
   const { countPortion, kind, group } = sources;
   if (unit === "serving") return calculateServingWeight(sources);
 
@@ -114,6 +115,8 @@ function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
   const informalMl = ML_BY_INFORMAL_UNIT[unit];
   if (informalMl && group[unit] === undefined)
     return { ...calculateVolumeWeight(unit, informalMl, sources), isGuess: true };
+  // A whole container is one serving, but "half a jar" is part of a retail size.
+  if (unit === "container" && count < 1) return { label: unit, grams: RETAIL_CONTAINER_GRAMS, isGuess: true };
   const grams =
     group[unit] ?? DEFAULT_GRAMS_BY_UNIT[unit] ?? calculateServingWeight(sources).grams * (SERVINGS_BY_UNIT[unit] ?? 1);
   return { label: unit, grams, isGuess: true };
@@ -121,7 +124,7 @@ function calculateUnitWeight(unit: Unit, sources: PortionSources): UnitWeight {
 
 function calculateSizedUnitWeight({ quantity, unit, size }: FoodAmount, sources: PortionSources): UnitWeight {
   if (size === undefined)
-    return unit === null ? calculateItemWeight(sources, quantity) : calculateUnitWeight(unit, sources);
+    return unit === null ? calculateItemWeight(sources, quantity) : calculateUnitWeight(unit, sources, quantity);
 
   const labeledPortion = sources.ownPortions.find(({ label }) => label === `${size} ${unit}`);
   if (labeledPortion) return { ...labeledPortion, isGuess: false };

@@ -25,7 +25,9 @@ export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: Porti
   // A food from outside the catalog has no category, and is counted in its own serving.
   if (food.category === undefined || (unit !== null && unit !== "whole")) return undefined;
   if (food.category === "pizza" && food.portions.some(({ label }) => label === "slice")) {
-    return size ? PIZZA_GRAMS_BY_SIZE[size] : DEFAULT_PIZZA_GRAMS;
+    if (size) return PIZZA_GRAMS_BY_SIZE[size];
+    // A pizza that more than three people share is a large one.
+    return quantity <= 1 / 4 ? PIZZA_GRAMS_BY_SIZE.large : DEFAULT_PIZZA_GRAMS;
   }
   if (size !== undefined || (unit === null && quantity >= 1)) return undefined;
   const ownPortion = food.portions.find(({ label }) => /^(whole|full rack)/.test(label));

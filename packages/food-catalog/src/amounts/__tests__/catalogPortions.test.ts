@@ -17,6 +17,8 @@ test.each([
   ["pieces of a sausage are links", "3 pieces bratwurst", 255],
   ["a piece of an uncounted vegetable is less than its serving", "2 pieces roasted vegetables", 40],
   ["a piece of bread is its slice", "1 piece sourdough", 50],
+  ["a fraction of a container is of a retail size", "half a jar peanut butter", 175],
+  ["a quarter is of a large pizza", "1/4 pizza", 213],
   ["a sliver is less than a slice", "1 sliver apple pie", 46],
   ["a size and a unit select the portion with both", "1 mini can cola", 230],
 ])("%s: %s", (_, query, expectedGrams) => {
