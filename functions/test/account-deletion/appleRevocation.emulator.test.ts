@@ -85,8 +85,11 @@ describe("when revocation fails", () => {
     await expectErrorReason(account.deleteAccount(REQUEST), "appleUnavailable");
   });
 
-  test("keeps the Auth user, and resumes", async () => {
+  test("keeps the Auth user", async () => {
     expect(await account.getState()).toEqual({ hasAuthUser: true, hasRecord: false });
+  });
+
+  test("a retry completes the deletion", async () => {
     responses["/auth/revoke"] = [200];
     await account.deleteAccount(REQUEST);
     expect(await account.getState()).toEqual(DELETED_STATE);

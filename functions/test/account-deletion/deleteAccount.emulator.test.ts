@@ -47,15 +47,22 @@ async function populateEveryCollection({ userId, services, requestCode }) {
   await firestore.doc(`scanQuotas/${userId}`).set({ count: 3 });
 }
 
-test("leaves no document that holds the user id, the address or its hash", async () => {
+async function setUpPopulatedAccount() {
   const account = await setUpAccount(createDevAccountAdapters());
   await populateEveryCollection(account);
-  const emailHash = hashMailbox(account.services, account.email);
-  const findIdentifiers = dump => [account.userId, emailHash, account.email].filter(value => dump.includes(value));
+  return { account, emailHash: hashMailbox(account.services, account.email) };
+}
+
+test("a populated account has a membership and a hashed address to delete", async () => {
+  const { account, emailHash } = await setUpPopulatedAccount();
   const initialDump = await dumpDatabase();
   expect(initialDump).toContain(`/memberships/${account.userId}`);
   expect(initialDump).toContain(emailHash);
+});
 
+test("leaves no document that holds the user id, the address or its hash", async () => {
+  const { account, emailHash } = await setUpPopulatedAccount();
+  const findIdentifiers = dump => [account.userId, emailHash, account.email].filter(value => dump.includes(value));
   await account.deleteAccount();
   expect(findIdentifiers(await dumpDatabase())).toEqual([]);
   expect(await account.getState()).toEqual(DELETED_STATE);
@@ -106,11 +113,20 @@ test("refuses a signed-out caller", async () => {
   await expect(runCallable(deleteAccount, null, {})).rejects.toHaveProperty("code", "unauthenticated");
 });
 
-test("keeps the Auth user after a failure, and resumes", async () => {
+async function setUpFailedDeletion() {
   const account = await setUpAccount();
   jest.spyOn(firestore, "recursiveDelete").mockRejectedValueOnce(new Error("Deadline exceeded"));
-  await expect(account.deleteAccount()).rejects.toHaveProperty("code", "internal");
+  return { ...account, deletionError: await account.deleteAccount().catch(error => error) };
+}
+
+test("keeps the Auth user after a failure", async () => {
+  const account = await setUpFailedDeletion();
+  expect(account.deletionError).toHaveProperty("code", "internal");
   expect(await account.getState()).toEqual(INTACT_STATE);
+});
+
+test("a retry completes a failed deletion", async () => {
+  const account = await setUpFailedDeletion();
   await account.deleteAccount();
   expect(await account.getState()).toEqual(DELETED_STATE);
 });
@@ -153,9 +169,7 @@ describe("the unexpired ID token of a deleted account", () => {
 });
 
 test("an account whose deletion failed can create a group again after 90 minutes", async () => {
-  const { userId, services, deleteAccount } = await setUpAccount();
-  jest.spyOn(firestore, "recursiveDelete").mockRejectedValueOnce(new Error("Deadline exceeded"));
-  await expect(deleteAccount()).rejects.toThrow();
+  const { userId, services } = await setUpFailedDeletion();
   services.clock.advanceTime(90 * millisecondsInMinute);
   const { createGroup } = createGroupFunctions(services);
   await expect(runCallable(createGroup, userId, PAIR_REQUEST)).resolves.toHaveProperty("code");

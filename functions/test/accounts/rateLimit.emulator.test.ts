@@ -19,12 +19,21 @@ test("allows maxCount of 6 parallel calls", async () => {
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(2);
 });
 
-test("ends the window windowMs after its first call", async () => {
+async function exhaustLimitIn50Seconds() {
   const { clock, consumeCall } = setUpLimit();
   await consumeCall();
   clock.advanceTime(50_000);
   await consumeCall();
+  return { clock, consumeCall };
+}
+
+test("counts retryAfterSeconds from the window's first call", async () => {
+  const { consumeCall } = await exhaustLimitIn50Seconds();
   await expectErrorReason(consumeCall(), "rateLimited", { retryAfterSeconds: 10 });
+});
+
+test("ends the window windowMs after its first call", async () => {
+  const { clock, consumeCall } = await exhaustLimitIn50Seconds();
   clock.advanceTime(10_000);
   await expect(consumeCall()).resolves.toBeUndefined();
 });

@@ -60,10 +60,8 @@ test("returns the reason and the remaining attempts for a wrong code", async () 
   });
 });
 
-test("the ID token of a new sign-in can purchase and then delete the account", async () => {
-  const { uid } = await signInWithEmail(createEmail());
+async function purchaseTrial(expiresAt) {
   const { accountToken } = await callFunction("getStoreAccountToken", {});
-  const expiresAt = Date.now() + 3_600_000;
   const receipt = createDevReceipt({
     purchaseId: randomUUID(),
     accountToken,
@@ -71,8 +69,18 @@ test("the ID token of a new sign-in can purchase and then delete the account", a
     state: "trial",
     expiresAt,
   });
-  expect(await callFunction("verifyPurchase", receipt)).toMatchObject({ subscription: { status: "trial", expiresAt } });
+  return callFunction("verifyPurchase", receipt);
+}
 
+test("the ID token of a new sign-in can purchase", async () => {
+  await signInWithEmail(createEmail());
+  const expiresAt = Date.now() + 3_600_000;
+  expect(await purchaseTrial(expiresAt)).toMatchObject({ subscription: { status: "trial", expiresAt } });
+});
+
+test("the ID token of a new sign-in can delete an account that has a purchase", async () => {
+  const { uid } = await signInWithEmail(createEmail());
+  await purchaseTrial(Date.now() + 3_600_000);
   await callFunction("deleteAccount", {});
   expect(await dumpDatabase()).not.toContain(uid);
 });

@@ -21,11 +21,18 @@ test("gives known and unknown addresses the same response", async () => {
   expect(await requestCode(createEmail())).toEqual({ resendDelaySeconds: 30 });
 });
 
-test("refuses a resend until the delay has passed", async () => {
-  const { services, requestCode, sendEmail } = setUpEmailSignIn();
+test("refuses a resend before the delay has passed", async () => {
+  const { services, requestCode } = setUpEmailSignIn();
   await requestCode();
   services.clock.advanceTime(29_000);
   await expectErrorReason(requestCode(), "resendTooSoon", { retryAfterSeconds: 1 });
+});
+
+test("resends once the delay has passed, despite a refused request", async () => {
+  const { services, requestCode, sendEmail } = setUpEmailSignIn();
+  await requestCode();
+  services.clock.advanceTime(29_000);
+  await requestCode().catch(() => undefined);
   services.clock.advanceTime(1_000);
   await requestCode();
   expect(sendEmail).toHaveBeenCalledTimes(2);
@@ -43,14 +50,24 @@ test("sends one email for 5 parallel requests", async () => {
   expect(sendEmail).toHaveBeenCalledTimes(1);
 });
 
-test("refuses the 11th request until 24 hours have passed", async () => {
+async function exhaustDailyLimit() {
   const { services, requestCode, sendEmail } = setUpEmailSignIn();
   for (let index = 0; index < 10; index++) {
     await requestCode();
     services.clock.advanceTime(30_000);
   }
+  return { services, requestCode, sendEmail };
+}
+
+test("refuses every request after the tenth", async () => {
+  const { requestCode } = await exhaustDailyLimit();
   await expectErrorReason(requestCode(), "dailyLimitReached");
   await expectErrorReason(requestCode(), "dailyLimitReached");
+});
+
+test("sends an 11th code after 24 hours, and none for a refused request", async () => {
+  const { services, requestCode, sendEmail } = await exhaustDailyLimit();
+  await requestCode().catch(() => undefined);
   services.clock.advanceTime(millisecondsInDay);
   await requestCode();
   expect(sendEmail).toHaveBeenCalledTimes(11);

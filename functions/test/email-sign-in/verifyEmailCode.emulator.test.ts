@@ -119,13 +119,22 @@ test("keeps the attempt count across a resend", async () => {
   await expectErrorReason(signIn.verifyCode(getWrongCode(code)), "wrongCode", { remainingAttemptCount: 1 });
 });
 
-test("sends no code after five failed attempts until the locked code expires", async () => {
+async function setUpLockedCode() {
   const signIn = setUpEmailSignIn();
   await signIn.requestCode();
   await submitWrongCodes(signIn, 5);
+  return signIn;
+}
+
+test("sends no code after five failed attempts before the locked code expires", async () => {
+  const signIn = await setUpLockedCode();
   signIn.services.clock.advanceTime(CODE_LIFETIME_MS - 1_000);
   await expectErrorReason(signIn.requestCode(), "tooManyAttempts", { retryAfterSeconds: 1 });
-  signIn.services.clock.advanceTime(1_000);
+});
+
+test("sends a valid code once the locked code has expired", async () => {
+  const signIn = await setUpLockedCode();
+  signIn.services.clock.advanceTime(CODE_LIFETIME_MS);
   await expect(signIn.verifyCode(await signIn.receiveCode())).resolves.toHaveProperty("customToken");
 });
 
@@ -139,11 +148,18 @@ test.each(["12345", "1234567", "12345a", 123456])("refuses the malformed code %p
   await expectErrorReason(setUpEmailSignIn().verifyCode(code), "invalidRequest");
 });
 
-test("neither logs nor stores a wrong code or the custom token", async () => {
+test("neither logs nor stores a wrong code", async () => {
   const signIn = setUpEmailSignIn();
   const code = await signIn.receiveCode();
   await submitWrongCodes(signIn, 1);
   expect(await dumpDatabase()).not.toContain(`"${getWrongCode(code)}"`);
+  expect(signIn.services.logger.logError).not.toHaveBeenCalled();
+});
+
+test("neither logs nor stores the custom token", async () => {
+  const signIn = setUpEmailSignIn();
+  const code = await signIn.receiveCode();
+  await submitWrongCodes(signIn, 1);
   const { customToken } = await signIn.verifyCode(code);
   expect(await dumpDatabase()).not.toContain(customToken);
   expect(signIn.services.logger.logError).not.toHaveBeenCalled();

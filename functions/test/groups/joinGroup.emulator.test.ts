@@ -25,9 +25,10 @@ test("a joiner is an ordinary member who shares their weight with nobody, whatev
   const { groupId, code } = await server.createGroup([ownerId]);
   const request = { code, displayName: " Maya ", timeZone: "Asia/Tokyo", role: "owner", weightViewerIds: [ownerId] };
 
-  expect(await server.callFunction("joinGroup", userId, request)).toEqual({ groupId });
+  const response = await server.callFunction("joinGroup", userId, request);
 
   const memberships = await readSubcollection(groupId, "memberships");
+  expect(response).toEqual({ groupId });
   expect(memberships[userId]).toMatchObject({
     displayName: "Maya",
     timeZone: "Asia/Tokyo",

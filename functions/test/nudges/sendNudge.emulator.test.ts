@@ -29,8 +29,12 @@ function sendNudge(fromUserId = senderId, toUserId = recipientId) {
   return server.callFunction("sendNudge", fromUserId, { toUserId });
 }
 
-test("stores a nudge for a partner who has not checked in", async () => {
+test("returns the date of the nudge", async () => {
   expect(await sendNudge()).toEqual({ date: TODAY });
+});
+
+test("stores a nudge for a partner who has not checked in", async () => {
+  await sendNudge();
 
   const snapshot = await firestore.doc(`nudges/${senderId}_${recipientId}_${TODAY}`).get();
   expect(nudgeDocumentSchema.strict().parse(snapshot.data())).toEqual({

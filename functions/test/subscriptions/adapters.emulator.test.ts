@@ -25,10 +25,14 @@ test("the dev adapters refuse a pending dev receipt", async () => {
   await expectErrorReason(verifyDevPurchase("pending"), "purchasePending");
 });
 
+test.each(["appStore", "googlePlay"])("the release adapters have no verifier for %s without its settings", store => {
+  const adapters = createSubscriptionAdapters(createTestCoreServices().clock);
+  expect(adapters.getPurchaseVerifier(store)).toBeNull();
+});
+
 test.each(["appStore", "googlePlay"])("the release adapters refuse %s when it has no settings", async store => {
   const services = createTestCoreServices();
   const adapters = createSubscriptionAdapters(services.clock);
-  expect(adapters.getPurchaseVerifier(store)).toBeNull();
   const customer = await createCustomer({ ...services, ...adapters });
   await expectErrorReason(customer.verifyPurchase({ store, receipt: "receipt" }), "storeNotConfigured");
 });

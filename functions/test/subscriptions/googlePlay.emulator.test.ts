@@ -159,8 +159,10 @@ test("renews at expiry with the stored token", async () => {
 test("neither stores nor logs a plaintext token, on success or failure", async () => {
   const storeReceipt = setPurchase();
   await customer.verifyPurchase(storeReceipt);
-  await expectErrorReason(customer.verifyPurchase(setResponse(storeReceipt.receipt, 503, {})), "storeUnavailable");
+  const failedVerification = customer.verifyPurchase(setResponse(storeReceipt.receipt, 503, {}));
+  await Promise.allSettled([failedVerification]);
   const dump = dumpLogs(services) + (await dumpDatabase());
+  await expectErrorReason(failedVerification, "storeUnavailable");
   expect(dump).toContain('"status":503');
   expect(dump).not.toContain(storeReceipt.receipt);
   expect(dump).not.toContain("test-access-token");

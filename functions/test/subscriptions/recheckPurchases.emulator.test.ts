@@ -77,13 +77,21 @@ test("the sweep detects a refund after a day", async () => {
   expect(await customer.hasAccess()).toBe(false);
 });
 
-test("the sweep retries a failed check after an hour", async () => {
+async function sweepDuringOutage() {
   clock.advanceTime(millisecondsInWeek);
   appStore.startOutage();
   await recheckDuePurchases(services);
   appStore.setPurchase();
+}
+
+test("the sweep does not retry a failed check at once", async () => {
+  await sweepDuringOutage();
   await recheckDuePurchases(services);
   expect(appStore.requests).toHaveLength(1);
+});
+
+test("the sweep retries a failed check after an hour", async () => {
+  await sweepDuringOutage();
   clock.advanceTime(millisecondsInHour);
   await recheckDuePurchases(services);
   expect(await customer.hasAccess()).toBe(true);

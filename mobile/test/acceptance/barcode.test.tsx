@@ -30,6 +30,13 @@ test("a barcode entered manually is found offline the next time", async () => {
   expect(services.openFoodFacts.requests).toEqual([UNKNOWN_BARCODE]);
 });
 
+test("a scanned product opens with its amount focused and selected", async () => {
+  await renderWithProduct("/");
+  await pressControl("Scan barcode");
+  await scanBarcode(KNOWN_BARCODE);
+  expect(screen.getByLabelText("Amount").props).toMatchObject({ autoFocus: true, selectTextOnFocus: true });
+});
+
 test("a barcode with a custom amount takes 3 actions from Today", async () => {
   const { app, listEntries } = await renderWithProduct("/");
   const countedPress = jest.fn(pressControl);
@@ -37,7 +44,6 @@ test("a barcode with a custom amount takes 3 actions from Today", async () => {
 
   await countedPress("Scan barcode");
   await scanBarcode(KNOWN_BARCODE);
-  expect(screen.getByLabelText("Amount").props).toMatchObject({ autoFocus: true, selectTextOnFocus: true });
   await countedTyping("Amount", "30");
   await countedPress("Add");
 
@@ -48,15 +54,23 @@ test("a barcode with a custom amount takes 3 actions from Today", async () => {
   expect(app.getPathname()).toBe("/");
 });
 
-test("a scanned product joins a Review draft, and is logged only with the meal", async () => {
+async function addProductToReview() {
   const { services } = await startMealScan({ url: "/food" });
   services.openFoodFacts.products.push(createPackagedProduct());
   for (const label of ["Scan meal", "Take photo", "Add a food", "Find by barcode"]) await pressControl(label);
   await scanBarcode(KNOWN_BARCODE);
   await pressControl("Add");
   await pressControl("Done");
-  expect(readStoredEntries(services)).toEqual([]);
+  return services;
+}
 
+test("a product scanned in Review is not logged before the meal is saved", async () => {
+  const services = await addProductToReview();
+  expect(readStoredEntries(services)).toEqual([]);
+});
+
+test("a product scanned in Review is logged with the meal", async () => {
+  const services = await addProductToReview();
   await pressControl("Save to lunch");
   const loggedNames = readStoredEntries(services).map(entry => entry.name);
   expect(loggedNames).toEqual(expect.arrayContaining(["White rice", "Hazelnut spread"]));

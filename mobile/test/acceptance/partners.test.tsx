@@ -40,15 +40,23 @@ test("acceptance 9: with sharing on, the partner also sees the weight", async ()
   expect(screen.getByText("68.4 kg")).toBeOnTheScreen();
 });
 
-test("acceptance 12: an offline weigh-in saves, and reaches the partner once the connection returns", async () => {
+async function saveWeightOffline() {
   const documents = createGroupDocuments();
   const { services } = createPartnerAccount(documents);
   await renderApp(services);
   act(() => services.network.setOnline(false));
   await enterWeight();
+  return { services, documents };
+}
+
+test("acceptance 12: an offline weigh-in is saved on the phone only", async () => {
+  const { services, documents } = await saveWeightOffline();
   expect(selectWeighIn(openStores(services).getStore(createWeighInStore).getState(), "2027-01-07").weightKg).toBe(68.4);
   expect(documents.listDocuments("groups/pair/sharedDays")).toEqual([]);
+});
 
+test("acceptance 12: an offline weigh-in reaches the partner once the connection returns", async () => {
+  const { services, documents } = await saveWeightOffline();
   act(() => services.network.setOnline(true));
   await advanceTimers();
   await openPartnerView(documents);

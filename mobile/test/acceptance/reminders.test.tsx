@@ -73,7 +73,7 @@ test.each([
 test("a meal reminder opens today although the Food tab showed another date", async () => {
   const { notifications } = await startApp("/food");
   await pressControl(/Wednesday/);
-  expect(screen.getByRole("button", { name: /Wednesday/, selected: true })).toBeOnTheScreen();
+  await screen.findByRole("button", { name: /Wednesday/, selected: true });
   act(() => notifications.tapNotification({ route: "/log-meal" }));
   await advanceTimers();
   expect(screen.getByRole("button", { name: /Thursday/, selected: true })).toBeOnTheScreen();
@@ -90,17 +90,25 @@ test.each([
   expect(app.getPathname()).toBe(expectedPathname);
 });
 
-test.each(["denied", "undetermined"])(
-  "a prompt that ends as %s is explained with a settings link",
-  async promptResult => {
+describe.each(["denied", "undetermined"])("a prompt that ends as %s", promptResult => {
+  async function enableReminderWithoutPermission() {
     const { externalLinks, notifications } = await startApp("/reminders");
     notifications.promptResult = promptResult;
     await enableReminder("Morning weigh-in");
+    return { externalLinks };
+  }
+
+  test("is explained", async () => {
+    await enableReminderWithoutPermission();
     expect(screen.getByText(/Notifications are turned off for Steadyplate/)).toBeOnTheScreen();
+  });
+
+  test("leads to a settings link", async () => {
+    const { externalLinks } = await enableReminderWithoutPermission();
     await pressControl("Open Settings");
     expect(externalLinks.calls).toEqual([["openAppSettings"]]);
-  },
-);
+  });
+});
 
 test("reminders start when the user returns from the system settings with permission", async () => {
   const { appLifecycle, notifications } = await startApp("/reminders");

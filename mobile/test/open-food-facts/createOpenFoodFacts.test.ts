@@ -216,13 +216,22 @@ describe.each([
     await expect(client[methodName](argument)).rejects.toThrow(ConnectionError);
   });
 
-  test(`sends at most ${maxRequestsPerMinute} requests in a minute`, async () => {
+  async function exhaustRateLimit() {
     const { client, clock, requests } = await connectClient(SUCCESS_REPLIES);
     for (let index = 0; index < maxRequestsPerMinute; index++) await client[methodName](argument);
     clock.setTime("2027-01-07T12:30:59");
+    return { client, clock, requests };
+  }
+
+  test(`sends at most ${maxRequestsPerMinute} requests in a minute`, async () => {
+    const { client, requests } = await exhaustRateLimit();
     await expect(client[methodName](argument)).rejects.toThrow(ServiceBusyError);
     expect(requests).toHaveLength(maxRequestsPerMinute);
+  });
 
+  test("sends a request again after a minute, despite a refused one", async () => {
+    const { client, clock, requests } = await exhaustRateLimit();
+    await client[methodName](argument).catch(() => undefined);
     clock.setTime("2027-01-07T12:31:00");
     await client[methodName](argument);
     expect(requests).toHaveLength(maxRequestsPerMinute + 1);

@@ -34,13 +34,17 @@ test("the Undo of a deleted reading is not on the weigh-in pad", async () => {
   expect(screen.queryByText("Undo", { includeHiddenElements: true })).toBeNull();
 });
 
-test("the toast of the save that closed a sheet stays for six seconds", async () => {
+test("the toast of the save that closed a sheet is still shown after five seconds", async () => {
   await logQuickAdd();
 
   await advanceTimers(5000);
   expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+});
 
-  await advanceTimers(1000);
+test("the toast of the save that closed a sheet is hidden after six seconds", async () => {
+  await logQuickAdd();
+
+  await advanceTimers(6000);
   expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 });
 
@@ -48,6 +52,11 @@ test("a toast's action is shielded from the second tap of a double tap", async (
   await logQuickAdd();
   const toast = within(screen.getByTestId("toast"));
   expect(toast.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
+
+test("a toast's action can be pressed after 500 ms", async () => {
+  await logQuickAdd();
+  const toast = within(screen.getByTestId("toast"));
 
   await advanceTimers(500);
 

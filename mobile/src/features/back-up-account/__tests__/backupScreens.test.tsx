@@ -110,9 +110,17 @@ describe("restoring a backup", () => {
     expect(readStoredPhotos(services)).toEqual([]);
   });
 
-  test("after a second onboarding, the chosen goal applies", async () => {
+  async function openBackupAfterSecondOnboarding() {
     await openBackup(createTestAccount({ plan: { startDate: "2027-01-07", goalWeightKg: 60 } }).services);
+  }
+
+  test("after a second onboarding, the restore requires a choice of goal", async () => {
+    await openBackupAfterSecondOnboarding();
     expect(screen.getByRole("button", { name: "Choose a goal first" })).toBeDisabled();
+  });
+
+  test("after a second onboarding, the chosen goal applies", async () => {
+    await openBackupAfterSecondOnboarding();
     await pressControl("The backup’s goal", "radio");
     for (const name of ["Restore", "Done", "Settings"]) await pressControl(name);
     expect(screen.getByText("Lose to 65.0 kg")).toBeOnTheScreen();

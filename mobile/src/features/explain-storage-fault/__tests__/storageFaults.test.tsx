@@ -52,6 +52,10 @@ test("a profile from a newer version asks for an update instead of onboarding", 
 test("unreadable plans are explained before onboarding", async () => {
   await renderApp(createServicesWithRecord("plans/all", "{"));
   expect(screen.getByText(/^Goals couldn’t be read/)).toBeOnTheScreen();
+});
+
+test("Set up again opens onboarding when the plans are unreadable", async () => {
+  await renderApp(createServicesWithRecord("plans/all", "{"));
   await pressControl("Set up again");
   expect(screen.getByRole("button", { name: "I understand" })).toBeOnTheScreen();
 });

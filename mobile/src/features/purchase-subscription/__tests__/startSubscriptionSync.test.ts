@@ -76,11 +76,20 @@ test("an expiry that passed in the background is verified on resume", async () =
   expect(readSubscription()).toEqual(ACTIVE_SUBSCRIPTION);
 });
 
-test("an expiry that passed offline is verified when the connection returns", async () => {
+async function passExpiryOffline() {
   const { services, advanceToExpiry, checkAccess } = await startSync(ENDING_TRIAL);
   services.network.setOnline(false);
   await advanceToExpiry();
+  return { services, checkAccess };
+}
+
+test("an expiry that passes offline ends the access", async () => {
+  const { checkAccess } = await passExpiryOffline();
   expect(checkAccess()).toBe(false);
+});
+
+test("an expiry that passed offline is verified when the connection returns", async () => {
+  const { services, checkAccess } = await passExpiryOffline();
   services.network.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
   expect(checkAccess()).toBe(true);

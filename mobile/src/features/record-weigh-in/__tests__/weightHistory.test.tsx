@@ -69,11 +69,20 @@ describe("the history", () => {
     expect(readWeights(services)).toEqual({ "2026-12-31": 68.039 });
   });
 
-  test("Undo restores a deleted reading", async () => {
+  async function deleteOnlyReading() {
     const { services } = await openHistory({ weights: { "2027-01-06": 69 } });
     fireEvent(screen.getByRole("button", { name: "Yesterday, 69.0 kg" }), "accessibilityAction");
     await advanceTimers();
+    return services;
+  }
+
+  test("deleting the only reading shows the empty state", async () => {
+    await deleteOnlyReading();
     expect(screen.getByText("No weigh-ins yet")).toBeOnTheScreen();
+  });
+
+  test("Undo restores a deleted reading", async () => {
+    const services = await deleteOnlyReading();
     await pressControl("Undo");
     expect(readWeights(services)).toEqual({ "2027-01-06": 69 });
   });

@@ -78,10 +78,15 @@ test("turning a reminder off cancels it", async () => {
   expect(listScheduledTimes()).toEqual([]);
 });
 
-test("weighing in at 07:05 dismisses the 07:00 reminder and keeps tomorrow's", async () => {
+test("the 07:00 reminder has been presented by 07:05", async () => {
   await startTask("06:30", "morning", "07:00");
   advanceClock("07:05");
   expect(services.notifications.presented).toHaveLength(1);
+});
+
+test("weighing in at 07:05 dismisses the 07:00 reminder and keeps tomorrow's", async () => {
+  await startTask("06:30", "morning", "07:00");
+  advanceClock("07:05");
   getState(createWeighInStore).saveItems([WEIGH_IN]);
   await flushPromises();
   expect([services.notifications.presented, listScheduledTimes()[0]]).toEqual([[], "01-08 07:00"]);

@@ -96,11 +96,21 @@ describe("email", () => {
     expect(services.cloudFunctions.calls).toEqual([]);
   });
 
-  test("a network error shows a retry message, and the retry sends the code", async () => {
+  async function requestCodeOffline() {
     const { services } = await renderSignIn();
     services.network.setOnline(false);
     await requestCode();
+    return services;
+  }
+
+  test("a network error shows a retry message", async () => {
+    await requestCodeOffline();
     expect(await screen.findByRole("alert")).toHaveTextContent(/Check your connection and try again/);
+  });
+
+  test("a retry after a network error sends the code", async () => {
+    const services = await requestCodeOffline();
+    await screen.findByRole("alert");
     services.network.setOnline(true);
     await pressControl("Try again");
     expect(screen.getByText("Enter the 6-digit code we sent to user-1@example.com.")).toBeVisible();
@@ -252,17 +262,24 @@ describe("signing out", () => {
     expect(app.getPathname()).toBe("/settings");
   });
 
-  test("hides the data from the next account and keeps it for the first", async () => {
+  async function switchToOtherAccount() {
     const { services } = createTestAccount({ weights: { "2027-01-07": 61.2 } });
     await services.auth.signInWithCustomToken("user-2");
     createTestAccount({ services, weights: { "2027-01-07": 83.4 } });
     await renderApp(services, "/settings");
-
     await pressControl("Sign out");
     await pressControl("Continue with Apple");
+    return services;
+  }
+
+  test("hides the data from the next account", async () => {
+    await switchToOtherAccount();
     expect(screen.queryAllByText(/61\.2/)).not.toEqual([]);
     expect(screen.queryAllByText(/83\.4/, { includeHiddenElements: true })).toEqual([]);
+  });
 
+  test("keeps the data for the account that signed out", async () => {
+    const services = await switchToOtherAccount();
     await act(() => services.auth.signOut());
     services.appleSignIn.userId = "user-2";
     await pressControl("Continue with Apple");

@@ -27,9 +27,14 @@ function createPhones(oldAccount = {}) {
 }
 
 describe("a returning account without a cloud copy", () => {
-  test("is told where its log is, and can set up as new", async () => {
+  test("is told where its log is", async () => {
     await renderApp(createPhones().newServices);
     expect(await screen.findByText("Your log is on your old phone")).toBeOnTheScreen();
+  });
+
+  test("can set up as new", async () => {
+    await renderApp(createPhones().newServices);
+    await screen.findByText("Your log is on your old phone");
     await pressControl("Set up as new");
     expect(screen.getByRole("button", { name: "I understand" })).toBeOnTheScreen();
   });
@@ -95,13 +100,23 @@ describe("after a restore, the plan restart offer", () => {
   });
 });
 
-test("a restore warns that the old phone's first upload is unfinished, and completes once it has finished", async () => {
+async function restoreDuringFirstUpload() {
   const weights = createWeightHistory(300);
   const { oldServices, newServices } = createPhones({ weights });
   disconnectAfterReplies(oldServices, "commitRecords", 1);
   await runFirstSync(oldServices);
   await renderApp(newServices);
+  return { weights, oldServices, newServices };
+}
+
+test("a restore warns that the old phone's first upload is unfinished", async () => {
+  await restoreDuringFirstUpload();
   expect(await screen.findByText("Part of your log is missing")).toBeOnTheScreen();
+});
+
+test("a restore completes once the old phone's first upload has finished", async () => {
+  const { weights, oldServices, newServices } = await restoreDuringFirstUpload();
+  await screen.findByText("Part of your log is missing");
 
   oldServices.network.setOnline(true);
   await runFirstSync(oldServices);
@@ -132,6 +147,10 @@ describe("the offer of sync", () => {
     const { server, oldServices } = createPhones();
     await renderApp(oldServices);
     expect(listCloudRecords(server)).toEqual([]);
+  });
+
+  test("syncs once it is accepted", async () => {
+    await renderApp(createPhones().oldServices);
     await pressControl("Turn on sync");
     expect(screen.getByText("Up to date")).toBeOnTheScreen();
   });

@@ -81,14 +81,22 @@ describe("two real clients", () => {
     expect([stamp >= startMs, stamp <= Date.now()]).toEqual([true, true]);
   });
 
-  test("acceptance 12: an offline weigh-in reaches the other phone once the connection returns", async () => {
+  async function saveWeightOffline() {
     const { first, second } = await connectSyncedPhones();
     await disableNetwork(first.firestore);
     await first.setOnline(false);
     await first.saveWeight(DATE, 69.5);
     await second.syncNow();
-    expect([first.getWeights(), second.getWeights()]).toEqual([{ [DATE]: 69.5 }, {}]);
+    return { first, second };
+  }
 
+  test("acceptance 12: an offline weigh-in is saved on its own phone only", async () => {
+    const { first, second } = await saveWeightOffline();
+    expect([first.getWeights(), second.getWeights()]).toEqual([{ [DATE]: 69.5 }, {}]);
+  });
+
+  test("acceptance 12: an offline weigh-in reaches the other phone once the connection returns", async () => {
+    const { first, second } = await saveWeightOffline();
     await enableNetwork(first.firestore);
     await first.setOnline(true);
     await second.syncNow();

@@ -81,14 +81,22 @@ describe("the cloud sync screen", () => {
     expect(getCloudWeights(server)).toEqual(WEIGHTS);
   });
 
-  test("a deletion requested offline shows as unfinished until the connection returns", async () => {
+  async function requestDeletionOffline() {
     const { services, server } = await createSyncedAccount();
     services.network.setOnline(false);
     await renderApp(services, "/cloud-sync");
     await toggleSync(false);
     await pressControl("Turn off and delete copy");
-    expect(screen.getByText("Deletion isn’t finished")).toBeOnTheScreen();
+    return { services, server };
+  }
 
+  test("a deletion requested offline shows as unfinished", async () => {
+    await requestDeletionOffline();
+    expect(screen.getByText("Deletion isn’t finished")).toBeOnTheScreen();
+  });
+
+  test("a deletion requested offline finishes when the connection returns", async () => {
+    const { services, server } = await requestDeletionOffline();
     await reconnect(services);
     expect(listCloudRecords(server)).toEqual([]);
     expect(screen.getByText("Cloud copy deleted.")).toBeOnTheScreen();
@@ -118,16 +126,29 @@ describe("the cloud sync screen", () => {
     expect(screen.getByText(/^Cloud sync didn’t finish/)).toBeOnTheScreen();
   });
 
-  test("counts a partner update as pending until it is sent", async () => {
+  async function openSettingsWithPendingPartnerUpdate() {
     const { services } = createPartnerAccount(createGroupDocuments());
     await renderApp(services, "/weigh-in");
     act(() => services.network.setOnline(false));
     await saveWeight("69.5");
     await pressControl("Settings");
+    return services;
+  }
+
+  test("counts an unsent partner update as pending", async () => {
+    await openSettingsWithPendingPartnerUpdate();
     expect(screen.getByText("1 change pending")).toBeOnTheScreen();
+  });
+
+  test("lists an unsent partner update on the sync screen", async () => {
+    await openSettingsWithPendingPartnerUpdate();
     await pressControl("Cloud sync, Off");
     expect(screen.getByText("Pending partner updates")).toBeOnTheScreen();
+  });
 
+  test("stops listing a partner update once it is sent", async () => {
+    const services = await openSettingsWithPendingPartnerUpdate();
+    await pressControl("Cloud sync, Off");
     await reconnect(services);
     expect(screen.queryByText("Pending partner updates")).toBeNull();
   });
@@ -168,25 +189,48 @@ describe("the restore gate", () => {
     expect(queryToday()).toBeNull();
   });
 
-  test("still holds back a half-restored log after a restart", async () => {
+  async function restartDuringRestore() {
     const { services } = await createNewPhone();
     disconnectAfterReplies(services, "listRecords", 1);
     (await renderApp(services)).unmount();
     await renderApp(services);
-    expect(await screen.findByText("Restore paused")).toBeOnTheScreen();
+    return services;
+  }
 
+  test("still holds back a half-restored log after a restart", async () => {
+    await restartDuringRestore();
+    expect(await screen.findByText("Restore paused")).toBeOnTheScreen();
+  });
+
+  test("a restore paused by a restart finishes when the connection returns", async () => {
+    const services = await restartDuringRestore();
+    await screen.findByText("Restore paused");
     await reconnect(services);
     expect(queryToday()).toBeOnTheScreen();
   });
 
-  test("an interrupted restore can finish after the user opens the app", async () => {
+  async function interruptRestore() {
     const { services } = await createNewPhone();
     disconnectAfterReplies(services, "listRecords", 1);
     await renderApp(services);
+    await screen.findByRole("button", { name: "Continue for now" });
+    return services;
+  }
+
+  test("an interrupted restore warns of missing data", async () => {
+    await interruptRestore();
     expect(await screen.findByText(/^Some weigh-ins and meals will be missing/)).toBeOnTheScreen();
+  });
+
+  test("an interrupted restore lets the user open the app", async () => {
+    await interruptRestore();
     await pressControl("Continue for now");
     expect(queryToday()).toBeOnTheScreen();
+  });
 
+  test("an interrupted restore can finish after the user opens the app", async () => {
+    const services = await interruptRestore();
+    await pressControl("Continue for now");
     await reconnect(services);
     expect(getLocalWeights(openStores(services))).toEqual(WEIGHTS);
   });

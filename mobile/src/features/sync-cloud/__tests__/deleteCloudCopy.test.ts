@@ -32,12 +32,20 @@ test("an upload that read the head before the deletion leaves no record", async 
   expect(listCloudRecords(server)).toEqual([]);
 });
 
-test("an interrupted deletion resumes after a restart", async () => {
+async function interruptDeletion() {
   const { server, first } = await startSyncedPhones({ weights });
   disconnectAfterReplies(first.services, "commitRecords", 1);
   await first.setMode("deleting");
-  expect(listCloudRecords(server)).not.toEqual([]);
+  return { server, first };
+}
 
+test("an interrupted deletion leaves records in the cloud", async () => {
+  const { server } = await interruptDeletion();
+  expect(listCloudRecords(server)).not.toEqual([]);
+});
+
+test("an interrupted deletion resumes after a restart", async () => {
+  const { server, first } = await interruptDeletion();
   first.restartApp();
   await first.setOnline(true);
   expect(listCloudRecords(server)).toEqual([]);

@@ -71,14 +71,22 @@ test("a phone that is upgraded and edits before its next sync ends with the fiel
   for (const phone of [upgradedPhone, newPhone]) expect(phone.listItems()).toEqual([{ ...DISH, name: "Stew" }]);
 });
 
-test("a save does not overwrite a record of a newer format until the app is upgraded", async () => {
+async function saveOverNewerRecord() {
   const { newPhone, oldPhone } = await startPhones(createVersion2Store);
   const dish = { name: "Stew", nutrients: { kcal: 200 } };
   oldPhone.stores.getStore(createOldStore).getState().saveItems([dish]);
   await oldPhone.waitUntilIdle();
   await newPhone.syncNow();
-  expect([newPhone.listItems(), oldPhone.getPendingCount()]).toEqual([[DISH], 1]);
+  return { newPhone, oldPhone, dish };
+}
 
+test("a save does not overwrite a record of a newer format", async () => {
+  const { newPhone, oldPhone } = await saveOverNewerRecord();
+  expect([newPhone.listItems(), oldPhone.getPendingCount()]).toEqual([[DISH], 1]);
+});
+
+test("a save over a record of a newer format is uploaded once the app is upgraded", async () => {
+  const { newPhone, oldPhone, dish } = await saveOverNewerRecord();
   await upgradeApp(oldPhone, createVersion2Store).waitUntilIdle();
   await newPhone.syncNow();
   expect(newPhone.listItems()).toEqual([dish]);

@@ -23,7 +23,8 @@ function listFaultStatuses({ stores }) {
     .map(({ status }) => status);
 }
 
-function expectFullDiskError(phone, write) {
+/** Fails the test unless `write` throws ENOSPC. */
+function writeOnFullDisk(phone, write) {
   const setSpy = jest.spyOn(phone.getStorage(), "set").mockImplementation(() => {
     throw new Error("ENOSPC");
   });
@@ -31,7 +32,7 @@ function expectFullDiskError(phone, write) {
   setSpy.mockRestore();
 }
 
-test("a save is uploaded when the app is killed directly after the store's write", async () => {
+async function killAppAfterStoreWrite() {
   const { server, first } = await startSyncedPhones();
   const { set } = first.getStorage();
   first.getStorage().set = (key, value) => {
@@ -39,8 +40,17 @@ test("a save is uploaded when the app is killed directly after the store's write
     if (key === "weighIns/2027") throw new Error("killed");
   };
   first.saveWeight(DATE, 70);
-  expect(first.services.crashReporter.calls).toEqual([["reportError", new Error("killed")]]);
   first.getStorage().set = set;
+  return { server, first };
+}
+
+test("an error directly after the store's write is reported", async () => {
+  const { first } = await killAppAfterStoreWrite();
+  expect(first.services.crashReporter.calls).toEqual([["reportError", new Error("killed")]]);
+});
+
+test("a save is uploaded when the app is killed directly after the store's write", async () => {
+  const { server, first } = await killAppAfterStoreWrite();
   first.restartApp();
   await first.waitUntilIdle();
   expect(getCloudWeights(server)).toEqual({ [DATE]: 70 });
@@ -124,7 +134,7 @@ test.each([
   expect([first.getMode(), getCloudWeights(server)]).toEqual(["on", { [DATE]: 75 }]);
 });
 
-test("with both copies of the state unreadable, the loss is flagged and edits wait for sync to be turned on", async () => {
+async function editWithUnreadableSyncState() {
   const { server, first } = await startSyncedPhones({ weights: WEIGHTS });
   await first.setOnline(false);
   await first.saveWeight(DATE, 75);
@@ -132,8 +142,16 @@ test("with both copies of the state unreadable, the loss is flagged and edits wa
   corruptRecord(first, "cloudSync/state");
   await first.setOnline(true);
   await first.deleteWeight(OTHER_DATE);
-  expect(getSyncState(first.stores).isStateLost).toBe(true);
+  return { server, first };
+}
 
+test("with both copies of the state unreadable, the loss is flagged", async () => {
+  const { first } = await editWithUnreadableSyncState();
+  expect(getSyncState(first.stores).isStateLost).toBe(true);
+});
+
+test("with both copies of the state unreadable, edits are uploaded once sync is turned on", async () => {
+  const { server, first } = await editWithUnreadableSyncState();
   await first.setMode("on");
   expect(getCloudWeights(server)).toEqual({ [DATE]: 75 });
 });
@@ -141,15 +159,13 @@ test("with both copies of the state unreadable, the loss is flagged and edits wa
 test("a save that fails on a full disk does not undo another phone's save", async () => {
   const { first, second } = await startSyncedPhones({ weights: { [DATE]: 70 } });
   await second.saveWeight(DATE, 71);
-  expectFullDiskError(first, () => first.saveWeight(DATE, 72));
+  writeOnFullDisk(first, () => first.saveWeight(DATE, 72));
   await syncInOrder(first, second);
   expect([first.getWeights(), second.getWeights()]).toEqual([{ [DATE]: 71 }, { [DATE]: 71 }]);
 });
 
 test("a food save that fails on a full disk downloads nothing", async () => {
   const { first } = await startSyncedPhones({ weights: WEIGHTS });
-  const usage = await first.measureUsage(() =>
-    expectFullDiskError(first, () => first.saveEntries([createTestEntry()])),
-  );
+  const usage = await first.measureUsage(() => writeOnFullDisk(first, () => first.saveEntries([createTestEntry()])));
   expect(usage).toEqual({ readCount: 1, writeCount: 0 });
 });

@@ -113,13 +113,21 @@ describe("failed uploads", () => {
     expect(getCloudWeights(server)).toEqual({ [DATE]: 70 });
   });
 
-  test("a timeout is retried without a notification", async () => {
+  async function saveWeightWithTimeout() {
     jest.useFakeTimers();
     const { server, first } = await startSyncedPhones();
     first.services.syncDatabase.onReply = jest.fn().mockRejectedValueOnce(new ConnectionError("timeout"));
     await first.saveWeight(DATE, 70);
-    expect(getCloudWeights(server)).toEqual({});
+    return { server, first };
+  }
 
+  test("a run that times out uploads nothing", async () => {
+    const { server } = await saveWeightWithTimeout();
+    expect(getCloudWeights(server)).toEqual({});
+  });
+
+  test("a timeout is retried without a notification", async () => {
+    const { server, first } = await saveWeightWithTimeout();
     await jest.advanceTimersByTimeAsync(2000);
     expect([getCloudWeights(server), first.notifications]).toEqual([{ [DATE]: 70 }, []]);
   });

@@ -122,15 +122,23 @@ describe("first sync", () => {
     expect(getCloudWeights(server)).toEqual(createWeightHistory(997));
   });
 
-  test("an unfinished upload holds the newest items, and other phones see that it is unfinished", async () => {
+  async function interruptFirstUpload() {
     const server = createFakeSyncServer();
     const [oldPhone, newPhone] = [startPhone(server, { weights: createWeightHistory(997) }), startPhone(server)];
     disconnectAfterReplies(oldPhone.services, "commitRecords", 1);
     await oldPhone.setMode("on");
     await newPhone.setMode("on");
     await newPhone.saveWeight("2027-01-08", 69);
-    expect([newPhone.getWeights()["2027-01-07"], isCopyIncomplete(newPhone)]).toEqual([70, true]);
+    return { oldPhone, newPhone };
+  }
 
+  test("an unfinished upload holds the newest items, and other phones see that it is unfinished", async () => {
+    const { newPhone } = await interruptFirstUpload();
+    expect([newPhone.getWeights()["2027-01-07"], isCopyIncomplete(newPhone)]).toEqual([70, true]);
+  });
+
+  test("other phones see that a resumed upload has finished", async () => {
+    const { oldPhone, newPhone } = await interruptFirstUpload();
     await oldPhone.setOnline(true);
     await newPhone.syncNow();
     expect(isCopyIncomplete(newPhone)).toBe(false);
@@ -188,12 +196,21 @@ describe("later syncs", () => {
     expect(getCloudWeights(server)).toEqual({ [DATE]: 71 });
   });
 
-  test("switching sync on again exchanges only the changes made while it was off", async () => {
+  async function editWhileSyncIsOff() {
     const { server, first, second } = await startSyncedPhones({ weights: { [DATE]: 70, [OTHER_DATE]: 71 } });
     await first.setMode("off");
     await first.deleteWeight(DATE);
     await second.saveWeight(OTHER_DATE, 72);
+    return { server, first };
+  }
+
+  test("a deletion is not uploaded while sync is off", async () => {
+    const { server } = await editWhileSyncIsOff();
     expect(getCloudWeights(server)[DATE]).toBe(70);
+  });
+
+  test("switching sync on again exchanges only the changes made while it was off", async () => {
+    const { server, first } = await editWhileSyncIsOff();
     first.restartApp();
 
     expect((await first.measureUsage(() => first.setMode("on"))).writeCount).toBe(2);

@@ -63,11 +63,17 @@ test("explains an empty first read, which can be a hidden denial", async () => {
   expect(screen.getByText(/No readings from other apps/)).toBeOnTheScreen();
 });
 
-test("a failed write can be retried from the row", async () => {
-  const { healthStore, restoreHealthStore } = await enableSync({
-    writeSamples: () => Promise.reject(new Error("Write failed")),
-  });
+function enableSyncWithFailingWrites() {
+  return enableSync({ writeSamples: () => Promise.reject(new Error("Write failed")) });
+}
+
+test("a failed write is shown in the row", async () => {
+  await enableSyncWithFailingWrites();
   expect(screen.getByText(/The last sync didn’t finish/)).toBeOnTheScreen();
+});
+
+test("a failed write can be retried from the row", async () => {
+  const { healthStore, restoreHealthStore } = await enableSyncWithFailingWrites();
   restoreHealthStore();
   await pressControl("Try again");
   expect(healthStore.samples).toHaveLength(1);

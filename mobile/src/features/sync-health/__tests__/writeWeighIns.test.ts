@@ -97,18 +97,31 @@ test("makes no health store call while sync is off", async () => {
   expect(getAccess).not.toHaveBeenCalled();
 });
 
-test("defers a write from the background to the next foreground", async () => {
+test("writes nothing in the background", async () => {
   await fixture.setLifecycleState("background");
   await fixture.saveWeights({ [TODAY]: 70 });
   expect(fixture.listOwnSamples()).toEqual([]);
+});
+
+test("defers a write from the background to the next foreground", async () => {
+  await fixture.setLifecycleState("background");
+  await fixture.saveWeights({ [TODAY]: 70 });
   await fixture.setLifecycleState("active");
   expect(fixture.listOwnSamples()).toEqual([[TODAY, 70]]);
 });
 
-test("retries a failed write after a restart", async () => {
+async function saveWeightWithFailedWrite() {
   jest.spyOn(fixture.healthStore, "writeSamples").mockRejectedValueOnce(new Error("Write failed"));
   await fixture.saveWeights({ [TODAY]: 70 });
+}
+
+test("a failed write stores no sample", async () => {
+  await saveWeightWithFailedWrite();
   expect(fixture.listOwnSamples()).toEqual([]);
+});
+
+test("retries a failed write after a restart", async () => {
+  await saveWeightWithFailedWrite();
   await fixture.restartApp();
   expect(fixture.listOwnSamples()).toEqual([[TODAY, 70]]);
 });

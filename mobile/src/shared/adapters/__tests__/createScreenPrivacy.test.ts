@@ -24,12 +24,19 @@ it("enables the platform's protection once for overlapping requests", () => {
   expect(enableProtection).toHaveBeenCalledTimes(1);
 });
 
+it("keeps the protection while a request remains", () => {
+  const screenPrivacy = createScreenPrivacy();
+  const releaseFirst = screenPrivacy.protectScreen();
+  screenPrivacy.protectScreen();
+  releaseFirst();
+  expect(disableProtection).not.toHaveBeenCalled();
+});
+
 it("disables the protection when the last request is released", () => {
   const screenPrivacy = createScreenPrivacy();
   const releaseFirst = screenPrivacy.protectScreen();
   const releaseSecond = screenPrivacy.protectScreen();
   releaseFirst();
-  expect(disableProtection).not.toHaveBeenCalled();
   releaseSecond();
   expect(disableProtection).toHaveBeenCalledTimes(1);
 });

@@ -26,12 +26,20 @@ test.each([
   expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
-test("the reload waits until a form with unsaved input is closed", () => {
+function changeTimeZoneWithUnsavedInput() {
   const form = renderHook(() => useUnsavedInputRegistration(true));
   resumeInTimeZone("Asia/Tokyo");
   jest.runAllTimers();
-  expect(reloadAppAsync).not.toHaveBeenCalled();
+  return form;
+}
 
+test("the app does not reload while a form has unsaved input", () => {
+  changeTimeZoneWithUnsavedInput();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});
+
+test("the app reloads once the form with unsaved input is closed", () => {
+  const form = changeTimeZoneWithUnsavedInput();
   form.unmount();
   jest.runAllTimers();
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);

@@ -71,11 +71,20 @@ describe("an input with autoFocus in a sheet", () => {
     expect(screen.getByLabelText("Amount")).toHaveProp("autoFocus", true);
   });
 
-  it("waits for an open keyboard to close on Android only", () => {
+  function renderInputWithOpenKeyboard() {
     const inputRef = createRef();
     emitKeyboardEvent("keyboardDidShow");
     render(<SheetTextInput autoFocus aria-label="Amount" ref={inputRef} />);
+    return inputRef;
+  }
+
+  it("passes autoFocus under an open keyboard on iOS only", () => {
+    renderInputWithOpenKeyboard();
     expect(screen.getByLabelText("Amount")).toHaveProp("autoFocus", Platform.OS === "ios");
+  });
+
+  it("waits for an open keyboard to close on Android only", () => {
+    const inputRef = renderInputWithOpenKeyboard();
     emitKeyboardEvent("keyboardDidHide");
     emitKeyboardEvent("keyboardDidHide");
     expect(inputRef.current.focus).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);

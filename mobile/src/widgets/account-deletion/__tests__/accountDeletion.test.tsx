@@ -39,10 +39,14 @@ function listDeletionRequests(services) {
   return services.cloudFunctions.calls.filter(({ name }) => name === "deleteAccount").map(({ request }) => request);
 }
 
-test("the screen says that store billing continues, and links to the store", async () => {
+test("the screen says that store billing continues", async () => {
+  await renderApp(createAccount(), "/delete-account");
+  expect(screen.getByText(/Store billing continues/)).toBeVisible();
+});
+
+test("the screen links to the store's subscription page", async () => {
   const services = createAccount();
   await renderApp(services, "/delete-account");
-  expect(screen.getByText(/Store billing continues/)).toBeVisible();
   await pressControl("Manage subscription");
   expect(services.externalLinks.calls).toEqual([["openUrl", services.billing.managementUrl]]);
 });

@@ -76,9 +76,13 @@ test("a tap on the chart of a year opens the day under it", async () => {
   expect(screen.getByText("222 over target")).toBeOnTheScreen();
 });
 
-test("a partly logged day counts once it is marked complete", async () => {
+test("a partly logged day is left out", async () => {
   await renderInsights({ foodEntries: createIntakeEntries({ 1: 700, 2: 2000, 3: 2100 }) });
   expect(screen.getByText("One partly logged day is left out")).toBeOnTheScreen();
+});
+
+test("a partly logged day counts once it is marked complete", async () => {
+  await renderInsights({ foodEntries: createIntakeEntries({ 1: 700, 2: 2000, 3: 2100 }) });
 
   await pressControl("All days");
   await pressControl("Yesterday is complete", "checkbox");

@@ -151,10 +151,15 @@ describe("with the camera denied", () => {
 });
 
 describe("temporary files", () => {
-  test.each([[["Save to lunch"]], [["Discard meal"]], [["Back", "Retake"]]])("are deleted by %j", async buttonNames => {
+  test("the original is deleted directly after the capture", async () => {
     const { services } = await startMealScan();
     await pressControl("Take photo");
     expect(services.temporaryFiles.deletedUris).toEqual([ORIGINAL_URI]);
+  });
+
+  test.each([[["Save to lunch"]], [["Discard meal"]], [["Back", "Retake"]]])("are deleted by %j", async buttonNames => {
+    const { services } = await startMealScan();
+    await pressControl("Take photo");
 
     for (const buttonName of buttonNames) await pressControl(buttonName);
 

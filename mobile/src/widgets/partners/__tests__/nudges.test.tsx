@@ -72,10 +72,15 @@ describe("receiving in the app", () => {
     await openTab("Partners");
   }
 
-  test("a nudge shows at once on another screen, and leads to the weigh-in pad", async () => {
+  test("a nudge shows at once on another screen", async () => {
     await renderPartners(documents, { route: "/targets" });
     await applyChange(writeNudge);
     expect(screen.getByText("Maya nudged you")).toBeOnTheScreen();
+  });
+
+  test("a nudge's toast leads to the weigh-in pad", async () => {
+    await renderPartners(documents, { route: "/targets" });
+    await applyChange(writeNudge);
     await pressControl("Check in");
     expect(screen).toHavePathname("/weigh-in");
   });

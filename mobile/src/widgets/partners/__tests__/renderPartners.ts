@@ -5,6 +5,8 @@ import { CloudFunctionError } from "@/shared/services";
 import { createPartnerAccount } from "../../../../test/partnerFixtures";
 import { advanceTimers, renderApp } from "../../../../test/renderApp";
 
+export const CLUB = { id: "club", kind: "group", name: "Run club", members: { sam: {}, maya: {} } };
+
 export async function renderPartners(documents, { route = "/partners", ...accountOptions } = {}) {
   const { services } = createPartnerAccount(documents, accountOptions);
   await renderApp(services, route);

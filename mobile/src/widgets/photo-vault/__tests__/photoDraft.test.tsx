@@ -33,11 +33,20 @@ describe("unsaved photo", () => {
     expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
   });
 
-  it.each(["Save front photo", "Retake", "Close"])("leaves no temporary file after %s", async buttonName => {
+  async function importDraftPhoto() {
     const services = await renderWithPhotos("/photos", []);
     await pressControl("Take photos");
     await importPhoto(services, null);
+    return services;
+  }
+
+  it("holds one temporary file", async () => {
+    const services = await importDraftPhoto();
     expect(services.temporaryFiles.files.size).toBe(1);
+  });
+
+  it.each(["Save front photo", "Retake", "Close"])("leaves no temporary file after %s", async buttonName => {
+    const services = await importDraftPhoto();
     await pressControl(buttonName);
     expect(services.temporaryFiles.files.size).toBe(0);
   });
@@ -50,11 +59,20 @@ describe("unsaved photo", () => {
     expect(services.temporaryFiles.deletedUris).toContain(cameraMock.picture.uri);
   });
 
-  it("is locked in the background, and kept for after unlocking", async () => {
+  async function takePhotoAndResume() {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Take photo");
     await backgroundAndResume(services);
+    return services;
+  }
+
+  it("is locked in the background", async () => {
+    await takePhotoAndResume();
     expect(listMountedImages()).toHaveLength(0);
+  });
+
+  it("can be saved after unlocking", async () => {
+    const services = await takePhotoAndResume();
     await pressControl("Unlock photos");
     await pressControl("Save front photo");
     expect(readStoredPhotos(services)).toHaveLength(1);
@@ -105,14 +123,22 @@ describe("unsaved photo", () => {
     expect(screen.getByRole("button", { name: "Save front photo" })).toBeOnTheScreen();
   });
 
-  it("is kept on a full disk, and saves once there is space", async () => {
+  async function savePhotoOnFullDisk() {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Take photo");
     services.temporaryFiles.remainingWriteCount = 2;
     await pressControl("Save front photo");
+    return services;
+  }
+
+  it("shows a failed save on a full disk", async () => {
+    const services = await savePhotoOnFullDisk();
     expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
     expect(readStoredPhotos(services)).toEqual([]);
+  });
 
+  it("is kept on a full disk, and saves once there is space", async () => {
+    const services = await savePhotoOnFullDisk();
     services.temporaryFiles.remainingWriteCount = Infinity;
     await pressControl("Save front photo");
     expect(readStoredPhotos(services)).toHaveLength(1);

@@ -52,10 +52,15 @@ describe("playback", () => {
     expect(listMountedImages()).toHaveLength(2);
   });
 
-  it("offers all dates when the range has too few photos", async () => {
+  it("has no export when the range has too few photos", async () => {
     await renderTimelapse();
     await selectDate(/^To:/, "2026-01-01");
     expect(screen.queryByRole("button", { name: "Export video" })).toBeNull();
+  });
+
+  it("offers all dates when the range has too few photos", async () => {
+    await renderTimelapse();
+    await selectDate(/^To:/, "2026-01-01");
     await pressControl("Use all dates");
     expect(screen.getByText("4 photos · 0.8 s")).toBeOnTheScreen();
   });
@@ -116,12 +121,21 @@ describe("export", () => {
     ]);
   });
 
-  it("hides but keeps the video when Android's share sheet locks the vault", async () => {
+  async function exportVideoAndResume() {
     const services = await renderTimelapse();
     await exportVideo();
     await backgroundAndResume(services);
+    return services;
+  }
+
+  it("hides but keeps the video when Android's share sheet locks the vault", async () => {
+    const services = await exportVideoAndResume();
     expect(screen.queryByTestId("video-player")).toBeNull();
     expect(services.temporaryFiles.files.size).toBe(1);
+  });
+
+  it("shows the video again after unlocking", async () => {
+    await exportVideoAndResume();
     await pressControl("Unlock photos");
     expect(screen.getByTestId("video-player")).toBeOnTheScreen();
   });

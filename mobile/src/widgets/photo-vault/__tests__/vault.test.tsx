@@ -27,6 +27,10 @@ describe.each(["/photos", ...VAULT_ROUTES])("a deep link to %s", route => {
   it("mounts no photo before unlocking", async () => {
     await renderWithPhotos(route + PHOTO_QUERY, DATES);
     expect(listMountedImages()).toHaveLength(0);
+  });
+
+  it("mounts photos after unlocking", async () => {
+    await renderWithPhotos(route + PHOTO_QUERY, DATES);
     await pressControl("Unlock photos");
     expect(listMountedImages()).not.toHaveLength(0);
   });

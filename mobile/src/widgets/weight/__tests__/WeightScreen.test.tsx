@@ -31,9 +31,13 @@ async function dragToFirstDay() {
   await advanceTimers();
 }
 
-test("the first weigh-in replaces the empty state with one dot", async () => {
+test("a chart without weigh-ins shows the empty state", async () => {
   await openChart([]);
   expect(screen.getByText("Your chart starts here")).toBeOnTheScreen();
+});
+
+test("the first weigh-in replaces the empty state with one dot", async () => {
+  await openChart([]);
   await pressControl("Weigh in");
   await saveWeight("70");
   expect(listDotXCoordinates()).toHaveLength(1);
@@ -72,11 +76,19 @@ test("a line without an estimated point is drawn once, through every day", async
   expect(solidPaths.map(({ props }) => props.d.match(/[ML]/g).length)).toEqual([30]);
 });
 
-test("readings around the spring clock change give trend 70.0, streak 3 and three dots", async () => {
+async function renderAfterSpringClockChange() {
   setTimeZone("Europe/Berlin");
   const weights = { "2026-03-28": 70, "2026-03-29": 71, "2026-03-30": 69 };
   await renderApp(createTestAccount({ time: "2026-03-30T07:00", plan: { startDate: "2026-03-28" }, weights }).services);
+}
+
+test("readings around the spring clock change give streak 3", async () => {
+  await renderAfterSpringClockChange();
   expect(screen.getByLabelText("Weigh-in streak: 3 days")).toBeOnTheScreen();
+});
+
+test("readings around the spring clock change give trend 70.0 and three dots", async () => {
+  await renderAfterSpringClockChange();
   await openTab("Weight");
   expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: /^Trend · Today: 70\.0 kg/ });
   expect(listDotXCoordinates()).toHaveLength(3);

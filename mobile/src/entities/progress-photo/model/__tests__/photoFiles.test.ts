@@ -68,15 +68,21 @@ describe("deleteOrphanedPhotoFiles", () => {
     return deleteOrphanedPhotoFiles(openStores(services), services.photoStore);
   }
 
-  it.each([
+  describe.each([
     ["a new photo whose record was never written", "putPhoto"],
     ["a replaced photo", "deletePhoto"],
-  ])("deletes the files of %s", async (_, methodName) => {
-    const { services } = await interruptReplacement(methodName);
-    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(3);
-    await deleteAtNextStart(services);
-    const [{ localPath }] = readStoredPhotos(services);
-    expect(await services.photoStore.listPhotos("user-1")).toEqual([localPath, `thumbnail-${localPath}`]);
+  ])("%s", (_, methodName) => {
+    it("leaves an orphaned file", async () => {
+      const { services } = await interruptReplacement(methodName);
+      expect(await services.photoStore.listPhotos("user-1")).toHaveLength(3);
+    });
+
+    it("has its files deleted at the next start", async () => {
+      const { services } = await interruptReplacement(methodName);
+      await deleteAtNextStart(services);
+      const [{ localPath }] = readStoredPhotos(services);
+      expect(await services.photoStore.listPhotos("user-1")).toEqual([localPath, `thumbnail-${localPath}`]);
+    });
   });
 
   it.each([

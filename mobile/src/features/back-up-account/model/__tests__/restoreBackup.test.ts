@@ -89,10 +89,19 @@ describe("on a new phone", () => {
     expect(readItems(newAccount, createWeighInStore).at(-1).weightKg).toBe(70);
   });
 
-  test("a restore that stopped on a full disk is completed by a second one", async () => {
+  async function restoreOnFullDisk() {
     const newAccount = createEmptyAccount();
     newAccount.services.temporaryFiles.remainingWriteCount = 9;
-    await expect(restoreArchive(newAccount, archive)).rejects.toThrow("ENOSPC");
+    return { newAccount, restoreError: await restoreArchive(newAccount, archive).catch(error => error) };
+  }
+
+  test("a restore fails on a full disk", async () => {
+    const { restoreError } = await restoreOnFullDisk();
+    expect(restoreError.message).toContain("ENOSPC");
+  });
+
+  test("a restore that stopped on a full disk is completed by a second one", async () => {
+    const { newAccount } = await restoreOnFullDisk();
     newAccount.services.temporaryFiles.remainingWriteCount = Infinity;
     await restoreArchive(newAccount, archive);
     expect(await readPhotos(newAccount)).toEqual(await readPhotos(account));

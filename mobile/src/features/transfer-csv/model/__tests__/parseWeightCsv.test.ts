@@ -1,24 +1,4 @@
-import { setTimeZone } from "../../../../../test/setTimeZone";
-import { parseWeightCsv } from "../weight/parseWeightCsv";
-
-function parseLines(lines, options = {}) {
-  return parseWeightCsv(lines.join("\n"), { defaultUnit: "kg", currentDate: "2027-01-07", ...options });
-}
-
-function parseWeights(lines, options) {
-  return Object.fromEntries(parseLines(lines, options).weighIns.map(({ date, weightKg }) => [date, weightKg]));
-}
-
-function getChoices(lines, options) {
-  try {
-    parseLines(lines, options);
-  } catch (error) {
-    return error.choices;
-  }
-  return [];
-}
-
-const EXPECTED_WEIGHTS = { "2026-03-04": 70.2, "2026-03-15": 69.8 };
+import { EXPECTED_WEIGHTS, getChoices, parseLines, parseWeights } from "./weightCsvHelpers";
 
 test.each([
   ["the documented columns", ["date,weight,unit", "2026-03-04,70.2,kg", "2026-03-15,69.8,"]],
@@ -113,20 +93,6 @@ test.each([
 });
 
 test.each([
-  ["3/4/2026", "3/15/2026"],
-  ["04/03/26", "15/03/26"],
-  ["4-Mar-26", "15-Mar-26"],
-  ["Wednesday, March 4th, 2026", "Sunday, March 15th, 2026 at 7:05 am"],
-  ["20260304", "20260315"],
-  ["46085", "46096"],
-  ["1772625600", "1773576000000"],
-  ["04/03/2026 7.12.40", "15/03/2026 8.05"],
-  ["2026-03-04T23:30:00-08:00", "2026-03-15 00:30:00+1300"],
-])("the dates %j and %j are read", (firstDate, secondDate) => {
-  expect(parseWeights(["date;weight", `${firstDate};70.2`, `${secondDate};69.8`])).toEqual(EXPECTED_WEIGHTS);
-});
-
-test.each([
   ["cell", ["date,weight", "2026-03-04,150 lbs"], "kg"],
   ["unit column", ["date,weight,unit", "2026-03-04,150,Pounds"], "kg"],
   ["header", ["date,weight_lb", "2026-03-04,150"], "kg"],
@@ -162,24 +128,6 @@ test("line numbers count empty lines and line breaks in cells", () => {
 test("the earliest valid reading of a day counts", () => {
   const lines = ["Date,Time,Weight", "2026-03-04,9:15 PM,71", "2026-03-04,7:01 AM,70.2", "2026-03-04,7:00 AM,0"];
   expect(parseWeights(lines)).toEqual({ "2026-03-04": 70.2 });
-});
-
-test("the fraction of a serial date is its time", () => {
-  expect(parseWeights(["date,weight", "46085.9,71", "46085.29,70.2"])).toEqual({ "2026-03-04": 70.2 });
-});
-
-test("a UTC time gives the phone's local date", () => {
-  setTimeZone("Pacific/Auckland");
-  expect(parseWeights(["date,weight", "2026-03-03T18:00:00Z,70.2"])).toEqual({ "2026-03-04": 70.2 });
-});
-
-test("midnight UTC keeps its written date", () => {
-  setTimeZone("America/Los_Angeles");
-  expect(parseWeights(["date,weight", "2026-03-04T00:00:00.000Z,70.2"])).toEqual({ "2026-03-04": 70.2 });
-});
-
-test("dateOrder resolves an ambiguous file", () => {
-  expect(parseWeights(["date,weight", "03/04/2026,70.2"], { dateOrder: "monthFirst" })).toEqual({ "2026-03-04": 70.2 });
 });
 
 test("personName selects one person's readings", () => {
@@ -242,33 +190,6 @@ test("a stone user's file of total pounds is read as pounds", () => {
   expect(parseWeights(["date,weight", "2026-03-04,175"], { defaultUnit: "st" })).toEqual({ "2026-03-04": 79.379 });
 });
 
-test("one row with day and month swapped is skipped", () => {
-  const dates = ["10/21/2026", "10/22/2026", "23/10/2026", "10/24/2026", "10/25/2026"];
-  expect(parseLines(["date,weight", ...dates.map(date => `${date},70`)])).toMatchObject({
-    weighIns: { length: 4 },
-    skippedRows: [{ lineNumber: 4, reason: "invalidDate" }],
-  });
-});
-
-test.each([
-  [
-    ["10/1/2026", "10/2/2026", "13/3/2026", "10/4/2026"],
-    ["10 January 2026", "1 October 2026"],
-  ],
-  [
-    ["26/12/01", "26/12/02"],
-    ["26 December 2001", "1 December 2026"],
-  ],
-  [
-    ["03.04.2026", "03.05.2026"],
-    ["3 April 2026", "4 March 2026"],
-  ],
-])("the dates %j ask between %j", (dates, expectedLabels) => {
-  expect(getChoices(["date,weight", ...dates.map(date => `${date},70`)]).map(({ label }) => label)).toEqual(
-    expectedLabels,
-  );
-});
-
 test("12.11 stone asks whether 11 is pounds", () => {
   expect(getChoices(["date,stone", "2026-03-04,12.11"]).map(({ detail }) => detail)).toEqual([
     "12 st 11 lb",
@@ -292,19 +213,6 @@ test.each([
   ["eaten", ["Date,Food,Weight,Calories", "2026-03-04,Rice,80,104"]],
 ])("a weight that was %s is not a reading", (_description, lines) => {
   expect(() => parseLines(lines)).toThrow(/no dates beside a weight/);
-});
-
-test("a swapped date that is also valid is skipped", () => {
-  const dates = ["3/10/2026", "11/3/2026", "3/12/2026", "3/13/2026", "3/14/2026"];
-  expect(parseLines(["date,weight", ...dates.map(date => `${date},70`)])).toMatchObject({
-    weighIns: { length: 4 },
-    skippedRows: [{ lineNumber: 3, reason: "swappedDate" }],
-  });
-});
-
-test("a row that is only out of order is imported", () => {
-  const dates = ["2026-03-10", "2026-11-04", "2026-03-12"];
-  expect(parseLines(["date,weight", ...dates.map(date => `${date},70`)]).weighIns).toHaveLength(3);
 });
 
 test("a comma in an earlier note does not make another column the weight", () => {

@@ -45,8 +45,9 @@ test("the empty offline cache is not reported as a missing record", async () => 
   await client.purchasePlan();
   await disableNetwork(client.firestore);
   const records = client.collectRecords(1);
-  expect((await client.waitForSnapshot()).exists()).toBe(false);
+  const offlineSnapshot = await client.waitForSnapshot();
   await enableNetwork(client.firestore);
+  expect(offlineSnapshot.exists()).toBe(false);
   expect(await records).toEqual([EXPECTED_SUBSCRIPTION]);
 });
 
