@@ -70,7 +70,7 @@ function writePartnerActivity(context: SeedContext, partner: TestPartner, partne
   }
 }
 
-/** Creates the group once. A later call brings the week up to date and does not undo leaving or removal. */
+/** Creates the group once. A later call updates the current week, and does not restore an ended membership. */
 function seedGroup(services: CoreServices, userId: string, timeZone: string, testGroup: TestGroup): Promise<string> {
   const groupReference = getGroupReference(services.firestore, deriveId(userId, testGroup.kind));
   return services.firestore.runTransaction(async transaction => {

@@ -5,7 +5,7 @@ export interface HmacServices {
   getHmacSecret(): string;
 }
 
-/** Returns what a document holds instead of `values`. A plain hash of so few possible values could be reversed. */
+/** Returns the HMAC that a document stores instead of `values`. An unkeyed hash could be reversed by brute force. */
 export function calculateHmac(services: HmacServices, values: string[]): string {
   return createHmac("sha256", services.getHmacSecret()).update(JSON.stringify(values)).digest("hex");
 }

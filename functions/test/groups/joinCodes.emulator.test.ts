@@ -10,7 +10,7 @@ import { createPartnerServer, createUserIds, getOutcome, readGroup } from "./gro
 
 let server, ownerId, memberId, groupId, code;
 beforeEach(async () => {
-  // Earlier than the clock of any other test file, so that the sweep leaves their codes alone.
+  // Earlier than the clock of any other test file, so that `clearExpiredJoinCodes` does not clear their codes.
   server = createPartnerServer("2001-01-01T00:00:00Z");
   [ownerId, memberId] = createUserIds(2);
   ({ groupId, code } = await server.createGroup([ownerId, memberId]));
@@ -54,7 +54,7 @@ describe("renewJoinCode", () => {
     [19, "accepted"],
     [20, "dailyLimitReached"],
   ])("after %d codes in a day gives %s", async (codeCount, expectedOutcome) => {
-    // The first code came with the group.
+    // `createGroup` has already counted one code.
     for (let index = 1; index < codeCount; index++) await renewJoinCode();
     expect(await getOutcome(renewJoinCode())).toBe(expectedOutcome);
   });

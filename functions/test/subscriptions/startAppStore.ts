@@ -10,7 +10,7 @@ import { createCertificateAuthority } from "./createCertificateAuthority";
 
 const authority = createCertificateAuthority();
 
-/** Starts a stand-in for the App Store Server API's Get All Subscription Statuses endpoint. */
+/** Starts a fake of the App Store Server API's Get All Subscription Statuses endpoint. */
 export async function startAppStore(clock) {
   const originalTransactionId = String(randomInt(2 ** 47));
   const entries = new Map();

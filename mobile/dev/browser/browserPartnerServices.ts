@@ -1,7 +1,7 @@
 import type { BackgroundTasks } from "@/shared/services/backgroundTasks";
 import type { TextSharing } from "@/shared/services/textSharing";
 
-/** A closed page runs nothing. */
+/** A browser runs no background task. */
 export const browserBackgroundTasks: BackgroundTasks = {
   defineTask: () => undefined,
   setTaskRegistered: async () => undefined,

@@ -3,7 +3,7 @@ import { Dimensions, TextInput } from "react-native";
 // @gorhom/bottom-sheet calls currentlyFocusedInput, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-// react-native-web always reports a `fontScale` of 1. After a resize, the root font size stands in for the phone's setting.
+// react-native-web always reports a `fontScale` of 1. After a resize, it is derived from the root font size instead.
 const DEFAULT_ROOT_FONT_SIZE = 16;
 Dimensions.addEventListener("change", dimensions => {
   dimensions.window.fontScale =

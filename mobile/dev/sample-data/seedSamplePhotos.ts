@@ -10,7 +10,7 @@ import { drawSamplePhoto } from "./drawSamplePhoto";
 
 const WEIGH_INS_PER_PHOTO = 8;
 
-/** Gives an account without photos a silhouette that slims over its weigh-ins. Drawing needs a browser's canvas. */
+/** Seeds an account without photos with silhouettes whose width follows its weigh-ins. Requires a browser's canvas. */
 export async function seedSamplePhotos(stores: AccountStores, { clock, photoStore }: Services): Promise<void> {
   const photoState = stores.getStore(createProgressPhotoStore).getState();
   if (Platform.OS !== "web" || photoState.listPartitionNames().length > 0) return;

@@ -1,4 +1,4 @@
-/** The prompt sets `permission` to `promptResult`. `scheduled` and `presented` hold what the system would. */
+/** The prompt sets `permission` to `promptResult`. `scheduled` and `presented` emulate the system's lists. */
 export function createFakeNotifications() {
   let tapListener = null;
   let pendingRoute = null;

@@ -8,10 +8,10 @@ import type { UsdaFood } from "./readUsdaFoods";
 
 const STAPLE_PRIOR = 6;
 const EVERYDAY_PRIOR = 5;
-/** Keeps raw egg ahead of the egg dishes. */
+/** Ranks raw egg above the egg dishes. */
 const MIN_EVERYDAY_PRIOR = 3.8;
 const DISH_PRIOR = 3.2;
-/** A dish with many other names is a popular one. */
+/** The alias count is a proxy for a dish's popularity. */
 const DISH_BONUS_PER_ALIAS = 0.1;
 const MAX_DISH_BONUS = 0.5;
 const SURVEY_FOOD_BONUS = 0.7;
@@ -20,7 +20,7 @@ const BRAND_PENALTY = 2;
 const REGIONAL_FOOD_PENALTY = 3;
 const PENALTY_PER_WORD = 0.04;
 
-/** Forms of a food that people rarely mean unless they say so. */
+/** Forms of a food that a query rarely refers to without naming them. */
 const DESCRIPTION_PENALTIES: [pattern: RegExp, penalty: number][] = [
   [/industrial|USDA Commodity|school lunch|mechanically|manufacturing|carcass|human/i, 3],
   [/separable fat|(external|seam|subcutaneous|intermuscular) fat|skin only|, skin\b/i, 3],
@@ -41,7 +41,7 @@ export function calculateDishPrior({ aliases }: Dish, everydayFood: EverydayFood
   return DISH_PRIOR + Math.min(aliases.length * DISH_BONUS_PER_ALIAS, MAX_DISH_BONUS);
 }
 
-/** Estimates how likely a person is to mean `food`, whatever the query. */
+/** Returns the query-independent part of the search score of `food`. */
 export function calculatePrior(food: UsdaFood, everydayFood: EverydayFood | undefined, isIngredient: boolean): number {
   const uncookedPenalty = isUncooked(food) ? UNCOOKED_PENALTY : 0;
   if (everydayFood?.isVariety) return MIN_COMMON_FOOD_PRIOR - uncookedPenalty;

@@ -2,14 +2,14 @@ import type { CatalogFood } from "../src/types";
 import type { Dish } from "./dishes/types";
 import type { EverydayFood } from "./readEverydayFoods";
 
-/** A food with everything that the build knows about it. */
+/** A food with its build-time metadata. */
 export interface CatalogEntry extends Omit<CatalogFood, "recipe"> {
   prior: number;
   isCooked: boolean;
   aliases: string[];
   /** Searchable text that is not shown. Its first segment says what kind of food this is, as in "Cheese, brie". */
   description: string;
-  /** True for a food that only its id finds. */
+  /** True for a food that is excluded from search, and is found only by its id. */
   isHidden?: boolean;
   everydayFood?: EverydayFood;
   dish?: Dish;

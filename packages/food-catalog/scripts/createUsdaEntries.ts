@@ -12,7 +12,7 @@ import type { EverydayFood } from "./readEverydayFoods";
 import type { UsdaFood } from "./readUsdaFoods";
 
 const NEAR_DUPLICATE_PENALTY = 4;
-/** Lets other kinds of a food into the first results before the fourth and fifth form of one kind. */
+/** Ranks other kinds of a food above the fourth and fifth form of one kind. */
 const REPEATED_NAME_PENALTY = 2;
 const MAX_REPEATED_NAME_PENALTY = 4;
 

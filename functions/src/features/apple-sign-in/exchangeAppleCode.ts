@@ -39,7 +39,7 @@ export async function exchangeAppleCode(options: AppleClientOptions, code: strin
     const fields = { grant_type: "authorization_code", code, redirect_uri: options.redirectUri };
     const tokens = tokenResponseSchema.parse(await postForm(options, "/auth/token", fields));
     return {
-      // The ID token comes straight from Apple over TLS, so its signature needs no check.
+      // The ID token is received directly from Apple over TLS, so its signature is not verified.
       appleUserId: idTokenSchema.parse(jwt.decode(tokens.id_token)).sub,
       async revokeToken() {
         await postForm(options, "/auth/revoke", { token: tokens.refresh_token, token_type_hint: "refresh_token" });

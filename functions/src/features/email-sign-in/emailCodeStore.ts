@@ -39,7 +39,7 @@ export async function assertAttemptsRemain(services: EmailSignInServices, reques
   parseUsableCode(await getCodeReference(services, request).get(), services.clock.getTimeMs());
 }
 
-/** Replaces the code of `request`. The failed attempts of an unexpired code carry over. */
+/** Replaces the code of `request`, and keeps the failed attempt count of an unexpired code. */
 export async function storeCode(services: EmailSignInServices, request: CodeRequest, code: string): Promise<void> {
   const reference = getCodeReference(services, request);
   await services.firestore.runTransaction(async transaction => {

@@ -11,7 +11,7 @@ interface EmailLimit extends RateLimit {
   reason: EmailSignInErrorReason;
 }
 
-/** Its reason tells the phone that this `requestId` already has a code. */
+/** Its `reason` indicates that this `requestId` already has a code. */
 const RESEND_LIMIT: EmailLimit = {
   name: "emailResend",
   maxCount: 1,

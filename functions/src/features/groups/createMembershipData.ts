@@ -1,7 +1,7 @@
 import type { MemberProfile, MembershipDocument } from "@steadyplate/contracts/groups";
 import { type DocumentData, Timestamp } from "firebase-admin/firestore";
 
-/** Returns the document of a new member, who shares their weight with nobody. */
+/** Returns the document of a new member, with an empty `weightViewerIds`. */
 export function createMembershipData(
   { displayName, timeZone }: MemberProfile,
   role: MembershipDocument["role"],

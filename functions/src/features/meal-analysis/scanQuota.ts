@@ -17,7 +17,7 @@ import { getLocalDate } from "../../shared/getLocalDate";
 import { createMealAnalysisError } from "./createMealAnalysisError";
 
 const MAX_FAILED_SCANS_PER_DAY = 40;
-/** The length of the day on which clocks go forward. */
+/** The duration of the day on which daylight saving time starts. */
 const MIN_DAY_DURATION_MS = 23 * 3_600_000;
 
 const storedQuotaSchema = scanQuotaDocumentSchema.extend({

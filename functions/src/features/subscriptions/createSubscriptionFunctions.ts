@@ -18,7 +18,7 @@ import { queryStore } from "./queryStore";
 import { recheckDuePurchases, recheckUserPurchases } from "./recheckPurchases";
 import type { SubscriptionServices } from "./services";
 
-/** Keeps one account from using up the stores' API quotas. */
+/** Prevents one account from exhausting the stores' API quotas. */
 const REQUEST_LIMIT: RateLimit = {
   name: "subscriptionRequests",
   maxCount: 60,

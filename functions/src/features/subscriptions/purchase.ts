@@ -54,7 +54,7 @@ export function selectSubscription(purchases: Purchase[], currentTimeMs: number)
     : { ...latestSubscription, status: "expired" };
 }
 
-/** Returns when to ask the store again: at expiry for a renewal, and daily for a refund or a recovered payment. */
+/** Returns the time of the next store query: at expiry for a renewal, and daily for a refund or a recovered payment. */
 export function getNextCheckTimeMs({ state, expiresAt }: Purchase, currentTimeMs: number): number | null {
   const dailyCheckTimeMs = currentTimeMs + millisecondsInDay;
   if (state === "suspended") return dailyCheckTimeMs;

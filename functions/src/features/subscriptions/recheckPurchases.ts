@@ -10,7 +10,7 @@ import type { SubscriptionServices } from "./services";
 const MAX_SWEEP_PURCHASE_COUNT = 1_000;
 const SWEEP_CONCURRENCY = 10;
 const RETRY_DELAY_MS = millisecondsInHour;
-/** Google Play stops answering for a purchase token 60 days after expiry. */
+/** Google Play rejects a purchase token from 60 days after its expiry. */
 const RETRY_PERIOD_MS = 60 * millisecondsInDay;
 
 async function recheckPurchase(services: SubscriptionServices, { store, lookupKey }: Purchase): Promise<void> {

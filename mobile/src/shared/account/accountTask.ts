@@ -2,7 +2,7 @@ import type { Unsubscribe } from "../lib/subscriptions";
 import { ConnectionError, type Services } from "../services";
 import type { AccountStores } from "./createAccountStores";
 
-/** Starts a consequence of user actions, such as reminders, for as long as an account is signed in. */
+/** Starts a side effect of user actions, such as reminder scheduling, that runs while an account is signed in. */
 export type AccountTask = (stores: AccountStores, services: Services) => Unsubscribe;
 
 interface TaskRunner {

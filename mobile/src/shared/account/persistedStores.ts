@@ -4,7 +4,7 @@ import type { StoreFactory } from "./createAccountStores";
 type CollectionFactory = StoreFactory<{ getState(): CollectionState<unknown> }>;
 type ValueFactory = StoreFactory<{ getState(): ValueState<unknown> }>;
 
-/** Classes each persisted store by where its data may go. */
+/** Classifies each persisted store by the destinations of its data. */
 export interface PersistedStores {
   /** In the cloud copy and in backup files, in upload order. */
   synced: readonly CollectionFactory[];

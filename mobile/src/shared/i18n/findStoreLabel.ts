@@ -5,7 +5,7 @@ function hasLabel(storeName: string): storeName is keyof typeof en.storage.store
   return storeName in en.storage.storeLabels;
 }
 
-/** Returns what users call the contents of a store, or null for a store that they never see. */
+/** Returns the user-facing label of a store, or null for an internal store. */
 export function findStoreLabel(storeName: string): string | null {
   return hasLabel(storeName) ? t(`storage.storeLabels.${storeName}`) : null;
 }

@@ -5,7 +5,6 @@ import { Icon } from "./Icon";
 import { spacing } from "./theme/measures";
 import { Touchable } from "./Touchable";
 
-/** A round plus button for the end of a row. */
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>

@@ -16,7 +16,7 @@ export interface SearchDocument extends Ranking {
   words: string[];
 }
 
-/** Nouns that people leave out: "Camembert" for Camembert cheese. */
+/** Nouns that queries omit: "Camembert" for Camembert cheese. */
 const IMPLIED_NOUN = /^(.+) (cheese|mushrooms?|seaweed|melon|lettuce|(red|white) wine)$/i;
 const GENERIC_VARIETY =
   /^(white|brown|red|oyster|straw|goat|cream|brick|caraway|bitter|horned|liver|blue|imitation|cooked|american|winter)$/i;

@@ -8,7 +8,7 @@ function createSegmentPattern(alternatives: string[]): RegExp {
   return new RegExp(`^(${alternatives.join("|")})$`, "i");
 }
 
-/** Segments that tell a person nothing. */
+/** Uninformative segments. */
 export const BOILERPLATE_SEGMENT = createSegmentPattern([
   "all (grades|classes|types|areas|styles|(commercial )?varieties)",
   "broilers?( or fryers)?|domestic(ated)?|imported",

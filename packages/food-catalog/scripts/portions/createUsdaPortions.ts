@@ -11,9 +11,9 @@ import { findUsdaKind, type NamedFood } from "./findUsdaKind";
 import { type FoodPortions, isBiteSized, isCountable, orderPortions } from "./orderPortions";
 
 const DEFAULT_SERVING_GRAMS = 100;
-/** USDA's reference amount of meat and fish, 3 oz, which is no one's portion. */
+/** USDA's reference amount of meat and fish, 3 oz, which is not a realistic portion. */
 const REFERENCE_SERVING_GRAMS = 85;
-/** A household measure within this factor of the typical serving replaces it, because "1 cup" is easier to picture. */
+/** A household measure, such as "1 cup", replaces the typical serving when it is within this factor of it. */
 const MAX_MEASURE_RATIO = 1.27;
 const ITEM_LABEL =
   /^(medium|large|regular|item|fruit|sandwich|burger|6-inch sub|bar|cookie|cracker|link|patty|piece|fillet|steak|chop|entr[eé]e)\b/;

@@ -6,7 +6,7 @@ import type { CatalogFood, FoodPortion } from "../../src/types";
 type AuditedFood = Pick<CatalogFood, "name" | "detail" | "category" | "foodGroupCode" | "per100g">;
 type PortionLimits = [minGrams: number, maxGrams: number, maxKcal: number];
 
-/** What one person eats of a USDA food at one time. A dish has the limits of its kind instead. */
+/** The limits on the default portion of a USDA food. A dish has the limits of its kind instead. */
 const LIMITS_BY_CATEGORY: Record<FoodCategory, PortionLimits> = {
   fruit: [14, 350, 400],
   vegetable: [2, 320, 550],

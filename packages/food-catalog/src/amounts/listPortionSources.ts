@@ -3,7 +3,7 @@ import { findTypicalPortions, type PortionedFood } from "./findTypicalPortions";
 import type { TypicalPortions } from "./typicalPortions";
 import { findUnit, ML_BY_VOLUME_UNIT, type Unit } from "./units";
 
-/** Everything that is known about the portions of one food. */
+/** The portion data of one food, from every source. */
 export interface PortionSources {
   ownPortions: FoodPortion[];
   defaultPortion: FoodPortion;

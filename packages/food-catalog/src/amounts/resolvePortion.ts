@@ -49,7 +49,7 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   pinch: 0.5,
 };
 
-/** A typical portion is no guess for a food that is eaten one at a time. */
+/** A typical portion counts as a known weight for a food whose serving is one item. */
 function createTypicalWeight(portion: FoodPortion, { countPortion }: PortionSources): UnitWeight {
   return { ...portion, isGuess: portion.grams !== countPortion?.grams };
 }

@@ -8,7 +8,7 @@ export interface FoodName extends ParsedName {
   dialects: number;
 }
 
-/** What the search knows about a food. */
+/** The ranking data of one food. */
 export interface Ranking {
   /** The part of a food's score that does not depend on the query. */
   prior: number;

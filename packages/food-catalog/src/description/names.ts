@@ -95,7 +95,7 @@ export function isPlural(text: string): boolean {
   return /[^su]s$/.test(text);
 }
 
-/** Returns the term that says what a food is: "pie" for "Apple pies with cream". */
+/** Returns the head noun: "pie" for "Apple pies with cream". */
 export function getHeadNoun(name: string): string {
   return extractMainTerms(name).at(-1) ?? "";
 }

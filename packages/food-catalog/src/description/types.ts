@@ -65,7 +65,7 @@ export interface WordToken {
   type: "word" | "descriptor" | "company";
   text: string;
   typedText?: string;
-  /** True when no catalog food has the word, so that a search for it is pointless. */
+  /** True when no catalog food has the word, so that its search can be skipped. */
   isUnsearchable?: boolean;
 }
 
@@ -81,7 +81,7 @@ export type Token =
   | { type: "share"; text: string; share: number }
   | { type: "separator"; text: string; link: Link };
 
-/** One food with everything that the text says about it. */
+/** One food with its parsed amount, modifiers and stated nutrients. */
 export interface Phrase {
   text: string;
   link: Link;

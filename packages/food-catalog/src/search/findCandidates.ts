@@ -23,7 +23,7 @@ const EXACT_MATCH_CODE = MATCH_TYPES_BY_CODE.indexOf("exact");
 const MAX_FULL_MATCH_COUNT = 70;
 /** Past this count, a food needs a positive prior, which excludes brands and further forms of one food. */
 const MAX_UNLIKELY_MATCH_COUNT = 28;
-/** Past this count, a food needs each word as typed, or cooked chicken would crowd out "barbecued chicken". */
+/** Past this count, a food needs each word as typed, or cooked chicken would displace "barbecued chicken". */
 const MAX_INEXACT_MATCH_COUNT = 55;
 const MAX_PARTIAL_MATCH_COUNT_PER_WORD = 80;
 

@@ -17,7 +17,7 @@ const MATCH_PENALTIES: Record<MatchType, number> = {
   extension: 10.5,
 };
 const UNMATCHED_WORD_PENALTIES: Record<WordRole, number> = { optional: 1, accompaniment: 5, modifier: 7, head: 11 };
-/** A required word in fewer foods than this costs more to leave out, because it says more about the food. */
+/** A missing required word has a higher penalty when fewer foods than this have it, because it is more specific. */
 const COMMON_WORD_FOOD_COUNT = 300;
 const RARITY_WEIGHT = 0.8;
 

@@ -21,7 +21,7 @@ export interface NameFit {
   score: number;
   /** Bit mask of the query words that spell out one of the food's names. 0 when they spell out none. */
   fullNameWords: number;
-  /** True when the query says what the food is a kind of. */
+  /** True when the query contains one of the food's kinds. */
   hasKind: boolean;
 }
 

@@ -2,7 +2,7 @@ import { isStopWord, splitWords, stemWord } from "./tokenize";
 
 export interface ParsedName {
   terms: string[];
-  /** Index of the term that says what the food is: the one before the first link word, or else the last one. */
+  /** Index of the head term: the one before the first link word, or else the last one. */
   headIndex: number;
 }
 

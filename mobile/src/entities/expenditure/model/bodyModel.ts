@@ -43,13 +43,13 @@ const DIET_WATER_RETENTION = 0.75;
 const DIET_WATER_KG_PER_KCAL = 1 / 750;
 const DIET_WATER_DEVIATION_KG = 0.5;
 const SCALE_DEVIATION_KG = 0.25;
-/** Wide enough that a holiday's gain between two logged periods says nothing about expenditure. */
+/** Large enough that a weight gain between two logged periods has a negligible effect on expenditure. */
 const UNKNOWN_BALANCE_DEVIATION_KCAL = 2500;
 const OUTLIER_Z_SCORE = 3;
-/** This many outliers in a row are a real change of level, such as a new scale. */
+/** This many consecutive outliers are treated as a level shift, such as from a new scale. */
 const LEVEL_CHANGE_OUTLIER_COUNT = 3;
 
-/** Both parameters are only starting points: their deviations are wide enough for the data to decide. */
+/** Both parameters are means of weak priors, so the measurements dominate the estimate. */
 export function createBody(weightKg: number, expenditureKcal: number): Body {
   const deviations = [weightKg / 50, expenditureKcal / 2, WATER_DEVIATION_KG, DIET_WATER_DEVIATION_KG];
   return { state: createGaussian([weightKg, expenditureKcal, 0, 0], deviations), consecutiveOutlierCount: 0 };
@@ -78,7 +78,7 @@ function createDayTransition(intake: Intake | null): Transition {
   };
 }
 
-/** Returns the body on the next morning. `intake` is null when nothing is known about the day. */
+/** Returns the estimate for the next morning. `intake` is null when the day's intake is unknown. */
 export function advanceDay(body: Body, intake: Intake | null): Body {
   return { ...body, state: applyTransition(body.state, createDayTransition(intake)) };
 }

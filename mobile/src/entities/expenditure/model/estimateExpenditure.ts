@@ -47,7 +47,7 @@ function estimateIntake(kcalByDayIndex: Map<number, number>, dayIndex: number): 
   return { kcal: meanKcal, deviationKcal: FILLED_DEVIATION_SHARE * meanKcal };
 }
 
-/** Runs the filter, and returns the body on each morning from the window's first weigh-in to `date`. */
+/** Runs the filter, and returns its state on each morning from the window's first weigh-in to `date`. */
 function trackBody({ weighIns, intakeDays, formulaKcal, date }: ExpenditureInputs): { dayIndex: number; body: Body }[] {
   const readings = listPlausibleReadings(listReadingsInWindow(weighIns, date, EXPENDITURE_WINDOW_DAY_COUNT));
   const [firstReading] = readings;
@@ -76,7 +76,7 @@ function createRange(meanKcal: number, variance: number): Expenditure {
   return { kcal, lowKcal: kcal - marginKcal, highKcal: kcal + marginKcal };
 }
 
-/** The formula describes the body as it is now, so it is the last measurement instead of the filter's prior. */
+/** `formulaKcal` depends on the current weight, so it is the filter's last measurement instead of its prior. */
 function combineWithFormula(body: Body | undefined, formulaKcal: number): Expenditure {
   const formulaVariance = (FORMULA_DEVIATION_SHARE * formulaKcal) ** 2;
   if (body === undefined) return createRange(formulaKcal, formulaVariance);
@@ -90,7 +90,7 @@ export function estimateExpenditure(inputs: ExpenditureInputs): Expenditure {
   return combineWithFormula(trackBody(inputs).at(-1)?.body, inputs.formulaKcal);
 }
 
-/** Returns the estimate as it stood on each morning from the window's first weigh-in to `date`. */
+/** Returns the estimate of each morning from the window's first weigh-in to `date`, without smoothing. */
 export function listDailyExpenditure(inputs: ExpenditureInputs): DatedExpenditure[] {
   return trackBody(inputs).map(({ dayIndex, body }) => ({
     date: fromDayIndex(dayIndex),

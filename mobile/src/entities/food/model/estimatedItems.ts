@@ -32,7 +32,7 @@ function createEstimatedFood(estimate: ItemEstimate): Food {
   const per100g = mapNutrients(nutrients, total => convertToPer100g(total, grams));
   if (food === null) return { foodKey: createNameFoodKey(name), name, detail: "", per100g, portions: [] };
   if (matchesFoodNutrients(estimate, food)) return { ...food, name };
-  // The detail of a dish says that its numbers come from the recipe.
+  // The `detail` of a dish states that its nutrients derive from the recipe.
   return { ...food, name, per100g, recipe: undefined, detail: food.recipe ? "" : food.detail };
 }
 

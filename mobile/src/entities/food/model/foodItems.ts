@@ -8,7 +8,7 @@ import { getKnownGrams, GRAM, isMeasuringUnit, OUNCE, UNWEIGHED_SERVING } from "
 
 export type ItemAmount = Pick<FoodItem, "grams" | "serving">;
 
-/** Copies only the fields of a `Food`, so that an item or entry passed as `food` leaves its own fields behind. */
+/** Copies only the fields of a `Food`, so the additional fields of an item or entry passed as `food` are omitted. */
 function pickFoodFields(food: Food): Food {
   const { foodKey, name, detail, per100g, category, isUncooked, isWeightUnknown, portions, barcode, recipe } = food;
   return { foodKey, name, detail, per100g, category, isUncooked, isWeightUnknown, portions, barcode, recipe };

@@ -45,7 +45,7 @@ export function formatTotal(totals: NutrientTotals, key: Exclude<NutrientKey, "k
   return totals.incompleteKeys?.includes(key) ? t("food.minimumFigure", { amount }) : amount;
 }
 
-/** Returns what a screen reader says for `formatTotal`: "42 g", "at least 42 g" or "unknown". */
+/** Returns the accessibility label for `formatTotal`: "42 g", "at least 42 g" or "unknown". */
 export function describeTotal(totals: NutrientTotals, key: NutrientKey): string {
   const total = totals[key];
   if (total === undefined) return t("food.unknownAmount");
@@ -88,7 +88,7 @@ export function listItemWarnings({ isUncooked, roughGuess }: FoodItem): string[]
   return [...(isUncooked ? [t("food.uncooked")] : []), ...(roughGuess ? [t("food.roughGuess")] : [])];
 }
 
-/** Returns what a screen reader says for an item's row. */
+/** Returns the accessibility label of an item's row. */
 export function describeItem(item: FoodItem, { foodUnit, energyUnit }: Units = METRIC_UNITS): string {
   const { kcal } = getShownNutrients(item, energyUnit);
   return joinDetails(
@@ -103,7 +103,7 @@ export function describeItem(item: FoodItem, { foodUnit, energyUnit }: Units = M
   );
 }
 
-/** Returns what a screen reader says for protein, carbs and fat. */
+/** Returns the accessibility label for protein, carbs and fat. */
 export function describeMacros(totals: NutrientTotals): string {
   return MACRO_KEYS.map(key => `${t(`food.nutrients.${key}`)} ${describeTotal(totals, key)}`).join(", ");
 }

@@ -12,7 +12,7 @@ const PREVIOUS_MEAL_DAY_COUNT = 30;
 const USUAL_MEAL_DAY_COUNT = 7;
 const LEFTOVER_DAY_COUNT = 3;
 const MAX_BATCH_DAY_COUNT = 14;
-/** A smaller remainder of a recipe is rounding error or scraps. */
+/** A smaller remainder of a recipe is treated as 0. */
 const MIN_LEFTOVER_SHARE = 0.05;
 const MAIN_MEAL_SLOTS: MealSlot[] = ["lunch", "dinner"];
 
@@ -62,7 +62,7 @@ function listEntriesUntil({ log, date }: SuggestionQuery, dayCount: number): Foo
   return listDates(addDays(date, -dayCount), date).flatMap(log.getPartition);
 }
 
-/** A portion belongs to a new batch when the previous batch was used up, or had not been eaten from for too long. */
+/** A portion starts a new batch when the previous batch has no remainder, or its last entry is too old. */
 function hasRemainder(query: SuggestionQuery, foodKey: string): boolean {
   const food = selectOwnFood(query.ownFoods, foodKey);
   if (food?.recipe === undefined) return false;

@@ -43,7 +43,6 @@ function NutrientRow(props: NutrientRowProps): ReactNode {
   );
 }
 
-/** Lists every nutrient of a food, a meal or a day. */
 export function NutrientList({ totals, energyUnit }: { totals: NutrientTotals; energyUnit: EnergyUnit }): ReactNode {
   const styles = useStyleSheet();
   return (

@@ -3,7 +3,7 @@ import { hasPaidStatus, isSubscriptionActive, type Subscription } from "@steadyp
 import { addDays, type CalendarDate, getIsoWeekStart, listIsoWeekDates } from "@/shared/lib/calendarDate";
 
 type PaidFeature = "foodLog" | "barcode" | "mealScan";
-/** Why an action opens the paywall. */
+/** The reason for which an action opens the paywall. */
 export type LockReason = PaidFeature | "checkInLimit";
 
 export interface CheckInHistory {

@@ -34,7 +34,7 @@ export async function refreshClockOffset(stores: AccountStores, { clock, serverC
 
 /**
  * Returns the stamp of a change on a hybrid logical clock: the estimated server time in epoch milliseconds, raised
- * above `replacedStamp`, so that a change outranks the value that it replaces whatever the clocks say.
+ * above `replacedStamp`, so that a change is ordered after the value that it replaces despite clock skew.
  */
 export function createStamp(stores: AccountStores, clock: Clock, replacedStamp = 0): number {
   const { offsetMs } = stores.getStore(createClockOffsetStore).getState().value;

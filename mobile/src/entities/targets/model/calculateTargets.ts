@@ -50,7 +50,7 @@ const DAILY_KCAL_PER_WEEKLY_KG = KCAL_PER_BODY_KG / 7;
 const DEFAULT_PROTEIN_G_PER_KG = 1.6;
 const DEFAULT_FAT_PERCENT = 25;
 const MIN_CARBS_G = 50;
-/** A slower loss cannot be told from maintenance. */
+/** A lower rate of loss is indistinguishable from maintenance. */
 const MIN_LOSS_RATE_KG = 0.01;
 
 /** Applies the Mifflin-St Jeor equation, the activity factor, the goal rate and the calorie floor. */

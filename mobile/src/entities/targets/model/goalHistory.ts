@@ -51,7 +51,7 @@ function replaceHistory<Item extends Plan | Targets>(
   store.getState().changeItems({ savedItems, deletedItems });
 }
 
-/** Stores `chosenHistory`, and of `otherHistory` only what came before it. */
+/** Stores `chosenHistory`, and the items of `otherHistory` that precede it. */
 export function resolveGoalConflict(
   stores: AccountStores,
   chosenHistory: GoalHistory,

@@ -28,7 +28,7 @@ function countMilestones(totalKg: number): number {
   return clamp(Math.round(totalKg / MILESTONE_STEP_KG), minCount, MAX_MILESTONE_COUNT);
 }
 
-/** Returns true when the start weights differ by more than a body can change between the two start dates. */
+/** Returns true when the start weights differ by more than the plausible change between the two start dates. */
 function isStartWeightCorrected(plan: Plan, nextPlan = plan): boolean {
   const weekCount = countDaysBetween(plan.startDate, nextPlan.startDate) / 7;
   return Math.abs(nextPlan.startWeightKg - plan.startWeightKg) > MAX_START_CHANGE_KG + MAX_WEEKLY_CHANGE_KG * weekCount;

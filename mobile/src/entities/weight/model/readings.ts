@@ -7,7 +7,7 @@ export interface Reading {
   weightKg: number;
 }
 
-/** Absorbs floating-point error in threshold comparisons. */
+/** The tolerance for floating-point error in threshold comparisons. */
 export const TOLERANCE_KG = 1e-9;
 
 /** Returns the number of readings on or before `date`, by binary search. */

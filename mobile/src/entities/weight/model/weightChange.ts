@@ -4,7 +4,7 @@ import { listReadingsInWindow, type Reading } from "./readings";
 import { calculateTrendKg } from "./trend";
 import { calculateLinePoint } from "./trendLine";
 
-/** A reading this recent stands in for a missing trend at the start of a period. */
+/** A reading this recent replaces a missing trend at the start of a period. */
 const START_WINDOW_DAY_COUNT = 7;
 
 export interface WeightChange {

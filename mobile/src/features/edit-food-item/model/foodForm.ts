@@ -21,7 +21,7 @@ export const REFERENCE_GRAMS = 100;
 export const SIZE_UNITS = { g: GRAM, oz: OUNCE, ml: MILLILITRE };
 export type SizeUnit = keyof typeof SIZE_UNITS;
 
-/** What is already known about a food that the user completes or corrects. */
+/** The initial values of a food that the user completes or corrects. */
 export interface FoodPrefill extends Partial<Pick<Food, "barcode" | "name" | "detail" | "category" | "portions">> {
   per100g?: Partial<Nutrients>;
   /** Defaults to the packet's serving. */

@@ -10,7 +10,6 @@ interface EditorRowProps {
   onPress: () => void;
 }
 
-/** Leads to a secondary part of an editor. */
 export function EditorRow({ label, isExpanded, onPress }: EditorRowProps): ReactNode {
   const expansionIcon = isExpanded ? "chevron-up" : "chevron-down";
   return (

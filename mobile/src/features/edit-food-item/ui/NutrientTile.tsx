@@ -21,7 +21,6 @@ interface NutrientTileProps {
   onChangeText: (text: string) => void;
 }
 
-/** An editable number tile. */
 export function NutrientTile({
   label,
   accessibilityLabel = label,

@@ -7,7 +7,6 @@ import { ListRow, RowGroup, SectionLabel, Text } from "@/shared/ui";
 
 import { listCalorieLines, listConversionLines, listMacroLines } from "../model/listBreakdownLines";
 
-/** Each step of the calculation from `inputs` to the targets. */
 export function TargetsBreakdown({ inputs, units }: { inputs: TargetInputs; units: Units }): ReactNode {
   const lineGroups = [
     listConversionLines(inputs, units),

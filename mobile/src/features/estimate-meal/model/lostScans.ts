@@ -86,7 +86,7 @@ export const startQuotaRefresh: AccountTask = (stores, services) => {
   return combineUnsubscribes(runner.stop, subscribeToReachability(services, runner.scheduleRun));
 };
 
-/** Gets each lost scan refunded. It sends nothing while there is none. */
+/** Reports lost scans to the server for a refund. It sends no request while `listLostScans` is empty. */
 export const startLostScanReporting: AccountTask = (stores, services) => {
   const runner = createTaskRunner(services, async () => {
     if (listLostScans(stores).length > 0) await refreshQuota(stores, services);

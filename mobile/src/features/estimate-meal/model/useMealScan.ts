@@ -39,7 +39,7 @@ export interface MealScan extends MealAnalysis {
   retakePhoto: () => void;
 }
 
-/** Holds a meal from the first photo or word until it is saved. */
+/** Holds the state of a scan until its meal is saved. */
 export function useMealScan(initial: InitialScan, readLocalMeal: LocalMealReader): MealScan {
   const { images } = useServices();
   const isOnline = useIsOnline();

@@ -19,7 +19,6 @@ interface FailureNoticeProps {
   onSearchFoods: () => void;
 }
 
-/** Explains a failure, with another way to log the meal. */
 export function FailureNotice({ failure, onDescribe, onSearchFoods }: FailureNoticeProps): ReactNode {
   const message = t(`meal.failures.${failure}`, { limit: MAX_SCANS_PER_DAY });
   const action =

@@ -34,7 +34,6 @@ function LimitStep({ onSearchFoods }: { onSearchFoods: () => void }): ReactNode 
   );
 }
 
-/** Renders whichever screen `scan` is at before Review. */
 export function MealScanSteps({ scan }: { scan: MealScan }): ReactNode {
   const isSubscriber = useIsSubscriber();
   const { analysis } = scan;

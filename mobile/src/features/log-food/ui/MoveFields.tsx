@@ -13,7 +13,6 @@ interface MoveFieldsProps {
   onChange: (target: MealTarget) => void;
 }
 
-/** Selects the date and slot of edited entries. */
 export function MoveFields({ target, onChange }: MoveFieldsProps): ReactNode {
   const currentDate = useCurrentDate();
   return (

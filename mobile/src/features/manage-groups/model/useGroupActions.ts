@@ -34,7 +34,7 @@ function useGroupAction(confirmation: Confirmation | null, sendRequest: () => Pr
   return { isPending, isSuccess, runAction };
 }
 
-/** Asks first when `validCode` would stop working. */
+/** Requests confirmation first when renewing would revoke `validCode`. */
 export function useRenewCode(groupId: string, validCode: string | null): GroupAction {
   const { cloudFunctions } = useServices();
   const confirmation =

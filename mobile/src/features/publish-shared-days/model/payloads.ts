@@ -65,7 +65,7 @@ export function getRevocationStamp(stores: AccountStores, groupId: string): numb
 export function buildMembershipUpdate(stores: AccountStores, clock: Clock): MembershipUpdate {
   const history = getCheckInHistory(stores, clock);
   const nextCheckInDate = getNextCheckInDate(history, clock.getCurrentDate());
-  // Null stands for "today", so that the document does not change every day.
+  // Null represents the current date, so that the document does not change every day.
   return {
     timeZone: clock.getTimeZone(),
     nextCheckInDate: nextCheckInDate > clock.getCurrentDate() ? nextCheckInDate : null,

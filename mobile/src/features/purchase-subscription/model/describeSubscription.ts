@@ -6,7 +6,7 @@ import { toCalendarDate } from "@/shared/lib/calendarDate";
 interface SubscriptionDescription {
   title: string;
   detail: string;
-  /** True when the store still holds the subscription, so the next step is there and not on the paywall. */
+  /** True when the subscription still exists in the store, so it is managed there instead of on the paywall. */
   isManagedInStore: boolean;
 }
 

@@ -7,7 +7,7 @@ function calculateMonthlyPrice({ plan, price }: Offer): number {
   return (price * PERIODS_PER_YEAR[plan]) / PERIODS_PER_YEAR.month;
 }
 
-/** Puts the longest period first. */
+/** Sorts by period, longest first. */
 export function sortOffers(offers: Offer[]): Offer[] {
   return [...offers].sort((first, second) => PERIODS_PER_YEAR[first.plan] - PERIODS_PER_YEAR[second.plan]);
 }

@@ -7,7 +7,7 @@ import { listIsoWeekDates } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
 import { Notice } from "@/shared/ui";
 
-/** Says what is still free once this week's check-in is used. */
+/** Shown once this week's free check-in is used. */
 export function CheckInLimitNotice(): ReactNode {
   const history = useCheckInHistory();
   const currentDate = useCurrentDate();

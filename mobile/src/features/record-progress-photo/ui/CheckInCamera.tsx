@@ -134,6 +134,6 @@ const useStyleSheet = createStyleSheetHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
-  // The user reads the countdown from across the room.
+  // The countdown must be legible from several metres.
   countdown: { fontSize: 80, lineHeight: 96 },
 }));

@@ -11,7 +11,6 @@ import type { Overlay } from "./FrameGuides";
 import { PoseSteps } from "./PoseSteps";
 import { WeeklyLimitScreen } from "./WeeklyLimitScreen";
 
-/** Renders the screen for the current state of `checkIn`. */
 export function CheckInStep({ checkIn, overlay }: { checkIn: CheckIn; overlay: Overlay }): ReactNode {
   if (checkIn.draft !== null) return <DraftEditor checkIn={checkIn} draft={checkIn.draft} overlay={overlay} />;
   if (checkIn.usedDate !== null) return <WeeklyLimitScreen checkIn={checkIn} usedDate={checkIn.usedDate} />;

@@ -9,7 +9,7 @@ import { Button, Chip, DateChip, EmptyState, Screen, ScreenHeader, Text, WrapRow
 
 import type { CheckIn } from "../model/useCheckIn";
 
-/** Replaces the camera, so that a free user does not pose for a photo that cannot be saved. */
+/** Replaces the camera when the free limit would reject the photo. */
 export function WeeklyLimitScreen({ checkIn, usedDate }: { checkIn: CheckIn; usedDate: CalendarDate }): ReactNode {
   const { date, selectDate } = checkIn;
   const runWhenUnlocked = useRunWhenUnlocked();

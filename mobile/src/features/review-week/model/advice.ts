@@ -6,11 +6,11 @@ import { MIN_DIFFERENCE_KCAL } from "./suggestTarget";
 import type { WeekFigures } from "./weekFigures";
 
 const MAX_WEEKLY_LOSS_SHARE = 0.01;
-/** Fewer complete days do not describe a week. */
+/** The minimum number of complete days for a representative weekly average. */
 const MIN_COUNTED_DAY_COUNT = 3;
 /** This many days under the floor cause the caution even when they look partly logged. */
 const MIN_LOW_DAY_COUNT = 5;
-/** Water does not explain a larger distance from the planned weight. */
+/** A larger distance from the planned weight exceeds normal water fluctuation. */
 const MAX_WATER_GAP_KG = 2.5;
 
 /** The causes of a weight above the plan, and their counterparts for a weight below it. */
@@ -53,7 +53,7 @@ export function isPlanTooFast({ plan, estimate }: WeightProgress): boolean {
   return plan.goalType === "lose" && plan.chosenRatePerWeekKg > MAX_WEEKLY_LOSS_SHARE * estimate.weightKg;
 }
 
-/** One week's change is mostly water, so it is used only until there is a pace. */
+/** One week's change is dominated by water fluctuation, so it is used only until there is a pace. */
 function isLossTooFast({ week: { weightChange }, progress }: AdviceInputs): boolean {
   const weeklyChangeKg = progress.weeklyPaceKg ?? (weightChange ? weightChange.endKg - weightChange.startKg : 0);
   return -weeklyChangeKg > MAX_WEEKLY_LOSS_SHARE * progress.estimate.weightKg;
@@ -65,7 +65,7 @@ function isIntakeUnderFloor({ week: { days, averages, countedDayCount }, floorKc
   return days.filter(day => day.isComplete !== false && day.kcal < floorKcal).length >= MIN_LOW_DAY_COUNT;
 }
 
-/** Tells a difference between intake and target apart from one between the target and the measured need. */
+/** Distinguishes a difference between intake and target from one between the target and the measured target. */
 function explainPlanGap({ week, progress, measuredTargets }: AdviceInputs): Advice {
   if (week.averages === null || week.countedDayCount < MIN_COUNTED_DAY_COUNT) {
     return { kind: Math.abs(progress.planDifferenceKg) > MAX_WATER_GAP_KG ? "largeGap" : "unknownIntake" };

@@ -35,7 +35,7 @@ export interface WeekReview {
 
 function decideTarget(inputs: ReviewInputs, advice: Advice | null): TargetDecision {
   const { progress, targetInputs, targetsHistory, expenditureKcal } = inputs;
-  // A reached goal needs a new plan, not more of its deficit or surplus.
+  // A reached goal gets no suggestion, which would continue its deficit or surplus.
   if (expenditureKcal === null || progress.status === "goalReached") return { kind: "withheld" };
   const nextStepDate = findNextStepDate(targetsHistory, progress.date);
   if (nextStepDate !== null) return { kind: "recentlyChanged", nextStepDate };

@@ -5,7 +5,7 @@ import { clamp } from "@/shared/lib/numbers";
 export const MAX_STEP_KCAL = 200;
 /** A smaller difference is within the error of the log and the estimate. */
 export const MIN_DIFFERENCE_KCAL = 50;
-/** Keeps a step at the weekend from being followed by another on Monday. */
+/** The minimum interval between steps, so that a step at the weekend is not followed by another on Monday. */
 const MIN_STEP_INTERVAL_DAYS = 3;
 
 /** Returns the targets one step from `currentKcal` towards those of `expenditureKcal`, or null for a step too small. */

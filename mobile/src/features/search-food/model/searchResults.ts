@@ -81,7 +81,7 @@ function excludeFoods<Kind extends Food>(foods: readonly Kind[], excludedFoods: 
   return foods.filter(food => !excludedFoods.some(excludedFood => isSameFood(food, excludedFood)));
 }
 
-/** The name of an item without grams, such as "Quick add", says nothing about the food. */
+/** The name of an item without grams, such as "Quick add", does not identify a food. */
 function listAlternatives(catalog: FoodCatalog, item: FoodItem): Food[] {
   if (item.grams === null) return [];
   return catalog.getAlternatives({ id: getCatalogFoodId(item), name: item.name }).map(convertCatalogFood);

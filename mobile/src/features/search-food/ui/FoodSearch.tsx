@@ -143,7 +143,7 @@ export function FoodSearch({
         swappedItem={swappedItem}
         allowsGroups={allowsGroups}
         onChange={changeQuery}
-        // A typed meal stays on the phone.
+        // A typed meal is never sent to Open Food Facts.
         onSubmit={search.typedMeal && search.isMatched ? undefined : submitQuery}
         onScan={swappedItem ? showScannedItem : selectItem}
       />

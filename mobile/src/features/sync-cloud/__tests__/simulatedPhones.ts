@@ -124,7 +124,9 @@ function runStep(phone, step) {
   }
 }
 
-/** Ends every fault. Learning of a deleted copy, joining the new one and exchanging repairs take a round each. */
+/**
+ * Clears every fault. Detecting a deleted copy, joining the new one and exchanging repairs each take one sync round.
+ */
 async function recoverPhones(phones) {
   for (const phone of phones) {
     phone.isDiskFull = false;

@@ -5,7 +5,7 @@ import { type CloudHead, commitHead, readHead } from "./cloudHead";
 import { resetSync } from "./syncActions";
 import { BATCH_SIZE, type SyncRun } from "./syncRun";
 
-/** Deletes the records of a copy whose head is marked as deleted. The head goes last, so any phone can resume. */
+/** Deletes the records of a copy whose head is marked as deleted, and the head last, so that any phone can resume. */
 export async function purgeRecords({ cloud, reportProgress }: SyncRun, head: CloudHead): Promise<void> {
   // The head record is not one of the user's items.
   const totalCount = (await cloud.countRecords(null)) - 1;

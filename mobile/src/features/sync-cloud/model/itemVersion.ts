@@ -2,7 +2,7 @@ import type { MergeRules } from "@/shared/storage";
 
 export type Fields = Record<string, unknown>;
 
-/** The stamp of an item that the app filled in, which loses against every other version. */
+/** The stamp of an item that the app filled in, which is lower than that of every other version. */
 export const APP_FILLED_STAMP = 0;
 /** The stamp of an item that was saved while changes were not tracked. */
 const UNTRACKED_STAMP = 1;
@@ -80,7 +80,7 @@ export function editVersion(
   };
 }
 
-/** Returns the version that was changed last. A tie goes to the cloud, so that all phones decide alike. */
+/** Returns the version that was changed last, or the cloud's on a tie, so that all phones converge. */
 export function getLaterVersion(local: ItemVersion, remote: ItemVersion): ItemVersion {
   if (!local.canBeMove && !remote.canBeMove) return getLatestStamp(local) > getLatestStamp(remote) ? local : remote;
   const laterVersion = local.stamp > remote.stamp ? local : remote;

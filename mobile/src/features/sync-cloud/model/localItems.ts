@@ -14,7 +14,7 @@ import { createOutboxStore, isEdit, type PendingChange } from "./outboxStore";
 import { createStampStore, getStampPartitionName, type StampEntry } from "./stampStore";
 import { findItem, formatRecordId, getMergeRules, type SyncContext, type SyncedCollection } from "./syncedCollections";
 
-/** Everything that the phone stores about one item. */
+/** The stored state of one item. */
 export interface LocalItem {
   collection: SyncedCollection;
   /** Every partition that the item is known to have been in. */

@@ -50,7 +50,7 @@ export function createReplica(stores: AccountStores, copyId: string): Replica {
 }
 
 export function startRestore(stores: AccountStores, copyId: string): void {
-  // A phone that already syncs gets here when its profile became unreadable. Its pending changes are kept.
+  // A replica already exists when the profile of a synced phone became unreadable. Its pending changes are kept.
   if (getSyncState(stores).replica?.copyId === copyId) resetCursor(stores);
   else createReplica(stores, copyId);
   setSyncMode(stores, "restoring");

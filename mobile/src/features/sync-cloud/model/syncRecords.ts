@@ -55,7 +55,7 @@ async function downloadUpToHead(run: SyncRun, head: CloudHead): Promise<void> {
   });
 }
 
-/** Alternates between catching up with the cloud and uploading one batch, until nothing is left to upload. */
+/** Alternates between downloading up to the head and uploading one batch, until no change can be uploaded. */
 export async function syncRecords(run: SyncRun): Promise<"synced" | "deletedRemotely"> {
   const { stores } = run;
   await refreshClockOffset(stores, run.services);

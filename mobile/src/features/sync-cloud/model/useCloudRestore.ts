@@ -16,7 +16,7 @@ import { createSyncRunStore, type SyncProgress } from "./syncRunStore";
 interface CloudRestore {
   step: "checking" | "checkFailed" | "noCopy" | "running" | "interrupted" | "copyIncomplete" | "finished";
   progress: SyncProgress | null;
-  /** Whether enough has been restored to open the app without onboarding. */
+  /** Whether the restored records suffice to open the app without onboarding. */
   isOnboarded: boolean;
   isChecking: boolean;
   /** Whether the user has checked for a cloud copy again. */

@@ -7,7 +7,7 @@ import type { OwnWeightSample, SampleDeletion, StoredWeightSample } from "@/shar
 const DEFAULT_SAMPLE_TIME = "07:00";
 /** Two readings within this difference are one measurement, rounded to the pad's 0.1 kg. */
 const SAME_MEASUREMENT_KG = 0.051;
-/** Absorbs the floating-point error of the health store's unit conversion. */
+/** The tolerance for floating-point error in the health store's unit conversion. */
 const SAME_VALUE_KG = 0.0005;
 
 interface WritePlanInput {

@@ -32,7 +32,7 @@ export function lockVault(stores: AccountStores): void {
   stores.getStore(createVaultStore).setState({ isUnlocked: false, failure: null, deferredUnlockTimeMs: null });
 }
 
-/** Resolves to null when there is nothing to explain: the vault unlocked, or the user cancelled. */
+/** Resolves to null when the vault unlocked or the user cancelled. */
 export async function unlockVault(stores: AccountStores, services: Services): Promise<UnlockFailure | null> {
   const { appLifecycle, clock, crashReporter, deviceAuth } = services;
   const store = stores.getStore(createVaultStore);

@@ -61,7 +61,7 @@ function openRecords(firestore: Firestore, userId: string): SyncRecords {
     commit.deletedIds?.forEach(id => transaction.delete(doc(records, id)));
   }
 
-  // Offline, `getDoc` and `getDocs` would answer from the empty cache, which looks like an empty cloud.
+  // Offline, `getDoc` and `getDocs` would read the empty cache, which is indistinguishable from an empty cloud copy.
   return {
     getHead: async () => {
       const snapshot = await getDocFromServer(headReference).catch(rethrowFirestoreError);

@@ -11,9 +11,9 @@ import { useCameraPermission } from "./useCameraPermission";
 
 interface CameraPermissionGateProps {
   title: string;
-  /** Says what the camera is for, and what works without it. */
+  /** Explains the purpose of the permission, and the alternatives to granting it. */
   deniedMessage: string;
-  /** Secondary buttons that do the job without the camera. */
+  /** Secondary buttons for the actions that need no camera. */
   alternatives: ReactNode;
   children: ReactNode;
 }

@@ -15,7 +15,7 @@ export function formatDayIntake(day: DailyIntake, energyUnit: EnergyUnit, separa
   return joinDetails([amounts, kind !== "within" && t(`insights.dayList.${kind}`)], separator);
 }
 
-/** Returns what a screen reader says for a day's bar or row. */
+/** Returns the accessibility label of a day's bar or row. */
 export function describeDay(day: DailyIntake, energyUnit: EnergyUnit): string {
   return `${formatDate(day.date, "weekdayDayMonth")}: ${formatDayIntake(day, energyUnit, ", ")}`;
 }

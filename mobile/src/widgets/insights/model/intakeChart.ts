@@ -9,7 +9,7 @@ const BAR_WIDTH_SHARE = 0.72;
 const MIN_SPACED_COLUMN_WIDTH = 2;
 const MAX_CORNER_RADIUS = 4;
 const MIN_BAR_HEIGHT = 8;
-/** Taller bars are clipped, so that one mistyped day does not flatten the others. */
+/** Taller bars are clipped, so that one outlier does not compress the scale. */
 const MAX_TARGET_MULTIPLE = 2;
 /** Keeps strokes inside the drawing. */
 const INSET = 1;

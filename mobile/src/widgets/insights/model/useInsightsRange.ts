@@ -10,7 +10,7 @@ function createRangeStore(): StoreApi<InsightsRange> {
   return createStore<InsightsRange>(() => "2w");
 }
 
-/** The range outlasts the screen, because opening a day closes it. It is not persisted. */
+/** The range is in a store because opening a day unmounts the screen. It is not persisted. */
 export function useInsightsRange(): [InsightsRange, (range: InsightsRange) => void] {
   const store = useAccountStores().getStore(createRangeStore);
   return [useStore(store), range => store.setState(range)];

@@ -25,7 +25,6 @@ const FILTERS = ["all", "food", "recipe", "meal"] as const;
 
 type SheetRequest = { name: "newFood" } | { name: "food" | "details"; food: Food } | { name: "meal"; meal: SavedMeal };
 
-/** Lists, searches, edits and deletes own foods, recipes and saved meals. */
 export function OwnFoodsScreen(): ReactNode {
   const { isReadOnly, runWhenEditable } = useFoodAccess();
   const { removeOwnFood } = useOwnFoods();

@@ -102,7 +102,6 @@ function SavedMealForm({ initialMeal, onEdit, onSave, onDelete }: SavedMealFormP
   );
 }
 
-/** Renames, changes or deletes a saved meal. */
 export function SavedMealSheet({ meal, onClose }: { meal: SavedMeal; onClose: () => void }): ReactNode {
   const { saveMeal, removeMeal } = useSavedMealActions();
   const [isEdited, setIsEdited] = useState(false);

@@ -7,7 +7,7 @@ import { t } from "@/shared/i18n";
 import { useIsOnline } from "@/shared/services";
 import { Notice } from "@/shared/ui";
 
-/** Says why the screen may be out of date, or why partners may not have the user's changes. */
+/** Shows the cause of stale group data or of unsent writes. */
 export function ConnectionNotice(): ReactNode {
   const stores = useAccountStores();
   const isOnline = useIsOnline();

@@ -65,7 +65,9 @@ export function describeEstimate(progress: WeightProgress, unit: WeightUnit): st
   return `${label} · ${describeReason(progress, unit)}`;
 }
 
-/** Says how to get a status with the weigh-ins that `allowance` permits, or returns null when there is one. */
+/**
+ * Returns the instruction for getting a status with the weigh-ins that `allowance` permits, or null when one exists.
+ */
 export function describeNextStep(progress: WeightProgress, allowance: WeighInAllowance): string | null {
   if (progress.status !== "insufficientData") return null;
   if (progress.latestReading === null) return t("today.banner.firstMessage");

@@ -14,7 +14,7 @@ import { useRestartPrompt } from "../model/useRestartPrompt";
 /** Shows at most one prompt. Each hook returns null unless its prompt is due. */
 export function PromptSlot(): ReactNode {
   const promptsByPriority = [
-    // Data at risk comes first, then unfinished work, then offers.
+    // In priority order: possible data loss, unfinished actions, offers.
     useStorageFaultPrompt(),
     useSyncBlockedPrompt(),
     useUnfinishedRestorePrompt(),

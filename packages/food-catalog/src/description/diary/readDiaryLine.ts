@@ -39,7 +39,7 @@ function hasOwnQuantity({ head, amount, text }: Phrase): boolean {
   return head !== null && amount !== null && (amount.quantity !== 1 || /^(1|one) /.test(text));
 }
 
-/** True when the line has a sign that it was copied from a food database, whatever foods its name has. */
+/** True when the line's format indicates that it was copied from a food database, regardless of its foods. */
 function isCopiedName({ name }: DiaryLine, { amount, nouns }: Measure, fields: Field[]): boolean {
   const categories = fields.flatMap(({ foods }) => foods.map(({ head }) => head.category));
   const isRepeated = (noun: NameToken): boolean =>

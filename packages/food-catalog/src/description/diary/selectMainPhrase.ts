@@ -4,7 +4,7 @@ import type { FoodPhrase, NameToken } from "../types";
 import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import type { Field } from "./splitFields";
 
-/** What each sign that a name says what the food is adds to its score. */
+/** The score of each indicator that a name is the main food. */
 const SCORES = {
   measureNoun: 3,
   flavoredBrand: 3,
@@ -54,7 +54,7 @@ export function isKindOfClass(name: NameToken, noun: NameToken): boolean {
   return isNounOf || (name.category === noun.category && isClass(noun.text) && !isClass(name.text));
 }
 
-/** Returns the phrase that says what the food is. `nouns` are the head nouns of the line's measure. */
+/** Returns the phrase that names the main food. `nouns` are the head nouns of the line's measure. */
 export function selectMainPhrase(fields: Field[], nouns: string[]): FoodPhrase | undefined {
   const [best, ...others] = fields
     .filter(({ link, foods }) => link !== "negation" && foods.length > 0)

@@ -59,7 +59,7 @@ function findLikelierUnit(
 ): Unit | undefined {
   if (isExcessive(portion, name)) {
     if (unit === null && quantity >= MIN_METRIC_QUANTITY) return "g";
-    // "3 pizza" omits a unit, whereas "3 pizzas" says what it means.
+    // "3 pizza" omits a unit, whereas "3 pizzas" counts whole items.
     if (unit === null && size === undefined && quantity >= 2 && !isPlural(name.text)) return "slice";
     return unit && quantity >= MIN_METRIC_QUANTITY ? SMALLER_UNITS[unit] : undefined;
   }

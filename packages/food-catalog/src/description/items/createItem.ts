@@ -8,7 +8,7 @@ import { describeNutritionSource, describeWeight, joinSentences } from "./assump
 import type { Weight } from "./calculateFoodWeight";
 import { scaleNutrients } from "./scaleItem";
 
-/** Below this, even a portion that is wrong by half changes a day's total little. */
+/** Below this energy, a portion error of 50% has a negligible effect on a day's total. */
 const MIN_ROUGH_GUESS_KCAL = 100;
 const MIN_REMAINING_RATIO = 0.25;
 

@@ -74,7 +74,7 @@ function isAlwaysIncluded(dish: NameToken, name: NameToken): boolean {
 function isNeverIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   const dish = main.head;
   const { head, link } = addition;
-  // The weight of a green salad cannot stand for the chicken in it.
+  // The weight of a green salad does not include an addition such as chicken.
   const isGreenSalad = dish.category === "salad" && dish.food.per100g.kcal < MAX_GREEN_SALAD_KCAL_PER_100G;
   if (isGreenSalad && head.category !== "vegetable") return true;
   const isUndressed = dish.category === "salad" && dish.food.per100g.kcal < MAX_UNDRESSED_SALAD_KCAL_PER_100G;
@@ -102,7 +102,7 @@ function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   if (isWeighed(main) && (describesContents || isMixture || dish.category === "dessert")) return true;
   if (describesContents && (isMixture || dish.category === "dessert") && dish.category !== "salad") return true;
 
-  // The butter in a cake's recipe is not the butter that is spread on it.
+  // A spread is counted even when the recipe has the same ingredient: "cake with butter".
   const canRepeatRecipe =
     addition.link === "contents" || (isComposite(dish) && !hasCategory(dish, ["dessert", "sweet", "bread"]));
   const isCookedSide = hasCategory(dish, ["vegetable", "legume", "egg"]) && isWeighed(main);

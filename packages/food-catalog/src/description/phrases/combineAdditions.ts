@@ -59,7 +59,7 @@ function isHeading({ main: { head: dish }, additions }: Course): boolean {
   const hasMeasuredBase = measuredAdditions.some(({ head, amount }) => isBaseOf(dish, head) && !isArticle(amount));
   if (plainDish) return hasMeasuredBase || (plainDish.base === null && additions.length > 1);
 
-  // The tortillas of "3 tacos with 6 tortillas" do not stand for the filling.
+  // The tortillas of "3 tacos with 6 tortillas" do not replace the dish, because they lack its filling.
   const hasUnlistedFilling =
     dish.text.includes(" ") || (dish.category === "sandwich" && additions.every(({ head }) => isBaseOf(dish, head)));
   const hasMeasuredContents = measuredAdditions.filter(({ link }) => link === "contents").length > 1;

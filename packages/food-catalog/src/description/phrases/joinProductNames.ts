@@ -17,7 +17,7 @@ function isBrandedProduct({ text, head, modifiers }: Phrase): boolean {
   return /^\d/.test(text) && !isMenuItem && modifiers.some(({ type }) => type === "company");
 }
 
-/** Returns the name that says what the food is when the amount of `phrase` covers all of `names`, or null. */
+/** Returns the head name when the amount of `phrase` covers all of `names`, or null. */
 function findProductHead(phrase: Phrase, names: NameToken[]): NameToken | null {
   const { amount } = phrase;
   const [first, last] = [names[0], names.at(-1)];

@@ -40,7 +40,7 @@ function isOneName(first: FoodPhrase, second: FoodPhrase): boolean {
   return link === "and" && isIngredient && isNamedDish && first.modifiers.length === 0;
 }
 
-/** The last name says what the food is, unless it is the class of the first: "kombucha tea". */
+/** The last name is the head, unless it is the class of the first: "kombucha tea". */
 function mergeNames(first: FoodPhrase, second: FoodPhrase): Phrase {
   const phrase = mergePhrases(first, second);
   const isBrandOfClass = isBrand(first.head) && first.head.category === second.head.category;

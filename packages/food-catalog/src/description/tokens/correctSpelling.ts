@@ -24,9 +24,9 @@ function sortLetters(word: string): string {
 }
 
 function isReliable(word: string, correction: string): boolean {
-  // "Refreshed" is no misspelling of "refresher".
+  // An inflected word is not a misspelling: "refreshed" must not become "refresher".
   if (VERB_OR_ABSTRACT_PATTERN.test(word) && !VERB_OR_ABSTRACT_PATTERN.test(correction)) return false;
-  // Nor is "peppery" one of "pepper".
+  // A derived adjective is not a misspelling: "peppery" must not become "pepper".
   if (word === `${correction}y`) return false;
   const changesConsonant =
     word.length === correction.length && word.replace(/[aeiou]/g, "") !== correction.replace(/[aeiou]/g, "");

@@ -4,7 +4,7 @@ type SpanReader = (text: string, startIndex: number, endIndex: number) => Token[
 
 /**
  * Replaces each run of up to `maxWordCount` unclassified words that `readSpan` accepts, longest first. It scans from
- * the right because the last word says what a food is: "baked chicken thigh" has "chicken thigh", not "baked chicken".
+ * the right because the last word is the head noun: "baked chicken thigh" has "chicken thigh", not "baked chicken".
  */
 export function replaceSpans(tokens: Token[], maxWordCount: number, readSpan: SpanReader): Token[] {
   const words = tokens.map(token => token.text);

@@ -2,7 +2,7 @@ import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { createNounList, createWordList, type WordList } from "../../text/wordList";
 
-/** Dishes and the ingredients that they are built on, which must not be counted twice. */
+/** Dishes and their base ingredients, which must not be counted twice. */
 export const DISH_BASES = (
   [
     [
@@ -26,7 +26,7 @@ interface PlainDish {
   base: { catalogName: string; grams: number } | null;
 }
 
-/** Dishes whose name says nothing about their contents, so that the listed fillings replace the typical ones. */
+/** Dishes whose name implies no filling, so that the listed fillings replace the typical ones. */
 export const PLAIN_DISHES: PlainDish[] = [
   {
     names: createWordList("sandwich, sandwiches, sarnie, butty, toastie, panini"),

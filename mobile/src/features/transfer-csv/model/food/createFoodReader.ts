@@ -103,7 +103,7 @@ export function createFoodReader(table: Table, answers: CsvAnswers): TableReader
     dateColumn,
     valueColumn,
     otherColumns: [...nutrientReader.columns, ...Object.values(columns), personColumn],
-    // Diaries often date only the first row of a day. A rare empty date is a mistake instead.
+    // Diaries often date only the first row of a day. An empty date in few rows is treated as an error instead.
     fillsDatesDown: labelColumn !== undefined && undatedRowCount > datedRowCount / 2,
     readValue: row => {
       const name = readText(row, columns.name, MAX_FOOD_NAME_LENGTH);

@@ -41,7 +41,7 @@ const ENERGY_NAME_PATTERNS = [
   /^(total |daily )?(calories?|k?cals?|kilocalories|kalorien|calorias|energ(y|ie|ia))( total)?( k?cals?)?$/,
   /^(total |daily )?((calories|energ(y|ie|ia)) )?(kj|kilojoules)$/,
 ];
-/** Fitness trackers and scales also export "Calories": those burned. */
+/** In exports of fitness trackers and scales, "Calories" is energy expenditure instead of intake. */
 const BURNED_ENERGY_TABLE_PATTERN =
   /\b(distance|duration|minutes|heart|reps|bone|muscle|visceral)\b|^(activity|exercise|workout) (name|type)$/;
 const BURNED_ENERGY_FILE_PATTERN = /exercise|activit|workout|sport|step|burn/i;

@@ -10,7 +10,7 @@ export type DecimalMark = "." | "," | null;
 
 const DECIMAL_MARK_ROW_COUNT = 1000;
 const AMOUNT_PATTERN = /^[~≈]?\s*(-?(?:\d{1,3}(?:[ '’]\d{3})+|\d*)(?:[.,]\d+)*)\s*(.*)$/;
-/** "1,204" and "1.204" are a thousand or about one, depending on the file's decimal mark. */
+/** "1,204" and "1.204" parse as 1204 or 1.204, depending on the file's decimal mark. */
 const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d?[.,]\d{3}$/;
 
 /** Returns the decimal mark that most unambiguous numbers of `columns` use. */
@@ -32,7 +32,7 @@ function parseNumber(numberText: string, decimalMark: DecimalMark): number {
 /** Reads cells such as "1,204mg", "45.00 g" and "1.034,5". Returns null for a cell that starts with no number. */
 export function parseAmountCell(cellText: string, decimalMark: DecimalMark): CellAmount | null {
   if (cellText === "") return null;
-  // Most cells are plain, and ten years of food have half a million of them.
+  // Fast path for plain numbers: ten years of food entries have about 500,000 such cells.
   if (/^\d+(\.\d{1,2})?$/.test(cellText)) return { amount: Number(cellText), unitText: "" };
   const [, numberText = "", unitText = ""] = AMOUNT_PATTERN.exec(normalizeNumberCell(cellText)) ?? [];
   const amount = /\d/.test(numberText) ? parseNumber(numberText, decimalMark) : NaN;

@@ -20,7 +20,7 @@ function assertSinglePerson(table: Table, personColumn: Column): void {
   );
 }
 
-/** Returns a test for the user's rows. Throws an error with the choices for several people and no `personName`. */
+/** Returns a predicate for the user's rows. Throws an error with the choices for several people and no `personName`. */
 export function createPersonFilter(
   table: Table,
   personColumn?: Column,

@@ -30,7 +30,7 @@ function isPlausibleAlternative(orderedDates: OrderedDate[], order: DateOrder, b
   const readableDates = listReadableDates(orderedDates, order);
   const bestCount = listReadableDates(orderedDates, bestOrder).length;
   if (readableDates.every(({ datesByOrder }) => datesByOrder[order] === datesByOrder[bestOrder])) return false;
-  // Nearly every date with a two-digit year is also valid year first, so that tie means nothing by itself.
+  // Nearly every date with a two-digit year is also valid year first, so that tie alone is not an ambiguity.
   if (readableDates.length === bestCount && order !== "yearFirst") return true;
 
   // A mistyped row can favour the wrong order, which then spreads consecutive days over months or years.

@@ -37,7 +37,7 @@ function detectDelimiter(lines: string[]): string {
     const records = runSteps(splitRecords(lines.slice(0, LAYOUT_LINE_COUNT), delimiter));
     return records.filter(record => isDataRecord(record) || isHeaderRecord(record)).length;
   });
-  // Spaces also separate the words of titles and notes, so they must win clearly.
+  // Spaces also separate the words of titles and notes, so that delimiter needs a higher score than the others.
   const weightedScores = scores.map((score, index) => (DELIMITERS[index] === " " ? score / 2 : score));
   return DELIMITERS[weightedScores.indexOf(Math.max(...weightedScores))] ?? ",";
 }
