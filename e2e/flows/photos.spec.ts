@@ -40,7 +40,7 @@ async function importAlignedPhoto(page: Page, date: string) {
   await savePhoto(page);
 }
 
-async function openUnlocked(page: Page, url: string) {
+async function openUnlockedVault(page: Page, url: string) {
   await page.goto(url);
   await getButton(page, "Unlock photos").click();
 }
@@ -61,7 +61,7 @@ test("the timelapse is an H.264 MP4 of the right duration, with each photo's ali
   await savePhoto(page);
   await importAlignedPhoto(page, "2025-03-10");
 
-  await openUnlocked(page, "/vault/timelapse");
+  await openUnlockedVault(page, "/vault/timelapse");
   await getText(page, "Slow").click();
   await getButton(page, "Export video").click();
   const download = page.waitForEvent("download");
@@ -81,7 +81,7 @@ test("the grid and the viewer place a photo as the video does", async ({ page })
   await signInTestAccount(page, "Free user");
   await importAlignedPhoto(page, "2025-03-10");
   await page.setViewportSize({ width: 320, height: 568 });
-  await openUnlocked(page, "/photos");
+  await openUnlockedVault(page, "/photos");
   // One point of a thumbnail is eight pixels of the video.
   await expectMarkerOnScreen(page, ALIGNED_MARKER, 8);
   await getButton(page, /^Front photo/).click();
@@ -139,7 +139,7 @@ test("a stored photo has no metadata", async ({ page }) => {
   await importPhoto(page, "2025-03-03", Buffer.concat([jpeg.subarray(0, 2), app1Segment, jpeg.subarray(2)]));
   await savePhoto(page);
 
-  await openUnlocked(page, "/vault/photo?pose=front&date=2025-03-03");
+  await openUnlockedVault(page, "/vault/photo?pose=front&date=2025-03-03");
   const dataUrl = await page.locator("img[src^='data:image/jpeg']").getAttribute("src");
   expect(Buffer.from(dataUrl.split(",")[1], "base64").includes("GPSLatitude")).toBe(false);
 });

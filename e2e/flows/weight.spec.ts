@@ -48,7 +48,7 @@ test.describe("with a decimal comma", () => {
     await expect(page.getByLabel("Today: 74,1 kg")).toBeVisible();
   });
 
-  test("the working formats its constants for the region", async ({ page }) => {
+  test("the targets breakdown formats its constants for the region", async ({ page }) => {
     await signInTestAccount(page, "Subscriber");
 
     await page.goto("/targets");

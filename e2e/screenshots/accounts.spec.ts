@@ -8,7 +8,7 @@ function setBillingScenario(page, scenario) {
   return page.evaluate(value => localStorage.setItem("dev.billingScenario", value), scenario);
 }
 
-async function captureWhenVisible(page, text, name) {
+async function captureScreenWithText(page, text, name) {
   await expect(getText(page, text)).toBeVisible();
   await captureScreen(page, name);
 }
@@ -16,30 +16,30 @@ async function captureWhenVisible(page, text, name) {
 test("sign-in errors", async ({ page }) => {
   const email = createEmail();
   await page.goto("/");
-  await captureWhenVisible(page, "Continue with Apple", "accounts-welcome");
+  await captureScreenWithText(page, "Continue with Apple", "accounts-welcome");
   await page.route(/signInWithIdp/, route => route.abort());
   await getButton(page, "Continue with Apple").click();
-  await captureWhenVisible(page, /Check your connection/, "accounts-apple-offline");
+  await captureScreenWithText(page, /Check your connection/, "accounts-apple-offline");
 
   await getButton(page, "Continue with email").click();
   await page.getByLabel("Email", { exact: true }).fill(email);
   await page.route(/requestEmailCode/, route => route.abort(), { times: 1 });
   await getButton(page, "Send code").click();
-  await captureWhenVisible(page, /Check your connection/, "accounts-email-offline");
+  await captureScreenWithText(page, /Check your connection/, "accounts-email-offline");
   await refuseNextCall(page, "requestEmailCode", "deliveryFailed");
   await getButton(page, "Try again").click();
-  await captureWhenVisible(page, /problem is on our side/, "accounts-email-outage");
+  await captureScreenWithText(page, /problem is on our side/, "accounts-email-outage");
 
   await getButton(page, "Try again").click();
   await expect.poll(() => readSignInCode(email)).toBeDefined();
   await page.getByLabel("Code", { exact: true }).fill(readSignInCode(email) === "000000" ? "111111" : "000000");
-  await captureWhenVisible(page, /4 tries left/, "accounts-wrong-code");
+  await captureScreenWithText(page, /4 tries left/, "accounts-wrong-code");
 });
 
 test("paywall offers", async ({ page }) => {
   await signUp(page);
   await getButton(page, "Scan meal").click();
-  await captureWhenVisible(page, "Yearly", "paywall-plans");
+  await captureScreenWithText(page, "Yearly", "paywall-plans");
   await page.getByRole("link", { name: "Terms" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "paywall-terms");
 
@@ -48,7 +48,7 @@ test("paywall offers", async ({ page }) => {
     await getButton(page, "Close").click();
     await setBillingScenario(page, scenario);
     await getButton(page, "Scan meal").click();
-    await captureWhenVisible(page, text, `paywall-${scenario}`);
+    await captureScreenWithText(page, text, `paywall-${scenario}`);
   }
 });
 
@@ -59,19 +59,19 @@ test("paywall purchase states", async ({ page }) => {
 
   await page.evaluate(() => (window.confirm = () => false));
   await getButton(page, "Start my free week").click();
-  await captureWhenVisible(page, /Purchase cancelled/, "paywall-cancelled");
+  await captureScreenWithText(page, /Purchase cancelled/, "paywall-cancelled");
   await page.evaluate(() => (window.confirm = () => true));
 
   for (const [scenario, text] of Object.entries({ declined: /didn’t go through/, pending: /waiting for approval/ })) {
     await setBillingScenario(page, scenario);
     await getButton(page, "Start my free week").click();
-    await captureWhenVisible(page, text, `paywall-${scenario}`);
+    await captureScreenWithText(page, text, `paywall-${scenario}`);
   }
 
   await setBillingScenario(page, "");
   await page.route(/verifyPurchase/, route => route.abort(), { times: 1 });
   await getButton(page, "Check again").click();
-  await captureWhenVisible(page, /Your purchase is safe/, "paywall-unverified");
+  await captureScreenWithText(page, /Your purchase is safe/, "paywall-unverified");
 
   await getButton(page, "Check again").click();
   await getButton(page, "Yearly plan, Manage").scrollIntoViewIfNeeded();
@@ -85,39 +85,39 @@ test("a trial that ends", async ({ page }) => {
   await expireTrialOffline(page);
   await getButton(page, "Back").click();
   await getButton(page, "Scan meal").click();
-  await captureWhenVisible(page, /no need to subscribe again/, "paywall-awaiting-renewal");
+  await captureScreenWithText(page, /no need to subscribe again/, "paywall-awaiting-renewal");
 
   const subscription = { status: "expired", plan: "year", renewal: "paymentFailed", expiresAt: Date.now() };
   await page.route(/Listen\/channel/, route => route.abort());
   await page.route(/refreshSubscription/, route => route.fulfill({ json: { result: { subscription } } }));
   await restoreConnection(page);
-  await captureWhenVisible(page, /is on hold/, "paywall-on-hold");
+  await captureScreenWithText(page, /is on hold/, "paywall-on-hold");
 });
 
 test("crash screen", async ({ page }) => {
   await signUp(page);
   await triggerRenderError(page, "Invalid currency code");
-  await captureWhenVisible(page, "Something went wrong", "accounts-crash");
+  await captureScreenWithText(page, "Something went wrong", "accounts-crash");
 });
 
 test("account deletion", async ({ page }) => {
   await signUp(page);
   await getButton(page, "Settings").click();
   await getButton(page, "Delete account").click();
-  await captureWhenVisible(page, "This can’t be undone", "deletion-summary");
+  await captureScreenWithText(page, "This can’t be undone", "deletion-summary");
 
   let pendingRoute;
   await page.route(/deleteAccount/, route => void (pendingRoute = route));
   await getButton(page, "Delete my account").click();
-  await captureWhenVisible(page, "Deleting your account…", "deletion-in-progress");
+  await captureScreenWithText(page, "Deleting your account…", "deletion-in-progress");
   await pendingRoute.abort();
-  await captureWhenVisible(page, /Check your connection/, "deletion-offline");
+  await captureScreenWithText(page, /Check your connection/, "deletion-offline");
 
   await refuseNextCall(page, "deleteAccount", "recentSignInRequired");
   await getButton(page, "Delete my account").click();
-  await captureWhenVisible(page, "Confirm it’s you", "deletion-email");
+  await captureScreenWithText(page, "Confirm it’s you", "deletion-email");
   await getButton(page, "Send code").click();
-  await captureWhenVisible(page, "Confirm and delete", "deletion-code");
+  await captureScreenWithText(page, "Confirm and delete", "deletion-code");
 });
 
 test("account deletion with Apple", async ({ page }) => {
@@ -127,7 +127,7 @@ test("account deletion with Apple", async ({ page }) => {
   await getButton(page, "Settings").click();
   await getButton(page, "Delete account").click();
   await getButton(page, "Delete my account").click();
-  await captureWhenVisible(page, "Confirm it’s you", "deletion-apple");
+  await captureScreenWithText(page, "Confirm it’s you", "deletion-apple");
   await getButton(page, "Continue with Apple").click();
-  await captureWhenVisible(page, "Your account was deleted", "deletion-done");
+  await captureScreenWithText(page, "Your account was deleted", "deletion-done");
 });

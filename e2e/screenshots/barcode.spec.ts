@@ -5,7 +5,7 @@ const SAMPLE_SERVER_URL = /:8095\//;
 
 test.beforeEach(({ page }) => installBarcodeDetector(page));
 
-async function captureWhenShown(page, text, name) {
+async function captureScreenAtText(page, text, name) {
   // The capture resizes the viewport, which would move the text out of view.
   await getText(page, text)
     .last()
@@ -20,11 +20,11 @@ async function captureWhenShown(page, text, name) {
 async function captureRequestStates(page, namePrefix, sendRequest) {
   await page.route(SAMPLE_SERVER_URL, () => undefined);
   await sendRequest();
-  await captureWhenShown(page, /…$/, `${namePrefix}-loading`);
-  await captureWhenShown(page, /needs connection/i, `${namePrefix}-offline`);
+  await captureScreenAtText(page, /…$/, `${namePrefix}-loading`);
+  await captureScreenAtText(page, /needs connection/i, `${namePrefix}-offline`);
   await page.route(SAMPLE_SERVER_URL, route => route.fulfill({ status: 429 }));
   await getButton(page, "Try again").click();
-  await captureWhenShown(page, /is busy/, `${namePrefix}-busy`);
+  await captureScreenAtText(page, /is busy/, `${namePrefix}-busy`);
   await page.unrouteAll();
   await getButton(page, "Try again").click();
 }
@@ -37,21 +37,21 @@ async function closeScannerSheet(page) {
 test("barcode scanner", async ({ page }) => {
   await signInTestAccount(page, "Subscriber");
   await getButton(page, "Scan barcode").click();
-  await captureWhenShown(page, /inside the box/, "barcode-scanning");
+  await captureScreenAtText(page, /inside the box/, "barcode-scanning");
   await captureRequestStates(page, "barcode", () => scanBarcode(page, "2000000000022"));
-  await captureWhenShown(page, "Oat drink", "barcode-hit");
+  await captureScreenAtText(page, "Oat drink", "barcode-hit");
   await closeScannerSheet(page);
   await scanBarcode(page, "2000000000077");
-  await captureWhenShown(page, /missing some details/, "barcode-incomplete");
+  await captureScreenAtText(page, /missing some details/, "barcode-incomplete");
   await closeScannerSheet(page);
 
   await getButton(page, "Type barcode").click();
   await page.getByLabel("Barcode number").fill("2000000000061");
   await getButton(page, "Look up").click();
-  await captureWhenShown(page, /valid barcode/, "barcode-typed");
+  await captureScreenAtText(page, /valid barcode/, "barcode-typed");
   await page.getByLabel("Barcode number").fill("2000000000060");
   await getButton(page, "Look up").click();
-  await captureWhenShown(page, /know this barcode/, "barcode-miss");
+  await captureScreenAtText(page, /know this barcode/, "barcode-miss");
 });
 
 test("barcode scanner without camera access", async ({ page }) => {
@@ -61,13 +61,13 @@ test("barcode scanner without camera access", async ({ page }) => {
   });
   await signInTestAccount(page, "Subscriber");
   await getButton(page, "Scan barcode").click();
-  await captureWhenShown(page, "Camera access is off", "barcode-denied");
+  await captureScreenAtText(page, "Camera access is off", "barcode-denied");
 });
 
 test("barcode scanner without a subscription", async ({ page }) => {
   await signInTestAccount(page, "Free user");
   await page.goto("/scan-barcode");
-  await captureWhenShown(page, "See plans", "barcode-locked");
+  await captureScreenAtText(page, "See plans", "barcode-locked");
 });
 
 test("packaged food search", async ({ page }) => {
@@ -76,10 +76,10 @@ test("packaged food search", async ({ page }) => {
   const submitButton = getButton(page, "Search brands and packets");
   await page.getByLabel("Food to search for").fill("zorvik");
   await captureRequestStates(page, "packaged", () => submitButton.click());
-  await captureWhenShown(page, /^No packaged food/, "packaged-empty");
+  await captureScreenAtText(page, /^No packaged food/, "packaged-empty");
   await page.getByLabel("Food to search for").fill("brown rice");
   await submitButton.click();
-  await captureWhenShown(page, /ODbL/, "packaged-results");
+  await captureScreenAtText(page, /ODbL/, "packaged-results");
 });
 
 test("scanned swap", async ({ page }) => {
@@ -93,5 +93,5 @@ test("scanned swap", async ({ page }) => {
   await getButton(page, "Swap food").click();
   await getButton(page, "Find by barcode").click();
   await scanBarcode(page, "2000000000046");
-  await captureWhenShown(page, "Scanned product", "barcode-swap");
+  await captureScreenAtText(page, "Scanned product", "barcode-swap");
 });

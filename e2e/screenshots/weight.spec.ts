@@ -230,7 +230,7 @@ test("the empty history", async ({ page }) => {
 test.describe("with a decimal comma", () => {
   test.use({ locale: "de-DE" });
 
-  test("Today, the pad, the chart and the working", async ({ page }) => {
+  test("Today, the pad, the chart and the targets breakdown", async ({ page }) => {
     await loadCase(page, CASES["on-pace"]);
     await captureScreen(page, "comma-today");
     await openTab(page, "Weight");

@@ -93,7 +93,7 @@ export function disconnectAfterReplies({ syncDatabase, network }, methodName: st
 }
 
 /** Counts operations by Firestore's billing rules: a query reads at least 1 document, and a count 1 for each 1,000. */
-function meterRecords(records, usage) {
+function trackRecordUsage(records, usage) {
   return {
     getHead: async () => {
       usage.readCount++;
@@ -131,7 +131,7 @@ function waitForChange(store) {
 /** Runs the sync task without screens. Imports no Jest API, so that benchmarks can use it. */
 export function startSyncPhone(services, syncedStores = SYNCED_STORES) {
   const usage = { readCount: 0, writeCount: 0 };
-  const syncDatabase = { openRecords: userId => meterRecords(services.syncDatabase.openRecords(userId), usage) };
+  const syncDatabase = { openRecords: userId => trackRecordUsage(services.syncDatabase.openRecords(userId), usage) };
   const getState = createStore => phone.stores.getStore(createStore).getState();
 
   const phone = {

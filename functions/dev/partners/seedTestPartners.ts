@@ -8,7 +8,7 @@ import { getGroupReference, getMembershipReference, readGroup } from "../../src/
 import { reserveJoinCode } from "../../src/features/groups/joinCodes";
 import type { CoreServices } from "../../src/shared/coreServices";
 import { getLocalDate } from "../../src/shared/getLocalDate";
-import { createTestWeek, TEST_FRIEND, TEST_GROUP, TEST_PAIR, type TestGroup, type TestPartner } from "./testPartners";
+import { createTestWeek, TEST_PAIR_PARTNER, TEST_GROUP, TEST_PAIR, type TestGroup, type TestPartner } from "./testPartners";
 
 interface SeedContext {
   services: CoreServices;
@@ -64,7 +64,7 @@ function writePartnerActivity(context: SeedContext, partner: TestPartner, partne
       weightKg: partner.sharedWeightKg,
     });
   }
-  if (partner === TEST_FRIEND) {
+  if (partner === TEST_PAIR_PARTNER) {
     const nudge = { fromUserId: partnerId, toUserId: userId, date, sentAt: Timestamp.fromMillis(currentTimeMs) };
     transaction.set(services.firestore.collection("nudges").doc(`${partnerId}_${userId}_${date}`), nudge);
   }

@@ -21,7 +21,7 @@ export interface TestGroup {
   partners: TestPartner[];
 }
 
-export const TEST_FRIEND: TestPartner = {
+export const TEST_PAIR_PARTNER: TestPartner = {
   displayName: "Maya",
   isCheckedInToday: true,
   missedWeekdays: [],
@@ -29,7 +29,7 @@ export const TEST_FRIEND: TestPartner = {
   sharedWeightKg: 68.4,
 };
 
-export const TEST_PAIR: TestGroup = { kind: "pair", name: null, partners: [TEST_FRIEND] };
+export const TEST_PAIR: TestGroup = { kind: "pair", name: null, partners: [TEST_PAIR_PARTNER] };
 
 export const TEST_GROUP: TestGroup = {
   kind: "group",

@@ -101,9 +101,9 @@ describe("two friends", () => {
     ["pair", "group", "accepted"],
     ["group", "pair", "accepted"],
   ])("who share a %s and form a %s get %s", async (existingKind, newKind, expectedOutcome) => {
-    const [userId, friendId] = createUserIds(2);
-    await server.createGroup([userId, friendId], existingKind);
-    const { code } = await server.createGroup([friendId], newKind);
+    const [userId, partnerId] = createUserIds(2);
+    await server.createGroup([userId, partnerId], existingKind);
+    const { code } = await server.createGroup([partnerId], newKind);
     expect(await getOutcome(server.joinGroup(userId, code))).toBe(expectedOutcome);
   });
 

@@ -27,9 +27,9 @@ beforeEach(async () => {
 
 test("the friend in the pair shares their weight with the caller", async () => {
   const { group, memberships, sharedWeights } = await readGroupTree(pairId);
-  const [, friendId] = group.memberIds;
-  expect(memberships[friendId].weightViewerIds).toEqual([userId]);
-  expect(sharedWeights).toEqual({ [friendId]: { date: TODAY, weightKg: 68.4 } });
+  const [, partnerId] = group.memberIds;
+  expect(memberships[partnerId].weightViewerIds).toEqual([userId]);
+  expect(sharedWeights).toEqual({ [partnerId]: { date: TODAY, weightKg: 68.4 } });
 });
 
 test("the group has days from Monday through today", async () => {

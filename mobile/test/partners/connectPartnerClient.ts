@@ -102,7 +102,7 @@ export async function connectPartnerClient(displayName, { time, weights, isSubsc
 }
 
 /** Creates a group through the functions, and opens it on each member's phone. */
-export async function createGroupOf([owner, ...partners]) {
+export async function createClientGroup([owner, ...partners]) {
   const kindFields = partners.length === 1 ? { kind: "pair" } : { kind: "group", name: "Run club" };
   const { groupId, code } = await owner.callFunction(createGroupContract, {
     ...kindFields,

@@ -1,7 +1,7 @@
 import { addDays, getIsoWeekStart, toCalendarDate } from "@/shared/lib/calendarDate";
 
 import { retryListenerTests } from "../retryListenerTests";
-import { connectPartnerClient, createGroupOf, waitUntil } from "./connectPartnerClient";
+import { connectPartnerClient, createClientGroup, waitUntil } from "./connectPartnerClient";
 
 // The latest week whose Thursday has passed, because the rules accept only recent days.
 const MONDAY = getIsoWeekStart(addDays(toCalendarDate(Date.now()), -4));
@@ -63,8 +63,8 @@ test("a Thursday in a pair and a group of five costs the documented reads and wr
   const [maya, ...checkedInMembers] = await Promise.all(
     ["Maya", "Jonas", "Aiko"].map(name => connectMember(name, { [THURSDAY]: 70 })),
   );
-  const { groupId: pairId } = await createGroupOf([sam, maya]);
-  const { groupId: clubId } = await createGroupOf([sam, ...dueMembers, ...checkedInMembers]);
+  const { groupId: pairId } = await createClientGroup([sam, maya]);
+  const { groupId: clubId } = await createClientGroup([sam, ...dueMembers, ...checkedInMembers]);
   sam.setWeightAccess(pairId, maya, true);
   maya.setWeightAccess(pairId, sam, true);
   await waitUntil(() => sam.shownWeights[maya.userId]);

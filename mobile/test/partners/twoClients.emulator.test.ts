@@ -7,7 +7,7 @@ import {
 import { sendNudgeContract } from "@steadyplate/contracts/nudges";
 
 import { retryListenerTests } from "../retryListenerTests";
-import { connectPartnerClient, createGroupOf, waitUntil } from "./connectPartnerClient";
+import { connectPartnerClient, createClientGroup, waitUntil } from "./connectPartnerClient";
 
 const DENIED = { code: "permission-denied" };
 
@@ -15,7 +15,7 @@ retryListenerTests();
 
 async function connectPair(samOptions) {
   const [sam, maya] = await Promise.all([connectPartnerClient("Sam", samOptions), connectPartnerClient("Maya")]);
-  return { sam, maya, ...(await createGroupOf([maya, sam])) };
+  return { sam, maya, ...(await createClientGroup([maya, sam])) };
 }
 
 async function connectSharingPair() {

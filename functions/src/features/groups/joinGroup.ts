@@ -47,8 +47,8 @@ async function assertNotPaired(
   pair: GroupDocument,
 ): Promise<void> {
   const { docs } = await transaction.get(queryUserGroups(firestore, userId).where("kind", "==", "pair"));
-  const friendIds = docs.flatMap(snapshot => groupDocumentSchema.parse(snapshot.data()).memberIds);
-  if (pair.memberIds.some(memberId => friendIds.includes(memberId))) {
+  const pairedUserIds = docs.flatMap(snapshot => groupDocumentSchema.parse(snapshot.data()).memberIds);
+  if (pair.memberIds.some(memberId => pairedUserIds.includes(memberId))) {
     throw createGroupError("already-exists", "alreadyPaired", "Caller is in another pair with the owner of code");
   }
 }

@@ -20,7 +20,7 @@ export function createTaskRunner(
   let lastRun = Promise.resolve();
   let isScheduled = false;
 
-  async function runAndReport(): Promise<void> {
+  async function runScheduledTask(): Promise<void> {
     isScheduled = false;
     if (abortController.signal.aborted) return;
     try {
@@ -34,7 +34,7 @@ export function createTaskRunner(
     scheduleRun: () => {
       if (isScheduled) return;
       isScheduled = true;
-      lastRun = lastRun.then(runAndReport);
+      lastRun = lastRun.then(runScheduledTask);
     },
     stop: () => abortController.abort(),
   };

@@ -10,7 +10,7 @@ import { ColorSchemeContext } from "./theme/colorSchemeContext";
 import { type ToastContent, ToastMessage } from "./ToastMessage";
 
 /** A toast this recent reports the action that changed the screen, so it moves to the next outlet instead of closing. */
-const HANDOVER_TIMEOUT_MS = 250;
+const OUTLET_CHANGE_TIMEOUT_MS = 250;
 
 interface IdentifiedToast extends ToastContent {
   id: number;
@@ -54,7 +54,7 @@ function VisibleToast({ toast }: { toast: IdentifiedToast }): ReactNode {
     };
     Toast.show({ type: "message", visibilityTime: toast.action || toast.isError ? 6000 : 3000, onHide: closeToast });
     let isRecent = true;
-    const timeoutId = setTimeout(() => (isRecent = false), HANDOVER_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => (isRecent = false), OUTLET_CHANGE_TIMEOUT_MS);
     return () => {
       clearTimeout(timeoutId);
       if (!isRecent) closeToast();

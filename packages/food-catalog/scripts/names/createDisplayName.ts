@@ -11,7 +11,7 @@ import { BOILERPLATE_SEGMENT, type NamedSegments } from "./segments";
 const PROPER_ADJECTIVE =
   /\b(american|atlantic|pacific|alaska|chinese|japanese|italian|french|swiss|english|greek|mexican|new zealand)\b/g;
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -26,7 +26,7 @@ function nameFood({ description, foodGroupCode }: UsdaFood): NamedSegments {
   const { name, qualifiers } = isMeat ? nameMeat(segments) : nameGenericFood(segments);
   const defaultState = isMeat ? "fresh" : foodGroupCode === FOOD_GROUPS.fruits ? "raw" : null;
   return {
-    name: name.toLowerCase().replace(PROPER_ADJECTIVE, words => words.split(" ").map(capitalize).join(" ")),
+    name: name.toLowerCase().replace(PROPER_ADJECTIVE, words => words.split(" ").map(capitalizeText).join(" ")),
     qualifiers: qualifiers.filter(segment => segment !== defaultState),
   };
 }
@@ -41,7 +41,7 @@ export function createDisplayName(food: UsdaFood, curatedName?: string): NamedSe
   const nameTerms = extractTerms(name);
   const parentheticals = food.description.match(/\([^()]*\)/g) ?? [];
   return {
-    name: capitalize(name),
+    name: capitalizeText(name),
     qualifiers: [...new Set([...qualifiers, ...parentheticals])].filter(segment =>
       extractTerms(segment).some(term => !nameTerms.includes(term)),
     ),
@@ -49,5 +49,5 @@ export function createDisplayName(food: UsdaFood, curatedName?: string): NamedSe
 }
 
 export function formatDetail(qualifiers: string[]): string {
-  return capitalize(qualifiers.join(", ").replace(/[()]/g, ""));
+  return capitalizeText(qualifiers.join(", ").replace(/[()]/g, ""));
 }

@@ -52,7 +52,7 @@ export function findUsdaKind(food: NamedFood, portions: FoodPortion[]): ReturnTy
   const maxGrams = isDried(food) && !isDryForm({ ...food, portions }) ? DRIED_SERVING_GRAMS * 1.5 : Infinity;
   const isCutProduce = ["fruit", "vegetable"].includes(food.category) && CUT_FORM.test(food.description);
   // A noun can mislead: "Crisp rice" is a cereal, "Kung pao chicken" a meal, and "Canned corn" has no ears.
-  function isSuitable({ serving, item }: TypicalPortions): boolean {
+  function hasPlausiblePortions({ serving, item }: TypicalPortions): boolean {
     if (item === undefined && food.category === "mainDish" && (serving ?? 0) < MIN_MAIN_DISH_GRAMS) return false;
     if (isCutProduce && (item ?? 0) >= MIN_CUT_ITEM_GRAMS) return false;
     const grams = serving ?? item;
@@ -60,5 +60,5 @@ export function findUsdaKind(food: NamedFood, portions: FoodPortion[]): ReturnTy
   }
 
   const kinds = [food.name, food.description].map(name => findTypicalPortions({ ...food, name, portions }).kind);
-  return { kind: findFormPortions(food, portions) ?? kinds.find(isSuitable) ?? {}, group };
+  return { kind: findFormPortions(food, portions) ?? kinds.find(hasPlausiblePortions) ?? {}, group };
 }

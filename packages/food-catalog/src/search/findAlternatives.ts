@@ -9,17 +9,17 @@ import { rankFoods } from "./rankFoods";
 
 /** The dialect of the catalog's own names. */
 const DIALECT = DIALECTS.american;
-const MAX_RELATIVES_PER_KIND = 30;
+const MAX_FOODS_PER_KIND = 30;
 const LEADING_SAME_KIND_COUNT = 2;
 const MAX_KCAL_DIFFERENCE_PER_100G = 150;
 
 /** Returns the foods of the same category that share a kind with the food, such as other cheeses. */
-function findRelatives(data: CatalogData, foodIndex: number): number[] {
+function findSameKindFoods(data: CatalogData, foodIndex: number): number[] {
   const { category } = data.getFood(foodIndex);
   return data
     .getRanking(foodIndex)
     .kinds.map(terms => rankFoods(data, interpretQuery(data.vocabulary, terms.join(" ")), DIALECT))
-    .flatMap(results => results.slice(0, MAX_RELATIVES_PER_KIND).map(result => result.foodIndex))
+    .flatMap(results => results.slice(0, MAX_FOODS_PER_KIND).map(result => result.foodIndex))
     .filter(index => data.getFood(index).category === category);
 }
 
@@ -44,10 +44,10 @@ function findGroupedFoodWithClosestMacros(data: CatalogData, source: CatalogFood
     .sort((first, second) => first.distance - second.distance)[0]?.foodIndex;
 }
 
-/** Returns the swap group of the generic food of the same name, of a relative, or of the food with closest macros. */
+/** Returns the swap group of a food with the same name, else the same kind, else the closest macros. */
 function findClosestSwapGroup(data: CatalogData, foodIndex: number): number[] {
   const source = data.getFood(foodIndex);
-  const relatedGroup = [findFoodIndexByName(data, source.name, DIALECT), ...findRelatives(data, foodIndex)]
+  const relatedGroup = [findFoodIndexByName(data, source.name, DIALECT), ...findSameKindFoods(data, foodIndex)]
     .map(index => findSwapGroup(data, index))
     .find(Boolean);
   return relatedGroup ?? findSwapGroup(data, findGroupedFoodWithClosestMacros(data, source)) ?? [];
@@ -76,7 +76,7 @@ function* generateCandidates(data: CatalogData, foodIndex: number): Generator<nu
       ownGroup || hasSameState(index) ? index : findFoodIndexByName(data, `raw ${data.getFood(index).name}`, DIALECT);
     if (candidateIndex !== undefined && (ownGroup || hasSameState(candidateIndex))) yield candidateIndex;
   }
-  yield* findRelatives(data, foodIndex).filter(
+  yield* findSameKindFoods(data, foodIndex).filter(
     index => hasSameState(index) && hasSimilarEnergy(data.getFood(index).per100g, source.per100g),
   );
 }

@@ -65,13 +65,13 @@ function selectLikelyFoods(data: CatalogData, postings: WordPostings[], foodInde
 
 /** Returns the foods that match every required word. */
 export function findFullMatches(data: CatalogData, postings: WordPostings[]): Candidate[] {
-  const [rarest, ...others] = postings
+  const [shortestPostings, ...others] = postings
     .filter(({ isRequired }) => isRequired)
     .sort((first, second) => first.foodIndexes.length - second.foodIndexes.length);
-  if (!rarest) return [];
+  if (!shortestPostings) return [];
   const foodIndexes = others.reduce(
     (indexes, { matchCodes }) => indexes.filter(foodIndex => matchCodes[foodIndex]),
-    rarest.foodIndexes,
+    shortestPostings.foodIndexes,
   );
   return createCandidates(postings, selectLikelyFoods(data, postings, foodIndexes));
 }

@@ -37,11 +37,11 @@ function parseJson<Value>(text: string, schema: z.ZodType<Value>, subject: strin
     return schema.parse(JSON.parse(text));
   } catch (error) {
     // The original error is discarded because it quotes `text`.
-    const problem =
+    const cause =
       error instanceof z.ZodError
         ? `has invalid fields: ${error.issues.map(issue => issue.path.join(".")).join(", ")}`
         : "is not JSON";
-    throw new MealEstimationError("invalidEstimate", `Model ${subject} ${problem}`);
+    throw new MealEstimationError("invalidEstimate", `Model ${subject} ${cause}`);
   }
 }
 
@@ -54,8 +54,8 @@ export function parseModelReply(responseBody: string): ModelItem[] {
   const { content, refusal } = choice.message;
   if (!content) {
     const isExplicit = Boolean(refusal) || choice.finish_reason === "content_filter";
-    const problem = isExplicit ? "is a refusal" : "is a refusal or was truncated during reasoning";
-    throw new MealEstimationError("invalidEstimate", `Model message ${problem}: content is empty`);
+    const cause = isExplicit ? "is a refusal" : "is a refusal or was truncated during reasoning";
+    throw new MealEstimationError("invalidEstimate", `Model message ${cause}: content is empty`);
   }
   return parseJson(content, modelReplySchema, "message").items.filter(item => item.grams > 0);
 }

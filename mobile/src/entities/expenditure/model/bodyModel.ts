@@ -19,7 +19,7 @@ import {
  * 2. Day-to-day water in kg, which is random and fades within days.
  * 3. Diet water in kg: glycogen and gut content, which settle at a level set by the energy balance.
  */
-export interface Body {
+export interface BodyEstimate {
   state: Gaussian;
   consecutiveOutlierCount: number;
 }
@@ -50,7 +50,7 @@ const OUTLIER_Z_SCORE = 3;
 const LEVEL_CHANGE_OUTLIER_COUNT = 3;
 
 /** Both parameters are means of weak priors, so the measurements dominate the estimate. */
-export function createBody(weightKg: number, expenditureKcal: number): Body {
+export function createBodyEstimate(weightKg: number, expenditureKcal: number): BodyEstimate {
   const deviations = [weightKg / 50, expenditureKcal / 2, WATER_DEVIATION_KG, DIET_WATER_DEVIATION_KG];
   return { state: createGaussian([weightKg, expenditureKcal, 0, 0], deviations), consecutiveOutlierCount: 0 };
 }
@@ -79,11 +79,11 @@ function createDayTransition(intake: Intake | null): Transition {
 }
 
 /** Returns the estimate for the next morning. `intake` is null when the day's intake is unknown. */
-export function advanceDay(body: Body, intake: Intake | null): Body {
+export function advanceDay(body: BodyEstimate, intake: Intake | null): BodyEstimate {
   return { ...body, state: applyTransition(body.state, createDayTransition(intake)) };
 }
 
-export function applyWeighIn({ state, consecutiveOutlierCount }: Body, weightKg: number): Body {
+export function applyWeighIn({ state, consecutiveOutlierCount }: BodyEstimate, weightKg: number): BodyEstimate {
   const scaleVariance = SCALE_DEVIATION_KG ** 2;
   const predicted = projectState(state, SCALE_WEIGHT);
   const residualKg = weightKg - predicted.mean;

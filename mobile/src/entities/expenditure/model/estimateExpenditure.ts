@@ -2,7 +2,7 @@ import { listReadingsInWindow, type Reading } from "@/entities/weight";
 import { addDays, type CalendarDate, fromDayIndex, toDayIndex } from "@/shared/lib/calendarDate";
 import { sumBy } from "@/shared/lib/numbers";
 
-import { advanceDay, applyWeighIn, type Body, createBody, EXPENDITURE, type Intake } from "./bodyModel";
+import { advanceDay, applyWeighIn, type BodyEstimate, createBodyEstimate, EXPENDITURE, type Intake } from "./bodyModel";
 import { type IntakeDay, listCompleteDays } from "./intakeDays";
 import { applyMeasurement, projectState } from "./kalmanFilter";
 import { listPlausibleReadings } from "./plausibleReadings";
@@ -48,7 +48,7 @@ function estimateIntake(kcalByDayIndex: Map<number, number>, dayIndex: number): 
 }
 
 /** Runs the filter, and returns its state on each morning from the window's first weigh-in to `date`. */
-function trackBody({ weighIns, intakeDays, formulaKcal, date }: ExpenditureInputs): { dayIndex: number; body: Body }[] {
+function runFilter({ weighIns, intakeDays, formulaKcal, date }: ExpenditureInputs): { dayIndex: number; body: BodyEstimate }[] {
   const readings = listPlausibleReadings(listReadingsInWindow(weighIns, date, EXPENDITURE_WINDOW_DAY_COUNT));
   const [firstReading] = readings;
   if (firstReading === undefined) return [];
@@ -60,7 +60,7 @@ function trackBody({ weighIns, intakeDays, formulaKcal, date }: ExpenditureInput
 
   const endDayIndex = toDayIndex(date);
   const mornings = [];
-  let body = createBody(firstReading.weightKg, formulaKcal);
+  let body = createBodyEstimate(firstReading.weightKg, formulaKcal);
   for (let dayIndex = toDayIndex(firstReading.date); dayIndex <= endDayIndex; dayIndex++) {
     const weightKg = weightKgByDayIndex.get(dayIndex);
     if (weightKg !== undefined) body = applyWeighIn(body, weightKg);
@@ -77,7 +77,7 @@ function createRange(meanKcal: number, variance: number): Expenditure {
 }
 
 /** `formulaKcal` depends on the current weight, so it is the filter's last measurement instead of its prior. */
-function combineWithFormula(body: Body | undefined, formulaKcal: number): Expenditure {
+function combineWithFormula(body: BodyEstimate | undefined, formulaKcal: number): Expenditure {
   const formulaVariance = (FORMULA_DEVIATION_SHARE * formulaKcal) ** 2;
   if (body === undefined) return createRange(formulaKcal, formulaVariance);
   const state = applyMeasurement(body.state, EXPENDITURE, formulaKcal, formulaVariance);
@@ -87,12 +87,12 @@ function combineWithFormula(body: Body | undefined, formulaKcal: number): Expend
 
 /** Estimates expenditure on the morning of `date`. Without both food and weights, the result is the formula's. */
 export function estimateExpenditure(inputs: ExpenditureInputs): Expenditure {
-  return combineWithFormula(trackBody(inputs).at(-1)?.body, inputs.formulaKcal);
+  return combineWithFormula(runFilter(inputs).at(-1)?.body, inputs.formulaKcal);
 }
 
 /** Returns the estimate of each morning from the window's first weigh-in to `date`, without smoothing. */
 export function listDailyExpenditure(inputs: ExpenditureInputs): DatedExpenditure[] {
-  return trackBody(inputs).map(({ dayIndex, body }) => ({
+  return runFilter(inputs).map(({ dayIndex, body }) => ({
     date: fromDayIndex(dayIndex),
     ...combineWithFormula(body, inputs.formulaKcal),
   }));

@@ -4,6 +4,6 @@ import { type Group, listPartners } from "./groupStore";
 
 export function getGroupTitle(group: Group, userId: string): string {
   if (group.name !== null) return group.name;
-  const [friend] = listPartners(group, userId);
-  return friend ? t("partners.group.pairTitle", { name: friend.displayName }) : t("partners.group.unnamedPairTitle");
+  const [partner] = listPartners(group, userId);
+  return partner ? t("partners.group.pairTitle", { name: partner.displayName }) : t("partners.group.unnamedPairTitle");
 }

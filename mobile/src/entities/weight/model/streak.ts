@@ -15,8 +15,8 @@ export interface Streak {
 const PERIOD_DAY_COUNTS = { day: 1, week: 7 };
 const MONDAY_DAY_INDEX = toDayIndex("1970-01-05");
 /** A shorter streak does not show how often the user weighs in. */
-const MIN_HABIT_COUNT = 3;
-const HABIT_WINDOW_DAYS = 14;
+const MIN_STREAK_COUNT = 3;
+const FREQUENCY_WINDOW_DAYS = 14;
 const MAX_NON_DAILY_READING_COUNT = 8;
 
 /** Consecutive days or ISO weeks have consecutive indexes. */
@@ -73,8 +73,8 @@ function calculateStoredStreak(state: CollectionState<WeighIn>, date: CalendarDa
 export function selectStreak(state: CollectionState<WeighIn>, date: CalendarDate, isSubscriber: boolean): Streak {
   if (!isSubscriber) return calculateStoredStreak(state, date, "week");
   const dayStreak = calculateStoredStreak(state, date, "day");
-  const recentCount = listWeighInsBetween(state, addDays(date, 1 - HABIT_WINDOW_DAYS), date).length;
-  if (dayStreak.count >= MIN_HABIT_COUNT || recentCount > MAX_NON_DAILY_READING_COUNT) return dayStreak;
+  const recentCount = listWeighInsBetween(state, addDays(date, 1 - FREQUENCY_WINDOW_DAYS), date).length;
+  if (dayStreak.count >= MIN_STREAK_COUNT || recentCount > MAX_NON_DAILY_READING_COUNT) return dayStreak;
   const weekStreak = calculateStoredStreak(state, date, "week");
-  return weekStreak.count >= MIN_HABIT_COUNT ? weekStreak : dayStreak;
+  return weekStreak.count >= MIN_STREAK_COUNT ? weekStreak : dayStreak;
 }

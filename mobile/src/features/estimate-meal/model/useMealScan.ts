@@ -59,7 +59,7 @@ export function useMealScan(initial: InitialScan, readLocalMeal: LocalMealReader
     return description.trim() === "" ? null : { mode, description: description.trim() };
   }
 
-  function getFailure(): AnalysisFailure | null {
+  function getAnalysisFailure(): AnalysisFailure | null {
     if (remainingScanCount === 0) return "scanLimitReached";
     if (analysis.status === "failed") return analysis.failure;
     return isOnline ? null : "needsConnection";
@@ -80,7 +80,7 @@ export function useMealScan(initial: InitialScan, readLocalMeal: LocalMealReader
     meal,
     hasUnsavedInput: meal !== null || photo !== null || (note + description).trim() !== "",
     remainingScanCount,
-    failure: getFailure(),
+    failure: getAnalysisFailure(),
     setNote,
     setDescription,
     selectMode: nextMode => {

@@ -71,7 +71,7 @@ describe("date changes", () => {
     await act(async () => services.appLifecycle.setState("active"));
   }
 
-  async function leaveBrieflyAfterMidnight(services) {
+  async function resumeAppAfterMidnight(services) {
     await advanceToMidnight(services);
     await act(async () => services.appLifecycle.setState("background"));
     await act(async () => services.appLifecycle.setState("active"));
@@ -81,7 +81,7 @@ describe("date changes", () => {
     const foodEntries = [createPieEntry(YESTERDAY)];
     const { services } = await startFoodApp("/food", { time: "2027-01-07T23:56", foodEntries });
     await pressControl("Add to dinner");
-    await leaveBrieflyAfterMidnight(services);
+    await resumeAppAfterMidnight(services);
 
     await pressControl(/^Add Pie/);
 
@@ -89,7 +89,7 @@ describe("date changes", () => {
   });
 
   test.each([
-    { day: "a chosen past day", dayLabel: YESTERDAY_LABEL, leaveApp: leaveBrieflyAfterMidnight, date: YESTERDAY },
+    { day: "a chosen past day", dayLabel: YESTERDAY_LABEL, leaveApp: resumeAppAfterMidnight, date: YESTERDAY },
     { day: "a chosen past day", dayLabel: YESTERDAY_LABEL, leaveApp: resumeNextMorning, date: YESTERDAY },
     { day: "the current day", dayLabel: /^Thursday 7/, leaveApp: resumeNextMorning, date: "2027-01-07" },
   ])("a filled form keeps $day through $leaveApp.name", async ({ dayLabel, leaveApp, date }) => {
@@ -108,7 +108,7 @@ describe("date changes", () => {
     const { services } = await startFoodApp("/food", { time: "2027-01-07T23:56" });
     await pressControl(YESTERDAY_LABEL);
 
-    await leaveBrieflyAfterMidnight(services);
+    await resumeAppAfterMidnight(services);
 
     expect(screen.getByRole("button", { name: YESTERDAY_LABEL })).toBeSelected();
   });

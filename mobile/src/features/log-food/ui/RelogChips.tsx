@@ -65,7 +65,7 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
   const suggestions = useMemo(() => listRelogSuggestions(query).slice(0, CHIP_COUNT), [query]);
   if (suggestions.length === 0) return null;
 
-  function logAgain(entries: FoodEntry[]): void {
+  function relogEntries(entries: FoodEntry[]): void {
     const chipKey = entries.map(entry => entry.foodKey).join();
     runSingleTap(chipKey, () => logItemsWithUndo(entries.map(copyLoggedItem), { date, slot }));
   }
@@ -97,7 +97,7 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
           style={styles.scrollView}
           contentContainerStyle={styles.chips}
         >
-          <UsualMealChip query={query} onPress={logAgain} />
+          <UsualMealChip query={query} onPress={relogEntries} />
           {suggestions.map(({ lastEntry }) => (
             <Chip
               key={lastEntry.foodKey}
@@ -107,7 +107,7 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
                 name: formatChipLabel(lastEntry, suggestions),
                 amount: formatItemAmount(lastEntry, foodUnit),
               })}
-              onPress={() => logAgain([lastEntry])}
+              onPress={() => relogEntries([lastEntry])}
               style={styles.foodChip}
             />
           ))}

@@ -9,7 +9,7 @@ import { t } from "@/shared/i18n";
 import { formatRate, getEnergyFigure } from "@/shared/lib/units";
 import { Button, Card, CardFigure, createStyleSheetHook, spacing, Text } from "@/shared/ui";
 
-import { listWorkingRows } from "../model/listWorkingRows";
+import { listBreakdownRows } from "../model/listBreakdownRows";
 
 interface SuggestionCardProps {
   suggestion: TargetCalculation;
@@ -19,7 +19,7 @@ interface SuggestionCardProps {
 export function SuggestionCard({ suggestion, currentTargets }: SuggestionCardProps): ReactNode {
   const styles = useStyleSheet();
   const units = useUnits();
-  const rows = listWorkingRows(suggestion, useTargetInputs(), units);
+  const rows = listBreakdownRows(suggestion, useTargetInputs(), units);
   const { energyUnit, weightUnit } = units;
   const planRate = formatRate(useCurrentPlan().ratePerWeekKg, weightUnit);
   const allowedRate = formatRate(suggestion.effectiveRatePerWeekKg, weightUnit);

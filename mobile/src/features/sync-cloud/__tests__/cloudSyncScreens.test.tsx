@@ -37,7 +37,7 @@ async function toggleSync(isOn) {
   await advanceTimers(100);
 }
 
-async function reconnect({ network }) {
+async function restoreConnection({ network }) {
   act(() => network.setOnline(true));
   await advanceTimers(100);
 }
@@ -97,7 +97,7 @@ describe("the cloud sync screen", () => {
 
   test("a deletion requested offline finishes when the connection returns", async () => {
     const { services, server } = await requestDeletionOffline();
-    await reconnect(services);
+    await restoreConnection(services);
     expect(listCloudRecords(server)).toEqual([]);
     expect(screen.getByText("Cloud copy deleted.")).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe("the cloud sync screen", () => {
   test("stops listing a partner update once it is sent", async () => {
     const services = await openSettingsWithPendingPartnerUpdate();
     await pressControl("Cloud sync, Off");
-    await reconnect(services);
+    await restoreConnection(services);
     expect(screen.queryByText("Pending partner updates")).toBeNull();
   });
 });
@@ -205,7 +205,7 @@ describe("the restore gate", () => {
   test("a restore paused by a restart finishes when the connection returns", async () => {
     const services = await restartDuringRestore();
     await screen.findByText("Restore paused");
-    await reconnect(services);
+    await restoreConnection(services);
     expect(queryToday()).toBeOnTheScreen();
   });
 
@@ -231,7 +231,7 @@ describe("the restore gate", () => {
   test("an interrupted restore can finish after the user opens the app", async () => {
     const services = await interruptRestore();
     await pressControl("Continue for now");
-    await reconnect(services);
+    await restoreConnection(services);
     expect(getLocalWeights(openStores(services))).toEqual(WEIGHTS);
   });
 
@@ -248,7 +248,7 @@ describe("the restore gate", () => {
     services.network.setOnline(false);
     await renderApp(services);
     await screen.findByText("Can’t check for your log");
-    await reconnect(services);
+    await restoreConnection(services);
     expect(queryToday()).toBeOnTheScreen();
   });
 
@@ -259,7 +259,7 @@ describe("the restore gate", () => {
     await renderApp(services);
     await pressControl("Set up as new");
     await answerProfileSteps();
-    await reconnect(services);
+    await restoreConnection(services);
     await answerGoalSteps();
     await pressControl("Start tracking");
     await pressControl("Settings");

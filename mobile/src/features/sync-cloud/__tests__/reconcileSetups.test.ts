@@ -22,7 +22,7 @@ function startSeparatePhones() {
   return { oldPhone: startPhone(server, { weights: { "2027-01-05": 70 } }), newPhone: startPhone(server, NEW_ACCOUNT) };
 }
 
-async function turnOnInOrder(...phones) {
+async function enableSyncInOrder(...phones) {
   for (const phone of phones) await phone.setMode("on");
   await syncInOrder(...phones);
 }
@@ -30,7 +30,7 @@ async function turnOnInOrder(...phones) {
 test("until the user chooses, each phone keeps its goal while the logs merge", async () => {
   const { oldPhone, newPhone } = startSeparatePhones();
   const expectedSetups = [oldPhone, newPhone].map(listSetupItems);
-  await turnOnInOrder(oldPhone, newPhone);
+  await enableSyncInOrder(oldPhone, newPhone);
   expect([oldPhone, newPhone].map(listSetupItems)).toEqual(expectedSetups);
   expect(oldPhone.getWeights()).toEqual({ "2027-01-05": 70, "2027-01-07": 69 });
 });
@@ -42,7 +42,7 @@ test.each([
   const phones = startSeparatePhones();
   const expectedItems = listSetupItems(phones.oldPhone);
   const [first, second] = getOrder(phones);
-  await turnOnInOrder(first, second);
+  await enableSyncInOrder(first, second);
   second.restartApp();
 
   keepSetup(second, source);
@@ -53,7 +53,7 @@ test.each([
 
 test("keeping the new goal leaves the old one as history", async () => {
   const { oldPhone, newPhone } = startSeparatePhones();
-  await turnOnInOrder(oldPhone, newPhone);
+  await enableSyncInOrder(oldPhone, newPhone);
   keepSetup(newPhone, "phone");
   await syncInOrder(newPhone, oldPhone);
   expect(listSetupItems(oldPhone)).toMatchObject([
@@ -68,6 +68,6 @@ test("keeping the new goal leaves the old one as history", async () => {
 test("a goal that continues the cloud's needs no choice", async () => {
   const { oldPhone, newPhone } = startSeparatePhones();
   newPhone.stores.getStore(createPlanStore).getState().saveItems(oldPhone.listItems(createPlanStore));
-  await turnOnInOrder(oldPhone, newPhone);
+  await enableSyncInOrder(oldPhone, newPhone);
   expect(getSyncState(newPhone.stores).replica.setupStatus).toBe("merged");
 });

@@ -61,7 +61,7 @@ export function useCloudRestore(): CloudRestore {
   const [isRechecked, setIsRechecked] = useState(false);
   const isCopyIncomplete = useAccountStore(createSyncStateStore, state => state.value.replica?.isCopyIncomplete);
   // A storage fault means that the log is on this phone, although its goal cannot be read.
-  const hasLogElsewhere = useCurrentUser()?.isReturning && stores.faultStore.getState().listFaults().length === 0;
+  const hasLogOnOtherPhone = useCurrentUser()?.isReturning && stores.faultStore.getState().listFaults().length === 0;
   const {
     data: hasCopy,
     isSuccess,
@@ -79,7 +79,7 @@ export function useCloudRestore(): CloudRestore {
     if (isRestoring && status === "succeeded" && isCopyIncomplete) return "copyIncomplete";
     if (isRestoring) return status === "offline" || status === "failed" ? "interrupted" : "running";
     if (!isCheckEnabled) return "finished";
-    if (isSuccess) return !hasCopy && hasLogElsewhere ? "noCopy" : "finished";
+    if (isSuccess) return !hasCopy && hasLogOnOtherPhone ? "noCopy" : "finished";
     return isFetching ? "checking" : "checkFailed";
   }
   const step = getStep();

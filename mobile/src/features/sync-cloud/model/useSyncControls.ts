@@ -19,7 +19,7 @@ interface SyncControls {
   deleteCloudCopy(): Promise<void>;
   keepGoal(source: GoalSource): void;
   syncNow(): void;
-  downloadEverything(): void;
+  downloadAllRecords(): void;
 }
 
 export function useSyncControls(): SyncControls {
@@ -52,6 +52,6 @@ export function useSyncControls(): SyncControls {
     },
     keepGoal: source => void runSave(() => keepSetup({ stores, services }, source)),
     syncNow: () => requestSync(stores),
-    downloadEverything: () => void runSave(() => requestFullDownload(stores)),
+    downloadAllRecords: () => void runSave(() => requestFullDownload(stores)),
   };
 }

@@ -10,9 +10,9 @@ import { useSyncSummary } from "../model/useSyncSummary";
 export function CloudSyncRow({ partnerPendingCount }: { partnerPendingCount: number }): ReactNode {
   const { isOn, isDeleting, status, lastSyncLabel, pendingCount } = useSyncSummary();
   const count = pendingCount + partnerPendingCount;
-  const isRoutine = status === "succeeded" || status === "running";
+  const isNormalStatus = status === "succeeded" || status === "running";
   const detailLines = [
-    (isDeleting || (isOn && !isRoutine)) && t(`sync.status.${status}.title`),
+    (isDeleting || (isOn && !isNormalStatus)) && t(`sync.status.${status}.title`),
     isOn && lastSyncLabel && t("sync.lastSyncSummary", { time: lastSyncLabel }),
     count > 0 && t("sync.pendingSummary", { count, formattedCount: formatNumber(count) }),
   ];

@@ -81,7 +81,7 @@ export function CloudSyncScreen({ partnerPendingCount }: { partnerPendingCount: 
         <Notice
           icon="cloud-download-outline"
           message={t("sync.downloadAgainHint")}
-          action={{ label: t("sync.downloadAgain"), onPress: controls.downloadEverything }}
+          action={{ label: t("sync.downloadAgain"), onPress: controls.downloadAllRecords }}
         />
       )}
       {!isOn && hasCloudCopy && (

@@ -13,12 +13,12 @@ import { MAX_LABEL_SCALE } from "./ChartAxes";
 import { MAINTAIN_RANGE_OPACITY } from "./lineStyles";
 
 const LABEL_ALIGNMENTS = ["left", "center", "right"] as const;
-const LABEL_CLEARANCE = 24;
+const MIN_LABEL_DISTANCE = 24;
 
 /** Returns the first third of the plot in which no reading is near the goal line. */
 function getLabelAlignment({ dots }: ChartSeries, scale: ChartScale, goalY: number): TextStyle["textAlign"] {
   const occupiedIndexes = dots
-    .filter(dot => Math.abs(scale.getY(dot.weightKg) - goalY) < LABEL_CLEARANCE)
+    .filter(dot => Math.abs(scale.getY(dot.weightKg) - goalY) < MIN_LABEL_DISTANCE)
     .map(dot => Math.floor((scale.getX(dot.date) / scale.width) * LABEL_ALIGNMENTS.length));
   return LABEL_ALIGNMENTS.find((_, index) => !occupiedIndexes.includes(index)) ?? "left";
 }

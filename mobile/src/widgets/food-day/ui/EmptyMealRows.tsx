@@ -53,12 +53,12 @@ function formatRepeatTitle({ date, slot }: MealTarget, currentDate: CalendarDate
 }
 
 interface EmptyMealRowsProps extends MealTarget {
-  onLogAgain: (entries: FoodEntry[]) => void;
+  onRelog: (entries: FoodEntry[]) => void;
   onSearch: () => void;
 }
 
 /** Offers a recipe's leftovers and the slot's previous meal, or else to search for the first food. */
-export function EmptyMealRows({ date, slot, onLogAgain, onSearch }: EmptyMealRowsProps): ReactNode {
+export function EmptyMealRows({ date, slot, onRelog, onSearch }: EmptyMealRowsProps): ReactNode {
   const { energyUnit, foodUnit } = useUnits();
   const query = useSuggestionQuery({ date, slot });
   const leftovers = useMemo(() => findLeftovers(query), [query]);
@@ -81,7 +81,7 @@ export function EmptyMealRows({ date, slot, onLogAgain, onSearch }: EmptyMealRow
             formatEnergyTotal([leftovers]),
           ])}
           accessibilityLabel={t("foodDay.addLeftovers", { name: leftovers.name, slot: slotName })}
-          onPress={() => onLogAgain([leftovers])}
+          onPress={() => onRelog([leftovers])}
         />
       )}
       {previousEntry && (
@@ -89,7 +89,7 @@ export function EmptyMealRows({ date, slot, onLogAgain, onSearch }: EmptyMealRow
           icon={<Icon name="repeat" color="secondaryText" />}
           title={formatRepeatTitle(previousEntry, query.currentDate)}
           details={joinDetails([formatEnergyTotal(previousMeal), previousMeal.map(entry => entry.name).join(", ")])}
-          onPress={() => onLogAgain(previousMeal)}
+          onPress={() => onRelog(previousMeal)}
         />
       )}
       {!leftovers && !previousEntry && (

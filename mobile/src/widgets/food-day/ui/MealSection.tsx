@@ -91,7 +91,7 @@ export const MealSection = memo(function MealSection({
     <View>
       <MealHeader slot={slot} entries={entries} isReadOnly={isReadOnly} onAdd={openSearch} onOpenMenu={openMenu} />
       {entries.length === 0 ? (
-        <EmptyMealRows date={date} slot={slot} onLogAgain={logSuggestion} onSearch={openSearch} />
+        <EmptyMealRows date={date} slot={slot} onRelog={logSuggestion} onSearch={openSearch} />
       ) : (
         <RowGroup>
           {entries.map(entry => (

@@ -184,7 +184,7 @@ test("a score without both trends says that it is check-in points only", async (
   expect(screen.getByText(/^Check-in points only/)).toBeOnTheScreen();
 });
 
-test("the score's explanation shows the user's own working", async () => {
+test("the score's explanation shows the user's own breakdown", async () => {
   const weights = Object.fromEntries(Array.from({ length: 11 }, (_, index) => [addDays("2027-01-07", -index), 70]));
   await renderPartners(createGroupDocuments(), { weights, plan: { startDate: "2026-12-28", ratePerWeekKg: 0.7 } });
   await pressControl("How the score works");

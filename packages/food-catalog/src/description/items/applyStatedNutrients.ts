@@ -125,10 +125,10 @@ export function applyStatedNutrients(entries: Entry[]): Entry[] {
       continue;
     }
     result.push(entry);
-    const covered = result.splice(-countCoveredFoods(result.slice(-MAX_COVERED_FOOD_COUNT), kcal));
-    const estimatedKcal = sumKcal(covered);
-    for (const part of covered) {
-      const ratio = estimatedKcal > 0 ? sumKcal([part]) / estimatedKcal : 1 / covered.length;
+    const coveredEntries = result.splice(-countCoveredFoods(result.slice(-MAX_COVERED_FOOD_COUNT), kcal));
+    const estimatedKcal = sumKcal(coveredEntries);
+    for (const part of coveredEntries) {
+      const ratio = estimatedKcal > 0 ? sumKcal([part]) / estimatedKcal : 1 / coveredEntries.length;
       const totals = { ...scaleNutrients(macros, ratio), kcal: kcal * ratio };
       result.push(ratio === 0 ? part : { ...part, item: fitItem(part, totals) });
     }

@@ -3,7 +3,7 @@ import { findWholeGrams } from "../../amounts/wholeFoods";
 import { findName, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide } from "../names";
 import type { Course, FoodPhrase, ParseContext, Phrase } from "../types";
 import { PLAIN_DISHES } from "../words/dishParts";
-import { absorbIngredients } from "./absorbIngredients";
+import { removeIncludedAdditions } from "./removeIncludedAdditions";
 import { applyAdditionWeight } from "./applyAdditionWeight";
 import { groupCourses } from "./groupCourses";
 import { hasModifier, isArticle, isWeighed } from "./phrase";
@@ -99,7 +99,7 @@ function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
       ...applyAdditionWeights(course.additions.filter(({ head }) => !base.includedNames.includes(head.text))),
     ];
 
-  const { main, additions } = absorbIngredients(course, context);
+  const { main, additions } = removeIncludedAdditions(course, context);
   return [main, ...applyAdditionWeights(additions)];
 }
 

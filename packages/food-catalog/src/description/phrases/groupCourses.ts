@@ -1,7 +1,7 @@
 import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
 import type { Course, FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
-import { CARRIERS, SWEETENERS } from "../words/foodNouns";
-import { findCombinedDish } from "./absorbIngredients";
+import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
+import { findCombinedDish } from "./removeIncludedAdditions";
 import { isUsualAddition } from "./applyAdditionWeight";
 import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
 
@@ -16,7 +16,7 @@ function createCourse(main: FoodPhrase): Course {
   const listLink = main.head.text.includes(" with ") ? "with" : undefined;
   const includesFillings = isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]);
   const isFilling = (name: NameToken): boolean =>
-    isKindOf(main.head, CARRIERS) ||
+    isKindOf(main.head, FILLABLE_FOODS) ||
     (main.head.category === "bread" && !isPlural(name.text) && (isProtein(name) || name.category === "egg"));
   const fillings = includesFillings
     ? []
@@ -31,7 +31,7 @@ function createCourse(main: FoodPhrase): Course {
 /** True for a food that ends a list of additions: "with ham, cheese and a coffee". */
 function isMainFood({ head, amount, text }: FoodPhrase): boolean {
   if (/(broth|stock)$/.test(head.text)) return false;
-  return isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, CARRIERS));
+  return isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, FILLABLE_FOODS));
 }
 
 function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase, context: ParseContext): boolean {

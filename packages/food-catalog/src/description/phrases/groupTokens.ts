@@ -105,21 +105,21 @@ function startsNextFood(
 }
 
 function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
-  const isAnchor = ({ type }: Token): boolean => type === "name" || type === "amount";
-  const anchors = tokens.filter(isAnchor);
+  const isNameOrAmount = ({ type }: Token): boolean => type === "name" || type === "amount";
+  const namesAndAmounts = tokens.filter(isNameOrAmount);
   // Meat and fish are the foods most often weighed, so "salmon 150 g rice" gives the weight of the salmon.
-  const startsWithProtein = anchors[0]?.type === "name" && isProtein(anchors[0]);
-  const hasMassSecond = anchors[1]?.type === "amount" && isMeasuredAmount(anchors[1].amount);
-  const hasTrailingAmounts = anchors.at(-1)?.type === "amount" || (startsWithProtein && hasMassSecond);
+  const startsWithProtein = namesAndAmounts[0]?.type === "name" && isProtein(namesAndAmounts[0]);
+  const hasMassSecond = namesAndAmounts[1]?.type === "amount" && isMeasuredAmount(namesAndAmounts[1].amount);
+  const hasTrailingAmounts = namesAndAmounts.at(-1)?.type === "amount" || (startsWithProtein && hasMassSecond);
 
   const phrases: Phrase[] = [];
   let phrase = createPhrase(link, { listDepth });
-  let nextAnchorIndex = 0;
+  let lookaheadIndex = 0;
   for (const token of tokens) {
-    if (isAnchor(token)) nextAnchorIndex += 1;
+    if (isNameOrAmount(token)) lookaheadIndex += 1;
     if (
       phrase.text.length > MAX_PHRASE_LENGTH ||
-      startsNextFood(phrase, token, anchors[nextAnchorIndex], hasTrailingAmounts)
+      startsNextFood(phrase, token, namesAndAmounts[lookaheadIndex], hasTrailingAmounts)
     ) {
       phrases.push(phrase);
       phrase = createPhrase("adjacent", { listDepth });
@@ -129,7 +129,7 @@ function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
       token.type === "unit" &&
       isPlural(token.text) &&
       phrase.amount === null &&
-      anchors[nextAnchorIndex]?.type !== "amount";
+      namesAndAmounts[lookaheadIndex]?.type !== "amount";
     phrase = mergePhrases(
       phrase,
       createPhrase("adjacent", { text: token.text, ...(!isShape && readFields(token, phrase)) }),

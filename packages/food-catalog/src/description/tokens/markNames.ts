@@ -7,7 +7,7 @@ import type { NameToken, ParseContext, Token, WordToken } from "../types";
 import { CONTEXT_SENSES } from "../words/contextSenses";
 import { COMPOUND_HEADS, WEIGHED_MEATS } from "../words/foodNouns";
 import { ADJECTIVE_PATTERN, findWordRole, VERB_OR_ABSTRACT_PATTERN } from "../words/grammarWords";
-import { listOpenWords, replaceSpans } from "./replaceSpans";
+import { listUnclassifiedWords, replaceSpans } from "./replaceSpans";
 
 const MAX_NAME_WORD_COUNT = 7;
 const CONTEXT_TOKEN_COUNT = 4;
@@ -79,7 +79,7 @@ function findLongName(context: ParseContext, text: string): NameToken | null {
 
 /** Marks names and fixed phrases of several words. They take precedence over a count or size in them: "big mac". */
 export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
-  const words = listOpenWords(tokens);
+  const words = listUnclassifiedWords(tokens);
   const amountsByEndIndex = new Map<number, FoodAmount>();
   const isMeasureWord = words.map(() => false);
   for (const { amount, startIndex, endIndex } of findAmounts(words)) {
@@ -146,11 +146,11 @@ export function markSingleWords(tokens: Token[], context: ParseContext): Token[]
     if (!/[^ -/:-@]/.test(text)) return [];
 
     const name = findNameInContext(context, tokens, index);
-    const isBesideFood = [tokens[index - 1], tokens[index + 1]].some(
+    const hasAdjacentFood = [tokens[index - 1], tokens[index + 1]].some(
       other => other?.type === "name" || (other?.type === "word" && !findWordRole(other.text)),
     );
     // "Wedges" alone is a food, and "lemon wedges" are pieces of one.
-    if (unit !== null && (name === null || isBesideFood) && !COMPOUND_HEADS.has(unit))
+    if (unit !== null && (name === null || hasAdjacentFood) && !COMPOUND_HEADS.has(unit))
       return [{ type: "unit", text, unit }];
     return name ? [addTypedText(name, [token])] : readUnknownWord(token, tokens[index - 1]);
   });

@@ -5,7 +5,7 @@ import { readQuantity } from "../../amounts/readQuantity";
 import { findName } from "../names";
 import type { NutrientBasis, ParseContext, Token } from "../types";
 import { findWordRole } from "../words/grammarWords";
-import { listOpenWords, replaceSpans } from "./replaceSpans";
+import { listUnclassifiedWords, replaceSpans } from "./replaceSpans";
 
 const KJ_PER_KCAL = 4.184;
 const MAX_NUTRIENT_WORD_COUNT = 6;
@@ -61,7 +61,7 @@ export function markShares(tokens: Token[]): Token[] {
 }
 
 export function markAmounts(tokens: Token[]): Token[] {
-  const words = listOpenWords(tokens);
+  const words = listUnclassifiedWords(tokens);
   const result: Token[] = [];
   let index = 0;
   for (const { amount, startIndex, endIndex } of findAmounts(words)) {

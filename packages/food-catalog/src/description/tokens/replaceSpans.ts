@@ -25,6 +25,6 @@ export function replaceSpans(tokens: Token[], maxWordCount: number, readSpan: Sp
 }
 
 /** Returns the text of each token, or an empty string for one that is already classified. */
-export function listOpenWords(tokens: Token[]): string[] {
+export function listUnclassifiedWords(tokens: Token[]): string[] {
   return tokens.map(token => (token.type === "word" ? token.text : ""));
 }

@@ -23,7 +23,7 @@ export const AMBIGUOUS_HEADS = createNounList(`
 `);
 
 /** Foods to which a filling or topping is added, so that "brie bagel" is a bagel with brie. */
-export const CARRIERS = createNounList(`
+export const FILLABLE_FOODS = createNounList(`
   sandwich, wrap, salad, omelet, omelette, toast, bagel, roll, bap, baguette, pita, pitta, croissant, pancake, waffle,
   crepe, porridge, oatmeal, oats, pasta, spaghetti, penne, linguine, noodle, protein shake
 `);

@@ -56,9 +56,9 @@ describe("deleteOrphanedPhotoFiles", () => {
     const account = await createAccountWithPhoto();
     const { services, stores } = account;
     await new Promise(resolve => {
-      const runAndSuspend = (...parameters) =>
+      const callMethodAndSuspend = (...parameters) =>
         new Promise(() => services.photoStore[methodName](...parameters).then(resolve));
-      const photoStore = { ...services.photoStore, [methodName]: runAndSuspend };
+      const photoStore = { ...services.photoStore, [methodName]: callMethodAndSuspend };
       void saveTestPhotos({ stores, services: { ...services, photoStore } }, [DATE]);
     });
     return account;

@@ -1,5 +1,5 @@
 import { createTargets } from "../../../../../test/insightsFixtures";
-import { listWorkingRows } from "../listWorkingRows";
+import { listBreakdownRows } from "../listBreakdownRows";
 import { findNextStepDate, suggestTarget } from "../suggestTarget";
 import { TARGET_INPUTS } from "./reviewFixtures";
 
@@ -26,10 +26,10 @@ test.each([
 test.each([
   ["kcal", ["1,600", "−550", "+150", "+100"]],
   ["kJ", ["6,694", "−2,301", "+628", "+418"]],
-])("the working of a step above the floor adds up in %s", (energyUnit, expectedValues) => {
+])("the breakdown of a step above the floor adds up in %s", (energyUnit, expectedValues) => {
   const suggestion = suggestTarget(TARGET_INPUTS, 1600, 1500);
 
-  const rows = listWorkingRows(suggestion, TARGET_INPUTS, { energyUnit, weightUnit: "kg" });
+  const rows = listBreakdownRows(suggestion, TARGET_INPUTS, { energyUnit, weightUnit: "kg" });
 
   expect(rows.map(row => row.value)).toEqual(expectedValues);
 });

@@ -3,7 +3,7 @@ import { NUTRIENT_KEYS, type NutrientKey, NUTRIENTS, type Nutrients } from "@ste
 import { convertToKcal, type EnergyUnit } from "@/shared/lib/units";
 
 import type { CsvRecord } from "../table/splitRecords";
-import { type Column, findColumn, getCell, hasMostly, isBlankCell, type Table } from "../table/table";
+import { type Column, findColumn, getCell, matchesMostSamples, isBlankCell, type Table } from "../table/table";
 import { NUTRIENT_NAME_PATTERNS } from "./findFoodColumns";
 import { type DecimalMark, findDecimalMark, parseAmountCell } from "./parseAmountCell";
 
@@ -21,7 +21,7 @@ const MILLIGRAMS_BY_UNIT = new Map([
 const SALT_PER_SODIUM = 2.5;
 
 export function getEnergyUnit(table: Table, { name }: Column): EnergyUnit {
-  const hasKilojouleCells = table.columns.some(column => hasMostly(column, cell => /^kj$/i.test(cell)));
+  const hasKilojouleCells = table.columns.some(column => matchesMostSamples(column, cell => /^kj$/i.test(cell)));
   return hasKilojouleCells || /\b(kj|kilojoules)\b/.test(name) ? "kJ" : "kcal";
 }
 

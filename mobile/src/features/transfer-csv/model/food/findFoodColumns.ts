@@ -7,7 +7,7 @@ import { findDateColumn } from "../table/findDateColumn";
 import {
   type Column,
   findColumn,
-  hasMostly,
+  matchesMostSamples,
   isNumberCell,
   isReferenceTable,
   listColumnChoices,
@@ -48,7 +48,7 @@ const BURNED_ENERGY_FILE_PATTERN = /exercise|activit|workout|sport|step|burn/i;
 
 export function findFoodNameColumn(table: Table): Column | undefined {
   return listMatchingColumns(table, FOOD_NAME_PATTERNS).find(
-    column => !hasMostly(column, cell => /^[\d.,]+$/.test(cell)),
+    column => !matchesMostSamples(column, cell => /^[\d.,]+$/.test(cell)),
   );
 }
 
@@ -63,7 +63,7 @@ export function isExerciseName(text: string): boolean {
 export function findMealColumn(table: Table): Column | undefined {
   return (
     findColumn(table, /^(meal( (name|type))?|group)$/) ??
-    table.columns.find(column => hasMostly(column, cell => isMealName(cell) || isExerciseName(cell)))
+    table.columns.find(column => matchesMostSamples(column, cell => isMealName(cell) || isExerciseName(cell)))
   );
 }
 
@@ -104,5 +104,5 @@ export function hasFoodRows(table: Table): boolean {
 /** Returns the columns of numbers in a table that has dates. */
 export function listNumberColumns(table: Table): Column[] {
   const dateColumn = findDateColumn(table);
-  return dateColumn ? table.columns.filter(column => column !== dateColumn && hasMostly(column, isNumberCell)) : [];
+  return dateColumn ? table.columns.filter(column => column !== dateColumn && matchesMostSamples(column, isNumberCell)) : [];
 }

@@ -1,5 +1,5 @@
 import { isDateCell } from "./parseDateCell";
-import { type Column, hasMostly, listMatchingColumns, type Table } from "./table";
+import { type Column, matchesMostSamples, listMatchingColumns, type Table } from "./table";
 
 /** In order of preference. */
 export const DATE_NAME_PATTERNS = [
@@ -10,7 +10,7 @@ export const DATE_NAME_PATTERNS = [
 ];
 
 export function listDateColumns({ columns }: Table): Column[] {
-  return columns.filter(column => hasMostly(column, isDateCell));
+  return columns.filter(column => matchesMostSamples(column, isDateCell));
 }
 
 /** Prefers the user's choice, then a column whose name and values are both dates, then the values, then the name. */

@@ -1,5 +1,5 @@
 import type { CsvRecord } from "./splitRecords";
-import { type Column, hasMostly, isBlankCell, isNumberCell, type Table } from "./table";
+import { type Column, matchesMostSamples, isBlankCell, isNumberCell, type Table } from "./table";
 
 const TEXT_NAME_PATTERN = /^$|\b(notes?|comments?|remarks?|units?|date|day|time|meal|food|name)\b/;
 const MAX_STEADY_DEVIATION = 0.25;
@@ -16,7 +16,7 @@ function isSplitNumber(cells: string[], index: number): boolean {
 
 /** The returned function tells whether the extra cell of a row can come from a comma before `valueIndex`. */
 function createShiftDetector({ columns }: Table, valueIndex: number): (cells: string[]) => boolean {
-  const numberColumns = columns.filter(column => hasMostly(column, isNumberCell));
+  const numberColumns = columns.filter(column => matchesMostSamples(column, isNumberCell));
   const earlierColumns = numberColumns.filter(({ index }) => index < valueIndex);
   const laterTextColumn = columns.find(column => column.index > valueIndex && !numberColumns.includes(column));
   return cells =>
@@ -61,7 +61,7 @@ export function createNumberJoiner(table: Table, { index }: Column): (row: CsvRe
   const isNextColumnUnused = nextValues.length === 0 && otherRows.some(({ cells }) => cells[index]?.includes("."));
   const columnCount = table.columns.length;
   const hasNumericNotes = table.columns.some(
-    column => /^(note|comment)s?$/.test(column.name) && hasMostly(column, isNumberCell),
+    column => /^(note|comment)s?$/.test(column.name) && matchesMostSamples(column, isNumberCell),
   );
   // Some programs end every row, but not the header, with a delimiter.
   const hasTrailingDelimiters =

@@ -64,7 +64,7 @@ export function isReferenceTable({ fileName }: Table): boolean {
   return /goal|budget|profile|info|favou?rite|frequent|custom|recipe/i.test(fileName);
 }
 
-export function hasMostly({ samples }: Column, isMatch: (cellText: string) => boolean): boolean {
+export function matchesMostSamples({ samples }: Column, isMatch: (cellText: string) => boolean): boolean {
   return samples.filter(isMatch).length > samples.length / 2;
 }
 

@@ -10,7 +10,7 @@ import {
   findColumn,
   formatSamples,
   getCell,
-  hasMostly,
+  matchesMostSamples,
   isBlankCell,
   normalizeNumberCell,
   type Table,
@@ -65,7 +65,7 @@ function hasUnitSuffix(cellText: string): boolean {
 }
 
 function hasWeightsIn(column: Column, unit: FileWeightUnit): boolean {
-  return hasMostly(column, cellText => typeof parseWeightCell(cellText, unit) === "number");
+  return matchesMostSamples(column, cellText => typeof parseWeightCell(cellText, unit) === "number");
 }
 
 /** A title can contain a unit's name by accident, as "1st March" does. */
@@ -83,7 +83,7 @@ function findUnitColumn(table: Table): Column | undefined {
   const isUnit = (cellText: string): boolean => /^[a-z]+$/i.test(cellText) && findUnit(cellText) !== null;
   return (
     findColumn(table, /^(weight )?(units?( of measure(ment)?)?|uom|einheit)$/) ??
-    table.columns.find(column => hasMostly(column, isUnit))
+    table.columns.find(column => matchesMostSamples(column, isUnit))
   );
 }
 
@@ -117,7 +117,7 @@ export function createWeightReader(table: Table, options: WeightReaderOptions): 
   const personColumn = findColumn(table, /^((family )?members?|user( ?name)?|person|name|profile)$/);
   const tableUnit = options.weightUnit ?? findUnit(valueColumn.name) ?? findTitleUnit(table, valueColumn);
   const columnUnit = tableUnit ?? getDefaultUnit(valueColumn, options.defaultUnit);
-  const hasRowUnits = unitColumn !== undefined || hasMostly(valueColumn, hasUnitSuffix);
+  const hasRowUnits = unitColumn !== undefined || matchesMostSamples(valueColumn, hasUnitSuffix);
   const hasUnknownUnit = options.weightUnit === undefined && /\b(oz|jin)\b/.test(valueColumn.name);
   const isOwnRow = createPersonFilter(table, personColumn, options.personName);
   if (options.weightUnit === undefined && !hasRowUnits && columnUnit === "st") assertDecimalStone(table, valueColumn);

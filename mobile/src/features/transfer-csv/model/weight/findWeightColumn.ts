@@ -8,7 +8,7 @@ import {
   type Column,
   findColumn,
   getCell,
-  hasMostly,
+  matchesMostSamples,
   isReferenceTable,
   listColumnChoices,
   normalizeName,
@@ -57,7 +57,7 @@ export function listWeightCandidates(table: Table): Column[] {
   const isWeight = (cellText: string): boolean =>
     !/^1?\d$/.test(cellText) && WEIGHT_UNITS.some(unit => typeof parseWeightCell(cellText, unit) === "number");
   return listPossibleColumns(table).filter(
-    column => column !== dateColumn && !OTHER_QUANTITY_PATTERN.test(column.name) && hasMostly(column, isWeight),
+    column => column !== dateColumn && !OTHER_QUANTITY_PATTERN.test(column.name) && matchesMostSamples(column, isWeight),
   );
 }
 

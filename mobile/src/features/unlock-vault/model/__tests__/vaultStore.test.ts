@@ -13,7 +13,7 @@ function getVaultState() {
   return stores.getStore(createVaultStore).getState();
 }
 
-async function authenticateDuring(lifecycleState: string) {
+async function authenticateInState(lifecycleState: string) {
   const unlocking = unlockVault(stores, services);
   services.appLifecycle.setState(lifecycleState);
   await unlocking;
@@ -47,13 +47,13 @@ it("is locked after a restart", async () => {
 });
 
 it("unlocks although the iOS prompt makes the app inactive", async () => {
-  await authenticateDuring("inactive");
+  await authenticateInState("inactive");
   services.appLifecycle.setState("active");
   expect(getVaultState().isUnlocked).toBe(true);
 });
 
 describe("a success that arrives in the background", () => {
-  beforeEach(() => authenticateDuring("background"));
+  beforeEach(() => authenticateInState("background"));
 
   it("does not unlock in the background", () => {
     expect(getVaultState().isUnlocked).toBe(false);

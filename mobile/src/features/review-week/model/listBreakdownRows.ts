@@ -6,7 +6,7 @@ import { formatEnergy, formatRate, getDisplayedEnergy, getEnergyFigure, type Uni
 import { MAX_STEP_KCAL } from "./suggestTarget";
 
 /** Each adjustment is the difference of two displayed subtotals, so that the rows add up to the target in any unit. */
-export function listWorkingRows(
+export function listBreakdownRows(
   { kcal, maintenanceKcal, goalAdjustmentKcal, stepAdjustmentKcal }: TargetCalculation,
   { goalType, ratePerWeekKg }: TargetInputs,
   { energyUnit, weightUnit }: Units,

@@ -16,7 +16,7 @@ import {
   mentionsName,
 } from "../names";
 import type { Course, FoodPhrase, NameToken, ParseContext } from "../types";
-import { CARRIERS, INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
+import { FILLABLE_FOODS, INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
 import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
 
@@ -26,10 +26,10 @@ const MAX_UNDRESSED_SALAD_KCAL_PER_100G = 100;
 const DEFINING_DESCRIPTORS = ["protein", "energy", "fried"];
 
 /** Returns `text` and then `text` without each leading descriptor in turn: "nonfat greek yogurt", "greek yogurt", "yogurt". */
-function listPlainerNames(text: string): string[] {
+function listNameSuffixes(text: string): string[] {
   const [firstWord = "", ...otherWords] = text.split(" ");
   const isOptional = otherWords.length > 0 && isGrammarWord(firstWord) && !DEFINING_DESCRIPTORS.includes(firstWord);
-  return isOptional ? [text, ...listPlainerNames(otherWords.join(" "))] : [text];
+  return isOptional ? [text, ...listNameSuffixes(otherWords.join(" "))] : [text];
 }
 
 /** Returns the dish that is `main` with `addition`, such as pepperoni pizza for "pizza with pepperoni". */
@@ -49,8 +49,8 @@ export function findCombinedDish(
     head.category !== "salad" && getHeadNoun(head.text) !== "powder" && !addition.text.endsWith("ice cream");
   if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
 
-  const filledTexts = listPlainerNames(addition.text).flatMap(filling =>
-    listPlainerNames(head.text).map(text => `${filling} ${text}`),
+  const filledTexts = listNameSuffixes(addition.text).flatMap(filling =>
+    listNameSuffixes(head.text).map(text => `${filling} ${text}`),
   );
   return filledTexts.map(text => findName(context, text)).find(name => name !== null) ?? null;
 }
@@ -86,7 +86,7 @@ function isNeverIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   if (isListedUnder(main, addition) && isTopping) return true;
   if (isListedUnder(main, addition) && link === "contents" && isWeighed(main) && isDish(dish)) return false;
   const isOtherCourse = isDish(head)
-    ? head.category !== dish.category || (link === "with" && isKindOf(head, CARRIERS))
+    ? head.category !== dish.category || (link === "with" && isKindOf(head, FILLABLE_FOODS))
     : link === "with" && isDish(dish) && isComposite(head) && hasCategory(head, ["sweet", "dessert", "snack"]);
   return isSide(head) || isOtherCourse || (isDrink(head) && link !== "contents");
 }
@@ -110,7 +110,7 @@ function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
 }
 
 /** Removes the additions that only name an ingredient of the main food. */
-export function absorbIngredients(course: Course, context: ParseContext): Course {
+export function removeIncludedAdditions(course: Course, context: ParseContext): Course {
   let { main } = course;
   const additions: FoodPhrase[] = [];
   for (const addition of course.additions) {
