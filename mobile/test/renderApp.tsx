@@ -36,9 +36,18 @@ export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function resumeFromBackground({ appLifecycle }) {
+  await act(async () => appLifecycle.setState("background"));
+  await act(async () => appLifecycle.setState("active"));
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
   await advanceTimers();
+}
+
+export async function pressControl(name: string | RegExp, role = "button") {
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export async function doublePressControl(name: string | RegExp) {
@@ -54,8 +63,7 @@ export async function typeText(label: string | RegExp, text: string) {
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-  await advanceTimers();
+  await pressElement(await screen.findByLabelText(name));
 }
 
 /** On iOS the segments are drawn by one native view, so they cannot be queried by role. */

@@ -8,7 +8,14 @@ import { getGroupReference, getMembershipReference, readGroup } from "../../src/
 import { reserveJoinCode } from "../../src/features/groups/joinCodes";
 import type { CoreServices } from "../../src/shared/coreServices";
 import { getLocalDate } from "../../src/shared/getLocalDate";
-import { createTestWeek, TEST_PAIR_PARTNER, TEST_GROUP, TEST_PAIR, type TestGroup, type TestPartner } from "./testPartners";
+import {
+  createTestWeek,
+  TEST_GROUP,
+  TEST_PAIR,
+  TEST_PAIR_PARTNER,
+  type TestGroup,
+  type TestPartner,
+} from "./testPartners";
 
 interface SeedContext {
   services: CoreServices;

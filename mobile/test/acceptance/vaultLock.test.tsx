@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../createTestAccount";
 import { saveTestPhotos } from "../progressPhotos";
-import { pressControl, renderApp } from "../renderApp";
+import { pressControl, renderApp, resumeFromBackground } from "../renderApp";
 
 function countMountedImages() {
   return screen.queryAllByTestId("private-image", { includeHiddenElements: true }).length;
@@ -10,11 +10,6 @@ function countMountedImages() {
 
 describe("acceptance 8: an unlocked vault", () => {
   let services;
-
-  async function resumeFromBackground() {
-    await act(async () => services.appLifecycle.setState("background"));
-    await act(async () => services.appLifecycle.setState("active"));
-  }
 
   beforeEach(async () => {
     const account = createTestAccount();
@@ -29,7 +24,7 @@ describe("acceptance 8: an unlocked vault", () => {
   });
 
   it("is locked after the app returns from the background", async () => {
-    await resumeFromBackground();
+    await resumeFromBackground(services);
     expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
     expect(countMountedImages()).toBe(0);
   });
@@ -38,7 +33,7 @@ describe("acceptance 8: an unlocked vault", () => {
     [0, "cancelled"],
     [1, "authenticated"],
   ])("then shows %i photos when authentication ends as %s", async (expectedCount, result) => {
-    await resumeFromBackground();
+    await resumeFromBackground(services);
     services.deviceAuth.result = result;
     await pressControl("Unlock photos");
     expect(countMountedImages()).toBe(expectedCount);

@@ -48,7 +48,12 @@ function estimateIntake(kcalByDayIndex: Map<number, number>, dayIndex: number): 
 }
 
 /** Runs the filter, and returns its state on each morning from the window's first weigh-in to `date`. */
-function runFilter({ weighIns, intakeDays, formulaKcal, date }: ExpenditureInputs): { dayIndex: number; body: BodyEstimate }[] {
+function runFilter({
+  weighIns,
+  intakeDays,
+  formulaKcal,
+  date,
+}: ExpenditureInputs): { dayIndex: number; body: BodyEstimate }[] {
   const readings = listPlausibleReadings(listReadingsInWindow(weighIns, date, EXPENDITURE_WINDOW_DAY_COUNT));
   const [firstReading] = readings;
   if (firstReading === undefined) return [];

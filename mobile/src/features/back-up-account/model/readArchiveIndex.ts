@@ -1,5 +1,6 @@
 import { strFromU8 } from "fflate";
 
+import { sumBy } from "@/shared/lib/numbers";
 import { parseJson } from "@/shared/lib/parseJson";
 import { ArchiveError, assertWithinLimit } from "@/shared/lib/zip/ArchiveError";
 import { readZipDirectory, type ZipEntry, type ZipFile } from "@/shared/lib/zip/readZipDirectory";
@@ -67,7 +68,7 @@ export async function readArchiveIndex(file: ZipFile, stores: BackupStore[]): Pr
   const manifest = await readManifest(file, entriesByName.get(MANIFEST_ENTRY_NAME));
   validateStoreVersions(manifest, stores);
   entries.forEach(validateEntry);
-  const totalByteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
+  const totalByteCount = sumBy(entries, entry => entry.byteCount);
   assertWithinLimit("The decompressed archive", totalByteCount, MAX_ARCHIVE_BYTE_COUNT + MAX_STORE_BYTE_COUNT);
   return { manifest, entriesByName, totalByteCount };
 }

@@ -3,7 +3,7 @@ import { getAccountStatusContract } from "@steadyplate/contracts/accountDeletion
 import { type AccountTask, createAccountStores, createTaskRunner } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
-import { type Services, subscribeToForeground } from "@/shared/services";
+import { type Services, subscribeToReachability } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 
 import { deleteLocalData } from "./deleteAccountData";
@@ -17,12 +17,7 @@ async function checkIsDeleted({ cloudFunctions }: Services, userId: string): Pro
 /** Calls `runCheck` now, on resume and on reconnection. */
 function startChecks(services: Services, runCheck: () => Promise<void>): Unsubscribe {
   const runner = createTaskRunner(services, runCheck);
-  runner.scheduleRun();
-  return combineUnsubscribes(
-    runner.stop,
-    services.network.subscribe(runner.scheduleRun),
-    subscribeToForeground(services, runner.scheduleRun),
-  );
+  return combineUnsubscribes(runner.stop, subscribeToReachability(services, runner.scheduleRun));
 }
 
 /** Signs out once the server confirms a deletion whose reply was lost. `startDeletedAccountCleanup` does the rest. */

@@ -3,8 +3,8 @@ import * as z from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type AccountStores, type AccountTask, createTaskRunner } from "@/shared/account";
-import { combineUnsubscribes, type Unsubscribe } from "@/shared/lib/subscriptions";
-import { type Services, subscribeToForeground } from "@/shared/services";
+import { combineUnsubscribes } from "@/shared/lib/subscriptions";
+import { type Services, subscribeToReachability } from "@/shared/services";
 import { createValueStore, type RecordStorage, trySetValue, type ValueStore } from "@/shared/storage";
 
 import { createScanQuotaStore } from "./scanQuotaStore";
@@ -72,12 +72,6 @@ async function refreshQuota(stores: AccountStores, services: Services): Promise<
   // An estimate that arrived in the meantime has the newer count.
   if (quotaStore.getState() === initialState) trySetValue(quotaStore, quota, crashReporter);
   updateUnansweredScans(stores, services, scans => scans.filter(scan => !settledScans.includes(scan)));
-}
-
-/** Calls `listener` now, on resume and when the connection changes. */
-function subscribeToReachability(services: Services, listener: () => void): Unsubscribe {
-  listener();
-  return combineUnsubscribes(subscribeToForeground(services, listener), services.network.subscribe(listener));
 }
 
 /** Keeps the stored count current, including the scans of the user's other phones. */

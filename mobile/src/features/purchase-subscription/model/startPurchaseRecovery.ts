@@ -1,6 +1,6 @@
 import { type AccountTask, createTaskRunner } from "@/shared/account";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
-import { subscribeToForeground } from "@/shared/services";
+import { subscribeToReachability } from "@/shared/services";
 
 import { checkOpenPurchase, verifyUnseenPurchase } from "./openPurchase";
 
@@ -10,10 +10,5 @@ export const startPurchaseRecovery: AccountTask = (stores, services) => {
     const outcome = await checkOpenPurchase(stores, services);
     if (outcome === null) await verifyUnseenPurchase(stores, services);
   });
-  runner.scheduleRun();
-  return combineUnsubscribes(
-    runner.stop,
-    services.network.subscribe(runner.scheduleRun),
-    subscribeToForeground(services, runner.scheduleRun),
-  );
+  return combineUnsubscribes(runner.stop, subscribeToReachability(services, runner.scheduleRun));
 };

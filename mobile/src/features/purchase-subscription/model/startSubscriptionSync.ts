@@ -6,7 +6,7 @@ import { createSubscriptionStore, createUnconfirmedExpiryStore } from "@/entitie
 import { type AccountTask, createTaskRunner } from "@/shared/account";
 import { clamp } from "@/shared/lib/numbers";
 import { combineUnsubscribes } from "@/shared/lib/subscriptions";
-import { subscribeToForeground } from "@/shared/services";
+import { subscribeToReachability } from "@/shared/services";
 
 const MIN_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
@@ -65,13 +65,11 @@ export const startSubscriptionSync: AccountTask = (stores, services) => {
     }
   });
 
-  runner.scheduleRun();
   return combineUnsubscribes(
     runner.stop,
     () => clearTimeout(timeoutId),
     subscriptionSource.subscribe(stores.userId, saveSubscription),
     subscriptionStore.subscribe(runner.scheduleRun),
-    network.subscribe(runner.scheduleRun),
-    subscribeToForeground(services, runner.scheduleRun),
+    subscribeToReachability(services, runner.scheduleRun),
   );
 };

@@ -11,7 +11,7 @@ import {
   listAnalysisRequests,
   startMealScan,
 } from "../../../../test/mealScanActions";
-import { pressControl, renderApp } from "../../../../test/renderApp";
+import { pressControl, renderApp, resumeFromBackground } from "../../../../test/renderApp";
 
 function rejectOnAbort(_request, { signal }) {
   return new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new ConnectionError())));
@@ -30,10 +30,6 @@ function listReportedScanIds(services) {
 
 function getFirstScanId(services) {
   return listAnalysisRequests(services)[0].scanId;
-}
-
-function resumeApp(services) {
-  return act(async () => ["background", "active"].forEach(state => services.appLifecycle.setState(state)));
 }
 
 test.each(["Cancel", "Close"])("%s reports the scan as lost", async buttonName => {
@@ -71,8 +67,8 @@ test("a lost scan is reported until its request can no longer be in transit", as
   await pressControl("Close");
   services.clock.setTime("2027-01-07T18:00");
 
-  await resumeApp(services);
-  await resumeApp(services);
+  await resumeFromBackground(services);
+  await resumeFromBackground(services);
 
   expect(listReportedScanIds(services)).toHaveLength(2);
 });
@@ -84,7 +80,7 @@ test.each([
   const { services } = await startWithQuotaServer({ handleRequest });
   await pressControl("Take photo");
 
-  await resumeApp(services);
+  await resumeFromBackground(services);
 
   expect(listReportedScanIds(services)).toEqual([]);
 });

@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
 
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, selectSegment } from "../../../../test/renderApp";
-import { backgroundAndResume, listShownDates, renderUnlocked } from "./photoScreenHelpers";
+import { advanceTimers, pressControl, resumeFromBackground, selectSegment } from "../../../../test/renderApp";
+import { listShownDates, renderUnlocked } from "./photoScreenHelpers";
 
 const DATES = ["2026-11-02", "2026-12-01", "2027-01-04"];
 /** Jest has no layout pass, so a frame keeps the window's width. */
@@ -62,7 +62,7 @@ describe("realign", () => {
   it("keeps an unsaved alignment through a relock", async () => {
     const services = await renderUnlocked(URL, DATES);
     await pressControl("Zoom in");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await pressControl("Unlock photos");
     expect(await saveAlignment(services)).toMatchObject({ scale: 1.02 });
   });
@@ -136,7 +136,7 @@ describe("compare", () => {
   it("keeps the selected pair through a relock", async () => {
     const services = await renderUnlocked("/vault/compare", DATES);
     await pressControl("1 December 2026", "radio");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await pressControl("Unlock photos");
     expect(listComparedDates(services)).toEqual(["2026-12-01", "2027-01-04"]);
   });

@@ -3,9 +3,14 @@ import { router } from "expo-router";
 
 import { cameraMock } from "../../../../test/cameraMock";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
 import {
-  backgroundAndResume,
+  advanceTimers,
+  pressControl,
+  renderApp,
+  resumeFromBackground,
+  selectSegment,
+} from "../../../../test/renderApp";
+import {
   importPhoto,
   listMountedImages,
   listShownDates,
@@ -124,7 +129,7 @@ describe("overlay", () => {
 
   it("disappears in the background, without a new prompt on return", async () => {
     const services = await renderWithPhotos("/check-in", ["2027-01-04"]);
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     expect(listMountedImages()).toHaveLength(0);
     expect(services.deviceAuth.promptCount).toBe(1);
   });
@@ -153,7 +158,7 @@ describe("camera", () => {
     ["on Skip", () => pressControl("Skip")],
     ["on another pose", () => pressControl("Back", "radio")],
     ["on another date", () => selectDate(/^Photo date/, "2026-12-01")],
-    ["in the background", backgroundAndResume],
+    ["in the background", resumeFromBackground],
   ])("cancels the self-timer %s", async (_, cancelTimer) => {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Self-timer: off");
@@ -208,7 +213,7 @@ describe("denied camera permission", () => {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Open Settings");
     cameraMock.permission = "granted";
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
   });
 

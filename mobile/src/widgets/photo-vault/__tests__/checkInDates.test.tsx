@@ -2,15 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { cameraMock } from "../../../../test/cameraMock";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl } from "../../../../test/renderApp";
-import {
-  backgroundAndResume,
-  importPhoto,
-  listShownDates,
-  renderWithPhotos,
-  selectDate,
-  takeAndSavePhoto,
-} from "./photoScreenHelpers";
+import { advanceTimers, pressControl, resumeFromBackground } from "../../../../test/renderApp";
+import { importPhoto, listShownDates, renderWithPhotos, selectDate, takeAndSavePhoto } from "./photoScreenHelpers";
 
 describe("dates", () => {
   it.each([
@@ -61,7 +54,7 @@ describe("dates", () => {
   it("uses the new date when the app resumes the next morning", async () => {
     const services = await renderWithPhotos("/check-in", [], { time: "2027-01-07T23:50" });
     services.clock.setTime("2027-01-08T07:00");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await takeAndSavePhoto();
     expect(readStoredPhotos(services)).toMatchObject([{ date: "2027-01-08" }]);
   });

@@ -3,14 +3,8 @@ import { useState } from "react";
 
 import { cameraMock } from "../../../../test/cameraMock";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { pressControl } from "../../../../test/renderApp";
-import {
-  backgroundAndResume,
-  importPhoto,
-  listMountedImages,
-  renderWithPhotos,
-  takeAndSavePhoto,
-} from "./photoScreenHelpers";
+import { pressControl, resumeFromBackground } from "../../../../test/renderApp";
+import { importPhoto, listMountedImages, renderWithPhotos, takeAndSavePhoto } from "./photoScreenHelpers";
 
 // Unlike the real hook, Reanimated's mock returns a new shared value on each render.
 beforeEach(() => {
@@ -62,7 +56,7 @@ describe("unsaved photo", () => {
   async function takePhotoAndResume() {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Take photo");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     return services;
   }
 
@@ -82,7 +76,7 @@ describe("unsaved photo", () => {
     const services = await renderWithPhotos("/check-in", []);
     cameraMock.picture = resolveOnResume(services, cameraMock.picture);
     await pressControl("Take photo");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
     expect(listMountedImages()).toHaveLength(0);
   });
@@ -91,7 +85,7 @@ describe("unsaved photo", () => {
     const services = await renderWithPhotos("/check-in", []);
     await pressControl("Take photo");
     await pressControl("Rotate right");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await pressControl("Unlock photos");
     await pressControl("Save front photo");
     expect(readStoredPhotos(services)).toMatchObject([{ rotationDeg: 1 }]);
@@ -109,7 +103,7 @@ describe("unsaved photo", () => {
   it("can be retaken after the background on a phone without a lock", async () => {
     const services = await renderWithPhotos("/check-in", [], { authResult: "noDeviceLock" });
     await pressControl("Take photo");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await pressControl("Discard photo and retake");
     await takeAndSavePhoto();
     expect(readStoredPhotos(services)).toHaveLength(1);
@@ -119,7 +113,7 @@ describe("unsaved photo", () => {
     const services = await renderWithPhotos("/check-in", []);
     services.images.pickedImage = resolveOnResume(services, services.images.pickedImage);
     await pressControl("Choose from library");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     expect(screen.getByRole("button", { name: "Save front photo" })).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { toLocalInstant } from "@/shared/lib/calendarDate";
 
@@ -40,11 +40,6 @@ export async function selectDate(chipName: RegExp, date: string) {
   await pressControl(chipName);
   fireEvent(screen.getByTestId("date-time-picker"), "select", toLocalInstant(date));
   await advanceTimers();
-}
-
-export async function backgroundAndResume({ appLifecycle }) {
-  await act(async () => appLifecycle.setState("background"));
-  await act(async () => appLifecycle.setState("active"));
 }
 
 export async function takeAndSavePhoto() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { doublePressControl, pressControl } from "../../../../test/renderApp";
-import { backgroundAndResume, listShownDates, renderUnlocked } from "./photoScreenHelpers";
+import { doublePressControl, pressControl, resumeFromBackground } from "../../../../test/renderApp";
+import { listShownDates, renderUnlocked } from "./photoScreenHelpers";
 
 const DATES = ["2026-11-02", "2026-12-01", "2027-01-04"];
 const ACCOUNT = { weights: { "2026-12-01": 72, "2027-01-04": 69.5 } };
@@ -45,7 +45,7 @@ test("a double tap shares one JPEG", async () => {
 test("the file remains when Android's share sheet locks the vault", async () => {
   const services = await openPhotoPreview();
   await pressControl("Share or save image");
-  await backgroundAndResume(services);
+  await resumeFromBackground(services);
   expect(services.temporaryFiles.files.size).toBe(1);
 });
 

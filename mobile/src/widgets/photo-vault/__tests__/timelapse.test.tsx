@@ -2,8 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { saveTestPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, doublePressControl, pressControl, selectSegment } from "../../../../test/renderApp";
-import { backgroundAndResume, listMountedImages, renderUnlocked, selectDate } from "./photoScreenHelpers";
+import {
+  advanceTimers,
+  doublePressControl,
+  pressControl,
+  resumeFromBackground,
+  selectSegment,
+} from "../../../../test/renderApp";
+import { listMountedImages, renderUnlocked, selectDate } from "./photoScreenHelpers";
 
 const DATES = ["2026-10-05", "2026-11-02", "2026-12-01", "2027-01-04"];
 
@@ -124,7 +130,7 @@ describe("export", () => {
   async function exportVideoAndResume() {
     const services = await renderTimelapse();
     await exportVideo();
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     return services;
   }
 
@@ -158,7 +164,7 @@ describe("export", () => {
   it("stops in the background and says so", async () => {
     const services = await renderTimelapse();
     await pressControl("Export video");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     await pressControl("Unlock photos");
     expect(screen.getByRole("alert")).toHaveTextContent(/stopped when you left/);
   });

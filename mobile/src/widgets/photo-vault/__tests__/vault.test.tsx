@@ -7,15 +7,9 @@ import { addDays } from "@/shared/lib/calendarDate";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { openTab, pressControl, renderApp, selectSegment } from "../../../../test/renderApp";
+import { openTab, pressControl, renderApp, resumeFromBackground, selectSegment } from "../../../../test/renderApp";
 import { loadFormatVersion1 } from "../../../../test/stored-data/storedDataFixtures";
-import {
-  backgroundAndResume,
-  listMountedImages,
-  listShownDates,
-  renderUnlocked,
-  renderWithPhotos,
-} from "./photoScreenHelpers";
+import { listMountedImages, listShownDates, renderUnlocked, renderWithPhotos } from "./photoScreenHelpers";
 
 const DATES = ["2026-12-01", "2027-01-04"];
 const PHOTO_QUERY = "?pose=front&date=2027-01-04";
@@ -36,7 +30,7 @@ describe.each(["/photos", ...VAULT_ROUTES])("a deep link to %s", route => {
   });
 
   it("unmounts its photos in the background", async () => {
-    await backgroundAndResume(await renderUnlocked(route + PHOTO_QUERY, DATES));
+    await resumeFromBackground(await renderUnlocked(route + PHOTO_QUERY, DATES));
     expect(listMountedImages()).toHaveLength(0);
   });
 
@@ -52,7 +46,7 @@ describe("locking", () => {
   it("locks in the background while another tab is open", async () => {
     const services = await renderUnlocked("/photos", DATES);
     await openTab("Weight");
-    await backgroundAndResume(services);
+    await resumeFromBackground(services);
     expect(listMountedImages()).toHaveLength(0);
   });
 

@@ -3,10 +3,10 @@ import { findWholeGrams } from "../../amounts/wholeFoods";
 import { findName, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide } from "../names";
 import type { Course, FoodPhrase, ParseContext, Phrase } from "../types";
 import { PLAIN_DISHES } from "../words/dishParts";
-import { removeIncludedAdditions } from "./removeIncludedAdditions";
 import { applyAdditionWeight } from "./applyAdditionWeight";
 import { groupCourses } from "./groupCourses";
 import { hasModifier, isArticle, isWeighed } from "./phrase";
+import { removeIncludedAdditions } from "./removeIncludedAdditions";
 
 const MIN_SERVING_COUNT = 0.25;
 

@@ -1,9 +1,9 @@
 import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
 import type { Course, FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
 import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
-import { findCombinedDish } from "./removeIncludedAdditions";
 import { isUsualAddition } from "./applyAdditionWeight";
 import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
+import { findCombinedDish } from "./removeIncludedAdditions";
 
 const MAX_ADDITION_COUNT = 15;
 
@@ -31,7 +31,9 @@ function createCourse(main: FoodPhrase): Course {
 /** True for a food that ends a list of additions: "with ham, cheese and a coffee". */
 function isMainFood({ head, amount, text }: FoodPhrase): boolean {
   if (/(broth|stock)$/.test(head.text)) return false;
-  return isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, FILLABLE_FOODS));
+  return (
+    isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, FILLABLE_FOODS))
+  );
 }
 
 function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase, context: ParseContext): boolean {

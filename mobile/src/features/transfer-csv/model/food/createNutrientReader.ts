@@ -3,7 +3,7 @@ import { NUTRIENT_KEYS, type NutrientKey, NUTRIENTS, type Nutrients } from "@ste
 import { convertToKcal, type EnergyUnit } from "@/shared/lib/units";
 
 import type { CsvRecord } from "../table/splitRecords";
-import { type Column, findColumn, getCell, matchesMostSamples, isBlankCell, type Table } from "../table/table";
+import { type Column, findColumn, getCell, isBlankCell, matchesMostSamples, type Table } from "../table/table";
 import { NUTRIENT_NAME_PATTERNS } from "./findFoodColumns";
 import { type DecimalMark, findDecimalMark, parseAmountCell } from "./parseAmountCell";
 

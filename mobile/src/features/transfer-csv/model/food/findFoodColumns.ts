@@ -7,11 +7,11 @@ import { findDateColumn } from "../table/findDateColumn";
 import {
   type Column,
   findColumn,
-  matchesMostSamples,
   isNumberCell,
   isReferenceTable,
   listColumnChoices,
   listMatchingColumns,
+  matchesMostSamples,
   type Table,
 } from "../table/table";
 
@@ -104,5 +104,7 @@ export function hasFoodRows(table: Table): boolean {
 /** Returns the columns of numbers in a table that has dates. */
 export function listNumberColumns(table: Table): Column[] {
   const dateColumn = findDateColumn(table);
-  return dateColumn ? table.columns.filter(column => column !== dateColumn && matchesMostSamples(column, isNumberCell)) : [];
+  return dateColumn
+    ? table.columns.filter(column => column !== dateColumn && matchesMostSamples(column, isNumberCell))
+    : [];
 }

@@ -1,5 +1,5 @@
 import { isDateCell } from "./parseDateCell";
-import { type Column, matchesMostSamples, listMatchingColumns, type Table } from "./table";
+import { type Column, listMatchingColumns, matchesMostSamples, type Table } from "./table";
 
 /** In order of preference. */
 export const DATE_NAME_PATTERNS = [

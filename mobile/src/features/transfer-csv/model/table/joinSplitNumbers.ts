@@ -1,5 +1,5 @@
 import type { CsvRecord } from "./splitRecords";
-import { type Column, matchesMostSamples, isBlankCell, isNumberCell, type Table } from "./table";
+import { type Column, isBlankCell, isNumberCell, matchesMostSamples, type Table } from "./table";
 
 const TEXT_NAME_PATTERN = /^$|\b(notes?|comments?|remarks?|units?|date|day|time|meal|food|name)\b/;
 const MAX_STEADY_DEVIATION = 0.25;

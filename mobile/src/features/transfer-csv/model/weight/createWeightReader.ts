@@ -10,8 +10,8 @@ import {
   findColumn,
   formatSamples,
   getCell,
-  matchesMostSamples,
   isBlankCell,
+  matchesMostSamples,
   normalizeNumberCell,
   type Table,
 } from "../table/table";

@@ -8,9 +8,9 @@ import {
   type Column,
   findColumn,
   getCell,
-  matchesMostSamples,
   isReferenceTable,
   listColumnChoices,
+  matchesMostSamples,
   normalizeName,
   type Table,
 } from "../table/table";
@@ -57,7 +57,8 @@ export function listWeightCandidates(table: Table): Column[] {
   const isWeight = (cellText: string): boolean =>
     !/^1?\d$/.test(cellText) && WEIGHT_UNITS.some(unit => typeof parseWeightCell(cellText, unit) === "number");
   return listPossibleColumns(table).filter(
-    column => column !== dateColumn && !OTHER_QUANTITY_PATTERN.test(column.name) && matchesMostSamples(column, isWeight),
+    column =>
+      column !== dateColumn && !OTHER_QUANTITY_PATTERN.test(column.name) && matchesMostSamples(column, isWeight),
   );
 }
 
