@@ -56,7 +56,6 @@ function restatesName(first: NameToken, second: NameToken): boolean {
   if (first.food.name === second.food.name || getHeadNoun(first.food.name) === second.text) return true;
   const hasSameNoun = [second.food.name, second.text].map(getHeadNoun).includes(getHeadNoun(first.food.name));
   if (hasSameNoun && isBrand(first) && (second.text.includes(" ") || !isBrand(second))) return true;
-  if (isProtein(first) && second.text.endsWith("meat")) return true;
   if (
     /^bars?$/.test(second.text) &&
     first.category === "sweet" &&

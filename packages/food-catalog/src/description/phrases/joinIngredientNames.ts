@@ -1,10 +1,16 @@
-import { findName, isKindOf, isPlural } from "../names";
+import { findName, isFlavor, isKindOf, isPlural } from "../names";
 import { splitRuns } from "../splitRuns";
-import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
-import { INGREDIENT_NAMED_FOODS } from "../words/ingredientNamedFoods";
+import type { FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
+import { LIST_NAME_PATTERNS, PLAIN_NAME_PATTERNS } from "../words/ingredientNamedFoods";
 import { hasHead, mergePhrases } from "./phrase";
 
-const MAX_PHRASE_COUNT = 4;
+/** With fewer ingredients, a comma more often separates two foods: "1 egg, ham sandwich". */
+const MIN_LISTED_INGREDIENT_COUNT = 3;
+const MAX_PHRASE_COUNT = 5;
+
+function listKinds(name: NameToken): string[] {
+  return [name.text, name.category ?? "", isFlavor(name) ? "flavor" : ""];
+}
 
 /** Returns the names that must be ingredients. After "and", so must the first word of `food`: "beef and pork bologna". */
 function listIngredientNames(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseContext): (NameToken | null)[] {
@@ -17,15 +23,22 @@ function listIngredientNames(ingredients: FoodPhrase[], food: FoodPhrase, contex
 /** True when the amount before `ingredients` measures `food`, which is named after them. */
 function isOneFood(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseContext): boolean {
   const [first] = ingredients;
-  if (!first?.amount || first.link === "negation" || first.text.startsWith(first.head.text)) return false;
+  if (!first || first.link === "negation" || (first.amount && first.text.startsWith(first.head.text))) return false;
+  const isList = food.link === "comma";
+  const ownIngredientCount =
+    food.modifiers.filter(({ type }) => type === "name").length + Number(food.head.text.includes(" "));
+  if (isList && (ownIngredientCount === 0 || ingredients.length + ownIngredientCount < MIN_LISTED_INGREDIENT_COUNT))
+    return false;
 
-  const unit = first.amount.unit ?? "count";
-  const names = listIngredientNames(ingredients, food, context);
-  return INGREDIENT_NAMED_FOODS.some(
+  const unit = first.amount === null ? "none" : (first.amount.unit ?? "count");
+  return (isList ? LIST_NAME_PATTERNS : PLAIN_NAME_PATTERNS).some(
     ({ nouns, categories, ingredientKinds, units }) =>
       units.has(unit) &&
       (isKindOf(food.head, nouns) || categories.has(food.head.category ?? "")) &&
-      names.every(name => name && !isPlural(name.text) && [name.text, name.category ?? ""].some(ingredientKinds.has)),
+      listIngredientNames(ingredients, food, context).every(
+        (name, index) =>
+          name && (!isPlural(name.text) || (isList && index > 0)) && listKinds(name).some(ingredientKinds.has),
+      ),
   );
 }
 
@@ -41,12 +54,15 @@ function joinRun(run: Phrase[], context: ParseContext): Phrase[] {
   return [[...modifierPhrases, food].reduce(mergePhrases)];
 }
 
-function continuesRun({ head, link, amount }: Phrase, run: Phrase[]): boolean {
-  const isOpen = run.slice(-1).every(previous => hasHead(previous) && !("kcal" in previous.statedNutrients));
-  return isOpen && Boolean(head?.category) && amount === null && (link === "adjacent" || link === "and");
+function joinRuns(phrases: Phrase[], links: Link[], context: ParseContext): Phrase[] {
+  const continuesRun = ({ head, link, amount }: Phrase, run: Phrase[]): boolean => {
+    const isOpen = run.slice(-1).every(previous => hasHead(previous) && !("kcal" in previous.statedNutrients));
+    return isOpen && Boolean(head?.category) && amount === null && links.includes(link);
+  };
+  return splitRuns(phrases, continuesRun).flatMap(run => joinRun(run, context));
 }
 
 /** Joins the ingredients after an amount and the food that is named after them: "1 cup broccoli cheddar rice". */
 export function joinIngredientNames(phrases: Phrase[], context: ParseContext): Phrase[] {
-  return splitRuns(phrases, continuesRun).flatMap(run => joinRun(run, context));
+  return joinRuns(joinRuns(phrases, ["comma"], context), ["adjacent", "and"], context);
 }

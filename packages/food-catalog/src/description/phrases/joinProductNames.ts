@@ -4,7 +4,7 @@ import { createNounList } from "../../text/wordList";
 import { FLAVOR_CATEGORIES, hasCategory, isDrink, isFlavor, isFlavoredBrand, isKindOf, isPlural } from "../names";
 import { splitRuns } from "../splitRuns";
 import type { NameToken, Phrase } from "../types";
-import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
+import { AMBIGUOUS_FLAVORS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
 
 const PRODUCT_KINDS: FoodCategory[][] = [["snack", "sweet", "dessert"], ["cereal"], ["coldDrink"], ["hotDrink"]];
@@ -31,9 +31,7 @@ function findProductHead(phrase: Phrase, names: NameToken[]): NameToken | null {
   const isCount = amount.unit === null;
   if (PRODUCT_KINDS.some(kind => hasCategory(first, kind) && hasCategory(last, kind))) {
     if (isCount && isPlural(first.text) && !CLASS_NOUNS.has(last.text)) return null;
-    if (isFlavoredBrand(last)) return last;
-    const isGeneralNoun = first.category === last.category && !last.text.includes(" ") && !first.isFlavor;
-    return !isGeneralNoun && (COMPOUND_HEADS.has(last.text) || AMBIGUOUS_HEADS.has(last.text)) ? last : first;
+    return isFlavoredBrand(last) || (first.category !== last.category && COMPOUND_HEADS.has(last.text)) ? last : first;
   }
   if (isBrandedProduct(phrase)) return isFlavor(last) || AMBIGUOUS_FLAVORS.has(last.text) ? first : last;
   if (names.slice(0, -1).some(name => isPlural(name.text) || hasCategory(name, ["bread", "sandwich", "pizza"])))
@@ -53,7 +51,8 @@ function findProductHead(phrase: Phrase, names: NameToken[]): NameToken | null {
 function continuesName(first: Phrase, { link, amount, text }: Phrase): boolean {
   const hasLeadingAmount = first.head !== null && !first.text.startsWith(first.head.text) && first.link !== "negation";
   const isLinked = link === "adjacent" || (link === "filler" && isBrandedProduct(first));
-  return hasLeadingAmount && isLinked && (amount === null || /^\D+ (pouch|bag|bar|can|bottle|square)$/.test(text));
+  const endsWithPackage = /^\D+ (pouch|bag|bar|can|bottle|square)$/.test(text);
+  return hasLeadingAmount && isLinked && (amount === null || endsWithPackage);
 }
 
 function joinRun(run: Phrase[]): Phrase[] {

@@ -1,6 +1,5 @@
 import { getHeadNoun, hasCategory, isBaseOf, isDish, isProtein } from "../names";
 import type { Phrase } from "../types";
-import { INGREDIENT_CLASSES } from "../words/foodNouns";
 import { hasModifier, isArticle, isFragment, isWeighed, mergePhrases } from "./phrase";
 
 /** True when `second` says what the unknown food of `first` is: "100 g casabe, which is bread". */
@@ -19,10 +18,6 @@ function renamesFood(first: Phrase, second: Phrase): boolean {
   // "28 g of cheese puffs, Cheetos" is one food, but "a beer, a beer" is two.
   const isUnmeasuredRepeat = link === "comma" && isWeighed(first) && (amount === null || /^an? /.test(text));
   if (isUnmeasuredRepeat && !amount?.unit && first.head.food.name === head.food.name) return true;
-
-  const isSameFood =
-    first.head.food.name === head.food.name || (INGREDIENT_CLASSES.has(head.text) && head.category !== "fruit");
-  if (amount === null && isSameFood && link !== "and" && link !== "comma") return true;
 
   const isContainer =
     link === "adjacent" && /^(pouch|bag|box|carton|can|bottle) of /.test(text) && isArticle(first.amount);

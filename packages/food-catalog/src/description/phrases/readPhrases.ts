@@ -7,7 +7,6 @@ import { expandHeadings } from "./expandHeadings";
 import { groupTokens } from "./groupTokens";
 import { joinCompoundNames } from "./joinCompoundNames";
 import { joinIngredientNames } from "./joinIngredientNames";
-import { joinListedNames } from "./joinListedNames";
 import { joinProductNames } from "./joinProductNames";
 import { mergeAppositions } from "./mergeAppositions";
 import { isProse, resolveProse } from "./resolveProse";
@@ -16,9 +15,13 @@ import { selectEatenFoods } from "./selectEatenFoods";
 function readFreeText(text: string, context: ParseContext): Phrase[] {
   if (text === "") return [];
   let phrases = groupTokens(tokenizeDescription(text, context));
-  phrases = joinListedNames(joinCompoundNames(phrases));
-  phrases = joinIngredientNames(joinProductNames(attachVarieties(phrases)), context);
-  phrases = mergeAppositions(expandHeadings(attachFragments(phrases), context));
+  phrases = joinCompoundNames(phrases);
+  phrases = attachVarieties(phrases);
+  phrases = joinProductNames(phrases);
+  phrases = joinIngredientNames(phrases, context);
+  phrases = attachFragments(phrases);
+  phrases = expandHeadings(phrases, context);
+  phrases = mergeAppositions(phrases);
   return isProse(text) ? resolveProse(phrases) : phrases;
 }
 

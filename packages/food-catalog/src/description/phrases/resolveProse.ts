@@ -1,17 +1,6 @@
 import { isMeasuredAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
-import {
-  findIngredients,
-  getHeadNoun,
-  hasCategory,
-  isBrand,
-  isDish,
-  isDrink,
-  isKindOf,
-  isPlural,
-  isProtein,
-  mentionsName,
-} from "../names";
+import { getHeadNoun, hasCategory, isBrand, isDish, isDrink, isKindOf, isPlural, isProtein } from "../names";
 import type { FoodPhrase, Phrase } from "../types";
 import { CLASS_NOUNS, GROUP_NAMES } from "../words/foodNouns";
 import { hasHead, isArticle, mergePhrases } from "./phrase";
@@ -31,7 +20,7 @@ function isMeatWithSide(first: FoodPhrase, second: FoodPhrase): boolean {
 }
 
 /** True when the two names are one: "76 g cassava roll", "280 g of cheese and bean nachos". */
-function isOneName(first: FoodPhrase, second: FoodPhrase): boolean {
+function continuesName(first: FoodPhrase, second: FoodPhrase): boolean {
   const { head, link, text } = second;
   if (link === "adjacent") return !isMeatWithSide(first, second);
   const isIngredient =
@@ -49,13 +38,12 @@ function mergeNames(first: FoodPhrase, second: FoodPhrase): Phrase {
   return { ...phrase, head: second.head, modifiers: [...phrase.modifiers, first.head] };
 }
 
-/** True when `remark` only comments on `food`: "to soak up the sauce", "lo mein, a noodle dish". */
+/** True when `remark` only comments on `food`: "to soak up the sauce", "brie, a soft cheese". */
 function isRemark(food: FoodPhrase, remark: FoodPhrase): boolean {
   const { head, link, amount } = remark;
   if (amount === null) return link === "filler";
   if (!isArticle(amount) || link !== "comma") return false;
-  const isClass = GROUP_NAMES.has(getHeadNoun(head.text)) && head.category === food.head.category;
-  return isClass || mentionsName(head.text, food.head) || findIngredients(food.head, head).length > 0;
+  return GROUP_NAMES.has(getHeadNoun(head.text)) && head.category === food.head.category;
 }
 
 /** Joins each name that continues that of the measured food before it, and leaves each remark unmatched. */
@@ -67,7 +55,8 @@ export function resolveProse(phrases: Phrase[]): Phrase[] {
 
     if (!followsMeasuredFood || !hasHead(phrase) || "kcal" in phrase.statedNutrients) result.push(phrase);
     else if (isRemark(previous, phrase)) result.push({ ...phrase, head: null, amount: null, modifiers: [phrase.head] });
-    else if (phrase.amount === null && isOneName(previous, phrase)) result.splice(-1, 1, mergeNames(previous, phrase));
+    else if (phrase.amount === null && continuesName(previous, phrase))
+      result.splice(-1, 1, mergeNames(previous, phrase));
     else result.push(phrase);
   }
   return result;

@@ -41,6 +41,9 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without|between|shared|split)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
+  ENTREE:
+    /\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich|piece fried chicken/,
+  COMBO: /(?:box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
   INTENTION:
     /was going to|was gonna|wanted|planned|meant to|thought about|(?:nearly|almost) (?:had|got)|craved|craving|fancied/,
   WORDS: /(?:[a-z]+ ){0,3}/,
@@ -91,13 +94,9 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
   [/nugget(?= meal| combo)/, "nuggets"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
-  [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken, fries, (cola)"],
-  [
-    /(\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich) (box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
-    "$1, fries, (cola)",
-  ],
-  [/ \(cola\)(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, ""],
-  [/, \(cola\)/, ", cola,"],
+  [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken combo"],
+  [/(ENTREE) COMBO(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, "$1, fries,"],
+  [/(ENTREE) COMBO/, "$1, fries, cola,"],
 ];
 
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
@@ -164,7 +163,6 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\ban? (NUMBER) pack of\b/, "$1"],
   [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
   [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
-  [/\b(family|party|share|sharing) sized? bag\b/, "$1 bag"],
   [/(^|\b(an?|the) )(whole|entire) (?=(pint|bag|box|tub|jar|can|bottle|pack|packet|bar|loaf|sleeve|block)\b)/, "a "],
   // The size of a burger's meat is no second amount: "a cheeseburger with two medium patties".
   [
@@ -172,6 +170,7 @@ const AMOUNT_RULES: RewriteRule[] = [
     "$1meat",
   ],
   [/\b(12 inch|foot long)(?= WORDS(sub|sandwich))/, "footlong"],
+  [/\b[6-8] inch(?= WORDS(pizza))/, "personal"],
   [/\b(9|10) inch(?= WORDS(pizza))/, "small"],
   [/\b1[12] inch(?= WORDS(pizza))/, "medium"],
   [/\b1[3-8] inch(?= WORDS(pizza))|\b1[0-4] inch(?= WORDS(tortilla))|\b([6-9]|1\d) inch(?= WORDS(pancake))/, "large"],
