@@ -16,6 +16,7 @@ test.each([
   ["1 cup cottage cheese, 2% fat", "low-fat cottage cheese"],
   ["1 cup Sauce, Pasta, Carbonara", "sauce"],
   ["1 Buns, Hamburger", "bun"],
+  ["150 g Fage, Yogurt, Pineapple", "yogurt"],
   ["3 Ryvita, Crispbread, Sourdough", "crispbread"],
   ["2 pieces Bread, Focaccia", "focaccia"],
   ["0.5 Veggie Burger, Spicy Black Bean", "burger"],
@@ -52,6 +53,8 @@ test.each([
   ["6 ounces Salmon, Asparagus", ["salmon", "asparagus"]],
   ["2 pieces Toast, Eggs, Bacon", ["toast", "egg", "bacon"]],
   ["2 tbsp Hummus, Popcorn", ["hummus", "popcorn"]],
+  ["0.5 Avocado, Eggs", ["avocado", "egg"]],
+  ["8 ounces Yogurt, Granola", ["yogurt", "granola"]],
   ["0.5 Bagel and Yogurt", ["bagel", "yogurt"]],
   ["1 Banana and a Coffee", ["banana", "coffee"]],
 ])("keeps the foods of the capitalized list %j separate", (description, names) => {

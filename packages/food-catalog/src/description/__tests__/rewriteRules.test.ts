@@ -28,6 +28,8 @@ test.each([
   ["1/2 c rice", "1/2 cup rice"],
   ["1 T butter", "1 tbsp butter"],
   ["2 tbsp FF ranch", "2 tbsp fat free ranch"],
+  ["left over chinese", "chinese takeaway"],
+  ["1/4 chicken dark meat", "1/4 roast chicken"],
   ["toast twice", "toast x2"],
   ["a 12 inch pizza", "a medium pizza"],
   ["1 8-inch pizza", "1 personal pizza"],

@@ -5,6 +5,7 @@ import {
   findName,
   hasCategory,
   isBrand,
+  isComposite,
   isDish,
   isDrink,
   isFlavor,
@@ -101,6 +102,7 @@ export function isMealList(fields: Field[], context: ParseContext): boolean {
   const isMainCourse = isDish(noun) || isProtein(noun);
   const isAccompaniment = (name: NameToken): boolean =>
     isDrink(name) ||
+    (hasCategory(name, ["egg", "cereal"]) && !isComposite(noun) && !hasCategory(noun, FLAVORED_CATEGORIES)) ||
     (isSide(name) && (isMainCourse || isDrink(noun))) ||
     (hasCategory(name, ["grain", "vegetable"]) && isMainCourse) ||
     (isProtein(name) && hasCategory(noun, ["grain", "vegetable"]));

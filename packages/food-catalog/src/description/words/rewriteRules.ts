@@ -28,6 +28,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   lf: "low fat",
   maccas: "mcdonalds",
   maccies: "mcdonalds",
+  margs: "margaritas",
   mcds: "mcdonalds",
   oatmilk: "oat milk",
   sf: "sugar free",
@@ -91,7 +92,8 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/(\bbagels? (with|and) )cc\b/, "$1cream cheese"],
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
   [/\bsalad (?=dressing on)/, "salad with "],
-  [/\b(an?|leftover) (chinese|indian)END/, "$& takeaway"],
+  [/\bleft overs?\b/, "leftover"],
+  [/(^|\b(an?|leftover|some|had|ate|ordered) )(chinese|indian)END/, "$& takeaway"],
   [/nugget(?= meal| combo)/, "nuggets"],
   // A fast-food meal has fries and, unless another drink is named, a cola.
   [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken combo"],
@@ -124,7 +126,6 @@ const SHARE_RULES: RewriteRule[] = [
   [/\b(shared|sharing(?! bag| size)|(?<!banana )split(?= (an?|the|some|it|with)\b)|went halves on)\b/, " ÷2 "],
   [/ between (?:the )?([2-6]|two|three|four)( of us)?(?= ?([,.]|$))/, " ÷$1 "],
   [/, (half|a third|a quarter) of (each|both|everything)\b/, ", ate $1"],
-  [/\bleft overs?\b/, "leftover"],
   [/\b(ate|had|drank|left) (about |only )?(\d\d) ?%(?= of| ?[,.)]|$)/, "$1 0.$3"],
   [
     /\b(left|threw away|threw|binned|saved|gave away|gave) (?=(about )?(half|most|some|the|a (third|quarter|bit)|\d[/.]\d+)\b)/,
@@ -191,7 +192,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\((\d%)\)/, "$1"],
   // Plain "chicken" is a breast, but half a chicken is half of the bird.
   [
-    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:rotisserie |[a-z]{2,8}ed )?chickenEND/,
+    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:rotisserie |[a-z]{2,8}ed )?chicken( (dark|white)( meat)?)?END/,
     "$1$2$3 roast chicken",
   ],
   // One piece of omelet is the amount that one egg makes.
