@@ -1,14 +1,26 @@
-let companyPattern: RegExp | undefined;
+interface Company {
+  name: string;
+  /** The letters before the first space, hyphen or apostrophe, which every spelling of the name has. */
+  prefix: string;
+}
 
-function createCompanyPattern(): RegExp {
+let companies: Company[] | undefined;
+
+function loadCompanies(): Company[] {
   const companyNames: string[] = require("../../data/companyNames.json");
-  const patterns = companyNames.map(name =>
-    name.replace(/'s\b/g, "(['’]?s)?").replace(/ and /g, " (and|&|n) ").replace(/[ -]/g, "[ -]?"),
-  );
-  return new RegExp(`\\b(${patterns.join("|")})(?![\\w'’])`, "gi");
+  return companyNames.map(name => ({ name, prefix: name.replace(/\W.*/, "") }));
+}
+
+function createPatternSource({ name }: Company): string {
+  return name.replace(/'s\b/g, "(['’]?s)?").replace(/ and /g, " (and|&|n) ").replace(/[ -]/g, "[ -]?");
 }
 
 /** Removes the chains, shops and makers from `foodName`: "Greggs sausage roll" is a sausage roll. */
 export function removeCompanyNames(foodName: string): string {
-  return foodName.replace((companyPattern ??= createCompanyPattern()), "").trim();
+  const lowercaseName = foodName.toLowerCase();
+  // One pattern for all companies takes longer to compile than ten searches.
+  const candidates = (companies ??= loadCompanies()).filter(({ prefix }) => lowercaseName.includes(prefix));
+  if (candidates.length === 0) return foodName.trim();
+  const pattern = new RegExp(`\\b(${candidates.map(createPatternSource).join("|")})(?![\\w'’])`, "gi");
+  return foodName.replace(pattern, "").trim();
 }

@@ -8,6 +8,7 @@ export interface Vocabulary {
   getTerms(words: string[]): string[];
   /** Returns the words that have the first letter of `text`. */
   listWordsWithInitial(text: string): string[];
+  listWordsWithPrefix(prefix: string): string[];
 }
 
 const MIN_CLOSE_TYPO_LENGTH = 4;
@@ -19,21 +20,29 @@ const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 export function createVocabulary(initialTerms: string[] = []): Vocabulary {
   const termsByWord = new Map<string, string>();
   const wordsByInitial: Record<string, string[]> = {};
+  const wordsByBigram: Record<string, string[]> = {};
   const vocabulary: Vocabulary = {
     has: word => termsByWord.has(word),
     add(word, term) {
-      if (!termsByWord.has(word)) (wordsByInitial[word.charAt(0)] ??= []).push(word);
+      if (!termsByWord.has(word)) {
+        (wordsByInitial[word.charAt(0)] ??= []).push(word);
+        (wordsByBigram[word.slice(0, 2)] ??= []).push(word);
+      }
       termsByWord.set(word, term);
     },
     getTerms: words => words.flatMap(word => termsByWord.get(word) ?? []),
     listWordsWithInitial: text => wordsByInitial[text.charAt(0)] ?? [],
+    listWordsWithPrefix(prefix) {
+      if (prefix.length < 2) return wordsByInitial[prefix] ?? [];
+      return wordsByBigram[prefix.slice(0, 2)]?.filter(word => word.startsWith(prefix)) ?? [];
+    },
   };
   for (const term of initialTerms) vocabulary.add(term, term);
   return vocabulary;
 }
 
 export function findCompletions(vocabulary: Vocabulary, prefix: string): string[] {
-  return vocabulary.getTerms(vocabulary.listWordsWithInitial(prefix).filter(word => word.startsWith(prefix)));
+  return vocabulary.getTerms(vocabulary.listWordsWithPrefix(prefix));
 }
 
 /** Returns those of `candidates` within `maxEditDistance` of `word`. */
