@@ -29,6 +29,7 @@ test.each([
 test.each([
   ["1 oz cheese, swiss", "swiss"],
   ["2 tacos chicken tacos", "chicken taco"],
+  ["lamb, 2 chops", "lamb chop"],
   ["chicken, 2 thighs", "chicken thigh"],
   ["1 cup cereal Cheerios", "cheerios"],
 ])("counts the kind that follows the noun in %j", (description, name) => {

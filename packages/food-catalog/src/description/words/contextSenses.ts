@@ -31,6 +31,8 @@ export const CONTEXT_SENSES = [
   createSense("bun, buns", "dog, dogs, brat, brats, frankfurter", "hot dog bun"),
   createSense("bun, buns", "burger, cheeseburger, hamburger, whopper, no, without", "hamburger bun"),
   createSense("shell, shells", "taco, tacos, skipped, no, without", "taco shell"),
+  createSense("chops", "lamb", "lamb chops"),
+  createSense("chops", "pork", "pork chops"),
   createSense("cocoa", "mug, mugs, drank, marshmallows", "hot chocolate"),
   createSense("greens", "cooked, boiled, braised, cornbread", "collard greens"),
   createSense("popcorn", "movie, movies, cinema, theater, theatre", "movie theater popcorn"),
