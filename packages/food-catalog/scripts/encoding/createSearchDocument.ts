@@ -1,4 +1,3 @@
-import type { FoodName, Ranking } from "../../src/data/decodeRanking";
 import { COOKED_TERM } from "../../src/text/interpretQuery";
 import { normalizeDietWords } from "../../src/text/normalizeDietWords";
 import { type ParsedName, parseName } from "../../src/text/parseName";
@@ -10,7 +9,15 @@ import { MEAT_GROUPS } from "../foodGroups";
 import { listUncookedWords } from "../names/findUncookedForm";
 import type { RegionalName } from "../names/readRegionalNames";
 
-export interface SearchDocument extends Ranking {
+interface DocumentName extends ParsedName {
+  dialects: number;
+}
+
+/** `prior`, `names` and `kinds` become the food's `Ranking`, in which each term is a term index. */
+export interface SearchDocument {
+  prior: number;
+  names: DocumentName[];
+  kinds: string[][];
   terms: string[];
   /** The words as written, such as "cookies" for the term "cooky". */
   words: string[];
@@ -45,7 +52,7 @@ function expandName({ terms, headIndex }: ParsedName): ParsedName[] {
 }
 
 /** A regional name belongs only to the foods that are listed for it. */
-function assignDialects(name: ParsedName, entry: CatalogEntry, regionalNames: RegionalName[]): FoodName {
+function assignDialects(name: ParsedName, entry: CatalogEntry, regionalNames: RegionalName[]): DocumentName {
   const meanings = regionalNames.filter(({ nameKey }) => nameKey === name.terms.join(" "));
   const ownMeanings = meanings.filter(({ foodName }) => getNameKey(foodName) === getNameKey(entry.name));
   const dialects = meanings.length === 0 ? DIALECTS.all : ownMeanings.reduce((mask, { dialect }) => mask | dialect, 0);

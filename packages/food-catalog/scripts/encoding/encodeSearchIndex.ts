@@ -13,12 +13,13 @@ import type { SearchDocument } from "./createSearchDocument";
 import { createIndexGetter, type IndexGetter, sortByFrequency } from "./indexValues";
 
 function encodeRanking({ prior, names, kinds }: SearchDocument, getTermIndex: IndexGetter): string {
-  const encodeLists = (lists: number[][]): string => lists.map(encode).join(LIST_SEPARATOR);
-  return [
-    encode(Math.round(prior * PRIOR_SCALE)),
-    encodeLists(names.map(({ dialects, headIndex, terms }) => [dialects, headIndex, ...terms.map(getTermIndex)])),
-    encodeLists(kinds.map(terms => terms.map(getTermIndex))),
-  ].join(FIELD_SEPARATOR);
+  const encodeTermList = (terms: string[]): number[] => [terms.length, ...terms.map(getTermIndex)];
+  return encode([
+    Math.round(prior * PRIOR_SCALE),
+    names.length,
+    ...names.flatMap(({ dialects, headIndex, terms }) => [dialects, headIndex, ...encodeTermList(terms)]),
+    ...kinds.flatMap(encodeTermList),
+  ]);
 }
 
 function encodeDifferences(foodIndexes: Set<number>): string {

@@ -109,6 +109,7 @@ describe("getAlternatives", () => {
     ["oat milk", ["Whole milk", "Soy milk"]],
     ["latte", ["Oat milk latte", "Cappuccino"]],
     ["crab salad", ["Shrimp salad"]],
+    ["potato salad", ["Garden salad", "Caesar salad"]],
     ["swordfish", ["Salmon", "Cod"]],
     ["big mac", ["Hamburger", "Grilled chicken sandwich"]],
   ])("suggests likely swaps for %s", (query, expectedNames) => {

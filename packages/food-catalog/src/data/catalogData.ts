@@ -9,6 +9,8 @@ import { decodeRanking, type Ranking } from "./decodeRanking";
 interface InvertedIndex {
   terms: string[];
   vocabulary: Vocabulary;
+  /** All unknown terms share one index, which no food has. */
+  getTermIndex(term: string): number;
   /** Returns the ascending food indexes of the foods that have `term`. */
   getPostings(term: string): number[];
   /** Returns a short list of food indexes that includes the best food whose name consists of `nameTerms`. */
@@ -52,6 +54,7 @@ function indexTerms(rows: string[]): InvertedIndex {
   return {
     terms,
     vocabulary,
+    getTermIndex,
     getPostings: term => getPostings(getTermIndex(term)),
     getNameCandidates: nameTerms => getNameCandidates(Math.max(0, ...nameTerms.map(getTermIndex))),
   };
@@ -59,16 +62,15 @@ function indexTerms(rows: string[]): InvertedIndex {
 
 function createCatalogData(file: CatalogFile): CatalogData {
   const ids = file.ids.split(ROW_SEPARATOR);
-  const invertedIndex = indexTerms(file.terms.split(ROW_SEPARATOR));
   const getFood: CatalogData["getFood"] = cacheDecodedRows(file.foods, (row, foodIndex) =>
     decodeFood(ids[foodIndex] ?? "", row, file.portionLabels, getFood),
   );
   return {
-    ...invertedIndex,
+    ...indexTerms(file.terms.split(ROW_SEPARATOR)),
     ids,
     swapGroups: file.swapGroups,
     getFood,
-    getRanking: cacheDecodedRows(file.rankings.split(ROW_SEPARATOR), row => decodeRanking(row, invertedIndex.terms)),
+    getRanking: cacheDecodedRows(file.rankings.split(ROW_SEPARATOR), decodeRanking),
     getSimilarFoodIndexes: cacheDecodedRows(file.foods, decodeSimilarFoodIndexes),
   };
 }

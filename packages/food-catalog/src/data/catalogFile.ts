@@ -8,7 +8,7 @@ export interface CatalogFile {
   ids: string;
   /** Fields: name, detail, attributes, nutrients, portions, recipe, food indexes of similar dishes. */
   foods: string[];
-  /** One row for each food. Fields: prior, names, kinds. */
+  /** One row of numbers for each food: prior, name count, names, kinds. A list of terms starts with its length. */
   rankings: string;
   /**
    * One row for each term, most frequent first; a term index is a position in it. Fields: the term and its other

@@ -37,7 +37,9 @@ function decodeRecipe(text: string, getFood: FoodGetter): CatalogRecipe {
 }
 
 export function decodeFood(id: string, row: string, portionLabels: string[], getFood: FoodGetter): CatalogFood {
-  const [name = "", detail = "", attributes = "", nutrients = "", weights = "", recipe] = row.split(FIELD_SEPARATOR);
+  // Without a limit, V8 interns every field for its cache of split results, which is slower than the split.
+  const fields = row.split(FIELD_SEPARATOR, SIMILAR_FOODS_FIELD_INDEX);
+  const [name = "", detail = "", attributes = "", nutrients = "", weights = "", recipe] = fields;
   const [categoryIndex = 0, foodGroupNumber, isUncooked, countPortionIndex = -1] = decode(attributes);
   const portions = mapWeights(decode(weights), (index, grams) => ({ label: portionLabels[index] ?? "", grams }));
   return {

@@ -1,9 +1,11 @@
 import { decode } from "vlq";
 
-import type { ParsedName } from "../text/parseName";
-import { FIELD_SEPARATOR, LIST_SEPARATOR, PRIOR_SCALE } from "./catalogFile";
+import { PRIOR_SCALE } from "./catalogFile";
 
-export interface FoodName extends ParsedName {
+export interface FoodName {
+  termIndexes: number[];
+  /** Index of the head term in `termIndexes`. */
+  headIndex: number;
   /** Bit mask of the dialects in which the name means this food. */
   dialects: number;
 }
@@ -14,24 +16,27 @@ export interface Ranking {
   prior: number;
   /** The display name, then its aliases and synonyms. */
   names: FoodName[];
-  /** Terms of what the food is a kind of: "cheese" for Brie, "chicken" and "breast" for chicken breast. */
-  kinds: string[][];
+  /** Term indexes of what the food is a kind of: "cheese" for Brie, "chicken" and "breast" for chicken breast. */
+  kinds: number[][];
 }
 
 /** Only everyday foods, dishes and their ingredients have a prior this high. */
 export const MIN_COMMON_FOOD_PRIOR = 3;
 
-export function decodeRanking(row: string, terms: string[]): Ranking {
-  const fields = row.split(FIELD_SEPARATOR);
-  const decodeLists = (field?: string): number[][] => (field ? field.split(LIST_SEPARATOR).map(decode) : []);
-  const getTerm = (termIndex: number): string => terms[termIndex] ?? "";
-  return {
-    prior: (decode(fields[0] ?? "")[0] ?? 0) / PRIOR_SCALE,
-    names: decodeLists(fields[1]).map(numbers => ({
-      dialects: numbers[0] ?? 0,
-      headIndex: numbers[1] ?? 0,
-      terms: numbers.slice(2).map(getTerm),
-    })),
-    kinds: decodeLists(fields[2]).map(termIndexes => termIndexes.map(getTerm)),
-  };
+export function decodeRanking(row: string): Ranking {
+  const numbers = decode(row);
+  let offset = 0;
+  const readNumber = (): number => numbers[offset++] ?? 0;
+  function readTermIndexes(): number[] {
+    const termCount = readNumber();
+    offset += termCount;
+    return numbers.slice(offset - termCount, offset);
+  }
+
+  const ranking: Ranking = { prior: readNumber() / PRIOR_SCALE, names: [], kinds: [] };
+  for (let nameCount = readNumber(); nameCount > 0; nameCount--) {
+    ranking.names.push({ dialects: readNumber(), headIndex: readNumber(), termIndexes: readTermIndexes() });
+  }
+  while (offset < numbers.length) ranking.kinds.push(readTermIndexes());
+  return ranking;
 }

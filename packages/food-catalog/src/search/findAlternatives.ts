@@ -18,7 +18,8 @@ function findSameKindFoods(data: CatalogData, foodIndex: number): number[] {
   const { category } = data.getFood(foodIndex);
   return data
     .getRanking(foodIndex)
-    .kinds.map(terms => rankFoods(data, interpretQuery(data.vocabulary, terms.join(" ")), DIALECT))
+    .kinds.map(termIndexes => termIndexes.map(termIndex => data.terms[termIndex]).join(" "))
+    .map(kind => rankFoods(data, interpretQuery(data.vocabulary, kind), DIALECT))
     .flatMap(results => results.slice(0, MAX_FOODS_PER_KIND).map(result => result.foodIndex))
     .filter(index => data.getFood(index).category === category);
 }
@@ -53,9 +54,9 @@ function findClosestSwapGroup(data: CatalogData, foodIndex: number): number[] {
   return relatedGroup ?? findSwapGroup(data, findGroupedFoodWithClosestMacros(data, source)) ?? [];
 }
 
-function getHeadTerm(data: CatalogData, foodIndex: number): string | undefined {
+function getHeadTermIndex(data: CatalogData, foodIndex: number): number | undefined {
   const [name] = data.getRanking(foodIndex).names;
-  return name?.terms[name.headIndex];
+  return name?.termIndexes[name.headIndex];
 }
 
 /** Yields likely replacements in the food's cooked state, best first. It is lazy because later steps run searches. */
@@ -68,7 +69,7 @@ function* generateCandidates(data: CatalogData, foodIndex: number): Generator<nu
   const hasSameState = (index: number): boolean => data.getFood(index).isUncooked === source.isUncooked;
   const group = ownGroup ?? findClosestSwapGroup(data, foodIndex);
   const sameKind = group.filter(
-    index => index !== foodIndex && getHeadTerm(data, index) === getHeadTerm(data, foodIndex),
+    index => index !== foodIndex && getHeadTermIndex(data, index) === getHeadTermIndex(data, foodIndex),
   );
   for (const index of [...sameKind.slice(0, LEADING_SAME_KIND_COUNT), ...group]) {
     // The members of one group are comparable by weight whatever their state, as rolled oats and corn flakes are.

@@ -42,8 +42,8 @@ export function findWordPostings(data: CatalogData, { matchTypesByTerm, role }: 
   return { isRequired: role !== "optional", foodIndexes: new Uint16Array(foodIndexes).sort(), matchCodes };
 }
 
-function createCandidates(postings: WordPostings[], foodIndexes: Iterable<number>): Candidate[] {
-  return Array.from(foodIndexes, foodIndex => ({
+function createCandidates(postings: WordPostings[], foodIndexes: number[]): Candidate[] {
+  return foodIndexes.map(foodIndex => ({
     foodIndex,
     matchTypes: postings.map(({ matchCodes }) => MATCH_TYPES_BY_CODE[matchCodes[foodIndex] ?? 0]),
   }));
@@ -91,5 +91,5 @@ export function findPartialMatches(data: CatalogData, postings: WordPostings[]):
   const foodIndexes = [...foodIndexesByMinMatchCount.slice(2), ...required.map(word => word.foodIndexes)]
     .flatMap(indexes => Array.from(indexes.slice(0, MAX_PARTIAL_MATCH_COUNT_PER_WORD)))
     .filter(foodIndex => matchCounts[foodIndex] !== required.length);
-  return createCandidates(postings, new Set(foodIndexes));
+  return createCandidates(postings, [...new Set(foodIndexes)]);
 }

@@ -7,10 +7,11 @@ import { ALIAS_PENALTY } from "./scoreNames";
 /** Returns the likeliest food that has `text` as a whole name or alias. `text` may omit a link word but not add one. */
 export function findFoodIndexByName(data: CatalogData, text: string, dialect: number): number | undefined {
   const { terms, headIndex } = parseName(normalizeDietWords(text));
+  const termIndexes = terms.map(data.getTermIndex);
   const hasLinkWord = headIndex < terms.length - 1;
   const isSameName = (name: FoodName): boolean =>
-    name.terms.length === terms.length &&
-    name.terms.every((term, index) => term === terms[index]) &&
+    name.termIndexes.length === terms.length &&
+    name.termIndexes.every((termIndex, index) => termIndex === termIndexes[index]) &&
     (!hasLinkWord || name.headIndex === headIndex) &&
     (name.dialects & dialect) !== 0;
 

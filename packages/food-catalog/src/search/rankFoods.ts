@@ -35,7 +35,7 @@ function compareByScore(first: RankedFood, second: RankedFood): number {
  * word is not of the kind that was asked for, as a salad dressing is not a salad.
  */
 export function rankFoods(data: CatalogData, words: QueryWord[], dialect: number): RankedFood[] {
-  const query = indexQuery(words, dialect);
+  const query = indexQuery(data, words, dialect);
   const postings = words.map(word => findWordPostings(data, word));
   const unmatchedPenalties = words.map((word, index) =>
     getUnmatchedPenalty(word, postings[index]?.foodIndexes.length ?? 0),

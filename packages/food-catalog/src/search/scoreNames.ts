@@ -1,3 +1,4 @@
+import type { CatalogData } from "../data/catalogData";
 import type { FoodName, Ranking } from "../data/decodeRanking";
 import { isShortPrefix, type MatchType, type QueryWord, type WordRole } from "../text/interpretQuery";
 import { findRelatedTerms } from "../text/synonyms";
@@ -12,7 +13,10 @@ interface WordMatch {
 }
 
 export interface IndexedQuery {
-  wordMatchesByTerm: Map<string, WordMatch[]>;
+  matchesByTermIndex: Map<number, WordMatch[]>;
+  hasTerm(termIndex: number): boolean;
+  /** Term indexes of the diet prefixes that the query lacks. */
+  untypedDietPrefixes: number[];
   dialect: number;
   isShortPrefix: boolean;
 }
@@ -37,18 +41,29 @@ const FULL_NAME_BONUS = 4;
 const HEAD_BONUS = 1.5;
 const UNTYPED_DIET_PENALTY = 12;
 /** The first terms of the prefixes in dietForms.csv and of their synonyms. */
-const DIET_PREFIX_TERMS = new Set("diet fat light lite low nonalcoholic nonfat reduced vegan".split(" "));
+const DIET_PREFIX_TERMS = "diet fat light lite low nonalcoholic nonfat reduced vegan".split(" ");
 
-export function indexQuery(words: QueryWord[], dialect: number): IndexedQuery {
-  const wordMatchesByTerm = new Map<string, WordMatch[]>();
-  words.forEach(({ text, role, matchTypesByTerm }, wordIndex) => {
-    function addMatch(matchType: MatchType | undefined, term: string): void {
-      wordMatchesByTerm.set(term, [...(wordMatchesByTerm.get(term) ?? []), { wordIndex, role, matchType }]);
-    }
-    matchTypesByTerm.forEach(addMatch);
-    findRelatedTerms(stemWord(text)).forEach(term => addMatch(undefined, term));
+export function indexQuery({ getTermIndex }: CatalogData, words: QueryWord[], dialect: number): IndexedQuery {
+  const matchesByTermIndex = new Map<number, WordMatch[]>();
+  function getMatches(term: string): WordMatch[] {
+    const termIndex = getTermIndex(term);
+    const matches = matchesByTermIndex.get(termIndex) ?? [];
+    matchesByTermIndex.set(termIndex, matches);
+    return matches;
+  }
+
+  words.forEach(({ role, matchTypesByTerm }, wordIndex) => {
+    matchTypesByTerm.forEach((matchType, term) => getMatches(term).push({ wordIndex, role, matchType }));
   });
-  return { wordMatchesByTerm, dialect, isShortPrefix: isShortPrefix(words) };
+  words.forEach(({ text, role }, wordIndex) => {
+    for (const matches of findRelatedTerms(stemWord(text)).map(getMatches)) {
+      // One term cannot stand for itself and for a related word: "beef" does not spell out "beef and pork".
+      if (!matches[0]?.matchType) matches.push({ wordIndex, role, matchType: undefined });
+    }
+  });
+  const hasTerm = matchesByTermIndex.has.bind(matchesByTermIndex);
+  const untypedDietPrefixes = DIET_PREFIX_TERMS.map(getTermIndex).filter(termIndex => !hasTerm(termIndex));
+  return { matchesByTermIndex, hasTerm, untypedDietPrefixes, dialect, isShortPrefix: isShortPrefix(words) };
 }
 
 /** Bonuses count only for the match type that set the penalty, so an exact "milk" gets no bonus from "milkshake". */
@@ -57,24 +72,30 @@ function isScoredMatch({ wordIndex, matchType }: WordMatch, { matchTypes }: Cand
 }
 
 function scoreName(name: FoodName, query: IndexedQuery, candidate: Candidate, hasKind: boolean): NameFit {
+  const { termIndexes, headIndex } = name;
   let matchedWords = 0;
   let matchedWordCount = 0;
   let extraTermCount = 0;
   let headRole: WordRole | undefined;
-  name.terms.forEach((term, termIndex) => {
-    const matches = query.wordMatchesByTerm.get(term);
+  // Indexed loops, because an interpreter allocates a closure or an iterator for each name and term otherwise.
+  for (let index = 0; index < termIndexes.length; index++) {
+    const termIndex = termIndexes[index] ?? 0;
+    const matches = query.matchesByTermIndex.get(termIndex);
+    if (!matches) {
+      extraTermCount++;
+      continue;
+    }
     const previousWords = matchedWords;
-    matches?.forEach(match => {
+    for (let matchIndex = 0; matchIndex < matches.length; matchIndex++) {
+      const match = matches[matchIndex];
       // One word cannot cover two terms: "ch" does not spell out "chocolate chips".
-      if (matchedWords & (1 << match.wordIndex) || !isScoredMatch(match, candidate)) return;
-      // One term cannot stand for itself and for a related word: "beef" does not spell out "beef and pork".
-      if (!match.matchType && matches.some(other => other.matchType)) return;
+      if (!match || matchedWords & (1 << match.wordIndex) || !isScoredMatch(match, candidate)) continue;
       matchedWords |= 1 << match.wordIndex;
       matchedWordCount++;
-      if (termIndex === name.headIndex || (termIndex > name.headIndex && match.role === "head")) headRole = match.role;
-    });
-    if (!matches || (matchedWords === previousWords && name.terms.indexOf(term) === termIndex)) extraTermCount++;
-  });
+      if (index === headIndex || (index > headIndex && match.role === "head")) headRole = match.role;
+    }
+    if (matchedWords === previousWords && termIndexes.indexOf(termIndex) === index) extraTermCount++;
+  }
 
   const score = matchedWordCount * NAME_WORD_BONUS - extraTermCount * EXTRA_NAME_TERM_PENALTY;
   // "Pasta with sauce" does not spell out "pasta sauce".
@@ -88,10 +109,9 @@ function scoreName(name: FoodName, query: IndexedQuery, candidate: Candidate, ha
 }
 
 /** A diet form has the words of several foods, so it needs its prefix unless one alias has every word of the query. */
-function lacksDietPrefix({ terms }: FoodName, { wordMatchesByTerm }: IndexedQuery, { matchTypes }: Candidate): boolean {
-  const [prefix = ""] = terms;
-  if (!DIET_PREFIX_TERMS.has(prefix) || wordMatchesByTerm.has(prefix)) return false;
-  return terms.filter(term => wordMatchesByTerm.has(term)).length < matchTypes.length;
+function lacksDietPrefix({ termIndexes }: FoodName, query: IndexedQuery, { matchTypes }: Candidate): boolean {
+  if (!query.untypedDietPrefixes.includes(termIndexes[0] ?? -1)) return false;
+  return termIndexes.filter(query.hasTerm).length < matchTypes.length;
 }
 
 /** Returns the penalty for matching an alias of a food whose displayed name has no word of the query. */
@@ -105,13 +125,12 @@ function getHiddenAliasPenalty({ hasKind }: NameFit, query: IndexedQuery, { matc
 export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candidate: Candidate): NameFit {
   const isTyped = (match: WordMatch): boolean =>
     match.matchType !== undefined && match.role !== "accompaniment" && isScoredMatch(match, candidate);
-  const hasKind = kinds.some(terms => terms.every(term => query.wordMatchesByTerm.get(term)?.some(isTyped)));
-  const isQueryTerm = (term: string): boolean => query.wordMatchesByTerm.has(term);
+  const hasKind = kinds.some(kind => kind.every(termIndex => query.matchesByTermIndex.get(termIndex)?.some(isTyped)));
   let isNameUnmatched = false;
   let bestFit: NameFit = { score: -Infinity, fullNameWords: 0, hasKind };
   let bestAlias: FoodName | undefined;
   names.forEach((name, nameIndex) => {
-    if (nameIndex > 0 && !name.terms.some(isQueryTerm)) return;
+    if (nameIndex > 0 && !name.termIndexes.some(query.hasTerm)) return;
     const fit = scoreName(name, query, candidate, hasKind);
     if (nameIndex === 0) isNameUnmatched = fit.score < 0;
     else fit.score -= isNameUnmatched ? getHiddenAliasPenalty(fit, query, candidate) : ALIAS_PENALTY;

@@ -2,11 +2,14 @@ import type { CatalogData } from "../data/catalogData";
 import type { FoodSearchResult, MatchLevel } from "../types";
 import { orderCookedFirst, REORDERED_RESULT_COUNT } from "./orderCookedFirst";
 import { parseCatalogQuery } from "./parseCatalogQuery";
-import { type NameRanking, rankFoodName } from "./rankFoodName";
+import { rankFoodName } from "./rankFoodName";
 import type { RankedFood } from "./rankFoods";
 
-function getMatchLevel({ words, omitsCompany }: NameRanking, { matchTypes, nameFit }: RankedFood): MatchLevel {
-  const requiredIndexes = words.flatMap(({ role }, index) => (role === "optional" ? [] : index));
+function getMatchLevel(
+  { matchTypes, nameFit }: RankedFood,
+  requiredIndexes: number[],
+  omitsCompany: boolean,
+): MatchLevel {
   const isInName = (index: number): boolean => (nameFit.fullNameWords & (1 << index)) !== 0;
   // A distant typo is often another word, unless it completes a name.
   const isMissing = (index: number): boolean =>
@@ -17,9 +20,11 @@ function getMatchLevel({ words, omitsCompany }: NameRanking, { matchTypes, nameF
 }
 
 export function searchCatalog(data: CatalogData, query: string, limit: number, dialect: number): FoodSearchResult[] {
-  const ranking = rankFoodName(data, parseCatalogQuery(query).foodName, dialect);
-  const results = ranking.rankedFoods
-    .slice(0, Math.max(limit, REORDERED_RESULT_COUNT))
-    .map(rankedFood => ({ ...data.getFood(rankedFood.foodIndex), matchLevel: getMatchLevel(ranking, rankedFood) }));
+  const { words, rankedFoods, omitsCompany } = rankFoodName(data, parseCatalogQuery(query).foodName, dialect);
+  const requiredIndexes = words.flatMap(({ role }, index) => (role === "optional" ? [] : index));
+  const results = rankedFoods.slice(0, Math.max(limit, REORDERED_RESULT_COUNT)).map(rankedFood => ({
+    ...data.getFood(rankedFood.foodIndex),
+    matchLevel: getMatchLevel(rankedFood, requiredIndexes, omitsCompany),
+  }));
   return orderCookedFirst(results).slice(0, limit);
 }

@@ -20,13 +20,13 @@ const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 export function createVocabulary(initialTerms: string[] = []): Vocabulary {
   const termsByWord = new Map<string, string>();
   const wordsByInitial: Record<string, string[]> = {};
-  const wordsByBigram: Record<string, string[]> = {};
+  const wordsByTrigram: Record<string, string[]> = {};
   const vocabulary: Vocabulary = {
     has: word => termsByWord.has(word),
     add(word, term) {
       if (!termsByWord.has(word)) {
         (wordsByInitial[word.charAt(0)] ??= []).push(word);
-        (wordsByBigram[word.slice(0, 2)] ??= []).push(word);
+        (wordsByTrigram[word.slice(0, 3)] ??= []).push(word);
       }
       termsByWord.set(word, term);
     },
@@ -34,7 +34,8 @@ export function createVocabulary(initialTerms: string[] = []): Vocabulary {
     listWordsWithInitial: text => wordsByInitial[text.charAt(0)] ?? [],
     listWordsWithPrefix(prefix) {
       if (prefix.length < 2) return wordsByInitial[prefix] ?? [];
-      return wordsByBigram[prefix.slice(0, 2)]?.filter(word => word.startsWith(prefix)) ?? [];
+      const words = prefix.length === 2 ? wordsByInitial[prefix.charAt(0)] : wordsByTrigram[prefix.slice(0, 3)];
+      return words?.filter(word => word.startsWith(prefix)) ?? [];
     },
   };
   for (const term of initialTerms) vocabulary.add(term, term);
