@@ -24,6 +24,7 @@ const NAME_PATTERN = new RegExp(
     "big macs?",
     "(7|seven) (and|&) (7|seven)",
     "french 75",
+    "finger (sandwich(es)?|rolls?|buns?)",
     "three cup chicken",
     "little (debbie|caesar'?s|gem)",
     "mini (cheddars|rolls?|wheats|babybels?)",
@@ -95,7 +96,8 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
   }
 
   const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
-  const unit = twoWordUnit ?? findUnit(words[index] ?? "");
+  // A finger is a unit only here, after its count: "2 finger Kit Kat", but not "vegetable fingers".
+  const unit = twoWordUnit ?? findUnit(words[index]?.replace(/^finger/, "piece") ?? "");
   const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
   // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
   const halfEndIndex = skipAddedHalf(words, unitEndIndex);

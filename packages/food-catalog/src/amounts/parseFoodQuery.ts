@@ -9,7 +9,7 @@ interface FoodQuery {
 
 /** From this value up, a number after the name with no unit is a mass in grams: "chicken 150". */
 const MIN_IMPLIED_GRAMS = 20;
-const UNITS_AFTER_NAME: (Unit | null)[] = ["slice", "fillet", "square"];
+const UNITS_AFTER_NAME: (Unit | null)[] = ["slice", "fillet", "square", "half"];
 /** Any other size after a company is part of a product's name: "McDonald's Big Breakfast". */
 const MENU_SIZE_PATTERN = /^(small|medium|large|tall|grande|venti)$/i;
 

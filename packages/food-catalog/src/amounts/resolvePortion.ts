@@ -89,12 +89,13 @@ function calculateVolumeWeight(label: string, volumeMl: number, sources: Portion
   };
 }
 
-/** A piece of bread, cake or pizza is its slice. */
+/** A piece of bread, cake or pizza is its slice. A piece of sausage is a link, unless its kind has a `piece` weight. */
 function findOwnPortion(unit: Unit, { ownPortions, kind }: PortionSources): FoodPortion | undefined {
-  const findByUnit = (labelUnit: Unit): FoodPortion | undefined =>
-    ownPortions.find(portion => getLabelUnit(portion) === labelUnit);
-  const isSlice = unit === "piece" && kind.slice !== undefined && kind.slice === kind.piece;
-  return findByUnit(unit) ?? (isSlice ? findByUnit("slice") : undefined);
+  const findByUnits = (...units: (Unit | null)[]): FoodPortion | undefined =>
+    ownPortions.find(portion => units.includes(getLabelUnit(portion)));
+  if (unit !== "piece") return findByUnits(unit);
+  if (kind.piece === undefined) return findByUnits(unit, "link");
+  return findByUnits(unit) ?? (kind.piece === kind.slice ? findByUnits("slice") : undefined);
 }
 
 function calculateUnitWeight(unit: Unit, sources: PortionSources, count: number): UnitWeight {
@@ -107,6 +108,8 @@ function calculateUnitWeight(unit: Unit, sources: PortionSources, count: number)
   if (ownPortion) return { ...ownPortion, isGuess: unit === "bowl" || unit === "plate" };
   if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !standardMl && unit !== "slice" };
   if (standardMl) return calculateVolumeWeight(unit, standardMl, sources);
+  if (unit === "half") return { label: unit, grams: calculateItemWeight(sources, 1).grams / 2, isGuess: !countPortion };
+  if (unit === "link") return calculateItemWeight(sources, 1);
   // A pretzel stick is one pretzel, and a whole egg is one egg.
   const itemUnits: Unit[] = hasSmallItems(sources) ? ["piece", "stick", "square"] : ["piece", "whole"];
   // A piece of an uncounted food, such as roasted vegetables, is less than its serving.

@@ -67,7 +67,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "cornstarch, bran, germ, gluten": { serving: 10 },
 
   "chicken, turkey, duck, beef, pork, lamb, veal": { serving: 130, cup: 140, slice: 28, piece: 110 },
-  "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 120, fillet: 172 },
+  "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 120, fillet: 172, half: 172 },
   "turkey breast": { serving: 110, cup: 140, slice: 28, piece: 42 },
   "thigh, drumstick": { item: 90, serving: 160 },
   wing: { item: 34, serving: 135 },
@@ -89,7 +89,8 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   meatball: { item: 28, serving: 112 },
   bacon: { item: 9, slice: 9, serving: 24, cup: 80, bag: 120 },
   "sausage, frankfurter": { item: 55, slice: 10, serving: 85 },
-  "bratwurst, kielbasa, italian sausage": { item: 85, slice: 10 },
+  "bratwurst, italian sausage": { item: 85, slice: 10 },
+  "kielbasa, smoked sausage, polish sausage, andouille, andouille sausage": { item: 85, slice: 10, piece: 14 },
   "ham, bologna, pastrami": { item: 28, slice: 28, serving: 56 },
   "salami, prosciutto, chorizo, jerky": { item: 10, slice: 10, serving: 30 },
   pepperoni: { item: 2, slice: 2, serving: 28 },
@@ -174,7 +175,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "peanut, pistachio": { item: 0.8, serving: 28, cup: 135, handful: 28, bag: 45, bowl: 90 },
   "chestnut, sun dried tomato": { item: 7, serving: 40 },
   "coconut, almond paste": { serving: 25 },
-  "walnut, pecan": { item: 3, serving: 28, cup: 110, handful: 28 },
+  "walnut, pecan": { item: 3, half: 1.8, serving: 28, cup: 110, handful: 28 },
   "seed, flaxseed": { serving: 14, cup: 160, handful: 25, piece: 0.2 },
   "peanut butter, almond butter, cashew butter, seed butter, sesame butter, tahini, hazelnut spread": {
     serving: 32,

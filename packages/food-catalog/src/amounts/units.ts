@@ -46,7 +46,6 @@ const UNIT_ALIASES = {
     "pc",
     "ct",
     "count",
-    "link",
     "patty",
     "pattie",
     "ear",
@@ -58,6 +57,8 @@ const UNIT_ALIASES = {
     "leaves",
     "sheet",
   ],
+  link: [],
+  half: ["halves"],
   slice: ["rasher", "strip", "wedge", "triangle", "sliver", "segment"],
   fillet: ["filet"],
   square: ["cube", "chunk"],
@@ -114,6 +115,8 @@ const UNITS_BY_SPELLING = new Map(
   (Object.keys(UNIT_ALIASES) as Unit[]).flatMap(unit =>
     [unit, ...UNIT_ALIASES[unit]]
       .flatMap(spelling => [spelling, /(ss|sh|ch|x)$/.test(spelling) ? `${spelling}es` : `${spelling}s`])
+      // The singular is a quantity: "half a cup".
+      .filter(spelling => spelling !== "half")
       .map((spelling): [string, Unit] => [spelling, unit]),
   ),
 );

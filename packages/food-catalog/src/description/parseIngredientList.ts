@@ -22,6 +22,10 @@ const CANNED_PATTERN = /\b(cans?|tins?|canned|tinned)\b/i;
 const STATE_PATTERN =
   /\b(raw|dry|dried|uncooked|cooked|boiled|roasted|roast (beef|pork|lamb|ham|chicken|turkey|potatoes)|grilled|fried|baked|steamed|leftover)\b/i;
 const SOLD_COOKED_PATTERN = /\b((?<!green )beans|chickpeas|eyed peas)\b/i;
+/** Beans that are bought by the pound or the bag, or are soaked, are dry. */
+const DRY_BEANS_PATTERN = /^(?!.*\b(fresh|frozen)\b).*(lbs?|pounds?|bags?|soaked|sorted|picked over)\b/i;
+const DRAINED_PATTERN = /(?<!not )\b(drained|rinsed)\b/i;
+const DRAINED_WEIGHT_PATTERN = /\b(\d[\d.]{0,5}) ?(g|oz) drained(\)| weight)/i;
 const COOKED_FOOD_PATTERN =
   /\b(cooked|boiled|roast(ed)?|baked|braised|grilled|broiled|browned|fried|steamed|simmered|pasta$|noodles$)\b/i;
 
@@ -34,16 +38,28 @@ const LINE_REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [/(?:\b(?:extra[ -])?lean )?\b((?:minced|ground) \w+|\w+ mince)\W+(\d+% fat)\)?/i, "$2 $1"],
   [/\b((cooked|boiled|prepared) (according|as directed|per|until|(to )?al dente)|to be [a-z]+ed)\b\D*$/i, ""],
   [/\b(beef )?stew(ing)? meat\b|\bbeef (chuck )?roast\b/i, "stewing beef"],
+  [/(\d) vanilla (bean|pod)s?\b/i, "$1 tsp vanilla extract"],
   [/\bhamburger(?= *(,|$))/i, "ground beef"],
   [/(?<!(breaded|frozen|fried|crispy) )\bchicken tenders\b/i, "chicken tenderloins"],
 ];
+
+function getFoodText(head: Phrase["head"]): string {
+  return head !== null && isCatalogFood(head.food) ? `${head.food.name} ${head.food.detail}` : "";
+}
+
+/** True for canned legumes whose figures include the liquid, which cooked ones match better once it is drained. */
+function includesCanLiquid({ head }: Phrase): boolean {
+  const foodText = getFoodText(head);
+  return head?.category === "legume" && CANNED_PATTERN.test(foodText) && !DRAINED_PATTERN.test(foodText);
+}
 
 /** Returns the word that selects the form in which a recipe measures the food, if the default form differs. */
 function findStateWord({ head }: Phrase, line: string): string | null {
   if (head === null || !isCatalogFood(head.food)) return null;
   if (CANNED_PATTERN.test(line)) return "canned";
   const isCookedByDefault = [head.food.name, head.food.detail].some(text => COOKED_FOOD_PATTERN.test(text));
-  if (STATE_PATTERN.test(line) || !isCookedByDefault || SOLD_COOKED_PATTERN.test(head.food.name)) return null;
+  const isSoldCooked = SOLD_COOKED_PATTERN.test(head.food.name) && !DRY_BEANS_PATTERN.test(line);
+  if (STATE_PATTERN.test(line) || !isCookedByDefault || isSoldCooked) return null;
   return hasCategory(head, ["grain", "cereal", "mainDish"]) ? "dry" : "raw";
 }
 
@@ -53,10 +69,12 @@ function interpretAmount({ amount, head }: Phrase, line: string): FoodAmount | n
   if (amount.unit === null && head?.category === "vegetable" && findWholeGrams(wholeAmount, head.food))
     return wholeAmount;
 
-  const foodText = head !== null && isCatalogFood(head.food) ? `${head.food.name} ${head.food.detail}` : "";
+  const foodText = getFoodText(head);
   const isDrained =
-    /\bdrained\b/i.test(foodText) || (head?.category === "legume" && /\b(cooked|boiled)\b/i.test(foodText));
-  const isCanWeight = isMeasuredAmount(amount) && /\b(can|tin)s?\b/i.test(line);
+    DRAINED_PATTERN.test(`${foodText} ${line}`) ||
+    (head?.category === "legume" && /\b(cooked|boiled)\b/i.test(foodText));
+  const isDrainedWeight = Number(DRAINED_WEIGHT_PATTERN.exec(line)?.[1]) === amount.quantity;
+  const isCanWeight = isMeasuredAmount(amount) && !isDrainedWeight && /\b(can|tin)s?\b/i.test(line);
   return isDrained && isCanWeight
     ? { ...amount, quantity: amount.quantity * DRAINED_RATIO, isApproximate: true }
     : amount;
@@ -65,7 +83,8 @@ function interpretAmount({ amount, head }: Phrase, line: string): FoodAmount | n
 function createEntry(typedPhrase: Phrase, line: string, context: ParseContext): Entry {
   const stateWord = findStateWord(typedPhrase, line);
   const modifiers: Phrase["modifiers"] = stateWord ? [{ type: "descriptor", text: stateWord }] : [];
-  const phrase = refineFood({ ...typedPhrase, modifiers: [...modifiers, ...typedPhrase.modifiers] }, context);
+  const statePhrase = refineFood({ ...typedPhrase, modifiers: [...modifiers, ...typedPhrase.modifiers] }, context);
+  const phrase = DRAINED_PATTERN.test(line) && includesCanLiquid(statePhrase) ? typedPhrase : statePhrase;
   if (phrase.head === null) return { phrase, item: null };
 
   const amount = interpretAmount(phrase, line);

@@ -16,6 +16,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, "")
     .replace(/ø/g, "o")
+    .replace(/\bm ?(&|and) ?m\b/g, "m&ms")
     .replace(/ ?percent\b| %/g, "%")
     .split(/[\s!-$&-/:-@[-`{-~–—“”]+/)
     .filter(word => word !== "");

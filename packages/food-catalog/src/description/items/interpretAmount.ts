@@ -29,7 +29,10 @@ export function interpretAmount(phrase: Phrase, name: NameToken, { region }: Reg
   const { amount } = phrase;
   const multiplier = hasModifier(phrase, /^triple$/) ? 3 : hasModifier(phrase, /^double$/) ? 2 : 1;
   if (multiplier > 1 && hasCategory(name, ["alcohol", "meat", "poultry"]) && !amount?.unit) {
-    return { quantity: (amount?.quantity ?? 1) * multiplier, unit: "serving" };
+    // The US shot in a mixed drink's recipe is about two British measures.
+    const isMixedDrink = name.category === "alcohol" && name.food.name.includes(" and ");
+    const measuresPerServing = isMixedDrink && usesBritishNames(region) ? 2 : 1;
+    return { quantity: ((amount?.quantity ?? 1) * multiplier) / measuresPerServing, unit: "serving" };
   }
   if (amount === null) return hasModifier(phrase, /^whole$/) ? { quantity: 1, unit: "whole" } : null;
   if (
@@ -39,6 +42,11 @@ export function interpretAmount(phrase: Phrase, name: NameToken, { region }: Reg
     isKindOf(name, DRAUGHT_DRINKS)
   )
     return { ...amount, unit: "pint" };
+  // A British packet of crisps is the size of a small US bag.
+  if (amount.unit === "bag" && name.text.endsWith("crisps")) return { size: "small", ...amount };
+  // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.
+  if (amount.unit === "bunch" && isPlural(name.text) && !hasCategory(name, ["fruit", "vegetable", "condiment"]))
+    return { quantity: amount.quantity * 2, unit: "serving", isApproximate: true };
   if (countsBites(phrase, amount, name)) return { ...amount, unit: "bite" };
   // "Half a cake" is of the whole cake, but a diary's "0.5 cake" counts servings.
   if (amount.unit === null && name.category === "dessert" && /^0?\.[2-9]/.test(phrase.text))

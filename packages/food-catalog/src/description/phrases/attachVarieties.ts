@@ -1,6 +1,6 @@
-import { getHeadNoun, isFlavor, isKindOf, mentionsName } from "../names";
+import { getHeadNoun, isFlavor, isKindOf } from "../names";
 import type { FoodPhrase, NameToken, Phrase } from "../types";
-import { ANIMALS, GENERAL_NOUNS } from "../words/foodNouns";
+import { GENERAL_NOUNS } from "../words/foodNouns";
 import { PRODUCT_VARIETIES, VARIETY_ENDINGS } from "../words/productVarieties";
 import { hasHead, mergePhrases } from "./phrase";
 
@@ -15,17 +15,6 @@ function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): bo
   if (link === "comma") return isSameCategory && hasNoun(head.food.name) && !hasNoun(head.text);
   const isKind = isSameCategory && (hasNoun(head.food.name) || GENERAL_NOUNS.has(noun.text));
   return link === "adjacent" && (isKind || hasNoun(head.text));
-}
-
-/** True when `second` counts a cut of the animal that `first` names: "chicken, 2 thighs". */
-function countsCut({ head: animal, amount }: FoodPhrase, second: FoodPhrase): boolean {
-  const { head, link } = second;
-  if (!ANIMALS.has(animal.text) || amount !== null || second.amount === null) return false;
-  return (
-    (link === "comma" || link === "adjacent") &&
-    head.category === animal.category &&
-    mentionsName(head.food.name, animal)
-  );
 }
 
 function isVarietyName(product: NameToken, name: NameToken): boolean {
@@ -73,7 +62,7 @@ export function attachVarieties(phrases: Phrase[]): Phrase[] {
     const previous = result.at(-1);
     if (!hasHead(phrase)) {
       result.push(phrase);
-    } else if (previous && hasHead(previous) && (narrowsNoun(previous, phrase) || countsCut(previous, phrase))) {
+    } else if (previous && hasHead(previous) && narrowsNoun(previous, phrase)) {
       result.splice(-1, 1, { ...mergePhrases(previous, phrase), head: phrase.head });
     } else {
       const nextPhrases = phrases.slice(index + 1, index + 1 + MAX_VARIETY_NAME_COUNT);

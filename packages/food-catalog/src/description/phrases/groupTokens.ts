@@ -90,8 +90,9 @@ function startsNextFood(
   if (token.type === "nutrient") return token.key in phrase.statedNutrients;
   if (token.type !== "amount") {
     const completesCount = token.type === "unit" && phrase.amount?.unit === null;
+    const followsNegatedFood = phrase.link === "negation" && phrase.head !== null;
     return (
-      (token.type === "word" && followsCalories) ||
+      (token.type === "word" && (followsCalories || followsNegatedFood)) ||
       (phrase.head !== null && nextToken?.type === "name" && !completesCount)
     );
   }

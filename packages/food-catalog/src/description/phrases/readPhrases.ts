@@ -9,6 +9,7 @@ import { joinCompoundNames } from "./joinCompoundNames";
 import { joinIngredientNames } from "./joinIngredientNames";
 import { joinProductNames } from "./joinProductNames";
 import { mergeAppositions } from "./mergeAppositions";
+import { mergeCountedCuts } from "./mergeCountedCuts";
 import { isProse, resolveProse } from "./resolveProse";
 import { selectEatenFoods } from "./selectEatenFoods";
 
@@ -35,5 +36,5 @@ export function readPhrases(text: string, context: ParseContext): Phrase[] {
     if (linePhrases === null) pendingLines.push(line);
     else phrases.push(...readPendingLines(), ...linePhrases);
   }
-  return selectEatenFoods([...phrases, ...readPendingLines()]);
+  return mergeCountedCuts(selectEatenFoods([...phrases, ...readPendingLines()]));
 }

@@ -116,7 +116,9 @@ export function removeIncludedAdditions(course: Course, context: ParseContext): 
   for (const addition of course.additions) {
     const isIngredient = canBeIngredient(main, addition);
     const dish = isIngredient ? findCombinedDish(main, addition.head, context) : null;
-    if (dish) main = { ...main, head: dish };
+    // "Whey protein shake" is the same food under a name that combines with no further addition.
+    const isRestated = dish?.food === main.head.food && isBaseOf(main.head, addition.head);
+    if (dish && !isRestated) main = { ...main, head: dish };
     else if (!isIngredient || !isIncluded(main, addition)) additions.push(addition);
     else main = { ...main, includedNames: [...main.includedNames, addition.head.text] };
   }

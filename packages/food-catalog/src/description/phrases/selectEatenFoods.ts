@@ -1,6 +1,7 @@
 import { createNounList } from "../../text/wordList";
 import { getHeadNoun } from "../names";
 import type { Phrase } from "../types";
+import { INHERENT_PARTS } from "../words/foodNouns";
 import { isEatenAmount } from "./attachFragments";
 import { isArticle, mergePhrases } from "./phrase";
 
@@ -17,6 +18,13 @@ function negatesModifier({ head, text, modifiers: [modifier] }: Phrase): boolean
   return modifier.type === "word" || /^(crust|skin|foam|pulp|coating|breading|spread)$/.test(modifier.text);
 }
 
+/** The "skin" of "no skin thighs" must not select the variety with skin. */
+function removeNegatedPart(phrase: Phrase): Phrase {
+  const [modifier, ...modifiers] = phrase.modifiers;
+  const isPart = modifier !== undefined && (modifier.type === "descriptor" || INHERENT_PARTS.has(modifier.text));
+  return phrase.link === "negation" && isPart ? { ...phrase, modifiers } : phrase;
+}
+
 function removeNegatedFoods(phrases: Phrase[]): Phrase[] {
   const result: Phrase[] = [];
   let isNegated = false;
@@ -27,7 +35,7 @@ function removeNegatedFoods(phrases: Phrase[]): Phrase[] {
 
     isNegated = (link === "negation" && !negatesModifier(phrase)) || (isNegated && continuesNegation(phrase));
     const previous = result.at(-1);
-    if (!isNegated) result.push(leadingName ? { ...phrase, omittedNames: [leadingName] } : phrase);
+    if (!isNegated) result.push(leadingName ? { ...phrase, omittedNames: [leadingName] } : removeNegatedPart(phrase));
     else if (previous) {
       // The numbers that follow "burger no cheese" are the burger's.
       const amount = head && text.startsWith(head.text) ? phrase.amount : null;

@@ -1,8 +1,10 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
+
 import { findAmounts } from "../../amounts/findAmounts";
 import { findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, isStandardAmount, type Unit } from "../../amounts/units";
 import { isStopWord, stemWord } from "../../text/tokenize";
-import { createWordList } from "../../text/wordList";
-import { findName, hasCategory, isPlural, isSpiritMeasure } from "../names";
+import { createNounList, createWordList } from "../../text/wordList";
+import { findName, hasCategory, isKindOf, isPlural, isSide, isSpiritMeasure } from "../names";
 import type { NameToken, ParseContext, Token, WordToken } from "../types";
 import { CONTEXT_SENSES } from "../words/contextSenses";
 import { COMPOUND_HEADS, WEIGHED_MEATS } from "../words/foodNouns";
@@ -12,9 +14,11 @@ import { listUnclassifiedWords, replaceSpans } from "./replaceSpans";
 const MAX_NAME_WORD_COUNT = 7;
 const CONTEXT_TOKEN_COUNT = 4;
 const CUT_UNITS: (Unit | null)[] = ["stick", "slice", "square"];
+const WEDGE_CATEGORIES: FoodCategory[] = ["bread", "dairy", "dessert", "egg", "pizza", "salad"];
+const WEDGE_NOUNS = createNounList("pie, quesadilla, quiche, sandwich");
 
 const OFTEN_OMITTED_FOODS = createWordList(`cheese, meat, bacon, egg, mayo, ketchup, mustard, onion, pickle, tomato,
-  lettuce, avocado, rice, sugar, honey, jam, syrup, lemon, milk, cream, butter, salt, ice, gravy`);
+  lettuce, avocado, rice, sugar, honey, jam, syrup, lemon, milk, cream, butter, salt, ice, gravy, bean, crouton`);
 
 /** Names whose second word starts no other name: "peanut butter toast" has no "butter toast". */
 const INDIVISIBLE_NAMES = createWordList(`peanut butter, almond butter, cashew butter, nut butter,
@@ -49,15 +53,20 @@ function measuresFirstFood(context: ParseContext, text: string, amount: FoodAmou
 
 /** True for "cheese fries" after "no": a negation covers one food. */
 function startsWithOmittedFood(context: ParseContext, [firstWord = "", ...otherWords]: string[]): boolean {
-  const otherName = OFTEN_OMITTED_FOODS.has(firstWord) ? findName(context, otherWords.join(" ")) : null;
+  const isOmittable = OFTEN_OMITTED_FOODS.has(stemWord(firstWord)) && otherWords[0] !== "on";
+  const otherName = isOmittable ? findName(context, otherWords.join(" ")) : null;
   return otherName !== null && otherName.category !== "condiment";
 }
 
 /** True when the first word of `name` ends the name before it: "matcha latte with oat milk" and "carrot cake slice". */
-function splitsPreviousName(context: ParseContext, previousWord: string, name: NameToken): boolean {
+function splitsPreviousName(context: ParseContext, previousWords: string[], name: NameToken): boolean {
+  const previousWord = previousWords.at(-1) ?? "";
   const [firstWord, secondWord] = name.text.split(" ");
   const previousText = `${previousWord} ${firstWord}`;
   if (INDIVISIBLE_NAMES.has(previousText)) return true;
+  // "Bangers and mash with gravy"
+  if (previousWord === "and" && secondWord === "with" && previousWords.length > 1 && previousWords[0] !== "")
+    return findName(context, [...previousWords, firstWord].join(" "))?.category === "mainDish";
   const isOpenWord = previousWord !== "" && !isStopWord(previousWord) && !findWordRole(previousWord);
   return isOpenWord && /^(with|slices?)$/.test(secondWord ?? "") && findName(context, previousText) !== null;
 }
@@ -101,7 +110,7 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
         : findLongName(context, text);
     if (name === null || measuresFirstFood(context, text, amountsByEndIndex.get(startIndex))) return null;
     if (endsWithUnit(context, name)) return null;
-    if (splitsPreviousName(context, words[startIndex - 1] ?? "", name)) return null;
+    if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - 2), startIndex), name)) return null;
 
     // "Chicken rice" is the dish "Chicken and rice", except in a longer list: "chicken rice broccoli".
     const nextWord = words[endIndex] ?? "";
@@ -135,6 +144,20 @@ function readUnknownWord(token: WordToken, previousToken: Token | undefined): To
   return [VERB_OR_ABSTRACT_PATTERN.test(text) ? { type: "separator", text, link: "filler" } : { ...token, text }];
 }
 
+/** True when `name`, which is also a unit, is that unit: "lemon wedges", but not "chicken wedges" or "no cheese wedges". */
+function isPieceOfAdjacentFood(name: NameToken, tokens: Token[], index: number, context: ParseContext): boolean {
+  const isFood = (token?: Token): boolean =>
+    token?.type === "name" || (token?.type === "word" && !findWordRole(token.text));
+  const previous = tokens[index - 1];
+  if (!isSide(name)) return isFood(previous) || isFood(tokens[index + 1]);
+
+  const food = previous?.type === "word" ? findName(context, previous.text) : previous;
+  if (food?.type === "name" && hasCategory(food, ["fruit", "vegetable"])) return !isPlural(food.text);
+  if (findWordRole(tokens[index - 2]?.text ?? "") === "negation") return false;
+  if (food?.type !== "name" || food.category === null) return isFood(previous);
+  return hasCategory(food, WEDGE_CATEGORIES) || isKindOf(food, WEDGE_NOUNS);
+}
+
 /** Classifies each remaining word as grammar, a unit or a food. An unknown word keeps the type `word`. */
 export function markSingleWords(tokens: Token[], context: ParseContext): Token[] {
   return tokens.flatMap((token, index): Token[] => {
@@ -146,11 +169,11 @@ export function markSingleWords(tokens: Token[], context: ParseContext): Token[]
     if (!/[^ -/:-@]/.test(text)) return [];
 
     const name = findNameInContext(context, tokens, index);
-    const hasAdjacentFood = [tokens[index - 1], tokens[index + 1]].some(
-      other => other?.type === "name" || (other?.type === "word" && !findWordRole(other.text)),
-    );
-    // "Wedges" alone is a food, and "lemon wedges" are pieces of one.
-    if (unit !== null && (name === null || hasAdjacentFood) && !COMPOUND_HEADS.has(unit))
+    if (
+      unit !== null &&
+      (name === null || isPieceOfAdjacentFood(name, tokens, index, context)) &&
+      !COMPOUND_HEADS.has(unit)
+    )
       return [{ type: "unit", text, unit }];
     return name ? [addTypedText(name, [token])] : readUnknownWord(token, tokens[index - 1]);
   });

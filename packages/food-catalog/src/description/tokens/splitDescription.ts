@@ -3,7 +3,7 @@ import { ABBREVIATIONS, getRewriteRules } from "../words/rewriteRules";
 import { replaceEmoji } from "./replaceEmoji";
 
 function expandAbbreviations(text: string): string {
-  return text.replace(/\bw\/(o(ut)?\b)?|\band\/or\b|\w+|[&+@]/g, word =>
+  return text.replace(/\bw\/(o(ut)?\b)?|\band\/or\b|\w+|[&@]/g, word =>
     Object.hasOwn(ABBREVIATIONS, word) ? ` ${ABBREVIATIONS[word]} ` : word,
   );
 }

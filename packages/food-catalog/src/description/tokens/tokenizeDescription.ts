@@ -2,6 +2,7 @@ import { findName } from "../names";
 import type { ParseContext, Token } from "../types";
 import { findWordRole, FLAVOR_SUFFIXES, MEAL_HEADINGS, MEAL_NOUNS, NON_FOOD_SUFFIXES } from "../words/grammarWords";
 import { correctSpelling } from "./correctSpelling";
+import { markCompaniesAsFoods } from "./markCompaniesAsFoods";
 import { markLongNames, markSingleWords } from "./markNames";
 import { markAmounts, markNutrients, markShares } from "./markNumbers";
 import { markOwnFoods } from "./markOwnFoods";
@@ -51,17 +52,6 @@ function markMealAsFood(token: Token, index: number, tokens: Token[]): Token {
   const nextToken = tokens.slice(index + 1, index + 4).find(({ type }) => type !== "separator");
   const hasCalories = tokens[index - 1]?.type === "nutrient" || nextToken?.type === "nutrient";
   return hasCalories ? { type: "word", text: token.text } : token;
-}
-
-/** A company stands for its typical food where no food follows it: "half a pint of Ben and Jerry's". */
-function markCompaniesAsFoods(tokens: Token[], context: ParseContext): Token[] {
-  const hasFood = tokens.some(({ type }) => type === "name");
-  return tokens.map((token, index) => {
-    const next = tokens[index + 1];
-    const isLast = next === undefined || (next.type === "separator" && next.link !== "contents");
-    const isFood = token.type === "company" && isLast && (!hasFood || tokens[index - 1]?.type === "amount");
-    return (isFood && findName(context, token.text)) || token;
-  });
 }
 
 function removeMealHeadings(tokens: Token[]): Token[] {

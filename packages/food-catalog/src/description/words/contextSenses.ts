@@ -27,6 +27,7 @@ export const CONTEXT_SENSES = [
   createSense("biscuit, biscuits", "gravy, buttermilk, sausage, chicken, egg, eggs, grits, kfc", "biscuit", "US"),
   createSense("biscuit, biscuits", "tea, cuppa, brew, chocolate, choc, ginger, dunked", "biscuit", "GB"),
   createSense("fish, cod, haddock", "chips, chippy", "battered fish"),
+  createSense("shake, shakes", "whey, casein, protein", "protein shake"),
   createSense("porridge", "water", "oatmeal"),
   createSense("bun, buns", "dog, dogs, brat, brats, frankfurter", "hot dog bun"),
   createSense("bun, buns", "burger, cheeseburger, hamburger, whopper, no, without", "hamburger bun"),

@@ -5,7 +5,6 @@ type RewriteRule = [pattern: RegExp, replacement: string];
 /** Words and signs that are expanded before any rule applies. */
 export const ABBREVIATIONS: Record<string, string> = {
   "&": "and",
-  "+": "and",
   "@": "at",
   n: "and",
   "and/or": "and",
@@ -51,6 +50,9 @@ const SUB_PATTERNS: Record<string, RegExp> = {
 };
 
 const IMPLIED_WORD_RULES: RewriteRule[] = [
+  // Before "and" a whole fruit may be a flavor, but before a plus sign it is a food: "banana + blueberry muffin".
+  [/\b(apple|banana|orange|peach|pear) ?\+ ?(?=WORDS(muffin|cake|pie|smoothie|scone|cookie|bar)s?\b)/, "$1. "],
+  [/ ?\+ ?/, " and "],
   [/\bwith pb and j\b(?! sandwich)/, "with peanut butter and jam"],
   [/\b5 (guys|hour energy)\b/, "five $1"],
   [/\bahoy!/, "ahoy"],
@@ -58,9 +60,10 @@ const IMPLIED_WORD_RULES: RewriteRule[] = [
   [/\b7 layer\b/, "seven layer"],
   [/(^|had |drank |then |and )(a|half a|a few|a couple( of)?|NUMBER) pints?END/, "$& of beer"],
   [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and) )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
+  [/\bsingle (whiske?y|scotch|vodka|gin|rum|brandy)END/, "shot of $1"],
   [/\b(glass(es)?|bottles?) of (red|white)END/, "$& wine"],
   [/\bon (white|brown|(whole )?wheat|wholemeal|granary|multigrain|rye)END/, "$& bread"],
-  [/(ml|oz|cups?|pints?|with|of) (semi )?skim(med)?END/, "$& milk"],
+  [/((ml|oz|cups?|pints?|with|of) skim(med)?|semi skim(med)?)END/, "$& milk"],
   [
     /\b((?:subway|jimmy johns|jersey mikes|6 inch|six inch|footlong)\)? +)(turkey|tuna|ham|chicken|roast beef|meatball|veggie|club)( breast)?(END|(?= on ))/,
     "$1$2 sub",
