@@ -133,6 +133,14 @@ test("a spreadsheet with calories asks about an unknown column of weights", asyn
   });
 });
 
+test.each(["Cholesterol", "Potassium", "Vitamin C", "Calcium", "Iron"])(
+  "a nutrition summary is read without a weight question about its %s column",
+  async columnName => {
+    const plan = await planFile(createStores(), `Date,Meal,Calories,${columnName}\n2026-03-04,Lunch,600,120`);
+    expect(plan).toMatchObject({ weighIns: [], entries: [{ date: "2026-03-04" }] });
+  },
+);
+
 test("importing twice adds nothing", async () => {
   const stores = createStores();
   await importFile(stores, DIARY);

@@ -24,7 +24,7 @@ const WEIGHT_NAME_PATTERNS = [
   /^(average|avg) weight$/,
 ];
 const OTHER_QUANTITY_PATTERN =
-  /\b(height|bmi|fat|protein|carbs?|carbohydrates?|fib(er|re)|sugars?|sodium|calories|kcal|energy|steps|minutes|bpm|percent|cm|m?g|mcg)\b/;
+  /\b(height|bmi|fat|protein|carbs?|carbohydrates?|fib(er|re)|sugars?|sodium|cholesterol|potassium|calcium|iron|magnesium|zinc|vitamin|caffeine|calories|kcal|energy|steps|minutes|bpm|percent|cm|m?g|mcg)\b/;
 
 export function isWeightMetric(text: string): boolean {
   const name = removeUnits(normalizeName(text));
