@@ -39,6 +39,8 @@ describe("searchFoods", () => {
     ["a count", "2 eggs", "Egg"],
     ["a percentage", "2% milk", "2% milk"],
     ["a brand", "big mac", "Big Mac"],
+    ["a shape", "peach halves", "Peach"],
+    ["a shape after a measure", "1 cup peach halves", "Peach"],
     ["a brand of initials", "m&m", "M&M's"],
     ["a brand that starts with a number", "7 up", "Lemon-lime soda"],
   ])("handles %s: %s", (_, query, expectedName) => {

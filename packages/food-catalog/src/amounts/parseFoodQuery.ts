@@ -56,12 +56,14 @@ export function parseFoodQuery(text: string): FoodQuery {
     word => !/^[-–=]$/.test(word),
   );
   const amount = selectAmount(leading?.amount, trailing?.amount);
-  if (amount === null || amount.quantity === 0) return { foodName: nameWords.join(" "), amount: null };
+  // As the head noun, the shape in "peach halves" would match half and half.
+  const foodName = nameWords.join(" ").replace(/ halves$/i, "");
+  if (amount === null || amount.quantity === 0) return { foodName, amount: null };
 
   // The unit of a count may follow the name: "3 bacon slices".
   const lastUnit = findUnit(nameWords[nameWords.length - 1] ?? "");
   if (amount.unit === null && nameWords.length > 1 && UNITS_AFTER_NAME.includes(lastUnit)) {
     return { foodName: nameWords.slice(0, -1).join(" "), amount: { ...amount, unit: lastUnit } };
   }
-  return { foodName: nameWords.join(" "), amount };
+  return { foodName, amount };
 }
