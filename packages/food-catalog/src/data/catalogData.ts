@@ -4,7 +4,7 @@ import { createVocabulary, type Vocabulary } from "../text/vocabulary";
 import type { CatalogFood } from "../types";
 import { type CatalogFile, FIELD_SEPARATOR, LIST_SEPARATOR, ROW_SEPARATOR } from "./catalogFile";
 import { decodeFood, decodeSimilarFoodIndexes } from "./decodeFood";
-import { decodeRanking, type Ranking } from "./decodeRanking";
+import { decodeRanking, MIN_COMMON_FOOD_PRIOR, type Ranking } from "./decodeRanking";
 
 interface InvertedIndex {
   terms: string[];
@@ -23,6 +23,9 @@ export interface CatalogData extends InvertedIndex, Pick<CatalogFile, "swapGroup
   getRanking(foodIndex: number): Ranking;
   getSimilarFoodIndexes(foodIndex: number): number[];
 }
+
+/** The most frequent terms have the longest postings. */
+const FREQUENT_TERM_COUNT = 100;
 
 function cacheDecodedRows<Value>(
   rows: string[],
@@ -75,17 +78,22 @@ function createCatalogData(file: CatalogFile): CatalogData {
   };
 }
 
+/** Decodes the rows that most searches read, which would otherwise delay the first search for each word. */
+function decodeCommonRows(data: CatalogData): void {
+  // The everyday foods are results, or ingredients of results.
+  data.swapGroups.flat().forEach(data.getFood);
+  data.terms.slice(0, FREQUENT_TERM_COUNT).forEach(data.getPostings);
+  let foodIndex = 0;
+  while (data.getRanking(foodIndex).prior >= MIN_COMMON_FOOD_PRIOR) foodIndex++;
+}
+
 let catalogData: CatalogData | undefined;
 
 /** Loads the generated catalog on the first call, so that importing the package adds nothing to start-up. */
 export function loadCatalogData(): CatalogData {
   if (!catalogData) {
     catalogData = createCatalogData(require("../../generated/catalog.json"));
-    // Nearly every search needs the everyday foods, as results or as their ingredients.
-    for (const foodIndex of catalogData.swapGroups.flat()) {
-      catalogData.getFood(foodIndex);
-      catalogData.getRanking(foodIndex);
-    }
+    decodeCommonRows(catalogData);
   }
   return catalogData;
 }

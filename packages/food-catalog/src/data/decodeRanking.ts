@@ -33,10 +33,13 @@ export function decodeRanking(row: string): Ranking {
     return numbers.slice(offset - termCount, offset);
   }
 
-  const ranking: Ranking = { prior: readNumber() / PRIOR_SCALE, names: [], kinds: [] };
+  const prior = readNumber() / PRIOR_SCALE;
+  const names: FoodName[] = [];
+  const kinds: number[][] = [];
   for (let nameCount = readNumber(); nameCount > 0; nameCount--) {
-    ranking.names.push({ dialects: readNumber(), headIndex: readNumber(), termIndexes: readTermIndexes() });
+    names.push({ dialects: readNumber(), headIndex: readNumber(), termIndexes: readTermIndexes() });
   }
-  while (offset < numbers.length) ranking.kinds.push(readTermIndexes());
-  return ranking;
+  while (offset < numbers.length) kinds.push(readTermIndexes());
+  // Rankings are cached, and a copy drops the spare capacity that `push` reserves.
+  return { prior, names: names.slice(), kinds: kinds.slice() };
 }
