@@ -55,6 +55,13 @@ async function expectMarkerOnScreen(page: Page, expectedMarker, tolerancePx: num
     .toBeLessThan(tolerancePx);
 }
 
+/** Decodes `video` again after a miss, because a busy Chromium can emit `seeked` before it has a frame to draw. */
+async function expectMarkerInVideo(page: Page, video: Buffer, timeSeconds: number, expectedMarker) {
+  await expect
+    .poll(async () => calculateDistance(await findMarker(page, video, timeSeconds), expectedMarker))
+    .toBeLessThan(2);
+}
+
 test("the timelapse is an H.264 MP4 of the right duration, with each photo's alignment", async ({ page }) => {
   await signInTestAccount(page, "Free user");
   await importPhoto(page, "2025-03-03", await createMarkerJpeg(page, PORTRAIT_IMAGE));
@@ -73,8 +80,8 @@ test("the timelapse is an H.264 MP4 of the right duration, with each photo's ali
   await expect
     .poll(() => page.locator("video").evaluate(player => [player.duration, player.videoWidth, player.videoHeight]))
     .toEqual([1, 720, 960]);
-  expect(calculateDistance(await findMarker(page, video, 0.25), PORTRAIT_MARKER)).toBeLessThan(2);
-  expect(calculateDistance(await findMarker(page, video, 0.75), ALIGNED_MARKER)).toBeLessThan(2);
+  await expectMarkerInVideo(page, video, 0.25, PORTRAIT_MARKER);
+  await expectMarkerInVideo(page, video, 0.75, ALIGNED_MARKER);
 });
 
 test("the grid and the viewer place a photo as the video does", async ({ page }) => {
