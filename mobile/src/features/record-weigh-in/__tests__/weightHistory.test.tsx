@@ -20,6 +20,12 @@ describe("the history", () => {
     }
   });
 
+  test("gives no weekly change after a gap of over 28 days", async () => {
+    await openHistory({ weights: { "2026-12-08": 66, "2027-01-06": 70 } });
+
+    expect(screen.getByRole("heading", { name: "This week" })).toBeOnTheScreen();
+  });
+
   test("shows the trend beside a reading", async () => {
     await openHistory({ weights: { "2027-01-04": 71, "2027-01-05": 70.6, "2027-01-06": 69 } });
 

@@ -1,4 +1,10 @@
-import { calculateMeanReading, findLatestReading, listReadingsInWindow, type Reading } from "@/entities/weight";
+import {
+  calculateMeanReading,
+  findLatestReading,
+  isWithinLineGap,
+  listReadingsInWindow,
+  type Reading,
+} from "@/entities/weight";
 import { formatDate, t } from "@/shared/i18n";
 import { addDays, type CalendarDate, getIsoWeekStart, getYear } from "@/shared/lib/calendarDate";
 import { formatFigure, formatWeight, getWeightChangeFigure, type WeightUnit } from "@/shared/lib/units";
@@ -7,7 +13,7 @@ export interface WeekDescription {
   title: string;
   /** Null for a week with one reading, which is its own average. */
   average: string | null;
-  /** The change of the average since the last earlier week that has a reading. */
+  /** The change of the average since the last earlier week that has a reading. Null across a gap in the line. */
   change: string | null;
 }
 
@@ -34,7 +40,8 @@ export function describeWeek(
   const readings = listWeekReadings(weighIns, readingDate);
   const averageKg = calculateMeanReading(readings).weightKg;
   const earlierReading = findLatestReading(weighIns, addDays(weekStart, -1));
-  const earlierMean = earlierReading && calculateMeanReading(listWeekReadings(weighIns, earlierReading.date));
+  const isContinuous = earlierReading && readings.some(reading => isWithinLineGap(earlierReading, reading));
+  const earlierMean = isContinuous ? calculateMeanReading(listWeekReadings(weighIns, earlierReading.date)) : null;
   return {
     title: formatWeekTitle(weekStart, currentDate),
     average: readings.length > 1 ? t("weight.history.average", { weight: formatWeight(averageKg, unit) }) : null,
