@@ -16,6 +16,11 @@ describe("offers", () => {
     expect(screen.getByRole("radio", { name: "Weekly, £2.49 a week" })).not.toBeChecked();
   });
 
+  test("the plans are guarded against the second tap of the double tap that opened them", async () => {
+    await renderApp(createFreeAccount(), "/paywall");
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  });
+
   test("only a plan that costs less than the monthly one shows a saving", async () => {
     await renderApp(createFreeAccount(), "/paywall");
     expect(await screen.findByText(/^Save/)).toHaveTextContent("Save 52%");

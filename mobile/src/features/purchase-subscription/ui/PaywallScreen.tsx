@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { DoubleTapGuard } from "@/shared/ui";
+
 import { usePaywallRequest } from "../model/usePaywallRequest";
 import { useSubscriptionPhase } from "../model/useSubscriptionPhase";
 import { ExistingPlanScreen } from "./ExistingPlanScreen";
@@ -12,5 +14,10 @@ export function PaywallScreen(): ReactNode {
   if (!areOffersRequested && (phase === "awaitingRenewal" || phase === "onHold" || phase === "paused")) {
     return <ExistingPlanScreen phase={phase} onShowOffers={() => setAreOffersRequested(true)} />;
   }
-  return <OffersScreen lockReason={lockReason} />;
+  return (
+    <>
+      <OffersScreen lockReason={lockReason} />
+      <DoubleTapGuard isLimitedToLastTouch />
+    </>
+  );
 }

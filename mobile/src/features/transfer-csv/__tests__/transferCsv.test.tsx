@@ -37,6 +37,12 @@ test("an ambiguous date order is asked about", async () => {
   expect(readWeights(services)).toEqual({ "2026-04-03": 70 });
 });
 
+test("the preview is guarded against a second tap on an answer", async () => {
+  await previewFile("date,weight\n03/04/2026,70");
+  await pressControl("3 April 2026");
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
+
 test("a stored date keeps its reading", async () => {
   const services = await previewFile("date,weight\n2026-03-04,80\n2026-03-05,81", { weights: { "2026-03-04": 70 } });
   await pressControl("Import 1 weigh-in");

@@ -105,6 +105,7 @@ export function ImportCsvScreen(): ReactNode {
       return (
         <Screen header={header} footer={hasNewItems ? importButton : anotherFileButton}>
           <ImportPreview file={file} plan={plan} onCorrect={answers => applyAnswers(file, answers)} />
+          <DoubleTapGuard />
         </Screen>
       );
     }
