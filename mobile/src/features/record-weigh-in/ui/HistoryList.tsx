@@ -12,7 +12,7 @@ import { createStyleSheetHook, radii, spacing, Text } from "@/shared/ui";
 
 import { describeWeek } from "../model/describeWeek";
 import { useDeleteWeighIn } from "../model/useDeleteWeighIn";
-import { MAX_CELL_FONT_SCALE, HistoryColumns } from "./HistoryColumns";
+import { HistoryColumns, MAX_CELL_FONT_SCALE } from "./HistoryColumns";
 import { HistoryRow } from "./HistoryRow";
 import { WeekHeader } from "./WeekHeader";
 
