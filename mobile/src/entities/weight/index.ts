@@ -22,4 +22,4 @@ export {
   selectWeighIn,
   type WeighIn,
 } from "./model/weighInStore";
-export { findWeightChange, type WeightChange } from "./model/weightChange";
+export { findChangeWithinRange, findWeightChange, type WeightChange } from "./model/weightChange";

@@ -1,5 +1,5 @@
 import { createLinearWeights, createReadings, CURRENT_DATE } from "../../../../test/weightFixtures";
-import { findWeightChange } from "../model/weightChange";
+import { findChangeWithinRange, findWeightChange } from "../model/weightChange";
 
 function findChangeKg(weightsByDaysAgo, dayCount) {
   const change = findWeightChange(createReadings(weightsByDaysAgo), CURRENT_DATE, dayCount);
@@ -24,4 +24,24 @@ test.each([
   ["only earlier readings", { 8: 70, 9: 70, 10: 70 }],
 ])("a period with %s has no change", (_, weights) => {
   expect(findChangeKg(weights, 7)).toBeNull();
+});
+
+describe("the change within a range", () => {
+  test("starts from the trend on the date of its first reading", () => {
+    const { startKg, endKg } = findChangeWithinRange(
+      createReadings(createLinearWeights(60, 70, -0.7)),
+      CURRENT_DATE,
+      30,
+    );
+    expect(endKg - startKg).toBeCloseTo(-2.9);
+  });
+
+  test("uses the first and last readings where there is no trend", () => {
+    const readings = createReadings({ 0: 70, 7: 71.5, 14: 71, 35: 75 });
+    expect(findChangeWithinRange(readings, CURRENT_DATE, 30)).toMatchObject({ startKg: 71, endKg: 70 });
+  });
+
+  test("is null with one reading", () => {
+    expect(findChangeWithinRange(createReadings({ 0: 70, 35: 75 }), CURRENT_DATE, 30)).toBeNull();
+  });
 });

@@ -24,7 +24,7 @@ function findEndpoint(
   return fallbackReading && (calculateLinePoint(weighIns, fallbackReading.date) ?? fallbackReading);
 }
 
-/** Returns the change in the `dayCount` days that end on `endDate`, or null without weights on two dates. */
+/** Returns the change since `dayCount` days before `endDate`, or null without weights on two dates. */
 export function findWeightChange(
   weighIns: readonly Reading[],
   endDate: CalendarDate,
@@ -37,4 +37,23 @@ export function findWeightChange(
   const end = findEndpoint(weighIns, endDate, readings.at(-1));
   if (!start || !end || start.date >= end.date) return null;
   return { startDate: start.date, startKg: start.weightKg, endKg: end.weightKg };
+}
+
+/**
+ * Returns the change from the first reading of the `dayCount` days that end on `endDate`, or null without two readings.
+ * Each end is the trend, else the reading.
+ */
+export function findChangeWithinRange(
+  weighIns: readonly Reading[],
+  endDate: CalendarDate,
+  dayCount: number,
+): WeightChange | null {
+  const [firstReading, ...laterReadings] = listReadingsInWindow(weighIns, endDate, dayCount);
+  const lastReading = laterReadings.at(-1);
+  if (firstReading === undefined || lastReading === undefined) return null;
+  return {
+    startDate: firstReading.date,
+    startKg: calculateTrendKg(weighIns, firstReading.date) ?? firstReading.weightKg,
+    endKg: calculateTrendKg(weighIns, endDate) ?? lastReading.weightKg,
+  };
 }

@@ -1,6 +1,6 @@
 import { getLatestItem, type Plan } from "@/entities/profile";
 import {
-  findWeightChange,
+  findChangeWithinRange,
   listWeighInsBetween,
   MAX_LINE_GAP_DAYS,
   type WeighIn,
@@ -82,6 +82,6 @@ export function buildChartSeries(
     planLines: buildPlanLines(plans, startDate, endDate),
     currentPlan: getLatestItem(plans),
     readingCount: readings.length,
-    change: findWeightChange(history, endDate, countDaysBetween(startDate, endDate) + 1),
+    change: findChangeWithinRange(history, endDate, countDaysBetween(startDate, endDate) + 1),
   };
 }

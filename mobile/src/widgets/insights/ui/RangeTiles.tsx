@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { EnergyHistory, IntakeSummary } from "@/entities/expenditure";
 import { formatTotal } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
-import { findWeightChange, listReadingsInWindow } from "@/entities/weight";
+import { findChangeWithinRange, listReadingsInWindow } from "@/entities/weight";
 import { formatDate, t } from "@/shared/i18n";
 import { countDaysBetween } from "@/shared/lib/calendarDate";
 import { formatNumber } from "@/shared/lib/numbers";
@@ -22,9 +22,9 @@ interface RangeTilesProps {
 export function RangeTiles({ history: { weighIns, date }, summary, range }: RangeTilesProps): ReactNode {
   const { weightUnit } = useUnits();
   const { averages, withinTargetDayCount, countedDayCount } = summary;
-  const weightChange = findWeightChange(weighIns, date, RANGE_DAY_COUNTS[range]);
+  const weightChange = findChangeWithinRange(weighIns, date, RANGE_DAY_COUNTS[range]);
   const period =
-    weightChange && countDaysBetween(weightChange.startDate, date) < RANGE_DAY_COUNTS[range]
+    weightChange && countDaysBetween(weightChange.startDate, date) + 1 < RANGE_DAY_COUNTS[range]
       ? t("insights.since", { date: formatDate(weightChange.startDate, "shortDayMonth") })
       : t(`insights.period.${range}`);
   const change = weightChange && getWeightChangeFigure(weightChange.startKg, weightChange.endKg, weightUnit);

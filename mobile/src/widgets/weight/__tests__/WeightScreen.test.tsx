@@ -97,7 +97,7 @@ test("readings around the spring clock change give trend 70.0 and three dots", a
 test("the tiles describe the selected range", async () => {
   await openChart(FALLING_WEIGHTS);
   await selectSegment("90d");
-  expect(screen.getByLabelText("Change in 90 days: −9.0 kg")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Change in 90 days: −8.9 kg")).toBeOnTheScreen();
   expect(screen.getByLabelText("Current pace: −0.7 kg a week")).toBeOnTheScreen();
   expect(screen.getByLabelText("To goal (65.0 kg): 5.0 kg")).toBeOnTheScreen();
   expect(screen.getByLabelText("Arrival: Late February")).toBeOnTheScreen();
@@ -204,7 +204,7 @@ describe("screen readers", () => {
   test("get a summary", async () => {
     await openChart(FALLING_WEIGHTS);
     expect(screen.getByRole("adjustable")).toHaveAccessibleName(
-      "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 73.0 kg to 70.0 kg.",
+      "Weight chart from 9 December 2026 to 7 January 2027. 30 weigh-ins. Your weight went from 72.9 kg to 70.0 kg.",
     );
   });
 
