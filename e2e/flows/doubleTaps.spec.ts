@@ -21,9 +21,11 @@ for (const { openerName, closerName } of [
     await signInTestAccount(page, "Subscriber");
     const distantPoint = await getCenter(getButton(page, "Search foods"));
     await getButton(page, openerName).click();
-    const tapPoint = await getCenter(getButton(page, closerName));
-    // The paused clock keeps the guard from timing out.
+    await getButton(page, closerName).hover();
+    // The paused clock keeps the guard from timing out, and the control from moving after it is measured.
     await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+    await page.clock.runFor(1_000);
+    const tapPoint = await getCenter(getButton(page, closerName));
 
     await page.mouse.click(tapPoint.x, tapPoint.y);
     await page.getByTestId("double-tap-guard").waitFor();
