@@ -2,7 +2,7 @@ import { resolvePortion } from "../../amounts/resolvePortion";
 import { isMeasuredAmount } from "../../amounts/units";
 import { hasCategory, isDrink, isKindOf, isProtein, isSide } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { ADDITION_WEIGHTS, type AdditionWeights, GARNISH_WEIGHT } from "../words/dishParts";
+import { ADDITION_WEIGHTS, type AdditionWeights, GARNISH_WEIGHT } from "../words/additionWeights";
 
 /** A larger count is of small items, such as crackers, that share one serving of a topping. */
 const MAX_TOPPED_ITEM_COUNT = 4;
