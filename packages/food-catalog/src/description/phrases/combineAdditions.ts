@@ -105,5 +105,5 @@ function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
 
 /** Decides for each food after "with", "on" or "in" whether it is part of the food before it or an addition to it. */
 export function combineAdditions(phrases: Phrase[], context: ParseContext): Phrase[] {
-  return groupCourses(phrases, context).flatMap(group => ("main" in group ? resolveCourse(group, context) : group));
+  return groupCourses(phrases).flatMap(group => ("main" in group ? resolveCourse(group, context) : group));
 }

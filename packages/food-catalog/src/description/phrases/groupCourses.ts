@@ -1,9 +1,8 @@
 import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
-import type { Course, FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
+import type { Course, FoodPhrase, Link, NameToken, Phrase } from "../types";
 import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
 import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
-import { findCombinedDish } from "./removeIncludedAdditions";
 
 const MAX_ADDITION_COUNT = 15;
 
@@ -36,7 +35,7 @@ function isMainFood({ head, amount, text }: FoodPhrase): boolean {
   );
 }
 
-function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase, context: ParseContext): boolean {
+function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase): boolean {
   const { link, head, amount } = phrase;
   if (additions.length >= MAX_ADDITION_COUNT) return false;
   // "200 g of cola and a treat of 10 g chocolate" are two courses.
@@ -53,21 +52,19 @@ function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhra
   // "Tea, milk", "vodka and coke" and "pizza pepperoni" need no "with".
   if (!["adjacent", "and", "comma"].includes(link)) return false;
   if (main.head.category === "hotDrink" && isKindOf(head, SWEETENERS)) return true;
-  if (amount !== null) return false;
-  if (link === "comma")
-    return hasCategory(main.head, ["hotDrink", "cereal", "bread"]) && isUsualAddition(main.head, head);
-  return isUsualAddition(main.head, head) || (link === "adjacent" && findCombinedDish(main, head, context) !== null);
+  if (amount !== null || !isUsualAddition(main.head, head)) return false;
+  return link !== "comma" || hasCategory(main.head, ["hotDrink", "cereal", "bread"]);
 }
 
 /** Groups each known food with the foods that are listed as being in it, on it or with it. */
-export function groupCourses(phrases: Phrase[], context: ParseContext): (Course | Phrase)[] {
+export function groupCourses(phrases: Phrase[]): (Course | Phrase)[] {
   const groups: (Course | Phrase)[] = [];
   let course: Course | null = null;
   for (const phrase of phrases) {
     if (!hasHead(phrase)) {
       groups.push(phrase);
       if (!startsList(phrase.link) && course?.additions.length === 0) course = null;
-    } else if (course && continuesCourse(course, phrase, context)) {
+    } else if (course && continuesCourse(course, phrase)) {
       if (startsList(phrase.link)) course.listLink = phrase.link;
       course.additions.push({ ...phrase, link: course.listLink ?? phrase.link });
     } else {

@@ -1,6 +1,7 @@
 import { isMeasuredAmount } from "../../amounts/units";
 import { isPlural, isProtein } from "../names";
 import type { Link, Phrase, Token } from "../types";
+import { WHOLE_FRUITS } from "../words/foodNouns";
 import { createPhrase, isFragment, mergePhrases } from "./phrase";
 
 /** The tokens between two runs of separators. */
@@ -11,7 +12,7 @@ interface Segment {
 }
 
 /** Of consecutive separators, the one that is latest in this list decides the link. */
-const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "with", "contents"];
+const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "correction", "with", "contents"];
 /** Bounds the work on text without punctuation or foods. */
 const MAX_PHRASE_LENGTH = 160;
 
@@ -105,13 +106,19 @@ function startsNextFood(
   return !hasTrailingAmounts || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);
 }
 
+/** In "salmon 150 g rice" and "oats 50 g banana", the weight is that of the food that people more often weigh. */
+function areAmountsTrailing(namesAndAmounts: Token[]): boolean {
+  const [first, second] = namesAndAmounts;
+  const last = namesAndAmounts.at(-1);
+  if (last?.type !== "name") return true;
+  if (first?.type !== "name" || second?.type !== "amount" || !isMeasuredAmount(second.amount)) return false;
+  return isProtein(first) || (WHOLE_FRUITS.has(last.text) && first.category !== "fruit");
+}
+
 function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
   const isNameOrAmount = ({ type }: Token): boolean => type === "name" || type === "amount";
   const namesAndAmounts = tokens.filter(isNameOrAmount);
-  // Meat and fish are the foods most often weighed, so "salmon 150 g rice" gives the weight of the salmon.
-  const startsWithProtein = namesAndAmounts[0]?.type === "name" && isProtein(namesAndAmounts[0]);
-  const hasMassSecond = namesAndAmounts[1]?.type === "amount" && isMeasuredAmount(namesAndAmounts[1].amount);
-  const hasTrailingAmounts = namesAndAmounts.at(-1)?.type === "amount" || (startsWithProtein && hasMassSecond);
+  const hasTrailingAmounts = areAmountsTrailing(namesAndAmounts);
 
   const phrases: Phrase[] = [];
   let phrase = createPhrase(link, { listDepth });

@@ -26,6 +26,7 @@ import {
   FLAVORS,
   SLICED_DISHES,
   WEIGHED_MEATS,
+  WHOLE_FRUITS,
 } from "../words/foodNouns";
 import { mergePhrases } from "./phrase";
 
@@ -102,9 +103,11 @@ function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: 
   if (food.category === "condiment" && (isProtein(name) || hasCategory(name, ["salad", "grain", "mainDish"])))
     return false;
 
-  if (COMPOUND_HEADS.has(food.text) || (isDish(food) && !food.text.includes(" ") && link !== "adjacent")) {
+  if (COMPOUND_HEADS.has(food.text) || (isDish(food) && !/ (?!bowl)/.test(food.text) && link !== "adjacent")) {
     const isFilling =
-      hasCategory(food, ["sandwich", "pizza", "soup"]) && hasCategory(name, ["mainDish", "salad", "grain"]);
+      hasCategory(food, name.text.includes(" ") ? ["sandwich", "pizza"] : ["sandwich", "pizza", "soup"]) &&
+      hasCategory(name, food.text.includes(" ") ? ["grain"] : ["mainDish", "salad", "grain"]) &&
+      !isPlural(name.text);
     const isOneProduct =
       (amount !== null || link === "or" || (name.category === food.category && !isDish(food))) &&
       !isPlural(name.text) &&
@@ -115,6 +118,8 @@ function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: 
   if (link === "adjacent" || isKindOf(name, AMBIGUOUS_HEADS)) return false;
   if (amount !== null && ANIMALS.has(name.text) && isProtein(food))
     return !ANIMALS.has(food.text) && food.category !== "fish";
+  // Chili is a flavor in "chili prawns", and a dish in "chili crackers".
+  if (isDish(name) && !isProtein(food) && !hasCategory(food, ["condiment", "fat", "nut"])) return false;
   return AMBIGUOUS_FLAVORS.has(name.text) || (AMBIGUOUS_HEADS.has(food.text) && isIngredientOf(name, food));
 }
 
@@ -138,6 +143,7 @@ function canBeListedIn(name: NameToken, food: NameToken, { amount }: Phrase): bo
   if (!isKindOf(food, COMPOUND_HEADS) || hasCategory(food, ["salad", "grain"]) || /rice$/.test(food.text)) return false;
   if (/juice$/.test(food.text)) return hasCategory(name, ["fruit", "vegetable"]) && Boolean(amount?.unit);
   if (/smoothie$/.test(food.text)) return hasCategory(name, [...SWEET_INGREDIENTS, "vegetable"]);
+  if (WHOLE_FRUITS.has(name.text) && /(berry|chocolate|chip|carrot|bran) (muffin|cake)$/.test(food.text)) return false;
   if (/(crumble|pie|muffin|cake)$/.test(food.text) && hasCategory(name, SWEET_INGREDIENTS)) return true;
   if (food.category === "sandwich") return name.category !== "fruit";
   const isSavory = isProtein(name) || isCheese(name) || hasCategory(name, ["egg", "vegetable", "legume"]);
@@ -151,7 +157,7 @@ function sharesHeadNoun(name: NameToken, phrase: Phrase, next: Phrase, food: Nam
   const continuesList = next.link === "and" || next.text.includes(" and ");
   const namesIngredient = nameModifiers.length > 0 || (continuesList && food.text.includes(" "));
   const isWholeFood =
-    (COMPOUND_HEADS.has(name.text) && hasCategory(name, ["sweet", "dessert"])) ||
+    (COMPOUND_HEADS.has(name.text) && hasCategory(name, ["sweet", "dessert", "egg"])) ||
     /^some |(yogh?urt|milk)$/.test(phrase.text);
   if (!namesIngredient || phrase.link === "with" || hasCategory(food, ["condiment", "fat"])) return false;
   if (isWholeFood || !isIngredientOf(name, food)) return false;

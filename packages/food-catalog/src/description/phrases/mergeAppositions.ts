@@ -1,6 +1,6 @@
 import { getHeadNoun, hasCategory, isBaseOf, isDish, isProtein } from "../names";
 import type { Phrase } from "../types";
-import { hasModifier, isArticle, isFragment, isWeighed, mergePhrases } from "./phrase";
+import { hasModifier, isArticle, isFragment, isWeighed, mergeNeighbors, mergePhrases } from "./phrase";
 
 /** True when `second` says what the unknown food of `first` is: "100 g casabe, which is bread". */
 function explainsUnknownFood(first: Phrase, { link, amount }: Phrase): boolean {
@@ -34,17 +34,9 @@ function renamesFood(first: Phrase, second: Phrase): boolean {
 
 /** Merges each phrase that only renames or explains the measured food before it. */
 export function mergeAppositions(phrases: Phrase[]): Phrase[] {
-  const result: Phrase[] = [];
-  for (const phrase of phrases) {
-    const previous = result.at(-1);
-    const isApposition =
-      previous?.amount &&
-      phrase.head &&
-      !["negation", "uneaten", "or"].includes(phrase.link) &&
-      (explainsUnknownFood(previous, phrase) || renamesFood(previous, phrase));
-    if (isApposition)
-      result.splice(-1, 1, mergePhrases(previous, previous.amount?.unit ? { ...phrase, amount: null } : phrase));
-    else result.push(phrase);
-  }
-  return result;
+  return mergeNeighbors(phrases, (first, second) => {
+    if (!first.amount || !second.head || ["negation", "uneaten", "or"].includes(second.link)) return null;
+    if (!explainsUnknownFood(first, second) && !renamesFood(first, second)) return null;
+    return mergePhrases(first, first.amount.unit ? { ...second, amount: null } : second);
+  });
 }

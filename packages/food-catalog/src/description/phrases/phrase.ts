@@ -54,6 +54,15 @@ export function getTypedName({ text, head, modifiers }: Phrase): string {
     .join(" ");
 }
 
+/** True when the amount follows the name: "rice 200 g". */
+export function hasTrailingAmount({ amount, head, modifiers, text }: Phrase): boolean {
+  return amount !== null && head !== null && [head, ...modifiers.filter(({ type }) => type !== "company")].some(token => text.startsWith(token.text)) && !text.endsWith(head.text);
+}
+
+export function hasLeadingAmount(phrase: Phrase): boolean {
+  return phrase.amount !== null && !hasTrailingAmount(phrase);
+}
+
 export function isWeighed({ amount }: Phrase): boolean {
   return amount !== null && isStandardAmount(amount);
 }
@@ -74,9 +83,10 @@ function isMeasurePerItem(count: FoodAmount, measure: FoodAmount): boolean {
 }
 
 /** Combines two amounts of one food into the more exact one. */
-function mergeAmounts(first: FoodAmount | null, { amount: second, isEach }: Phrase): FoodAmount | null {
+function mergeAmounts(first: FoodAmount | null, { amount: second, isEach, text }: Phrase): FoodAmount | null {
   if (first === null || second === null) return first ?? second;
-  if (isMeasuredAmount(first)) return first;
+  if (isMeasuredAmount(first))
+    return /^x \d+$/.test(text) ? { ...first, quantity: first.quantity * second.quantity } : first;
   if (isMeasuredAmount(second)) {
     return isEach || isMeasurePerItem(first, second)
       ? { ...second, quantity: first.quantity * second.quantity }
@@ -104,4 +114,16 @@ export function mergePhrases(first: Phrase, second: Phrase): Phrase {
     nutrientBasis: first.nutrientBasis === "phrase" ? second.nutrientBasis : first.nutrientBasis,
     share: Math.min(first.share, second.share),
   };
+}
+
+/** Replaces two consecutive phrases by the result of `merge`, from left to right. A null result keeps both. */
+export function mergeNeighbors(phrases: Phrase[], merge: (first: Phrase, second: Phrase) => Phrase | null): Phrase[] {
+  const result: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = result.at(-1);
+    const merged = previous && merge(previous, phrase);
+    if (merged) result.pop();
+    result.push(merged ?? phrase);
+  }
+  return result;
 }

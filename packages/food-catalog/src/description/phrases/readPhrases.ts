@@ -7,6 +7,7 @@ import { expandHeadings } from "./expandHeadings";
 import { groupTokens } from "./groupTokens";
 import { joinCompoundNames } from "./joinCompoundNames";
 import { joinIngredientNames } from "./joinIngredientNames";
+import { joinInvertedNames } from "./joinInvertedNames";
 import { joinProductNames } from "./joinProductNames";
 import { mergeAppositions } from "./mergeAppositions";
 import { mergeCountedCuts } from "./mergeCountedCuts";
@@ -17,6 +18,7 @@ function readFreeText(text: string, context: ParseContext): Phrase[] {
   if (text === "") return [];
   let phrases = groupTokens(tokenizeDescription(text, context));
   phrases = joinCompoundNames(phrases);
+  phrases = joinInvertedNames(phrases, context);
   phrases = attachVarieties(phrases);
   phrases = joinProductNames(phrases);
   phrases = joinIngredientNames(phrases, context);

@@ -3,7 +3,7 @@ import { getHeadNoun } from "../names";
 import type { Phrase } from "../types";
 import { INHERENT_PARTS } from "../words/foodNouns";
 import { isEatenAmount } from "./attachFragments";
-import { isArticle, mergePhrases } from "./phrase";
+import { getTypedName, hasLeadingAmount, isArticle, isFragment, mergeNeighbors, mergePhrases } from "./phrase";
 
 const CONDIMENTS = createNounList("milk, cream, sugar, butter, cheese, mayo, ketchup, sauce, dressing, onion, pickle");
 
@@ -47,20 +47,20 @@ function removeNegatedFoods(phrases: Phrase[]): Phrase[] {
 }
 
 /** Keeps one food of "chicken or turkey". In "chicken or turkey soup" the second has the noun that both share. */
-function selectAlternatives(phrases: Phrase[]): Phrase[] {
-  const result: Phrase[] = [];
-  for (const phrase of phrases) {
-    const previous = result.at(-1);
-    if (phrase.link !== "or" || !previous?.head || !phrase.head) {
-      result.push(phrase);
-      continue;
-    }
-    const hasSharedNoun = phrase.amount === null && phrase.text.includes(" ") && !previous.head.text.includes(" ");
-    const selected = hasSharedNoun ? phrase : previous;
-    const warning = `Counted one of “${previous.head.text}” and “${phrase.head.text}”.`;
-    result.splice(-1, 1, { ...selected, link: previous.link, amount: previous.amount ?? phrase.amount, warning });
-  }
-  return result;
+function selectAlternative(first: Phrase, second: Phrase): Phrase | null {
+  if (second.link !== "or" || !first.head || !second.head) return null;
+  const hasSharedNoun = !hasLeadingAmount(second) && getTypedName(second).includes(" ") && !first.head.text.includes(" ");
+  const { amount, statedNutrients } = mergePhrases(first, { ...second, amount: first.amount ? null : second.amount });
+  const warning = `Counted one of “${first.head.text}” and “${second.head.text}”.`;
+  return { ...(hasSharedNoun ? second : first), link: first.link, amount, statedNutrients, warning };
+}
+
+/** Replaces the food or amount that a speaker takes back: "a tea, no wait, a latte", "2 tacos I mean 3". */
+function applyCorrection(first: Phrase, second: Phrase): Phrase | null {
+  if (second.link !== "correction") return null;
+  if (!isFragment(second)) return { ...second, link: first.link, amount: second.amount ?? first.amount };
+  const unit = second.amount?.unit ?? first.amount?.unit ?? null;
+  return { ...first, amount: second.amount && { ...second.amount, unit } };
 }
 
 /** Returns the fraction that "ate half" or "left the fries" says was eaten, or null for any other amount. */
@@ -114,5 +114,6 @@ function applyEatenAmounts(phrases: Phrase[]): Phrase[] {
 
 /** Removes the foods that were not eaten, and sets the share of those that were partly eaten. */
 export function selectEatenFoods(phrases: Phrase[]): Phrase[] {
-  return applyEatenAmounts(selectAlternatives(removeNegatedFoods(phrases)));
+  const servedFoods = removeNegatedFoods(mergeNeighbors(phrases, applyCorrection));
+  return applyEatenAmounts(mergeNeighbors(servedFoods, selectAlternative));
 }

@@ -67,8 +67,10 @@ function splitsPreviousName(context: ParseContext, previousWords: string[], name
   // "Bangers and mash with gravy"
   if (previousWord === "and" && secondWord === "with" && previousWords.length > 1 && previousWords[0] !== "")
     return findName(context, [...previousWords, firstWord].join(" "))?.category === "mainDish";
-  const isOpenWord = previousWord !== "" && !isStopWord(previousWord) && !findWordRole(previousWord);
-  return isOpenWord && /^(with|slices?)$/.test(secondWord ?? "") && findName(context, previousText) !== null;
+  const isNameWord = previousWord !== "" && !isStopWord(previousWord) && (findWordRole(previousWord) ?? "descriptor") === "descriptor";
+  if (!isNameWord || !/^(with|slices?)$/.test(secondWord ?? "")) return false;
+  const canFormCompound = secondWord === "with" && COMPOUND_HEADS.has(previousText) && !findWordRole(previousWord);
+  return findName(context, previousText) !== null || (canFormCompound && findName(context, previousWord) !== null);
 }
 
 /** True for an alias that only adds a unit to its food's name, whose count is of that unit: "10 carrot sticks". */
@@ -79,6 +81,14 @@ function endsWithUnit(context: ParseContext, { text, food }: NameToken): boolean
     findName(context, foodText)?.food.name === food.name &&
     !food.name.includes(stemWord(lastWord))
   );
+}
+
+/** "Chicken rice" and "pancakes syrup" are names, except in a longer list: "chicken rice broccoli". */
+function isPairInList(context: ParseContext, { text, food, category }: NameToken, nextWord: string): boolean {
+  const [firstWord = "", ...otherWords] = text.split(" ");
+  if (otherWords.length > 1 || nextWord === "" || findWordRole(nextWord)) return false;
+  const isPair = /^\w+ (and|with) \w+$/.test(food.name) || (isPlural(firstWord) && category !== "dairy");
+  return isPair && [firstWord, ...otherWords].every(word => findName(context, word));
 }
 
 /** Also finds a word that was typed as two: "corn bread". */
@@ -112,10 +122,7 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
     if (endsWithUnit(context, name)) return null;
     if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - 2), startIndex), name)) return null;
 
-    // "Chicken rice" is the dish "Chicken and rice", except in a longer list: "chicken rice broccoli".
-    const nextWord = words[endIndex] ?? "";
-    const omitsLink = endIndex - startIndex === 2 && /^\w+ (and|with) \w+$/.test(name.food.name);
-    if (omitsLink && nextWord !== "" && !findWordRole(nextWord) && findName(context, edgeWords[0] ?? "")) return null;
+    if (isPairInList(context, name, words[endIndex] ?? "")) return null;
 
     const isNegated = findWordRole(words[startIndex - 1] ?? "") === "negation";
     if (isNegated && !INDIVISIBLE_NAMES.has(text) && startsWithOmittedFood(context, words.slice(startIndex, endIndex)))

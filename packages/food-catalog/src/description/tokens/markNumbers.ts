@@ -11,7 +11,7 @@ const KJ_PER_KCAL = 4.184;
 const MAX_NUTRIENT_WORD_COUNT = 6;
 
 const NUTRIENT_PATTERN =
-  /^(\d[\d.,]*) ?(k?cals?|(?:kilo)?calories?|kj|(?:g|grams) (?:of )?(?:protein|carbs?|fat))(?: (each|apiece|per [a-z]+|per \d+ (?:g|ml)|(?:in )?total|altogether))?$/;
+  /^(\d[\d.,]*|[a-z]+ hundred[a-z ]*?) ?(k?cals?|(?:kilo)?calories?|kj|(?:g|grams) (?:of )?(?:protein|carbs?|fat))(?: (each|apiece|per [a-z]+|per \d+ (?:g|ml)|(?:in )?total|altogether))?$/;
 
 const MACRO_KEYS: [RegExp, NutrientKey][] = [
   [/protein$/, "proteinG"],
@@ -37,8 +37,9 @@ function parseBasis(text: string | undefined): NutrientBasis {
 export function markNutrients(tokens: Token[], context: ParseContext): Token[] {
   return replaceSpans(tokens, MAX_NUTRIENT_WORD_COUNT, (text, _, endIndex) => {
     const [, number = "", unit = "", basis] = NUTRIENT_PATTERN.exec(text) ?? [];
-    const quantity = number === "" ? undefined : readQuantity([number], 0)?.quantity;
-    if (quantity === undefined) return null;
+    const numberWords = number.split(" ");
+    const { quantity, endIndex: numberWordCount } = readQuantity(numberWords, 0) ?? {};
+    if (quantity === undefined || numberWordCount !== numberWords.length) return null;
 
     const key = MACRO_KEYS.find(([pattern]) => pattern.test(unit))?.[1] ?? "kcal";
     const nextWord = tokens[endIndex]?.text ?? "";

@@ -1,12 +1,7 @@
 import { splitAmountWords } from "../../amounts/findAmounts";
-import { ABBREVIATIONS, getRewriteRules } from "../words/rewriteRules";
+import { getRewriteRules } from "../words/rewriteRules";
+import { standardizeWording } from "../words/standardWordings";
 import { replaceEmoji } from "./replaceEmoji";
-
-function expandAbbreviations(text: string): string {
-  return text.replace(/\bw\/(o(ut)?\b)?|\band\/or\b|\w+|[&@]/g, word =>
-    Object.hasOwn(ABBREVIATIONS, word) ? ` ${ABBREVIATIONS[word]} ` : word,
-  );
-}
 
 /** Reduces punctuation to the five marks that have a role. A decimal mark, fraction bar or range dash is kept. */
 function normalizePunctuation(text: string): string {
@@ -31,7 +26,7 @@ export function splitDescription(description: string): string[] {
     .replace(/['‘’"“”®™]|\u200d|\ufe0f/g, "")
     .replace(/([a-z\d])-(?=[a-z])/g, "$1 ")
     .replace(/(?:[^\S\n]|[_#*<>{}\\^`])+/g, " ");
-  text = replaceEmoji(expandAbbreviations(text)).replace(/ +/g, " ").trim();
+  text = replaceEmoji(standardizeWording(text)).replace(/ +/g, " ").trim();
   for (const [pattern, replacement] of getRewriteRules()) text = text.replace(pattern, replacement);
   return normalizePunctuation(text)
     .split("\n")

@@ -2,10 +2,12 @@ import { findName } from "../names";
 import type { ParseContext, Token } from "../types";
 import { findWordRole, FLAVOR_SUFFIXES, MEAL_HEADINGS, MEAL_NOUNS, NON_FOOD_SUFFIXES } from "../words/grammarWords";
 import { correctSpelling } from "./correctSpelling";
+import { expandComboMeals } from "./expandComboMeals";
 import { markCompaniesAsFoods } from "./markCompaniesAsFoods";
 import { markLongNames, markSingleWords } from "./markNames";
 import { markAmounts, markNutrients, markShares } from "./markNumbers";
 import { markOwnFoods } from "./markOwnFoods";
+import { markSources } from "./markSources";
 import { splitDescription } from "./splitDescription";
 
 function markPunctuation(token: Token): Token {
@@ -67,11 +69,12 @@ function removeMealHeadings(tokens: Token[]): Token[] {
 export function tokenizeDescription(description: string, context: ParseContext): Token[] {
   let tokens = splitDescription(description).map((text): Token => ({ type: "word", text }));
   tokens = markOwnFoods(tokens, context.ownFoods).map(markPunctuation);
-  tokens = markShares(markNutrients(tokens, context));
+  tokens = markSources(markShares(markNutrients(tokens, context)));
   tokens = correctSpelling(tokens, context.catalog);
   tokens = markLongNames(tokens, context);
   tokens = applySuffixes(tokens, context).filter(token => !isIgnored(token));
   tokens = markAmounts(tokens);
   tokens = markSingleWords(tokens, context);
-  return removeMealHeadings(markCompaniesAsFoods(tokens, context)).map(markMealAsFood);
+  tokens = expandComboMeals(markCompaniesAsFoods(tokens, context), context);
+  return removeMealHeadings(tokens).map(markMealAsFood);
 }

@@ -3,7 +3,7 @@ export const DATABASE_NAME_RULES: [pattern: RegExp, replacement: string][] = [
   [/\b(alcoholic beverages?|crustaceans|mollusks|game meat|cereals ready to eat) ?,/, ""],
   [/\b(whole|(part skim)|skim) milk (?=mozzarella|ricotta)/, "$2 "],
   [/\b(yogurt|ricotta|mozzarella)((?:, (?:greek|plain))*), whole milk\b/, "$1$2, whole"],
-  [/\b(cottage cheese|(?:greek )?yogh?urt|milk),? ([1-5]%)( (milk ?)?fat)?END/, "$2 $1"],
+  [/\b(cottage cheese|(?:greek )?yogh?urt|milk),? ([1-5]%|whole)( (milk ?)?fat)?END/, "$2 $1"],
   [/\bcanned,? (water|juice|(heavy |light )?syrup) pack\b/, "canned in $1"],
   [/\b(bread|toast)(?:,|:| -) ryeEND/, "rye $1"],
   [/\b(?:exclud(?:ing|ed|es)|avoiding) ([a-z]+)(?:, ([a-z]+))?,? (?:and|or)\b/, "excluding $1 or $2 or"],

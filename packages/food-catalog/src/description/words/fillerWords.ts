@@ -1,6 +1,6 @@
 /** Words that can be removed from inside a phrase without changing its food or amount. */
 export const IGNORED_WORDS = `
-  about abt approx approximately around roughly maybe perhaps probably prob almost nearly exactly just only like ish
+  about abt approx approximately around roughly maybe perhaps probably prob almost nearly exactly just only like ish um umm uh uhh er erm hmm
   the my our his her their your this that these those any own other same different various assorted additional
   moms mums mams dads nans grandmas grannys wifes husbands sons daughters kids childs mothers
   very really super so quite pretty rather fairly slightly lightly finely thinly thickly coarsely freshly perfectly
@@ -55,7 +55,7 @@ export const FILLER_WORDS = `
   top bottom inside outside hungry starving thirsty thirst full tired bored stressed hungover sick hydrated hydrate
   hydration energized energy taste tasted tooth sweetness creaminess crunch texture touch hint note comfort
   perfection goodness refreshment calcium caffeine vitamins vitamin diameter diam dia parts part condiment condiments mixture contrast fizz topping toppings filling
-  please pls thanks hello hi hey ok okay yes yeah yep oh oops ugh lol lmao omg tbh idk haha yum sorry etc though tho
+  log track please pls thanks hello hi hey ok okay yes yeah yep oh oops ugh lol lmao omg tbh idk haha yum sorry etc though tho
   high low long short new old right enough ever never many lot bit sure able ready happy glad sad fun fine busy
   life body mind experience moment delight pleasure joy balance finale feast reward relief twist burst layer wide
   effort help meet met see saw seen look looks looked love loved liked found find let use used set turn call

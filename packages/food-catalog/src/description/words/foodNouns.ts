@@ -56,7 +56,10 @@ export const CLASS_NOUNS = createNounList(`
 export const FLAVORED_PRODUCTS = createNounList("bar, yogurt, skyr, frozen meal");
 
 /** Nouns whose kinds have names without the noun: "cereal Cheerios". */
-export const GENERAL_NOUNS = createNounList("cereal, nut, candy");
+export const GENERAL_NOUNS = createNounList("cereal, nut, candy, fish, coffee");
+
+/** Fruits that are eaten whole beside another food more often than they are its flavor. */
+export const WHOLE_FRUITS = createWordList("apple, banana, orange, peach, pear");
 
 /** Names for a group of foods, whose members a list can give: "fruit: apple, banana". */
 export const GROUP_NAMES = createWordList(`soda, sodas, soft drink, soft drinks, beer, beers, wine, wines, cocktails,

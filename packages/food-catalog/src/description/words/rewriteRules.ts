@@ -1,117 +1,67 @@
 import { DATABASE_NAME_RULES } from "./databaseNameRules";
+import { IMPLIED_NOUNS } from "./impliedNouns";
 
 type RewriteRule = [pattern: RegExp, replacement: string];
-
-/** Words and signs that are expanded before any rule applies. */
-export const ABBREVIATIONS: Record<string, string> = {
-  "&": "and",
-  "@": "at",
-  n: "and",
-  "and/or": "and",
-  w: "with",
-  "w/": "with",
-  wiv: "with",
-  "w/o": "without",
-  "w/out": "without",
-  b4: "before",
-  bfast: "breakfast",
-  brekkie: "breakfast",
-  brekky: "breakfast",
-  cauli: "cauliflower",
-  chix: "chicken",
-  chkn: "chicken",
-  chx: "chicken",
-  decaffeinated: "decaf",
-  egs: "eggs",
-  ff: "fat free",
-  lf: "low fat",
-  maccas: "mcdonalds",
-  maccies: "mcdonalds",
-  margs: "margaritas",
-  mcds: "mcdonalds",
-  oatmilk: "oat milk",
-  sf: "sugar free",
-  ww: "whole wheat",
-  za: "pizza",
-};
 
 /** Sub-patterns that a rule refers to by name. The text is lowercase, so these names never occur in it. */
 const SUB_PATTERNS: Record<string, RegExp> = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
-  END: /(?= ?(?:[,.](?!\d)|[(:]|$)| +(?:and|with|from|for|at|down|last|tonight|no|without|between|shared|split)\b)/,
+  COUNT: /\d\d?|a|one|two|three|four|five|six|a few|a couple(?: of)?/,
+  FRACTION: /half|a third|a quarter|\d[/.]\d+/,
+  END: /(?= ?(?:[,.](?!\d)|[():]|$)| +(?:and(?! a half)|with|from|for|at|on|down|last|tonight|then|no|without|between|shared|split|\d+)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
-  ENTREE:
-    /\bmac|pounder|whopper|(?<!kids (?:cheese|ham)?)burger|nuggets|tenders|baconator|mc(?!donald|muffin)[a-z]+|o fish|zinger|twister|chicken sandwich|piece fried chicken/,
-  COMBO: /(?:box meal|meal|combo)\b(?! deal| prep|.{0,30}fries)/,
   INTENTION:
     /was going to|was gonna|wanted|planned|meant to|thought about|(?:nearly|almost) (?:had|got)|craved|craving|fancied/,
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
 
-const IMPLIED_WORD_RULES: RewriteRule[] = [
-  // Before "and" a whole fruit may be a flavor, but before a plus sign it is a food: "banana + blueberry muffin".
-  [/\b(apple|banana|orange|peach|pear) ?\+ ?(?=WORDS(muffin|cake|pie|smoothie|scone|cookie|bar)s?\b)/, "$1. "],
-  [/ ?\+ ?/, " and "],
-  [/\bwith pb and j\b(?! sandwich)/, "with peanut butter and jam"],
-  [/\b5 (guys|hour energy)\b/, "five $1"],
-  [/\bahoy!/, "ahoy"],
-  [/\bchippy (tea|dinner|supper)\b/, "fish and chips"],
-  [/\b7 layer\b/, "seven layer"],
-  [/(^|had |drank |then |and )(a|half a|a few|a couple( of)?|NUMBER) pints?END/, "$& of beer"],
-  [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and) )(a|a few|a couple( of)?|NUMBER) shots?END/, "$& of vodka"],
-  [/\bsingle (whiske?y|scotch|vodka|gin|rum|brandy)END/, "shot of $1"],
-  [/\b(glass(es)?|bottles?) of (red|white)END/, "$& wine"],
-  [/\bon (white|brown|(whole )?wheat|wholemeal|granary|multigrain|rye)END/, "$& bread"],
-  [/((ml|oz|cups?|pints?|with|of) skim(med)?|semi skim(med)?)END/, "$& milk"],
-  [
-    /\b((?:subway|jimmy johns|jersey mikes|6 inch|six inch|footlong)\)? +)(turkey|tuna|ham|chicken|roast beef|meatball|veggie|club)( breast)?(END|(?= on ))/,
-    "$1$2 sub",
+const IMPLIED_NOUN_RULES = IMPLIED_NOUNS.map(
+  ([context, lastWord, omittedWords]): RewriteRule => [
+    new RegExp(`(?:${context.source})(?:${lastWord.source})END`),
+    `$& ${omittedWords}`,
   ],
-  [/\b(morning ?star( farms)?|boca|gardein)\b/, "veggie"],
-  [/\blean cuisine\b(?! meal)/, "$& meal"],
-  [/\bapples and cinnamon (?=(instant )?oatmeal)/, "apple cinnamon "],
-  [/\b(a|whole) loafEND/, "$& of bread"],
+);
+
+/** Names in another form than the catalog's. */
+const NAME_RULES: RewriteRule[] = [
+  [/\bwith pb and j\b(?! sandwich)/, "with peanut butter and jam"],
+  [/\bsingle (whiske?y|scotch|vodka|gin|rum|brandy)END/, "shot of $1"],
   [/\b(a|whole) (sourdough|rye|white|wholemeal|granary) loafEND/, "$1 loaf of $2 bread"],
+  [
+    /\b(apple|apricot|[a-z]+erry|carrot|chocolate|coconut|coffee|date|fig|ginger|honey|marble|orange|walnut) loaf( cake)?\b/,
+    "$1 flavored loaf cake",
+  ],
+  [/\b(apples and cinnamon|oats and honey) (?=(instant |granola )?(oatmeal|bars?)\b)/, "flavored "],
   [/(^|\d |of )cheese balls\b/, "$1cheese puffs"],
-  [/\ba footlongEND/, "$& sub"],
-  [/\b(ginger|chocolate|walnut|carrot|coconut|marble|blueberry|orange) loaf(?! cake)/, "$& cake"],
-  [/\b(apple|apricot|cherry|cranberry|date|fig|raspberry|coffee|honey) loaf( cake)?\b/, "$1 flavored loaf cake"],
-  [/\b(courgette|zucchini) loaf\b/, "zucchini bread"],
   [/(?<!\b(in|on|with|into|inside) (half )?)\ba wrap(?= ?(\.|$)| (and an?|for|from|at)\b)/, "$& sandwich"],
-  [/\boats and honey (?=(granola )?bars?\b)/, ""],
-  [/\bscoops? (of )?proteinEND/, "$& powder"],
-  [/\bchicken noodleEND/, "$& soup"],
   [/\bbars? (kind|rx|quest)\b(?! bar)/, "$1 bar"],
   [/\b(turkey|chicken|ham|roast beef) (deli|lunch|luncheon) ?meat\b/, "deli $1"],
   [
     /\b(bacon|sausage|ham|steak), (egg|lettuce),? (and )?(cheese|tomato) (?=sandwich|biscuit|bagel|croissant|muffin|wrap)/,
     "$1 $2 and $4 ",
   ],
-  [/\bcoffee (?=cream (and |no |NUMBER )?sugar)/, "coffee with "],
+  [/\b(coffee|salad) (?=(cream|milk) (and |no |NUMBER )?sugar|dressing on)/, "$1 with "],
   [/\b(tuna|pork|turkey|lamb|fish|prawn|duck) bowl\b/, "$1 rice bowl"],
-  [/\bon a muffin\b/, "on an english muffin"],
-  [/\ba la mode\b/, "with ice cream"],
-  [/(\bbagels? (with|and) )cc\b/, "$1cream cheese"],
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
-  [/\bsalad (?=dressing on)/, "salad with "],
-  [/\bleft overs?\b/, "leftover"],
-  [/(^|\b(an?|leftover|some|had|ate|ordered) )(chinese|indian)END/, "$& takeaway"],
-  [/nugget(?= meal| combo)/, "nuggets"],
-  // A fast-food meal has fries and, unless another drink is named, a cola.
   [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken combo"],
-  [/(ENTREE) COMBO(?=.{0,30}(coke|cola|pepsi|sprite|fanta|shake|water|drink))/, "$1, fries,"],
-  [/(ENTREE) COMBO/, "$1, fries, cola,"],
+  [/\b(COUNT) (cones?|skewers?|rolls?(?= of| sushi)) (?:of )?(WORDS[a-z]+?)END/, "$1 $3 $2"],
+  [/(?: with)? double (meat|chicken|steak|cheese)END/, " with extra $1"],
+  [/\bkids ((?:[a-z]+ ){1,2})meal\b/, "$1kids meal"],
 ];
 
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
 const OTHER_NUMBER_RULES: RewriteRule[] = [
   [/^ ?([-•▢]|\d+[.)]) /, ""],
+  [/(^|[a-z.,;] )[blds] ?(:|- )/, "$1. "],
   [/\b\d\d?([:.]\d\d)? ?([ap]\.?m|o ?clock|noon)\b|\b\d\d?:\d\d\b|\b\d\d?ish(?= ?([,.]|$|i ))/, ","],
-  [/([a-z]) (around|by) NUMBER(ish)?END/, "$1,"],
-  [/\b(number|table) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
-  [/\b([3-7]|15|three|four|five) (?=(bean|cheese) (salad|chill?i|soup|stew|pasta|omelet|omelette)\b)/, ""],
+  [/(^| )(0\d[0-5][05]|([6-9]|1\d)\.(15|30|45))\b(?! ?MEASURE\b)/, ","],
+  [/([a-z]) ((around|by|after|for) NUMBER(ish)?|on \d\d?\/\d\d?)END/, "$1,"],
+  [/\b(from|between) NUMBER ?(to|and|-) ?NUMBER(?= ?([,.]|$))/, ","],
+  [/\b(number|table|gate|room) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
   [/\b([3-5]|three|four|five) cheese (?=mac(aroni)? and)/, ""],
+  [/\b([3-7]|15|three|four|five) (?=(bean|cheese) (salad|chill?i|soup|stew|pasta|omelet|omelette)\b)/, ""],
+  [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
   [/\b(half|quarter) (past|to) NUMBER\b/, ","],
   [
     /\b(at|before|until|till?|since) (about |around |like |half )?NUMBER([. ]?[0-5][05])?(ish)?\b(?![./]\d| ?MEASURE\b)/,
@@ -128,14 +78,14 @@ const SHARE_RULES: RewriteRule[] = [
   [/\b(?:shared|sharing|split)\b([^,.\n]{0,60}?) with (NUMBER) (?=friends|mates|other|people|cow|col)/, " ÷+$2 $1 "],
   [/\b(shared|sharing(?! bag| size)|(?<!banana )split(?= (an?|the|some|it|with)\b)|went halves on)\b/, " ÷2 "],
   [/ between (?:the )?([2-6]|two|three|four)( of us)?(?= ?([,.]|$))/, " ÷$1 "],
-  [/, (half|a third|a quarter) of (each|both|everything)\b/, ", ate $1"],
+  [/(,|\bbut) (?:only |just )?(?:about )?(FRACTION)(?: of (?:each|both|everything|it|that))/, ", ate $2"],
+  [/\b(?:only|just) (?:about )?(FRACTION)(?= ?([,.)]|$))/, ", ate $1"],
   [/\b(ate|had|drank|left) (about |only )?(\d\d) ?%(?= of| ?[,.)]|$)/, "$1 0.$3"],
   [
-    /\b(left|threw away|threw|binned|saved|gave away|gave) (?=(about )?(half|most|some|the|a (third|quarter|bit)|\d[/.]\d+)\b)/,
+    /\b(left|threw (away|out)|threw|tossed|binned|saved|boxed( up)?|took home|gave away|gave) (?=(about )?(FRACTION|most|some|the|a bit)\b)|\b(took|brought) (?=FRACTION home)/,
     "skipped ",
   ],
   [/\b(didnt|did not|dont|never) (eat|have|drink|touch|get)\b/, "skipped"],
-  [/\b(didnt|did not|couldnt|could not) finish\b/, "ate 2/3 of"],
 ];
 
 const NEGATION_RULES: RewriteRule[] = [
@@ -144,33 +94,30 @@ const NEGATION_RULES: RewriteRule[] = [
     /\bINTENTION [^.,\n]{1,40}?,? but (?:i )?(?:had|ate|got|chose|ordered|made|went (?:for|with)|ended up|settled for) (?!(NUMBER|half)( slices| pieces)?END|of )/,
     ". had ",
   ],
-  [/\b(didnt|did not|dont) (add|use|take)\b/, "no"],
-  [/\bno (added sugar|sugar added)\b/, "unsweetened"],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
   [/(^|\ban? )no sugar (?=[a-z])(?!(and|or|in|on) )/, "$1sugar free "],
   [/\b(7 ?up|sprite|pepsi|bru) free\b/, "diet $1"],
   [/\b(no|zero) alcohol (?=beer|lager|wine)/, "alcohol free "],
   [/\b(no|non|zero) fat\b|\b0 ?%( fat)?/, "nonfat"],
-  [/\b(zero sugar|(no|zero) cal(orie)?s?(?= [a-z]))\b/, "sugar free"],
+  [/\b(no|zero) cal(orie)?s?(?= [a-z])/, "sugar free"],
   [/\b(?:with )?(?:the )?(skin|bun|crusts?|fat) (taken off|cut off|removed|off)\b/, "without $1"],
-  [/\b([io]n a lettuce (wrap|bun)|lettuce wrapped|protein style)\b/, "no bun"],
   [/\b((hard )?[a-z]{2,8}ed )?eggs?,? (no|without( the)?) yolks?\b/, "egg whites"],
-  [/\b(not (too )?(much|many|a lot of)|easy on the|light on the|hardly any)\b/, "with a bit of"],
 ];
 
 const AMOUNT_RULES: RewriteRule[] = [
   [/\b(oz|lbs?|tbsp|tsp|fl|approx|dr|mr|st|pcs?)\./, "$1 "],
   [/([\d¼-¾]) ?c\.?(?= [a-z])/, "$1 cup"],
+  [/((?:^| )\d+)(?=[a-z]{3})/, "$1 "],
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
   [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
-  [/ twiceEND/, " x2"],
+  [/(,| and)? (twice|(had|went back for|plus) seconds)END/, " x2"],
   [/\ban? (NUMBER) pack of\b/, "$1"],
   [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
   [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
   [/(^|\b(an?|the) )(whole|entire) (?=(pint|bag|box|tub|jar|can|bottle|pack|packet|bar|loaf|sleeve|block)\b)/, "a "],
   // The size of a burger's meat is no second amount: "a cheeseburger with two medium patties".
   [
-    /(burger\b[^.]{0,40}? )((an?|NUMBER) WORDS(patty|patties)|(a )?(1\/[234]|quarter) (lb|pound)( of)? (meat|beef))\b/,
+    /(burger\b[^.]{0,40}? )((an?|NUMBER) (?!extra)WORDS(patty|patties)|(a )?(1\/[234]|quarter) (lb|pound)( of)? (meat|beef))\b/,
     "$1meat",
   ],
   [/\b(12 inch|foot long)(?= WORDS(sub|sandwich))/, "footlong"],
@@ -179,7 +126,6 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\b1[12] inch(?= WORDS(pizza))/, "medium"],
   [/\b1[3-8] inch(?= WORDS(pizza))|\b1[0-4] inch(?= WORDS(tortilla))|\b([6-9]|1\d) inch(?= WORDS(pancake))/, "large"],
   [/\bLENGTH( (x|to|-) LENGTH)*( thick)?\b/, ""],
-  [/\bcubic inch(es)?\b/, "large cube"],
   [/\bindividual (school )?(container|carton|tub)\b/, "small serving"],
   [/\bsingle serv(ing|e) (?!of)/, ""],
   // After a colon, the foods share the amount.
@@ -187,6 +133,7 @@ const AMOUNT_RULES: RewriteRule[] = [
     /(\d ?MEASURE)(?: of an? WORDS| )(?:(?:mix|blend) of|(?:mixture|medley|combination|dish|meal|entree) (?:of|with|featuring))\b/,
     "$1 :",
   ],
+  [/\((or [a-z ]{2,20})\)/, "$1"],
   // "2 (14 oz) cans"
   [/(^|[^\d./])(\d\d?) \((\d[\d.]* ?MEASURE) *\)/, "$1$2 x $3"],
   // A brand or a fat content in parentheses is part of the name: "1 cup (Fage) yogurt", "low fat (1%) milk".
@@ -195,7 +142,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\((\d%)\)/, "$1"],
   // Plain "chicken" is a breast, but half a chicken is half of the bird.
   [
-    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:rotisserie |[a-z]{2,8}ed )?chicken( (dark|white)( meat)?)?END/,
+    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:(?:rotisserie|bbq|barbecue|charcoal|costco|whole|[a-z]{2,8}ed) ){0,2}chicken( (dark|white)( meat)?)?END/,
     "$1$2$3 roast chicken",
   ],
   // One piece of omelet is the amount that one egg makes.
@@ -218,7 +165,6 @@ const PREPARATION_RULES: RewriteRule[] = [
   // The fat is counted as a food of its own, so the food must not also match its fried form.
   [/\b((stir|pan) )?(fried|cooked|sauteed|roasted|tossed) (in|with)\b/, "with"],
   [/\bbuttered (bread|rolls?|crumpets?|bagels?)\b(?! \(?\d)/, "$1 with butter"],
-  [/\bair ?fryer\b/, "fryer"],
 ];
 
 let compiledRules: RewriteRule[] | undefined;
@@ -231,7 +177,8 @@ function compileRule([{ source }, replacement]: RewriteRule): RewriteRule {
 /** Returns the replacements that are applied in order to the lowercase text. */
 export function getRewriteRules(): RewriteRule[] {
   compiledRules ??= [
-    IMPLIED_WORD_RULES,
+    IMPLIED_NOUN_RULES,
+    NAME_RULES,
     DATABASE_NAME_RULES,
     OTHER_NUMBER_RULES,
     SHARE_RULES,

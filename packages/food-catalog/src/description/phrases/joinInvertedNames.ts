@@ -1,0 +1,45 @@
+import {
+  findIngredients,
+  getHeadNoun,
+  isComposite,
+  isDrink,
+  isPlural,
+  isProtein,
+  isSide,
+} from "../names";
+import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
+import { GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
+import { hasHead, hasLeadingAmount, hasTrailingAmount, mergeNeighbors, mergePhrases } from "./phrase";
+import { findCombinedDish } from "./removeIncludedAdditions";
+
+/** True when `second` says which kind the noun of `first` is: "1 oz cheese, cheddar", "steak ribeye". */
+function narrowsNoun({ head: noun, amount }: FoodPhrase, { head, link }: FoodPhrase): boolean {
+  if (noun.text.includes(" ")) return false;
+  const hasNoun = (text: string): boolean => getHeadNoun(text) === getHeadNoun(noun.text);
+  // The noun is the unit in "2 tacos chicken tacos", but a food in "salad potato salad".
+  if (hasNoun(head.text)) return link === "adjacent" && amount !== null;
+  if (noun.category !== head.category) return false;
+  if (link === "comma") return amount !== null && hasNoun(head.food.name);
+  return link === "adjacent" && (hasNoun(head.food.name) || GENERAL_NOUNS.has(noun.text));
+}
+
+/** Returns the variety of the dish of `phrase` that has `filling`: "tacos fish", "pad see ew chicken". */
+function findFilledDish(phrase: FoodPhrase, filling: NameToken, context: ParseContext): NameToken | null {
+  const dish = phrase.head;
+  const isOtherFood = isDrink(filling) || isSide(filling) || (WHOLE_FRUITS.has(filling.text) && !isDrink(dish));
+  if (!isComposite(dish) || dish.category === "salad" || isOtherFood) return null;
+  const isMainIngredient = isProtein(filling) && !isPlural(filling.text) && findIngredients(dish, filling).length > 0;
+  return findCombinedDish(phrase, filling, context) ?? (dish.category === "mainDish" && isMainIngredient ? dish : null);
+}
+
+/** Joins a noun and the name after it that belongs before it. The amount precedes or follows both. */
+export function joinInvertedNames(phrases: Phrase[], context: ParseContext): Phrase[] {
+  return mergeNeighbors(phrases, (first, second) => {
+    if (!hasHead(first) || !hasHead(second) || first.head.category === null) return null;
+    const isComplete = first.link === "negation" || "kcal" in first.statedNutrients || hasTrailingAmount(first);
+    if (isComplete || hasLeadingAmount(second) || (first.amount && second.amount)) return null;
+    const dish = second.link === "adjacent" ? findFilledDish(first, second.head, context) : null;
+    const head = narrowsNoun(first, second) ? second.head : dish;
+    return head && { ...mergePhrases(first, second), head };
+  });
+}
