@@ -46,7 +46,18 @@ export interface ParseContext extends DescriptionOptions {
 
 /** How a phrase relates to the one before it. `adjacent` means that no word or punctuation separates them. */
 export type Link =
-  "adjacent" | "filler" | "comma" | "and" | "clause" | "eaten" | "or" | "with" | "contents" | "negation" | "uneaten" | "correction";
+  | "adjacent"
+  | "filler"
+  | "comma"
+  | "and"
+  | "clause"
+  | "eaten"
+  | "or"
+  | "with"
+  | "contents"
+  | "negation"
+  | "uneaten"
+  | "correction";
 
 export interface NameToken {
   type: "name";

@@ -14,7 +14,9 @@ function isBareArticle({ amount, text }: Phrase): boolean {
 /** True for "ate half" and "had 3 slices", which `selectEatenFoods` applies. */
 export function isEatenAmount(phrase: Phrase): boolean {
   const { link, amount } = phrase;
-  return ["eaten", "uneaten", "correction"].includes(link) && isFragment(phrase) && amount !== null && !isBareArticle(phrase);
+  return (
+    ["eaten", "uneaten", "correction"].includes(link) && isFragment(phrase) && amount !== null && !isBareArticle(phrase)
+  );
 }
 
 function canCompletePrevious(previous: Phrase, fragment: Phrase): boolean {

@@ -1,12 +1,4 @@
-import {
-  findIngredients,
-  getHeadNoun,
-  isComposite,
-  isDrink,
-  isPlural,
-  isProtein,
-  isSide,
-} from "../names";
+import { findIngredients, getHeadNoun, isComposite, isDrink, isPlural, isProtein, isSide } from "../names";
 import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
 import { GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
 import { hasHead, hasLeadingAmount, hasTrailingAmount, mergeNeighbors, mergePhrases } from "./phrase";

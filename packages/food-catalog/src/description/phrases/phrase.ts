@@ -56,7 +56,12 @@ export function getTypedName({ text, head, modifiers }: Phrase): string {
 
 /** True when the amount follows the name: "rice 200 g". */
 export function hasTrailingAmount({ amount, head, modifiers, text }: Phrase): boolean {
-  return amount !== null && head !== null && [head, ...modifiers.filter(({ type }) => type !== "company")].some(token => text.startsWith(token.text)) && !text.endsWith(head.text);
+  return (
+    amount !== null &&
+    head !== null &&
+    [head, ...modifiers.filter(({ type }) => type !== "company")].some(token => text.startsWith(token.text)) &&
+    !text.endsWith(head.text)
+  );
 }
 
 export function hasLeadingAmount(phrase: Phrase): boolean {

@@ -49,7 +49,8 @@ function removeNegatedFoods(phrases: Phrase[]): Phrase[] {
 /** Keeps one food of "chicken or turkey". In "chicken or turkey soup" the second has the noun that both share. */
 function selectAlternative(first: Phrase, second: Phrase): Phrase | null {
   if (second.link !== "or" || !first.head || !second.head) return null;
-  const hasSharedNoun = !hasLeadingAmount(second) && getTypedName(second).includes(" ") && !first.head.text.includes(" ");
+  const hasSharedNoun =
+    !hasLeadingAmount(second) && getTypedName(second).includes(" ") && !first.head.text.includes(" ");
   const { amount, statedNutrients } = mergePhrases(first, { ...second, amount: first.amount ? null : second.amount });
   const warning = `Counted one of “${first.head.text}” and “${second.head.text}”.`;
   return { ...(hasSharedNoun ? second : first), link: first.link, amount, statedNutrients, warning };

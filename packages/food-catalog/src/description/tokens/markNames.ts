@@ -67,7 +67,8 @@ function splitsPreviousName(context: ParseContext, previousWords: string[], name
   // "Bangers and mash with gravy"
   if (previousWord === "and" && secondWord === "with" && previousWords.length > 1 && previousWords[0] !== "")
     return findName(context, [...previousWords, firstWord].join(" "))?.category === "mainDish";
-  const isNameWord = previousWord !== "" && !isStopWord(previousWord) && (findWordRole(previousWord) ?? "descriptor") === "descriptor";
+  const isNameWord =
+    previousWord !== "" && !isStopWord(previousWord) && (findWordRole(previousWord) ?? "descriptor") === "descriptor";
   if (!isNameWord || !/^(with|slices?)$/.test(secondWord ?? "")) return false;
   const canFormCompound = secondWord === "with" && COMPOUND_HEADS.has(previousText) && !findWordRole(previousWord);
   return findName(context, previousText) !== null || (canFormCompound && findName(context, previousWord) !== null);

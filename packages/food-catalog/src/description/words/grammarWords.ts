@@ -53,7 +53,8 @@ const PHRASES_BY_ROLE: Record<Exclude<WordRole, "company">, string> = {
   negation:
     "other than, excluding, avoiding, no, non, not, without, sans, minus, except, except for, apart from, instead of, rather than, hold the",
   uneaten: "skip, skipped, skipping",
-  correction: "i mean, i meant, make that, no wait, wait no, actually no, no actually, no sorry, or rather, scratch that",
+  correction:
+    "i mean, i meant, make that, no wait, wait no, actually no, no actually, no sorry, or rather, scratch that",
   descriptor: DESCRIPTORS,
 };
 

@@ -16,12 +16,10 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
 
-const IMPLIED_NOUN_RULES = IMPLIED_NOUNS.map(
-  ([context, lastWord, omittedWords]): RewriteRule => [
-    new RegExp(`(?:${context.source})(?:${lastWord.source})END`),
-    `$& ${omittedWords}`,
-  ],
-);
+const IMPLIED_NOUN_RULES = IMPLIED_NOUNS.map(([context, lastWord, omittedWords]): RewriteRule => [
+  new RegExp(`(?:${context.source})(?:${lastWord.source})END`),
+  `$& ${omittedWords}`,
+]);
 
 /** Names in another form than the catalog's. */
 const NAME_RULES: RewriteRule[] = [

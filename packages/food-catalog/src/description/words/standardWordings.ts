@@ -39,7 +39,8 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   veggie: "morningstar farms, morning star farms, morningstar, morning star, boca, gardein",
   "whole wheat": "ww",
   with: "w/, w, wiv",
-  "with a bit of": "not much, not too much, not many, not too many, not a lot of, easy on the, light on the, hardly any",
+  "with a bit of":
+    "not much, not too much, not many, not too many, not a lot of, easy on the, light on the, hardly any",
   "with ice cream": "a la mode",
   without: "w/o, w/out",
   "zucchini bread": "zucchini loaf, courgette loaf",
