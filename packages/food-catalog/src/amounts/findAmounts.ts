@@ -1,5 +1,5 @@
 import { readQuantity, skipAddedHalf } from "./readQuantity";
-import { findUnit, type FoodAmount, isMeasuredAmount, type PortionSize } from "./units";
+import { findCountedUnit, findUnit, type FoodAmount, isMeasuredAmount, type PortionSize } from "./units";
 
 export interface AmountMatch {
   amount: FoodAmount;
@@ -22,6 +22,7 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "kid'?s? (meals?|cuisine)",
     "(7|seven) (and|&) (7|seven)",
     "french 75",
     "finger (sandwich(es)?|rolls?|buns?)",
@@ -44,12 +45,15 @@ const NAME_PATTERN = new RegExp(
 const SIZE_PATTERNS: [PortionSize, RegExp][] = [
   ["mini", /^(minis?|miniatures?|tiny|personal|(bite|fun|snack)-sized?)$/],
   ["small", /^(small|sm|little|lil|wee|thin|scant|tall|junior|jr)$/],
-  ["medium", /^(medium|med|grande|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
-  [
-    "large",
-    /^(large|lg|lrg|xl|venti|trenta|king-size|big|huge|massive|giant|jumbo|thick|generous|heaped|heaping|extra-large)$/,
-  ],
+  ["medium", /^(medium|med|md|grande|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
+  ["large", /^(large|lg|lge|lrg|venti|big|thick|generous|heaped|heaping|rounded)$/],
+  ["jumbo", /^(jumbo|xl|trenta|king-size|huge|massive|giant|extra-large)$/],
 ];
+
+/** Sizes only at the start of the text or after a quantity: "a kids fries", but not "fries with the kids". */
+const CHILD_SIZE_PATTERN = /^(kid'?s?|kiddie|child'?s?)$/;
+/** Words between a quantity and its unit that do not change the amount: "1 dry cup". */
+const UNIT_QUALIFIER_PATTERN = /^(dry|full|packed|measuring|individual)$/;
 
 const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^some\b/, 1],
@@ -58,7 +62,13 @@ const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^(lots|a lot|loads|plenty) of\b/, 1.5],
 ];
 
-const SUBUNIT_COUNTS: Record<string, number> = { "lb oz": 16, "kg g": 1000, "l ml": 1000 };
+const SUBUNIT_COUNTS: Record<string, number> = {
+  "lb oz": 16,
+  "kg g": 1000,
+  "l ml": 1000,
+  "cup tbsp": 16,
+  "tbsp tsp": 3,
+};
 
 /** Splits `text` into words, with a number apart from its unit or range: "(150g)" gives "150" and "g". */
 export function splitAmountWords(text: string): string[] {
@@ -79,6 +89,19 @@ function countMatchingWords(pattern: RegExp, words: string[], startIndex: number
   return pattern.exec(words.slice(startIndex, startIndex + 4).join(" "))?.[0].split(" ").length ?? 0;
 }
 
+function readSize(
+  words: string[],
+  index: number,
+  allowsChildSize: boolean,
+): { size: PortionSize; endIndex: number } | null {
+  const wordCount = words[index] === "extra" && words[index + 1] === "large" ? 2 : 1;
+  const word = wordCount === 2 ? "extra-large" : (words[index] ?? "");
+  const isChildSize = allowsChildSize && CHILD_SIZE_PATTERN.test(word);
+  const size = isChildSize ? "small" : SIZE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
+  if (size === undefined) return null;
+  return { size, endIndex: index + wordCount + (/^sized?$/.test(words[index + wordCount] ?? "") ? 1 : 0) };
+}
+
 /** Reads `[quantity] [x] [size] [unit] [and a half] [of]`. */
 function readSimpleAmount(words: string[], startIndex: number): AmountMatch | null {
   const quantityMatch = readQuantity(words, words[startIndex] === "x" ? startIndex + 1 : startIndex);
@@ -87,17 +110,13 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
 
   let index = quantityMatch?.endIndex ?? startIndex;
   if (quantityMatch && words[index] === "x") index += 1;
-  if (words[index] === "extra" && words[index + 1] === "large") index += 1;
-
-  const size = SIZE_PATTERNS.find(([, pattern]) => pattern.test(words[index] ?? ""))?.[0];
-  if (size !== undefined) {
-    amount.size = size;
-    index += /^sized?$/.test(words[index + 1] ?? "") ? 2 : 1;
-  }
+  const sizeMatch = readSize(words, index, quantityMatch !== null || startIndex === 0);
+  if (sizeMatch) amount.size = sizeMatch.size;
+  index = sizeMatch?.endIndex ?? index;
+  if (quantityMatch && UNIT_QUALIFIER_PATTERN.test(words[index] ?? "") && findUnit(words[index + 1] ?? "")) index += 1;
 
   const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
-  // A finger is a unit only here, after its count: "2 finger Kit Kat", but not "vegetable fingers".
-  const unit = twoWordUnit ?? findUnit(words[index]?.replace(/^finger/, "piece") ?? "");
+  const unit = twoWordUnit ?? (quantityMatch ? findCountedUnit : findUnit)(words[index] ?? "");
   const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
   // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
   const halfEndIndex = skipAddedHalf(words, unitEndIndex);
@@ -115,7 +134,7 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
   return { amount, startIndex, endIndex: words[index] === "of" ? index + 1 : index };
 }
 
-/** Combines two adjacent amounts of which the second is measured: "2 x 150 g", "1 lb 4 oz", "1 cup (240 ml)". */
+/** Combines two adjacent amounts of which the second is measured or a subunit: "2 x 150 g", "1 lb 4 oz", "1 cup (240 ml)". */
 function combineAmounts(first: FoodAmount, second: FoodAmount): FoodAmount {
   if (first.unit === null) return { ...second, quantity: first.quantity * second.quantity };
   const subunitCount = SUBUNIT_COUNTS[`${first.unit} ${second.unit}`] ?? 0;
@@ -139,8 +158,9 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
   if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
     return { ...(second.amount.quantity > 1 ? second : first), startIndex, endIndex: second.endIndex };
   }
+  const isSubunit = `${first.amount.unit} ${second?.amount.unit}` in SUBUNIT_COUNTS;
   const match =
-    second !== null && isMeasuredAmount(second.amount)
+    second !== null && (isSubunit || isMeasuredAmount(second.amount))
       ? { amount: combineAmounts(first.amount, second.amount), startIndex, endIndex: second.endIndex }
       : first;
 

@@ -1,11 +1,7 @@
 import { extractTerms, getNameKey } from "../text/tokenize";
 import type { CatalogFood } from "../types";
-import {
-  DRY_PORTIONS_BY_FOOD_GROUP,
-  PORTIONS_BY_FOOD_GROUP,
-  PORTIONS_BY_NOUNS,
-  type TypicalPortions,
-} from "./typicalPortions";
+import { DRY_PORTIONS_BY_FOOD_GROUP, PORTIONS_BY_CATEGORY, SERVING_GRAMS_BY_FOOD_GROUP } from "./fallbackPortions";
+import { PORTIONS_BY_NOUNS, type TypicalPortions } from "./typicalPortions";
 
 export type PortionedFood = Pick<CatalogFood, "name" | "portions"> &
   Partial<Pick<CatalogFood, "countPortion" | "foodGroupCode" | "category">> & { detail?: string | null };
@@ -47,7 +43,12 @@ function findKindPortions(food: PortionedFood): TypicalPortions {
   return isSmallServing && isDish ? {} : kind;
 }
 
-/** Returns the portions of this kind of food, and the less specific ones of its food group. */
+/** Returns the portions of this kind of food, and the less specific ones of its category and food group. */
 export function findTypicalPortions(food: PortionedFood): { kind: TypicalPortions; group: TypicalPortions } {
-  return { kind: findKindPortions(food), group: PORTIONS_BY_FOOD_GROUP[food.foodGroupCode ?? ""] ?? {} };
+  const { category, foodGroupCode = "" } = food;
+  const group = {
+    ...(category && PORTIONS_BY_CATEGORY[category]),
+    serving: SERVING_GRAMS_BY_FOOD_GROUP[foodGroupCode],
+  };
+  return { kind: findKindPortions(food), group };
 }

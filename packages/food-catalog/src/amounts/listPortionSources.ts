@@ -5,6 +5,7 @@ import { findUnit, ML_BY_VOLUME_UNIT, type Unit } from "./units";
 
 /** The portion data of one food, from every source. */
 export interface PortionSources {
+  category: PortionedFood["category"];
   ownPortions: FoodPortion[];
   defaultPortion: FoodPortion;
   /** One counted item. Null for a food that is not counted, such as rice. */
@@ -16,22 +17,6 @@ export interface PortionSources {
 const DEFAULT_SERVING_GRAMS = 100;
 /** A packet's serving of this many typical items is of a food that is counted in items: "20 almonds". */
 const MIN_ITEM_COUNT_PER_SERVING = 10;
-const MIN_PIECE_COUNT = 5;
-const MIN_CUT_COUNT = 3;
-const MIN_CUT_ITEM_GRAMS = 60;
-const CUT_COUNT_PER_ITEM = 5;
-const CUT_CATEGORIES: PortionedFood["category"][] = ["vegetable", "fruit", "meat"];
-const SMALL_PIECE_CATEGORIES: PortionedFood["category"][] = [
-  "vegetable",
-  "fruit",
-  "legume",
-  "nut",
-  "sweet",
-  "snack",
-  "cereal",
-  "fish",
-  "mainDish",
-];
 
 export function getLabelUnit({ label }: FoodPortion): Unit | null {
   return findUnit(/^(fl oz|[a-z]+)/i.exec(label)?.[0] ?? "");
@@ -46,30 +31,13 @@ function findStatedServing(portions: FoodPortion[]): FoodPortion | undefined {
   return portions.find(portion => getLabelUnit(portion) === "serving") ?? portions.find(portion => !isVolume(portion));
 }
 
-/** Returns the weight of one of `count` pieces that are cut from one large item: "4 pieces of mango". */
-function findCutGrams({ category }: PortionedFood, kind: TypicalPortions, count: number): number | undefined {
-  if (count < MIN_CUT_COUNT || kind.slice === undefined || !CUT_CATEGORIES.includes(category)) return undefined;
-  // A piece of a sausage is a link.
-  const itemGrams = kind.piece ?? (category === "meat" ? 0 : (kind.item ?? 0));
-  return itemGrams >= MIN_CUT_ITEM_GRAMS ? itemGrams / CUT_COUNT_PER_ITEM : undefined;
-}
-
 /** A food from outside the catalog is counted in its own serving, and only without one like others of its kind. */
 export function listPortionSources(food: PortionedFood, count: number): PortionSources {
   const { kind, group } = findTypicalPortions(food);
-  const { portions: ownPortions, countPortion } = food;
-  const tables = { ownPortions, kind, group };
+  const { category, portions: ownPortions, countPortion } = food;
+  const tables = { category, ownPortions, kind, group };
   const [defaultPortion] = ownPortions;
-  if (countPortion !== undefined && defaultPortion) {
-    // "10 green beans" are pieces, not servings.
-    const countsPieces =
-      countPortion === null && count >= MIN_PIECE_COUNT && SMALL_PIECE_CATEGORIES.includes(food.category);
-    const piece =
-      findCutGrams(food, kind, count) ??
-      kind.piece ??
-      (countsPieces ? defaultPortion.grams / MIN_ITEM_COUNT_PER_SERVING : undefined);
-    return { ...tables, kind: { ...kind, piece }, defaultPortion, countPortion };
-  }
+  if (countPortion !== undefined && defaultPortion) return { ...tables, defaultPortion, countPortion };
 
   const item =
     kind.item === undefined ? null : { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };

@@ -16,7 +16,14 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "condensed milk, evaporated milk, dulce de leche": { serving: 35 },
   "coconut milk, coconut cream": { serving: 60, can: 400 },
   yogurt: { serving: 170, cup: 245, container: 170, bowl: 220, tube: 60 },
-  "cheese, cheddar, mozzarella, feta, brie": { serving: 30, cup: 113, slice: 24, piece: 28, square: 12, stick: 28 },
+  "cheese, cheddar, mozzarella, feta, brie, halloumi, havarti": {
+    serving: 30,
+    cup: 113,
+    slice: 24,
+    piece: 28,
+    square: 12,
+    stick: 28,
+  },
   "parmesan, parmesan cheese": { serving: 10, cup: 100, handful: 20 },
   "cottage cheese, ricotta, ricotta cheese": { serving: 113, cup: 220, container: 200, bowl: 220 },
   "cream cheese, sour cream": { serving: 29, cup: 232 },
@@ -27,8 +34,8 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "fat, backfat, shortening, suet": { serving: 13 },
 
   "bread, sourdough": { item: 30, slice: 30, piece: 30 },
-  toast: { item: 26, slice: 26, piece: 26 },
-  "french toast": { item: 65, slice: 65, piece: 65, serving: 130 },
+  toast: { item: 26, slice: 26, piece: 26, stick: 7 },
+  "french toast": { item: 65, slice: 65, piece: 65, serving: 130, stick: 24 },
   "banana bread, cornbread": { item: 60, slice: 60 },
   "scone, biscuit": { item: 55 },
   "garlic bread": { item: 43, slice: 43, piece: 43, serving: 60 },
@@ -49,7 +56,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   pancake: { item: 45, serving: 135 },
   waffle: { item: 45, serving: 75 },
   "cracker, saltine": { item: 3.5, serving: 20, cup: 60, handful: 20, bag: 30, tube: 100 },
-  "graham cracker": { item: 14, serving: 28 },
+  "graham cracker": { item: 14, serving: 28, square: 7, cup: 60 },
   "sandwich cracker": { item: 6.5, serving: 39, bag: 39 },
   matzo: { item: 28 },
   "wafer, marie biscuit": { item: 6, serving: 24 },
@@ -70,17 +77,17 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 120, fillet: 172, half: 172 },
   "turkey breast": { serving: 110, cup: 140, slice: 28, piece: 42 },
   "thigh, drumstick": { item: 90, serving: 160 },
-  wing: { item: 34, serving: 135 },
+  wing: { item: 34, serving: 135, plate: 300 },
   "turkey wing, turkey thigh, chicken leg": { item: 180 },
   "turkey leg, turkey drumstick": { item: 320 },
-  "nugget, mcnugget": { item: 16, serving: 96 },
+  "nugget, mcnugget": { item: 16, serving: 96, cup: 130 },
   "tender, chicken strip, chicken finger, fish stick": { item: 32, serving: 128 },
   "steak, sirloin, ribeye": { item: 200, slice: 30, piece: 110 },
-  "steak bite, burnt end, gizzard, chicken liver": { piece: 25 },
+  "steak bite, beef tip, burnt end, gizzard, chicken liver": { piece: 25 },
   "pork loin, pork tenderloin, brisket, pot roast, leg of lamb, roast turkey": { slice: 45, serving: 130, cup: 140 },
   "pork chop": { item: 150 },
   "lamb chop": { item: 70, serving: 140 },
-  rib: { item: 38, serving: 155 },
+  rib: { item: 38, serving: 155, plate: 280 },
   "beef rib, prime rib, short rib": { serving: 140, slice: 140 },
   "salt pork, pate, liverwurst, spread": { serving: 30 },
   patty: { item: 85 },
@@ -92,7 +99,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "bratwurst, italian sausage": { item: 85, slice: 10 },
   "kielbasa, smoked sausage, polish sausage, andouille, andouille sausage": { item: 85, slice: 10, piece: 14 },
   "ham, bologna, pastrami": { item: 28, slice: 28, serving: 56 },
-  "salami, prosciutto, chorizo, jerky": { item: 10, slice: 10, serving: 30 },
+  "salami, prosciutto, chorizo, jerky": { item: 10, slice: 10, serving: 30, stick: 28 },
   pepperoni: { item: 2, slice: 2, serving: 28 },
   "fish, salmon, cod, trout, haddock": { serving: 150, fillet: 160, piece: 140, can: 140, cup: 140 },
   "tilapia, mackerel": { serving: 130, fillet: 100 },
@@ -100,6 +107,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   tuna: { serving: 100, can: 140, cup: 154, bag: 74 },
   sardine: { item: 12, serving: 90, can: 92 },
   "shrimp, prawn, mussel, clam, oyster, scallop": { item: 10, serving: 100, cup: 145 },
+  "calamari, squid, octopus, crayfish": { piece: 12 },
   anchovy: { item: 4, serving: 20 },
   "roe, caviar": { serving: 16 },
   "crab cake": { item: 60, serving: 120 },
@@ -108,7 +116,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "bean, lentil, chickpea, split pea, black eyed pea": { serving: 130, cup: 175, can: 250, bowl: 260, piece: 1.2 },
   "baked bean, refried bean": { serving: 160, cup: 254, can: 415 },
 
-  "apple, pear": { item: 180, slice: 18, cup: 125 },
+  "apple, pear": { item: 180, slice: 18, cup: 125, bag: 60 },
   banana: { item: 118, slice: 8, cup: 150 },
   orange: { item: 131, slice: 16 },
   "peach, nectarine": { item: 150, slice: 18 },
@@ -116,11 +124,11 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "clementine, tangerine, mandarin": { item: 76 },
   grapefruit: { item: 246 },
   "apricot, fig": { item: 40, serving: 80 },
-  "lychee, kumquat": { item: 12, serving: 90 },
+  "lychee, kumquat, rambutan": { item: 12, serving: 90 },
   "persimmon, pomegranate": { item: 170 },
   "plantain, papaya": { slice: 20, serving: 120 },
   mango: { item: 210, slice: 25, serving: 165 },
-  avocado: { item: 150, slice: 15, serving: 70 },
+  avocado: { item: 150, slice: 15, piece: 30, serving: 70 },
   watermelon: { item: 4500, slice: 286, piece: 120, serving: 280, cup: 152 },
   cantaloupe: { item: 550, slice: 70, piece: 20, serving: 160, cup: 160 },
   "fruit salad": { piece: 150, serving: 120, bowl: 180 },
@@ -133,11 +141,11 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "dried pear, dried peach": { item: 15, serving: 40 },
   "lemon juice, lime juice, peel": { serving: 12 },
   concentrate: { serving: 60 },
-  potato: { item: 173, serving: 200, cup: 156, slice: 25 },
-  "sweet potato": { item: 130, slice: 25, cup: 200 },
+  potato: { item: 173, piece: 100, serving: 200, cup: 156, slice: 25 },
+  "sweet potato": { item: 130, piece: 100, slice: 25, cup: 200 },
   "mashed potato, potato salad": { serving: 190, cup: 210, scoop: 110 },
   "fry, french fry": { item: 4, serving: 117, cup: 60, handful: 35, plate: 200, bag: 117 },
-  "onion ring": { item: 15, serving: 100 },
+  "onion ring": { item: 15, serving: 100, cup: 60 },
   "tater tot, potato puff": { item: 9, serving: 90, cup: 128 },
   "potato wedge": { item: 25, serving: 125, cup: 120 },
   "hash brown": { item: 55, serving: 110 },
@@ -149,15 +157,16 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "spring onion, jalapeno, chili pepper, green chili, serrano pepper": { item: 15, slice: 2, bunch: 100 },
   "cilantro, parsley, chives, ginger, ginger root, seaweed": { serving: 5, bunch: 40 },
   eggplant: { item: 400, slice: 30, piece: 30, serving: 100 },
-  "broccoli, cauliflower": { piece: 15, serving: 85, cup: 140 },
-  carrot: { item: 61, stick: 7, slice: 3, serving: 75 },
+  "broccoli, cauliflower": { piece: 15, serving: 85, cup: 140, bag: 300 },
+  vegetable: { bag: 300 },
+  carrot: { item: 61, stick: 7, slice: 3, serving: 75, bag: 85 },
   "baby carrot": { item: 10, serving: 85 },
   "cucumber, zucchini": { item: 220, slice: 7, serving: 80 },
   "onion, bell pepper": { item: 115, slice: 12, serving: 50 },
   celery: { item: 40, stick: 40 },
   garlic: { item: 3 },
   corn: { item: 100, serving: 85, cup: 150, can: 250 },
-  "pea, green bean, edamame": { serving: 80, cup: 145, can: 250 },
+  "pea, green bean, edamame": { serving: 80, cup: 145, can: 250, bag: 300 },
   "lettuce, spinach, kale, arugula, greens, watercress": {
     piece: 8,
     serving: 50,
@@ -186,7 +195,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "mayonnaise, ketchup, catsup, relish, vinegar": { serving: 15, cup: 235, bag: 10 },
   "soy sauce, tamari, fish sauce, worcestershire sauce, miso, tomato paste, caper, horseradish": { serving: 15 },
   "mustard, hot sauce, sriracha, wasabi, yeast extract spread": { serving: 6, cup: 245 },
-  "dressing, vinaigrette, pesto, sauce": { serving: 30, cup: 245 },
+  "dressing, vinaigrette, pesto, sauce": { serving: 30, side: 45, cup: 245 },
   "marinara, marinara sauce, pasta sauce, tomato sauce": { serving: 125, cup: 255, container: 600 },
   gravy: { serving: 60, cup: 235 },
   "honey, jam, jelly, marmalade, preserves": { serving: 20, cup: 330 },
@@ -200,8 +209,8 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
 
   "chips, pretzel, cheese puff": { item: 2, piece: 2, serving: 30, cup: 28, handful: 22, bag: 32, bowl: 55 },
   "chocolate chip": { item: 0.5, serving: 15, cup: 168 },
-  popcorn: { serving: 28, cup: 9, bag: 70, bowl: 35, handful: 6, container: 120 },
-  cookie: { item: 15, serving: 30, bag: 56, tube: 150 },
+  "popcorn, kettle corn": { serving: 28, cup: 9, bag: 70, bowl: 35, handful: 6, container: 120 },
+  cookie: { item: 15, serving: 30, bag: 56, tube: 150, row: 150, container: 250, handful: 30, cup: 80 },
   brownie: { item: 56, square: 56, slice: 56, cup: 120 },
   "doughnut, donut, eclair": { item: 60 },
   cake: { item: 95, slice: 95, piece: 95, bite: 10, cup: 100, bowl: 120 },
@@ -210,7 +219,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "cupcake, snack cake": { item: 50 },
   "pie, quiche": { item: 130, slice: 130, piece: 130, cup: 200, bowl: 200 },
   "pot pie": { item: 270 },
-  "chocolate, candy": { serving: 40, square: 10, piece: 10, bar: 45, handful: 35, bag: 48, container: 45 },
+  "chocolate, candy": { serving: 40, square: 10, piece: 10, bar: 45, row: 25, handful: 35, bag: 48, container: 45 },
   "gummy candy, jelly bean": { item: 2.5, serving: 35, cup: 180 },
   "brittle, fondant, licorice": { item: 12, serving: 36 },
   "fruit snack": { piece: 2.3, bag: 25 },
@@ -223,7 +232,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "flan, gelatin dessert, apple crisp, applesauce": { serving: 120, cup: 255, container: 110 },
   pizza: { item: 750, slice: 107, piece: 107, serving: 107 },
   "burger, hamburger, cheeseburger, sandwich, sub, burrito, wrap": { serving: 190 },
-  nachos: { cup: 110 },
+  nachos: { cup: 110, piece: 20, plate: 320 },
   quesadilla: { slice: 48, piece: 48 },
   "hot dog, hotdog, taco": { serving: 95 },
   "dumpling, potsticker, pierogi, sushi": { item: 30, piece: 30, serving: 180 },
@@ -247,38 +256,4 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "wine, champagne": { serving: 147, cup: 235, glass: 147, bottle: 745 },
   "vodka, whiskey, gin, rum, spirits, liqueur, creme de menthe": { serving: 42, cup: 222, glass: 56, bottle: 700 },
   "daiquiri, pina colada, whiskey sour, tequila sunrise, sake": { serving: 140 },
-};
-
-/** Portions for a food whose name has no entry above, keyed by USDA food group code. */
-export const PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
-  "0100": { serving: 60, cup: 240 }, // Dairy and eggs
-  "0200": { serving: 1, cup: 110 }, // Spices and herbs
-  "0400": { serving: 14, cup: 220 }, // Fats and oils
-  "0500": { serving: 130, cup: 140, slice: 28 }, // Poultry
-  "0600": { serving: 120, cup: 245 }, // Soups and sauces
-  "0700": { serving: 56, cup: 140, slice: 25 }, // Sausages and luncheon meats
-  "0800": { serving: 40, cup: 40 }, // Breakfast cereals
-  "0900": { serving: 120, cup: 160, slice: 20, piece: 20, can: 400 }, // Fruits
-  "1000": { serving: 130, cup: 140, slice: 28 }, // Pork
-  "1100": { serving: 85, cup: 140, slice: 15, piece: 20, can: 250 }, // Vegetables
-  "1200": { serving: 28, cup: 135, handful: 28 }, // Nuts and seeds
-  "1300": { serving: 140, cup: 140, slice: 28 }, // Beef
-  "1400": { serving: 300, cup: 240, can: 355, bottle: 500 }, // Beverages
-  "1500": { serving: 120, cup: 140, fillet: 150 }, // Fish and shellfish
-  "1600": { serving: 120, cup: 180 }, // Legumes
-  "1700": { serving: 130, cup: 140, slice: 28 }, // Lamb, veal and game
-  "1800": { serving: 55, cup: 60, slice: 35 }, // Baked products
-  "1900": { serving: 40, cup: 190, handful: 35 }, // Sweets
-  "2000": { serving: 160, cup: 165 }, // Grains and pasta
-  "2100": { serving: 180, cup: 200 }, // Fast foods
-  "2200": { serving: 250, cup: 220 }, // Prepared dishes
-  "2500": { serving: 30, cup: 45, handful: 28, bag: 32 }, // Snacks
-  "3500": { serving: 100 }, // American Indian and Alaska Native foods
-  "3600": { serving: 280, cup: 190 }, // Restaurant dishes
-};
-
-export const DRY_PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
-  "0600": { serving: 45, bowl: 85, cup: 100 },
-  "1400": { serving: 20, glass: 20, mug: 25, bottle: 35, can: 35, scoop: 30, cup: 110 },
-  "2000": { serving: 65, bowl: 90, plate: 100, cup: 165 },
 };

@@ -9,55 +9,43 @@ const UNIT_ALIASES = {
   cl: [],
   dl: [],
   l: ["liter", "litre"],
-  "fl oz": ["floz", "fluid ounce", "fluid oz"],
-  tsp: ["teaspoon", "teaspoonful"],
-  tbsp: ["tbs", "tbl", "tblsp", "tbls", "tb", "tablespoon", "tablespoonful"],
-  cup: ["cupful"],
+  "fl oz": ["floz", "fluid ounce", "fluid oz", "fl ounce"],
+  tsp: ["teaspoon", "teaspoonful", "tea spoon", "tspn"],
+  tbsp: ["tbs", "tbl", "tblsp", "tbls", "tb", "tablespoon", "tablespoonful", "table spoon", "tbspn"],
+  cup: ["cupful", "cp"],
   pint: ["pt"],
   quart: ["qt"],
   gallon: ["gal"],
   shot: ["jigger"],
-  glass: [],
+  glass: ["tumbler", "flute"],
   mug: [],
   ladle: [],
-  spoonful: ["spoon", "squirt", "squeeze", "smear", "scrape", "schmear", "pump"],
+  ramekin: ["dipping cup"],
+  spoonful: ["spoon", "spoonfull", "spoon full", "capful", "squirt", "squeeze", "smear", "scrape", "schmear", "pump"],
   dollop: ["blob"],
-  splash: ["sip", "glug", "swig", "drop"],
+  splash: ["sip", "glug", "swig", "gulp", "drop"],
   drizzle: [],
   sprinkle: ["sprinkling"],
   pinch: ["dash", "sprig"],
-  pat: [],
+  pat: ["dab"],
   knob: [],
   bowl: ["bowlful"],
   plate: ["plateful"],
-  handful: ["fistful"],
+  handful: ["fistful", "handfull", "hand full", "palmful"],
   scoop: [],
   can: ["tin"],
-  bottle: [],
+  bottle: ["btl"],
   container: ["pot", "tub", "carton", "jar", "box", "punnet"],
-  bag: ["packet", "pack", "package", "pouch", "sachet", "envelope", "pkt", "pkg"],
+  bag: ["packet", "pack", "package", "pouch", "sachet", "envelope", "pk", "pkt", "pkg"],
   "sharing bag": ["share bag", "family bag", "party bag"],
-  serving: ["portion", "helping", "order", "stack", "basket", "drink"],
+  serving: ["portion", "helping", "serv", "svg", "srvg", "order", "stack", "basket", "drink"],
   bucket: [],
   bunch: [],
   side: [],
   bite: ["mouthful", "forkful"],
-  piece: [
-    "pc",
-    "ct",
-    "count",
-    "patty",
-    "pattie",
-    "ear",
-    "stalk",
-    "spear",
-    "floret",
-    "clove",
-    "leaf",
-    "leaves",
-    "sheet",
-  ],
+  piece: ["pc", "ct", "count", "ear", "stalk", "spear", "floret", "clove", "leaf", "leaves", "sheet"],
   link: [],
+  patty: ["pattie"],
   half: ["halves"],
   slice: ["rasher", "strip", "wedge", "triangle", "sliver", "segment"],
   fillet: ["filet"],
@@ -66,6 +54,7 @@ const UNIT_ALIASES = {
   bar: [],
   tube: ["sleeve"],
   rack: [],
+  row: [],
   loaf: ["loaves"],
   pitcher: ["jug"],
   footlong: [],
@@ -75,7 +64,7 @@ const UNIT_ALIASES = {
 } as const;
 
 export type Unit = keyof typeof UNIT_ALIASES;
-export type PortionSize = "mini" | "small" | "medium" | "large";
+export type PortionSize = "mini" | "small" | "medium" | "large" | "jumbo";
 
 export interface FoodAmount {
   quantity: number;
@@ -121,8 +110,23 @@ const UNITS_BY_SPELLING = new Map(
   ),
 );
 
+/** Words that are a unit only after a quantity: "2 finger Kit Kat" and "a dish of", but not "fish fingers". */
+const COUNTED_UNIT_PATTERNS: [Unit, RegExp][] = [
+  ["piece", /^(fingers?|bones)$/],
+  ["slice", /^(rounds|rings|coins|sections?)$/],
+  ["bite", /^(taste|nibble|lick)s?$/],
+  ["bowl", /^dish(es)?$/],
+  ["plate", /^platters?$/],
+  ["serving", /^trays?$/],
+];
+
 export function findUnit(spelling: string): Unit | null {
   return UNITS_BY_SPELLING.get(spelling.toLowerCase()) ?? null;
+}
+
+/** Like `findUnit`, for the word directly after a quantity. */
+export function findCountedUnit(spelling: string): Unit | null {
+  return findUnit(spelling) ?? COUNTED_UNIT_PATTERNS.find(([, pattern]) => pattern.test(spelling))?.[0] ?? null;
 }
 
 export function isUnitPrefix(text: string): boolean {

@@ -2,12 +2,19 @@ import { createNounList } from "../text/wordList";
 import type { PortionedFood } from "./findTypicalPortions";
 import type { FoodAmount, PortionSize } from "./units";
 
-const PIZZA_GRAMS_BY_SIZE: Record<PortionSize, number> = { mini: 230, small: 380, medium: 620, large: 850 };
+const PIZZA_GRAMS_BY_SIZE: Record<PortionSize, number> = {
+  mini: 230,
+  small: 380,
+  medium: 620,
+  large: 850,
+  jumbo: 1_100,
+};
 const DEFAULT_PIZZA_GRAMS = 500;
 
 /** Estimates of the edible weight of foods that are usually eaten in parts, by the nouns that end their names. */
 const WHOLE_GRAMS_BY_NOUNS = Object.entries({
-  "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, duck": 700,
+  "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, barbecue chicken, duck": 700,
+  meatloaf: 900,
   goose: 2_000,
   rib: 560,
   "baguette, french bread, focaccia": 250,

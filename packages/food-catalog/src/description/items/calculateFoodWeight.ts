@@ -1,9 +1,11 @@
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
-import type { FoodAmount, Unit } from "../../amounts/units";
+import type { FoodAmount } from "../../amounts/units";
 import type { RegionOptions } from "../../types";
-import { getHeadNoun, isDrink, isPlural } from "../names";
+import { getHeadNoun, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
+import { correctAmount, isExcessive } from "./correctAmount";
 import { interpretAmount } from "./interpretAmount";
+import { PIZZA_SLICES_PER_MEAL } from "./interpretCount";
 
 export interface Weight extends ResolvedPortion {
   /** The amount that `grams` was calculated from. */
@@ -12,31 +14,15 @@ export interface Weight extends ResolvedPortion {
   warning?: string;
 }
 
-const MAX_PLAUSIBLE_FOOD_GRAMS = 1_500;
-const MAX_PLAUSIBLE_DRINK_GRAMS = 4_000;
-const MAX_PLAUSIBLE_KCAL = 2_500;
-/** A smaller number is not a weight in grams or a volume in millilitres. */
-const MIN_METRIC_QUANTITY = 20;
 const MAX_SMALL_ITEM_KCAL = 350;
-const MAX_TRACE_GRAMS = 2;
-
-const SMALLER_UNITS: Partial<Record<Unit, Unit>> = {
-  kg: "g",
-  lb: "g",
-  oz: "g",
-  l: "ml",
-  cl: "ml",
-  "fl oz": "ml",
-  cup: "g",
-};
-const LARGER_UNITS: Partial<Record<Unit, Unit>> = { g: "kg", ml: "l" };
 
 /** Without an amount, "egg" is one egg, "eggs" and "bacon" are a serving, and "onion" is a serving because that is less. */
 function findUsualPortion({ text, food, category }: NameToken): ResolvedPortion {
   const portion = resolvePortion(null, food);
   const serving = resolvePortion({ quantity: 1, unit: "serving" }, food);
   const isSliced = portion.serving?.label === "slice";
-  if (category === "pizza" && isSliced) return { ...portion, grams: portion.grams * 2, isGuess: true };
+  if (category === "pizza" && isSliced)
+    return { ...portion, grams: portion.grams * PIZZA_SLICES_PER_MEAL, isGuess: true };
   if (!isPlural(text)) return isSliced || serving.grams < portion.grams ? serving : portion;
 
   // A plural of a food whose serving is one small item is two of them: "tacos", but not "Snickers".
@@ -46,27 +32,6 @@ function findUsualPortion({ text, food, category }: NameToken): ResolvedPortion 
   return isOneSmallItem && isCounted ? { ...serving, grams: serving.grams * 2, isGuess: true } : serving;
 }
 
-function isExcessive({ grams }: ResolvedPortion, name: NameToken): boolean {
-  const maxGrams = isDrink(name) || name.category === "dairy" ? MAX_PLAUSIBLE_DRINK_GRAMS : MAX_PLAUSIBLE_FOOD_GRAMS;
-  return grams > maxGrams || (grams * name.food.per100g.kcal) / 100 > MAX_PLAUSIBLE_KCAL;
-}
-
-/** Returns the unit that was probably meant when `amount` is far too much or too little of the food. */
-function findLikelierUnit(
-  { quantity, unit, size }: FoodAmount,
-  portion: ResolvedPortion,
-  name: NameToken,
-): Unit | undefined {
-  if (isExcessive(portion, name)) {
-    if (unit === null && quantity >= MIN_METRIC_QUANTITY) return "g";
-    // "3 pizza" omits a unit, whereas "3 pizzas" counts whole items.
-    if (unit === null && size === undefined && quantity >= 2 && !isPlural(name.text)) return "slice";
-    return unit && quantity >= MIN_METRIC_QUANTITY ? SMALLER_UNITS[unit] : undefined;
-  }
-  const isTrace = portion.grams <= MAX_TRACE_GRAMS && resolvePortion(null, name.food).grams >= 80;
-  return unit && isTrace ? LARGER_UNITS[unit] : undefined;
-}
-
 /** Returns the weight of the food as served, with an implausible amount corrected or flagged. */
 export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: RegionOptions): Weight {
   if (phrase.impliedGrams) return { grams: phrase.impliedGrams, serving: null, isGuess: true, amount: null };
@@ -74,16 +39,11 @@ export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: Re
   const amount = interpretAmount(phrase, name, options);
   if (amount === null) return { ...findUsualPortion(name), amount };
 
-  const portion = resolvePortion(amount, name.food, options);
-  const unit = findLikelierUnit(amount, portion, name);
-  const correctedPortion = unit && resolvePortion({ ...amount, unit }, name.food);
-  if (unit && correctedPortion && !isExcessive(correctedPortion, name)) {
-    return {
-      ...correctedPortion,
-      amount: { ...amount, unit },
-      warning: `“${phrase.text}” seemed unlikely, so the unit was changed.`,
-    };
+  const correctedAmount = correctAmount(amount, name);
+  if (correctedAmount) {
+    const warning = `“${phrase.text}” seemed unlikely, so the unit was changed.`;
+    return { ...resolvePortion(correctedAmount, name.food, options), amount: correctedAmount, warning };
   }
-  const isImplausible = unit !== undefined || isExcessive(portion, name);
-  return { ...portion, amount, warning: isImplausible ? "This is an unusual amount, so check it." : undefined };
+  const warning = isExcessive(amount, name) ? "This is an unusual amount, so check it." : undefined;
+  return { ...resolvePortion(amount, name.food, options), amount, warning };
 }

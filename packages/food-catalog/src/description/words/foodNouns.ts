@@ -107,10 +107,6 @@ export const ANIMALS = createWordList("beef, pork, lamb, chicken, turkey");
 /** Meats that people weigh apart from their side dish. */
 export const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
 
-/** Nouns that name a whole dish and never one of its pieces. */
-export const MASS_NOUNS = createNounList(`chicken, duck, pork belly, brisket, london broil, tuna, tofu, tikka, calamari,
-  scampi, shrimp cocktail, ravioli, gnocchi, cauliflower, broccoli, edamame`);
-
 /** Nouns that start an inverted name. "Bread" and "yogurt" more often start a list: "60 g bread, cheese". */
 export const LEADING_NOUNS =
   createWordList(`cheese, fish, nuts, seeds, oil, soup, sauce, gravy, salad dressing, candies,

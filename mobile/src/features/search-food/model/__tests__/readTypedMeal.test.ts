@@ -57,7 +57,7 @@ test.each([
   ["150g rice for lunch", "150g rice"],
   ["3 egg omelette", "3 pieces of omelette"],
   ["half a chicken", "half a roast chicken"],
-  ["whole pizza", "1 pizza"],
+  ["whole pizza", "a pizza"],
 ])("%j is offered as %j", (query, equivalentText) => {
   const [{ name, grams }] = parseDescription(catalog, equivalentText).items;
 

@@ -1,0 +1,49 @@
+import type { PortionedFood } from "./findTypicalPortions";
+import type { PortionSources } from "./listPortionSources";
+
+/** From this count up, the pieces of a food that is cut to any size are bite-sized. */
+export const MIN_BITE_COUNT = 5;
+const MAX_BITE_GRAMS = 30;
+const MAX_FULL_PIECE_COUNT = 2;
+const MIN_CUT_GRAMS = 60;
+const PRODUCE_CATEGORIES: PortionedFood["category"][] = ["vegetable", "fruit"];
+const ENTREE_CATEGORIES: PortionedFood["category"][] = ["meat", "poultry", "fish", "mainDish"];
+/** Categories whose uncounted foods can consist of pieces, as popcorn and calamari do. */
+const LOOSE_CATEGORIES = [...PRODUCE_CATEGORIES, ...ENTREE_CATEGORIES, "legume", "nut", "sweet", "snack", "cereal"];
+const PIECE_COUNT_PER_SERVING = 10;
+const BONELESS_CUT_PATTERN = /fillet|breast|steak/;
+
+function calculateBiteGrams(fullGrams: number): number {
+  return Math.min(fullGrams / 4, MAX_BITE_GRAMS);
+}
+
+/** One piece of apple is the fruit, whereas four pieces of mango and two of cucumber are cut from one. */
+function findProducePieceGrams({ category, kind }: PortionSources, count: number): number | undefined {
+  const fullGrams = kind.piece ?? kind.item ?? 0;
+  const maxWholeCount = category === "fruit" || kind.piece !== undefined ? MAX_FULL_PIECE_COUNT : 1;
+  const isCut = count > maxWholeCount && kind.slice !== undefined && fullGrams >= MIN_CUT_GRAMS;
+  return isCut ? calculateBiteGrams(fullGrams) : kind.piece;
+}
+
+/** One or two pieces of chicken are portions, three or four are half portions, and more are bites. Meat is sliced. */
+function findEntreePieceGrams(
+  { category, kind, countPortion, defaultPortion }: PortionSources,
+  count: number,
+): number | undefined {
+  const hasFixedItem = countPortion !== null && !BONELESS_CUT_PATTERN.test(countPortion.label);
+  if (hasFixedItem) return kind.piece && Math.min(kind.piece, countPortion.grams);
+  const fullGrams = kind.piece ?? (countPortion ?? defaultPortion).grams;
+  if (count <= MAX_FULL_PIECE_COUNT || fullGrams < MIN_CUT_GRAMS) return fullGrams;
+  if (category === "meat" && kind.slice !== undefined) return Math.min(kind.slice, fullGrams / 2);
+  return count < MIN_BITE_COUNT ? fullGrams / 2 : calculateBiteGrams(fullGrams);
+}
+
+/** Returns the typical weight of one of `count` pieces, or undefined when a piece is the food's item or serving. */
+export function findPieceGrams(sources: PortionSources, count: number): number | undefined {
+  const { category, countPortion, defaultPortion, kind, group } = sources;
+  const isLoose = countPortion === null && kind.piece === undefined && LOOSE_CATEGORIES.includes(category);
+  if (isLoose && count >= MIN_BITE_COUNT) return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
+  if (ENTREE_CATEGORIES.includes(category)) return findEntreePieceGrams(sources, count);
+  const grams = PRODUCE_CATEGORIES.includes(category) ? findProducePieceGrams(sources, count) : kind.piece;
+  return grams ?? (countPortion ? undefined : group.piece);
+}

@@ -1,0 +1,50 @@
+import { createNounList } from "../text/wordList";
+import type { FoodPortion } from "../types";
+import { isDryForm, type PortionedFood } from "./findTypicalPortions";
+import type { PortionSize } from "./units";
+
+export const SIZE_FACTORS: Record<PortionSize, number> = {
+  mini: 0.35,
+  small: 0.72,
+  medium: 1,
+  large: 1.35,
+  jumbo: 1.7,
+};
+
+/** The starts of the portion labels that give a size, best first. */
+const LABEL_PREFIXES_BY_SIZE: Record<PortionSize, string[]> = {
+  mini: ["mini"],
+  small: ["small"],
+  medium: ["medium"],
+  large: ["large"],
+  jumbo: ["jumbo", "king", "extra large", "large"],
+};
+
+/** Estimates of the sizes on US menus, in grams, by the nouns that end a food's name. */
+const MENU_SIZES = Object.entries<Partial<Record<PortionSize, number>>>({
+  "coffee, americano, cold brew, hot chocolate, chai": { small: 340, medium: 450, large: 570, jumbo: 700 },
+  "cola, soda, ginger ale, lemonade, iced tea, green tea, punch, fruit drink, sports drink": {
+    mini: 230,
+    small: 385,
+    medium: 510,
+    large: 720,
+    jumbo: 900,
+  },
+  "smoothie, milkshake": { small: 350, medium: 500, large: 680, jumbo: 900 },
+  juice: { mini: 125, small: 200, medium: 350, large: 480 },
+  beer: { mini: 210, large: 590, jumbo: 710 },
+  margarita: { medium: 240, large: 360, jumbo: 600 },
+  "ice cream, frozen yogurt, frozen custard, gelato, soft serve": { small: 100, medium: 170, large: 250 },
+  "soup, chili, chowder, bisque": { small: 245, large: 480 },
+}).map(([nouns, gramsBySize]) => ({ nouns: createNounList(nouns), gramsBySize }));
+
+/** Returns the food's own portion of that size, or else the size that menus give its kind. */
+export function findSizedPortion(size: PortionSize, food: PortionedFood): FoodPortion | undefined {
+  const [ownPortion] = LABEL_PREFIXES_BY_SIZE[size].flatMap(prefix =>
+    food.portions.filter(({ label }) => label.startsWith(prefix)),
+  );
+  // A food from outside the catalog has no category, and states its own sizes.
+  if (ownPortion || food.category === undefined || isDryForm(food)) return ownPortion;
+  const grams = MENU_SIZES.find(({ nouns }) => nouns.has(food.name))?.gramsBySize[size];
+  return grams === undefined ? undefined : { label: size, grams };
+}

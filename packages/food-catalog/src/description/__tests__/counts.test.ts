@@ -1,0 +1,49 @@
+import { parseItems } from "./helpers";
+
+function sumGrams(description) {
+  return parseItems(description).reduce((sum, { grams }) => sum + grams, 0);
+}
+
+test.each([
+  ["1 Pizza", "2 slices pizza"],
+  ["0.5 Quiche", "half a slice of quiche"],
+  ["1 Pineapple", "1 serving pineapple"],
+  ["1 frozen pizza", "a frozen pizza"],
+  ["2 orange chicken", "2 servings orange chicken"],
+  ["2 fries", "2 orders of fries"],
+  ["a couple of fries", "2 pieces fries"],
+  ["1 Sushi", "1 serving sushi"],
+  ["jumbo shrimp", "shrimp"],
+  ["double scoop ice cream", "2 scoops ice cream"],
+  ["tall beer", "large beer"],
+  ["half a bag of doritos", "100 g doritos"],
+  ["1 lb wings", "227 g wings"],
+  ["1/4 lb burger", "192 g burger"],
+  ["2 handfulls chips", "2 handfuls chips"],
+  ["1 tea spoon honey", "1 tsp honey"],
+  ["a taste of cake", "a bite of cake"],
+])("weighs %j as %j", (description, equivalent) => {
+  expect(sumGrams(description)).toBeCloseTo(sumGrams(equivalent));
+});
+
+test.each([
+  ["4 gram chicken patty", "oz"],
+  ["1 gram banana", null],
+  ["10 cup almonds", null],
+  ["20 cup smoothie", "fl oz"],
+  ["8 lb steak", "oz"],
+  ["12 Coke", "fl oz"],
+  ["6 Salmon", "oz"],
+])("changes the unit of %j to %j", (description, unit) => {
+  expect(parseItems(description)).toMatchObject([{ amount: { unit }, roughGuess: true }]);
+});
+
+test.each([
+  ["5 g butter", "g"],
+  ["8 g onion", "g"],
+  ["8 beers", null],
+  ["4 pork chops", null],
+  ["30 wings", null],
+])("keeps the unit of %j as %j", (description, unit) => {
+  expect(parseItems(description)).toMatchObject([{ amount: { unit } }]);
+});

@@ -1,0 +1,16 @@
+import { isDryForm } from "../../amounts/findTypicalPortions";
+import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSources";
+import { createNounList } from "../../text/wordList";
+import { isDrink, isKindOf } from "../names";
+import type { NameToken } from "../types";
+
+const DAIRY_DRINKS = createNounList("milk, buttermilk, soymilk, kefir, eggnog, hot chocolate, milkshake");
+
+/** True for a food whose serving is several of its items. */
+export function isBiteSized({ food }: NameToken): boolean {
+  return hasSmallItems(listPortionSources(food, 1));
+}
+
+export function isLiquid(name: NameToken): boolean {
+  return (isDrink(name) && !isDryForm(name.food)) || (name.category === "dairy" && isKindOf(name, DAIRY_DRINKS));
+}
