@@ -62,7 +62,7 @@ describe("default portions", () => {
 
   it.each([
     ["Egg", "large", 50],
-    ["Hamburger", "sandwich", 110],
+    ["Hamburger", "burger", 165],
     ["Kielbasa", "link", 85],
     ["White bread", "slice", 29],
     ["Milky Way Bar", "bar", 58],

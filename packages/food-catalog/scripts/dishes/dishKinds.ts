@@ -20,7 +20,7 @@ export const LIMITS_BY_DISH_KIND = {
   soup: { kcalPer100g: [10, 150], portionGrams: [200, 800] },
   casserole: { kcalPer100g: [70, 270], portionGrams: [120, 450] },
   "stir-fry": { kcalPer100g: [55, 280], portionGrams: [150, 450] },
-  "mixed plate": { kcalPer100g: [75, 300], portionGrams: [100, 750] },
+  "mixed plate": { kcalPer100g: [75, 330], portionGrams: [100, 750] },
   salad: { kcalPer100g: [15, 290], portionGrams: [50, 500] },
   egg: { kcalPer100g: [50, 300], portionGrams: [25, 400] },
   meat: { kcalPer100g: [95, 560], portionGrams: [10, 420] },

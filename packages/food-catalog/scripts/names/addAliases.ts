@@ -32,7 +32,7 @@ function prefixNames({ name, aliases }: CatalogEntry, prefixes: string[]): strin
 }
 
 function listTableAliases(entries: CatalogEntry[]): AliasAssignment[] {
-  return ["brands.csv", "informalNames.csv"]
+  return ["brands.csv", "informalNames.csv", "menuNames.csv"]
     .flatMap(fileName => readCsv<{ food: string; names: string }>(fileName))
     .map(({ food, names }) => [findEntry(entries, food), splitList(names)]);
 }

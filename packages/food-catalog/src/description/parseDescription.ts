@@ -1,4 +1,5 @@
 import type { FoodCatalog } from "../types";
+import { applyVenueMenus } from "./applyVenueMenus";
 import { applyStatedNutrients } from "./items/applyStatedNutrients";
 import { calculateFoodWeight } from "./items/calculateFoodWeight";
 import { collectResult } from "./items/collectResult";
@@ -16,7 +17,7 @@ export function parseDescription<Food extends OwnFood = never>(
   description: string,
   options: DescriptionOptions<Food> = {},
 ): ParsedDescription<Food> {
-  const context = { ...options, catalog };
+  const context = { ...options, catalog: applyVenueMenus(catalog, description) };
   const phrases = readPhrases(description, context).map(phrase => refineFood(selectDryForm(phrase, context), context));
   const entries = divideMixtureWeights(combineAdditions(phrases, context), context).map(phrase => ({
     phrase,

@@ -15,7 +15,7 @@ function createSense(words: string, contextWords: string, catalogName: string, r
 
 /** Meanings that the context gives to an ambiguous word, whatever the phone's region. The first match applies. */
 export const CONTEXT_SENSES = [
-  createSense("chips", "salsa, guac, guacamole, queso, burrito, taco, tacos, nacho", "tortilla chips"),
+  createSense("chips", "salsa, guac, guacamole, queso, burrito, taco, tacos, nacho", "restaurant tortilla chips"),
   createSense("chips", "chippy, chipper", "chip shop chips"),
   createSense("chips", "packet, packets, pack, lays, ruffles, bbq, barbecue, dip, flavored", "potato chips"),
   createSense(

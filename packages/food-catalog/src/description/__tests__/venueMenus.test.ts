@@ -1,0 +1,40 @@
+import venueMenus from "../../../data/venueMenus.json";
+import { catalog, parseItems } from "./helpers";
+
+test.each([
+  ["kfc chicken breast", "Fried chicken breast"],
+  ["a chicken breast from Popeyes", "Fried chicken breast"],
+  ["1 (Panera) Chocolate Chip Cookie", "Bakery chocolate chip cookie"],
+  ["Chick-fil-A spicy chicken sandwich", "Crispy chicken sandwich"],
+  ["kfc grilled chicken breast", "Grilled chicken breast"],
+])("%j is %s", (description, name) => {
+  expect(parseItems(description)).toMatchObject([{ name }]);
+});
+
+test("uses the venue's weight for the default portion", () => {
+  expect(parseItems("2 slices of Starbucks banana bread")).toMatchObject([{ grams: 230 }]);
+});
+
+test("applies the venue's factor to a food of that category", () => {
+  const [homeItem] = parseItems("chicken alfredo");
+  expect(parseItems("olive garden chicken alfredo")).toMatchObject([
+    { grams: expect.closeTo(homeItem.grams * 1.7, -1) },
+  ]);
+});
+
+test("does not scale a cup", () => {
+  const [homeItem] = parseItems("1 cup chicken alfredo");
+  expect(parseItems("1 cup olive garden chicken alfredo")).toMatchObject([{ grams: homeItem.grams }]);
+});
+
+test.each(["burrito with chipotle sauce", "burrito with green chilis"])("%j names no venue", description => {
+  expect(parseItems(description)[0].name).toBe("Burrito");
+});
+
+test("every served food in venueMenus.json is a catalog food's displayed name", () => {
+  const names = venueMenus.flatMap(({ varieties = {}, portionGrams = {} }) => [
+    ...Object.values(varieties),
+    ...Object.keys(portionGrams),
+  ]);
+  expect(names.filter(name => catalog.findFoodByName(name)?.food.name.toLowerCase() !== name)).toEqual([]);
+});
