@@ -147,6 +147,7 @@ export function countPortions({ recipe, portions }: Food): number | null {
 export function readRecipeInput(food: Food): RecipeInput {
   if (food.recipe === undefined) throw new Error("food must have a recipe");
   const { ingredients, finishedGrams } = food.recipe;
-  const cookedGrams = finishedGrams === sumGrams(ingredients) ? null : finishedGrams;
-  return { name: food.name, ingredients, portionCount: countPortions(food), cookedGrams };
+  const portionCount = countPortions(food);
+  const isWeightDerived = portionCount !== null && finishedGrams === sumGrams(ingredients);
+  return { name: food.name, ingredients, portionCount, cookedGrams: isWeightDerived ? null : finishedGrams };
 }

@@ -127,6 +127,7 @@ describe("an own recipe", () => {
   const cases = [
     ["portions", {}, "1 portion · 250 g", 400],
     ["a cooked weight", { portionCount: null, cookedGrams: 800 }, "100 g", 200],
+    ["a cooked weight equal to the raw one", { portionCount: null, cookedGrams: 1000 }, "100 g", 160],
     ["both", { cookedGrams: 800 }, "1 portion · 200 g", 400],
     ["an ingredient of unknown weight", { ingredients: [...RECIPE.ingredients, SAUCE] }, "1 portion", 420],
   ];
