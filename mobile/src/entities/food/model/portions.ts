@@ -23,9 +23,9 @@ export function findServing({ portions = [] }: { portions?: Portion[] }): Portio
   return portions.find(portion => portion.label === SERVING_LABEL);
 }
 
-/** Returns null unless the food is a packaged liquid. */
+/** Returns null unless the food is a packaged liquid. The millilitre of any other food weighs its density. */
 export function findMillilitre({ portions }: { portions: Portion[] }): Portion | null {
-  return portions.find(portion => portion.label === MILLILITRE.label) ?? null;
+  return portions.find(({ label, grams }) => label === MILLILITRE.label && grams === MILLILITRE.grams) ?? null;
 }
 
 /** Returns null for a calories-only item and for a food of unknown weight. */

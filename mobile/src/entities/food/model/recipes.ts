@@ -6,7 +6,7 @@ import { roundTo, sumBy } from "@/shared/lib/numbers";
 import { createFoodItem } from "./foodItems";
 import type { Food, FoodItem, Ingredient, Portion, Recipe } from "./foodSchemas";
 import { calculateNutrients, convertToPer100g, sumNutrients } from "./nutrition";
-import { findMillilitre, isMeasuringUnit, MILLILITRE, SERVING_LABEL, UNWEIGHED_SERVING } from "./portions";
+import { findMillilitre, isMeasuringUnit, SERVING_LABEL, UNWEIGHED_SERVING } from "./portions";
 
 const RECIPE_KEY_PREFIX = "recipe:";
 const PORTION_LABEL = "portion";
@@ -43,9 +43,7 @@ export function convertItemToIngredient(item: FoodItem): Ingredient {
 
 export function convertIngredientToItem(ingredient: Ingredient): FoodItem {
   const { grams, serving = null } = ingredient;
-  // A millilitre among the portions marks a packaged liquid, so one that has a density stays out.
-  const isPortion = serving !== null && (serving.label !== MILLILITRE.label || serving.grams === MILLILITRE.grams);
-  return createFoodItem({ ...ingredient, portions: isPortion ? [serving] : [] }, { grams, serving }, "search");
+  return createFoodItem({ ...ingredient, portions: serving ? [serving] : [] }, { grams, serving }, "search");
 }
 
 /** Records the ingredient that the recipe first had, through any number of swaps, until it is swapped back in. */

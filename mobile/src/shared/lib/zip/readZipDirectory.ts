@@ -62,7 +62,7 @@ export async function readZipDirectory(file: ZipFile): Promise<ZipEntry[]> {
     }
     const nameEndOffset = offset + DIRECTORY_HEADER_BYTE_COUNT + header.getUint16(28, true);
     entries.push({
-      name: strFromU8(bytes.subarray(offset + DIRECTORY_HEADER_BYTE_COUNT, nameEndOffset), true),
+      name: new TextDecoder().decode(bytes.subarray(offset + DIRECTORY_HEADER_BYTE_COUNT, nameEndOffset)),
       isCompressed: header.getUint16(10, true) !== 0,
       crc: header.getUint32(16, true),
       compressedByteCount: header.getUint32(20, true),

@@ -98,6 +98,7 @@ test.each([
   ["food_goal.csv", "set_time,calorie,carbohydrate\n2026-03-06,2000,50"],
   ["Profile.csv", "member_since,height,weight\n2019-05-06,170,66"],
   ["USER.csv", "userId,height,weight\n1598765432,170,66"],
+  ["Übungen.csv", "Name\nLaufen"],
   ["README.txt", "h\0i\0"],
   ["signal.csv", `date,signal\n2026-03-06,${"1 ".repeat(60_000)}`],
 ])("an archive's %s is named as not imported", async (fileName, text) => {
@@ -197,6 +198,7 @@ test.each(["kcal", "kJ"])("the food export shows the same log in a new account, 
       note: "two\nlines",
     },
     { name: "Oat drink", slot: "breakfast", per100g, grams: 250, portions: [millilitre], barcode: "0041196133066" },
+    { name: "Honey", per100g, grams: 21.3, serving: { label: "ml", grams: 1.42 } },
     { name: "Total", per100g, grams: 200, portions: [serving], serving, isWeightUnknown: true },
     { date: "2027-01-10" },
   );
