@@ -6,6 +6,8 @@ import { type Food, type FoodItem, foodItemSchema } from "./foodSchemas";
 import { convertToPer100g } from "./nutrition";
 import { getKnownGrams, GRAM, isMeasuringUnit, OUNCE, UNWEIGHED_SERVING } from "./portions";
 
+const IMPORTED_KEY_PREFIX = "import:";
+
 export type ItemAmount = Pick<FoodItem, "grams" | "serving">;
 
 /** Copies only the fields of a `Food`, so the additional fields of an item or entry passed as `food` are omitted. */
@@ -38,7 +40,11 @@ export function createNameFoodKey(name: string): string {
 }
 
 export function createImportedFoodKey(name: string): string {
-  return `import:${name.toLowerCase()}`;
+  return IMPORTED_KEY_PREFIX + name.toLowerCase();
+}
+
+export function isImportedFood({ foodKey }: Pick<Food, "foodKey">): boolean {
+  return foodKey.startsWith(IMPORTED_KEY_PREFIX);
 }
 
 export function createBarcodeFoodKey(barcode: string): string {

@@ -5,7 +5,7 @@ import { applyFoodCorrection } from "./foodItems";
 import type { FoodEntry, MealSlot } from "./foodSchemas";
 import { selectOwnFood } from "./foodStores";
 import { iterateLoggedDates } from "./logHistory";
-import { applyOwnFood, type SuggestionQuery } from "./recentFoods";
+import { applyOwnFood, refreshMealItem, type SuggestionQuery } from "./recentFoods";
 import { isOwnRecipe } from "./recipes";
 
 const PREVIOUS_MEAL_DAY_COUNT = 30;
@@ -23,11 +23,11 @@ function isImportedTotal({ origin, grams }: FoodEntry): boolean {
 
 /** Yields the slot's meals from `dayCount` logged days before `date`, latest first. Future dates are left out. */
 function* iteratePreviousMeals(query: SuggestionQuery, dayCount: number): Generator<FoodEntry[], undefined> {
-  const { log, date, slot, currentDate } = query;
+  const { log, ownFoods, date, slot, currentDate } = query;
   const endDate: CalendarDate = date > currentDate ? addDays(currentDate, 1) : date;
   for (const loggedDate of iterateLoggedDates(log, endDate, dayCount)) {
     const entries = log.getPartition(loggedDate).filter(entry => entry.slot === slot && !isImportedTotal(entry));
-    if (entries.length > 0) yield entries;
+    if (entries.length > 0) yield entries.map(entry => refreshMealItem(entry, ownFoods));
   }
 }
 

@@ -3,8 +3,8 @@ import { groupItems } from "@/shared/lib/groupItems";
 import { sumBy } from "@/shared/lib/numbers";
 import type { CollectionState } from "@/shared/storage";
 
-import { applyFoodCorrection } from "./foodItems";
-import type { Food, FoodEntry, MealSlot } from "./foodSchemas";
+import { applyFoodCorrection, isImportedFood } from "./foodItems";
+import type { Food, FoodEntry, FoodItem, MealSlot } from "./foodSchemas";
 import { isOwnFoodKey, selectOwnFood } from "./foodStores";
 import { iterateLoggedDates, listRecentEntries } from "./logHistory";
 
@@ -42,6 +42,15 @@ export function applyOwnFood(entry: FoodEntry, ownFoods: CollectionState<Food>):
   if (!isOwnFoodKey(entry.foodKey)) return entry;
   const ownFood = selectOwnFood(ownFoods, entry.foodKey);
   return ownFood && applyFoodCorrection(entry, ownFood);
+}
+
+/**
+ * Gives an item of a saved or repeated meal the current values of its own food, unless the item was edited or the food
+ * removed. An imported item also keeps its values, because its own food holds those of the last row with that name.
+ */
+export function refreshMealItem<Item extends FoodItem>(item: Item, ownFoods: CollectionState<Food>): Item {
+  const ownFood = item.userEdited || isImportedFood(item) ? null : selectOwnFood(ownFoods, item.foodKey);
+  return ownFood === null ? item : applyFoodCorrection(item, ownFood);
 }
 
 /** Foods of equal weight stay in the order of their first use. Calories-only entries are left out. */

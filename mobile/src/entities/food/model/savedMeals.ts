@@ -10,9 +10,8 @@ import {
   type RecordStorage,
 } from "@/shared/storage";
 
-import { applyFoodCorrection } from "./foodItems";
 import { type Food, type FoodItem, foodItemSchema } from "./foodSchemas";
-import { selectOwnFood } from "./foodStores";
+import { refreshMealItem } from "./recentFoods";
 
 const savedMealSchema = z.object({ id: z.string(), name: z.string(), items: z.array(foodItemSchema).min(1) });
 /** Foods that are logged together, each as its own entry. */
@@ -34,10 +33,7 @@ export function useSavedMeals(): readonly SavedMeal[] {
   return useAccountStore(createSavedMealStore, selectSavedMeals);
 }
 
-/** Returns the items to log. An own food has its current values, unless it was edited in the meal or has been removed. */
+/** Returns the items to log. */
 export function listSavedMealItems({ items }: SavedMeal, ownFoods: CollectionState<Food>): FoodItem[] {
-  return items.map(item => {
-    const ownFood = item.userEdited ? null : selectOwnFood(ownFoods, item.foodKey);
-    return ownFood === null ? item : applyFoodCorrection(item, ownFood);
-  });
+  return items.map(item => refreshMealItem(item, ownFoods));
 }
