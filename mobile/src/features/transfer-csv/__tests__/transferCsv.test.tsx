@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { addDays } from "@/shared/lib/calendarDate";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
+import { mockFullStorage } from "../../../../test/foodActions";
 import { pressControl, renderApp } from "../../../../test/renderApp";
 import { readWeights, saveWeight } from "../../../../test/weighInActions";
 
@@ -73,6 +74,21 @@ test("the last import can be undone after a restart", async () => {
   await pressControl("Undo the last import");
   await screen.findByText("Import undone");
   expect(readWeights(services)).toEqual({});
+});
+
+test("an import that saved nothing does not offer to undo the previous one", async () => {
+  const services = await previewFile("date,weight\n2026-03-05,81");
+  await pressControl("Import 1 weigh-in");
+  screen.unmount();
+  services.documentPicker.setFile("date,weight\n2026-03-06,82");
+  await renderApp(services, "/import-csv");
+  await pressControl("Choose a file");
+  mockFullStorage(services);
+
+  await pressControl("Import 1 weigh-in");
+
+  expect(await screen.findByText("0 imported, 0 skipped")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Undo import" })).toBeNull();
 });
 
 test("the preview shows both the weights and the food of a spreadsheet", async () => {

@@ -16,7 +16,8 @@ interface ImportSummaryProps {
 
 /** Done is not in the screen's footer, where a second tap on Import would hit it. */
 export function ImportSummary({ result, status, onDone, onUndo }: ImportSummaryProps): ReactNode {
-  const importedCount = formatNumber(result.weighIns.length + result.entries.length);
+  const itemCount = result.weighIns.length + result.entries.length;
+  const importedCount = formatNumber(itemCount);
   return (
     <>
       <Card>
@@ -30,7 +31,10 @@ export function ImportSummary({ result, status, onDone, onUndo }: ImportSummaryP
         </Text>
         {status !== "succeeded" && <Text role="alert">{t(`csv.unfinished.${status}`)}</Text>}
         <Button label={t("common.done")} onPress={onDone} />
-        <Button variant="secondary" icon="arrow-undo-outline" label={t("csv.undoImport")} onPress={onUndo} />
+        {/* Until its first write succeeds, the last import is still the previous one. */}
+        {itemCount > 0 && (
+          <Button variant="secondary" icon="arrow-undo-outline" label={t("csv.undoImport")} onPress={onUndo} />
+        )}
       </Card>
       <SkippedRowList skippedRows={result.skippedRows} />
     </>
