@@ -1,7 +1,7 @@
 import { calendarDateSchema } from "@steadyplate/contracts/primitives";
 import * as z from "zod";
 
-import type { CalendarDate } from "@/shared/lib/calendarDate";
+import { type CalendarDate, getMonthKey } from "@/shared/lib/calendarDate";
 import { FRAME_ASPECT_RATIO } from "@/shared/lib/photoAlignment";
 import {
   type CollectionState,
@@ -32,22 +32,18 @@ const progressPhotoSchema = z.object({
 });
 export type ProgressPhoto = z.infer<typeof progressPhotoSchema>;
 
-function getMonth(date: CalendarDate): string {
-  return date.slice(0, 7);
-}
-
 export function createProgressPhotoStore(storage: RecordStorage): CollectionStore<ProgressPhoto> {
   return createCollectionStore(storage, {
     name: PHOTO_COLLECTION_NAME,
     itemSchema: progressPhotoSchema,
-    getPartitionName: photo => getMonth(photo.date),
+    getPartitionName: photo => getMonthKey(photo.date),
     getItemKey: photo => `${photo.date}_${photo.pose}`,
   });
 }
 
 /** Returns a function that tells whether the partition of `date` has lost records to a failed read. */
 export function createUnreadablePartitionCheck(storage: RecordStorage): (date: CalendarDate) => boolean {
-  return date => storage.hasUndecodedData(`${PHOTO_COLLECTION_NAME}/${getMonth(date)}`);
+  return date => storage.hasUndecodedData(`${PHOTO_COLLECTION_NAME}/${getMonthKey(date)}`);
 }
 
 export const selectPhotosById = memoizeSelector(
@@ -59,11 +55,11 @@ export function selectPhoto(
   date: CalendarDate,
   pose: Pose,
 ): ProgressPhoto | null {
-  return state.getPartition(getMonth(date)).find(photo => photo.date === date && photo.pose === pose) ?? null;
+  return state.getPartition(getMonthKey(date)).find(photo => photo.date === date && photo.pose === pose) ?? null;
 }
 
 export function selectHasPhoto(state: CollectionState<ProgressPhoto>, date: CalendarDate): boolean {
-  return state.getPartition(getMonth(date)).some(photo => photo.date === date);
+  return state.getPartition(getMonthKey(date)).some(photo => photo.date === date);
 }
 
 /**
@@ -80,11 +76,11 @@ export function selectReferencePhoto(
   }
 
   const months = state.listPartitionNames();
-  for (const month of months.filter(name => name <= getMonth(date)).reverse()) {
+  for (const month of months.filter(name => name <= getMonthKey(date)).reverse()) {
     const earlierPhoto = listCandidates(month).findLast(photo => photo.date <= date && hasFile(photo));
     if (earlierPhoto) return earlierPhoto;
   }
-  for (const month of months.filter(name => name >= getMonth(date))) {
+  for (const month of months.filter(name => name >= getMonthKey(date))) {
     const laterPhoto = listCandidates(month).find(hasFile);
     if (laterPhoto) return laterPhoto;
   }

@@ -13,7 +13,7 @@ import {
 } from "@/entities/food";
 import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import type { AccountStores } from "@/shared/account";
-import { toLocalInstant } from "@/shared/lib/calendarDate";
+import { getMonthKey, toLocalInstant } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
 
 import type { ParsedFoodEntry } from "./food/parseFoodCsv";
@@ -68,7 +68,7 @@ function splitOwnFoods<Item>(items: Item[]): Item[][] {
 }
 
 function splitByMonth<Item extends { date: string }>(items: Item[]): Item[][] {
-  return [...groupItems(items, ({ date }) => date.slice(0, 7)).values()];
+  return [...groupItems(items, ({ date }) => getMonthKey(date)).values()];
 }
 
 function* runWrites(writes: (() => void)[]): Steps<void> {

@@ -9,7 +9,7 @@ import {
   type WeightEstimate,
   type WeightProgress,
 } from "@/entities/weight";
-import { type CalendarDate, getIsoWeekStart, toDayIndex } from "@/shared/lib/calendarDate";
+import { type CalendarDate, getIsoWeekStart, getMonthKey, toDayIndex } from "@/shared/lib/calendarDate";
 import { groupItems } from "@/shared/lib/groupItems";
 import { splitIntoRuns } from "@/shared/lib/splitIntoRuns";
 
@@ -82,7 +82,7 @@ export function sampleByDay(
 
 /** Samples the mean of each ISO week or month. A gap between readings breaks the line as it does by day. */
 export function sampleByPeriod(readings: readonly Reading[], period: ChartPeriod): SampledReadings {
-  const getPeriodKey = ({ date }: Reading): string => (period === "week" ? getIsoWeekStart(date) : date.slice(0, 7));
+  const getPeriodKey = ({ date }: Reading): string => (period === "week" ? getIsoWeekStart(date) : getMonthKey(date));
   const lines = splitIntoRuns(readings, isWithinLineGap).map(run =>
     [...groupItems(run, getPeriodKey).values()].map(calculateMeanReading),
   );

@@ -2,9 +2,9 @@ import { collectNutrients, MAIN_NUTRIENT_KEYS, type NutrientKey } from "@steadyp
 import * as z from "zod";
 
 import { roundTo } from "../../lib/numbers";
+import { KJ_PER_KCAL } from "../../lib/units";
 import type { PackagedProduct } from "../../services/openFoodFacts";
 
-const KJ_PER_KCAL = 4.184;
 const MG_PER_G = 1_000;
 const SALT_TO_SODIUM_RATIO = 2.5;
 const VOLUME_PATTERN = /\d\s*(ml|cl|l)\b/i;

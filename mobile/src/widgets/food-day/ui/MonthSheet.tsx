@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getLastLoggableDate } from "@/entities/food";
 import { formatDate, t } from "@/shared/i18n";
-import { toCalendarDate, toLocalInstant } from "@/shared/lib/calendarDate";
+import { getMonthKey, toCalendarDate, toLocalInstant } from "@/shared/lib/calendarDate";
 import { Button, IconButton, Sheet, spacing, Text } from "@/shared/ui";
 
 import type { DaySelectionProps } from "./DayCell";
@@ -13,7 +13,7 @@ import { MonthGrid } from "./MonthGrid";
 /** Selects a day from a month that shows each day's progress. */
 export function MonthSheet({ onClose, ...selection }: DaySelectionProps & { onClose: () => void }): ReactNode {
   const { selectedDate, currentDate, onSelect } = selection;
-  const [monthStart, setMonthStart] = useState(`${selectedDate.slice(0, 7)}-01`);
+  const [monthStart, setMonthStart] = useState(`${getMonthKey(selectedDate)}-01`);
   const getMonthStart = (monthOffset: number): string =>
     toCalendarDate(addMonths(toLocalInstant(monthStart), monthOffset));
 
@@ -38,7 +38,7 @@ export function MonthSheet({ onClose, ...selection }: DaySelectionProps & { onCl
             onPress={() => setMonthStart(getMonthStart(1))}
           />
         </View>
-        <MonthGrid {...selection} month={monthStart.slice(0, 7)} />
+        <MonthGrid {...selection} month={getMonthKey(monthStart)} />
       </View>
       <Button variant="secondary" label={t("foodDay.showToday")} onPress={() => onSelect(currentDate)} />
     </Sheet>
