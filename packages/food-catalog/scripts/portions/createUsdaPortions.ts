@@ -17,6 +17,7 @@ const REFERENCE_SERVING_GRAMS = 85;
 const MAX_MEASURE_RATIO = 1.27;
 const ITEM_LABEL =
   /^(medium|large|regular|item|fruit|sandwich|burger|6-inch sub|bar|cookie|cracker|link|patty|piece|fillet|steak|chop|entr[eé]e)\b/;
+const UNUSUAL_SIZE_LABEL = /^(mini|small|jumbo|king)$/;
 const COPIED_UNITS = ["slice", "cup"] as const;
 
 /** USDA's "fillet" of salmon is a whole side of the fish, and its "bar" of chocolate weighs 7 g. */
@@ -92,7 +93,8 @@ export function createUsdaPortions(food: NamedFood, everydayFood: EverydayFood |
       portion => isUsable(portion, food, kind) && !curatedPortions.some(({ label }) => label === portion.label),
     ),
   ];
-  const item = curatedPortions.find(isCountable) ?? findBar(food, portions) ?? findItem(food, portions, kind);
+  const curatedItem = curatedPortions.find(portion => isCountable(portion) && !UNUSUAL_SIZE_LABEL.test(portion.label));
+  const item = curatedItem ?? findBar(food, portions) ?? findItem(food, portions, kind);
 
   const isServing = ({ label }: FoodPortion): boolean => label.endsWith("serving");
   const statedServing = (everydayFood && kind.serving ? curatedPortions : portions).find(isServing);

@@ -17,7 +17,7 @@ const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
   rack: 560,
   loaf: 700,
   pitcher: 1_500,
-  head: 450,
+  head: 500,
   block: 300,
 };
 const ML_BY_INFORMAL_UNIT: UnitTable = {
@@ -39,7 +39,7 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   pinch: 0.5,
 };
 /** Shapes that mean a piece where the food has no weight for them. */
-const SHAPE_UNITS: Unit[] = ["slice", "stick", "square"];
+const SHAPE_UNITS: Unit[] = ["slice", "stick", "square", "ring"];
 
 /** A typical portion counts as a known weight for a food whose serving is one item. */
 export function createTypicalWeight(portion: FoodPortion, { countPortion }: PortionSources): UnitWeight {

@@ -33,7 +33,7 @@ export const SERVING_GRAMS_BY_FOOD_GROUP: Record<string, number> = {
 /** Grams of a unit that neither the food nor its entry in `PORTIONS_BY_NOUNS` has. */
 export const PORTIONS_BY_CATEGORY: Record<FoodCategory, TypicalPortions> = {
   fruit: { cup: 160, slice: 20, piece: 20, can: 400 },
-  vegetable: { cup: 140, slice: 15, piece: 20, can: 250 },
+  vegetable: { cup: 140, slice: 15, piece: 20, ring: 10, can: 250 },
   legume: { cup: 180, can: 420 },
   nut: { cup: 135, handful: 28, bite: 10 },
   grain: { cup: 165 },

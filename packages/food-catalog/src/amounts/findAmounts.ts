@@ -1,5 +1,12 @@
 import { readQuantity, skipAddedHalf } from "./readQuantity";
-import { findCountedUnit, findUnit, type FoodAmount, isMeasuredAmount, type PortionSize } from "./units";
+import {
+  findCountedUnit,
+  findUnit,
+  type FoodAmount,
+  isMeasuredAmount,
+  isStandardAmount,
+  type PortionSize,
+} from "./units";
 
 export interface AmountMatch {
   amount: FoodAmount;
@@ -22,6 +29,7 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "ring (pop|ding|dough?nut|donut|bologna)s?",
     "kid'?s? (meals?|cuisine)",
     "(7|seven) (and|&) (7|seven)",
     "french 75",
@@ -50,8 +58,15 @@ const SIZE_PATTERNS: [PortionSize, RegExp][] = [
   ["jumbo", /^(jumbo|xl|trenta|king-size|huge|massive|giant|extra-large)$/],
 ];
 
-/** Sizes only at the start of the text or after a quantity: "a kids fries", but not "fries with the kids". */
-const CHILD_SIZE_PATTERN = /^(kid'?s?|kiddie|child'?s?)$/;
+/**
+ * Sizes only at the start of the text or after a quantity: "a kids fries", but not "fries with the kids". Each pattern
+ * is tested on the word and those after it.
+ */
+const LEADING_SIZE_PATTERNS: [PortionSize, RegExp][] = [
+  ["small", /^(kid'?s?|kiddie|child'?s?|petite)\b/],
+  // The exceptions are the starts of "ribs", "grain", "stack", "loin", "bread", "cake" and "crust".
+  ["mini", /^short (?!r|gr|st|loi|bre|cak|cru)/],
+];
 /** Words between a quantity and its unit that do not change the amount: "1 dry cup". */
 const UNIT_QUALIFIER_PATTERN = /^(dry|full|packed|measuring|individual)$/;
 
@@ -89,15 +104,13 @@ function countMatchingWords(pattern: RegExp, words: string[], startIndex: number
   return pattern.exec(words.slice(startIndex, startIndex + 4).join(" "))?.[0].split(" ").length ?? 0;
 }
 
-function readSize(
-  words: string[],
-  index: number,
-  allowsChildSize: boolean,
-): { size: PortionSize; endIndex: number } | null {
+function readSize(words: string[], index: number, isLeading: boolean): { size: PortionSize; endIndex: number } | null {
   const wordCount = words[index] === "extra" && words[index + 1] === "large" ? 2 : 1;
   const word = wordCount === 2 ? "extra-large" : (words[index] ?? "");
-  const isChildSize = allowsChildSize && CHILD_SIZE_PATTERN.test(word);
-  const size = isChildSize ? "small" : SIZE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
+  const [size] =
+    SIZE_PATTERNS.find(([, pattern]) => pattern.test(word)) ??
+    LEADING_SIZE_PATTERNS.find(([, pattern]) => isLeading && countMatchingWords(pattern, words, index) > 0) ??
+    [];
   if (size === undefined) return null;
   return { size, endIndex: index + wordCount + (/^sized?$/.test(words[index + wordCount] ?? "") ? 1 : 0) };
 }
@@ -134,14 +147,22 @@ function readSimpleAmount(words: string[], startIndex: number): AmountMatch | nu
   return { amount, startIndex, endIndex: words[index] === "of" ? index + 1 : index };
 }
 
-/** Combines two adjacent amounts of which the second is measured or a subunit: "2 x 150 g", "1 lb 4 oz", "1 cup (240 ml)". */
+/** Combines two adjacent amounts of which the second is measured: "2 x 150 g", "1 cup (240 ml)". */
 function combineAmounts(first: FoodAmount, second: FoodAmount): FoodAmount {
-  if (first.unit === null) return { ...second, quantity: first.quantity * second.quantity };
-  const subunitCount = SUBUNIT_COUNTS[`${first.unit} ${second.unit}`] ?? 0;
-  // A larger second amount restates the first: "1 lb (16 oz)".
-  return second.quantity < subunitCount && Number.isInteger(first.quantity)
-    ? { ...second, quantity: first.quantity * subunitCount + second.quantity }
-    : second;
+  return first.unit === null ? { ...second, quantity: first.quantity * second.quantity } : second;
+}
+
+/** Reads `first` and the smaller unit that follows it: "1 lb 4 oz", "1 cup plus 2 tbsp". */
+function readSubunitSum(words: string[], first: AmountMatch): AmountMatch | null {
+  const { quantity, unit } = first.amount;
+  if (!isStandardAmount(first.amount)) return null;
+  const second = readSimpleAmount(words, first.endIndex + (/^(and|plus)$/.test(words[first.endIndex] ?? "") ? 1 : 0));
+  const subunitCount = quantity * (SUBUNIT_COUNTS[`${unit} ${second?.amount.unit}`] ?? 0);
+  // A second amount of about the same size restates the first: "1 lb (16 oz)", "1/3 cup (5 tbsp)".
+  const maxAddend = Number.isInteger(quantity) ? subunitCount / quantity : subunitCount / 2;
+  if (second === null || !(second.amount.quantity < maxAddend)) return null;
+  const amount = { ...second.amount, quantity: subunitCount + second.amount.quantity };
+  return { amount, startIndex: first.startIndex, endIndex: second.endIndex };
 }
 
 function readAmount(words: string[], startIndex: number): AmountMatch | null {
@@ -153,14 +174,15 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
 
   const first = readSimpleAmount(words, startIndex);
   if (first === null) return null;
+  const sum = readSubunitSum(words, first);
+  if (sum !== null) return sum;
   const second = readSimpleAmount(words, first.endIndex);
   // In "3 slices of a large pizza" the second amount describes the whole; in "a pack of 2 bars" it is the count.
   if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
     return { ...(second.amount.quantity > 1 ? second : first), startIndex, endIndex: second.endIndex };
   }
-  const isSubunit = `${first.amount.unit} ${second?.amount.unit}` in SUBUNIT_COUNTS;
   const match =
-    second !== null && (isSubunit || isMeasuredAmount(second.amount))
+    second !== null && isMeasuredAmount(second.amount)
       ? { amount: combineAmounts(first.amount, second.amount), startIndex, endIndex: second.endIndex }
       : first;
 

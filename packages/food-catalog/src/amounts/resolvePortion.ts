@@ -10,7 +10,7 @@ import { findBritishMl } from "./findBritishMl";
 import type { PortionedFood } from "./findTypicalPortions";
 import { hasSmallItems, listPortionSources, type PortionSources } from "./listPortionSources";
 import { findSizedPortion, SIZE_FACTORS } from "./sizes";
-import { CUP_ML, type FoodAmount, GRAMS_BY_MASS_UNIT } from "./units";
+import { CUP_ML, type FoodAmount, GRAMS_BY_MASS_UNIT, type PortionSize } from "./units";
 import { findWholeGrams } from "./wholeFoods";
 
 export interface ResolvedPortion {
@@ -25,8 +25,8 @@ const MAX_SMALL_ITEM_COUNT = 50;
 const MAX_SMALL_ITEM_GRAMS = 35;
 const MAX_COUNTED_GRAMS = 1_500;
 const MAX_SINGLE_BAG_GRAMS = 65;
-/** A large bag of a snack holds this many single bags. */
-const LARGE_SNACK_BAG_FACTOR = 2.5;
+/** A snack's usual bag is the smallest that shops sell singly. */
+const SNACK_BAG_FACTORS: Record<PortionSize, number> = { mini: 0.4, small: 0.9, medium: 1.6, large: 2.5, jumbo: 5 };
 
 function calculateSizedUnitWeight(
   { quantity, unit, size }: FoodAmount,
@@ -46,10 +46,9 @@ function calculateSizedUnitWeight(
     return { ...sizedPortion, isGuess: !food.portions.includes(sizedPortion) };
 
   const weight = calculateUnitWeight(sizedUnit, sources, quantity);
-  if (size === "medium") return weight;
-  const isLargeSnackBag =
-    unit === "bag" && SIZE_FACTORS[size] > 1 && hasSmallItems(sources) && weight.grams <= MAX_SINGLE_BAG_GRAMS;
-  const factor = isLargeSnackBag ? LARGE_SNACK_BAG_FACTOR : SIZE_FACTORS[size];
+  const isSnackBag = unit === "bag" && hasSmallItems(sources) && weight.grams <= MAX_SINGLE_BAG_GRAMS;
+  const factor = (isSnackBag ? SNACK_BAG_FACTORS : SIZE_FACTORS)[size];
+  if (factor === 1) return weight;
   return { label: sizedUnit ? `${size} ${sizedUnit}` : size, grams: weight.grams * factor, isGuess: true };
 }
 

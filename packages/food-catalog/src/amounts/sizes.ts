@@ -22,7 +22,7 @@ const LABEL_PREFIXES_BY_SIZE: Record<PortionSize, string[]> = {
 
 /** Estimates of the sizes on US menus, in grams, by the nouns that end a food's name. */
 const MENU_SIZES = Object.entries<Partial<Record<PortionSize, number>>>({
-  "coffee, americano, cold brew, hot chocolate, chai": { small: 340, medium: 450, large: 570, jumbo: 700 },
+  "coffee, americano, cold brew, hot chocolate, chai": { mini: 225, small: 340, medium: 450, large: 570, jumbo: 700 },
   "cola, soda, ginger ale, lemonade, iced tea, green tea, punch, fruit drink, sports drink": {
     mini: 230,
     small: 385,
@@ -30,6 +30,7 @@ const MENU_SIZES = Object.entries<Partial<Record<PortionSize, number>>>({
     large: 720,
     jumbo: 900,
   },
+  "latte, cappuccino, mocha, macchiato, flat white": { mini: 200 },
   "smoothie, milkshake": { small: 350, medium: 500, large: 680, jumbo: 900 },
   juice: { mini: 125, small: 200, medium: 350, large: 480 },
   beer: { mini: 210, large: 590, jumbo: 710 },

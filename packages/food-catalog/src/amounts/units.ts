@@ -55,12 +55,13 @@ const UNIT_ALIASES = {
   tube: ["sleeve"],
   rack: [],
   row: [],
+  ring: [],
   loaf: ["loaves"],
   pitcher: ["jug"],
   footlong: [],
   head: [],
   block: [],
-  whole: ["entire"],
+  whole: ["entire", "wheel"],
 } as const;
 
 export type Unit = keyof typeof UNIT_ALIASES;
@@ -113,7 +114,7 @@ const UNITS_BY_SPELLING = new Map(
 /** Words that are a unit only after a quantity: "2 finger Kit Kat" and "a dish of", but not "fish fingers". */
 const COUNTED_UNIT_PATTERNS: [Unit, RegExp][] = [
   ["piece", /^(fingers?|bones)$/],
-  ["slice", /^(rounds|rings|coins|sections?)$/],
+  ["slice", /^(rounds|coins|sections?)$/],
   ["bite", /^(taste|nibble|lick)s?$/],
   ["bowl", /^dish(es)?$/],
   ["plate", /^platters?$/],

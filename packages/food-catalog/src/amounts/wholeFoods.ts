@@ -22,10 +22,23 @@ const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "papaya, coconut, acorn squash": 350,
   watermelon: 4_500,
   cantaloupe: 550,
-  "melon, honeydew, pineapple": 800,
-  "chocolate cake, vanilla cake, carrot cake, victoria sponge": 900,
-  "cheesecake, apple pie, pumpkin pie, pecan pie, cherry pie, quiche": 950,
+  pineapple: 800,
+  "melon, honeydew": 1_000,
+  "brie, camembert": 230,
+  "sea bass, branzino, bream, trout, snapper, mackerel": 240,
+  "chocolate cake, vanilla cake, carrot cake, victoria sponge": 1_000,
 }).map(([nouns, grams]) => ({ nouns: createNounList(nouns), grams }));
+
+const PIECE_COUNT_PER_WHOLE = 8;
+/** Nobody eats this fraction of one piece, so it is a fraction of the whole. */
+const MAX_PIECE_FRACTION = 1 / 5;
+const ROUND_BAKES = createNounList("cake, cheesecake, pie, quiche, torte");
+
+/** Returns the weight of a food that is served in cut pieces: "half a cake", "1/9 cornbread". */
+function findUncutGrams(quantity: number, { name, portions: [portion] }: PortionedFood): number | undefined {
+  if (!portion || !/^(slice|piece|square|wedge)/.test(portion.label)) return undefined;
+  return quantity <= MAX_PIECE_FRACTION || ROUND_BAKES.has(name) ? portion.grams * PIECE_COUNT_PER_WHOLE : undefined;
+}
 
 /** Returns the weight of the whole food when `amount` refers to it, as "half a chicken" and "a pizza" do. */
 export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: PortionedFood): number | undefined {
@@ -38,5 +51,6 @@ export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: Porti
   }
   if (size !== undefined || (unit === null && quantity >= 1)) return undefined;
   const ownPortion = food.portions.find(({ label }) => /^(whole|full rack)/.test(label));
-  return (ownPortion ?? WHOLE_GRAMS_BY_NOUNS.find(({ nouns }) => nouns.has(food.name)))?.grams;
+  const whole = ownPortion ?? WHOLE_GRAMS_BY_NOUNS.find(({ nouns }) => nouns.has(food.name));
+  return whole?.grams ?? findUncutGrams(quantity, food);
 }

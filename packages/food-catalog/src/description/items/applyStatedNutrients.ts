@@ -16,6 +16,7 @@ export interface Entry {
 /** When the stated calories differ from the estimate by a larger factor, the matched food is not the one eaten. */
 const MAX_PORTION_FACTOR = 4;
 const MAX_DENSITY_FACTOR = 1.5;
+const MAX_NEAR_FACTOR = 2;
 const MAX_COVERED_FOOD_COUNT = 12;
 
 function calculateFactor(first: number, second: number): number {
@@ -105,6 +106,8 @@ function countCoveredFoods(entries: Entry[], kcal: number): number {
     if (link === "with" || link === "contents") continue;
     counts.push(count);
     if (!isTotal && (amount !== null || link === "clause")) break;
+    // A comma ends the covered foods too, if their estimate is near.
+    if (!isTotal && link === "comma" && calculateFactor(kcal, sumKcal(entries.slice(-count))) <= MAX_NEAR_FACTOR) break;
   }
   const getError = (count: number): number =>
     isTotal ? -count : calculateFactor(kcal, sumKcal(entries.slice(-count)));

@@ -1,7 +1,8 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 import { mapNutrients } from "@steadyplate/contracts/nutrients";
 
 import { resolvePortion } from "../../amounts/resolvePortion";
-import { findIngredients, isBaseOf, isCatalogFood } from "../names";
+import { findIngredients, hasCategory, isBaseOf, isCatalogFood } from "../names";
 import { listUnusedWords } from "../phrases/phrase";
 import type { DescribedItem, NameToken, OwnFood, Phrase } from "../types";
 import { describeNutritionSource, describeWeight, joinSentences } from "./assumptions";
@@ -11,13 +12,15 @@ import { scaleNutrients } from "./scaleItem";
 /** Below this energy, a portion error of 50% has a negligible effect on a day's total. */
 const MIN_ROUGH_GUESS_KCAL = 100;
 const MIN_REMAINING_RATIO = 0.25;
+/** A burger in one of these categories is a patty without a bun. */
+const PATTY_CATEGORIES: FoodCategory[] = ["legume", "meat", "poultry", "fish"];
 
 /** Returns the parts of `grams` of `dish` that `name` refers to. */
 function findParts(dish: NameToken, grams: number, name: NameToken): { food: OwnFood; grams: number }[] {
   const recipe = isCatalogFood(dish.food) ? dish.food.recipe : null;
   const servingCount = grams / (recipe?.finishedGrams ?? resolvePortion(null, dish.food).grams);
   const ingredients = findIngredients(dish, name);
-  const isUnlistedBase = ingredients.length === 0 && isBaseOf(dish, name);
+  const isUnlistedBase = ingredients.length === 0 && !hasCategory(dish, PATTY_CATEGORIES) && isBaseOf(dish, name);
   const parts = isUnlistedBase ? [{ food: name.food, grams: resolvePortion(null, name.food).grams }] : ingredients;
   return parts.map(part => ({ ...part, grams: part.grams * servingCount }));
 }

@@ -11,6 +11,8 @@ import { calculateFoodWeight } from "./calculateFoodWeight";
 type FoodList = [main: FoodPhrase, ...parts: FoodPhrase[]];
 
 const MAX_MIXTURE_SERVING_GRAMS = 320;
+/** The least share of "sausage with apple, 75 g" that is sausage. */
+const MIN_MAIN_FOOD_RATIO = 0.6;
 const PART_LINKS: Link[] = ["and", "comma", "with", "contents"];
 const LOOSE_CATEGORIES: FoodCategory[] = ["vegetable", "legume", "fruit", "grain", "mainDish", "condiment"];
 
@@ -107,10 +109,14 @@ function divideWeight(foods: FoodList, context: ParseContext): Phrase[] {
   if (!isTotal && statedGrams < Math.sqrt(getUsualGrams(main) * Math.min(usualGrams, MAX_MIXTURE_SERVING_GRAMS)))
     return foods;
 
+  const usualMainRatio = getUsualGrams(main) / usualGrams;
+  const mainRatio = Math.max(usualMainRatio, isTotal && foods[1]?.link === "with" ? MIN_MAIN_FOOD_RATIO : 0);
+  const calculateRatio = (phrase: FoodPhrase): number =>
+    phrase === main ? mainRatio : ((getUsualGrams(phrase) / usualGrams) * (1 - mainRatio)) / (1 - usualMainRatio);
   return foods.map(phrase => ({
     ...phrase,
     amount: {
-      quantity: Math.max(1, Math.round((statedGrams * getUsualGrams(phrase)) / usualGrams)),
+      quantity: Math.max(1, Math.round(statedGrams * calculateRatio(phrase))),
       unit: "g",
       isApproximate: true,
     },

@@ -12,6 +12,8 @@ import { isBiteSized } from "./foodForms";
 export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
+const MAX_ORDER_COUNT = 4;
+const MAX_TINY_ITEM_GRAMS = 2.6;
 
 /** Nouns that name a whole dish and never one of its pieces. */
 const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, brisket, london broil, tuna, tofu, tikka,
@@ -30,11 +32,15 @@ function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameT
   return portionCount > MAX_PORTIONS_PER_ITEM;
 }
 
-/** True for "a fries", "1 almonds" and "2 orange chicken", which count orders and not their pieces. */
-function countsOrders({ text }: Phrase, { quantity }: FoodAmount, name: NameToken): boolean {
-  const hasNumber = /^(\d|one\b|two\b)/.test(text);
+/** True for "a fries", "1 almonds", "chips x2" and "2 orange chicken", which count orders and not their pieces. */
+function countsOrders({ text }: Phrase, { quantity, size }: FoodAmount, name: NameToken): boolean {
+  const hasNumber = /^(\d|one\b|two\b)|\bx \d/.test(text);
+  const isMultiplier = /\bx \d/.test(text) && quantity <= MAX_ORDER_COUNT;
+  if (isMultiplier && resolvePortion({ quantity: 1, unit: null }, name.food).grams <= MAX_TINY_ITEM_GRAMS) return true;
   if (quantity !== 1) return quantity === 2 && hasNumber && ORDERED_NOUNS.has(name.text) && isBiteSized(name);
   if (!hasNumber && (isPlural(name.text) || UNMARKED_PLURALS.has(name.text))) return true;
+  if (size !== undefined && isPlural(name.text) && name.category === "vegetable" && isPlural(name.food.name))
+    return true;
   return (isPlural(name.text) || MASS_NOUNS.has(name.text)) && isBiteSized(name);
 }
 

@@ -6,6 +6,7 @@ import type { NameToken, Phrase } from "../types";
 import { isLiquid } from "./foodForms";
 
 const QUARTERED_NOUNS = createNounList("sandwich, tortilla, pita bread, naan");
+const BOXED_MEALS = createNounList("meal, dinner, platter, basket");
 const BURGERS = createNounList("burger, hamburger, cheeseburger");
 const COOKED_PATTY_RATIO = 0.72;
 const BUN_AND_TOPPINGS_GRAMS = 110;
@@ -47,9 +48,11 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
     return { ...amount, quantity: quantity / 4, unit: null };
   // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
   if (unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
-    return { ...amount, unit: null };
+    return { ...amount, unit: name.food.portions.some(({ label }) => label === "snack cup") ? "container" : null };
+  // The pieces of "4 piece kids meal" are in one meal.
+  if (unit === "piece" && BOXED_MEALS.has(name.food.name)) return { quantity: 1, unit: "serving" };
   // A scoop of a shake is the powder for one serving.
-  if (unit === "scoop" && name.text.endsWith("shake")) return { ...amount, unit: "serving" };
+  if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
   // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.
   if (unit === "bunch" && isPlural(name.text) && !hasCategory(name, ["fruit", "vegetable", "condiment"]))
     return { quantity: quantity * 2, unit: "serving", isApproximate: true };

@@ -1,13 +1,27 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
+
 import { resolvePortion } from "../../amounts/resolvePortion";
 import { isMeasuredAmount } from "../../amounts/units";
-import { hasCategory, isDrink, isKindOf, isProtein, isSide } from "../names";
+import { hasCategory, isCatalogFood, isDrink, isKindOf, isProtein, isSide } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { ADDITION_WEIGHTS, type AdditionWeights, GARNISH_WEIGHT } from "../words/additionWeights";
+import {
+  ADDITION_WEIGHTS,
+  type AdditionWeights,
+  BREWED_DRINKS,
+  GARNISH_WEIGHT,
+  STARCHY_SIDES,
+} from "../words/additionWeights";
 
 /** A larger count is of small items, such as crackers, that share one serving of a topping. */
 const MAX_TOPPED_ITEM_COUNT = 4;
 const MAX_FAT_GRAMS = 7;
 const COOKING_FAT_RATIO = 0.03;
+const DRINK_SERVING_GRAMS = 237;
+const MIN_SERVING_COUNT = 0.5;
+const MAX_SERVING_COUNT = 2;
+const MAX_POURED_GRAMS = 45;
+const DRESSED_CATEGORIES: FoodCategory[] = ["salad", "cereal", "grain"];
+const POURED_CATEGORIES: FoodCategory[] = ["dairy", "coldDrink", "condiment", "sweet"];
 
 function findWeights(main: NameToken): AdditionWeights | undefined {
   return ADDITION_WEIGHTS.find(({ mainFoods }) => isKindOf(main, mainFoods) || mainFoods.has(main.category ?? ""));
@@ -22,10 +36,29 @@ export function isUsualAddition(main: NameToken, addition: NameToken): boolean {
 }
 
 function findCappedGrams(main: NameToken, addition: NameToken): number | undefined {
+  if (addition.category === null || isSide(addition) || isKindOf(addition, STARCHY_SIDES)) return undefined;
+  const { maxGramsByNoun = [], maxGramsByCategory } = findWeights(main) ?? {};
   const maxGrams =
-    addition.category && { fat: MAX_FAT_GRAMS, ...findWeights(main)?.maxGramsByCategory }[addition.category];
-  if (!maxGrams || isSide(addition)) return undefined;
-  return Math.min(resolvePortion(null, addition.food).grams, maxGrams);
+    maxGramsByNoun.find(([nouns]) => isKindOf(addition, nouns))?.[1] ??
+    { fat: MAX_FAT_GRAMS, ...maxGramsByCategory }[addition.category];
+  return maxGrams && Math.min(resolvePortion(null, addition.food).grams, maxGrams);
+}
+
+function isPoured({ food }: NameToken, usualGrams: number | undefined): boolean {
+  if (!isCatalogFood(food) || food.countPortion !== null || !POURED_CATEGORIES.includes(food.category)) return false;
+  return (
+    usualGrams !== undefined || food.category === "condiment" || resolvePortion(null, food).grams <= MAX_POURED_GRAMS
+  );
+}
+
+/** Returns the number of servings of `main` when it is a drink, or a dish with a size or a volume. */
+function countServings({ amount }: Phrase, main: NameToken): number | undefined {
+  const { grams } = resolvePortion(amount, main.food);
+  if (isKindOf(main, BREWED_DRINKS)) return Math.max(1, grams / DRINK_SERVING_GRAMS);
+  if (!hasCategory(main, DRESSED_CATEGORIES) || (amount?.unit !== "cup" && amount?.size === undefined))
+    return undefined;
+  const servingCount = grams / resolvePortion(null, main.food).grams;
+  return Math.min(Math.max(servingCount, MIN_SERVING_COUNT), MAX_SERVING_COUNT);
 }
 
 /** Returns the weight of the fat that a measured vegetable, egg, meat or fish was cooked in. */
@@ -44,6 +77,14 @@ export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
     findCookingFatGrams(main, addition.head) ??
     findUsualGrams(main.head, addition.head) ??
     findCappedGrams(main.head, addition.head);
+  // More coffee takes more cream, and more salad more dressing.
+  const servingCount = isPoured(addition.head, grams) ? countServings(main, main.head) : undefined;
+  if (servingCount !== undefined && servingCount !== 1)
+    return {
+      ...sharedAddition,
+      impliedGrams: servingCount * (grams ?? resolvePortion(null, addition.head.food).grams),
+    };
+
   const { quantity = 1, unit = null } = main.amount ?? {};
   if (unit === "serving" && grams === undefined) return { ...sharedAddition, amount: main.amount };
   const isItemUnit = [null, "slice", "mug", "bowl", "serving"].includes(unit) || (unit === "cup" && isDrink(main.head));
