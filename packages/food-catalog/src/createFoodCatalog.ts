@@ -1,6 +1,6 @@
 import { loadCatalogData } from "./data/catalogData";
 import { MIN_COMMON_FOOD_PRIOR } from "./data/decodeRanking";
-import { correctWord } from "./search/correctWord";
+import { correctWord, findSimilarTerms } from "./search/correctWord";
 import { findAlternatives } from "./search/findAlternatives";
 import { findBestMatch } from "./search/findBestMatch";
 import { findFoodIndexByName } from "./search/findFoodIndexByName";
@@ -33,6 +33,8 @@ export function createFoodCatalog(): FoodCatalog {
     },
 
     correctWord: word => correctWord(loadCatalogData(), word),
+
+    findSimilarTerms: word => findSimilarTerms(loadCatalogData(), word),
 
     getFood(id) {
       const data = loadCatalogData();

@@ -75,6 +75,8 @@ export interface FoodCatalog {
   findFoodByName(name: string, options?: RegionOptions): NamedFood | null;
   /** Returns `word` if a food has it, else the word or words of a common food that it misspells, else null. */
   correctWord(word: string): string | null;
+  /** Returns the terms that look or sound like `word`. Empty when a common food has `word` itself. */
+  findSimilarTerms(word: string): string[];
   getFood(id: string): CatalogFood | null;
   /** Returns likely replacements for a food. `id` is absent when the food is not from the catalog. */
   getAlternatives(food: { id?: string; name: string }, limit?: number): CatalogFood[];

@@ -1,5 +1,6 @@
 import { findAmounts } from "../../amounts/findAmounts";
 import { findUnit } from "../../amounts/units";
+import { isStopWord } from "../../text/tokenize";
 import { createVocabulary, findCloseCorrections, type Vocabulary } from "../../text/vocabulary";
 import type { FoodCatalog } from "../../types";
 import type { Token } from "../types";
@@ -12,6 +13,8 @@ const OFTEN_MISSPELLED_WORDS = `with without slice slices piece pieces tablespoo
 const MAX_SHORT_WORD_LENGTH = 4;
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
+
+type Neighbors = [previous: Token | undefined, next: Token | undefined];
 
 let grammarVocabulary: Vocabulary | undefined;
 
@@ -33,10 +36,22 @@ function isReliable(word: string, correction: string): boolean {
   return Math.max(word.length, correction.length) > MAX_SHORT_WORD_LENGTH + (changesConsonant ? 1 : 0);
 }
 
+/** Returns the correction of `word` that forms a name with a neighbor: "sauce" for the "sause" of "meat sause". */
+function findNameCorrection(catalog: FoodCatalog, word: string, [previous, next]: Neighbors): string | undefined {
+  const terms = catalog.findSimilarTerms(word);
+  const isName = (first = "", second = ""): boolean =>
+    [first, second].every(text => /^[a-z]/.test(text) && !isStopWord(text)) &&
+    catalog.findFoodByName(`${first} ${second}`) !== null;
+  const formsName = (text: string): boolean => isName(previous?.text, text) || isName(text, next?.text);
+  return terms.length === 0 ? undefined : [word, ...terms].find(formsName);
+}
+
 /** Returns `word` if it is known, else its correction, else null. */
-function findCorrection(catalog: FoodCatalog, word: string): string | null {
+function findCorrection(catalog: FoodCatalog, word: string, neighbors: Neighbors): string | null {
   if (word.length > MAX_WORD_LENGTH) return null;
   if (!/^[a-z]+$/.test(word) || isKnownWord(word)) return word;
+  const nameWord = findNameCorrection(catalog, word, neighbors);
+  if (nameWord !== undefined) return nameWord;
   const foodWord = catalog.correctWord(word);
   if (foodWord === word) return word;
 
@@ -47,9 +62,10 @@ function findCorrection(catalog: FoodCatalog, word: string): string | null {
 }
 
 export function correctSpelling(tokens: Token[], catalog: FoodCatalog): Token[] {
-  return tokens.flatMap((token): Token[] => {
+  return tokens.flatMap((token, index): Token[] => {
     if (token.type !== "word") return [token];
-    const correction = token.text.length < MIN_WORD_LENGTH ? null : findCorrection(catalog, token.text);
+    const neighbors: Neighbors = [tokens[index - 1], tokens[index + 1]];
+    const correction = token.text.length < MIN_WORD_LENGTH ? null : findCorrection(catalog, token.text, neighbors);
     if (correction === null) return [{ ...token, isUnsearchable: !token.text.endsWith("%") }];
     if (correction === token.text) return [token];
     return correction.split(" ").map(text => ({ type: "word", text, typedText: token.text }));
