@@ -1,5 +1,6 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
+import { canBeVarietyOf } from "../../text/productKinds";
 import { createNounList, createWordList } from "../../text/wordList";
 import {
   findName,
@@ -18,10 +19,10 @@ import {
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
 import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
-import { isKindOfClass, isProduct } from "./selectMainPhrase";
-import { type Field, hasUnknownWord } from "./splitFields";
+import { isKindOfClass, isProduct } from "./selectMainName";
+import { type Field } from "./splitFields";
 
-const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
+const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut", "dairy", "cereal"];
 /** Foods of these categories are rarely named after another food. */
 const PLAIN_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "grain", "egg", "fat", "hotDrink"];
 /** Nouns that a food of their own category narrows: "Cheese, Brie". */
@@ -29,6 +30,9 @@ const GROUP_NOUNS = createWordList(`cheese, fish, nuts, seeds, soda, juice, soup
   crackers, greens, squash, beef, pork, lamb`);
 /** Nouns that any ingredient narrows: "Sauce, Honey Mustard". */
 const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus, salsa, oil");
+
+/** After another food, these are more often a second snack than its flavor. */
+const WHOLE_FRUITS = createWordList("apple, banana, pear");
 
 /** True for two foods of a list that lacks its comma: "Eggs Bacon", "Burger Fries", "Chicken Broccoli". */
 function isListPair(first: NameToken, second: NameToken): boolean {
@@ -43,18 +47,27 @@ function isListPair(first: NameToken, second: NameToken): boolean {
 function isCompound({ foods }: Field): boolean {
   return foods.every(({ head, link }, index) => {
     const previous = foods[index - 1];
-    return previous === undefined || (link !== "and" && !isListPair(previous.head, head));
+    if (previous === undefined || (link !== "and" && !isListPair(previous.head, head))) return true;
+    const product = foods[0]?.head ?? head;
+    const followsProduct = link !== "and" || index > 1;
+    return (
+      followsProduct &&
+      !WHOLE_FRUITS.has(head.text) &&
+      !isDish(product) &&
+      canBeVarietyOf(head, product) &&
+      !isUsualAddition(product, head)
+    );
   });
 }
 
 /** True when the catalog has a variety of `noun` that is named after `name`. */
-function hasVariety(noun: NameToken, name: NameToken, context: ParseContext): boolean {
+function hasCatalogVariety(noun: NameToken, name: NameToken, context: ParseContext): boolean {
   const variety = findName(context, `${name.text} ${noun.text}`);
   return variety?.category === noun.category && !/ (and|with|on) /.test(variety.food.name);
 }
 
 /** True for two names of one kind of food: "Chicken, Drumsticks", "Lager, Light Beer". */
-function isSameKind(name: NameToken, noun: NameToken): boolean {
+export function isSameKind(name: NameToken, noun: NameToken): boolean {
   if (mentionsName(name.text, noun) || mentionsName(noun.text, name)) return true;
   const isGroup = [name, noun].some(({ text }) => GROUP_NOUNS.has(text)) || isFlavoredBrand(noun);
   const hasNoun = mentionsName(name.food.name, noun);
@@ -62,19 +75,21 @@ function isSameKind(name: NameToken, noun: NameToken): boolean {
 }
 
 /** True when `name`, after a comma or dash, says which kind `noun` is: "Chips, Tortilla", but not "Coffee, Milk". */
-function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
+export function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
   if (isSameKind(name, noun)) return true;
   if (!isFlavor(name) && (isPlural(name.text) || isUsualAddition(noun, name))) return false;
+  if (WHOLE_FRUITS.has(name.text) && (!isComposite(noun) || noun.text.includes(" "))) return false;
   if (MIXTURE_NOUNS.has(noun.text) && !isSeparateCourse(name)) return true;
   if (name.category === "condiment" && noun.category === "condiment") return false;
   return (
     isFlavor(name) ||
     isFlavor(noun) ||
     (noun.category === "snack" && (hasCategory(name, ["condiment", "vegetable"]) || name.text === "sour cream")) ||
-    (ANIMALS.has(name.text) && isProduct(noun) && noun.category !== "salad") ||
-    (AMBIGUOUS_FLAVORS.has(name.text) && hasCategory(noun, FLAVORED_CATEGORIES)) ||
+    (ANIMALS.has(name.text) && (isProduct(noun) || noun.category === "meat") && noun.category !== "salad") ||
+    (AMBIGUOUS_FLAVORS.has(name.text) &&
+      (hasCategory(noun, FLAVORED_CATEGORIES) || (noun.category === "bread" && isComposite(noun)))) ||
     (name.category === "dessert" && isFlavoredBrand(noun)) ||
-    (name.category !== "grain" && hasVariety(noun, name, context))
+    (name.category !== "grain" && hasCatalogVariety(noun, name, context))
   );
 }
 
@@ -82,32 +97,12 @@ function isSeparateCourse(name: NameToken): boolean {
   return isDish(name) || isDrink(name) || isSide(name) || hasCategory(name, ["bread", "snack"]);
 }
 
-function listFoodFields(fields: Field[]): Field[] {
+export function listFoodFields(fields: Field[]): Field[] {
   return fields.filter(({ foods, link, isMaker }) => foods.length > 0 && link !== "negation" && !isMaker);
 }
 
 function qualifiesNoun({ link, foods }: Field, noun: NameToken, context: ParseContext): boolean {
   return link === "or" || (link !== "with" && foods.some(({ head }) => isQualifier(head, noun, context)));
-}
-
-/** True for a list of foods in the form of a copied name: "Wendy's - Burger, Fries", "0.5 cup Rice, Chicken, Peas". */
-export function isMealList(fields: Field[], context: ParseContext): boolean {
-  const [first, ...others] = listFoodFields(fields);
-  const noun = first?.foods.at(-1)?.head;
-  if (noun === undefined) return false;
-  const otherNames = others
-    .filter(field => field.link !== "with" && !qualifiesNoun(field, noun, context))
-    .flatMap(({ foods }) => foods.at(-1)?.head ?? [])
-    .filter(({ category }) => category !== noun.category);
-  const isMainCourse = isDish(noun) || isProtein(noun);
-  const isAccompaniment = (name: NameToken): boolean =>
-    isDrink(name) ||
-    (hasCategory(name, ["egg", "cereal"]) && !isComposite(noun) && !hasCategory(noun, FLAVORED_CATEGORIES)) ||
-    (isSide(name) && (isMainCourse || isDrink(noun))) ||
-    (hasCategory(name, ["grain", "vegetable"]) && isMainCourse) ||
-    (isProtein(name) && hasCategory(noun, ["grain", "vegetable"]));
-  const hasOnlyOtherFoods = otherNames.length > 1 && otherNames.length === fields.length - 1;
-  return otherNames.some(isAccompaniment) || (hasOnlyOtherFoods && !fields.some(hasUnknownWord));
 }
 
 /** True when the foods of `fields` start as one name does, in normal or inverted order. */

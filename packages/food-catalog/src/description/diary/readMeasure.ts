@@ -56,9 +56,12 @@ function applyNote(amount: FoodAmount, note: AmountToken, { food }: NameToken): 
 
 /** Returns the unit in "2 Cheddar, Slices", or the count in "1 Nuggets, 10 Piece". */
 function applyNameUnit(amount: FoodAmount, nameTokens: Token[]): FoodAmount {
-  // "Cut into sticks" says how the food was prepared.
+  // "Cut into sticks" says how the food was prepared, and "Drizzle Cake" is a name.
   const nameAmount = nameTokens
-    .filter((_, index) => nameTokens[index - 1]?.text !== "into")
+    .filter(
+      (token, index) =>
+        nameTokens[index - 1]?.text !== "into" && (token.type !== "unit" || nameTokens[index + 1]?.type !== "name"),
+    )
     .flatMap(token =>
       token.type === "unit" ? { quantity: 1, unit: token.unit } : token.type === "amount" ? token.amount : [],
     )

@@ -4,6 +4,8 @@ import { findUnit, isStandardAmount } from "../../amounts/units";
 export interface DiaryLine {
   measure: string;
   name: string;
+  /** The text of the parentheses that start `name`, or "". */
+  maker: string;
   /** True when `measure` has more than a quantity, a size and a common unit. */
   hasNote: boolean;
   /** A capital letter after an amount starts a copied name. A typed list of foods rarely has one there. */
@@ -39,9 +41,11 @@ export function splitDiaryLine(line: string): DiaryLine | null {
   // A second bare number starts the name: "1 100 Calorie Pack".
   const measure = line.slice(0, nameIndex).replace(/ \d+ $/, " ");
   const hasNote = nameIndex !== otherWords[0]?.index || /[a-z].*\d|[,(]/i.test(measure);
+  const name = line.slice(measure.length);
   return {
     measure,
-    name: line.slice(measure.length),
+    name,
+    maker: /^\((.+?)\) /.exec(name)?.[1] ?? "",
     hasNote,
     isCapitalized: capitalizedWord !== undefined,
     isExported: EXPORTED_AMOUNT_PATTERN.test(line),

@@ -45,7 +45,18 @@ function splitAtPrepositions(tokens: Token[]): Field[] {
 /** Splits the `tokens` of `name` at punctuation and prepositions. A field of only ignored words has no phrases. */
 export function splitFields(tokens: Token[], name: string): Field[] {
   const startToken: Token = { type: "separator", text: ".", link: "clause" };
-  return splitRuns([startToken, ...tokens], ({ text }) => !PUNCTUATION_PATTERN.test(text))
-    .flatMap(([, ...partTokens]) => splitAtPrepositions(partTokens))
-    .map((field, index) => ({ ...field, isMaker: index === 0 && isMakerField(field, name) }));
+  const fields: Field[] = [];
+  for (const [separator, ...partTokens] of splitRuns(
+    [startToken, ...tokens],
+    ({ text }) => !PUNCTUATION_PATTERN.test(text),
+  )) {
+    // A comma continues the additions: "Burger with Mustard, Ketchup".
+    const isAddition = separator.text === "," && fields.at(-1)?.link === "with";
+    fields.push(
+      ...splitAtPrepositions(partTokens).map(field =>
+        isAddition && field.link === "clause" && field.foods.length > 0 ? createField("with", field.phrases) : field,
+      ),
+    );
+  }
+  return fields.map((field, index) => ({ ...field, isMaker: index === 0 && isMakerField(field, name) }));
 }

@@ -1,0 +1,22 @@
+import { findImpliedProduct } from "../../text/findImpliedProduct";
+import { canBeVarietyOf } from "../../text/productKinds";
+import { createName, findName, isFlavor, mentionsName } from "../names";
+import type { NameToken, ParseContext, Token } from "../types";
+import type { DiaryLine } from "./splitDiaryLine";
+
+/** Returns the product that a maker or a shape implies when `tokens` name only its variety: "(Edy's) Mint Chip". */
+export function findImpliedHead({ name, maker }: DiaryLine, tokens: Token[], context: ParseContext): NameToken | null {
+  const names = tokens.filter(token => token.type === "name");
+  const indicators = tokens.filter(({ type }, index) => type === "company" || index === tokens.length - 1);
+  const productText = [maker, ...indicators.map(({ text }) => text)].map(findImpliedProduct).find(Boolean);
+  const product = findName(context, productText ?? "");
+  if (product === null) return null;
+  const isVariety = (other: NameToken): boolean =>
+    canBeVarietyOf(other, product) && other.category !== "cereal" && !mentionsName(other.food.name, product);
+  if (!names.every(other => isFlavor(other) || isVariety(other))) return null;
+
+  // USDA may have the product itself: "(Post) Honeycomb".
+  const match = context.catalog.matchFood(name, context);
+  const isSameProduct = match?.unmatchedWords.length === 0 && match.food.category === product.category;
+  return isSameProduct ? createName(match.food.name.toLowerCase(), match.food) : product;
+}

@@ -1,0 +1,61 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
+
+import type { FoodAmount } from "../../amounts/units";
+import { canBeVarietyOf } from "../../text/productKinds";
+import { hasCategory, isComposite, isDish, isDrink, isFlavor, isProtein, isSide } from "../names";
+import { isUsualAddition } from "../phrases/applyAdditionWeight";
+import type { NameToken, ParseContext } from "../types";
+import { isQualifier, isSameKind, listFoodFields } from "./isOneName";
+import { type Field, hasUnknownWord } from "./splitFields";
+
+const SWEET_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
+
+/** True when `name` is eaten beside `main`, never as a part of it. */
+function isAccompaniment(name: NameToken, main: NameToken): boolean {
+  const isMainCourse = isDish(main) || isProtein(main) || main.category === "egg";
+  return (
+    isDrink(name) ||
+    (hasCategory(name, ["egg", "cereal"]) && !isComposite(main) && !hasCategory(main, SWEET_CATEGORIES)) ||
+    (isSide(name) && (isMainCourse || isDrink(main))) ||
+    (hasCategory(name, ["grain", "vegetable"]) && isMainCourse) ||
+    (name.category === "fruit" && main.category === "nut") ||
+    (isProtein(name) && hasCategory(main, ["grain", "vegetable", "egg"]))
+  );
+}
+
+/** True for "Latte and Lemon Cake", and false for "Garlic and Onion Pistachios", whose "and" joins two varieties. */
+function isJoinedByAnd(head: NameToken, { foods }: Field): boolean {
+  return foods.some(({ head: name, link, text }, index) => {
+    const previous = foods[index - 1]?.head;
+    if (link !== "and" || previous === undefined || [previous, name].some(isFlavor)) return false;
+    return previous === head || (name === head && !(text.includes(" ") && canBeVarietyOf(previous, head)));
+  });
+}
+
+/** True when a line in the form of one name has a food that is no part of `head`: "Wendy's - Burger, Fries". */
+export function isMealList(head: NameToken, { unit }: FoodAmount, fields: Field[], context: ParseContext): boolean {
+  const foodFields = listFoodFields(fields).filter(({ link }) => link !== "with" && link !== "or");
+  const headField = foodFields.find(({ foods }) => foods.some(phrase => phrase.head === head));
+  const names = foodFields.flatMap(({ foods }) => foods.map(phrase => phrase.head));
+  const isPartOfHead = (name: NameToken): boolean =>
+    name === head || isFlavor(name) || isSameKind(name, head) || (canBeVarietyOf(name, head) && !isSide(name));
+  /** Pairs `head` with each name of `field` that is no part of it, in the order of the line. */
+  const listPairs = ({ foods }: Field): [NameToken, NameToken][] =>
+    foods
+      .filter(phrase => !isPartOfHead(phrase.head))
+      .map(({ head: name }) => (names.indexOf(name) < names.indexOf(head) ? [name, head] : [head, name]));
+
+  // "1 cup Rice Gravy" is a food and its topping, whereas a spoon measures only the topping.
+  const hasTopping = (field: Field): boolean =>
+    unit !== "tbsp" && unit !== "tsp" && listPairs(field).some(pair => isUsualAddition(...pair));
+  if (headField && (isJoinedByAnd(head, headField) || hasTopping(headField))) return true;
+
+  const pairs = foodFields
+    .filter(field => field !== headField)
+    .flatMap(field => listPairs(field).slice(-1))
+    .filter(([first, second]) => first.category !== second.category && !isQualifier(second, first, context));
+  return (
+    (pairs.length > 1 && pairs.length === foodFields.length - 1 && !foodFields.some(hasUnknownWord)) ||
+    pairs.some(([first, second]) => isAccompaniment(second, first) || isUsualAddition(first, second))
+  );
+}

@@ -1,0 +1,60 @@
+import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
+
+import { extractTerms } from "./tokenize";
+import { createNounList, extractMainTerms, type WordList } from "./wordList";
+
+/** A food and the words that named it. */
+export interface TypedName {
+  text: string;
+  food: { name: string };
+  category: FoodCategory | null;
+}
+
+const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, cream,
+  spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, meringue`;
+const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, crisp, cookie, cookie dough, cinnamon roll,
+  ice cream, peanut butter cup, smores`;
+const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, seed, honey";
+
+/** Kinds of product, and the foods that their varieties are named after. An entry is a noun or a category. */
+const PRODUCT_KINDS = (
+  [
+    ["creamer, protein powder, shake", `${DESSERT_VARIETIES}, hotDrink`],
+    ["hotDrink, coldDrink, almond milk, kefir, cider, seltzer, margarita, vodka", DESSERT_VARIETIES],
+    [
+      "bar, cereal, yogurt, skyr, ice cream, soft serve, gelato, sherbet, sorbet",
+      `${DESSERT_VARIETIES}, sweet, coffee, mocha, grain, pretzel`,
+    ],
+    ["dessert, cookie, muffin, candy, gummy, mix", SWEET_VARIETIES],
+    ["snack, cracker", `${SAVORY_VARIETIES}, chocolate, caramel, pizza`],
+    ["almond, cashew, peanut, pistachio", "condiment, honey, toffee"],
+    [
+      "dip, hummus, salsa, guacamole, sauce, dressing, mayonnaise, cream cheese, margarine",
+      `${SAVORY_VARIETIES}, mainDish`,
+    ],
+    [
+      "soup, salad, pizza, sandwich, mainDish, omelet, dumpling, falafel",
+      `${SAVORY_VARIETIES}, meat, poultry, fish, egg, grain, legume`,
+    ],
+    ["bread", "seed, grain"],
+  ] as const
+).map(([products, varieties]) => ({ products: createNounList(products), varieties: createNounList(varieties) }));
+
+function isListed({ text, food, category }: TypedName, kinds: WordList): boolean {
+  return kinds.has(category ?? "") || kinds.has(text) || kinds.has(food.name);
+}
+
+/** False for a name that only omits its food's noun, as "butter pecan" does. A brand states its kind. */
+function statesKind({ text, food }: TypedName): boolean {
+  const foodTerms = extractTerms(food.name);
+  const headTerm = extractMainTerms(food.name).at(-1);
+  return extractTerms(text).some(term => term === headTerm || !foodTerms.includes(term));
+}
+
+/** True when products of the kind of `product` come in a variety named after `name`: "Powerade" and "orange". */
+export function canBeVarietyOf(name: TypedName, product: TypedName): boolean {
+  return (
+    PRODUCT_KINDS.some(({ products, varieties }) => isListed(product, products) && isListed(name, varieties)) &&
+    statesKind(product)
+  );
+}
