@@ -12,6 +12,7 @@ const MAX_SIDE_GRAMS = 160;
 const SERVINGS_BY_UNIT: UnitTable = { side: 0.8, plate: 1.2, footlong: 2, bucket: 5 };
 const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
   bite: 18,
+  chunk: 20,
   tube: 100,
   "sharing bag": 200,
   rack: 560,
@@ -26,6 +27,7 @@ const ML_BY_INFORMAL_UNIT: UnitTable = {
   glass: CUP_ML,
   ladle: 150,
   scoop: 120,
+  "serving spoon": 90,
   handful: 80,
   ramekin: 45,
   dollop: 30,
@@ -124,7 +126,9 @@ export function calculateUnitWeight(unit: Unit | null, sources: PortionSources, 
   if (unit === "serving") return calculateServingWeight(sources);
   if (unit === "piece") return calculatePieceWeight(sources, count);
 
-  const ownPortion = findOwnPortion(sources, unit);
+  const isWholeContainer = unit === "container" && count >= 1;
+  const ownPortion =
+    findOwnPortion(sources, unit) ?? sources.ownPortions.find(({ label }) => isWholeContainer && label === "snack cup");
   const kindGrams = sources.kind[unit];
   const standardMl = ML_BY_VOLUME_UNIT[unit];
   if (ownPortion) return { ...ownPortion, isGuess: unit === "bowl" || unit === "plate" };

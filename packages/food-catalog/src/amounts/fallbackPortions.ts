@@ -33,31 +33,34 @@ export const SERVING_GRAMS_BY_FOOD_GROUP: Record<string, number> = {
 /** Grams of a unit that neither the food nor its entry in `PORTIONS_BY_NOUNS` has. */
 export const PORTIONS_BY_CATEGORY: Record<FoodCategory, TypicalPortions> = {
   fruit: { cup: 160, slice: 20, piece: 20, can: 400 },
-  vegetable: { cup: 140, slice: 15, piece: 20, ring: 10, can: 250 },
-  legume: { cup: 180, can: 420 },
+  vegetable: { cup: 140, slice: 15, piece: 20, ring: 10, spoonful: 28, can: 250 },
+  legume: { cup: 180, spoonful: 25, can: 420 },
   nut: { cup: 135, handful: 28, bite: 10 },
-  grain: { cup: 165 },
+  grain: { cup: 165, spoonful: 22 },
   cereal: { cup: 40 },
-  bread: { cup: 60, slice: 35, bite: 12 },
+  bread: { cup: 150, slice: 35, bite: 12 },
   meat: { cup: 140, slice: 28 },
   poultry: { cup: 140, slice: 28 },
   fish: { cup: 140, fillet: 150 },
   egg: { cup: 220 },
-  dairy: { cup: 240 },
-  fat: { cup: 220, bag: 7, container: 10 },
-  condiment: { cup: 245 },
+  dairy: { cup: 240, pinch: 8 },
+  fat: { cup: 220, scoop: 14, bag: 7, container: 10 },
+  condiment: { cup: 245, bowl: 150, scoop: 50 },
   hotDrink: { cup: 240, can: 355, bottle: 400 },
   coldDrink: { cup: 240, can: 355, bottle: 500 },
   alcohol: { cup: 240, can: 355, bottle: 355 },
   sweet: { cup: 185, handful: 35, square: 14, bite: 10, scoop: 40, bowl: 100 },
-  dessert: { cup: 180, bite: 14 },
+  dessert: { cup: 180, spoonful: 18, bite: 14 },
   snack: { cup: 45, handful: 28, bag: 32, bite: 10 },
   soup: { cup: 245, can: 420, side: 245 },
   salad: { cup: 150 },
-  sandwich: { cup: 200, bite: 22 },
+  sandwich: { cup: 200, slice: 80, bite: 22 },
   pizza: { cup: 150 },
-  mainDish: { cup: 200, can: 425 },
+  mainDish: { cup: 200, spoonful: 28, can: 425 },
 };
+
+/** Baked products are lighter than the other sweets and desserts. */
+export const BAKED_PORTIONS: TypicalPortions = { cup: 75, handful: 25 };
 
 export const DRY_PORTIONS_BY_FOOD_GROUP: Record<string, TypicalPortions> = {
   "0600": { serving: 45, bowl: 85, cup: 100 },

@@ -67,14 +67,14 @@ const LEADING_SIZE_PATTERNS: [PortionSize, RegExp][] = [
   // The exceptions are the starts of "ribs", "grain", "stack", "loin", "bread", "cake" and "crust".
   ["mini", /^short (?!r|gr|st|loi|bre|cak|cru)/],
 ];
-/** Words between a quantity and its unit that do not change the amount: "1 dry cup". */
-const UNIT_QUALIFIER_PATTERN = /^(dry|full|packed|measuring|individual)$/;
+/** Words between a quantity and its unit that do not change the amount: "1 dry cup", "half of cup". */
+const UNIT_QUALIFIER_PATTERN = /^(of|dry|full|whole|entire|packed|measuring|individual)$/;
 
 const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^some\b/, 1],
   [/^a (little |tiny )?(bit|touch) of\b/, 0.5],
   [/^(the )?rest of\b/, 0.5],
-  [/^(lots|a lot|loads|plenty) of\b/, 1.5],
+  [/^(lots|a lot|loads|plenty|tons|a ton) of\b/, 1.5],
 ];
 
 const SUBUNIT_COUNTS: Record<string, number> = {

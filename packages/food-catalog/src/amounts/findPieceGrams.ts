@@ -5,6 +5,10 @@ import type { PortionSources } from "./listPortionSources";
 export const MIN_BITE_COUNT = 5;
 const MAX_BITE_GRAMS = 30;
 const MAX_FULL_PIECE_COUNT = 2;
+const MAX_PIECE_GRAMS = 200;
+const SMALL_PIECE_RATIO = 0.7;
+const MIN_HALVED_GRAMS = 100;
+const MINI_BAR_GRAMS = 15;
 const MIN_CUT_GRAMS = 60;
 const PRODUCE_CATEGORIES: PortionedFood["category"][] = ["vegetable", "fruit"];
 const ENTREE_CATEGORIES: PortionedFood["category"][] = ["meat", "poultry", "fish", "mainDish"];
@@ -25,17 +29,17 @@ function findProducePieceGrams({ category, kind }: PortionSources, count: number
   return isCut ? calculateBiteGrams(fullGrams) : kind.piece;
 }
 
-/** One or two pieces of chicken are portions, three or four are half portions, and more are bites. Meat is sliced. */
+/** One or two pieces of chicken are portions, three or four are smaller, and more are bites. Meat is sliced. */
 function findEntreePieceGrams(
   { category, kind, countPortion, defaultPortion }: PortionSources,
   count: number,
 ): number | undefined {
   const hasFixedItem = countPortion !== null && !BONELESS_CUT_PATTERN.test(countPortion.label);
   if (hasFixedItem) return kind.piece && Math.min(kind.piece, countPortion.grams);
-  const fullGrams = kind.piece ?? (countPortion ?? defaultPortion).grams;
+  const fullGrams = kind.piece ?? Math.min((countPortion ?? defaultPortion).grams, MAX_PIECE_GRAMS);
   if (count <= MAX_FULL_PIECE_COUNT || fullGrams < MIN_CUT_GRAMS) return fullGrams;
   if (category === "meat" && kind.slice !== undefined) return Math.min(kind.slice, fullGrams / 2);
-  return count < MIN_BITE_COUNT ? fullGrams / 2 : calculateBiteGrams(fullGrams);
+  return count < MIN_BITE_COUNT ? fullGrams * SMALL_PIECE_RATIO : calculateBiteGrams(fullGrams);
 }
 
 /** Returns the typical weight of one of `count` pieces, or undefined when a piece is the food's item or serving. */
@@ -44,6 +48,10 @@ export function findPieceGrams(sources: PortionSources, count: number): number |
   const isLoose = countPortion === null && kind.piece === undefined && LOOSE_CATEGORIES.includes(category);
   if (isLoose && count >= MIN_BITE_COUNT) return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
   if (ENTREE_CATEGORIES.includes(category)) return findEntreePieceGrams(sources, count);
+  if (category === "sandwich" && countPortion && count > 1 && countPortion.grams >= MIN_HALVED_GRAMS) return countPortion.grams / 2;
+  // Several pieces of a candy bar are its small size.
+  const isCandyBar = category === "sweet" && countPortion?.label === "bar";
+  if (isCandyBar && count > 1) return kind.piece ?? MINI_BAR_GRAMS;
   const grams = PRODUCE_CATEGORIES.includes(category) ? findProducePieceGrams(sources, count) : kind.piece;
   return grams ?? (countPortion ? undefined : group.piece);
 }

@@ -1,12 +1,13 @@
 import { extractTerms, getNameKey } from "../text/tokenize";
 import type { CatalogFood } from "../types";
-import { DRY_PORTIONS_BY_FOOD_GROUP, PORTIONS_BY_CATEGORY, SERVING_GRAMS_BY_FOOD_GROUP } from "./fallbackPortions";
+import { BAKED_PORTIONS, DRY_PORTIONS_BY_FOOD_GROUP, PORTIONS_BY_CATEGORY, SERVING_GRAMS_BY_FOOD_GROUP } from "./fallbackPortions";
 import { PORTIONS_BY_NOUNS, type TypicalPortions } from "./typicalPortions";
 
 export type PortionedFood = Pick<CatalogFood, "name" | "portions"> &
   Partial<Pick<CatalogFood, "countPortion" | "foodGroupCode" | "category">> & { detail?: string | null };
 
 const MAX_SMALL_SERVING_GRAMS = 40;
+const BAKED_FOOD_GROUP_CODE = "1800";
 const DISH_FOOD_GROUP_CODES = ["2100", "2200", "3600"];
 
 let portionsByNameKey: Map<string, TypicalPortions> | undefined;
@@ -48,6 +49,7 @@ export function findTypicalPortions(food: PortionedFood): { kind: TypicalPortion
   const { category, foodGroupCode = "" } = food;
   const group = {
     ...(category && PORTIONS_BY_CATEGORY[category]),
+...(foodGroupCode === BAKED_FOOD_GROUP_CODE && BAKED_PORTIONS),
     serving: SERVING_GRAMS_BY_FOOD_GROUP[foodGroupCode],
   };
   return { kind: findKindPortions(food), group };

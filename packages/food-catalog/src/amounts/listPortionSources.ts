@@ -19,7 +19,6 @@ const DEFAULT_SERVING_GRAMS = 100;
 const MIN_ITEM_COUNT_PER_SERVING = 10;
 
 export function getLabelUnit({ label }: FoodPortion): Unit | null {
-  if (label === "snack cup") return "container";
   return findUnit(/^(fl oz|[a-z]+)/i.exec(label)?.[0] ?? "");
 }
 

@@ -23,6 +23,8 @@ function findUsualPortion({ text, food, category }: NameToken): ResolvedPortion 
   const isSliced = portion.serving?.label === "slice";
   if (category === "pizza" && isSliced)
     return { ...portion, grams: portion.grams * PIZZA_SLICES_PER_MEAL, isGuess: true };
+  // "Biscuits and gravy" and "short stack" name several items.
+  if (/[^su]s (and|with|on) |stack$/.test(text)) return serving;
   if (!isPlural(text)) return isSliced || serving.grams < portion.grams ? serving : portion;
 
   // A plural of a food whose serving is one small item is two of them: "tacos", but not "Snickers".

@@ -1,7 +1,7 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
-import type { FoodAmount } from "../../amounts/units";
+import type { FoodAmount, Unit } from "../../amounts/units";
 import { usesBritishNames } from "../../text/regions";
-import { createNounList } from "../../text/wordList";
+import { createNounList, createWordList } from "../../text/wordList";
 import type { RegionOptions } from "../../types";
 import { hasCategory, isKindOf, isPlural, isSide } from "../names";
 import { hasModifier } from "../phrases/phrase";
@@ -13,13 +13,19 @@ export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
 const MAX_ORDER_COUNT = 4;
+const MAX_COUNTED_ITEMS_PER_SERVING = 3;
+const MIN_ITEM_COUNT_PER_MIXED_DISH = 10;
 const MAX_TINY_ITEM_GRAMS = 2.6;
+const MAX_UNCOUNTED_ITEM_GRAMS = 5;
+const NUMBER_PATTERN = /^(\d|one\b|two\b)|\bx \d/;
 
 /** Nouns that name a whole dish and never one of its pieces. */
 const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, brisket, london broil, tuna, tofu, tikka,
   calamari, scampi, shrimp cocktail, ravioli, tortellini, gnocchi, cauliflower, broccoli, edamame, sushi, sashimi, goldfish`);
 /** Foods of which two orders are likelier than two pieces. */
 const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
+/** Names of a substance whose catalog item is one large form of it. */
+const DIVIDED_NAMES = createWordList("chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate, baguette");
 /** Plurals that have no ending. */
 const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jerky");
 
@@ -32,16 +38,34 @@ function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameT
   return portionCount > MAX_PORTIONS_PER_ITEM;
 }
 
-/** True for "a fries", "1 almonds", "chips x2" and "2 orange chicken", which count orders and not their pieces. */
-function countsOrders({ text }: Phrase, { quantity, size }: FoodAmount, name: NameToken): boolean {
-  const hasNumber = /^(\d|one\b|two\b)|\bx \d/.test(text);
-  const isMultiplier = /\bx \d/.test(text) && quantity <= MAX_ORDER_COUNT;
-  if (isMultiplier && resolvePortion({ quantity: 1, unit: null }, name.food).grams <= MAX_TINY_ITEM_GRAMS) return true;
-  if (quantity !== 1) return quantity === 2 && hasNumber && ORDERED_NOUNS.has(name.text) && isBiteSized(name);
-  if (!hasNumber && (isPlural(name.text) || UNMARKED_PLURALS.has(name.text))) return true;
-  if (size !== undefined && isPlural(name.text) && name.category === "vegetable" && isPlural(name.food.name))
-    return true;
-  return (isPlural(name.text) || MASS_NOUNS.has(name.text)) && isBiteSized(name);
+function calculateUnitGrams(unit: Unit | null, { food }: NameToken): number {
+  return resolvePortion({ quantity: 1, unit }, food).grams;
+}
+
+/** True for "a fries", "1 wings" and "1 garlic shrimp", which are one order and not one of its pieces. */
+function isOneOrder({ text }: Phrase, { size }: FoodAmount, name: NameToken): boolean {
+  const hasNumber = NUMBER_PATTERN.test(text);
+  const itemCountPerServing = calculateUnitGrams("serving", name) / calculateUnitGrams(null, name);
+  const hasManyItems = itemCountPerServing > MAX_COUNTED_ITEMS_PER_SERVING;
+  const isMixedDish = itemCountPerServing >= MIN_ITEM_COUNT_PER_MIXED_DISH;
+  if (isPlural(name.text)) return !hasNumber || hasManyItems || (size !== undefined && itemCountPerServing > 1);
+  if (UNMARKED_PLURALS.has(name.text)) return !hasNumber || (isMixedDish && name.food.name.includes(" "));
+  return hasManyItems && MASS_NOUNS.has(name.text);
+}
+
+/** True for "chips x2" and "2 orange chicken", which count orders and not their pieces. */
+function countsOrders(phrase: Phrase, amount: FoodAmount, name: NameToken): boolean {
+  const { quantity } = amount;
+  if (quantity === 1) return isOneOrder(phrase, amount, name);
+  if (quantity > MAX_ORDER_COUNT || !NUMBER_PATTERN.test(phrase.text) || !isBiteSized(name)) return false;
+  const multipliesTinyItem = /\bx \d/.test(phrase.text) && calculateUnitGrams(null, name) <= MAX_TINY_ITEM_GRAMS;
+  return multipliesTinyItem || (quantity === 2 && ORDERED_NOUNS.has(name.text));
+}
+
+/** True for "6 California roll" and "3 chocolate", whose singular shows that they count pieces and not whole items. */
+function countsPieces({ quantity, size }: FoodAmount, { text, food }: NameToken): boolean {
+  const isCutRoll = text.endsWith(" roll") && food.portions.some(({ label }) => label === "piece");
+  return isCutRoll ? quantity > 3 : quantity > 2 && size === undefined && DIVIDED_NAMES.has(text);
 }
 
 /** Returns `amount`, which has no unit, with the unit or size that its wording implies. */
@@ -63,9 +87,10 @@ export function interpretCount(
     return { ...amount, size: "mini" };
   // "Tall" is small only in a coffee shop.
   if (name.category === "alcohol" && /\btall\b/.test(phrase.text)) return { ...amount, size: "large" };
-  // "6 California roll" counts pieces, whereas "6 California rolls" counts rolls.
-  const isCutRoll = name.text.endsWith(" roll") && name.food.portions.some(({ label }) => label === "piece");
-  if (quantity > 3 && isCutRoll) return { ...amount, unit: "piece" };
+  // "A few" fries are more than "a few" cookies.
+  if (/\b(few|several) /.test(phrase.text) && calculateUnitGrams(null, name) <= MAX_UNCOUNTED_ITEM_GRAMS)
+    return { ...amount, quantity: quantity * 2 };
+  if (countsPieces(amount, name)) return { ...amount, unit: "piece" };
   if (countsOrders(phrase, amount, name)) {
     // "Mini Oreos" and "jumbo shrimp" give the size of the pieces, and "snack size chips" are one serving.
     const isUsualServing = /^(mini|jumbo) /.test(phrase.text) || (size === "mini" && name.category === "snack");

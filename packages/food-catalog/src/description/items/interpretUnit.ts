@@ -7,6 +7,8 @@ import { isLiquid } from "./foodForms";
 
 const QUARTERED_NOUNS = createNounList("sandwich, tortilla, pita bread, naan");
 const BOXED_MEALS = createNounList("meal, dinner, platter, basket");
+const ESPRESSO_DRINKS = createNounList("latte, cappuccino, mocha, macchiato, flat white, americano");
+const MIN_PACK_SIZE = 4;
 const BURGERS = createNounList("burger, hamburger, cheeseburger");
 const COOKED_PATTY_RATIO = 0.72;
 const BUN_AND_TOPPINGS_GRAMS = 110;
@@ -34,7 +36,16 @@ function interpretPounds({ text }: Phrase, amount: FoodAmount, name: NameToken):
   return edibleRatio && !/\b(boneless|prime|meat|tails?)\b/.test(text) ? createMass(grams * edibleRatio) : amount;
 }
 
+/** True when the number in "6 pack of nuggets" or "2 pack Pop-Tarts" counts the items of one pack. */
+function isPackSize(text: string, { quantity }: FoodAmount, { food }: NameToken): boolean {
+  if (quantity < 2 || !/ (pack|pk)\b/.test(text)) return false;
+  const packGrams = resolvePortion({ quantity: 1, unit: "bag" }, food).grams;
+  const itemGrams = resolvePortion({ quantity: 1, unit: null }, food).grams;
+  return quantity >= MIN_PACK_SIZE || Math.round(packGrams / itemGrams) === quantity;
+}
+
 function interpretBag({ text }: Phrase, amount: FoodAmount, name: NameToken): FoodAmount {
+  if (isPackSize(text, amount, name)) return { ...amount, unit: null };
   // A British packet of crisps is the size of a small US bag.
   if (name.text.endsWith("crisps")) return { size: "small", ...amount };
   const isShared = /^(half|most) (of )?(an? |the )?(bag|pack)/.test(text) && isKindOf(name, SHARED_SNACKS);
@@ -49,8 +60,8 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
   // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
   if (unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
     return { ...amount, unit: name.food.portions.some(({ label }) => label === "snack cup") ? "container" : null };
-  // The pieces of "4 piece kids meal" are in one meal.
-  if (unit === "piece" && BOXED_MEALS.has(name.food.name)) return { quantity: 1, unit: "serving" };
+  // "4 piece kids meal" and "2 shot latte" count the contents of one order.
+  if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS))) return { quantity: 1, unit: "serving" };
   // A scoop of a shake is the powder for one serving.
   if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
   // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.

@@ -41,7 +41,9 @@ function findCappedGrams(main: NameToken, addition: NameToken): number | undefin
   const maxGrams =
     maxGramsByNoun.find(([nouns]) => isKindOf(addition, nouns))?.[1] ??
     { fat: MAX_FAT_GRAMS, ...maxGramsByCategory }[addition.category];
-  return maxGrams && Math.min(resolvePortion(null, addition.food).grams, maxGrams);
+  // A filling of sliced meat is a serving, not one slice.
+  const { grams } = resolvePortion(isProtein(addition) ? { quantity: 1, unit: "serving" } : null, addition.food);
+  return maxGrams && Math.min(grams, maxGrams);
 }
 
 function isPoured({ food }: NameToken, usualGrams: number | undefined): boolean {
@@ -57,7 +59,9 @@ function countServings({ amount }: Phrase, main: NameToken): number | undefined 
   if (isKindOf(main, BREWED_DRINKS)) return Math.max(1, grams / DRINK_SERVING_GRAMS);
   if (!hasCategory(main, DRESSED_CATEGORIES) || (amount?.unit !== "cup" && amount?.size === undefined))
     return undefined;
-  const servingCount = grams / resolvePortion(null, main.food).grams;
+  // Milk fills the volume of a cereal, whatever its density.
+  const isCerealVolume = main.category === "cereal" && amount.unit === "cup";
+  const servingCount = isCerealVolume ? amount.quantity : grams / resolvePortion(null, main.food).grams;
   return Math.min(Math.max(servingCount, MIN_SERVING_COUNT), MAX_SERVING_COUNT);
 }
 
