@@ -15,7 +15,7 @@ const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
   chunk: 20,
   tube: 100,
   "sharing bag": 200,
-  rack: 560,
+  rack: 480,
   loaf: 700,
   pitcher: 1_500,
   head: 500,

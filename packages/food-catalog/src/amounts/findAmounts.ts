@@ -29,6 +29,7 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "pan (fried|seared|roasted|grilled|pizzas?|dulce|de|crust|cakes?)",
     "ring (pop|ding|dough?nut|donut|bologna)s?",
     "kid'?s? (meals?|cuisine)",
     "(7|seven) (and|&) (7|seven)",

@@ -48,7 +48,8 @@ export function findPieceGrams(sources: PortionSources, count: number): number |
   const isLoose = countPortion === null && kind.piece === undefined && LOOSE_CATEGORIES.includes(category);
   if (isLoose && count >= MIN_BITE_COUNT) return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
   if (ENTREE_CATEGORIES.includes(category)) return findEntreePieceGrams(sources, count);
-  if (category === "sandwich" && countPortion && count > 1 && countPortion.grams >= MIN_HALVED_GRAMS) return countPortion.grams / 2;
+  if (category === "sandwich" && countPortion && count > 1 && countPortion.grams >= MIN_HALVED_GRAMS)
+    return countPortion.grams / 2;
   // Several pieces of a candy bar are its small size.
   const isCandyBar = category === "sweet" && countPortion?.label === "bar";
   if (isCandyBar && count > 1) return kind.piece ?? MINI_BAR_GRAMS;

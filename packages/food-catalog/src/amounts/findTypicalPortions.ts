@@ -1,6 +1,11 @@
 import { extractTerms, getNameKey } from "../text/tokenize";
 import type { CatalogFood } from "../types";
-import { BAKED_PORTIONS, DRY_PORTIONS_BY_FOOD_GROUP, PORTIONS_BY_CATEGORY, SERVING_GRAMS_BY_FOOD_GROUP } from "./fallbackPortions";
+import {
+  BAKED_PORTIONS,
+  DRY_PORTIONS_BY_FOOD_GROUP,
+  PORTIONS_BY_CATEGORY,
+  SERVING_GRAMS_BY_FOOD_GROUP,
+} from "./fallbackPortions";
 import { PORTIONS_BY_NOUNS, type TypicalPortions } from "./typicalPortions";
 
 export type PortionedFood = Pick<CatalogFood, "name" | "portions"> &
@@ -49,7 +54,7 @@ export function findTypicalPortions(food: PortionedFood): { kind: TypicalPortion
   const { category, foodGroupCode = "" } = food;
   const group = {
     ...(category && PORTIONS_BY_CATEGORY[category]),
-...(foodGroupCode === BAKED_FOOD_GROUP_CODE && BAKED_PORTIONS),
+    ...(foodGroupCode === BAKED_FOOD_GROUP_CODE && BAKED_PORTIONS),
     serving: SERVING_GRAMS_BY_FOOD_GROUP[foodGroupCode],
   };
   return { kind: findKindPortions(food), group };

@@ -41,7 +41,9 @@ function calculateSizedUnitWeight(
   // "A large fries" is a large serving, not one large fry.
   const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
   const sizedPortion = findSizedPortion(size, food);
-  const isServingSize = sizedUnit === "serving" && (sizedPortion?.grams ?? 0) * 2 > SIZE_FACTORS[size] * calculateUnitWeight("serving", sources, 1).grams;
+  const isServingSize =
+    sizedUnit === "serving" &&
+    (sizedPortion?.grams ?? 0) * 2 > SIZE_FACTORS[size] * calculateUnitWeight("serving", sources, 1).grams;
   if (sizedPortion && (sizedUnit === null || isServingSize))
     return { ...sizedPortion, isGuess: !food.portions.includes(sizedPortion) };
 

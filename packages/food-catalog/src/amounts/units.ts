@@ -57,6 +57,7 @@ const UNIT_ALIASES = {
   tube: ["sleeve"],
   rack: [],
   row: [],
+  "baking pan": [],
   ring: [],
   loaf: ["loaves"],
   pitcher: ["jug", "carafe", "growler"],
@@ -121,7 +122,7 @@ const COUNTED_UNIT_PATTERNS: [Unit, RegExp][] = [
   ["shot", /^nips?$/],
   ["bowl", /^dish(es)?$/],
   ["plate", /^platters?$/],
-  ["serving", /^trays?$/],
+  ["baking pan", /^(tray|pan)s?$/],
 ];
 
 export function findUnit(spelling: string): Unit | null {

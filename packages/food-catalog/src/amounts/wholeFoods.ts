@@ -16,7 +16,7 @@ const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, barbecue chicken, duck": 700,
   meatloaf: 900,
   goose: 2_000,
-  rib: 560,
+  rib: 480,
   "baguette, french bread, focaccia": 250,
   "cauliflower, butternut squash, spaghetti squash, cabbage": 650,
   "papaya, coconut, acorn squash": 350,
@@ -44,7 +44,8 @@ function findUncutGrams(quantity: number, { name, portions: [portion] }: Portion
 export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: PortionedFood): number | undefined {
   // A food from outside the catalog has no category, and is counted in its own serving.
   if (food.category === undefined || (unit !== null && unit !== "whole")) return undefined;
-  if (food.category === "pizza" && food.portions.some(({ label }) => label === "slice")) {
+  const isSlicedPizza = food.category === "pizza" && food.portions.some(({ label }) => label === "slice");
+  if (isSlicedPizza && food.portions[0]?.label !== "whole") {
     if (size) return PIZZA_GRAMS_BY_SIZE[size];
     // A pizza that more than three people share is a large one.
     return quantity <= 1 / 4 ? PIZZA_GRAMS_BY_SIZE.large : DEFAULT_PIZZA_GRAMS;

@@ -21,6 +21,8 @@ test.each([
   ["2 cup Salad with Cranberries", 18],
   ["1 cup green beans with walnuts", 16],
   ["1 cup oatmeal with brown sugar", 12],
+  ["coffee with a little milk", 18],
+  ["coffee with lots of milk", 45],
 ])("gives the topping of %j %i g", (description, grams) => {
   expect(getAdditionGrams(description)).toBe(grams);
 });

@@ -25,7 +25,9 @@ const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, briske
 /** Foods of which two orders are likelier than two pieces. */
 const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
 /** Names of a substance whose catalog item is one large form of it. */
-const DIVIDED_NAMES = createWordList("chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate, baguette");
+const DIVIDED_NAMES = createWordList(
+  "chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate, baguette",
+);
 /** Plurals that have no ending. */
 const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jerky");
 
@@ -47,8 +49,9 @@ function isOneOrder({ text }: Phrase, { size }: FoodAmount, name: NameToken): bo
   const hasNumber = NUMBER_PATTERN.test(text);
   const itemCountPerServing = calculateUnitGrams("serving", name) / calculateUnitGrams(null, name);
   const hasManyItems = itemCountPerServing > MAX_COUNTED_ITEMS_PER_SERVING;
+  const isSizedSide = size !== undefined && name.category === "vegetable" && isPlural(name.food.name);
   const isMixedDish = itemCountPerServing >= MIN_ITEM_COUNT_PER_MIXED_DISH;
-  if (isPlural(name.text)) return !hasNumber || hasManyItems || (size !== undefined && itemCountPerServing > 1);
+  if (isPlural(name.text)) return !hasNumber || hasManyItems || isSizedSide;
   if (UNMARKED_PLURALS.has(name.text)) return !hasNumber || (isMixedDish && name.food.name.includes(" "));
   return hasManyItems && MASS_NOUNS.has(name.text);
 }

@@ -61,7 +61,8 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
   if (unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
     return { ...amount, unit: name.food.portions.some(({ label }) => label === "snack cup") ? "container" : null };
   // "4 piece kids meal" and "2 shot latte" count the contents of one order.
-  if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS))) return { quantity: 1, unit: "serving" };
+  if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS)))
+    return { quantity: 1, unit: "serving" };
   // A scoop of a shake is the powder for one serving.
   if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
   // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.

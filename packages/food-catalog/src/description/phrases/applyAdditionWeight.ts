@@ -16,6 +16,7 @@ import {
 const MAX_TOPPED_ITEM_COUNT = 4;
 const MAX_FAT_GRAMS = 7;
 const COOKING_FAT_RATIO = 0.03;
+const LITTLE_FACTOR = 0.6;
 const DRINK_SERVING_GRAMS = 237;
 const MIN_SERVING_COUNT = 0.5;
 const MAX_SERVING_COUNT = 2;
@@ -72,10 +73,22 @@ function findCookingFatGrams({ head, amount }: Phrase, addition: NameToken): num
   return Math.min(MAX_FAT_GRAMS, resolvePortion(amount, head.food).grams * COOKING_FAT_RATIO);
 }
 
+/** "A little milk" and "lots of milk" in coffee are relative to the usual addition, not to a glass. */
+function applyVagueAmount(main: NameToken, addition: Phrase): Phrase {
+  const { head, amount, text } = addition;
+  const usualGrams = head && findUsualGrams(main, head);
+  const isVagueServing = amount?.unit === "serving" && amount.isApproximate;
+  const factor = isVagueServing
+    ? amount.quantity
+    : amount?.unit === null && text.startsWith("a little ") && LITTLE_FACTOR;
+  return usualGrams && factor ? { ...addition, amount: null, impliedGrams: usualGrams * factor } : addition;
+}
+
 /** Gives an addition without an amount the weight that is usual on or in `main`, for each item of `main`. */
 export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
   const sharedAddition = { ...addition, share: Math.min(main.share, addition.share) };
-  if (!main.head || !addition.head || addition.amount !== null) return sharedAddition;
+  if (!main.head || !addition.head) return sharedAddition;
+  if (addition.amount !== null) return applyVagueAmount(main.head, sharedAddition);
 
   const grams =
     findCookingFatGrams(main, addition.head) ??
