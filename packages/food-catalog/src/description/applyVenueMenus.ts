@@ -45,6 +45,12 @@ function scalePortions(food: CatalogFood, factor: number): CatalogFood {
   return { ...food, portions, countPortion: portions.find(({ label }) => label === food.countPortion?.label) ?? null };
 }
 
+/** A venue serves a cold drink in a medium cup, whereas its default portion is a can or a glass. */
+function preferMediumCup(food: CatalogFood): CatalogFood {
+  const mediumPortion = food.category === "coldDrink" && food.portions.find(({ label }) => label.startsWith("medium"));
+  return mediumPortion ? { ...food, portions: [...new Set([mediumPortion, ...food.portions])] } : food;
+}
+
 /**
  * Returns `catalog` with the varieties and portions of the venues that `description` names: at KFC a chicken breast is
  * fried, and at a coffee shop a scone is larger than at home.
@@ -67,7 +73,7 @@ export function applyVenueMenus(catalog: FoodCatalog, description: string): Food
   function findServedFood(food: CatalogFood): CatalogFood {
     const varietyName = varieties.get(food.name.toLowerCase());
     const variety = (varietyName && catalog.findFoodByName(varietyName)?.food) || food;
-    return scalePortions(variety, calculatePortionFactor(variety));
+    return preferMediumCup(scalePortions(variety, calculatePortionFactor(variety)));
   }
 
   return {

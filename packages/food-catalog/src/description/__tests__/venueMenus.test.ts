@@ -22,6 +22,10 @@ test("applies the venue's factor to a food of that category", () => {
   ]);
 });
 
+test("serves a cold drink in a medium cup", () => {
+  expect(parseItems("a coke from Wendy's")).toMatchObject([{ serving: { label: "medium cup" } }]);
+});
+
 test("does not scale a cup", () => {
   const [homeItem] = parseItems("1 cup chicken alfredo");
   expect(parseItems("1 cup olive garden chicken alfredo")).toMatchObject([{ grams: homeItem.grams }]);
