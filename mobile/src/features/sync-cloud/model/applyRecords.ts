@@ -10,13 +10,7 @@ import { getFirstUnsentStamp, getUnknownFields, readLocalItem, saveMergedItems, 
 import { mergeRecords } from "./mergeRecords";
 import { createOutboxStore, isEdit } from "./outboxStore";
 import { type DecodeFailure, decodeRecord } from "./recordFormat";
-import {
-  findCollection,
-  getIdentityKey,
-  parseRecordId,
-  type SyncContext,
-  type SyncedCollection,
-} from "./syncedCollections";
+import { findCollection, getIdentityKey, type SyncContext, type SyncedCollection } from "./syncedCollections";
 
 class UnreadableSyncRecordError extends Error {
   override name = "UnreadableSyncRecordError";
@@ -60,14 +54,14 @@ function applyCollectionRecords(
 ): void {
   const decodedRecords = records.flatMap(record => {
     const result = decodeRecord(collection, record);
-    if (typeof result !== "string") return { ...result, ...parseRecordId(record.id) };
+    if (typeof result !== "string") return result;
     failuresById.set(record.id, result);
     return [];
   });
-  const recordGroups = groupItems(decodedRecords, record => getIdentityKey(collection, record));
+  const recordGroups = groupItems(decodedRecords, record => getIdentityKey(collection, record.address));
   const results = [...recordGroups.values()].flatMap(itemRecords => {
     const partitionNames = itemRecords.flatMap(record => record.partitionNames);
-    const local = readLocalItem(context, collection, itemRecords[0].itemKey, partitionNames);
+    const local = readLocalItem(context, collection, itemRecords[0].address.itemKey, partitionNames);
     return mergeRecords(local, getFirstUnsentStamp(context, local), itemRecords) ?? [];
   });
 

@@ -118,13 +118,13 @@ export function saveStamps({ stores }: SyncContext, updates: ItemUpdate[], origi
   const entries = updates.flatMap(update => {
     const { local, version } = update;
     const deletionOrigin = version.stamp === local.stampEntry?.stamp ? (local.stampEntry.deletion ?? origin) : origin;
-    const entry = {
+    return local.recordIds.map(recordId => ({
+      recordId,
       ...formatStamps(local, version),
       deletion: version.fields === null ? deletionOrigin : undefined,
       replacesDeletion: version.fields !== null && wasDeletedByUser(local) ? true : undefined,
       unknownFields: getUnknownFields(update),
-    };
-    return local.recordIds.map(recordId => ({ ...entry, recordId }));
+    }));
   });
   if (entries.length > 0) stores.getStore(createStampStore).getState().saveItems(entries);
 }

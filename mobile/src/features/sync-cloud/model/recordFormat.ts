@@ -11,6 +11,7 @@ import {
   formatRecordId,
   getItemAddress,
   getMergeRules,
+  type ItemAddress,
   parseRecordId,
   type SyncedCollection,
 } from "./syncedCollections";
@@ -25,6 +26,7 @@ const metadataSchema = stampsSchema.extend({
 });
 
 export interface DecodedRecord {
+  address: ItemAddress;
   /** The partitions that the writer knew the item to have been in. */
   partitionNames: string[];
   /** Null for the tombstone of a move, whose commit also holds the item's live record. */
@@ -49,7 +51,8 @@ function parseMetadata({ metadata, updatedAt }: SyncRecord): z.infer<typeof meta
 export function decodeRecord(collection: SyncedCollection, record: SyncRecord): DecodedRecord | DecodeFailure {
   const metadata = parseMetadata(record);
   if (metadata === undefined) return "unreadable";
-  const { stamp, fieldStamps = {}, partitionNames = [parseRecordId(record.id).partitionName] } = metadata;
+  const address = parseRecordId(record.id);
+  const { stamp, fieldStamps = {}, partitionNames = [address.partitionName] } = metadata;
   const rules = getMergeRules(collection);
   const isStamped = record.metadata !== undefined;
   if (record.payload === null) {
@@ -57,7 +60,7 @@ export function decodeRecord(collection: SyncedCollection, record: SyncRecord): 
     const version = metadata.isMoved
       ? null
       : { fields: null, stamp, fieldStamps, canBeMove, isFillable: metadata.isFillable };
-    return { partitionNames, version, unstampedFields: isStamped ? null : {} };
+    return { address, partitionNames, version, unstampedFields: isStamped ? null : {} };
   }
 
   const sentFields = parseJson(record.payload) as Fields;
@@ -71,6 +74,7 @@ export function decodeRecord(collection: SyncedCollection, record: SyncRecord): 
   const fields = isStripped ? { ...item, ...sentFields } : item;
   const isAppFilled = !isStamped && rules.isAppFilled?.(item);
   return {
+    address,
     partitionNames,
     item,
     version: { fields, stamp: isAppFilled ? APP_FILLED_STAMP : stamp, fieldStamps },
