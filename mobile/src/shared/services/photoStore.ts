@@ -4,7 +4,7 @@ export interface PhotoStore {
   putPhoto(userId: string, localPath: string, sourceUri: string): Promise<void>;
   /** Returns the contents as base64. */
   getPhoto(userId: string, localPath: string): Promise<string>;
-  getPhotoBytes(userId: string, localPath: string): Promise<Uint8Array>;
+  getPhotoBytes(userId: string, localPath: string): Promise<Uint8Array<ArrayBuffer>>;
   /** The result is for display and must not be stored, because it changes with app updates. */
   getPhotoUri(userId: string, localPath: string): string;
   hasPhoto(userId: string, localPath: string): boolean;

@@ -1,9 +1,12 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import { buf as calculateCrc } from "crc-32";
+import { strToU8, Zip, ZipDeflate, type ZipInputFile } from "fflate";
 
 import { assertWithinLimit } from "@/shared/lib/zip/ArchiveError";
 import type { BinaryFileWriter } from "@/shared/services/files";
 
 import { MAX_ARCHIVE_BYTE_COUNT } from "./backupFormat";
+
+const NO_COMPRESSION = 0;
 
 interface JsonLinesWriter {
   writeItems(items: readonly unknown[]): void;
@@ -13,7 +16,7 @@ interface JsonLinesWriter {
 /** An entry must be closed before the next one is added, or fflate buffers the next one in memory. */
 export interface ZipWriter {
   openJsonLinesEntry(entryName: string): JsonLinesWriter;
-  addUncompressedEntry(entryName: string, bytes: Uint8Array): void;
+  addUncompressedEntry(entryName: string, bytes: Uint8Array<ArrayBuffer>): void;
   /** Returns the archive's size in bytes. */
   closeArchive(): number;
 }
@@ -37,9 +40,15 @@ export function createZipWriter(file: BinaryFileWriter): ZipWriter {
       };
     },
     addUncompressedEntry: (entryName, bytes) => {
-      const entry = new ZipPassThrough(entryName);
+      // Replaces fflate's ZipPassThrough, whose CRC-32 is several times slower on Hermes.
+      const entry: ZipInputFile = {
+        filename: entryName,
+        size: bytes.length,
+        crc: calculateCrc(bytes),
+        compression: NO_COMPRESSION,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, bytes, true);
     },
     closeArchive: () => {
       zip.end();

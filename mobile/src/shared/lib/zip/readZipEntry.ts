@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from "fflate";
+import { buf as calculateCrc } from "crc-32";
+import { Inflate } from "fflate";
 
 import { ArchiveError } from "./ArchiveError";
 import { readDataOffset, readRange, type ZipEntry, type ZipFile } from "./readZipDirectory";
@@ -40,13 +41,10 @@ export async function readZipEntry(file: ZipFile, entry: ZipEntry, handleChunk: 
 
 /** Reads like `readZipEntry`, and then rejects unless the contents match the entry's checksum. */
 export async function verifyZipEntry(file: ZipFile, entry: ZipEntry, handleChunk: ChunkHandler): Promise<void> {
-  // fflate exposes CRC-32 only through this stream.
-  const checksum = new ZipPassThrough(entry.name);
-  checksum.ondata = () => undefined;
+  let crc = 0;
   await readZipEntry(file, entry, chunk => {
-    checksum.push(chunk);
+    crc = calculateCrc(chunk, crc);
     return handleChunk(chunk);
   });
-  checksum.push(new Uint8Array(), true);
-  if (checksum.crc >>> 0 !== entry.crc) throw new ArchiveError("damaged", "An entry does not match its checksum");
+  if (crc >>> 0 !== entry.crc) throw new ArchiveError("damaged", "An entry does not match its checksum");
 }

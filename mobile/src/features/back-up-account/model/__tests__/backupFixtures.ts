@@ -24,9 +24,13 @@ export async function backUpAccount(account, { includePhotos = true } = {}) {
   return Buffer.from(account.services.temporaryFiles.files.get(uri), "latin1");
 }
 
-export function previewArchive(account, bytes) {
+export function createZipFile(bytes) {
   const readBytes = async (offset, byteCount) => bytes.subarray(offset, offset + byteCount);
-  return previewBackup(createJob(account), { byteCount: bytes.length, readBytes });
+  return { byteCount: bytes.length, readBytes };
+}
+
+export function previewArchive(account, bytes) {
+  return previewBackup(createJob(account), createZipFile(bytes));
 }
 
 export async function restoreArchive(account, bytes, goalSource = "phone", { replacesChangedItems = false } = {}) {

@@ -1,9 +1,11 @@
 import { strFromU8, unzipSync } from "fflate";
 
+import { readZipDirectory } from "@/shared/lib/zip/readZipDirectory";
+
 import { createTestAccount, openStores } from "../../../../../test/createTestAccount";
 import { readStoredPhotos, saveTestPhotos } from "../../../../../test/progressPhotos";
 import { createBackup } from "../createBackup";
-import { backUpAccount, createJob } from "./backupFixtures";
+import { backUpAccount, createJob, createZipFile } from "./backupFixtures";
 
 const OPTIONS = { includePhotos: true };
 
@@ -16,6 +18,12 @@ beforeEach(async () => {
 test("a photo is stored under its date and pose", async () => {
   const entries = unzipSync(await backUpAccount(account));
   expect(strFromU8(entries["photos/2027-01-05_front.jpg"])).toBe("front-2027-01-05");
+});
+
+test("a photo of the bytes 123456789 gets the standard CRC-32 check value", async () => {
+  account.services.photoStore.getPhotoBytes = async () => Buffer.from("123456789");
+  const entries = await readZipDirectory(createZipFile(await backUpAccount(account)));
+  expect(entries.at(-1)).toMatchObject({ crc: 0xcbf43926, byteCount: 9, isCompressed: false });
 });
 
 test("a backup without photos has neither their files nor their records", async () => {
