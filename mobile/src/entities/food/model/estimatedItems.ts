@@ -7,6 +7,7 @@ import { convertCatalogFood } from "./catalogFoods";
 import { createFoodItem, createNameFoodKey } from "./foodItems";
 import { MAX_FOOD_NAME_LENGTH } from "./foodLimits";
 import type { Food, FoodItem, Portion } from "./foodSchemas";
+import { isOwnFoodKey } from "./foodStores";
 import { calculateNutrients, convertToPer100g } from "./nutrition";
 import { GRAM, OUNCE } from "./portions";
 
@@ -37,8 +38,10 @@ function createEstimatedFood(estimate: ItemEstimate): Food {
 }
 
 export function createEstimatedItem(estimate: ItemEstimate, origin: FoodItem["origin"]): FoodItem {
-  const { assumptions, roughGuess } = estimate;
-  return { ...createFoodItem(createEstimatedFood(estimate), estimate, origin), assumptions, roughGuess };
+  const { food, assumptions, roughGuess } = estimate;
+  // The numbers of an own food differ only when the user stated them.
+  const userEdited = food !== null && isOwnFoodKey(food.foodKey) && !matchesFoodNutrients(estimate, food);
+  return { ...createFoodItem(createEstimatedFood(estimate), estimate, origin), assumptions, roughGuess, userEdited };
 }
 
 /** Returns the serving that keeps a typed mass in ounces or in grams, or null where none is needed. */

@@ -12,7 +12,14 @@ import {
   splitAmountWords,
 } from "@steadyplate/food-catalog";
 
-import { convertDescribedItem, createDraftMeal, type DraftMeal, type Food, isOwnRecipe } from "@/entities/food";
+import {
+  convertDescribedItem,
+  createDefaultItem,
+  createDraftMeal,
+  type DraftMeal,
+  type Food,
+  isOwnRecipe,
+} from "@/entities/food";
 
 import { type FoodSearchRequest, isMainDishOrSoup } from "./searchResults";
 
@@ -28,10 +35,19 @@ export function isFoodList(query: string): boolean {
   return SEPARATOR_PATTERN.test(query) || findAmounts(splitAmountWords(query)).length > 1;
 }
 
-/** A mass of an own food of unknown weight is read from the catalog if that has the name, or else is a guess. */
+/**
+ * The grams of an own food of unknown weight are nominal. Stated calories therefore become the totals of one serving,
+ * and a mass is read from the catalog if that has the name, or else is a guess.
+ */
 function resolveUnknownWeight({ catalog, region }: FoodSearchRequest, item: DescribedItem<Food>): DescribedItem<Food> {
-  const { food, amount, text } = item;
-  if (!food || isCatalogFood(food) || !food.isWeightUnknown || !amount || !isMeasuredAmount(amount)) return item;
+  const { food, amount, serving, text } = item;
+  if (!food || isCatalogFood(food) || !food.isWeightUnknown) return item;
+  const isFittedToCalories = amount === null && serving === null;
+  if (isFittedToCalories || ENERGY_PATTERN.test(text)) {
+    const defaultItem = createDefaultItem(food);
+    return { ...item, grams: defaultItem.grams, serving: defaultItem.serving, assumptions: "" };
+  }
+  if (!amount || !isMeasuredAmount(amount)) return item;
   const catalogItem =
     catalog.findFoodByName(food.name, { region }) && parseDescription(catalog, text, { region }).items[0];
   return catalogItem ?? { ...item, assumptions: "", roughGuess: true };

@@ -1,7 +1,15 @@
 import { createFoodCatalog, parseDescription } from "@steadyplate/food-catalog";
 
-import { formatItemAmount, getShownNutrients, listDraftItems } from "@/entities/food";
+import {
+  createOwnFoodStore,
+  formatItemAmount,
+  getShownNutrients,
+  listDraftItems,
+  listSavedMealItems,
+} from "@/entities/food";
+import { sumBy } from "@/shared/lib/numbers";
 
+import { createTestAccount, openStores } from "../../../../../test/createTestAccount";
 import { createImportedFood, createTestFood } from "../../../../../test/foodFixtures";
 import { RICE_BOWL } from "../../../../../test/recipeFixtures";
 import { readTypedMeal } from "../readTypedMeal";
@@ -108,6 +116,28 @@ describe("an own food of unknown weight", () => {
 
     expect([formatItemAmount(item), item.roughGuess]).toEqual(["1 serving", true]);
   });
+
+  test.each(["zorvik 150 cal", "2 zorviks 150 cal", "150g zorvik 150 cal", "zorvik and a banana, 150 cal total"])(
+    "has the calories stated in %j",
+    query => {
+      expect(sumBy(readItems(query, { ownFoods }), item => getShownNutrients(item).kcal)).toBe(150);
+    },
+  );
+});
+
+test.each([
+  ["60g protein cookie 300 cal", { kcal: 300 }],
+  ["protein cookie 30g protein, a banana", { kcal: 200, proteinG: 30 }],
+  ["60g protein cookie, a banana", { kcal: 270 }],
+])("a saved meal of %j has %j after its own food is corrected", (query, expectedNutrients) => {
+  const portions = [{ label: "serving", grams: 50 }];
+  const cookie = { ...createTestFood("Protein cookie", { kcal: 400 }), foodKey: "manual:1", portions };
+  const ownFoodStore = openStores(createTestAccount().services).getStore(createOwnFoodStore);
+  ownFoodStore.getState().saveItems([{ ...cookie, per100g: { kcal: 450 } }]);
+
+  const [item] = listSavedMealItems({ items: readItems(query, { ownFoods: [cookie] }) }, ownFoodStore.getState());
+
+  expect(getShownNutrients(item)).toMatchObject(expectedNutrients);
 });
 
 test.each([
