@@ -10,7 +10,7 @@ import { startPhone, startSyncedPhones, syncInOrder } from "./syncPhones";
 /** In a past week, which is filled for free users too. */
 const DATE = "2026-12-30";
 const HEALTH_WEIGHT_KG = 73.4;
-const LAST_IMPORT = { id: "import-1", createdAt: 0, foodDates: [], ownFoodKeys: [] };
+const LAST_IMPORT = { attemptIds: ["import-1"], createdAt: 0, foodDates: [], ownFoodKeys: [] };
 
 const healthTaskStops = [];
 afterEach(() => healthTaskStops.splice(0).forEach(stopTask => stopTask()));

@@ -4,13 +4,14 @@ import * as z from "zod";
 import { createValueStore, type RecordStorage, type ValueStore } from "@/shared/storage";
 
 const lastImportSchema = z.object({
-  /** The prefix of the ids of its food entries. */
-  id: z.string(),
+  /** The prefixes of the ids of its food entries. An interrupted import takes several attempts. */
+  attemptIds: z.array(z.string()),
   /** The `createdAt` of its weigh-ins. */
   createdAt: z.number(),
   fileName: z.string(),
   foodDates: z.array(calendarDateSchema),
   ownFoodKeys: z.array(z.string()),
+  isComplete: z.boolean(),
 });
 export type LastImport = z.infer<typeof lastImportSchema>;
 

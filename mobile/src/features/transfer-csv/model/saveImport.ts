@@ -85,19 +85,27 @@ function* runWrites(writes: (() => void)[]): Steps<void> {
  */
 export function saveImport(
   stores: AccountStores,
-  identity: Pick<LastImport, "id" | "createdAt" | "fileName">,
+  identity: { id: string; createdAt: number; fileName: string },
   plan: ImportItems,
   result: ImportItems,
 ): Steps<void> {
   const { getStore } = stores;
-  const { id, createdAt } = identity;
+  const { id, fileName } = identity;
   const ownFoodEntries = selectNewOwnFoods(stores, plan.entries);
+  const { value: previousImport, setValue: setLastImport } = getStore(createLastImportStore).getState();
+  const resumedImport = previousImport?.fileName === fileName && !previousImport.isComplete ? previousImport : null;
+  const { createdAt } = resumedImport ?? identity;
 
-  function saveIdentity(): void {
-    const foodDates = [...new Set(plan.entries.map(({ date }) => date))];
-    getStore(createLastImportStore)
-      .getState()
-      .setValue({ ...identity, foodDates, ownFoodKeys: [...ownFoodEntries.keys()] });
+  function saveLastImport({ isComplete }: Pick<LastImport, "isComplete">): void {
+    const { attemptIds = [], foodDates = [], ownFoodKeys = [] } = resumedImport ?? {};
+    setLastImport({
+      attemptIds: [...attemptIds, id],
+      createdAt,
+      fileName,
+      foodDates: [...new Set([...foodDates, ...plan.entries.map(({ date }) => date)])],
+      ownFoodKeys: [...new Set([...ownFoodKeys, ...ownFoodEntries.keys()])],
+      isComplete,
+    });
   }
 
   function saveWeighIns(): void {
@@ -130,23 +138,24 @@ export function saveImport(
 
   const ownFoods = getStore(createOwnFoodStore).getState();
   return runWrites([
-    saveIdentity,
+    () => saveLastImport({ isComplete: false }),
     saveWeighIns,
     ...splitOwnFoods([...ownFoodEntries.values()]).map(entries => () => ownFoods.saveItems(entries.map(createFood))),
     ...splitByMonth(plan.entries).map(entries => () => saveEntries(entries)),
+    () => saveLastImport({ isComplete: true }),
   ]);
 }
 
 /** Deletes what `lastImport` added. A weigh-in corrected since, or an entry moved to a new date, stays. */
 export function undoImport(
   { getStore }: AccountStores,
-  { id, createdAt, foodDates, ownFoodKeys }: LastImport,
+  { attemptIds, createdAt, foodDates, ownFoodKeys }: LastImport,
 ): Steps<void> {
   const weighIns = getStore(createWeighInStore).getState();
   const log = getStore(createFoodEntryStore).getState();
   const ownFoods = getStore(createOwnFoodStore).getState();
   const listImportedEntries = ({ date }: { date: string }): FoodEntry[] =>
-    log.peekPartition(date).filter(entry => entry.id.startsWith(`${id}-`));
+    log.peekPartition(date).filter(entry => attemptIds.some(id => entry.id.startsWith(`${id}-`)));
 
   return runWrites([
     () =>

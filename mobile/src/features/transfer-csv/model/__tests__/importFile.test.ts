@@ -20,6 +20,8 @@ import { saveImport, undoImport } from "../saveImport";
 import { runSteps } from "../steps";
 
 const DIARY = "date,meal,food,amount,kcal\n2026-03-04,lunch,Egg,50 g,78\n2026-04-05,lunch,Toast,1 slice,80";
+const FIRST_IMPORT = { id: "first", createdAt: 1, fileName: "export" };
+const SECOND_IMPORT = { id: "second", createdAt: 2, fileName: "export" };
 
 function createStores() {
   return openStores(createTestAccount().services);
@@ -45,13 +47,23 @@ async function planFile(stores, contents) {
   return runSteps(planImport(await readFile(contents), { defaultUnit: "kg", currentDate: "2027-01-07" }, stores));
 }
 
-async function startImport(stores, contents, id = "first") {
+async function startImport(stores, contents, identity = FIRST_IMPORT) {
   const result = { weighIns: [], entries: [], skippedRows: [] };
-  return saveImport(stores, { id, createdAt: 1, fileName: "export" }, await planFile(stores, contents), result);
+  return saveImport(stores, identity, await planFile(stores, contents), result);
 }
 
-async function importFile(stores, contents, id) {
-  runSteps(await startImport(stores, contents, id));
+async function importFile(stores, contents, identity) {
+  runSteps(await startImport(stores, contents, identity));
+}
+
+/** Stops the import after its first month of food. */
+async function interruptImport(stores, contents) {
+  const steps = await startImport(stores, contents);
+  while (listItems(stores).length === 0) steps.next();
+}
+
+function undoLastImport(stores) {
+  runSteps(undoImport(stores, stores.getStore(createLastImportStore).getState().value));
 }
 
 function listItems(stores, createStore = createFoodEntryStore) {
@@ -145,7 +157,7 @@ test.each(["Cholesterol", "Potassium", "Vitamin C", "Calcium", "Iron"])(
 test("importing twice adds nothing", async () => {
   const stores = createStores();
   await importFile(stores, DIARY);
-  await importFile(stores, DIARY, "second");
+  await importFile(stores, DIARY, SECOND_IMPORT);
   expect(listItems(stores)).toHaveLength(2);
 });
 
@@ -158,9 +170,8 @@ test("a day that already has food keeps it", async () => {
 
 test("importing again completes an interrupted import", async () => {
   const stores = createStores();
-  const steps = await startImport(stores, DIARY);
-  while (listItems(stores).length === 0) steps.next();
-  await importFile(stores, DIARY, "second");
+  await interruptImport(stores, DIARY);
+  await importFile(stores, DIARY, SECOND_IMPORT);
   expect(listItems(stores).map(({ name }) => name)).toEqual(["Egg", "Toast"]);
 });
 
@@ -170,16 +181,39 @@ test("each imported food becomes one own food, with its latest values", async ()
   expect(listItems(stores, createOwnFoodStore)).toMatchObject([{ name: "Stew", per100g: { kcal: 120 } }]);
 });
 
-test("undo removes what the import added, and keeps food logged since", async () => {
-  const stores = createStores();
-  await importFile(stores, createArchive({ "food.csv": DIARY, "weight.csv": "date,weight\n2026-03-04,70" }));
-  logEntries(stores, {});
-  runSteps(undoImport(stores, stores.getStore(createLastImportStore).getState().value));
-  expect(
+describe("undo", () => {
+  const archive = createArchive({ "food.csv": DIARY, "weight.csv": "date,weight\n2026-03-04,70" });
+  const listImportableItems = stores =>
     [createFoodEntryStore, createOwnFoodStore, createWeighInStore].flatMap(createStore =>
       listItems(stores, createStore),
-    ),
-  ).toMatchObject([{ name: "Quick add" }]);
+    );
+
+  test("removes what the import added, and keeps food logged since", async () => {
+    const stores = createStores();
+    await importFile(stores, archive);
+    logEntries(stores, {});
+    undoLastImport(stores);
+    expect(listImportableItems(stores)).toMatchObject([{ name: "Quick add" }]);
+  });
+
+  test("removes both parts of an import that was interrupted and completed", async () => {
+    const stores = createStores();
+    await interruptImport(stores, archive);
+    await importFile(stores, archive, SECOND_IMPORT);
+    undoLastImport(stores);
+    expect(listImportableItems(stores)).toEqual([]);
+  });
+
+  test.each([
+    ["a finished import with the same file name", importFile, "export", ["Egg", "Toast"]],
+    ["an interrupted import of another file", interruptImport, "other", ["Egg"]],
+  ])("keeps %s", async (_name, runFirstImport, fileName, expectedNames) => {
+    const stores = createStores();
+    await runFirstImport(stores, DIARY);
+    await importFile(stores, "date,food,kcal\n2026-05-06,Soup,90", { ...SECOND_IMPORT, fileName });
+    undoLastImport(stores);
+    expect(listItems(stores).map(({ name }) => name)).toEqual(expectedNames);
+  });
 });
 
 test.each(["kcal", "kJ"])("the food export shows the same log in a new account, in %s", async energyUnit => {
