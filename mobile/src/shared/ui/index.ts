@@ -41,6 +41,7 @@ export { hideToast, showToast, showUndoToast, ToastActionTapGuard } from "./toas
 export { LastTouchProvider } from "./LastTouchProvider";
 export { SheetHost } from "./SheetHost";
 export { Touchable } from "./Touchable";
+export { useErrorAnnouncement } from "./useErrorAnnouncement";
 export { useDeleteFormDraft, useFormDraft } from "./useFormDraft";
 export { type JobRunner, useJobRunner } from "./useJobRunner";
 export { useRunSave } from "./useRunSave";

@@ -1,5 +1,6 @@
 import { getStoreAccountTokenContract, verifyPurchaseContract } from "@steadyplate/contracts/subscription";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { toCalendarDate } from "@/shared/lib/calendarDate";
@@ -120,6 +121,14 @@ describe("the pad", () => {
     await saveWeight("900");
     expect(screen.getByRole("alert")).toHaveTextContent("Enter a weight from 44.1 to 881.8 lb.");
     expect(readWeights(services)).toEqual({});
+  });
+
+  test("announces a refused weight to VoiceOver", async () => {
+    await openPad();
+    await saveWeight("7");
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Enter a weight from 20.0 to 400.0 kg.",
+    );
   });
 
   test.each([

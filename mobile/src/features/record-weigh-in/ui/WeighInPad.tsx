@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { formatDate, t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { useCurrentDate } from "@/shared/services";
-import { Button, DateChip, IconButton, Screen, ScreenHeader, spacing, Text } from "@/shared/ui";
+import { Button, DateChip, IconButton, Screen, ScreenHeader, spacing, Text, useErrorAnnouncement } from "@/shared/ui";
 
 import { useWeighInPad } from "../model/useWeighInPad";
 import { Keypad } from "./Keypad";
@@ -12,6 +12,7 @@ import { PadFigure } from "./PadFigure";
 
 export function WeighInPad({ editedDate }: { editedDate: CalendarDate | null }): ReactNode {
   const pad = useWeighInPad(editedDate);
+  useErrorAnnouncement(pad.error);
   const isEditing = editedDate !== null;
   const isToday = pad.date === useCurrentDate();
   const dateLabel = isToday ? t("weight.pad.today", { date: formatDate(pad.date, "dayMonth") }) : undefined;
