@@ -16,7 +16,7 @@ export const food = {
   salt: "Salt",
   incompleteNutrients: "Not every food lists every nutrient. Unknown doesn’t mean none.",
   macroInitials: { proteinG: "P", carbsG: "C", fatG: "F" },
-  units: { kcal: "kcal", grams: "g" },
+  units: { grams: "g" },
   gramAmount: "{{amount}} g",
   millilitreAmount: "{{amount}} ml",
   milligramAmount: "{{amount}} mg",
