@@ -27,6 +27,9 @@ export const MACRO_KEYS = ["proteinG", "carbsG", "fatG"] as const;
 export type MacroKey = (typeof MACRO_KEYS)[number];
 export const MAIN_NUTRIENT_KEYS = ["kcal", ...MACRO_KEYS] as const;
 
+/** Labels state salt as 2.5 times the mass of sodium. */
+export const SODIUM_MG_PER_SALT_GRAM = 400;
+
 /** Only `kcal` is required. An absent nutrient is unknown, which differs from 0. */
 export type Nutrients = { kcal: number } & Partial<Record<NutrientKey, number>>;
 

@@ -82,7 +82,6 @@ export {
   convertToPer100g,
   getShownNutrients,
   hasSameMainNutrients,
-  SODIUM_MG_PER_SALT_GRAM,
   sumShownNutrients,
   type NutrientTotals,
 } from "./model/nutrition";

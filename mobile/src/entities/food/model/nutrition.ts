@@ -16,8 +16,6 @@ import type { FoodItem } from "./foodSchemas";
 /** Values that were computed from an item's totals have floating-point error. */
 const NUTRIENT_TOLERANCE = 1e-6;
 
-export const SODIUM_MG_PER_SALT_GRAM = 400;
-
 type MeasuredFood = Pick<FoodItem, "per100g" | "grams" | "recipe">;
 
 export interface NutrientTotals extends Nutrients {

@@ -1,4 +1,4 @@
-import type { NutrientKey } from "@steadyplate/contracts/nutrients";
+import { type NutrientKey, SODIUM_MG_PER_SALT_GRAM } from "@steadyplate/contracts/nutrients";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,7 +7,7 @@ import type { EnergyUnit } from "@/shared/lib/units";
 import { createStyleSheetHook, spacing, Text, WrapRow } from "@/shared/ui";
 
 import { formatGrams, formatNutrient, getNutrientName } from "../model/formatFood";
-import { type NutrientTotals, SODIUM_MG_PER_SALT_GRAM } from "../model/nutrition";
+import type { NutrientTotals } from "../model/nutrition";
 
 /** The order of a nutrition label. */
 const ROW_KEYS: NutrientKey[] = ["kcal", "proteinG", "carbsG", "fiberG", "sugarG", "fatG", "saturatedFatG", "sodiumMg"];

@@ -1,6 +1,5 @@
-import { NUTRIENT_KEYS, type NutrientKey } from "@steadyplate/contracts/nutrients";
+import { NUTRIENT_KEYS, type NutrientKey, SODIUM_MG_PER_SALT_GRAM } from "@steadyplate/contracts/nutrients";
 
-import { SODIUM_MG_PER_SALT_GRAM } from "@/entities/food";
 import { formatDecimalInput, parseDecimalInput } from "@/shared/lib/numbers";
 import { type EnergyUnit, KJ_PER_KCAL, parseEnergyInput } from "@/shared/lib/units";
 

@@ -1,4 +1,9 @@
-import { collectNutrients, MAIN_NUTRIENT_KEYS, type NutrientKey } from "@steadyplate/contracts/nutrients";
+import {
+  collectNutrients,
+  MAIN_NUTRIENT_KEYS,
+  type NutrientKey,
+  SODIUM_MG_PER_SALT_GRAM,
+} from "@steadyplate/contracts/nutrients";
 import * as z from "zod";
 
 import { roundTo } from "../../lib/numbers";
@@ -6,7 +11,6 @@ import { KJ_PER_KCAL } from "../../lib/units";
 import type { PackagedProduct } from "../../services/openFoodFacts";
 
 const MG_PER_G = 1_000;
-const SALT_TO_SODIUM_RATIO = 2.5;
 const VOLUME_PATTERN = /\d\s*(ml|cl|l)\b/i;
 const LANGUAGE_PREFIX_PATTERN = /^[a-z]{2}:/;
 
@@ -52,7 +56,7 @@ function readNutrients({ nutriments }: ProductFields, keySuffix: string, factor 
     fiberG: readValue("fiber"),
     sugarG: readValue("sugars"),
     saturatedFatG: readValue("saturated-fat"),
-    sodiumMg: readValue("sodium", MG_PER_G) ?? readValue("salt", MG_PER_G / SALT_TO_SODIUM_RATIO),
+    sodiumMg: readValue("sodium", MG_PER_G) ?? readValue("salt", SODIUM_MG_PER_SALT_GRAM),
   };
   return collectNutrients(key => amounts[key]);
 }

@@ -1,4 +1,10 @@
-import { NUTRIENT_KEYS, type NutrientKey, NUTRIENTS, type Nutrients } from "@steadyplate/contracts/nutrients";
+import {
+  NUTRIENT_KEYS,
+  type NutrientKey,
+  NUTRIENTS,
+  type Nutrients,
+  SODIUM_MG_PER_SALT_GRAM,
+} from "@steadyplate/contracts/nutrients";
 
 import { convertToKcal, type EnergyUnit } from "@/shared/lib/units";
 
@@ -13,12 +19,13 @@ interface NutrientReader {
   readNutrients(row: CsvRecord): Nutrients | "missingEnergy" | "invalidEnergy" | "energyOutOfRange";
 }
 
+const MG_PER_G = 1000;
 const MILLIGRAMS_BY_UNIT = new Map([
-  ["g", 1000],
-  ["grams", 1000],
+  ["g", MG_PER_G],
+  ["grams", MG_PER_G],
   ["mg", 1],
 ]);
-const SALT_PER_SODIUM = 2.5;
+const SALT_PER_SODIUM = MG_PER_G / SODIUM_MG_PER_SALT_GRAM;
 
 export function getEnergyUnit(table: Table, { name }: Column): EnergyUnit {
   const hasKilojouleCells = table.columns.some(column => matchesMostSamples(column, cell => /^kj$/i.test(cell)));
