@@ -1,4 +1,4 @@
-import { isFlavor, isKindOf } from "../names";
+import { isFlavor, isKindOf, isPlural } from "../names";
 import type { FoodPhrase, NameToken, Phrase } from "../types";
 import { PRODUCT_VARIETIES, VARIETY_ENDINGS } from "../words/productVarieties";
 import { hasHead, hasLeadingAmount, mergePhrases } from "./phrase";
@@ -31,6 +31,8 @@ function listVarietyPhrases(product: FoodPhrase, nextPhrases: Phrase[], isFirstF
     const isLinked = phrase.link === "adjacent" || phrase.link === "comma" || (isContinuation && phrase.link === "and");
     const hasOwnAmount = product.amount === null ? hasLeadingAmount(phrase) : phrase.amount !== null;
     if (!isLinked || !hasHead(phrase) || hasOwnAmount) break;
+    // Without an amount, "veg potatoes" is a list.
+    if (product.amount === null && !isContinuation && isPlural(phrase.head.text)) break;
     if (!isVarietyName(product.head, phrase.head) && !(isContinuation && VARIETY_ENDINGS.has(phrase.head.text))) break;
     varietyPhrases.push(phrase);
   }

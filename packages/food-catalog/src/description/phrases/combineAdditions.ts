@@ -3,12 +3,14 @@ import { findWholeGrams } from "../../amounts/wholeFoods";
 import { findName, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide } from "../names";
 import type { Course, FoodPhrase, ParseContext, Phrase } from "../types";
 import { PLAIN_DISHES } from "../words/dishParts";
+import { INGREDIENT_CLASSES } from "../words/foodNouns";
 import { applyAdditionWeight } from "./applyAdditionWeight";
 import { groupCourses } from "./groupCourses";
 import { hasModifier, isArticle, isWeighed } from "./phrase";
-import { removeIncludedAdditions } from "./removeIncludedAdditions";
+import { findCombinedDish, removeIncludedAdditions } from "./removeIncludedAdditions";
 
 const MIN_SERVING_COUNT = 0.25;
+const MIN_SHARED_SERVING_COUNT = 0.7;
 
 /** True when the weight that follows `addition` is that of `main`: "pasta with pesto 300 g", but not "30 g". */
 function isMainFoodWeight(main: FoodPhrase, addition: FoodPhrase, additionCount: number): boolean {
@@ -19,7 +21,8 @@ function isMainFoodWeight(main: FoodPhrase, addition: FoodPhrase, additionCount:
   if (isComposite(main.head) || main.head.category === "sweet") return mainServingCount >= MIN_SERVING_COUNT;
   if (isProtein(addition.head)) return false;
   // The last of several additions is rarely the only one that was weighed.
-  if (additionCount > 1 && mainServingCount >= 1) return true;
+  if ((additionCount > 1 || INGREDIENT_CLASSES.has(addition.head.text)) && mainServingCount >= MIN_SHARED_SERVING_COUNT)
+    return true;
   return additionServingCount > Math.max(mainServingCount, 1 / mainServingCount);
 }
 
@@ -76,7 +79,9 @@ function reduceToBase({ main, additions }: Course, context: ParseContext): Phras
     head.category !== "grain" && !isSide(head) && (!isDish(head) || main.text.includes(text));
   // The amount of "half a baguette with brie" is that of the loaf, not of a sandwich.
   const isPartOfLoaf = main.amount !== null && findWholeGrams(main.amount, main.head.food) !== undefined;
-  if (!base || isPartOfLoaf || !additions.some(isFilling)) return null;
+  const isEntreeSalad =
+    main.head.category === "salad" && additions.some(({ head, amount }) => !amount && findCombinedDish(main, head, context));
+  if (!base || isPartOfLoaf || isEntreeSalad || !additions.some(isFilling)) return null;
   const impliedGrams = base.grams * (main.amount?.quantity ?? 1);
   const includedNames = additions.flatMap(({ head }) => (isBaseOf(main.head, head) ? head.text : []));
   return { ...main, head: findName(context, base.catalogName), amount: null, impliedGrams, includedNames };

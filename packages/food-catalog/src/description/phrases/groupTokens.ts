@@ -1,6 +1,7 @@
-import { isMeasuredAmount } from "../../amounts/units";
+import { getLabelUnit } from "../../amounts/listPortionSources";
+import { isMeasuredAmount, type Unit } from "../../amounts/units";
 import { isPlural, isProtein } from "../names";
-import type { Link, Phrase, Token } from "../types";
+import type { Link, NameToken, Phrase, Token } from "../types";
 import { WHOLE_FRUITS } from "../words/foodNouns";
 import { createPhrase, isFragment, mergePhrases } from "./phrase";
 
@@ -13,6 +14,7 @@ interface Segment {
 
 /** Of consecutive separators, the one that is latest in this list decides the link. */
 const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "correction", "with", "contents"];
+const FOOD_SPECIFIC_UNITS: (Unit | null)[] = ["slice", "scoop", "square"];
 /** Bounds the work on text without punctuation or foods. */
 const MAX_PHRASE_LENGTH = 160;
 
@@ -78,6 +80,10 @@ function readFields(token: Token, phrase: Phrase): Partial<Phrase> {
   }
 }
 
+function hasPortion({ food }: NameToken, unit: Unit | null): boolean {
+  return FOOD_SPECIFIC_UNITS.includes(unit) && food.portions.some(portion => getLabelUnit(portion) === unit);
+}
+
 /** True when `token` belongs to the next food. `nextToken` is the first name or amount after it. */
 function startsNextFood(
   phrase: Phrase,
@@ -101,9 +107,12 @@ function startsNextFood(
   const awaitsFood = isFragment({ ...phrase, modifiers: phrase.modifiers.filter(({ type }) => type !== "company") });
   if (awaitsFood || nextToken?.type !== "name" || token.text.startsWith("x ")) return false;
 
+  // "Pizza 2 slices salad"
+  const { unit } = token.amount;
+  const suitsOnlyHead = phrase.head !== null && hasPortion(phrase.head, unit) && !hasPortion(nextToken, unit);
   // Each amount follows its food in "rice 100 g peas 50 g", but not in "toast 2 eggs milk 200 ml".
   const isCountOfNext = token.amount.unit === null && isPlural(nextToken.text);
-  return !hasTrailingAmounts || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);
+  return !(hasTrailingAmounts || suitsOnlyHead) || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);
 }
 
 /** In "salmon 150 g rice" and "oats 50 g banana", the weight is that of the food that people more often weigh. */
@@ -113,6 +122,14 @@ function areAmountsTrailing(namesAndAmounts: Token[]): boolean {
   if (last?.type !== "name") return true;
   if (first?.type !== "name" || second?.type !== "amount" || !isMeasuredAmount(second.amount)) return false;
   return isProtein(first) || (WHOLE_FRUITS.has(last.text) && first.category !== "fruit");
+}
+
+/** In a list, a descriptor and a unit are an unknown food, not an amount: "protein square and nuts". */
+function markUnitAsFood(segment: Segment): Segment {
+  const [first, second, ...others] = segment.tokens;
+  const isListed = segment.link === "clause" || segment.link === "and";
+  const isFood = isListed && first?.type === "descriptor" && second?.type === "unit" && others.length === 0;
+  return isFood ? { ...segment, tokens: [first, { type: "word", text: second.text }] } : segment;
 }
 
 function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
@@ -148,5 +165,5 @@ function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
 
 /** Groups `tokens` into phrases of at most one name, each with the amount and the words next to it. */
 export function groupTokens(tokens: Token[]): Phrase[] {
-  return splitSegments(replaceHeadingColons(tokens)).flatMap(groupSegment);
+  return splitSegments(replaceHeadingColons(tokens)).map(markUnitAsFood).flatMap(groupSegment);
 }

@@ -64,7 +64,7 @@ function restatesName(first: NameToken, second: NameToken): boolean {
   )
     return true;
   if (second.text === "bread" && first.category === "bread" && !isPlural(first.text)) return true;
-  if (second.text === "cheese" && isCheese(first)) return true;
+  if (/^(low fat |reduced fat )?cheese$/.test(second.text) && isCheese(first)) return true;
   // A plain food is listed before the next one, or is its ingredient: "apple orange", "milk cheese", "pork steak".
   const isPlainFood = hasCategory(first, ["fruit", "vegetable", "dairy", "meat", "grain", "bread"]) || isFlavor(first);
   const isSameKind = first.category === null || first.category === second.category;
@@ -140,7 +140,8 @@ function measuresIngredient({ amount, text }: Phrase, name: NameToken, food: Nam
 function canBeListedIn(name: NameToken, food: NameToken, { amount }: Phrase): boolean {
   if (food.category === "snack")
     return name.category === "dairy" && /(?<!(tortilla|corn|potato|pita) )(chips|crisps|popcorn)$/.test(food.text);
-  if (!isKindOf(food, COMPOUND_HEADS) || hasCategory(food, ["salad", "grain"]) || /rice$/.test(food.text)) return false;
+  const isNamedDish = isKindOf(food, COMPOUND_HEADS) || food.category === "sandwich";
+  if (!isNamedDish || hasCategory(food, ["salad", "grain"]) || /rice$/.test(food.text)) return false;
   if (/juice$/.test(food.text)) return hasCategory(name, ["fruit", "vegetable"]) && Boolean(amount?.unit);
   if (/smoothie$/.test(food.text)) return hasCategory(name, [...SWEET_INGREDIENTS, "vegetable"]);
   if (WHOLE_FRUITS.has(name.text) && /(berry|chocolate|chip|carrot|bran) (muffin|cake)$/.test(food.text)) return false;

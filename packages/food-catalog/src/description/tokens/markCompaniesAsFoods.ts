@@ -16,7 +16,9 @@ export function markCompaniesAsFoods(tokens: Token[], context: ParseContext): To
     const isLast = next === undefined || (next.type === "separator" && next.link !== "contents");
     if (token.type !== "company" || !isLast) return token;
     const isEntree = isComboWord(tokens, index + 1) && !names.some(name => isDish(name) || isProtein(name));
-    const isFood = isEntree || names.length === 0 || tokens[index - 1]?.type === "amount";
+    const previous = tokens[index - 1];
+    const isListed = previous?.text === "and" || (next?.text === "and" && tokens[index + 2]?.type !== "separator");
+    const isFood = isEntree || isListed || names.length === 0 || previous?.type === "amount";
     return (isFood && findCompanyFood(token.text, context)) || token;
   });
 }

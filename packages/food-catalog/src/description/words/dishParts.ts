@@ -18,6 +18,9 @@ export const DISH_BASES = (
   ] as const
 ).map(([dishes, bases]) => ({ dishes: createNounList(dishes), bases: createNounList(bases) }));
 
+/** What a sandwich without a recipe is taken to have when the text omits it: "Whopper, no mayo". */
+export const SANDWICH_TOPPINGS = createNounList("mayonnaise, tartar sauce");
+
 interface PlainDish {
   names: WordList;
   /** What remains of the dish without its fillings. Null when the fillings are all of it. */

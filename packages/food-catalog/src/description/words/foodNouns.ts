@@ -4,7 +4,7 @@ import { createNounList, createWordList } from "../../text/wordList";
 export const COMPOUND_HEADS = createNounList(`
   sandwich, sub, hoagie, panini, toastie, melt, butty, bap, wrap, burger, slider, burrito, taco, quesadilla, enchilada,
   fajita, chimichanga, tamale, pizza, pocket, turnover, calzone, flatbread, pie, pasty, quiche, tart, omelet, omelette, frittata, soup,
-  stew, chili, chilli, chowder, casserole, curry, masala, korma, biryani, stir fry, risotto, lasagna, lasagne, ravioli, tortellini,
+  stew, chili, chilli, chowder, casserole, curry, masala, korma, jalfrezi, madras, balti, vindaloo, tagine, pakora, shashlik, biryani, stir fry, risotto, lasagna, lasagne, ravioli, tortellini,
   ramen, pho, chow mein, lo mein, fried rice, pad thai, dumpling, gyoza, samosa, kebab, skewer, shawarma, gyro, sushi,
   nigiri, sashimi, maki, salad, meatball, nugget, fritter, patty, bake, sauce, dressing, vinaigrette, dip, gravy, broth,
   stock, paste, puree, chutney, jam, jelly, syrup, spread, oil, flour, powder, extract, seasoning, jerky, cake,
@@ -24,7 +24,7 @@ export const AMBIGUOUS_HEADS = createNounList(`
 
 /** Foods to which a filling or topping is added, so that "brie bagel" is a bagel with brie. */
 export const FILLABLE_FOODS = createNounList(`
-  sandwich, wrap, salad, omelet, omelette, toast, bagel, roll, bap, baguette, pita, pitta, croissant, pancake, waffle,
+  sandwich, wrap, salad, omelet, omelette, toast, bagel, roll, bap, baguette, pita, pitta, flatbread, croissant, pancake, waffle,
   crepe, porridge, oatmeal, oats, pasta, spaghetti, penne, linguine, noodle, protein shake
 `);
 
@@ -38,8 +38,8 @@ export const FLAVORS = createWordList(`
 
 /** Names that are the flavor of the next food at the start of a list, and a food in the middle of it. */
 export const AMBIGUOUS_FLAVORS = createWordList(`
-  chocolate, choc, dark chocolate, milk chocolate, white chocolate, chocolate chip, fudge, honey, sugar, ranch,
-  teriyaki, mustard, pesto, chili, chilli, pepper, curry, fruit, vegetable, veggie, balsamic, dill, horseradish
+  chocolate, dark chocolate, milk chocolate, white chocolate, chocolate chip, fudge, honey, sugar, ranch,
+  teriyaki, mustard, pesto, chili, chilli, pepper, curry, fruit, vegetable, veggie, balsamic, dill, horseradish, pumpkin
 `);
 
 /** Drinks that desserts and sauces are named after. */

@@ -1,6 +1,6 @@
 import { createNounList, createWordList } from "../../text/wordList";
 
-const SWEET_FLAVORS = `chocolate, choc, dark chocolate, milk chocolate, white chocolate, chocolate chip, cookie dough,
+const SWEET_FLAVORS = `chocolate, dark chocolate, milk chocolate, white chocolate, chocolate chip, cookie dough,
   oreo, fudge, birthday cake, macadamia`;
 
 /** Products, and the names or categories that say which variety it is when they follow the product's name. */

@@ -8,6 +8,7 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   COUNT: /\d\d?|a|one|two|three|four|five|six|a few|a couple(?: of)?/,
+  DISH: /salad|chill?i|soup|stew|pasta|lasagn[ae]|pizza|omelet(?:te)?|quesadilla|panini|toastie|smoothie|plate/,
   FRACTION: /half|a third|a quarter|\d[/.]\d+/,
   END: /(?= ?(?:[,.](?!\d)|[():]|$)| +(?:and(?! a half)|with|from|for|at|on|down|last|tonight|then|no|without|between|shared|split|\d+)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
@@ -32,7 +33,7 @@ const NAME_RULES: RewriteRule[] = [
   ],
   [/\b(apples and cinnamon|oats and honey) (?=(instant |granola )?(oatmeal|bars?)\b)/, "flavored "],
   [/(^|\d |of )cheese balls\b/, "$1cheese puffs"],
-  [/(?<!\b(in|on|with|into|inside) (half )?)\ba wrap(?= ?(\.|$)| (and an?|for|from|at)\b)/, "$& sandwich"],
+  [/(^|\band |(?<!\b(in|on|with|into|inside) (half )?)\ba )wrap(?= ?(\.|$)| (and an?|for|from|at|no)\b)/, "$& sandwich"],
   [/\bbars? (kind|rx|quest)\b(?! bar)/, "$1 bar"],
   [/\b(turkey|chicken|ham|roast beef) (deli|lunch|luncheon) ?meat\b/, "deli $1"],
   [
@@ -46,6 +47,7 @@ const NAME_RULES: RewriteRule[] = [
   [/\b(COUNT) (cones?|skewers?|rolls?(?= of| sushi)) (?:of )?(WORDS[a-z]+?)END/, "$1 $3 $2"],
   [/(?: with)? double (meat|chicken|steak|cheese)END/, " with extra $1"],
   [/\bkids ((?:[a-z]+ ){1,2})meal\b/, "$1kids meal"],
+  [/nugget(?=( happy| kids)? (meal|combo))/, "nuggets"],
 ];
 
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
@@ -57,9 +59,6 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
   [/([a-z]) ((around|by|after|for) NUMBER(ish)?|on \d\d?\/\d\d?)END/, "$1,"],
   [/\b(from|between) NUMBER ?(to|and|-) ?NUMBER(?= ?([,.]|$))/, ","],
   [/\b(number|table|gate|room) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
-  [/\b([3-5]|three|four|five) cheese (?=mac(aroni)? and)/, ""],
-  [/\b([3-7]|15|three|four|five) (?=(bean|cheese) (salad|chill?i|soup|stew|pasta|omelet|omelette)\b)/, ""],
-  [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
   [/\b(half|quarter) (past|to) NUMBER\b/, ","],
   [
     /\b(at|before|until|till?|since) (about |around |like |half )?NUMBER([. ]?[0-5][05])?(ish)?\b(?![./]\d| ?MEASURE\b)/,
@@ -67,6 +66,19 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
   ],
   [/\b(\d{1,3}|an?|one|two|half an) ?(min(ute)?s?|h(ou)?rs?|miles?|km?|steps)\b/, ","],
   [/[$£€]\d+(\.\d+)?|(^| )\d\d?(st|nd|rd|th)\b|\b(day|week|meal) \d\d?(?= ?[:-])|\b100 ?%/, " "],
+];
+
+/** A count before an ingredient and a dish in the singular is that of the ingredient: "3 cheese quesadilla". */
+const INGREDIENT_COUNT_RULES: RewriteRule[] = [
+  [/\b([3-7]|15|three|four|five) (?=(bean|berry|cheese|meat) WORDS(DISH|mac(aroni)? and)\b(?! slices))/, ""],
+  [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
+  [/\bNUMBER shot (?=WORDS(latte|cappuccino|americano|mocha|flat white))/, ""],
+  [/\b(?!1 |one )(NUMBER) egg whites? (WORDS)(omelet(te)?|scramble|frittata)\b/, "$1 egg whites with $2"],
+  [/\b(NUMBER) egg (WORDS)(scramble|frittata)\b/, "$1 scrambled eggs with $2"],
+  // One piece of omelet is the amount that one egg makes.
+  [/\b(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
+  [/\b([2-6]|two|three|four) (egg(?: white)?) (sandwich|wrap)\b/, "$3 with $1 $2s"],
+  [/\b([3-6]|three|four) egg (?=WORDS(burrito|quiche)\b)/, ""],
 ];
 
 /** "÷3" marks a food that three people shared, and "÷+3" one that was shared with three others. */
@@ -109,7 +121,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
   [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
   [/(,| and)? (twice|(had|went back for|plus) seconds)END/, " x2"],
-  [/\ban? (NUMBER) pack of\b/, "$1"],
+  [/\b(?:an?|1|one) (NUMBER) pack\b(?: of)?/, "$1"],
   [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
   [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
   [/(^|\b(an?|the) )(whole|entire) (?=(pint|bag|box|tub|jar|can|bottle|pack|packet|bar|loaf|sleeve|block)\b)/, "a "],
@@ -143,10 +155,6 @@ const AMOUNT_RULES: RewriteRule[] = [
     /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:(?:rotisserie|bbq|barbecue|charcoal|costco|whole|[a-z]{2,8}ed) ){0,2}chicken( (dark|white)( meat)?)?END/,
     "$1$2$3 roast chicken",
   ],
-  // One piece of omelet is the amount that one egg makes.
-  [/\b(?!1 |one )(NUMBER) egg whites? (omelet(te)?|scramble|frittata)\b/, "$1 egg whites"],
-  [/\b(NUMBER) egg (scramble|frittata)\b/, "$1 scrambled eggs"],
-  [/\b(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
   [/\b(?:juice|zest)(?: and (?:juice|zest))? of ([^,\n]{1,12} (lemon|lime|orange)s?)\b/, "$1"],
 ];
 
@@ -179,6 +187,7 @@ export function getRewriteRules(): RewriteRule[] {
     NAME_RULES,
     DATABASE_NAME_RULES,
     OTHER_NUMBER_RULES,
+    INGREDIENT_COUNT_RULES,
     SHARE_RULES,
     NEGATION_RULES,
     AMOUNT_RULES,
