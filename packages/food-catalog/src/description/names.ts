@@ -1,8 +1,9 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { isDryForm } from "../amounts/findTypicalPortions";
+import { getLabelUnit } from "../amounts/listPortionSources";
 import { resolvePortion } from "../amounts/resolvePortion";
-import { type FoodAmount, isStandardAmount } from "../amounts/units";
+import { type FoodAmount, isStandardAmount, type Unit } from "../amounts/units";
 import { extractTerms } from "../text/tokenize";
 import { extractMainTerms, type WordList } from "../text/wordList";
 import type { CatalogFood } from "../types";
@@ -14,6 +15,7 @@ export const FLAVOR_CATEGORIES: FoodCategory[] = ["fruit", "nut", "condiment"];
 const DISH_CATEGORIES: FoodCategory[] = ["soup", "salad", "sandwich", "pizza", "mainDish"];
 const DRINK_CATEGORIES: FoodCategory[] = ["hotDrink", "coldDrink", "alcohol"];
 const PROTEIN_CATEGORIES: FoodCategory[] = ["meat", "poultry", "fish"];
+const FOOD_SPECIFIC_UNITS: (Unit | null)[] = ["slice", "scoop", "square"];
 const MAX_SPIRIT_GRAMS = 90;
 const DRY_FORM_PATTERN = /\b(raw|dry|dried|uncooked|mix|powder|flour|bran|germ|bouillon|cubes?)\b/;
 
@@ -77,6 +79,12 @@ export function isFlavoredBrand(name: NameToken): boolean {
 export function isSpiritMeasure({ category, food }: NameToken, amount: FoodAmount | null): boolean {
   if (category !== "alcohol" || amount === null || !isStandardAmount(amount)) return false;
   return amount.unit === "shot" || resolvePortion(amount, food).grams <= MAX_SPIRIT_GRAMS;
+}
+
+/** True when only `first` is served in the unit of `amount`: "pizza 2 slices salad". */
+export function suitsOnlyFirst({ unit }: FoodAmount, first: NameToken, second: NameToken): boolean {
+  const hasUnit = ({ food }: NameToken): boolean => food.portions.some(portion => getLabelUnit(portion) === unit);
+  return FOOD_SPECIFIC_UNITS.includes(unit) && hasUnit(first) && !hasUnit(second);
 }
 
 export function isSide(name: NameToken): boolean {

@@ -57,7 +57,8 @@ export type Link =
   | "contents"
   | "negation"
   | "uneaten"
-  | "correction";
+  | "correction"
+  | "repetition";
 
 export interface NameToken {
   type: "name";

@@ -1,13 +1,13 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
 import { findWholeGrams } from "../../amounts/wholeFoods";
-import { findName, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide } from "../names";
+import { findName, getHeadNoun, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide, suitsOnlyFirst } from "../names";
 import type { Course, FoodPhrase, ParseContext, Phrase } from "../types";
 import { PLAIN_DISHES } from "../words/dishParts";
 import { INGREDIENT_CLASSES } from "../words/foodNouns";
 import { applyAdditionWeight } from "./applyAdditionWeight";
 import { groupCourses } from "./groupCourses";
-import { hasModifier, isArticle, isWeighed } from "./phrase";
-import { findCombinedDish, removeIncludedAdditions } from "./removeIncludedAdditions";
+import { hasModifier, hasTrailingAmount, isArticle, isWeighed } from "./phrase";
+import { removeIncludedAdditions } from "./removeIncludedAdditions";
 
 const MIN_SERVING_COUNT = 0.25;
 const MIN_SHARED_SERVING_COUNT = 0.7;
@@ -46,12 +46,13 @@ function moveTrailingFields({ main: typedMain, additions }: Course): Course {
   };
 }
 
-/** The multiplier of "coffee with milk x3" counts the main food, because milk is not counted. */
-function moveTrailingMultiplier(course: Course): Course {
+/** The amount of "coffee with milk x3" and "toast with jam 2 slices" suits only the main food. */
+function moveTrailingCount(course: Course): Course {
   const { main, additions } = course;
   const last = additions.at(-1);
-  if (!last || main.amount !== null || !/ x \d+$/.test(last.text)) return course;
-  if (!hasCategory(last.head, ["dairy", "fat", "condiment"])) return course;
+  if (!last?.amount || main.amount !== null || !hasTrailingAmount(last)) return course;
+  const isUncounted = last.amount.unit === null && hasCategory(last.head, ["dairy", "fat", "condiment"]);
+  if (!isUncounted && !suitsOnlyFirst(last.amount, main.head, last.head)) return course;
   return { main: { ...main, amount: last.amount }, additions: [...additions.slice(0, -1), { ...last, amount: null }] };
 }
 
@@ -79,24 +80,31 @@ function reduceToBase({ main, additions }: Course, context: ParseContext): Phras
     head.category !== "grain" && !isSide(head) && (!isDish(head) || main.text.includes(text));
   // The amount of "half a baguette with brie" is that of the loaf, not of a sandwich.
   const isPartOfLoaf = main.amount !== null && findWholeGrams(main.amount, main.head.food) !== undefined;
-  const isEntreeSalad =
-    main.head.category === "salad" && additions.some(({ head, amount }) => !amount && findCombinedDish(main, head, context));
-  if (!base || isPartOfLoaf || isEntreeSalad || !additions.some(isFilling)) return null;
+  if (!base || isPartOfLoaf || !additions.some(isFilling)) return null;
   const impliedGrams = base.grams * (main.amount?.quantity ?? 1);
   const includedNames = additions.flatMap(({ head }) => (isBaseOf(main.head, head) ? head.text : []));
   return { ...main, head: findName(context, base.catalogName), amount: null, impliedGrams, includedNames };
+}
+
+/** A "salad with chicken" that lists nothing else is a dressed entree, and is not chicken salad. */
+function findEntreeSalad({ main, additions: [addition, ...others] }: Course, context: ParseContext): Phrase | null {
+  if (main.head.category !== "salad" || !addition || addition.amount !== null || others.length > 0) return null;
+  const head = findName(context, `grilled ${getHeadNoun(addition.head.text)} ${main.head.text}`);
+  return head && { ...main, head };
 }
 
 function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
   const isOwnFood = typedCourse.main.head.category === null;
   if (isOwnFood || typedCourse.additions.length === 0) return [typedCourse.main, ...typedCourse.additions];
 
-  const course = moveTrailingFields(moveTrailingMultiplier(typedCourse));
+  const course = moveTrailingFields(moveTrailingCount(typedCourse));
   const applyAdditionWeights = (additions: Phrase[]): Phrase[] =>
     additions.map(phrase => applyAdditionWeight(course.main, phrase));
   const isMeasured = isWeighed(course.main) || "kcal" in course.main.statedNutrients;
   if (!isMeasured && isHeading(course)) return applyAdditionWeights(course.additions);
 
+  const salad = isMeasured ? null : findEntreeSalad(course, context);
+  if (salad) return [salad];
   const base = isMeasured ? null : reduceToBase(course, context);
   if (base)
     return [

@@ -1,7 +1,6 @@
-import { getLabelUnit } from "../../amounts/listPortionSources";
-import { isMeasuredAmount, type Unit } from "../../amounts/units";
-import { isPlural, isProtein } from "../names";
-import type { Link, NameToken, Phrase, Token } from "../types";
+import { isMeasuredAmount } from "../../amounts/units";
+import { isPlural, isProtein, suitsOnlyFirst } from "../names";
+import type { Link, Phrase, Token } from "../types";
 import { WHOLE_FRUITS } from "../words/foodNouns";
 import { createPhrase, isFragment, mergePhrases } from "./phrase";
 
@@ -14,7 +13,6 @@ interface Segment {
 
 /** Of consecutive separators, the one that is latest in this list decides the link. */
 const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "correction", "with", "contents"];
-const FOOD_SPECIFIC_UNITS: (Unit | null)[] = ["slice", "scoop", "square"];
 /** Bounds the work on text without punctuation or foods. */
 const MAX_PHRASE_LENGTH = 160;
 
@@ -80,10 +78,6 @@ function readFields(token: Token, phrase: Phrase): Partial<Phrase> {
   }
 }
 
-function hasPortion({ food }: NameToken, unit: Unit | null): boolean {
-  return FOOD_SPECIFIC_UNITS.includes(unit) && food.portions.some(portion => getLabelUnit(portion) === unit);
-}
-
 /** True when `token` belongs to the next food. `nextToken` is the first name or amount after it. */
 function startsNextFood(
   phrase: Phrase,
@@ -107,9 +101,7 @@ function startsNextFood(
   const awaitsFood = isFragment({ ...phrase, modifiers: phrase.modifiers.filter(({ type }) => type !== "company") });
   if (awaitsFood || nextToken?.type !== "name" || token.text.startsWith("x ")) return false;
 
-  // "Pizza 2 slices salad"
-  const { unit } = token.amount;
-  const suitsOnlyHead = phrase.head !== null && hasPortion(phrase.head, unit) && !hasPortion(nextToken, unit);
+  const suitsOnlyHead = phrase.head !== null && suitsOnlyFirst(token.amount, phrase.head, nextToken);
   // Each amount follows its food in "rice 100 g peas 50 g", but not in "toast 2 eggs milk 200 ml".
   const isCountOfNext = token.amount.unit === null && isPlural(nextToken.text);
   return !(hasTrailingAmounts || suitsOnlyHead) || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);

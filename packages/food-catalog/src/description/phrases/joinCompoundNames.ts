@@ -63,6 +63,8 @@ function restatesName(first: NameToken, second: NameToken): boolean {
     first.food.portions.some(({ label }) => label.endsWith("bar"))
   )
     return true;
+  const isFilling = first.category === "sandwich" && !COMPOUND_HEADS.has(first.text) && !isPlural(first.text);
+  if (isFilling && /^(wrap|melt|sub|panini|burrito)$/.test(second.text)) return true;
   if (second.text === "bread" && first.category === "bread" && !isPlural(first.text)) return true;
   if (/^(low fat |reduced fat )?cheese$/.test(second.text) && isCheese(first)) return true;
   // A plain food is listed before the next one, or is its ingredient: "apple orange", "milk cheese", "pork steak".
@@ -94,7 +96,7 @@ function isIngredientOf(ingredient: NameToken, food: NameToken): boolean {
 
 /** True when the name of `phrase` describes `food`, which directly follows it: "tofu curry", "lemon chicken". */
 function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: NameToken): boolean {
-  if (isFlavor(name)) return true;
+  if (isFlavor(name) || (isDish(food) && food.text.endsWith(` ${name.text}`) && !isDish(name))) return true;
   if (isFlavoredBrand(name)) return false;
   // A name such as "hot sauce" or "protein bar" is complete, so the food before it is a separate one.
   const isCompleteName = food.text.includes(" ") && !isDish(food) && food.category !== "egg";
@@ -119,7 +121,8 @@ function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: 
   if (amount !== null && ANIMALS.has(name.text) && isProtein(food))
     return !ANIMALS.has(food.text) && food.category !== "fish";
   // Chili is a flavor in "chili prawns", and a dish in "chili crackers".
-  if (isDish(name) && !isProtein(food) && !hasCategory(food, ["condiment", "fat", "nut"])) return false;
+  const isMeat = isProtein(food) || ANIMALS.has(food.text.replace(/ .*/, ""));
+  if (isDish(name) && !isMeat && !hasCategory(food, ["condiment", "fat", "nut"])) return false;
   return AMBIGUOUS_FLAVORS.has(name.text) || (AMBIGUOUS_HEADS.has(food.text) && isIngredientOf(name, food));
 }
 

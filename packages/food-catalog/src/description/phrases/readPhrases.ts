@@ -3,6 +3,7 @@ import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { ParseContext, Phrase } from "../types";
 import { attachFragments } from "./attachFragments";
 import { attachVarieties } from "./attachVarieties";
+import { completeSandwiches } from "./completeSandwiches";
 import { expandHeadings } from "./expandHeadings";
 import { groupTokens } from "./groupTokens";
 import { joinCompoundNames } from "./joinCompoundNames";
@@ -38,5 +39,5 @@ export function readPhrases(text: string, context: ParseContext): Phrase[] {
     if (linePhrases === null) pendingLines.push(line);
     else phrases.push(...readPendingLines(), ...linePhrases);
   }
-  return mergeCountedCuts(selectEatenFoods([...phrases, ...readPendingLines()]));
+  return completeSandwiches(mergeCountedCuts(selectEatenFoods([...phrases, ...readPendingLines()])), context);
 }

@@ -44,14 +44,13 @@ export function findCombinedDish(
   const linkedName = measuresMainOnly ? null : findName(context, `${head.text} with ${addition.text}`);
   const hasNamedVarieties =
     isComposite(head) || (hasCategory(head, ["dairy", "bread"]) && MIXED_IN_NOUNS.has(addition.text));
-  // Powder in milk is not milk powder, and cake with ice cream is two foods.
-  const isRenamedByAddition = getHeadNoun(head.text) !== "powder" && !addition.text.endsWith("ice cream");
+  // A salad with chicken is not chicken salad, powder in milk is not milk powder, and cake with ice cream is two foods.
+  const isRenamedByAddition =
+    head.category !== "salad" && getHeadNoun(head.text) !== "powder" && !addition.text.endsWith("ice cream");
   if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
 
-  // A salad with chicken is not chicken salad.
-  const prefix = head.category === "salad" ? "grilled " : "";
   const filledTexts = listNameSuffixes(addition.text).flatMap(filling =>
-    listNameSuffixes(head.text).map(text => `${prefix}${filling} ${text}`),
+    listNameSuffixes(head.text).map(text => `${filling} ${text}`),
   );
   return filledTexts.map(text => findName(context, text)).find(name => name !== null) ?? null;
 }

@@ -1,3 +1,4 @@
+import { type FoodAmount, isMeasuredAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
 import { getHeadNoun } from "../names";
 import type { Phrase } from "../types";
@@ -56,12 +57,10 @@ function selectAlternative(first: Phrase, second: Phrase): Phrase | null {
   return { ...(hasSharedNoun ? second : first), link: first.link, amount, statedNutrients, warning };
 }
 
-/** Replaces the food or amount that a speaker takes back: "a tea, no wait, a latte", "2 tacos I mean 3". */
+/** Replaces the food that a speaker takes back: "a tea, no wait, a latte". */
 function applyCorrection(first: Phrase, second: Phrase): Phrase | null {
-  if (second.link !== "correction") return null;
-  if (!isFragment(second)) return { ...second, link: first.link, amount: second.amount ?? first.amount };
-  const unit = second.amount?.unit ?? first.amount?.unit ?? null;
-  return { ...first, amount: second.amount && { ...second.amount, unit } };
+  if (second.link !== "correction" || isFragment(second)) return null;
+  return { ...second, link: first.link, amount: second.amount ?? first.amount };
 }
 
 /** Returns the fraction that "ate half" or "left the fries" says was eaten, or null for any other amount. */
@@ -71,9 +70,17 @@ function readShare({ link, amount }: Phrase): number | null {
   return isFraction ? amount.quantity : null;
 }
 
+/** Returns the amount of `served` after "I mean 3" or "then 2 more", which count in its unit, or after "ate 3". */
+function reviseAmount({ amount }: Phrase, { link, amount: count }: Phrase): FoodAmount | null {
+  if (link === "eaten" || count === null || count.unit !== null) return count;
+  const served = amount ?? { quantity: 1, unit: null };
+  const itemQuantity = isMeasuredAmount(served) && link === "repetition" ? served.quantity : 1;
+  return { ...served, quantity: count.quantity * itemQuantity + (link === "repetition" ? served.quantity : 0) };
+}
+
 function applyEatenAmount(served: Phrase, eaten: Phrase): Phrase {
   const share = readShare(eaten);
-  return share === null ? { ...served, amount: eaten.amount, share: 1 } : { ...served, share };
+  return share === null ? { ...served, amount: reviseAmount(served, eaten), share: 1 } : { ...served, share };
 }
 
 /** True when `eaten` says how much of `served` was eaten: "ordered a pizza and had 2 slices of pizza". */

@@ -55,6 +55,7 @@ const PHRASES_BY_ROLE: Record<Exclude<WordRole, "company">, string> = {
   uneaten: "skip, skipped, skipping",
   correction:
     "i mean, i meant, make that, no wait, wait no, actually no, no actually, no sorry, or rather, scratch that",
+  repetition: "a further",
   descriptor: DESCRIPTORS,
 };
 

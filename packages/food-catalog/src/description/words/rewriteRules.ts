@@ -4,7 +4,7 @@ import { IMPLIED_NOUNS } from "./impliedNouns";
 type RewriteRule = [pattern: RegExp, replacement: string];
 
 /** Sub-patterns that a rule refers to by name. The text is lowercase, so these names never occur in it. */
-const SUB_PATTERNS: Record<string, RegExp> = {
+const SUB_PATTERNS = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   COUNT: /\d\d?|a|one|two|three|four|five|six|a few|a couple(?: of)?/,
@@ -14,6 +14,9 @@ const SUB_PATTERNS: Record<string, RegExp> = {
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
   INTENTION:
     /was going to|was gonna|wanted|planned|meant to|thought about|(?:nearly|almost) (?:had|got)|craved|craving|fancied/,
+  /** A verb before another food, and not before an amount of the same food: "had soup", but not "had 3". */
+  CHOICE:
+    /(?:had|ate|got|chose|ordered|made|went (?:for|with)|ended up|settled for) (?!(?:COUNT|half|some)(?: (?:slice|piece|bite)s?)?(?: ?[,.]| ?$| and| of (?:it|hers|his))|of )/,
   WORDS: /(?:[a-z]+ ){0,3}/,
 };
 
@@ -33,7 +36,6 @@ const NAME_RULES: RewriteRule[] = [
   ],
   [/\b(apples and cinnamon|oats and honey) (?=(instant |granola )?(oatmeal|bars?)\b)/, "flavored "],
   [/(^|\d |of )cheese balls\b/, "$1cheese puffs"],
-  [/(^|\band |(?<!\b(in|on|with|into|inside) (half )?)\ba )wrap(?= ?(\.|$)| (and an?|for|from|at|no)\b)/, "$& sandwich"],
   [/\bbars? (kind|rx|quest)\b(?! bar)/, "$1 bar"],
   [/\b(turkey|chicken|ham|roast beef) (deli|lunch|luncheon) ?meat\b/, "deli $1"],
   [
@@ -58,7 +60,7 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
   [/(^| )(0\d[0-5][05]|([6-9]|1\d)\.(15|30|45))\b(?! ?MEASURE\b)/, ","],
   [/([a-z]) ((around|by|after|for) NUMBER(ish)?|on \d\d?\/\d\d?)END/, "$1,"],
   [/\b(from|between) NUMBER ?(to|and|-) ?NUMBER(?= ?([,.]|$))/, ","],
-  [/\b(number|table|gate|room) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
+  [/\b(number|table|gate|room|route) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
   [/\b(half|quarter) (past|to) NUMBER\b/, ","],
   [
     /\b(at|before|until|till?|since) (about |around |like |half )?NUMBER([. ]?[0-5][05])?(ish)?\b(?![./]\d| ?MEASURE\b)/,
@@ -74,6 +76,7 @@ const INGREDIENT_COUNT_RULES: RewriteRule[] = [
   [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
   [/\bNUMBER shot (?=WORDS(latte|cappuccino|americano|mocha|flat white))/, ""],
   [/\b(?!1 |one )(NUMBER) egg whites? (WORDS)(omelet(te)?|scramble|frittata)\b/, "$1 egg whites with $2"],
+  [/\begg white ([a-z]+ WORDS)omelet(te)?\b/, "egg white omelet with $1"],
   [/\b(NUMBER) egg (WORDS)(scramble|frittata)\b/, "$1 scrambled eggs with $2"],
   // One piece of omelet is the amount that one egg makes.
   [/\b(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
@@ -99,11 +102,9 @@ const SHARE_RULES: RewriteRule[] = [
 ];
 
 const NEGATION_RULES: RewriteRule[] = [
-  // A plan that another food replaced: "was going to have pizza but had soup", but not "but had 3".
-  [
-    /\bINTENTION [^.,\n]{1,40}?,? but (?:i )?(?:had|ate|got|chose|ordered|made|went (?:for|with)|ended up|settled for) (?!(NUMBER|half)( slices| pieces)?END|of )/,
-    ". had ",
-  ],
+  // A plan or another person's food: "was going to have pizza but had soup", "he had steak, I had soup".
+  [/\bINTENTION [^.,\n]{1,40}?,? but (?:i )?CHOICE/, ". had "],
+  [/\b(s?he|they|(my|the) (wife|husband|partner|kids?|son|daughter|(boy|girl)?friend)) (had|ate|got|ordered) [^.,\n]{1,40}?,? (and |but )?i CHOICE/, ". had "],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
   [/(^|\ban? )no sugar (?=[a-z])(?!(and|or|in|on) )/, "$1sugar free "],
   [/\b(7 ?up|sprite|pepsi|bru) free\b/, "diet $1"],
@@ -120,6 +121,9 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/((?:^| )\d+)(?=[a-z]{3})/, "$1 "],
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
   [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
+  [/\b(COUNT) (?:more|refills?)END/, "a further $1"],
+  [/(,| and| then| had) another(?: one)?END/, " a further 1"],
+  [/\b(?:an?|my) third (?!of|an? |cup|pound|lb)(?=[a-z])/, "a "],
   [/(,| and)? (twice|(had|went back for|plus) seconds)END/, " x2"],
   [/\b(?:an?|1|one) (NUMBER) pack\b(?: of)?/, "$1"],
   [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
@@ -175,9 +179,12 @@ const PREPARATION_RULES: RewriteRule[] = [
 
 let compiledRules: RewriteRule[] | undefined;
 
-function compileRule([{ source }, replacement]: RewriteRule): RewriteRule {
-  const expandedSource = source.replace(/[A-Z]{3,}/g, name => `(?:${SUB_PATTERNS[name]?.source})`);
-  return [new RegExp(expandedSource, "gm"), replacement];
+function expandSubPatterns({ source }: RegExp): string {
+  return source.replace(/[A-Z]{3,}/g, name => `(?:${expandSubPatterns(SUB_PATTERNS[name as keyof typeof SUB_PATTERNS])})`);
+}
+
+function compileRule([pattern, replacement]: RewriteRule): RewriteRule {
+  return [new RegExp(expandSubPatterns(pattern), "gm"), replacement];
 }
 
 /** Returns the replacements that are applied in order to the lowercase text. */

@@ -1,0 +1,69 @@
+import { matchNames, parseItems, parseText, sumKcal } from "./helpers";
+
+describe("sources", () => {
+  test.each([
+    "an apple from the farmers market",
+    "an apple from the fruit bowl",
+    "an apple at a wine bar",
+    "an apple during coffee break",
+    "at the pizza party I had an apple",
+    "an apple from 7-11",
+  ])("adds nothing for the source in %j", description => {
+    expect(parseText(description)).toMatchObject({ items: [{ name: "Apple", grams: 182 }], unmatchedPhrases: [] });
+  });
+
+  test("counts the food that a piece was taken from", () => {
+    expect(parseItems("2 squares from a chocolate bar")).toMatchObject(matchNames(["chocolate"]));
+  });
+});
+
+describe("combo meals", () => {
+  test.each([
+    ["whopper meal", ["whopper", "fries", "^cola"]],
+    ["egg mcmuffin meal", ["mcmuffin", "hash brown", "coffee"]],
+    ["big mac meal no fries", ["big mac", "^cola"]],
+    ["big mac meal no drink", ["big mac", "fries"]],
+    ["whopper meal with onion rings", ["whopper", "^cola", "onion rings"]],
+    ["4 piece nugget happy meal", ["nuggets", "fries", "juice"]],
+    ["burrito meal prep", ["burrito"]],
+  ])("lists the parts of %j", (description, names) => {
+    expect(parseItems(description)).toMatchObject(matchNames(names));
+  });
+
+  test("multiplies every part by the count of meals", () => {
+    expect(sumKcal("2 big mac meals")).toBeCloseTo(2 * sumKcal("big mac meal"));
+  });
+
+  test("gives the size to the side and the drink", () => {
+    expect(sumKcal("large big mac meal")).toBeCloseTo(sumKcal("big mac, large fries, large cola"));
+  });
+
+  test("applies stated calories to the whole meal", () => {
+    expect(sumKcal("big mac meal 1080 cal")).toBeCloseTo(1080);
+  });
+});
+
+test.each([
+  ["banana and blueberry muffin", ["banana", "blueberry muffin"]],
+  ["omelette and tomato soup", ["omelet", "tomato soup"]],
+  ["pancakes syrup sausage", ["pancakes", "syrup", "sausage"]],
+  ["chili crackers milk", ["chili", "crackers", "milk"]],
+  ["beef stew tomato soup", ["beef stew", "tomato soup"]],
+  ["cake coffee", ["cake", "^coffee$"]],
+  ["salmon and veg potatoes", ["salmon", "vegetables", "potato"]],
+  ["five guys and cake", ["burger", "cake"]],
+  ["half chicken with rice", ["roast chicken", "rice"]],
+])("counts each food of the list %j", (description, names) => {
+  expect(parseItems(description)).toMatchObject(matchNames(names));
+});
+
+test("lists a unit that names no food as unmatched", () => {
+  expect(parseText("protein square and an apple")).toMatchObject({
+    items: [{ name: "Apple" }],
+    unmatchedPhrases: ["protein square"],
+  });
+});
+
+test("subtracts an omitted sauce from a sandwich that has no recipe", () => {
+  expect(sumKcal("whopper") - sumKcal("whopper no mayo")).toBeCloseTo(sumKcal("mayo"));
+});
