@@ -13,7 +13,6 @@ test.each([
   "chicken or turkey",
   "a turkey sandwich on rye",
   "200 g cottage cheese with fruit",
-  "250 g bean chili with rice",
   "a cupcake with icing",
   "a no foam latte",
   "corn bread",

@@ -13,6 +13,7 @@ test.each([
 
 test.each([
   ["400 g bowl: rice, chicken, beans", 400],
+  ["250 g bean chili with rice", 250],
   ["300 g yogurt - berries, granola", 300],
   ["300 g salad with chicken, feta and ranch", 300],
   ["muesli with raisins and nuts, 50 g", 50],

@@ -64,6 +64,10 @@ test.each([
   ["12 oz coke and a refill", "24 oz coke"],
   ["my wife had a burger and I had soup", "soup"],
   ["she ordered a pizza and I had 2 slices", "2 slices of pizza"],
+  ["2 biscuits weetabix", "2 weetabix"],
+  ["1/4 cup grits", "1/4 cup dry grits"],
+  ["turkey bowl", "turkey rice bowl"],
+  ["1 Tuscan wrap", "1 wrap sandwich"],
 ])("reads %j as %j", (description, plainDescription) => {
   const foods = listFoods(description);
   expect(foods).not.toEqual([]);

@@ -51,6 +51,8 @@ test.each([
   ["beef stew tomato soup", ["beef stew", "tomato soup"]],
   ["cake coffee", ["cake", "^coffee$"]],
   ["salmon and veg potatoes", ["salmon", "vegetables", "potato"]],
+  ["sweet and sour chicken with rice", ["sweet and sour chicken", "rice"]],
+  ["ice cream with mango", ["ice cream", "^mango"]],
   ["five guys and cake", ["burger", "cake"]],
   ["half chicken with rice", ["roast chicken", "rice"]],
 ])("counts each food of the list %j", (description, names) => {
@@ -66,4 +68,21 @@ test("lists a unit that names no food as unmatched", () => {
 
 test("subtracts an omitted sauce from a sandwich that has no recipe", () => {
   expect(sumKcal("whopper") - sumKcal("whopper no mayo")).toBeCloseTo(sumKcal("mayo"));
+});
+
+test.each([
+  ["big mac 550", 550],
+  ["cereal bar (99 cal) x2", 198],
+  ["2 slices bread 110 cal/slice", 220],
+  ["3 cookies, 150 cal a piece", 450],
+  ["chips 150 cal per oz, 2 oz", 300],
+  ["rice 130kcal/100g 250g", 325],
+  ["1.2k cal pizza", 1200],
+  ["burned 300 calories, then a 90 cal yogurt", 90],
+])("reads the stated calories of %j as %i", (description, kcal) => {
+  expect(sumKcal(description)).toBeCloseTo(kcal);
+});
+
+test.each(["chicken 200", "lasagna 300"])("reads the bare number of %j as grams", description => {
+  expect(parseItems(description)).toMatchObject([{ grams: Number(description.split(" ")[1]) }]);
 });

@@ -5,6 +5,7 @@ import { resolvePortion } from "../../amounts/resolvePortion";
 import { findIngredients, hasCategory, isBaseOf, isCatalogFood } from "../names";
 import { listUnusedWords } from "../phrases/phrase";
 import type { DescribedItem, NameToken, OwnFood, Phrase } from "../types";
+import { SANDWICH_TOPPINGS } from "../words/dishParts";
 import { describeNutritionSource, describeWeight, joinSentences } from "./assumptions";
 import type { Weight } from "./calculateFoodWeight";
 import { scaleNutrients } from "./scaleItem";
@@ -15,13 +16,20 @@ const MIN_REMAINING_RATIO = 0.25;
 /** A burger in one of these categories is a patty without a bun. */
 const PATTY_CATEGORIES: FoodCategory[] = ["legume", "meat", "poultry", "fish"];
 
+/** True when `dish` has `name` although no recipe lists it: "Whopper, no mayo". */
+function hasUnlistedPart(dish: NameToken, name: NameToken): boolean {
+  if (isBaseOf(dish, name)) return !hasCategory(dish, PATTY_CATEGORIES);
+  const hasTopping = SANDWICH_TOPPINGS.has(name.food.name) || dish.food.name.toLowerCase().includes(name.text);
+  return hasTopping && dish.category === "sandwich" && isCatalogFood(dish.food) && dish.food.recipe === null;
+}
+
 /** Returns the parts of `grams` of `dish` that `name` refers to. */
 function findParts(dish: NameToken, grams: number, name: NameToken): { food: OwnFood; grams: number }[] {
   const recipe = isCatalogFood(dish.food) ? dish.food.recipe : null;
   const servingCount = grams / (recipe?.finishedGrams ?? resolvePortion(null, dish.food).grams);
   const ingredients = findIngredients(dish, name);
-  const isUnlistedBase = ingredients.length === 0 && !hasCategory(dish, PATTY_CATEGORIES) && isBaseOf(dish, name);
-  const parts = isUnlistedBase ? [{ food: name.food, grams: resolvePortion(null, name.food).grams }] : ingredients;
+  const isUnlisted = ingredients.length === 0 && hasUnlistedPart(dish, name);
+  const parts = isUnlisted ? [{ food: name.food, grams: resolvePortion(null, name.food).grams }] : ingredients;
   return parts.map(part => ({ ...part, grams: part.grams * servingCount }));
 }
 

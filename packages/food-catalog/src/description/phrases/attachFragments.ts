@@ -15,7 +15,10 @@ function isBareArticle({ amount, text }: Phrase): boolean {
 export function isEatenAmount(phrase: Phrase): boolean {
   const { link, amount } = phrase;
   return (
-    ["eaten", "uneaten", "correction", "repetition"].includes(link) && isFragment(phrase) && amount !== null && (link === "repetition" || !isBareArticle(phrase))
+    ["eaten", "uneaten", "correction", "repetition"].includes(link) &&
+    isFragment(phrase) &&
+    amount !== null &&
+    (link === "repetition" || !isBareArticle(phrase))
   );
 }
 

@@ -1,6 +1,16 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
 import { findWholeGrams } from "../../amounts/wholeFoods";
-import { findName, getHeadNoun, hasCategory, isBaseOf, isComposite, isDish, isProtein, isSide, suitsOnlyFirst } from "../names";
+import {
+  findName,
+  getHeadNoun,
+  hasCategory,
+  isBaseOf,
+  isComposite,
+  isDish,
+  isProtein,
+  isSide,
+  suitsOnlyFirst,
+} from "../names";
 import type { Course, FoodPhrase, ParseContext, Phrase } from "../types";
 import { PLAIN_DISHES } from "../words/dishParts";
 import { INGREDIENT_CLASSES } from "../words/foodNouns";
@@ -10,7 +20,7 @@ import { hasModifier, hasTrailingAmount, isArticle, isWeighed } from "./phrase";
 import { removeIncludedAdditions } from "./removeIncludedAdditions";
 
 const MIN_SERVING_COUNT = 0.25;
-const MIN_SHARED_SERVING_COUNT = 0.7;
+const MIN_SHARED_SERVING_COUNT = 0.6;
 
 /** True when the weight that follows `addition` is that of `main`: "pasta with pesto 300 g", but not "30 g". */
 function isMainFoodWeight(main: FoodPhrase, addition: FoodPhrase, additionCount: number): boolean {

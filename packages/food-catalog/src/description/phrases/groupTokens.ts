@@ -104,7 +104,12 @@ function startsNextFood(
   const suitsOnlyHead = phrase.head !== null && suitsOnlyFirst(token.amount, phrase.head, nextToken);
   // Each amount follows its food in "rice 100 g peas 50 g", but not in "toast 2 eggs milk 200 ml".
   const isCountOfNext = token.amount.unit === null && isPlural(nextToken.text);
-  return !(hasTrailingAmounts || suitsOnlyHead) || phrase.amount !== null || isCountOfNext || !/^\d(?!.* of$)/.test(token.text);
+  return (
+    !(hasTrailingAmounts || suitsOnlyHead) ||
+    phrase.amount !== null ||
+    isCountOfNext ||
+    !/^\d(?!.* of$)/.test(token.text)
+  );
 }
 
 /** In "salmon 150 g rice" and "oats 50 g banana", the weight is that of the food that people more often weigh. */

@@ -90,7 +90,8 @@ function isIngredientOf(ingredient: NameToken, food: NameToken): boolean {
   if (isPlural(ingredient.text)) return false;
   if (isFlavor(ingredient) || hasCategory(ingredient, SWEET_INGREDIENTS)) return true;
   if (FLAVORING_DRINKS.has(ingredient.text)) return !isDish(food) && food.category !== "alcohol";
-  if (hasCategory(food, SWEET_FOODS)) return hasCategory(ingredient, ["dairy", "cereal", "vegetable"]);
+  if (hasCategory(food, SWEET_FOODS) && !/^(pie|tart)s?$/.test(food.text))
+    return hasCategory(ingredient, ["dairy", "cereal", "vegetable"]);
   return hasCategory(ingredient, SAVORY_INGREDIENTS);
 }
 

@@ -8,9 +8,10 @@ import { findCombinedDish } from "./removeIncludedAdditions";
 function narrowsNoun({ head: noun, amount }: FoodPhrase, { head, link }: FoodPhrase): boolean {
   if (noun.text.includes(" ")) return false;
   const hasNoun = (text: string): boolean => getHeadNoun(text) === getHeadNoun(noun.text);
-  // The noun is the unit in "2 tacos chicken tacos", but a food in "salad potato salad".
-  if (hasNoun(head.text)) return link === "adjacent" && amount !== null;
-  if (noun.category !== head.category) return false;
+  // The noun is the unit in "2 tacos chicken tacos" and "2 biscuits Weetabix", but a food in "salad potato salad".
+  const isUnit = hasNoun(head.text) || head.food.portions.some(({ label }) => label === getHeadNoun(noun.text));
+  if (isUnit && link === "adjacent" && amount !== null) return true;
+  if (hasNoun(head.text) || noun.category !== head.category) return false;
   if (link === "comma") return amount !== null && hasNoun(head.food.name);
   return link === "adjacent" && (hasNoun(head.food.name) || GENERAL_NOUNS.has(noun.text));
 }

@@ -36,7 +36,12 @@ function findProductHead(phrase: Phrase, names: NameToken[]): NameToken | null {
   if (isBrandedProduct(phrase)) return isFlavor(last) || AMBIGUOUS_FLAVORS.has(last.text) ? first : last;
   if (names.slice(0, -1).some(name => isPlural(name.text) || hasCategory(name, ["bread", "sandwich", "pizza"])))
     return null;
-  const agreesWithCount = isCount && amount.quantity > 1 && isPlural(last.text) && first.text !== "bacon" && !hasCategory(first, ["sweet", "dessert"]);
+  const agreesWithCount =
+    isCount &&
+    amount.quantity > 1 &&
+    isPlural(last.text) &&
+    first.text !== "bacon" &&
+    !hasCategory(first, ["sweet", "dessert"]);
   const isWeighedProduct =
     !isCount &&
     hasCategory(last, ["snack", "alcohol"]) &&

@@ -12,6 +12,7 @@ import { joinInvertedNames } from "./joinInvertedNames";
 import { joinProductNames } from "./joinProductNames";
 import { mergeAppositions } from "./mergeAppositions";
 import { mergeCountedCuts } from "./mergeCountedCuts";
+import { readBareCalories } from "./readBareCalories";
 import { isProse, resolveProse } from "./resolveProse";
 import { selectEatenFoods } from "./selectEatenFoods";
 
@@ -23,7 +24,7 @@ function readFreeText(text: string, context: ParseContext): Phrase[] {
   phrases = attachVarieties(phrases);
   phrases = joinProductNames(phrases);
   phrases = joinIngredientNames(phrases, context);
-  phrases = attachFragments(phrases);
+  phrases = attachFragments(phrases).map(readBareCalories);
   phrases = expandHeadings(phrases, context);
   phrases = mergeAppositions(phrases);
   return isProse(text) ? resolveProse(phrases) : phrases;

@@ -1,3 +1,4 @@
+import { isMeasuredAmount } from "../../amounts/units";
 import {
   findIngredients,
   findName,
@@ -60,6 +61,9 @@ function canBeIngredient(main: FoodPhrase, addition: FoodPhrase): boolean {
   const { amount, head } = addition;
   if (INGREDIENT_CLASSES.has(head.text)) return !isWeighed(addition);
   if (hasModifier(addition, /^extra$/)) return amount === null && isWeighed(main);
+  // "Ice cream with mango" is not mango ice cream.
+  const isServedBeside = hasCategory(main.head, ["dessert", "sweet"]) && hasCategory(head, ["fruit", "bread"]);
+  if (isServedBeside && addition.link === "with" && !isWeighed(main)) return MIXED_IN_NOUNS.has(head.text);
   if (amount === null) return true;
   if (isBaseOf(main.head, head)) return isArticle(amount) || amount.unit === "slice";
   return isArticle(amount) && (head.category === "condiment" || INHERENT_PARTS.has(head.text));
@@ -109,6 +113,14 @@ function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   return (canRepeatRecipe || isCookedSide) && (isNamedAfter(dish, name) || findIngredients(dish, name).length > 0);
 }
 
+/** True for the rice of "300 g curry with rice", which is in the weight but not in the recipe. */
+function sharesWeight({ head: dish, amount }: FoodPhrase, addition: FoodPhrase): boolean {
+  const { head, link } = addition;
+  if (amount === null || !isMeasuredAmount(amount) || addition.amount !== null || link !== "with") return false;
+  const isInRecipe = isNamedAfter(dish, head) || findIngredients(dish, head).length > 0;
+  return dish.category === "mainDish" && head.category === "grain" && !isInRecipe;
+}
+
 /** Removes the additions that only name an ingredient of the main food. */
 export function removeIncludedAdditions(course: Course, context: ParseContext): Course {
   let { main } = course;
@@ -119,7 +131,10 @@ export function removeIncludedAdditions(course: Course, context: ParseContext): 
     // "Whey protein shake" is the same food under a name that combines with no further addition.
     const isRestated = dish?.food === main.head.food && isBaseOf(main.head, addition.head);
     if (dish && !isRestated) main = { ...main, head: dish };
-    else if (!isIngredient || !isIncluded(main, addition)) additions.push(addition);
+    else if (sharesWeight(main, addition)) {
+      main = { ...main, isTotalAmount: true };
+      additions.push(addition);
+    } else if (!isIngredient || !isIncluded(main, addition)) additions.push(addition);
     else main = { ...main, includedNames: [...main.includedNames, addition.head.text] };
   }
   return { main, additions };

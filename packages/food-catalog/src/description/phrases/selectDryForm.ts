@@ -1,6 +1,7 @@
-import { GRAMS_BY_MASS_UNIT } from "../../amounts/units";
+import { isDryForm } from "../../amounts/findTypicalPortions";
+import { GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
-import { findName, isDrink } from "../names";
+import { findName, isCatalogFood, isDrink } from "../names";
 import type { ParseContext, Phrase } from "../types";
 
 /** Prepared foods, the largest mass that is more likely of their dry form, and the name of that form. */
@@ -13,12 +14,18 @@ const DRY_FORMS = (
   ] as const
 ).map(([nouns, maxGrams, catalogName]) => ({ nouns: createNounList(nouns), maxGrams, catalogName }));
 
+const HOT_CEREALS = createNounList("oatmeal, oats, grits, cream of wheat");
+const MAX_DRY_CEREAL_ML = 80;
+
 /** Selects the dry form of a food whose stated mass is too small for a prepared portion: "25 g hot chocolate". */
 export function selectDryForm(phrase: Phrase, context: ParseContext): Phrase {
   const { head, amount } = phrase;
   const gramsPerUnit = (amount?.unit && GRAMS_BY_MASS_UNIT[amount.unit]) ?? Infinity;
   if (!head?.category || amount === null || /\b(cooked|boiled|prepared|dry|dried|raw|uncooked)\b/.test(phrase.text))
     return phrase;
+  const volumeMl = ((amount.unit && ML_BY_VOLUME_UNIT[amount.unit]) ?? Infinity) * amount.quantity;
+  if (HOT_CEREALS.has(head.text) && volumeMl <= MAX_DRY_CEREAL_ML && isCatalogFood(head.food) && !isDryForm(head.food))
+    return { ...phrase, modifiers: [{ type: "descriptor", text: "dry" }, ...phrase.modifiers] };
   const form = DRY_FORMS.find(
     ({ nouns, maxGrams }) => gramsPerUnit * amount.quantity <= maxGrams && nouns.has(head.food.name),
   );

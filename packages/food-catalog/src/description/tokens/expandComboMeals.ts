@@ -15,7 +15,11 @@ const COMBO_MEALS = (
     ["mcmuffin, mcgriddle, biscuit, croissanwich, breakfast sandwich, breakfast burrito", "hash brown", "coffee"],
     ["sub", "potato chips", "cola"],
     ["burrito, crunchwrap, chalupa, quesadilla", "taco", "cola"],
-    ["sandwich, burger, cheeseburger, filet o fish, fried chicken, tenders, nuggets, mcnuggets, wings", "fries", "cola"],
+    [
+      "sandwich, burger, cheeseburger, filet o fish, fried chicken, tenders, nuggets, mcnuggets, wings",
+      "fries",
+      "cola",
+    ],
   ] as const
 ).map(([entrees, side, drink]) => ({ entrees: createNounList(entrees), side, drink }));
 

@@ -12,6 +12,7 @@ import { ADJECTIVE_PATTERN, findWordRole, VERB_OR_ABSTRACT_PATTERN } from "../wo
 import { listUnclassifiedWords, replaceSpans } from "./replaceSpans";
 
 const MAX_NAME_WORD_COUNT = 7;
+const MAX_OVERLAP_WORD_COUNT = 3;
 const CONTEXT_TOKEN_COUNT = 4;
 const CUT_UNITS: (Unit | null)[] = ["stick", "slice", "square"];
 const WEDGE_CATEGORIES: FoodCategory[] = ["bread", "dairy", "dessert", "egg", "pizza", "salad"];
@@ -22,7 +23,8 @@ const OFTEN_OMITTED_FOODS = createWordList(`cheese, meat, bacon, egg, mayo, ketc
 
 /** Names whose second word starts no other name: "peanut butter toast" has no "butter toast". */
 const INDIVISIBLE_NAMES = createWordList(`peanut butter, almond butter, cashew butter, nut butter,
-  cream cheese, cottage cheese, sour cream, ice cream, sweet potato, egg white`);
+  cream cheese, cottage cheese, sour cream, ice cream, sweet potato, egg white, goats cheese, goat cheese, blue cheese,
+  string cheese, grilled cheese, mac and cheese, chick pea, hot chocolate, fried rice`);
 
 /** Returns the tokens for a word or phrase that names no food, or null when `text` has no such role. */
 function readGrammar(text: string, previousToken: Token | undefined): Token[] | null {
@@ -58,20 +60,20 @@ function startsWithOmittedFood(context: ParseContext, [firstWord = "", ...otherW
   return otherName !== null && otherName.category !== "condiment";
 }
 
-/** True when the first word of `name` ends the name before it: "matcha latte with oat milk" and "carrot cake slice". */
+/** True when the first word of `name` ends the name before it: "jerk chicken with rice", "carrot cake slice". */
 function splitsPreviousName(context: ParseContext, previousWords: string[], name: NameToken): boolean {
-  const previousWord = previousWords.at(-1) ?? "";
-  const [firstWord, secondWord] = name.text.split(" ");
-  const previousText = `${previousWord} ${firstWord}`;
-  if (INDIVISIBLE_NAMES.has(previousText)) return true;
-  // "Bangers and mash with gravy"
-  if (previousWord === "and" && secondWord === "with" && previousWords.length > 1 && previousWords[0] !== "")
-    return findName(context, [...previousWords, firstWord].join(" "))?.category === "mainDish";
-  const isNameWord =
-    previousWord !== "" && !isStopWord(previousWord) && (findWordRole(previousWord) ?? "descriptor") === "descriptor";
-  if (!isNameWord || !/^(with|slices?)$/.test(secondWord ?? "")) return false;
-  const canFormCompound = secondWord === "with" && COMPOUND_HEADS.has(previousText) && !findWordRole(previousWord);
-  return findName(context, previousText) !== null || (canFormCompound && findName(context, previousWord) !== null);
+  const [firstWord = ""] = name.text.split(" ");
+  const overlappingTexts = previousWords
+    .map((_, index) => [...previousWords.slice(index), firstWord])
+    .filter(words => !words.includes("") && !isStopWord(words[0] ?? ""))
+    .map(words => words.join(" "));
+  if (overlappingTexts.some(INDIVISIBLE_NAMES.has)) return true;
+  if (!/^\S+ (with |slices?$|(and|on) \S+$)/.test(name.text)) return false;
+  // A compound that the catalog lacks counts too: "leek pie with mash".
+  const ingredients = COMPOUND_HEADS.has(firstWord) && !/slices?$/.test(name.text) ? previousWords.slice(-1) : [];
+  return [...overlappingTexts, ...ingredients.filter(word => word && !findWordRole(word))].some(text =>
+    findName(context, text),
+  );
 }
 
 /** True for an alias that only adds a unit to its food's name, whose count is of that unit: "10 carrot sticks". */
@@ -121,7 +123,8 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
         : findLongName(context, text);
     if (name === null || measuresFirstFood(context, text, amountsByEndIndex.get(startIndex))) return null;
     if (endsWithUnit(context, name)) return null;
-    if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - 2), startIndex), name)) return null;
+    if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - MAX_OVERLAP_WORD_COUNT), startIndex), name))
+      return null;
 
     if (isPairInList(context, name, words[endIndex] ?? "")) return null;
 

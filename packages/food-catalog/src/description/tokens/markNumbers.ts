@@ -2,6 +2,7 @@ import type { NutrientKey } from "@steadyplate/contracts/nutrients";
 
 import { findAmounts } from "../../amounts/findAmounts";
 import { readQuantity } from "../../amounts/readQuantity";
+import { OUNCE_GRAMS } from "../../amounts/units";
 import { findName } from "../names";
 import type { NutrientBasis, ParseContext, Token } from "../types";
 import { findWordRole } from "../words/grammarWords";
@@ -30,6 +31,7 @@ function startsFoodName(unitText: string, nextWord: string, context: ParseContex
 function parseBasis(text: string | undefined): NutrientBasis {
   if (text === undefined) return "phrase";
   if (/total|altogether/.test(text)) return "total";
+  if (/ (oz|ounce)$/.test(text)) return OUNCE_GRAMS;
   return Number(/\d+/.exec(text)?.[0]) || "each";
 }
 

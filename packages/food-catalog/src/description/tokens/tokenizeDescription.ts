@@ -1,4 +1,4 @@
-import { findName } from "../names";
+import { findName, isPlural, isProtein } from "../names";
 import type { ParseContext, Token } from "../types";
 import { findWordRole, FLAVOR_SUFFIXES, MEAL_HEADINGS, MEAL_NOUNS, NON_FOOD_SUFFIXES } from "../words/grammarWords";
 import { correctSpelling } from "./correctSpelling";
@@ -56,6 +56,16 @@ function markMealAsFood(token: Token, index: number, tokens: Token[]): Token {
   return hasCalories ? { type: "word", text: token.text } : token;
 }
 
+/** A "pork bowl" is a dish on rice, not a bowl of pork. */
+function markRiceBowls(tokens: Token[], context: ParseContext): Token[] {
+  return tokens.map((token, index) => {
+    const previous = tokens[index - 1];
+    const isBowl = token.type === "unit" && token.unit === "bowl";
+    const followsProtein = previous?.type === "name" && (isProtein(previous) || previous.category === "legume");
+    return (isBowl && followsProtein && !isPlural(previous.text) && findName(context, "rice bowl")) || token;
+  });
+}
+
 function removeMealHeadings(tokens: Token[]): Token[] {
   if (tokens.filter(({ type }) => type === "name").length <= 2) return tokens;
   return tokens.map(token =>
@@ -74,7 +84,7 @@ export function tokenizeDescription(description: string, context: ParseContext):
   tokens = markLongNames(tokens, context);
   tokens = applySuffixes(tokens, context).filter(token => !isIgnored(token));
   tokens = markAmounts(tokens);
-  tokens = markSingleWords(tokens, context);
+  tokens = markRiceBowls(markSingleWords(tokens, context), context);
   tokens = expandComboMeals(markCompaniesAsFoods(tokens, context), context);
   return removeMealHeadings(tokens).map(markMealAsFood);
 }

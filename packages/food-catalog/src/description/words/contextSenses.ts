@@ -33,7 +33,7 @@ export const CONTEXT_SENSES = [
   createSense("bun, buns", "burger, cheeseburger, hamburger, whopper, no, without", "hamburger bun"),
   createSense("patty, patties", "bun, extra", "hamburger patty"),
   createSense("shell, shells", "taco, tacos, skipped, no, without", "taco shell"),
-  createSense("pie, pies", "pint, pints, ale, chips, gravy, peas, mash", "meat pie"),
+  createSense("pie, pies", "pint, pints, ale, chips, gravy, peas, mash, lamb, venison, keema, leek, onion", "meat pie"),
   createSense("chops", "lamb", "lamb chops"),
   createSense("chops", "pork", "pork chops"),
   createSense("cocoa", "mug, mugs, drank, marshmallows", "hot chocolate"),

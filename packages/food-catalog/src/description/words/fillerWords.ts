@@ -1,6 +1,6 @@
 /** Words that can be removed from inside a phrase without changing its food or amount. */
 export const IGNORED_WORDS = `
-  about abt approx approximately around roughly maybe perhaps probably prob almost nearly exactly just only like ish um umm uh uhh er erm hmm
+  about abt approx approximately around roughly maybe perhaps probably prob almost nearly under exactly just only like ish um umm uh uhh er erm hmm
   the my our his her their your this that these those any own other same different various assorted additional
   moms mums mams dads nans grandmas grannys wifes husbands sons daughters kids childs mothers
   very really super so quite pretty rather fairly slightly lightly finely thinly thickly coarsely freshly perfectly

@@ -13,7 +13,11 @@ export const IMPLIED_NOUNS: [context: RegExp, lastWord: RegExp, omittedWords: st
   [/pumps? (of )?(sugar free )?/, /vanilla|caramel|hazelnut|mocha|classic/, "syrup"],
   [/scoops? (of )?/, /protein/, "powder"],
   [/\bchicken /, /noodle/, "soup"],
-  [/(dominos|papa johns|pizza hut|little caesars|personal pan|(thin|stuffed) crust)\)? (?!.*pizza)WORDS/, /cheese|pepperoni|supreme/, "pizza"],
+  [
+    /(dominos|papa johns|pizza hut|little caesars|personal pan|(thin|stuffed) crust)\)? (?!.*pizza)WORDS/,
+    /cheese|pepperoni|supreme/,
+    "pizza",
+  ],
   [/\ba /, /footlong/, "sub"],
   [
     /(subway|jimmy johns|jersey mikes|6 inch|six inch|footlong)\)? +/,

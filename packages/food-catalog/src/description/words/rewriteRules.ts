@@ -7,6 +7,7 @@ type RewriteRule = [pattern: RegExp, replacement: string];
 const SUB_PATTERNS = {
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
+  CALORIES: /k?cals?\b|calories?\b/,
   COUNT: /\d\d?|a|one|two|three|four|five|six|a few|a couple(?: of)?/,
   DISH: /salad|chill?i|soup|stew|pasta|lasagn[ae]|pizza|omelet(?:te)?|quesadilla|panini|toastie|smoothie|plate/,
   FRACTION: /half|a third|a quarter|\d[/.]\d+/,
@@ -43,13 +44,20 @@ const NAME_RULES: RewriteRule[] = [
     "$1 $2 and $4 ",
   ],
   [/\b(coffee|salad) (?=(cream|milk) (and |no |NUMBER )?sugar|dressing on)/, "$1 with "],
-  [/\b(tuna|pork|turkey|lamb|fish|prawn|duck) bowl\b/, "$1 rice bowl"],
   [/\b((?:[2-4]|two|three) WORDS(?:eggs) on) (?=WORDS(?:toast)\b)(?!an? |one |half |two )/, "$1 2 slices of "],
   [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken combo"],
   [/\b(COUNT) (cones?|skewers?|rolls?(?= of| sushi)) (?:of )?(WORDS[a-z]+?)END/, "$1 $3 $2"],
   [/(?: with)? double (meat|chicken|steak|cheese)END/, " with extra $1"],
   [/\bkids ((?:[a-z]+ ){1,2})meal\b/, "$1kids meal"],
   [/nugget(?=( happy| kids)? (meal|combo))/, "nuggets"],
+];
+
+const CALORIE_RULES: RewriteRule[] = [
+  [/\b(\d)\.(\d)k (?=CALORIES)/, "$1$200 "],
+  [/\bburn(ed|t) WORDS\d+ ?CALORIES|\d+ ?CALORIES (left|remaining|burn(ed|t)|to spare)\b/, ","],
+  [/(?<!\d ?)\b(CALORIES)(?: ?[:=] ?| )(\d\d+)\b(?! ?MEASURE\b)/, "$2 $1"],
+  [/(CALORIES)(?: ?\/ ?| an? (?=piece|slice|serving|cup))/, "$1 per "],
+  [/(\d ?CALORIES)(\)?(?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
 ];
 
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
@@ -104,7 +112,10 @@ const SHARE_RULES: RewriteRule[] = [
 const NEGATION_RULES: RewriteRule[] = [
   // A plan or another person's food: "was going to have pizza but had soup", "he had steak, I had soup".
   [/\bINTENTION [^.,\n]{1,40}?,? but (?:i )?CHOICE/, ". had "],
-  [/\b(s?he|they|(my|the) (wife|husband|partner|kids?|son|daughter|(boy|girl)?friend)) (had|ate|got|ordered) [^.,\n]{1,40}?,? (and |but )?i CHOICE/, ". had "],
+  [
+    /\b(s?he|they|(my|the) (wife|husband|partner|kids?|son|daughter|(boy|girl)?friend)) (had|ate|got|ordered) [^.,\n]{1,40}?,? (and |but )?i CHOICE/,
+    ". had ",
+  ],
   [/\bno sugar (coke|cola|pepsi|sprite|fanta)\b|\b(coke|cola|pepsi|sprite|fanta) no sugar\b/, "diet $1$2"],
   [/(^|\ban? )no sugar (?=[a-z])(?!(and|or|in|on) )/, "$1sugar free "],
   [/\b(7 ?up|sprite|pepsi|bru) free\b/, "diet $1"],
@@ -120,13 +131,11 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/([\d¼-¾]) ?c\.?(?= [a-z])/, "$1 cup"],
   [/((?:^| )\d+)(?=[a-z]{3})/, "$1 "],
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
-  [/(?<!\d ?)\b(k?cals?|calories) ?[:=] ?(\d+)END/, "$2 $1"],
   [/\b(COUNT) (?:more|refills?)END/, "a further $1"],
   [/(,| and| then| had) another(?: one)?END/, " a further 1"],
   [/\b(?:an?|my) third (?!of|an? |cup|pound|lb)(?=[a-z])/, "a "],
   [/(,| and)? (twice|(had|went back for|plus) seconds)END/, " x2"],
   [/\b(?:an?|1|one) (NUMBER) pack\b(?: of)?/, "$1"],
-  [/(\d ?(?:k?cals?|calories?))((?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
   [/\b(every|each) (last |single )?(bite|sip|mouthful|spoonful|drop)( of)?\b/, ","],
   [/(^|\b(an?|the) )(whole|entire) (?=(pint|bag|box|tub|jar|can|bottle|pack|packet|bar|loaf|sleeve|block)\b)/, "a "],
   // The size of a burger's meat is no second amount: "a cheeseburger with two medium patties".
@@ -156,7 +165,7 @@ const AMOUNT_RULES: RewriteRule[] = [
   [/\((\d%)\)/, "$1"],
   // Plain "chicken" is a breast, but half a chicken is half of the bird.
   [
-    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:(?:rotisserie|bbq|barbecue|charcoal|costco|whole|[a-z]{2,8}ed) ){0,2}chicken( (dark|white)( meat)?)?END/,
+    /((?<!and a )\b(?:half|quarter|whole|1\/[24])|[½¼])( of)?( a)? (?:(?:rotisserie|bbq|barbecue|charcoal|costco|tandoori|whole|[a-z]{2,8}ed) ){0,2}chicken( (dark|white)( meat)?)?END/,
     "$1$2$3 roast chicken",
   ],
   [/\b(?:juice|zest)(?: and (?:juice|zest))? of ([^,\n]{1,12} (lemon|lime|orange)s?)\b/, "$1"],
@@ -180,7 +189,10 @@ const PREPARATION_RULES: RewriteRule[] = [
 let compiledRules: RewriteRule[] | undefined;
 
 function expandSubPatterns({ source }: RegExp): string {
-  return source.replace(/[A-Z]{3,}/g, name => `(?:${expandSubPatterns(SUB_PATTERNS[name as keyof typeof SUB_PATTERNS])})`);
+  return source.replace(
+    /[A-Z]{3,}/g,
+    name => `(?:${expandSubPatterns(SUB_PATTERNS[name as keyof typeof SUB_PATTERNS])})`,
+  );
 }
 
 function compileRule([pattern, replacement]: RewriteRule): RewriteRule {
@@ -193,6 +205,7 @@ export function getRewriteRules(): RewriteRule[] {
     IMPLIED_NOUN_RULES,
     NAME_RULES,
     DATABASE_NAME_RULES,
+    CALORIE_RULES,
     OTHER_NUMBER_RULES,
     INGREDIENT_COUNT_RULES,
     SHARE_RULES,
