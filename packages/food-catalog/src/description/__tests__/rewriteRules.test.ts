@@ -68,6 +68,12 @@ test.each([
   ["1/4 cup grits", "1/4 cup dry grits"],
   ["turkey bowl", "turkey rice bowl"],
   ["1 Tuscan wrap", "1 wrap sandwich"],
+  ["4 beers 2 shots", "4 beers, 2 shots of vodka"],
+  ["salad w/ italian", "salad with italian dressing"],
+  ["100g each of chicken and rice", "100 g chicken, 100 g rice"],
+  ["2 chicken tacos and 1 beef", "2 chicken tacos, 1 beef taco"],
+  ["2 slices pizza 1 cheese 1 pepperoni", "1 slice cheese pizza, 1 slice pepperoni pizza"],
+  ["2 donuts, 1 glazed and 1 chocolate", "1 glazed donut, 1 chocolate donut"],
 ])("reads %j as %j", (description, plainDescription) => {
   const foods = listFoods(description);
   expect(foods).not.toEqual([]);

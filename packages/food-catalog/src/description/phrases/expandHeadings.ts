@@ -25,19 +25,6 @@ function readVariety(heading: FoodPhrase, [item, ...others]: FoodPhrase[], conte
   return head && [{ ...mergePhrases(heading, item), head }];
 }
 
-/** Reads "3 tacos (2 chicken, 1 beef)" as two varieties, because their counts add up to that of `heading`. */
-function readCountedVarieties(heading: FoodPhrase, items: FoodPhrase[], context: ParseContext): Phrase[] | null {
-  const { amount } = heading;
-  if (amount === null || items.length < 2) return null;
-  const varieties = items.map(item => ({
-    ...item,
-    head: item.amount?.unit === null ? findName(context, `${item.head.text} ${heading.head.text}`) : null,
-    amount: { ...amount, quantity: item.amount?.quantity ?? 0 },
-  }));
-  const totalCount = varieties.reduce((sum, variety) => sum + variety.amount.quantity, 0);
-  return totalCount === amount.quantity && varieties.every(hasHead) ? varieties : null;
-}
-
 /** Returns the more exact of the amount of `item` and its equal part of the amount of `heading`. */
 function selectItemAmount(heading: FoodPhrase, item: FoodPhrase, itemCount: number): FoodAmount | null {
   if (isWeighed(item)) return itemCount === 1 ? mergePhrases(heading, item).amount : item.amount;
@@ -62,10 +49,7 @@ function readGroupMembers(heading: FoodPhrase, items: FoodPhrase[]): Phrase[] | 
 function readItems(heading: FoodPhrase, items: FoodPhrase[], context: ParseContext): Phrase[] | undefined {
   if (items.length === 0 || heading.head.category === null || "kcal" in heading.statedNutrients) return undefined;
   const { link, listDepth, share } = heading;
-  const foods =
-    readVariety(heading, items, context) ??
-    readGroupMembers(heading, items) ??
-    readCountedVarieties(heading, items, context);
+  const foods = readVariety(heading, items, context) ?? readGroupMembers(heading, items);
   return foods?.map((food, index) => ({ ...food, link: index === 0 ? link : "comma", listDepth, share }));
 }
 

@@ -1,4 +1,4 @@
-import { hasCategory, isDish, isDrink, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
+import { hasCategory, isDish, isDrink, isFlavor, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
 import type { Course, FoodPhrase, Link, NameToken, Phrase } from "../types";
 import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
@@ -13,9 +13,10 @@ function startsList(link: Link): boolean {
 /** The fillings in a name that the catalog lacks become additions: "brie bagel". */
 function createCourse(main: FoodPhrase): Course {
   const listLink = main.head.text.includes(" with ") ? "with" : undefined;
-  const includesFillings = isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]);
+  const isFlavoredPacket = main.amount?.unit === "bag" && main.head.category === "cereal";
+  const includesFillings = isFlavoredPacket || (isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]));
   const isFilling = (name: NameToken): boolean =>
-    isKindOf(main.head, FILLABLE_FOODS) ||
+    (isKindOf(main.head, FILLABLE_FOODS) && !(isFlavor(name) && main.head.category === "bread")) ||
     (main.head.category === "bread" && !isPlural(name.text) && (isProtein(name) || name.category === "egg"));
   const fillings = includesFillings
     ? []

@@ -68,7 +68,10 @@ function restatesName(first: NameToken, second: NameToken): boolean {
   if (second.text === "bread" && first.category === "bread" && !isPlural(first.text)) return true;
   if (/^(low fat |reduced fat )?cheese$/.test(second.text) && isCheese(first)) return true;
   // A plain food is listed before the next one, or is its ingredient: "apple orange", "milk cheese", "pork steak".
-  const isPlainFood = hasCategory(first, ["fruit", "vegetable", "dairy", "meat", "grain", "bread"]) || isFlavor(first);
+  const isPlainFood =
+    hasCategory(first, ["fruit", "vegetable", "dairy", "meat", "grain", "bread"]) ||
+    isFlavor(first) ||
+    first.text === "honey";
   const isSameKind = first.category === null || first.category === second.category;
   return isSameKind && CLASS_NOUNS.has(second.text) && !CLASS_NOUNS.has(first.text) && !isPlainFood;
 }
@@ -118,7 +121,7 @@ function describesAdjacentFood(name: NameToken, { link, amount }: Phrase, food: 
       name.category !== "pizza";
     return isIngredientOf(name, food) || isFilling || isOneProduct;
   }
-  if (link === "adjacent" || isKindOf(name, AMBIGUOUS_HEADS)) return false;
+  if (link === "adjacent" || (isKindOf(name, AMBIGUOUS_HEADS) && !AMBIGUOUS_FLAVORS.has(name.text))) return false;
   if (amount !== null && ANIMALS.has(name.text) && isProtein(food))
     return !ANIMALS.has(food.text) && food.category !== "fish";
   // Chili is a flavor in "chili prawns", and a dish in "chili crackers".

@@ -15,6 +15,7 @@ import { mergeCountedCuts } from "./mergeCountedCuts";
 import { readBareCalories } from "./readBareCalories";
 import { isProse, resolveProse } from "./resolveProse";
 import { selectEatenFoods } from "./selectEatenFoods";
+import { shareNouns } from "./shareNouns";
 
 function readFreeText(text: string, context: ParseContext): Phrase[] {
   if (text === "") return [];
@@ -24,6 +25,7 @@ function readFreeText(text: string, context: ParseContext): Phrase[] {
   phrases = attachVarieties(phrases);
   phrases = joinProductNames(phrases);
   phrases = joinIngredientNames(phrases, context);
+  phrases = shareNouns(phrases, context);
   phrases = attachFragments(phrases).map(readBareCalories);
   phrases = expandHeadings(phrases, context);
   phrases = mergeAppositions(phrases);

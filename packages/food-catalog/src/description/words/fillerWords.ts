@@ -19,7 +19,7 @@ export const IGNORED_WORDS = `
   single individual prepackaged packaged premade bottled brewed tap filtered melted softened beaten sifted packed
   chopped cubed crumbled crushed diced grated peeled shredded sliced halved quartered trimmed rinsed deseeded pitted
   flavor flavour flavors flavours size sized thumb style type variety brand original nfs ns added pure ea item items
-  floral chilly toasty ultimate crumbles slab sharp seedless tablet tablets
+  neat floral chilly toasty ultimate crumbles slab sharp seedless tablet tablets
 `;
 
 /** Words of a sentence that name no food, and that end the name before them. */

@@ -8,7 +8,7 @@ export const COMPOUND_HEADS = createNounList(`
   ramen, pho, chow mein, lo mein, fried rice, pad thai, dumpling, gyoza, samosa, kebab, skewer, shawarma, gyro, sushi,
   nigiri, sashimi, maki, salad, meatball, nugget, fritter, patty, bake, sauce, dressing, vinaigrette, dip, gravy, broth,
   stock, paste, puree, chutney, jam, jelly, syrup, spread, oil, flour, powder, extract, seasoning, jerky, cake,
-  cheesecake, cupcake, muffin, brownie, flapjack, loaf, cookie, wafer, donut, doughnut, pastry, danish, scone, crumble,
+  cheesecake, cupcake, muffin, brownie, flapjack, loaf, cookie, biscotti, wafer, donut, doughnut, pastry, danish, scone, crumble,
   cobbler, pudding, mousse, ice cream, gelato, sorbet, sundae, bar, candy, smoothie, shake, milkshake, juice, drink,
   latte, cappuccino, macchiato, mocha, flat white, frappuccino, martini, margarita, daiquiri, liqueur, baby food,
   burrito bowl, rice bowl, poke bowl, ramen bowl, noodle bowl, buddha bowl,
@@ -33,13 +33,15 @@ export const FLAVORS = createWordList(`
   vanilla, caramel, salted caramel, toffee, butterscotch, maple, brown sugar, cinnamon, ginger, mint, peppermint,
   lemon, lime, garlic, herb, rosemary, thyme, basil, cilantro, paprika, salt, sea salt, black pepper, chipotle, sesame,
   soy, miso, cajun, buffalo, bbq, barbecue, truffle, coconut, almond, peanut, hazelnut, pecan, walnut, pistachio,
-  cashew, nut, oat, chia, raisin, berry, strawberry, raspberry, blueberry, blackberry, cranberry, cherry, grape, 1%, 2%
+  cashew, nut, oat, chia, raisin, berry, strawberry, raspberry, blueberry, blackberry, cranberry, cherry, grape, 1%, 2%,
+  pumpkin spice, cookies and cream, sweet chili
 `);
 
 /** Names that are the flavor of the next food at the start of a list, and a food in the middle of it. */
 export const AMBIGUOUS_FLAVORS = createWordList(`
   chocolate, dark chocolate, milk chocolate, white chocolate, chocolate chip, fudge, honey, sugar, ranch,
-  teriyaki, mustard, pesto, chili, chilli, pepper, curry, fruit, vegetable, veggie, balsamic, dill, horseradish, pumpkin
+  teriyaki, mustard, pesto, chili, chilli, pepper, curry, fruit, vegetable, veggie, balsamic, dill, horseradish, pumpkin,
+  smores, birthday cake, honey mustard, olive oil, jalapeno, tomato basil
 `);
 
 /** Drinks that desserts and sauces are named after. */

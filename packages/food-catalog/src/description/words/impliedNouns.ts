@@ -4,7 +4,7 @@
  */
 export const IMPLIED_NOUNS: [context: RegExp, lastWord: RegExp, omittedWords: string][] = [
   [/(^|had |drank |then |and )(half a|COUNT) /, /pints?/, "of beer"],
-  [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and) )COUNT /, /shots?/, "of vodka"],
+  [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and)? )COUNT /, /shots?/, "of vodka"],
   [/(latte|coffee|cappuccino|mocha|americano|flat white),? WORDS(extra|double|\d) /, /shots?/, "of espresso"],
   [/(glass(es)?|bottles?) (of )?(house )?/, /red|white/, "wine"],
   [/\bon (whole )?/, /white|brown|wheat|grain|wholemeal|granary|multigrain|rye/, "bread"],
@@ -18,6 +18,7 @@ export const IMPLIED_NOUNS: [context: RegExp, lastWord: RegExp, omittedWords: st
     /cheese|pepperoni|supreme/,
     "pizza",
   ],
+  [/(salad|wings),? (with )?(light |lite )?/, /italian|french|balsamic|thousand island|b(lue|leu) cheese/, "dressing"],
   [/\ba /, /footlong/, "sub"],
   [
     /(subway|jimmy johns|jersey mikes|6 inch|six inch|footlong)\)? +/,

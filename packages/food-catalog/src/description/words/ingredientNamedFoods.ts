@@ -30,7 +30,10 @@ function createPatterns(rows: NameRow[]): NamePattern[] {
 /** Names without commas: "1 cup broccoli cheddar rice". */
 export const PLAIN_NAME_PATTERNS = createPatterns([
   ["coldDrink, hotDrink, milk, kefir", "fruit, pumpkin, spinach, kale, cucumber, beet, green tea", DRINK_UNITS],
-  ["protein shake", "coffee", DRINK_UNITS],
+  ["tea", "fruit", "cup"],
+  ["protein shake, protein powder", "coffee", `${DRINK_UNITS}, scoop`],
+  ["cereal", "fruit, peanut butter", "cup, bag"],
+  ["tortilla", `${CHEESES}, vegetable`, "count"],
   ["hummus, cream cheese, pesto, salsa, ranch, creamer, marmalade", "vegetable, fruit, salmon, bacon", "tbsp, tsp"],
   ["salsa", "vegetable, legume", "cup"],
   [

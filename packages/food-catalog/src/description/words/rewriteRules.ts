@@ -69,6 +69,7 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
   [/([a-z]) ((around|by|after|for) NUMBER(ish)?|on \d\d?\/\d\d?)END/, "$1,"],
   [/\b(from|between) NUMBER ?(to|and|-) ?NUMBER(?= ?([,.]|$))/, ","],
   [/\b(number|table|gate|room|route) \d\d?\b(?![./]\d| ?MEASURE\b)|\b(dinner|lunch|meal|table) for NUMBER\b/, ","],
+  [/\b((you )?pick (2|two)|NUMBER (meat plate|sides(?= ?[:(-])))\b/, ","],
   [/\b(half|quarter) (past|to) NUMBER\b/, ","],
   [
     /\b(at|before|until|till?|since) (about |around |like |half )?NUMBER([. ]?[0-5][05])?(ish)?\b(?![./]\d| ?MEASURE\b)/,
@@ -156,6 +157,7 @@ const AMOUNT_RULES: RewriteRule[] = [
     /(\d ?MEASURE)(?: of an? WORDS| )(?:(?:mix|blend) of|(?:mixture|medley|combination|dish|meal|entree) (?:of|with|featuring))\b/,
     "$1 :",
   ],
+  [/\b((?:\d[\d./]* ?|an? |one )[a-z]+) each (?:of )?([a-z]+ WORDS)and /, "$1 $2, $1 "],
   [/\((or [a-z ]{2,20})\)/, "$1"],
   // "2 (14 oz) cans"
   [/(^|[^\d./])(\d\d?) \((\d[\d.]* ?MEASURE) *\)/, "$1$2 x $3"],
