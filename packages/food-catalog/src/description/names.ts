@@ -17,6 +17,8 @@ const DRINK_CATEGORIES: FoodCategory[] = ["hotDrink", "coldDrink", "alcohol"];
 const PROTEIN_CATEGORIES: FoodCategory[] = ["meat", "poultry", "fish"];
 const FOOD_SPECIFIC_UNITS: (Unit | null)[] = ["slice", "scoop", "square"];
 const MAX_SPIRIT_GRAMS = 90;
+/** Milk, cream, butter and yogurt have less. */
+const MIN_CHEESE_PROTEIN_PER_100G = 14;
 const DRY_FORM_PATTERN = /\b(raw|dry|dried|uncooked|mix|powder|flour|bran|germ|bouillon|cubes?)\b/;
 
 export function isCatalogFood(food: CatalogFood | OwnFood): food is CatalogFood {
@@ -53,6 +55,10 @@ export function isDrink(name: NameToken): boolean {
 
 export function isProtein(name: NameToken): boolean {
   return hasCategory(name, PROTEIN_CATEGORIES);
+}
+
+export function isCheese({ category, food }: NameToken): boolean {
+  return category === "dairy" && (food.per100g.proteinG ?? 0) >= MIN_CHEESE_PROTEIN_PER_100G;
 }
 
 /** True when the typed name or the matched food's name is in `nouns`. */

@@ -53,6 +53,9 @@ test.each([
   ["salmon and veg potatoes", ["salmon", "vegetables", "potato"]],
   ["sweet and sour chicken with rice", ["sweet and sour chicken", "rice"]],
   ["ice cream with mango", ["ice cream", "^mango"]],
+  ["hot chocolate steak coleslaw", ["hot chocolate", "steak", "coleslaw"]],
+  ["200 g rice chicken curry", ["rice", "chicken curry"]],
+  ["nuggets with pretzels", ["chicken nuggets", "pretzels"]],
   ["five guys and cake", ["burger", "cake"]],
   ["half chicken with rice", ["roast chicken", "rice"]],
 ])("counts each food of the list %j", (description, names) => {

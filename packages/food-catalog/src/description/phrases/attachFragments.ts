@@ -8,7 +8,10 @@ const FORWARD_LINKS: Link[] = ["comma", "contents", "filler", "adjacent", "and",
 
 /** True for an article that is only grammar, as in "a quick lunch". */
 function isBareArticle({ amount, text }: Phrase): boolean {
-  return (isArticle(amount) && /^(an?|another)\b/.test(text)) || text.startsWith("some");
+  return (
+    (isArticle(amount) && /^(an?|another)\b(?! (tall|grande|venti|small|medium|large)$)/.test(text)) ||
+    text.startsWith("some")
+  );
 }
 
 /** True for "ate half" and "had 3 slices", which `selectEatenFoods` applies. */
@@ -28,7 +31,10 @@ function canCompletePrevious(previous: Phrase, fragment: Phrase): boolean {
   if (previous.amount !== null && isMeasuredAmount(previous.amount)) return false;
   if (isMeasuredAmount(amount)) return true;
   // "Soup in a mug" gives the amount; "fries off his plate" does not.
-  const isLinked = link === "filler" ? /\d/.test(text) : link !== "and" && link !== "clause";
+  const isLinked =
+    link === "filler"
+      ? /\d/.test(text) || amount.quantity > 1 || amount.size !== undefined
+      : link !== "and" && link !== "clause";
   const hasUnit = previous.amount?.unit && !previous.amount.isApproximate;
   return isLinked && !isBareArticle(fragment) && !hasUnit && !/ of\b/.test(text);
 }

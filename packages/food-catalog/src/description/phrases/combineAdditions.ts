@@ -90,7 +90,9 @@ function reduceToBase({ main, additions }: Course, context: ParseContext): Phras
     head.category !== "grain" && !isSide(head) && (!isDish(head) || main.text.includes(text));
   // The amount of "half a baguette with brie" is that of the loaf, not of a sandwich.
   const isPartOfLoaf = main.amount !== null && findWholeGrams(main.amount, main.head.food) !== undefined;
-  if (!base || isPartOfLoaf || !additions.some(isFilling)) return null;
+  const lacksVegetables =
+    main.head.category === "salad" && additions.every(({ head }) => head.category !== "vegetable");
+  if (!base || isPartOfLoaf || lacksVegetables || !additions.some(isFilling)) return null;
   const impliedGrams = base.grams * (main.amount?.quantity ?? 1);
   const includedNames = additions.flatMap(({ head }) => (isBaseOf(main.head, head) ? head.text : []));
   return { ...main, head: findName(context, base.catalogName), amount: null, impliedGrams, includedNames };

@@ -137,10 +137,13 @@ function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
   const phrases: Phrase[] = [];
   let phrase = createPhrase(link, { listDepth });
   let lookaheadIndex = 0;
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
+    const countsUnknownFood =
+      phrase.head !== null && token.type === "amount" && /^\d+$/.test(token.text) && tokens[index + 1]?.type === "word";
     if (isNameOrAmount(token)) lookaheadIndex += 1;
     if (
       phrase.text.length > MAX_PHRASE_LENGTH ||
+      countsUnknownFood ||
       startsNextFood(phrase, token, namesAndAmounts[lookaheadIndex], hasTrailingAmounts)
     ) {
       phrases.push(phrase);

@@ -53,7 +53,7 @@ export function findCombinedDish(
   const filledTexts = listNameSuffixes(addition.text).flatMap(filling =>
     listNameSuffixes(head.text).map(text => `${filling} ${text}`),
   );
-  return filledTexts.map(text => findName(context, text)).find(name => name !== null) ?? null;
+  return filledTexts.map(text => findName(context, text)).find(name => name && (isDish(name) || !isDish(head))) ?? null;
 }
 
 /** A food with an amount of its own, or an extra one, is counted even if the dish has it too. */

@@ -87,9 +87,14 @@ function endsWithUnit(context: ParseContext, { text, food }: NameToken): boolean
 }
 
 /** "Chicken rice" and "pancakes syrup" are names, except in a longer list: "chicken rice broccoli". */
-function isPairInList(context: ParseContext, { text, food, category }: NameToken, nextWord: string): boolean {
+function isPairInList(
+  context: ParseContext,
+  { text, food, category }: NameToken,
+  neighbors: (string | undefined)[],
+): boolean {
   const [firstWord = "", ...otherWords] = text.split(" ");
-  if (otherWords.length > 1 || nextWord === "" || findWordRole(nextWord)) return false;
+  if (otherWords.length > 1 || !neighbors.some(word => word && !findWordRole(word) && findName(context, word)))
+    return false;
   const isPair = /^\w+ (and|with) \w+$/.test(food.name) || (isPlural(firstWord) && category !== "dairy");
   return isPair && [firstWord, ...otherWords].every(word => findName(context, word));
 }
@@ -126,7 +131,7 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
     if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - MAX_OVERLAP_WORD_COUNT), startIndex), name))
       return null;
 
-    if (isPairInList(context, name, words[endIndex] ?? "")) return null;
+    if (isPairInList(context, name, [words[startIndex - 1], words[endIndex]])) return null;
 
     const isNegated = findWordRole(words[startIndex - 1] ?? "") === "negation";
     if (isNegated && !INDIVISIBLE_NAMES.has(text) && startsWithOmittedFood(context, words.slice(startIndex, endIndex)))

@@ -84,6 +84,9 @@ export const SANDWICH_BREADS = createNounList("biscuit, english muffin, bagel, c
 
 export const SANDWICH_FILLINGS = createNounList("egg, cheese, sausage, bacon, ham, patty");
 
+/** Dairy foods that are served beside a savory dish, and that no such dish is named after. */
+export const SERVED_DAIRY = createNounList("milk, hot chocolate, yogurt, yoghurt");
+
 export const SWEETENERS = createNounList("sugar, sweetener, stevia");
 
 /** In a British pub, half of one of these is half a pint. */

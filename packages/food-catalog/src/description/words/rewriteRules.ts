@@ -9,7 +9,7 @@ const SUB_PATTERNS = {
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   CALORIES: /k?cals?\b|calories?\b/,
   COUNT: /\d\d?|a|one|two|three|four|five|six|a few|a couple(?: of)?/,
-  DISH: /salad|chill?i|soup|stew|pasta|lasagn[ae]|pizza|omelet(?:te)?|quesadilla|panini|toastie|smoothie|plate/,
+  DISH: /salad|chill?i|soup|stew|pasta|mac|macaroni|lasagn[ae]|pizza|omelet(?:te)?|quesadilla|panini|toastie|smoothie|plate/,
   FRACTION: /half|a third|a quarter|\d[/.]\d+/,
   END: /(?= ?(?:[,.](?!\d)|[():]|$)| +(?:and(?! a half)|with|from|for|at|on|down|last|tonight|then|no|without|between|shared|split|\d+)\b)/,
   LENGTH: /(?:(?:\d\d?[ -])?\d\/\d\d?|\d\d?(?:\.\d)?|one|two|three|four|six|eight|ten|twelve) ?(?:inch(?:es)?|cm)/,
@@ -81,7 +81,7 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
 
 /** A count before an ingredient and a dish in the singular is that of the ingredient: "3 cheese quesadilla". */
 const INGREDIENT_COUNT_RULES: RewriteRule[] = [
-  [/\b([3-7]|15|three|four|five) (?=(bean|berry|cheese|meat) WORDS(DISH|mac(aroni)? and)\b(?! slices))/, ""],
+  [/\b([3-7]|15|two|three|four|five|ten) (?=(bean|berry|cheese|meat|vegetable) WORDS(DISH)\b(?! slices))/, ""],
   [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
   [/\bNUMBER shot (?=WORDS(latte|cappuccino|americano|mocha|flat white))/, ""],
   [/\b(?!1 |one )(NUMBER) egg whites? (WORDS)(omelet(te)?|scramble|frittata)\b/, "$1 egg whites with $2"],
