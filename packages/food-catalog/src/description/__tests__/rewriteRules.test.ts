@@ -74,6 +74,9 @@ test.each([
   ["2 chicken tacos and 1 beef", "2 chicken tacos, 1 beef taco"],
   ["2 slices pizza 1 cheese 1 pepperoni", "1 slice cheese pizza, 1 slice pepperoni pizza"],
   ["2 donuts, 1 glazed and 1 chocolate", "1 glazed donut, 1 chocolate donut"],
+  ["0.5 cheese quesadilla", "half a cheese quesadilla"],
+  ["1/4 cheese pizza", "a quarter of a pizza"],
+  ["1/2 egg sandwich", "half an egg sandwich"],
 ])("reads %j as %j", (description, plainDescription) => {
   const foods = listFoods(description);
   expect(foods).not.toEqual([]);

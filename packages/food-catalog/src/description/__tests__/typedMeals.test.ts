@@ -74,6 +74,7 @@ test("subtracts an omitted sauce from a sandwich that has no recipe", () => {
 });
 
 test.each([
+  ["burnt ends 240 cal", 240],
   ["big mac 550", 550],
   ["cereal bar (99 cal) x2", 198],
   ["2 slices bread 110 cal/slice", 220],

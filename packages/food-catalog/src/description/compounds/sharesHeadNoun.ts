@@ -29,7 +29,8 @@ function canBeListedIn(name: NameToken, food: NameToken, { amount }: Phrase): bo
   if (!isNamedDish || hasCategory(food, ["salad", "grain"]) || /rice$/.test(food.text)) return false;
   if (/juice$/.test(food.text)) return hasCategory(name, ["fruit", "vegetable"]) && Boolean(amount?.unit);
   if (/smoothie$/.test(food.text)) return hasCategory(name, [...SWEET_INGREDIENTS, "vegetable"]);
-  if (WHOLE_FRUITS.has(name.text) && /(berry|chocolate|chip|carrot|bran) (muffin|cake)$/.test(food.text)) return false;
+  // "Apple and cinnamon muffin" is one food; "apple and corn muffin" is two.
+  if (WHOLE_FRUITS.has(name.text) && / .*(muffin|cake)$/.test(food.text)) return /(nut|cinnamon|ginger|oat) /.test(food.text);
   if (/(crumble|pie|muffin|cake)$/.test(food.text) && hasCategory(name, SWEET_INGREDIENTS)) return true;
   if (food.category === "sandwich") return name.category !== "fruit";
   const isSavory = isProtein(name) || isCheese(name) || hasCategory(name, ["egg", "vegetable", "legume"]);

@@ -46,7 +46,7 @@ export const CONTEXT_SENSES = [
   createSense("dressing", "gravy, cranberry, yams", "stuffing"),
   createSense("ramen", "pack, package, packet, maruchan, nissin", "instant noodles"),
   createSense("pepperoni", "pizza", "pepperoni"),
-  createSense("pepperoni", "large, medium, coke, soda, beer", "pepperoni pizza"),
+  createSense("pepperoni", "large, medium, coke, soda", "pepperoni pizza"),
   createSense("pretzel", "a, 1, half, cheese, mustard", "soft pretzel"),
   // The catalog does not tell these plurals from their singulars, so each is its own context.
   createSense("tenders", "tenders", "chicken tenders"),

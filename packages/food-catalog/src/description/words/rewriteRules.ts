@@ -5,6 +5,8 @@ type RewriteRule = [pattern: RegExp, replacement: string];
 
 /** Sub-patterns that a rule refers to by name. The text is lowercase, so these names never occur in it. */
 const SUB_PATTERNS = {
+  /** The start of a whole number, which the 5 of "0.5" is not. */
+  START: /(?<!\d[.,/])\b/,
   NUMBER: /\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve/,
   MEASURE: /g|grams?|kg|ml|l|oz|ounces?|fl oz|lbs?|k?cals?|calories/,
   CALORIES: /k?cals?\b|calories?\b/,
@@ -54,7 +56,7 @@ const NAME_RULES: RewriteRule[] = [
 
 const CALORIE_RULES: RewriteRule[] = [
   [/\b(\d)\.(\d)k (?=CALORIES)/, "$1$200 "],
-  [/\bburn(ed|t) WORDS\d+ ?CALORIES|\d+ ?CALORIES (left|remaining|burn(ed|t)|to spare)\b/, ","],
+  [/\bburn(ed|t) (about |off )?\d+ ?CALORIES|\d+ ?CALORIES (left|remaining|burn(ed|t)|to spare)\b/, ","],
   [/(?<!\d ?)\b(CALORIES)(?: ?[:=] ?| )(\d\d+)\b(?! ?MEASURE\b)/, "$2 $1"],
   [/(CALORIES)(?: ?\/ ?| an? (?=piece|slice|serving|cup))/, "$1 per "],
   [/(\d ?CALORIES)(\)?(?: (?!each|per|total|and|with)[a-z]+){0,3} x ?\d)\b/, "$1 each$2"],
@@ -81,16 +83,16 @@ const OTHER_NUMBER_RULES: RewriteRule[] = [
 
 /** A count before an ingredient and a dish in the singular is that of the ingredient: "3 cheese quesadilla". */
 const INGREDIENT_COUNT_RULES: RewriteRule[] = [
-  [/\b([3-7]|15|two|three|four|five|ten) (?=(bean|berry|cheese|meat|vegetable) WORDS(DISH)\b(?! slices))/, ""],
-  [/\b(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
-  [/\bNUMBER shot (?=WORDS(latte|cappuccino|americano|mocha|flat white))/, ""],
-  [/\b(?!1 |one )(NUMBER) egg whites? (WORDS)(omelet(te)?|scramble|frittata)\b/, "$1 egg whites with $2"],
+  [/START([3-7]|15|two|three|four|five|ten) (?=(bean|berry|cheese|meat|vegetable) WORDS(DISH)\b(?! slices))/, ""],
+  [/START(COUNT) (?:[2-5]|two|three|four|five) (?:topping |(?=(?:bean|cheese|meat) [a-z]))/, "$1 "],
+  [/START(?:NUMBER) shot (?=WORDS(latte|cappuccino|americano|mocha|flat white))/, ""],
+  [/START(?!1 |one )(NUMBER) egg whites? (WORDS)(omelet(te)?|scramble|frittata)\b/, "$1 egg whites with $2"],
   [/\begg white ([a-z]+ WORDS)omelet(te)?\b/, "egg white omelet with $1"],
-  [/\b(NUMBER) egg (WORDS)(scramble|frittata)\b/, "$1 scrambled eggs with $2"],
+  [/START(NUMBER) egg (WORDS)(scramble|frittata)\b/, "$1 scrambled eggs with $2"],
   // One piece of omelet is the amount that one egg makes.
-  [/\b(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
-  [/\b([2-6]|two|three|four) (egg(?: white)?) (sandwich|wrap)\b/, "$3 with $1 $2s"],
-  [/\b([3-6]|three|four) egg (?=WORDS(burrito|quiche)\b)/, ""],
+  [/START(NUMBER) eggs? (?!white)(?=WORDS(omelet))/, "$1 piece "],
+  [/START([2-6]|two|three|four) (egg(?: white)?) (sandwich|wrap)\b/, "$3 with $1 $2s"],
+  [/START([3-6]|three|four) egg (?=WORDS(burrito|quiche)\b)/, ""],
 ];
 
 /** "÷3" marks a food that three people shared, and "÷+3" one that was shared with three others. */
