@@ -12,23 +12,24 @@ function isGuarded(page: Page, point) {
   return page.evaluate(({ x, y }) => document.elementFromPoint(x, y).matches("[data-testid=double-tap-guard]"), point);
 }
 
-for (const { openerName, closerName } of [
-  { openerName: "Quick add", closerName: "Close" },
-  { openerName: "Settings", closerName: "Back" },
+for (const { title, openerName, buttonName } of [
+  { title: "opening Settings", buttonName: "Settings" },
+  { title: "leaving Settings", openerName: "Settings", buttonName: "Back" },
+  { title: "leaving Quick add", openerName: "Quick add", buttonName: "Close" },
 ]) {
-  test(`leaving ${openerName} guards the tapped position and no distant control`, async ({ page }) => {
+  test(`${title} guards the tapped position and no distant control`, async ({ page }) => {
     await page.clock.install();
     await signInTestAccount(page, "Subscriber");
     const distantPoint = await getCenter(getButton(page, "Search foods"));
-    await getButton(page, openerName).click();
-    await getButton(page, closerName).hover();
+    if (openerName) await getButton(page, openerName).click();
+    await getButton(page, buttonName).hover();
     // The paused clock keeps the guard from timing out, and the control from moving after it is measured.
     await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
     await page.clock.runFor(1_000);
-    const tapPoint = await getCenter(getButton(page, closerName));
+    const tapPoint = await getCenter(getButton(page, buttonName));
 
     await page.mouse.click(tapPoint.x, tapPoint.y);
-    await page.getByTestId("double-tap-guard").waitFor();
+    await page.getByTestId("double-tap-guard").filter({ visible: true }).waitFor();
     await page.clock.runFor(100);
 
     await expect.poll(() => isGuarded(page, distantPoint)).toBe(false);

@@ -6,6 +6,7 @@ import { renderRouter } from "expo-router/testing-library";
 
 import { setDateRegion } from "@/shared/i18n";
 import { ServicesContext } from "@/shared/services";
+import { LastTouchProvider } from "@/shared/ui";
 
 const ROUTES_DIRECTORY = path.resolve(__dirname, "../app");
 
@@ -48,6 +49,13 @@ export async function pressElement(element) {
 
 export async function pressControl(name: string | RegExp, role = "button") {
   await pressElement(await screen.findByRole(role, { name }));
+}
+
+/** Also reports the start of the touch, as a phone does and `fireEvent.press` does not. */
+export async function touchControl(name: string | RegExp) {
+  const [rootView] = screen.UNSAFE_getByType(LastTouchProvider).children;
+  fireEvent(rootView, "startShouldSetResponderCapture", { nativeEvent: { pageX: 0, pageY: 0 } });
+  await pressControl(name);
 }
 
 export async function doublePressControl(name: string | RegExp) {

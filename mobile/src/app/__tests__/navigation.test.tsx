@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createTestAccount } from "../../../test/createTestAccount";
 import { createTestServices } from "../../../test/createTestServices";
-import { advanceTimers, openTab, pressControl, renderApp } from "../../../test/renderApp";
+import { advanceTimers, openTab, renderApp, touchControl } from "../../../test/renderApp";
 
 test("a signed-out user starts at sign-in", async () => {
   const app = await renderApp(createTestServices({ userId: null }));
@@ -45,12 +45,18 @@ test("signing out leads to sign-in", async () => {
 describe("the double-tap guard", () => {
   async function closeWeeklyReview() {
     await renderApp(createTestAccount().services, "/weekly-review");
-    await pressControl("Done");
+    await touchControl("Done");
   }
 
   test("is absent at start-up", async () => {
     await renderApp(createTestAccount().services);
     expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+  });
+
+  test("covers a newly opened screen", async () => {
+    await renderApp(createTestAccount().services);
+    await touchControl("Settings");
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
   });
 
   test("covers a screen when the screen above it closes", async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Sheet } from "@/shared/ui";
 
 import { mockFullStorage, startFoodApp, submitQuickAdd } from "../../../test/foodActions";
-import { advanceTimers, openTab, pressControl } from "../../../test/renderApp";
+import { advanceTimers, openTab, pressControl, touchControl } from "../../../test/renderApp";
 
 async function logQuickAdd() {
   await startFoodApp("/food");
@@ -67,7 +67,7 @@ test("the screen is shielded from the second tap of a double tap on Undo", async
   await logQuickAdd();
   await advanceTimers(1000);
 
-  await pressControl("Undo");
+  await touchControl("Undo");
 
   expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });

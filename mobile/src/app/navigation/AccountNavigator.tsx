@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useIsOnboarded } from "@/entities/targets";
 import { useIsRestoring } from "@/features/sync-cloud";
 import { useCurrentUser } from "@/shared/services";
-import { TransitionTapGuard } from "@/shared/ui";
 
 import { AccountProvider } from "../providers/AccountProvider";
 import { ScreenStack } from "./ScreenStack";
@@ -13,7 +12,6 @@ function OnboardingGuard(): ReactNode {
   const isRestoring = useIsRestoring();
   const isReady = useIsOnboarded() && !isRestoring;
   return (
-    <>
       <ScreenStack>
         <Stack.Protected guard={isReady}>
           <Stack.Screen name="(main)" />
@@ -22,8 +20,6 @@ function OnboardingGuard(): ReactNode {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </ScreenStack>
-      <TransitionTapGuard contentKey={isReady} />
-    </>
   );
 }
 

@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { startDeletedAccountCleanup } from "@/features/delete-account";
 import { useCurrentUser, useServices } from "@/shared/services";
-import { hideToast, LastTouchProvider, ToastActionTapGuard, TransitionTapGuard } from "@/shared/ui";
+import { hideToast, LastTouchProvider, ToastActionTapGuard } from "@/shared/ui";
 
 import { AppearanceProvider } from "../providers/AppearanceProvider";
 import { CrashBoundary } from "../providers/CrashBoundary";
@@ -37,7 +37,6 @@ export function RootNavigator(): ReactNode {
                     <Stack.Screen name="sign-in" />
                   </Stack.Protected>
                 </ScreenStack>
-                <TransitionTapGuard contentKey={user === null} />
                 <ToastActionTapGuard />
               </LastTouchProvider>
             </QueryProvider>

@@ -1,11 +1,11 @@
 import { Stack, useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode } from "react";
 
-import { SheetHost, TransitionTapGuard, useColors } from "@/shared/ui";
+import { DoubleTapGuard, SheetHost, useColors } from "@/shared/ui";
 
-/** Absorbs the second tap of a double tap whose first tap opened or closed the screen above this one. */
+/** Absorbs the second tap of a double tap whose first tap opened this screen, or opened or closed the one above it. */
 function FocusTapGuard(): ReactNode {
-  return <TransitionTapGuard isLimitedToLastTouch contentKey={useIsFocused()} />;
+  return <DoubleTapGuard key={String(useIsFocused())} isLimitedToLastTouch />;
 }
 
 // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.

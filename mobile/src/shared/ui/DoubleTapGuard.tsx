@@ -8,7 +8,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 500;
 const DOUBLE_TAP_SLOP = 44;
 
 interface DoubleTapGuardProps {
-  /** Covers only the area around the last touch, so that the other controls accept a tap at once. */
+  /** Covers only the area around the last touch, and nothing before the first, so other controls accept a tap at once. */
   isLimitedToLastTouch?: boolean;
 }
 
@@ -21,7 +21,7 @@ function getSlopArea(x: number, y: number): ViewStyle {
 export function DoubleTapGuard({ isLimitedToLastTouch = false }: DoubleTapGuardProps): ReactNode {
   const lastTouchRef = use(LastTouchContext);
   const viewRef = useRef<View>(null);
-  const [isActive, setIsActive] = useState(true);
+  const [isActive, setIsActive] = useState(() => !isLimitedToLastTouch || lastTouchRef.current !== null);
   const [area, setArea] = useState<ViewStyle>(StyleSheet.absoluteFill);
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);

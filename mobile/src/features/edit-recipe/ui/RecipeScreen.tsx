@@ -5,7 +5,6 @@ import { NameField } from "@/features/edit-food-item";
 import { t } from "@/shared/i18n";
 import {
   Button,
-  DoubleTapGuard,
   FieldError,
   Screen,
   ScreenHeader,
@@ -50,7 +49,6 @@ export function RecipeScreen({ foodKey }: { foodKey?: string }): ReactNode {
       <RecipeTotals draft={draft} hasValidYield={!errors.portions && !errors.cookedWeight}>
         <Button label={t("foodEditor.saveRecipe")} onPress={submitDraft} />
       </RecipeTotals>
-      <DoubleTapGuard />
     </>
   );
 

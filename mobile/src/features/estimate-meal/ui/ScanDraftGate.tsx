@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import { useCurrentDate, useServices } from "@/shared/services";
-import { Button, DoubleTapGuard, EmptyState, Screen, ScreenHeader } from "@/shared/ui";
+import { Button, EmptyState, Screen, ScreenHeader } from "@/shared/ui";
 
 import { createScanDraftStore, deleteScanDraft, type ScanDraft } from "../model/scanDraft";
 import { describeScanDraft } from "../model/useScanDraftPrompt";
@@ -34,7 +34,6 @@ export function ScanDraftGate({ shouldResume, renderScan }: ScanDraftGateProps):
         <Button label={t("meal.draft.continue")} onPress={() => setIsResumed(true)} />
         <Button variant="link" label={t("meal.draft.startAgain")} onPress={discardDraft} />
       </EmptyState>
-      <DoubleTapGuard />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressControls, readStoredEntries, startFoodApp } from "../../../../test/foodActions";
 import { createPieEntry, createTestEntry, SOUP } from "../../../../test/foodFixtures";
-import { advanceTimers, doublePressControl, pressControl } from "../../../../test/renderApp";
+import { advanceTimers, doublePressControl, pressControl, touchControl } from "../../../../test/renderApp";
 
 /** Returns a function that lists the names of today's entries. */
 async function startWithUsualLunch() {
@@ -68,7 +68,7 @@ test("the add sheet's Undo ignores the second tap of a double tap that closed th
   await startWithUsualLunch();
   await pressControls("Search foods", /^Pie, /);
 
-  await pressControl("Add");
+  await touchControl("Add");
 
   expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });

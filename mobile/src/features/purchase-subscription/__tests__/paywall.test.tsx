@@ -5,7 +5,7 @@ import { ConnectionError } from "@/shared/services";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { PURCHASED_STATUS } from "../../../../test/fakes/createFakeBilling";
-import { pressControl, renderApp } from "../../../../test/renderApp";
+import { pressControl, renderApp, touchControl } from "../../../../test/renderApp";
 import { createFreeAccount, PURCHASE_LABEL } from "./paywallFixtures";
 
 describe("offers", () => {
@@ -17,7 +17,8 @@ describe("offers", () => {
   });
 
   test("the plans are guarded against the second tap of the double tap that opened them", async () => {
-    await renderApp(createFreeAccount(), "/paywall");
+    await renderApp(createFreeAccount());
+    await touchControl("See plans");
     expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
   });
 

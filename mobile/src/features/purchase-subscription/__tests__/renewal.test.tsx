@@ -78,4 +78,10 @@ describe("the paywall", () => {
     await pressControl("See plans");
     expect(await screen.findAllByRole("radio")).toHaveLength(3);
   });
+
+  test("guards the requested plans against a second tap on See plans", async () => {
+    await renderApp(createTrialAccount({ status: "expired", renewal: "paymentFailed" }), "/paywall");
+    await pressControl("See plans");
+    expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  });
 });

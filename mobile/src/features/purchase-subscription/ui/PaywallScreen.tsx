@@ -17,7 +17,7 @@ export function PaywallScreen(): ReactNode {
   return (
     <>
       <OffersScreen lockReason={lockReason} />
-      <DoubleTapGuard isLimitedToLastTouch />
+      {areOffersRequested && <DoubleTapGuard />}
     </>
   );
 }

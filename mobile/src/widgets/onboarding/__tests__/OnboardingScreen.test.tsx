@@ -7,7 +7,7 @@ import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import { answerGoalSteps, answerProfileSteps } from "../../../../test/answerOnboarding";
 import { openStores } from "../../../../test/createTestAccount";
 import { createTestServices } from "../../../../test/createTestServices";
-import { advanceTimers, pressControl, renderApp, selectSegment, typeText } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, selectSegment, touchControl, typeText } from "../../../../test/renderApp";
 import { createOnboardingDraftStore } from "../model/onboardingDraft";
 
 let services, app;
@@ -20,7 +20,7 @@ async function completeOnboarding(acceptedOfferName?) {
   await answerProfileSteps();
   await answerGoalSteps();
   if (acceptedOfferName) fireEvent(screen.getByRole("switch", { name: acceptedOfferName }), "valueChange", true);
-  await pressControl("Start tracking");
+  await touchControl("Start tracking");
 }
 
 test("the first step gives the caution", async () => {
@@ -85,7 +85,7 @@ test("the next step's button is shielded from the second tap of a double tap", a
 
 test("Today is shielded from the second tap of a double tap on Start tracking", async () => {
   await completeOnboarding();
-  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+  expect(screen.queryAllByTestId("double-tap-guard")).not.toHaveLength(0);
 });
 
 test("a restart keeps the step and every answer", async () => {
