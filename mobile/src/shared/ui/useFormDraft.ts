@@ -20,6 +20,8 @@ interface FormDraftOptions<Values> {
   canRestore?(changedValues: Partial<Values>): boolean;
   /** Pass false when the form reports a restored draft itself. */
   hasToast?: boolean;
+  /** Leaves the draft stored until it expires or `useDeleteFormDraft` deletes it. */
+  isKeptOnUnmount?: boolean;
 }
 
 function pickChangedValues<Values extends object>(values: Values, defaultValues: Values): FormDraft["changedValues"] {
@@ -76,6 +78,6 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
     if (hasChanges) saveDraft();
   }, [hasChanges, changesJson, defaultsJson]);
   useEffect(() => {
-    if (hasChanges) return () => deleteDraft();
-  }, [hasChanges]);
+    if (hasChanges && !options.isKeptOnUnmount) return () => deleteDraft();
+  }, [hasChanges, options.isKeptOnUnmount]);
 }

@@ -1,21 +1,35 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Group } from "@/entities/group";
-import { useServices } from "@/shared/services";
+import { type Group, useGroups } from "@/entities/group";
+import { CloudFunctionError, useServices } from "@/shared/services";
 import { useDeleteFormDraft, useFormDraft } from "@/shared/ui";
 
 function getFormKey(kind: Group["kind"]): string {
   return `createGroupRequest:${kind}`;
 }
 
-/** Returns a function that gives the same `requestId` to each attempt, also after a restart: its reply may be lost. */
-export function useCreateRequestId(kind: Group["kind"]): () => string {
+/**
+ * Returns a function that gives the same `requestId` to each attempt, because a reply may be lost. The id outlives the
+ * form and a restart. It is replaced if its group has other members, or was listed and the new `name` differs.
+ */
+export function useCreateRequestId(kind: Group["kind"], lastError: Error | null): (name: string) => string {
   const { idGenerator } = useServices();
-  const [values, setValues] = useState<{ requestId?: string }>({});
-  useFormDraft({ formKey: getFormKey(kind), defaultValues: {}, values, onRestore: setValues, hasToast: false });
-  return () => {
-    const requestId = values.requestId ?? idGenerator.createId();
-    setValues({ requestId });
+  const [listedGroups] = useState(useGroups() ?? []);
+  const [lastRequest, setLastRequest] = useState<{ requestId?: string; name?: string }>({});
+  useFormDraft({
+    formKey: getFormKey(kind),
+    defaultValues: {},
+    values: lastRequest,
+    onRestore: setLastRequest,
+    hasToast: false,
+    isKeptOnUnmount: true,
+  });
+  const hasOtherMembers = lastError instanceof CloudFunctionError && lastError.status === "ALREADY_EXISTS";
+  const wasListed = listedGroups.some(group => group.name === lastRequest.name);
+  return name => {
+    const isRetry = !hasOtherMembers && (!wasListed || name === lastRequest.name);
+    const requestId = (isRetry && lastRequest.requestId) || idGenerator.createId();
+    setLastRequest({ requestId, name });
     return requestId;
   };
 }

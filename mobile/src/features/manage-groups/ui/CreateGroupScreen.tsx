@@ -20,7 +20,6 @@ import { VisibilitySummary } from "./VisibilitySummary";
 
 export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode {
   const { clock, cloudFunctions } = useServices();
-  const getRequestId = useCreateRequestId(kind);
   const displayNameRef = useRef<TextInput>(null);
   const request = useExclusiveMutation({
     mutationFn: (values: { name: string; displayName: string; requestId: string }) =>
@@ -29,10 +28,11 @@ export function CreateGroupScreen({ kind }: { kind: Group["kind"] }): ReactNode 
         createGroupContract.requestSchema.parse({ ...values, kind, timeZone: clock.getTimeZone() }),
       ),
   });
+  const getRequestId = useCreateRequestId(kind, request.error);
   const form = useForm({
     defaultValues: { name: "", displayName: useDefaultDisplayName() },
     validationLogic: revalidateLogic(),
-    onSubmit: ({ value }) => request.mutate({ ...value, requestId: getRequestId() }),
+    onSubmit: ({ value }) => request.mutate({ ...value, requestId: getRequestId(value.name.trim()) }),
   });
   useFormApiDraft(`createGroup:${kind}`, form);
   useNavigateToGroup(request.data?.groupId, !useStore(form.store, state => state.isDefaultValue));
