@@ -21,14 +21,17 @@ export async function renderApp(services, initialUrl = "/") {
   return app;
 }
 
-/** Simulates a killed process: storage receives no write while `app` unmounts. */
+/** Simulates a killed process: no record is written and no photo deleted while `app` unmounts. */
 export async function restartApp(app, services, initialUrl = "/") {
   const storages = ["device", `account-${services.auth.getCurrentUser()?.id}`].map(
     services.storageProvider.openStorage,
   );
-  const setSpies = storages.map(storage => jest.spyOn(storage, "set").mockImplementation(() => undefined));
+  const spies = [
+    ...storages.map(storage => jest.spyOn(storage, "set").mockImplementation(() => undefined)),
+    jest.spyOn(services.photoStore, "deletePhoto").mockResolvedValue(),
+  ];
   app.unmount();
-  setSpies.forEach(spy => spy.mockRestore());
+  spies.forEach(spy => spy.mockRestore());
   return renderApp(services, initialUrl);
 }
 

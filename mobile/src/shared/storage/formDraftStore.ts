@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import * as z from "zod";
 
 import { createValueStore, type ValueStore } from "./createValueStore";
@@ -18,4 +19,8 @@ export function createFormDraftStore(storage: RecordStorage): ValueStore<Record<
     schema: z.record(z.string(), formDraftSchema),
     defaultValue: {},
   });
+}
+
+export function isDraftExpired(draft: FormDraft, currentTimeMs: number): boolean {
+  return currentTimeMs - draft.savedAt > millisecondsInDay;
 }

@@ -1,11 +1,10 @@
-import { millisecondsInDay } from "date-fns/constants";
 import { useEffect, useEffectEvent } from "react";
 
 import { useAccountStores } from "../account";
 import { t } from "../i18n";
 import { useServices } from "../services";
 import { trySetValue } from "../storage";
-import { createFormDraftStore, type FormDraft } from "../storage/formDraftStore";
+import { createFormDraftStore, type FormDraft, isDraftExpired } from "../storage/formDraftStore";
 import { showToast } from "./toast";
 
 interface FormDraftOptions<Values> {
@@ -29,10 +28,6 @@ function pickChangedValues<Values extends object>(values: Values, defaultValues:
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name as keyof Values]),
   );
   return Object.fromEntries(changedEntries);
-}
-
-function isExpired(draft: FormDraft, currentTimeMs: number): boolean {
-  return currentTimeMs - draft.savedAt > millisecondsInDay;
 }
 
 /** Returns a function that deletes the draft of `formKey`, if there is one. */
@@ -60,7 +55,7 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
 
   const restoreDraft = useEffectEvent(() => {
     const draft = store.getState().value[formKey];
-    if (draft?.defaultsJson !== defaultsJson || isExpired(draft, clock.getTimeMs())) return;
+    if (draft?.defaultsJson !== defaultsJson || isDraftExpired(draft, clock.getTimeMs())) return;
     const draftValues = draft.changedValues as Partial<Values>;
     if (!canRestore(draftValues)) return;
     onRestore(draftValues);
@@ -68,7 +63,7 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
   });
   const saveDraft = useEffectEvent(() => {
     const draft = { defaultsJson, changedValues, savedAt: clock.getTimeMs() };
-    const validEntries = Object.entries(store.getState().value).filter(([, other]) => !isExpired(other, draft.savedAt));
+    const validEntries = Object.entries(store.getState().value).filter(([, other]) => !isDraftExpired(other, draft.savedAt));
     trySetValue(store, { ...Object.fromEntries(validEntries), [formKey]: draft }, crashReporter);
   });
   const deleteDraft = useEffectEvent(useDeleteFormDraft(formKey));

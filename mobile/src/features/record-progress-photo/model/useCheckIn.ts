@@ -21,6 +21,7 @@ import { showToast, useUnsavedChangesGuard } from "@/shared/ui";
 import { confirmPhotoReplacement } from "./confirmPhotoReplacement";
 import { useCheckInDate } from "./useCheckInDate";
 import { type PhotoDraft, type PhotoDraftState, usePhotoDraft } from "./usePhotoDraft";
+import { usePhotoDraftRecovery } from "./usePhotoDraftRecovery";
 
 export interface CheckIn extends PhotoDraftState {
   date: CalendarDate;
@@ -74,6 +75,8 @@ export function useCheckIn(requestedDate: CalendarDate | undefined): CheckIn {
     setPose(newPose);
     setIsPoseChosen(true);
   }
+
+  usePhotoDraftRecovery(draftState, pose, selectPose);
 
   function advancePose(): void {
     const nextPose = POSES[POSES.indexOf(pose) + 1];

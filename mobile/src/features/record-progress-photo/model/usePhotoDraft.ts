@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
+import { useAccountStores } from "@/shared/account";
 import { t } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
 import { type Alignment, DEFAULT_ALIGNMENT } from "@/shared/lib/photoAlignment";
@@ -9,14 +10,18 @@ import type { PickedImage } from "@/shared/services/files";
 import { useBackgroundListener } from "@/shared/services/useBackgroundListener";
 import { showToast } from "@/shared/ui";
 
+import { deleteDraftFile, storeDraftFile } from "./storedPhotoDraft";
+
 const PHOTO_OPTIONS = { maxSidePx: 1600, quality: 0.85 };
 
-/** An unsaved photo. `uri` is a temporary file without metadata. */
+/** An unsaved photo. `uri` is a file without metadata. */
 export interface PhotoDraft {
   uri: string;
   aspectRatio: number;
   date: CalendarDate;
   isImported: boolean;
+  /** `draftAlignment` when the app last went to the background, where it can be terminated. */
+  storedAlignment?: Alignment;
 }
 
 export interface PhotoDraftState {
@@ -29,23 +34,35 @@ export interface PhotoDraftState {
   capturePhoto: (takePicture: () => Promise<{ uri: string }>) => void;
   importPhoto: () => void;
   setDraftDate: (date: CalendarDate) => void;
+  restoreDraft: (draft: PhotoDraft) => void;
   discardDraft: () => void;
 }
 
-/** Owns the draft's temporary file, and deletes it when the draft is discarded or the screen closes. */
+/** Owns the draft's temporary file and its stored copy, and deletes them when the draft is discarded or the screen closes. */
 export function usePhotoDraft(
   defaultDate: CalendarDate,
   { usesCaptureDate }: { usesCaptureDate: boolean },
 ): PhotoDraftState {
-  const { clock, crashReporter, images, temporaryFiles } = useServices();
+  const services = useServices();
+  const { clock, crashReporter, images, temporaryFiles } = services;
+  const { userId } = useAccountStores();
   const [draft, setDraft] = useState<PhotoDraft | null>(null);
   const draftAlignment = useSharedValue(DEFAULT_ALIGNMENT);
   const [isPreparing, setIsPreparing] = useState(false);
   const [wasInBackground, setWasInBackground] = useState(false);
-  useBackgroundListener(() => setWasInBackground(true));
+  useBackgroundListener(() => {
+    setWasInBackground(true);
+    if (draft) setDraft({ ...draft, storedAlignment: draftAlignment.get() });
+  });
 
   const draftUri = draft?.uri;
-  useEffect(() => (draftUri ? () => temporaryFiles.deleteFile(draftUri) : undefined), [draftUri, temporaryFiles]);
+  useEffect(() => {
+    if (!draftUri) return;
+    return () => {
+      services.temporaryFiles.deleteFile(draftUri);
+      void deleteDraftFile(services, userId);
+    };
+  }, [draftUri, services, userId]);
 
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -60,8 +77,16 @@ export function usePhotoDraft(
       .finally(() => temporaryFiles.deleteFile(sourceUri));
     const date =
       usesCaptureDate && captureDate !== null && captureDate <= clock.getCurrentDate() ? captureDate : defaultDate;
-    if (isMountedRef.current) setDraft({ uri, aspectRatio: width / height, date, isImported });
-    else temporaryFiles.deleteFile(uri);
+    await storeDraftFile(services, userId, uri);
+    if (isMountedRef.current) return setDraft({ uri, aspectRatio: width / height, date, isImported });
+    temporaryFiles.deleteFile(uri);
+    await deleteDraftFile(services, userId);
+  }
+
+  function restoreDraft(storedDraft: PhotoDraft): void {
+    draftAlignment.set(storedDraft.storedAlignment ?? DEFAULT_ALIGNMENT);
+    setWasInBackground(true);
+    setDraft(storedDraft);
   }
 
   async function prepareDraft(
@@ -97,6 +122,7 @@ export function usePhotoDraft(
     capturePhoto,
     importPhoto,
     setDraftDate: date => setDraft(draft && { ...draft, date }),
+    restoreDraft,
     discardDraft: () => setDraft(null),
   };
 }

@@ -68,6 +68,7 @@ export const photos = {
     timerSeconds: "{{seconds}}s",
     flip: "Flip camera",
     skip: "Skip",
+    draftRestored: "Restored your last photo. Not saved yet.",
     discardLockedDraft: "Discard photo and retake",
     unlockOverlay: "Show last photo",
     cameraDenied: "Allow the camera in Settings, or add each pose from the photos you already have.",

@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 
 import { cameraMock } from "../../../../test/cameraMock";
+import { createTestAccount } from "../../../../test/createTestAccount";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { pressControl, resumeFromBackground } from "../../../../test/renderApp";
+import { advanceTimers, pressControl, renderApp, restartApp, resumeFromBackground, selectSegment } from "../../../../test/renderApp";
 import { importPhoto, listMountedImages, renderWithPhotos, takeAndSavePhoto } from "./photoScreenHelpers";
 
 // Unlike the real hook, Reanimated's mock returns a new shared value on each render.
@@ -137,5 +138,47 @@ describe("unsaved photo", () => {
     await pressControl("Save front photo");
     expect(readStoredPhotos(services)).toHaveLength(1);
     expect(await services.photoStore.listPhotos("user-1")).toHaveLength(2);
+  });
+});
+
+describe("unsaved photo after a restart", () => {
+  let services, app;
+  beforeEach(async () => {
+    ({ services } = createTestAccount());
+    app = await renderApp(services, "/check-in");
+    await importPhoto(services, "2026-12-01");
+  });
+
+  it("is locked", async () => {
+    await restartApp(app, services, "/check-in");
+    expect(screen.getByText("Your photos are locked")).toBeOnTheScreen();
+    expect(listMountedImages()).toHaveLength(0);
+  });
+
+  it("is saved with its date, pose and alignment after unlocking", async () => {
+    await selectSegment("Side");
+    await pressControl("Rotate right");
+    await resumeFromBackground(services);
+    await restartApp(app, services, "/check-in");
+    await pressControl("Unlock photos");
+    await pressControl("Save side photo");
+    expect(readStoredPhotos(services)).toMatchObject([{ date: "2026-12-01", pose: "side", rotationDeg: 1 }]);
+    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(2);
+  });
+
+  it("leaves no file when it is discarded", async () => {
+    await restartApp(app, services, "/check-in");
+    await pressControl("Discard photo and retake");
+    expect(await services.photoStore.listPhotos("user-1")).toEqual([]);
+  });
+
+  it.each([
+    { startTime: "2027-01-07T23:00", expectedFileCount: 1 },
+    { startTime: "2027-01-09T09:00", expectedFileCount: 0 },
+  ])("has $expectedFileCount files after a start at $startTime", async ({ startTime, expectedFileCount }) => {
+    services.clock.setTime(startTime);
+    await restartApp(app, services);
+    await advanceTimers(5000);
+    expect(await services.photoStore.listPhotos("user-1")).toHaveLength(expectedFileCount);
   });
 });
