@@ -43,6 +43,19 @@ async function waitForLayout(page: Page) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
+/** Applies 200% text and `viewport`, which must differ from the current one. Returns a function that resets the text. */
+export async function applyLargeText(page: Page, viewport) {
+  await page.evaluate(setRootFontScale, LARGE_FONT_SCALE);
+  await page.setViewportSize(viewport);
+  // The new `fontScale` can mount other elements, which must exist before their text is scaled.
+  await waitForLayout(page);
+  const restoreTextHandle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
+  return async () => {
+    await restoreTextHandle.evaluate(restoreText => restoreText());
+    await page.evaluate(setRootFontScale, 1);
+  };
+}
+
 /** Writes `screenshots/{name}.{dark,light,320,430,large-text}.png`, without the dev panel. */
 export async function captureScreen(page: Page, name: string) {
   const defaultViewport = page.viewportSize();
@@ -61,14 +74,9 @@ export async function captureScreen(page: Page, name: string) {
   await captureVariant("light", "light", defaultViewport);
   await captureVariant(SMALL_VIEWPORT.width, "dark", SMALL_VIEWPORT);
 
-  await page.evaluate(setRootFontScale, LARGE_FONT_SCALE);
-  await page.setViewportSize(defaultViewport);
-  // The new `fontScale` can mount other elements, which must exist before their text is scaled.
-  await waitForLayout(page);
-  const restoreTextHandle = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
+  const resetText = await applyLargeText(page, defaultViewport);
   await captureVariant("large-text", "dark", defaultViewport);
-  await restoreTextHandle.evaluate(restoreText => restoreText());
-  await page.evaluate(setRootFontScale, 1);
+  await resetText();
 
   await captureVariant(LARGE_VIEWPORT.width, "dark", LARGE_VIEWPORT);
   await captureVariant("dark", "dark", defaultViewport);

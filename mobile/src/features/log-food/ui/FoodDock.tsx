@@ -15,6 +15,8 @@ import { MealTargetChips } from "./MealTargetChips";
 import { RelogChips } from "./RelogChips";
 
 const MIN_FULL_LABEL_WIDTH = 385;
+/** In a narrower window, relative to the text size, the search label goes below its icon. */
+const MIN_INLINE_LABEL_WIDTH = 310;
 
 type SheetName = "search" | "quickAdd" | "manualEntry";
 
@@ -38,6 +40,7 @@ function LogFormSheet({ FormSheet, date, onClose }: LogFormSheetProps): ReactNod
 export const FoodDock = memo(function FoodDock({ date }: { date: CalendarDate }): ReactNode {
   const styles = useStyleSheet();
   const { width, fontScale } = useWindowDimensions();
+  const isLabelInline = width / Math.min(fontScale, MAX_DOCK_FONT_SCALE) >= MIN_INLINE_LABEL_WIDTH;
   const slot = useCurrentMealSlot();
   const { isReadOnly, isLockShown, runWhenEditable, openScanner } = useFoodAccess();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
@@ -52,11 +55,11 @@ export const FoodDock = memo(function FoodDock({ date }: { date: CalendarDate })
         <Touchable
           aria-label={t("food.actions.search")}
           onPress={() => openSheet("search")}
-          style={styles.searchButton}
+          style={[styles.searchButton, isLabelInline && styles.inlineSearchButton]}
         >
           <Icon name={isLockShown ? "lock-closed-outline" : "search"} color="secondaryText" />
           <Text
-            variant="detail"
+            variant={isLabelInline ? "detail" : "caption"}
             color="secondaryText"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_DOCK_FONT_SCALE}
@@ -108,13 +111,11 @@ const useStyleSheet = createStyleSheetHook(colors => ({
   },
   searchButton: {
     flex: 1,
-    flexDirection: "row",
     alignItems: "center",
-    gap: 6,
     marginRight: spacing.xs,
-    paddingLeft: spacing.md,
     borderRightWidth: 1,
     borderRightColor: colors.raised,
   },
-  searchLabel: { flex: 1 },
+  inlineSearchButton: { flexDirection: "row", justifyContent: "flex-start", gap: 6, paddingLeft: spacing.md },
+  searchLabel: { flexShrink: 1 },
 }));

@@ -51,12 +51,14 @@ const MIN_ARRIVAL_WIDTH = 96;
 /** Keeps the facts on one row, and so the calories on the screen. The Weight tab shows them at full scale. */
 const MAX_FACT_FONT_SCALE = 1.3;
 
+/** "compact" reduces the vertical spacing. "minimal" also leaves the reason and the facts to the Weight tab. */
+export type BannerSize = "regular" | "compact" | "minimal";
+
 interface StatusBannerProps {
   progress: WeightProgress;
   unit: WeightUnit;
   allowance: WeighInAllowance;
-  /** Reduces the vertical spacing, for a short window. */
-  isCompact: boolean;
+  size: BannerSize;
   onPress: () => void;
   /** An action for the current status. */
   children?: ReactNode;
@@ -100,7 +102,7 @@ export function StatusBanner({
   progress,
   unit,
   allowance,
-  isCompact,
+  size,
   onPress,
   children,
 }: StatusBannerProps): ReactNode {
@@ -108,14 +110,14 @@ export function StatusBanner({
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
   // Before the first reading, the instruction needs the height of the facts.
-  const hasFacts = !(isCompact && isNewUser);
+  const hasFacts = size === "regular" || (size === "compact" && !isNewUser);
   const nextStep = describeNextStep(progress, allowance);
   return (
     <View
       testID="status-banner"
       style={[
         styles.banner,
-        isCompact && styles.compactBanner,
+        size !== "regular" && styles.compactBanner,
         { ...getSurfaceFill(colors), backgroundColor: colors[background] },
       ]}
     >
@@ -145,9 +147,9 @@ export function StatusBanner({
             <WeightSparkline progress={progress} color={accent} />
           </View>
         </View>
-        <Text variant="detail" color={detail}>
+{size !== "minimal" && (<Text variant="detail" color={detail}>
           {describeEstimate(progress, unit)}
-        </Text>
+        </Text>)}
         {nextStep !== null && (
           <Text variant="detail" color={text} style={styles.nextStep}>
             {nextStep}

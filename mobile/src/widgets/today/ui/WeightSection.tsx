@@ -9,9 +9,9 @@ import { useWeighInAccess } from "@/features/record-weigh-in";
 import { t } from "@/shared/i18n";
 import { Button } from "@/shared/ui";
 
-import { StatusBanner } from "./StatusBanner";
+import { type BannerSize, StatusBanner } from "./StatusBanner";
 
-export function WeightSection({ isCompact }: { isCompact: boolean }): ReactNode {
+export function WeightSection({ size }: { size: BannerSize }): ReactNode {
   const progress = useWeightProgress();
   const unit = useUnits().weightUnit;
   const isSubscriber = useIsSubscriber();
@@ -22,7 +22,7 @@ export function WeightSection({ isCompact }: { isCompact: boolean }): ReactNode 
     <StatusBanner
       progress={progress}
       unit={unit}
-      isCompact={isCompact}
+      size={size}
       allowance={isSubscriber || isSubscriptionPending ? "daily" : freeAllowance}
       onPress={() => router.navigate("/weight")}
     >

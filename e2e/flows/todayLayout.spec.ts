@@ -1,0 +1,37 @@
+import { applyLargeText } from "../support/captureScreen";
+import { expect, getButton, getText, signInTestAccount, test } from "../support/fixtures";
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+for (const { account, unitText } of [
+  { account: "Subscriber", unitText: /^kcal (left|over)/ },
+  { account: "Free user", unitText: "kcal a day" },
+] as const) {
+  test(`${account}: a small phone with large text shows the calories without scrolling`, async ({ page }) => {
+    await signInTestAccount(page, account);
+
+    await applyLargeText(page, SMALL_VIEWPORT);
+
+    await expect(getText(page, unitText)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test("a small phone with large text shows the whole search label", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+
+  await applyLargeText(page, SMALL_VIEWPORT);
+
+  expect(await getText(page, "Search").evaluate(label => label.scrollWidth - label.clientWidth)).toBe(0);
+});
+
+test("an unfinished restore's action shows without scrolling", async ({ page }) => {
+  await signInTestAccount(page, "Subscriber");
+  await page.evaluate(() => {
+    const profileKey = Object.keys(localStorage).find(key => key.endsWith("profile/current"));
+    localStorage.setItem(profileKey.replace("profile/current", "unfinishedRestore"), '{"version":1,"value":true}');
+  });
+
+  await page.reload();
+
+  await expect(getButton(page, "Finish the restore")).toBeInViewport({ ratio: 1 });
+});
