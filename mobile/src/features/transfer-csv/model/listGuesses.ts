@@ -7,7 +7,7 @@ import { listNumberColumns } from "./food/findFoodColumns";
 import type { ImportPlan } from "./planImport";
 import { listDateOrderChoices } from "./table/detectDateOrder";
 import { listDateColumns } from "./table/findDateColumn";
-import { DELETED_NAME_PATTERN, type Layout, TIME_NAME_PATTERN } from "./table/readDatedValues";
+import { COMMON_NAME_PATTERNS, type Layout } from "./table/readDatedValues";
 import { formatSamples, listColumnChoices, type Table } from "./table/table";
 import { listWeightUnitChoices } from "./weight/createWeightReader";
 
@@ -84,7 +84,7 @@ export function listUnusedParts(
   const unusedColumns = readers
     .flatMap(({ table }) => table.columns)
     .filter(column => !usedColumns.has(column) && column.samples.length > 0)
-    .filter(({ name }) => !TIME_NAME_PATTERN.test(name) && !DELETED_NAME_PATTERN.test(name));
+    .filter(({ name }) => !COMMON_NAME_PATTERNS.some(pattern => pattern.test(name)));
   const usedFileNames = new Set(["", ...readers.map(({ table }) => table.fileName)]);
   return {
     columns: [...new Set(unusedColumns.map(({ label }) => label))],

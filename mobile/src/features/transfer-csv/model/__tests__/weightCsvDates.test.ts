@@ -29,6 +29,24 @@ test("midnight UTC keeps its written date", () => {
   expect(parseWeights(["date,weight", "2026-03-04T00:00:00.000Z,70.2"])).toEqual({ "2026-03-04": 70.2 });
 });
 
+test.each([
+  ["2026-03-03 22:05:11.642", "UTC+0900"],
+  ["2026-03-03 18:40:00.000", "UTC+0530"],
+  ["2026-03-05 02:00:00.244", "UTC-0500"],
+  ["2026-03-05 00:00:00.000", "UTC-0500"],
+  ["2026-03-04 02:00:00.000", "UTC+0000"],
+  ["1772575200000", "UTC+0900"],
+  ["2026-03-04 02:00:00.000", ""],
+])("Samsung Health's start_time %s with time_offset %j is on 4 March", (startTime, timeOffset) => {
+  setTimeZone("America/Los_Angeles");
+  const lines = [
+    "com.samsung.health.weight,6320001,12",
+    "body_fat_mass,start_time,height,weight,update_time,time_offset,deviceuuid",
+    `,${startTime},175,70.2,2026-04-01 09:00:00.000,${timeOffset},a1b2,`,
+  ];
+  expect(parseWeights(lines)).toEqual({ "2026-03-04": 70.2 });
+});
+
 test("dateOrder resolves an ambiguous file", () => {
   expect(parseWeights(["date,weight", "03/04/2026,70.2"], { dateOrder: "monthFirst" })).toEqual({ "2026-03-04": 70.2 });
 });

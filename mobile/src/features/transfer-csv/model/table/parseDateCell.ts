@@ -55,6 +55,12 @@ export function parseTimeCell(cellText: string): number | null {
   return splitDateCell(cellText.replace(/^\d{1,2}(\.\d{2}){1,2}/, time => time.replaceAll(".", ":"))).secondOfDay;
 }
 
+/** Returns the milliseconds in an offset such as "UTC+0530", or null. */
+export function parseOffsetCell(cellText: string): number | null {
+  const [, sign, hours, minutes] = /^UTC([+-])(\d{2})(\d{2})$/.exec(cellText) ?? [];
+  return sign ? (sign === "-" ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * 60_000 : null;
+}
+
 function createDate(yearText = "", monthText = "", dayText = ""): CalendarDate | null {
   const century = Number(yearText) < 70 ? "20" : "19";
   const year = yearText.length === 2 ? century + yearText : yearText;

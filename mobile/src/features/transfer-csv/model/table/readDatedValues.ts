@@ -1,4 +1,6 @@
-import { type CalendarDate, toCalendarDate } from "@/shared/lib/calendarDate";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { type CalendarDate, fromDayIndex, toCalendarDate } from "@/shared/lib/calendarDate";
 
 import { mapInSteps, scaleSteps, type Steps } from "../steps";
 import { detectDateOrder, isSwappedDate, type OrderedDate } from "./detectDateOrder";
@@ -8,6 +10,7 @@ import {
   type DateOrder,
   isDateWithoutYear,
   parseDateText,
+  parseOffsetCell,
   parseTimeCell,
   splitDateCell,
 } from "./parseDateCell";
@@ -74,14 +77,24 @@ export interface Layout<Reader = TableReader<unknown>> {
   orderedDates: OrderedDate[];
 }
 
-type ParsedRow<Value> = DateCell & { position: RowPosition; value: Value | SkipReason | null };
+interface ParsedRow<Value> extends DateCell {
+  /** The value of the offset column, if the row has one. */
+  offsetMs: number | null;
+  position: RowPosition;
+  value: Value | SkipReason | null;
+}
 
-export const TIME_NAME_PATTERN = /^time( of day)?$/;
-export const DELETED_NAME_PATTERN = /^(is )?deleted$/;
+const TIME_NAME_PATTERN = /^time( of day)?$/;
+/** Samsung Health writes UTC times without a zone, and the local offset in this column. */
+const OFFSET_NAME_PATTERN = /^time offset$/;
+const DELETED_NAME_PATTERN = /^(is )?deleted$/;
+/** The columns that are read in every table. */
+export const COMMON_NAME_PATTERNS = [TIME_NAME_PATTERN, OFFSET_NAME_PATTERN, DELETED_NAME_PATTERN];
 
 function createRowParser<Value>(reader: TableReader<Value>): (row: CsvRecord) => ParsedRow<Value> {
   const { table, dateColumn, valueColumn, fillsDatesDown } = reader;
   const timeColumn = findColumn(table, TIME_NAME_PATTERN);
+  const offsetColumn = findColumn(table, OFFSET_NAME_PATTERN);
   const deletedColumn = findColumn(table, DELETED_NAME_PATTERN);
   const joinNumber = createNumberJoiner(table, valueColumn);
   let previousDateText = "";
@@ -99,6 +112,7 @@ function createRowParser<Value>(reader: TableReader<Value>): (row: CsvRecord) =>
       dateText: fillsDatesDown || cell.secondOfDay !== null ? previousDateText : cell.dateText,
       secondOfDay: cell.secondOfDay ?? (row && timeColumn ? parseTimeCell(getCell(row, timeColumn)) : null),
       isUtc: cell.isUtc,
+      offsetMs: row && offsetColumn ? parseOffsetCell(getCell(row, offsetColumn)) : null,
       position: { lineNumber: writtenRow.lineNumber, ...(table.fileName && { fileName: table.fileName }) },
       value: readValue(row),
     };
@@ -124,15 +138,22 @@ function* listOrderedDates(rows: ParsedRow<unknown>[], maxDate: CalendarDate): S
   });
 }
 
-/** A UTC time is converted to the phone's zone, except midnight, which programs write for a date without a time. */
+/**
+ * A UTC time is converted by `offsetMs`. Without that it is converted to the phone's zone, except midnight, which
+ * programs write for a date without a time.
+ */
 function resolveLocalTime(
   writtenDate: CalendarDate,
-  { secondOfDay, isUtc }: DateCell,
+  { secondOfDay, isUtc, offsetMs }: ParsedRow<unknown>,
 ): { date: CalendarDate; timeMs: number } {
   if (secondOfDay === null) return { date: writtenDate, timeMs: Infinity };
-  const utcTimeMs = Date.parse(writtenDate) + secondOfDay * 1000;
-  if (isUtc && secondOfDay > 0) return { date: toCalendarDate(utcTimeMs), timeMs: utcTimeMs };
-  return { date: writtenDate, timeMs: utcTimeMs + new Date(utcTimeMs).getTimezoneOffset() * 60_000 };
+  const writtenTimeMs = Date.parse(writtenDate) + secondOfDay * 1000;
+  if (offsetMs === null && isUtc && secondOfDay > 0) return { date: toCalendarDate(writtenTimeMs), timeMs: writtenTimeMs };
+  const localTimeMs = writtenTimeMs + (offsetMs ?? 0);
+  return {
+    date: offsetMs === null ? writtenDate : fromDayIndex(Math.floor(localTimeMs / millisecondsInDay)),
+    timeMs: localTimeMs + new Date(localTimeMs).getTimezoneOffset() * 60_000,
+  };
 }
 
 /** Reads the value and date of every row, in file order. Throws a `CsvImportError` when the date order is ambiguous. */
