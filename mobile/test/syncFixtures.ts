@@ -1,9 +1,7 @@
-import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSavedMealStore } from "@/entities/food";
-import { createPlanStore, createProfileStore } from "@/entities/profile";
+import { SYNCED_STORES } from "@/app/syncedStores";
+import { createFoodEntryStore } from "@/entities/food";
 import { getSyncState } from "@/entities/sync";
-import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
-import { createDismissedMilestoneStore, createWeighInStore } from "@/entities/weight";
-import { createAnsweredWeekStore } from "@/features/review-week/model/answeredWeekStore";
+import { createWeighInStore } from "@/entities/weight";
 import { createSyncTask } from "@/features/sync-cloud/model/createSyncTask";
 import { createOutboxStore } from "@/features/sync-cloud/model/outboxStore";
 import { requestSync, setSyncMode } from "@/features/sync-cloud/model/syncActions";
@@ -19,21 +17,6 @@ import { createFakeSyncDatabase } from "./fakes/createFakeSyncDatabase";
 
 // Captured at import, because screen tests run under Jest's fake timers.
 const setRealImmediate = setImmediate;
-
-// The app's list of persisted stores imports React Native.
-export const SYNCED_STORES = [
-  createProfileStore,
-  createPlanStore,
-  createTargetsStore,
-  createFiberTargetStore,
-  createWeighInStore,
-  createOwnFoodStore,
-  createSavedMealStore,
-  createFoodEntryStore,
-  createDayMarkStore,
-  createAnsweredWeekStore,
-  createDismissedMilestoneStore,
-];
 
 export function createWeighIn(date: string, weightKg = 70) {
   return { date, weightKg, source: "manual", createdAt: 0 };

@@ -1,27 +1,13 @@
-import { createDayMarkStore, createFoodEntryStore, createOwnFoodStore, createSavedMealStore } from "@/entities/food";
-import { createPlanStore, createProfileStore } from "@/entities/profile";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
-import { createFiberTargetStore, createTargetsStore } from "@/entities/targets";
-import { createDismissedMilestoneStore, createRestartAnsweredStore, createWeighInStore } from "@/entities/weight";
-import { createAnsweredWeekStore } from "@/features/review-week";
+import { createRestartAnsweredStore } from "@/entities/weight";
 import { createReminderSettingsStore } from "@/features/schedule-reminders";
 import { createDeletedDateStore } from "@/features/sync-health";
 import type { PersistedStores } from "@/shared/account";
 
+import { SYNCED_STORES } from "./syncedStores";
+
 export const PERSISTED_STORES: PersistedStores = {
-  synced: [
-    createProfileStore,
-    createPlanStore,
-    createTargetsStore,
-    createFiberTargetStore,
-    createWeighInStore,
-    createOwnFoodStore,
-    createSavedMealStore,
-    createFoodEntryStore,
-    createDayMarkStore,
-    createAnsweredWeekStore,
-    createDismissedMilestoneStore,
-  ],
+  synced: SYNCED_STORES,
   backedUp: [createProgressPhotoStore, createReminderSettingsStore, createRestartAnsweredStore, createDeletedDateStore],
   local: [
     "createAppearanceStore",

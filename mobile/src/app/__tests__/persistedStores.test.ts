@@ -13,7 +13,10 @@ test("every persisted store is classed exactly once", () => {
     .filter(path => /\.tsx?$/.test(path) && !path.includes("__tests__"))
     .flatMap(path => readSource(path).match(FACTORY_DECLARATION_PATTERN) ?? []);
 
-  const [, listSource] = readSource("app/persistedStores.ts").split("export const");
+  const listedNames = ["app/persistedStores.ts", "app/syncedStores.ts"].flatMap(path => {
+    const [, listSource] = readSource(path).split("export const");
+    return listSource.match(/create\w+Store/g);
+  });
 
-  expect(listSource.match(/create\w+Store/g).sort()).toEqual(declaredNames.sort());
+  expect(listedNames.sort()).toEqual(declaredNames.sort());
 });

@@ -1,3 +1,2 @@
-export { createAnsweredWeekStore } from "./model/answeredWeekStore";
 export { useReviewPrompt } from "./model/useReviewPrompt";
 export { WeeklyReviewScreen } from "./ui/WeeklyReviewScreen";

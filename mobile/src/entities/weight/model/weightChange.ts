@@ -24,7 +24,10 @@ function findEndpoint(
   return fallbackReading && (calculateLinePoint(weighIns, fallbackReading.date) ?? fallbackReading);
 }
 
-/** Returns the change since `dayCount` days before `endDate`, or null without weights on two dates. */
+/**
+ * Returns the change since `dayCount` days before `endDate`, or null without weights on two dates. Unlike
+ * `findChangeWithinRange`, it uses earlier readings, so a week with one weigh-in has a change.
+ */
 export function findWeightChange(
   weighIns: readonly Reading[],
   endDate: CalendarDate,

@@ -11,7 +11,7 @@ import {
 } from "../../../../test/insightsFixtures";
 import { advanceTimers, doublePressControl, pressControl, renderApp } from "../../../../test/renderApp";
 import { createLinearWeights, getPastDate, indexWeightsByDate } from "../../../../test/weightFixtures";
-import { createAnsweredWeekStore } from "../model/answeredWeekStore";
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 
 const CARD_TITLE = "Your week, 28 Dec to 3 Jan";
 const FAST_LOSS = {

@@ -8,7 +8,7 @@ import { formatEnergy, formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
 import { navigateBack, showUndoToast, useRunSave } from "@/shared/ui";
 
-import { createAnsweredWeekStore } from "./answeredWeekStore";
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { getLastWeekEnd } from "./weekFigures";
 
 /** Null keeps the current targets or plan. */

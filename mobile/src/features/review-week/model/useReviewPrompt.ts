@@ -7,7 +7,7 @@ import { useCurrentDate } from "@/shared/services";
 import { selectSingleItem } from "@/shared/storage";
 import { type Prompt, useRunSave } from "@/shared/ui";
 
-import { createAnsweredWeekStore } from "./answeredWeekStore";
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { formatWeekDates, formatWeekSummary } from "./formatWeek";
 import { useWeekFigures } from "./useWeekFigures";
 import { getLastWeekEnd } from "./weekFigures";

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { createTestAccount } from "../../../../test/createTestAccount";
-import { SYNCED_STORES } from "../../../../test/syncFixtures";
+import { SYNCED_STORES } from "@/app/syncedStores";
 import { getCompiledSchema } from "../getCompiledSchema";
 
 const schema = z.object({ id: z.string(), note: z.string().optional(), count: z.number() });

@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createRestartAnsweredStore } from "@/entities/weight";
 
-import { SYNCED_STORES } from "../../../../../test/syncFixtures";
+import { SYNCED_STORES } from "@/app/syncedStores";
 import { createBackup } from "../createBackup";
 import { previewBackup } from "../previewBackup";
 import { restoreBackup } from "../restoreBackup";
