@@ -7,15 +7,15 @@ import type { PersistedStores } from "@/shared/account";
 
 /** Separate from `PERSISTED_STORES`, so that it loads without React Native. */
 export const SYNCED_STORES: PersistedStores["synced"] = [
-    createProfileStore,
-    createPlanStore,
-    createTargetsStore,
-    createFiberTargetStore,
-    createWeighInStore,
-    createOwnFoodStore,
-    createSavedMealStore,
-    createFoodEntryStore,
-    createDayMarkStore,
-    createAnsweredWeekStore,
-    createDismissedMilestoneStore,
-  ];
+  createProfileStore,
+  createPlanStore,
+  createTargetsStore,
+  createFiberTargetStore,
+  createWeighInStore,
+  createOwnFoodStore,
+  createSavedMealStore,
+  createFoodEntryStore,
+  createDayMarkStore,
+  createAnsweredWeekStore,
+  createDismissedMilestoneStore,
+];

@@ -12,14 +12,14 @@ function OnboardingGuard(): ReactNode {
   const isRestoring = useIsRestoring();
   const isReady = useIsOnboarded() && !isRestoring;
   return (
-      <ScreenStack>
-        <Stack.Protected guard={isReady}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isReady}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </ScreenStack>
+    <ScreenStack>
+      <Stack.Protected guard={isReady}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isReady}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </ScreenStack>
   );
 }
 

@@ -19,21 +19,21 @@ function getSlopArea(x: number, y: number): ViewStyle {
 
 /** Briefly absorbs touches on its parent, whose controls may have appeared under the first tap of a double tap. */
 export function DoubleTapGuard({ isLimitedToLastTouch = false }: DoubleTapGuardProps): ReactNode {
-  const lastTouchRef = use(LastTouchContext);
+  const getLastTouch = use(LastTouchContext);
   const viewRef = useRef<View>(null);
-  const [isActive, setIsActive] = useState(() => !isLimitedToLastTouch || lastTouchRef.current !== null);
+  const [isActive, setIsActive] = useState(() => !isLimitedToLastTouch || getLastTouch() !== null);
   const [area, setArea] = useState<ViewStyle>(StyleSheet.absoluteFill);
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, []);
   useEffect(() => {
-    const touch = lastTouchRef.current;
+    const touch = getLastTouch();
     if (!isLimitedToLastTouch || touch === null) return;
     viewRef.current?.measure((_x, _y, _width, _height, pageX, pageY) =>
       setArea(getSlopArea(touch.pageX - pageX, touch.pageY - pageY)),
     );
-  }, [isLimitedToLastTouch, lastTouchRef]);
+  }, [isLimitedToLastTouch, getLastTouch]);
   return isActive && <View ref={viewRef} testID="double-tap-guard" collapsable={false} style={area} />;
 }
 

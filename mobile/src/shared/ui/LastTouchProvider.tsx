@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, type RefObject, useRef } from "react";
+import { createContext, type ReactNode, useCallback, useRef } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
 interface TouchPosition {
@@ -6,11 +6,13 @@ interface TouchPosition {
   pageY: number;
 }
 
-export const LastTouchContext = createContext<RefObject<TouchPosition | null>>({ current: null });
+/** The function returns null before the first touch. */
+export const LastTouchContext = createContext<() => TouchPosition | null>(() => null);
 
 /** Records where the last touch on `children` started, without becoming its responder. */
 export function LastTouchProvider({ children }: { children: ReactNode }): ReactNode {
   const lastTouchRef = useRef<TouchPosition>(null);
+  const getLastTouch = useCallback(() => lastTouchRef.current, []);
 
   function recordTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
     lastTouchRef.current = { pageX, pageY };
@@ -19,7 +21,7 @@ export function LastTouchProvider({ children }: { children: ReactNode }): ReactN
 
   return (
     <View style={styles.fill} onStartShouldSetResponderCapture={recordTouch}>
-      <LastTouchContext value={lastTouchRef}>{children}</LastTouchContext>
+      <LastTouchContext value={getLastTouch}>{children}</LastTouchContext>
     </View>
   );
 }

@@ -63,7 +63,9 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
   });
   const saveDraft = useEffectEvent(() => {
     const draft = { defaultsJson, changedValues, savedAt: clock.getTimeMs() };
-    const validEntries = Object.entries(store.getState().value).filter(([, other]) => !isDraftExpired(other, draft.savedAt));
+    const validEntries = Object.entries(store.getState().value).filter(
+      ([, other]) => !isDraftExpired(other, draft.savedAt),
+    );
     trySetValue(store, { ...Object.fromEntries(validEntries), [formKey]: draft }, crashReporter);
   });
   const deleteDraft = useEffectEvent(useDeleteFormDraft(formKey));

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { readGoalHistory } from "@/entities/targets";
 
 import { createTestAccount, openStores } from "../../../../test/createTestAccount";
@@ -11,7 +12,6 @@ import {
 } from "../../../../test/insightsFixtures";
 import { advanceTimers, doublePressControl, pressControl, renderApp } from "../../../../test/renderApp";
 import { createLinearWeights, getPastDate, indexWeightsByDate } from "../../../../test/weightFixtures";
-import { createAnsweredWeekStore } from "@/entities/expenditure";
 
 const CARD_TITLE = "Your week, 28 Dec to 3 Jan";
 const FAST_LOSS = {

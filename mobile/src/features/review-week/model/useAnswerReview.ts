@@ -1,5 +1,6 @@
 import { useRef } from "react";
 
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { createPlanStore, type Plan, saveLatestItem, useUnits } from "@/entities/profile";
 import { acceptMeasuredTargets, captureGoal, type TargetCalculation, useTargetInputs } from "@/entities/targets";
 import { useAccountStores } from "@/shared/account";
@@ -8,7 +9,6 @@ import { formatEnergy, formatWeight } from "@/shared/lib/units";
 import { useCurrentDate } from "@/shared/services";
 import { navigateBack, showUndoToast, useRunSave } from "@/shared/ui";
 
-import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { getLastWeekEnd } from "./weekFigures";
 
 /** Null keeps the current targets or plan. */

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { usePlans, useUnits } from "@/entities/profile";
 import { useAccountStore } from "@/shared/account";
 import { t } from "@/shared/i18n";
@@ -7,7 +8,6 @@ import { useCurrentDate } from "@/shared/services";
 import { selectSingleItem } from "@/shared/storage";
 import { type Prompt, useRunSave } from "@/shared/ui";
 
-import { createAnsweredWeekStore } from "@/entities/expenditure";
 import { formatWeekDates, formatWeekSummary } from "./formatWeek";
 import { useWeekFigures } from "./useWeekFigures";
 import { getLastWeekEnd } from "./weekFigures";

@@ -1,7 +1,8 @@
 import * as z from "zod";
 
-import { createTestAccount } from "../../../../test/createTestAccount";
 import { SYNCED_STORES } from "@/app/syncedStores";
+
+import { createTestAccount } from "../../../../test/createTestAccount";
 import { getCompiledSchema } from "../getCompiledSchema";
 
 const schema = z.object({ id: z.string(), note: z.string().optional(), count: z.number() });

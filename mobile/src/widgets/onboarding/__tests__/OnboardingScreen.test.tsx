@@ -7,7 +7,14 @@ import { createWeighInStore, selectAllWeighIns } from "@/entities/weight";
 import { answerGoalSteps, answerProfileSteps } from "../../../../test/answerOnboarding";
 import { openStores } from "../../../../test/createTestAccount";
 import { createTestServices } from "../../../../test/createTestServices";
-import { advanceTimers, pressControl, renderApp, selectSegment, touchControl, typeText } from "../../../../test/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  selectSegment,
+  touchControl,
+  typeText,
+} from "../../../../test/renderApp";
 import { createOnboardingDraftStore } from "../model/onboardingDraft";
 
 let services, app;

@@ -4,7 +4,14 @@ import { useState } from "react";
 import { cameraMock } from "../../../../test/cameraMock";
 import { createTestAccount } from "../../../../test/createTestAccount";
 import { readStoredPhotos } from "../../../../test/progressPhotos";
-import { advanceTimers, pressControl, renderApp, restartApp, resumeFromBackground, selectSegment } from "../../../../test/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  restartApp,
+  resumeFromBackground,
+  selectSegment,
+} from "../../../../test/renderApp";
 import { importPhoto, listMountedImages, renderWithPhotos, takeAndSavePhoto } from "./photoScreenHelpers";
 
 // Unlike the real hook, Reanimated's mock returns a new shared value on each render.

@@ -98,14 +98,7 @@ function BannerFacts({
   );
 }
 
-export function StatusBanner({
-  progress,
-  unit,
-  allowance,
-  size,
-  onPress,
-  children,
-}: StatusBannerProps): ReactNode {
+export function StatusBanner({ progress, unit, allowance, size, onPress, children }: StatusBannerProps): ReactNode {
   const colors = useColors();
   const { background, text, accent, detail, icon } = APPEARANCES[progress.status];
   const isNewUser = progress.latestReading === null;
@@ -147,9 +140,11 @@ export function StatusBanner({
             <WeightSparkline progress={progress} color={accent} />
           </View>
         </View>
-{size !== "minimal" && (<Text variant="detail" color={detail}>
-          {describeEstimate(progress, unit)}
-        </Text>)}
+        {size !== "minimal" && (
+          <Text variant="detail" color={detail}>
+            {describeEstimate(progress, unit)}
+          </Text>
+        )}
         {nextStep !== null && (
           <Text variant="detail" color={text} style={styles.nextStep}>
             {nextStep}

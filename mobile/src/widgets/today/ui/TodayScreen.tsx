@@ -35,11 +35,11 @@ export function TodayScreen(): ReactNode {
   const areActionsFirst = bannerSize === "regular" || (isLockShown && canWeighIn);
   return (
     <Screen isTab header={<TodayHeader />} footer={<FoodDock date={currentDate} />}>
-<PromptSlot>
-<WeightSection size={bannerSize} />
-      {areActionsFirst && <QuickActions />}
-      <FoodSection />
-      {!areActionsFirst && <QuickActions />}
+      <PromptSlot>
+        <WeightSection size={bannerSize} />
+        {areActionsFirst && <QuickActions />}
+        <FoodSection />
+        {!areActionsFirst && <QuickActions />}
       </PromptSlot>
       <InsightsCard />
     </Screen>

@@ -1,9 +1,9 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
+import { SYNCED_STORES } from "@/app/syncedStores";
 import { createProgressPhotoStore } from "@/entities/progress-photo";
 import { createRestartAnsweredStore } from "@/entities/weight";
 
-import { SYNCED_STORES } from "@/app/syncedStores";
 import { createBackup } from "../createBackup";
 import { previewBackup } from "../previewBackup";
 import { restoreBackup } from "../restoreBackup";

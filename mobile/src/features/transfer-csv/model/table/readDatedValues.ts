@@ -148,7 +148,8 @@ function resolveLocalTime(
 ): { date: CalendarDate; timeMs: number } {
   if (secondOfDay === null) return { date: writtenDate, timeMs: Infinity };
   const writtenTimeMs = Date.parse(writtenDate) + secondOfDay * 1000;
-  if (offsetMs === null && isUtc && secondOfDay > 0) return { date: toCalendarDate(writtenTimeMs), timeMs: writtenTimeMs };
+  if (offsetMs === null && isUtc && secondOfDay > 0)
+    return { date: toCalendarDate(writtenTimeMs), timeMs: writtenTimeMs };
   const localTimeMs = writtenTimeMs + (offsetMs ?? 0);
   return {
     date: offsetMs === null ? writtenDate : fromDayIndex(Math.floor(localTimeMs / millisecondsInDay)),
