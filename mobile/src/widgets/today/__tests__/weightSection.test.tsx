@@ -181,10 +181,11 @@ describe("in a short window", () => {
   afterAll(() => Dimensions.set({ window: defaultWindow }));
 
   test.each([
-    ["a subscriber's calories precede the actions", true, /kcal left/],
-    ["a free user's actions precede the offer", false, /Weigh in/],
-  ])("%s", async (_, isSubscriber, expectedText) => {
-    await openToday([70], {}, isSubscriber);
+    ["a subscriber's calories precede the actions", true, [70], /kcal left/],
+    ["a free user's due weigh-in precedes the target", false, { 7: 70 }, /Weigh in/],
+    ["a free user's target precedes a locked weigh-in", false, { 1: 70 }, /See plans/],
+  ])("%s", async (_, isSubscriber, weights, expectedText) => {
+    await openToday(weights, {}, isSubscriber);
     const [firstButton] = screen.getAllByRole("button", { name: /^Weigh in$|kcal left|See plans/ });
     expect(firstButton).toHaveTextContent(expectedText);
   });
