@@ -1,3 +1,5 @@
+import { createWordPrefixPredicate } from "@steadyplate/food-catalog";
+
 import {
   createDraftMeal,
   createOwnFoodStore,
@@ -14,11 +16,10 @@ export interface FoodGroup {
   meal: DraftMeal;
 }
 
-/** Returns the saved meals whose name contains every word of `query`. */
+/** Returns the saved meals whose name has every word of `query`. */
 export function useSavedMealSearch(query: string): FoodGroup[] {
   const ownFoodState = useAccountStore(createOwnFoodStore, state => state);
-  const words = query.toLowerCase().split(/\s+/);
   return useSavedMeals()
-    .filter(({ name }) => words.every(word => name.toLowerCase().includes(word)))
+    .filter(createWordPrefixPredicate(query))
     .map(savedMeal => ({ savedMeal, meal: createDraftMeal(listSavedMealItems(savedMeal, ownFoodState)) }));
 }
