@@ -1,15 +1,22 @@
+import { screen } from "@testing-library/react-native";
+
 import { createOwnFoodStore } from "@/entities/food";
 
 import { openStores } from "../../../../test/createTestAccount";
 import { readStoredEntries } from "../../../../test/foodActions";
 import { listAnalysisRequests, startMealScan, submitDescription } from "../../../../test/mealScanActions";
 import { RICE_BOWL } from "../../../../test/recipeFixtures";
-import { pressControl, restartApp } from "../../../../test/renderApp";
+import { pressControl, restartApp, selectSegment, touchControl, typeText } from "../../../../test/renderApp";
 
-async function describeWithOwnRecipe(description) {
+async function startWithOwnRecipe() {
   const { services, app } = await startMealScan();
   openStores(services).getStore(createOwnFoodStore).getState().saveItems([RICE_BOWL]);
   await restartApp(app, services, "/scan-meal");
+  return services;
+}
+
+async function describeWithOwnRecipe(description) {
+  const services = await startWithOwnRecipe();
   await submitDescription(description);
   return services;
 }
@@ -30,4 +37,14 @@ test.each([
   const services = await describeWithOwnRecipe(description);
 
   expect(listAnalysisRequests(services)).toHaveLength(expectedCount);
+});
+
+test("Save is guarded against the second tap of a double tap on Estimate", async () => {
+  await startWithOwnRecipe();
+  await selectSegment("Describe");
+  await typeText("What did you eat?", "rice bowl");
+
+  await touchControl("Estimate meal");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });

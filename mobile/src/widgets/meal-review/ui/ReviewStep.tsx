@@ -21,6 +21,7 @@ import { subtractEnergy } from "@/shared/lib/units";
 import { useCurrentDate, useServices } from "@/shared/services";
 import {
   Button,
+  DoubleTapGuard,
   IconButton,
   navigateBack,
   Notice,
@@ -96,6 +97,8 @@ export function ReviewStep({
         isDisabled={items.length === 0}
         onPress={() => saveItems(items)}
       />
+      {/* A meal that the phone reads itself puts Save in the position of Estimate at once. */}
+      <DoubleTapGuard isLimitedToLastTouch />
     </>
   );
 
