@@ -65,6 +65,8 @@ test.describe("through a Firestore listener", () => {
     const email = await signUp(page);
     await startTrial(page);
     await signInWithEmail(secondPage, email);
+    // A restore is offered only if the account is over 20 seconds old, which depends on the machine's speed.
+    await secondPage.addLocatorHandler(getButton(secondPage, "Set up as new"), button => button.click());
     await completeOnboarding(secondPage);
     await getButton(secondPage, "Settings").click();
     await expect(getButton(secondPage, "Yearly plan, Manage")).toBeVisible();
