@@ -102,7 +102,7 @@ function calculatePieceWeight(sources: PortionSources, count: number): UnitWeigh
 function estimateUnitWeight(unit: Unit, sources: PortionSources, count: number): UnitWeight {
   const createGuess = (grams: number): UnitWeight => ({ label: unit, grams, isGuess: true });
   // A pretzel stick is one pretzel, and a whole egg is one egg.
-  const isItem = hasSmallItems(sources) ? SHAPE_UNITS.includes(unit) : unit === "whole";
+  const isItem = unit === "whole" ? count > 1 || !hasSmallItems(sources) : SHAPE_UNITS.includes(unit) && hasSmallItems(sources);
   if (isItem || unit === "link") return calculateItemWeight(sources, 1);
   if (unit === "patty") return calculatePieceWeight(sources, 1);
   if (unit === "half")

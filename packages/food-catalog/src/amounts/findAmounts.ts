@@ -1,19 +1,5 @@
-import { readQuantity, skipAddedHalf } from "./readQuantity";
-import {
-  findCountedUnit,
-  findUnit,
-  type FoodAmount,
-  isMeasuredAmount,
-  isStandardAmount,
-  type PortionSize,
-} from "./units";
-
-export interface AmountMatch {
-  amount: FoodAmount;
-  startIndex: number;
-  /** Index of the first word after the amount. */
-  endIndex: number;
-}
+import { type AmountMatch, countMatchingWords, readSimpleAmount } from "./readSimpleAmount";
+import { findUnit, type FoodAmount, isMeasuredAmount, isStandardAmount, type Unit } from "./units";
 
 /** Food names that start with a number, a size or a unit. */
 const NAME_PATTERN = new RegExp(
@@ -51,26 +37,6 @@ const NAME_PATTERN = new RegExp(
   ].join("|")})(?= |$)`,
 );
 
-const SIZE_PATTERNS: [PortionSize, RegExp][] = [
-  ["mini", /^(minis?|miniatures?|tiny|personal|(bite|fun|snack)-sized?)$/],
-  ["small", /^(small|sm|little|lil|wee|thin|scant|tall|junior|jr)$/],
-  ["medium", /^(medium|med|md|grande|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
-  ["large", /^(large|lg|lge|lrg|venti|big|thick|generous|heaped|heaping|rounded)$/],
-  ["jumbo", /^(jumbo|xl|trenta|king-size|huge|massive|giant|extra-large)$/],
-];
-
-/**
- * Sizes only at the start of the text or after a quantity: "a kids fries", but not "fries with the kids". Each pattern
- * is tested on the word and those after it.
- */
-const LEADING_SIZE_PATTERNS: [PortionSize, RegExp][] = [
-  ["small", /^(kid'?s?|kiddie|child'?s?|petite)\b/],
-  // The exceptions are the starts of "ribs", "grain", "stack", "loin", "bread", "cake" and "crust".
-  ["mini", /^short (?!r|gr|st|loi|bre|cak|cru)/],
-];
-/** Words between a quantity and its unit that do not change the amount: "1 dry cup", "half of cup". */
-const UNIT_QUALIFIER_PATTERN = /^(of|dry|full|whole|entire|packed|measuring|individual)$/;
-
 const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^some\b/, 1],
   [/^a (little |tiny )?(bit|touch) of\b/, 0.5],
@@ -78,6 +44,7 @@ const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^(lots|a lot|loads|plenty|tons|a ton) of\b/, 1.5],
 ];
 
+const ORDER_UNITS: (Unit | null)[] = [null, "serving", "bag", "container"];
 const SUBUNIT_COUNTS: Record<string, number> = {
   "lb oz": 16,
   "kg g": 1000,
@@ -91,6 +58,8 @@ export function splitAmountWords(text: string): string[] {
   return text
     .replace(/(\d)[x×](?=\d|\s|$)/gi, "$1 x ")
     .replace(/(^|\s)[x×](?=\d|\s)/gi, " x ")
+    .replace(/\b([1-3])\\([2348])\b/g, "$1/$2")
+    .replace(/\b([1-4])(1\/[24]|3\/4)(?= ?(cup|t[bs]|oz|lb))/gi, "$1 $2")
     .replace(/(\d)[-–](?=\d)/g, "$1 - ")
     .replace(/ty-(?=one|two|three|four|five|six|seven|eight|nine)/gi, "ty ")
     .replace(/([\d¼-¾]|half|quarter)-?([a-z]+)/gi, (match, number: string, suffix: string) =>
@@ -101,56 +70,16 @@ export function splitAmountWords(text: string): string[] {
     .filter(word => word !== "");
 }
 
-function countMatchingWords(pattern: RegExp, words: string[], startIndex: number): number {
-  return pattern.exec(words.slice(startIndex, startIndex + 4).join(" "))?.[0].split(" ").length ?? 0;
-}
-
-function readSize(words: string[], index: number, isLeading: boolean): { size: PortionSize; endIndex: number } | null {
-  const wordCount = words[index] === "extra" && words[index + 1] === "large" ? 2 : 1;
-  const word = wordCount === 2 ? "extra-large" : (words[index] ?? "");
-  const [size] =
-    SIZE_PATTERNS.find(([, pattern]) => pattern.test(word)) ??
-    LEADING_SIZE_PATTERNS.find(([, pattern]) => isLeading && countMatchingWords(pattern, words, index) > 0) ??
-    [];
-  if (size === undefined) return null;
-  return { size, endIndex: index + wordCount + (/^sized?$/.test(words[index + wordCount] ?? "") ? 1 : 0) };
-}
-
-/** Reads `[quantity] [x] [size] [unit] [and a half] [of]`. */
-function readSimpleAmount(words: string[], startIndex: number): AmountMatch | null {
-  const quantityMatch = readQuantity(words, words[startIndex] === "x" ? startIndex + 1 : startIndex);
-  const amount: FoodAmount = { quantity: quantityMatch?.quantity ?? 1, unit: null };
-  if (quantityMatch?.isApproximate) amount.isApproximate = true;
-
-  let index = quantityMatch?.endIndex ?? startIndex;
-  if (quantityMatch && words[index] === "x") index += 1;
-  const sizeMatch = readSize(words, index, quantityMatch !== null || startIndex === 0);
-  if (sizeMatch) amount.size = sizeMatch.size;
-  index = sizeMatch?.endIndex ?? index;
-  if (quantityMatch && UNIT_QUALIFIER_PATTERN.test(words[index] ?? "") && findUnit(words[index + 1] ?? "")) index += 1;
-
-  const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
-  const unit = twoWordUnit ?? (quantityMatch ? findCountedUnit : findUnit)(words[index] ?? "");
-  const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
-  // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
-  const halfEndIndex = skipAddedHalf(words, unitEndIndex);
-  const hasQuantity = index > startIndex || halfEndIndex !== null;
-  if (unit !== null && (hasQuantity || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
-    amount.unit = unit;
-    // "Tall" is a coffee shop's small size, but a tall glass is large.
-    if (words[index - 1] === "tall") amount.size = "large";
-    if (/^slivers?$/.test(words[index] ?? "")) amount.size = "mini";
-    if (halfEndIndex !== null) amount.quantity += 0.5;
-    index = halfEndIndex ?? unitEndIndex;
-  }
-
-  if (index === startIndex) return null;
-  return { amount, startIndex, endIndex: words[index] === "of" ? index + 1 : index };
-}
-
-/** Combines two adjacent amounts of which the second is measured: "2 x 150 g", "1 cup (240 ml)". */
-function combineAmounts(first: FoodAmount, second: FoodAmount): FoodAmount {
-  return first.unit === null ? { ...second, quantity: first.quantity * second.quantity } : second;
+/**
+ * Combines two adjacent amounts that each have a number: "2 x 150 g", "1 cup (240 ml)", "2 cans 12 oz", "1 order 6
+ * wings". Returns null when they are not one amount.
+ */
+function combineAmounts(first: FoodAmount, second: FoodAmount, hasTimesSign: boolean): FoodAmount | null {
+  const product = { ...second, quantity: first.quantity * second.quantity };
+  if (isMeasuredAmount(second)) return [null, "can", "bottle"].includes(first.unit) ? product : second;
+  // A diary's amount column may repeat the count in the name: "2 2 eggs".
+  if (first.unit === null && second.unit === null && !hasTimesSign) return first.quantity === second.quantity ? second : null;
+  return ORDER_UNITS.includes(first.unit) && (second.unit ?? "piece") === "piece" && second.quantity > 1 ? product : null;
 }
 
 /** Reads `first` and the smaller unit that follows it: "1 lb 4 oz", "1 cup plus 2 tbsp". */
@@ -182,10 +111,9 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
   if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
     return { ...(second.amount.quantity > 1 ? second : first), startIndex, endIndex: second.endIndex };
   }
-  const match =
-    second !== null && isMeasuredAmount(second.amount)
-      ? { amount: combineAmounts(first.amount, second.amount), startIndex, endIndex: second.endIndex }
-      : first;
+  const hasSecondNumber = second !== null && (isMeasuredAmount(second.amount) || second.amount.quantity > 1);
+  const amount = hasSecondNumber && combineAmounts(first.amount, second.amount, words[first.endIndex - 1] === "x");
+  const match = amount ? { amount, startIndex, endIndex: second.endIndex } : first;
 
   // The container in "a 330 ml can of cola" adds nothing to the measurement.
   const hasContainer = findUnit(words[match.endIndex] ?? "") !== null && words[match.endIndex + 1] === "of";

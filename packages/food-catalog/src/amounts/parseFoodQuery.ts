@@ -1,5 +1,6 @@
 import { removeCompanyNames } from "../text/removeCompanyNames";
-import { type AmountMatch, findAmounts, splitAmountWords } from "./findAmounts";
+import { findAmounts, splitAmountWords } from "./findAmounts";
+import type { AmountMatch } from "./readSimpleAmount";
 import { findUnit, type FoodAmount, isMeasuredAmount, isUnitPrefix, type Unit } from "./units";
 
 interface FoodQuery {

@@ -10,7 +10,7 @@ import { findBritishMl } from "./findBritishMl";
 import type { PortionedFood } from "./findTypicalPortions";
 import { hasSmallItems, listPortionSources, type PortionSources } from "./listPortionSources";
 import { findSizedPortion, SIZE_FACTORS } from "./sizes";
-import { CUP_ML, type FoodAmount, GRAMS_BY_MASS_UNIT, type PortionSize } from "./units";
+import { CUP_ML, findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, type PortionSize } from "./units";
 import { findWholeGrams } from "./wholeFoods";
 
 export interface ResolvedPortion {
@@ -35,14 +35,14 @@ function calculateSizedUnitWeight(
 ): UnitWeight {
   if (size === undefined) return calculateUnitWeight(unit, sources, quantity);
 
-  const labeledPortion = sources.ownPortions.find(({ label }) => label === `${size} ${unit}`);
+  const labeledPortion = sources.ownPortions.find(({ label }) => label.startsWith(`${size} `) && unit !== null && findUnit(label.slice(size.length + 1)) === unit);
   if (labeledPortion) return { ...labeledPortion, isGuess: false };
 
   // "A large fries" is a large serving, not one large fry.
   const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
   const sizedPortion = findSizedPortion(size, food);
   const isServingSize =
-    sizedUnit === "serving" &&
+    (sizedUnit === "serving" || (sizedUnit === "cup" && sources.countPortion === null)) &&
     (sizedPortion?.grams ?? 0) * 2 > SIZE_FACTORS[size] * calculateUnitWeight("serving", sources, 1).grams;
   if (sizedPortion && (sizedUnit === null || isServingSize))
     return { ...sizedPortion, isGuess: !food.portions.includes(sizedPortion) };

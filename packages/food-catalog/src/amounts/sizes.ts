@@ -34,6 +34,7 @@ const MENU_SIZES = Object.entries<Partial<Record<PortionSize, number>>>({
   "smoothie, milkshake": { small: 350, medium: 500, large: 680, jumbo: 900 },
   juice: { mini: 125, small: 200, medium: 350, large: 480 },
   beer: { mini: 210, large: 590, jumbo: 710 },
+  popcorn: { small: 55, medium: 95 },
   margarita: { medium: 240, large: 360, jumbo: 600 },
   "ice cream, frozen yogurt, frozen custard, gelato, soft serve": { small: 100, medium: 170, large: 250 },
   "soup, chili, chowder, bisque": { small: 245, large: 480 },

@@ -114,10 +114,16 @@ const UNITS_BY_SPELLING = new Map(
   ),
 );
 
-/** Words that are a unit only after a quantity: "2 finger Kit Kat" and "a dish of", but not "fish fingers". */
+/** Abbreviations and words that are a unit only after a quantity: "2 finger Kit Kat" and "a dish of", but not "fish fingers". */
 const COUNTED_UNIT_PATTERNS: [Unit, RegExp][] = [
-  ["piece", /^(fingers?|bones)$/],
-  ["slice", /^(rounds|coins|sections?)$/],
+  ["piece", /^((finger|kernel|pce)s?|bones)$/],
+  ["tbsp", /^(tb[a-z]+|tab[a-z]*sp[a-z]*)$/],
+  ["tsp", /^(tps|teas?p[ons]*)$/],
+  ["oz", /^0z$/],
+  ["scoop", /^scps?$/],
+  ["bag", /^(pck[gt]?|pkge)s?$/],
+  ["container", /^(cont|ctn)s?$/],
+  ["slice", /^(slc?s?|rounds|coins|sections?)$/],
   ["bite", /^(taste|nibble|lick)s?$/],
   ["shot", /^nips?$/],
   ["bowl", /^dish(es)?$/],

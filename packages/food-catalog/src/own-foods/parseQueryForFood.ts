@@ -1,4 +1,5 @@
-import { type AmountMatch, findAmounts, splitAmountWords } from "../amounts/findAmounts";
+import { findAmounts, splitAmountWords } from "../amounts/findAmounts";
+import type { AmountMatch } from "../amounts/readSimpleAmount";
 import { parseCatalogQuery } from "../search/parseCatalogQuery";
 
 /** True when either word starts the other, which covers a plural and a word that is still being typed. */

@@ -38,6 +38,17 @@ test.each([
   ["2 pack peanut butter crackers", "2 packs of peanut butter crackers"],
   ["2 shot latte", "a latte"],
   ["a few almonds", "6 almonds"],
+  ["10 whole Almonds", "10 almonds"],
+  ["1 order 6 Wings", "6 wings"],
+  ["2 6 pc Nuggets", "12 nuggets"],
+  ["2 Two Eggs", "2 eggs"],
+  ["2 can 12 oz Beer", "24 oz beer"],
+  ["1\\2 cup Milk", "0.5 cup milk"],
+  ["11/2 cups Milk", "1.5 cups milk"],
+  ["2 tbps Ranch", "2 tbsp ranch"],
+  ["1 small box Raisins", "43 g raisins"],
+  ["side caesar", "a side of caesar salad"],
+  ["1 tablespoon Mini Chocolate Chips", "1 tbsp chocolate chips"],
   ["2 handfulls chips", "2 handfuls chips"],
   ["1 tea spoon honey", "1 tsp honey"],
   ["a taste of cake", "a bite of cake"],
@@ -53,6 +64,9 @@ test.each([
   ["8 lb steak", "oz"],
   ["12 Coke", "fl oz"],
   ["6 Salmon", "oz"],
+  ["12 Beer", "fl oz"],
+  ["6 Greek Yogurt", "oz"],
+  ["15 Butter", "g"],
 ])("changes the unit of %j to %j", (description, unit) => {
   expect(parseItems(description)).toMatchObject([{ amount: { unit }, roughGuess: true }]);
 });
@@ -61,6 +75,7 @@ test.each([
   ["5 g butter", "g"],
   ["8 g onion", "g"],
   ["8 beers", null],
+  ["8 Bud Light", null],
   ["4 pork chops", null],
   ["30 wings", null],
 ])("keeps the unit of %j as %j", (description, unit) => {

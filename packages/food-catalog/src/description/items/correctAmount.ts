@@ -1,6 +1,6 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
-import type { FoodAmount, Unit } from "../../amounts/units";
-import { hasCategory, isDish, isDrink, isPlural, isProtein } from "../names";
+import { type FoodAmount, OUNCE_GRAMS, type Unit } from "../../amounts/units";
+import { hasCategory, isCatalogFood, isDish, isDrink, isPlural, isProtein } from "../names";
 import type { NameToken } from "../types";
 import { isBiteSized, isLiquid } from "./foodForms";
 
@@ -16,8 +16,11 @@ const MAX_PLAUSIBLE_KCAL = 2_500;
 const MIN_METRIC_QUANTITY = 20;
 const PIECE_COUNTS: Range = { min: 6, max: 50 };
 const DRINK_OUNCES: Range = { min: 8, max: 44 };
-const MEAT_OUNCES: Range = { min: 4, max: 16 };
-const MIN_MEAT_PORTION_GRAMS = 125;
+const FOOD_OUNCES: Range = { min: 4, max: 16 };
+/** The names of beers and wines often have no plural, so that "8 Bud Light" is a count. */
+const ALCOHOL_OUNCES: Range = { min: 12, max: 40 };
+const MIN_GRAM_COUNT = 10;
+const MIN_LARGE_PORTION_GRAMS = 125;
 const MAX_TRACE_GRAMS = 8;
 const MIN_MEAL_PORTION_GRAMS = 60;
 
@@ -41,14 +44,16 @@ export function isExcessive(amount: FoodAmount, name: NameToken): boolean {
   return grams > maxGrams || (grams * name.food.per100g.kcal) / 100 > MAX_PLAUSIBLE_KCAL;
 }
 
-/** Returns the ounce that "12 coke" and "6 steak" omit. The plural of "6 steaks" shows a count. */
-function findOmittedOunce(amount: FoodAmount, name: NameToken): Unit | undefined {
+/** Returns the measure that "12 coke", "6 steak" and "15 butter" omit. The plural of "6 steaks" shows a count. */
+function findOmittedUnit(amount: FoodAmount, name: NameToken): Unit | undefined {
   const { quantity, unit, size } = amount;
-  if (unit !== null || size !== undefined || isPlural(name.text)) return undefined;
-  // The names of beers and cocktails often have no plural: "8 Bud Light".
-  if (isInRange(quantity, DRINK_OUNCES) && isLiquid(name) && name.category !== "alcohol") return "fl oz";
-  if (!isInRange(quantity, MEAT_OUNCES) || !isProtein(name)) return undefined;
-  return resolvePortion(amount, name.food).grams >= quantity * MIN_MEAT_PORTION_GRAMS ? "oz" : undefined;
+  const { text, food } = name;
+  if (unit !== null || size !== undefined || amount.isApproximate || isPlural(text) || !isCatalogFood(food)) return undefined;
+  if (isLiquid(name)) return isInRange(quantity, name.category === "alcohol" ? ALCOHOL_OUNCES : DRINK_OUNCES) ? "fl oz" : undefined;
+  if (!isProtein(name) && food.countPortion !== null) return undefined;
+  if (food.countPortion === null && resolvePortion(null, food).grams < MIN_MEAL_PORTION_GRAMS) return quantity >= MIN_GRAM_COUNT ? "g" : undefined;
+  const countsPortions = resolvePortion(amount, food).grams >= quantity * MIN_LARGE_PORTION_GRAMS;
+  return countsPortions && isInRange(quantity, FOOD_OUNCES) ? "oz" : undefined;
 }
 
 /** Returns the unit that an excessive amount meant: "200 kg rice", "3 pizza", "10 cup almonds". Null is a count. */
@@ -60,7 +65,7 @@ function findSmallerUnit({ quantity, unit, size }: FoodAmount, name: NameToken):
   }
   if (unit === "cup" && isInRange(quantity, DRINK_OUNCES) && isLiquid(name)) return "fl oz";
   if (unit === "cup" && isInRange(quantity, PIECE_COUNTS) && isBiteSized(name)) return null;
-  if (unit === "lb" && isInRange(quantity, MEAT_OUNCES)) return "oz";
+  if (unit === "lb" && isInRange(quantity, FOOD_OUNCES)) return "oz";
   return isMetric ? METRIC_UNITS[unit] : undefined;
 }
 
@@ -78,7 +83,7 @@ function findLargerUnit({ quantity, unit, isApproximate }: FoodAmount, name: Nam
 /** Returns `amount` in the unit that was probably meant, or null when it is plausible or no other unit is. */
 export function correctAmount(amount: FoodAmount, name: NameToken): FoodAmount | null {
   const unit =
-    findOmittedOunce(amount, name) ??
+    findOmittedUnit(amount, name) ??
     (isExcessive(amount, name) ? findSmallerUnit(amount, name) : findLargerUnit(amount, name));
   return unit === undefined || isExcessive({ ...amount, unit }, name) ? null : { ...amount, unit };
 }

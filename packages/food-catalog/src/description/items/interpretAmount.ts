@@ -39,6 +39,7 @@ export function interpretAmount(phrase: Phrase, name: NameToken, options: Region
   const { amount } = phrase;
   const multipliedAmount = findMultipliedAmount(phrase, name, options);
   if (multipliedAmount) return multipliedAmount;
+  if (amount === null && name.text.startsWith("side ")) return { quantity: 1, unit: "side" };
   if (amount === null) return hasModifier(phrase, /^whole$/) ? { quantity: 1, unit: "whole" } : null;
   if (countsBites(phrase, amount, name)) return { ...amount, unit: "bite" };
   return amount.unit === null ? interpretCount(phrase, amount, name, options) : interpretUnit(phrase, amount, name);

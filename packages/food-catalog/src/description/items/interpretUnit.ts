@@ -1,5 +1,6 @@
+import { findAmounts } from "../../amounts/findAmounts";
 import { resolvePortion } from "../../amounts/resolvePortion";
-import type { FoodAmount } from "../../amounts/units";
+import { type FoodAmount, isStandardAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
 import { getHeadNoun, hasCategory, isKindOf, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
@@ -63,6 +64,9 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
   // "4 piece kids meal" and "2 shot latte" count the contents of one order.
   if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS)))
     return { quantity: 1, unit: "serving" };
+  // A size after a measure is that of the food's pieces: "1 cup mini marshmallows".
+  if (size !== undefined && isStandardAmount(amount) && findAmounts(phrase.text.split(" "))[0]?.amount.size === undefined)
+    return interpretUnit(phrase, { ...amount, size: undefined }, name);
   // A scoop of a shake is the powder for one serving.
   if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
   // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.
