@@ -113,7 +113,8 @@ function estimateUnitWeight(unit: Unit, sources: PortionSources, count: number):
   const grams = sources.group[unit] ?? DEFAULT_GRAMS_BY_UNIT[unit];
   const informalMl = ML_BY_INFORMAL_UNIT[unit];
   if (grams !== undefined) return createGuess(grams);
-  if (informalMl) return createGuess(calculateVolumeWeight(unit, informalMl, sources).grams);
+  const minGrams = unit === "bowl" && sources.category === "mainDish" ? sources.defaultPortion.grams : 0;
+  if (informalMl) return createGuess(Math.max(minGrams, calculateVolumeWeight(unit, informalMl, sources).grams));
   if (SHAPE_UNITS.includes(unit)) return createGuess(calculatePieceWeight(sources, count).grams);
 
   const servedGrams = calculateServingWeight(sources).grams * (SERVINGS_BY_UNIT[unit] ?? 1);

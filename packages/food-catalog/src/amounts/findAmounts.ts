@@ -15,6 +15,8 @@ const NAME_PATTERN = new RegExp(
     "([\\d.]+|one|two|six|twelve) (%|percent|inch|proof)",
     "half (and|&|n) half",
     "big macs?",
+    "half (moons?|baked|smokes?|runners?|caf+|shell)",
+    "sheet (pan|cakes?)",
     "pan (fried|seared|roasted|grilled|pizzas?|dulce|de|crust|cakes?)",
     "ring (pop|ding|dough?nut|donut|bologna)s?",
     "kid'?s? (meals?|cuisine)",
@@ -58,7 +60,6 @@ export function splitAmountWords(text: string): string[] {
   return text
     .replace(/(\d)[x×](?=\d|\s|$)/gi, "$1 x ")
     .replace(/(^|\s)[x×](?=\d|\s)/gi, " x ")
-    .replace(/\b([1-3])\\([2348])\b/g, "$1/$2")
     .replace(/\b([1-4])(1\/[24]|3\/4)(?= ?(cup|t[bs]|oz|lb))/gi, "$1 $2")
     .replace(/(\d)[-–](?=\d)/g, "$1 - ")
     .replace(/ty-(?=one|two|three|four|five|six|seven|eight|nine)/gi, "ty ")

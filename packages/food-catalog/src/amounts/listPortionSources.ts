@@ -14,6 +14,7 @@ export interface PortionSources {
   group: TypicalPortions;
 }
 
+const MAX_LOOSE_ITEM_GRAMS = 20;
 const DEFAULT_SERVING_GRAMS = 100;
 /** A packet's serving of this many typical items is of a food that is counted in items: "20 almonds". */
 const MIN_ITEM_COUNT_PER_SERVING = 10;
@@ -31,13 +32,21 @@ function findStatedServing(portions: FoodPortion[]): FoodPortion | undefined {
   return portions.find(portion => getLabelUnit(portion) === "serving") ?? portions.find(portion => !isVolume(portion));
 }
 
+/** Limits the cuts of a kind to one portion of the food: a piece of an oatmeal creme pie is no slice of a large pie. */
+function fitKind(kind: TypicalPortions, { portions, countPortion }: PortionedFood): TypicalPortions {
+  const maxGrams = Math.max(...portions.slice(0, 2).map(({ grams }) => grams));
+  // Curly fries have no item of their own, but fries do.
+  const { slice, item = Infinity, piece = countPortion === null && item <= MAX_LOOSE_ITEM_GRAMS ? item : undefined } = kind;
+  return { ...kind, slice: slice && Math.min(slice, maxGrams), piece: piece && Math.min(piece, maxGrams) };
+}
+
 /** A food from outside the catalog is counted in its own serving, and only without one like others of its kind. */
 export function listPortionSources(food: PortionedFood, count: number): PortionSources {
   const { kind, group } = findTypicalPortions(food);
   const { category, portions: ownPortions, countPortion } = food;
   const tables = { category, ownPortions, kind, group };
   const [defaultPortion] = ownPortions;
-  if (countPortion !== undefined && defaultPortion) return { ...tables, defaultPortion, countPortion };
+  if (countPortion !== undefined && defaultPortion) return { ...tables, kind: fitKind(kind, food), defaultPortion, countPortion };
 
   const item =
     kind.item === undefined ? null : { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };

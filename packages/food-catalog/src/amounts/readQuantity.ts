@@ -51,9 +51,19 @@ function parseNumber(word = ""): number | null {
   return value <= MAX_QUANTITY ? value : null;
 }
 
-/** Returns the index after "and a half" at `index`, or null when the words differ. */
-export function skipAddedHalf(words: string[], index: number): number | null {
-  return words.slice(index, index + 3).join(" ") === "and a half" ? index + 3 : null;
+/** Reads "and a half" or "and three quarters" at `index`. */
+export function readAddedFraction(words: string[], index: number): { fraction: number; endIndex: number } | null {
+  if (words[index] !== "and") return null;
+  const [count = "", part = ""] = words.slice(index + 1, index + 3);
+  if (!/^(half|thirds?|quarters?)$/.test(part) || words[index + 3]?.startsWith("pounder")) return null;
+  const fraction = (count === "a" ? 1 : (CARDINALS.get(count) ?? 0)) * (MULTIPLIERS.get(part) ?? 0);
+  return fraction > 0 && fraction < 1 ? { fraction, endIndex: index + 3 } : null;
+}
+
+/** Reads the dictated decimal "point five" at `index`. */
+function readDecimal(words: string[], index: number): number | undefined {
+  const digit = words[index] === "point" ? CARDINALS.get(words[index + 1] ?? "") : undefined;
+  return digit && digit < 10 ? digit / 10 : undefined;
 }
 
 /** Returns `match` combined with the next words when they continue the same quantity, or null. */
@@ -62,8 +72,10 @@ function extendQuantity(words: string[], match: QuantityMatch): QuantityMatch | 
   const word = words[endIndex] ?? "";
   const nextWord = words[endIndex + 1] ?? "";
 
-  const halfEndIndex = skipAddedHalf(words, endIndex);
-  if (halfEndIndex !== null) return { ...match, quantity: quantity + 0.5, endIndex: halfEndIndex };
+  const added = readAddedFraction(words, endIndex);
+  if (added !== null) return { ...match, quantity: quantity + added.fraction, endIndex: added.endIndex };
+  const decimal = readDecimal(words, endIndex);
+  if (decimal) return { ...match, quantity: quantity + decimal, endIndex: endIndex + 2 };
   if (word === "of" && /^(an?|the|my)$/.test(nextWord)) return { ...match, endIndex: endIndex + 2 };
 
   const multiplier = MULTIPLIERS.get(word);
@@ -92,6 +104,9 @@ export function readQuantity(words: string[], startIndex: number): QuantityMatch
   const word = words[startIndex] ?? "";
   const isArticleBeforeNumber = /^an?$/.test(word) && parseNumber(words[startIndex + 1]) !== null;
   if (isArticleBeforeNumber) return readQuantity(words, startIndex + 1);
+
+  const decimal = readDecimal(words, startIndex);
+  if (decimal) return { quantity: decimal, isApproximate: false, endIndex: startIndex + 2 };
 
   const number = parseNumber(word);
   if (number === null && !MULTIPLIERS.has(word)) return null;

@@ -1,4 +1,4 @@
-import { readQuantity, skipAddedHalf } from "./readQuantity";
+import { readAddedFraction, readQuantity } from "./readQuantity";
 import { findCountedUnit, findUnit, type FoodAmount, type PortionSize } from "./units";
 
 export interface AmountMatch {
@@ -60,15 +60,15 @@ export function readSimpleAmount(words: string[], startIndex: number): AmountMat
   const unit = twoWordUnit ?? (quantityMatch ? findCountedUnit : findUnit)(words[index] ?? "");
   const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
   // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
-  const halfEndIndex = skipAddedHalf(words, unitEndIndex);
-  const hasQuantity = index > startIndex || halfEndIndex !== null || (index === 0 && unit === "side");
+  const added = readAddedFraction(words, unitEndIndex);
+  const hasQuantity = index > startIndex || added !== null || (index === 0 && unit === "side");
   if (unit !== null && (hasQuantity || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
     amount.unit = unit;
     // "Tall" is a coffee shop's small size, but a tall glass is large.
     if (words[index - 1] === "tall") amount.size = "large";
     if (/^slivers?$/.test(words[index] ?? "")) amount.size = "mini";
-    if (halfEndIndex !== null) amount.quantity += 0.5;
-    index = halfEndIndex ?? unitEndIndex;
+    amount.quantity += added?.fraction ?? 0;
+    index = added?.endIndex ?? unitEndIndex;
   }
 
   if (index === startIndex) return null;

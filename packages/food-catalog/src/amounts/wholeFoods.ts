@@ -29,6 +29,8 @@ const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "chocolate cake, vanilla cake, carrot cake, victoria sponge": 1_000,
 }).map(([nouns, grams]) => ({ nouns: createNounList(nouns), grams }));
 
+/** Forms that have no whole, although their last noun has. */
+const DIVIDED_FORM_PATTERN = /\b(dried|desiccated|canned|mashed|and|prime rib|short ribs?)\b/i;
 const PIECE_COUNT_PER_WHOLE = 8;
 /** Nobody eats this fraction of one piece, so it is a fraction of the whole. */
 const MAX_PIECE_FRACTION = 1 / 5;
@@ -37,7 +39,7 @@ const ROUND_BAKES = createNounList("cake, cheesecake, pie, quiche, torte");
 /** Returns the weight of a food that is served in cut pieces: "half a cake", "1/9 cornbread". */
 function findUncutGrams(quantity: number, { name, portions: [portion] }: PortionedFood): number | undefined {
   if (!portion || !/^(slice|piece|square|wedge)/.test(portion.label)) return undefined;
-  return quantity <= MAX_PIECE_FRACTION || ROUND_BAKES.has(name) ? portion.grams * PIECE_COUNT_PER_WHOLE : undefined;
+  return quantity <= MAX_PIECE_FRACTION || (ROUND_BAKES.has(name) && !name.endsWith("s")) ? portion.grams * PIECE_COUNT_PER_WHOLE : undefined;
 }
 
 /** Returns the weight of the whole food when `amount` refers to it, as "half a chicken" and "a pizza" do. */
@@ -52,6 +54,7 @@ export function findWholeGrams({ quantity, unit, size }: FoodAmount, food: Porti
   }
   if (size !== undefined || (unit === null && quantity >= 1)) return undefined;
   const ownPortion = food.portions.find(({ label }) => /^(whole|full rack)/.test(label));
-  const whole = ownPortion ?? WHOLE_GRAMS_BY_NOUNS.find(({ nouns }) => nouns.has(food.name));
-  return whole?.grams ?? findUncutGrams(quantity, food);
+  if (ownPortion) return ownPortion.grams;
+  const kind = WHOLE_GRAMS_BY_NOUNS.find(({ nouns }) => nouns.has(food.name) && !DIVIDED_FORM_PATTERN.test(food.name));
+  return kind?.grams ?? findUncutGrams(quantity, food);
 }

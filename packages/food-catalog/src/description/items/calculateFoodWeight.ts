@@ -4,6 +4,7 @@ import type { RegionOptions } from "../../types";
 import { getHeadNoun, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
 import { correctAmount, isExcessive } from "./correctAmount";
+import { isPluralName } from "./foodForms";
 import { interpretAmount } from "./interpretAmount";
 import { PIZZA_SLICES_PER_MEAL } from "./interpretCount";
 
@@ -17,15 +18,16 @@ export interface Weight extends ResolvedPortion {
 const MAX_SMALL_ITEM_KCAL = 350;
 
 /** Without an amount, "egg" is one egg, "eggs" and "bacon" are a serving, and "onion" is a serving because that is less. */
-function findUsualPortion({ text, food, category }: NameToken): ResolvedPortion {
+function findUsualPortion(name: NameToken): ResolvedPortion {
+  const { text, food, category } = name;
   const portion = resolvePortion(null, food);
   const serving = resolvePortion({ quantity: 1, unit: "serving" }, food);
   const isSliced = portion.serving?.label === "slice";
   if (category === "pizza" && isSliced)
     return { ...portion, grams: portion.grams * PIZZA_SLICES_PER_MEAL, isGuess: true };
   // "Biscuits and gravy" and "short stack" name several items.
-  if (/[^su]s (and|with|on) |stack$/.test(text)) return serving;
-  if (!isPlural(text)) return isSliced || serving.grams < portion.grams ? serving : portion;
+  const namesSeveralItems = isPluralName(name) || text.endsWith("stack");
+  if (!isPlural(text)) return isSliced || namesSeveralItems || serving.grams < portion.grams ? serving : portion;
 
   // A plural of a food whose serving is one small item is two of them: "tacos", but not "Snickers".
   const isOneSmallItem = !serving.isGuess && serving.grams * food.per100g.kcal < MAX_SMALL_ITEM_KCAL * 100;

@@ -1,7 +1,7 @@
 import { isDryForm } from "../../amounts/findTypicalPortions";
 import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSources";
 import { createNounList } from "../../text/wordList";
-import { isDrink, isKindOf } from "../names";
+import { isDrink, isKindOf, isPlural } from "../names";
 import type { NameToken } from "../types";
 
 const DAIRY_DRINKS = createNounList("milk, buttermilk, soymilk, kefir, eggnog, hot chocolate, milkshake");
@@ -9,6 +9,11 @@ const DAIRY_DRINKS = createNounList("milk, buttermilk, soymilk, kefir, eggnog, h
 /** True for a food whose serving is several of its items. */
 export function isBiteSized({ food }: NameToken): boolean {
   return hasSmallItems(listPortionSources(food, 1));
+}
+
+/** True when the main noun is plural: "meatballs in sauce", "biscuits and gravy". */
+export function isPluralName({ text }: NameToken): boolean {
+  return isPlural(text) || /[^su]s (and|with|on|in) /.test(text);
 }
 
 export function isLiquid(name: NameToken): boolean {

@@ -3,11 +3,11 @@ import type { FoodAmount, Unit } from "../../amounts/units";
 import { usesBritishNames } from "../../text/regions";
 import { createNounList, createWordList } from "../../text/wordList";
 import type { RegionOptions } from "../../types";
-import { hasCategory, isKindOf, isPlural, isSide } from "../names";
+import { isCatalogFood, isKindOf, isPlural, isSide } from "../names";
 import { hasModifier } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS } from "../words/foodNouns";
-import { isBiteSized } from "./foodForms";
+import { isBiteSized, isPluralName } from "./foodForms";
 
 export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
@@ -21,7 +21,8 @@ const NUMBER_PATTERN = /^(\d|one\b|two\b)|\bx \d/;
 
 /** Nouns that name a whole dish and never one of its pieces. */
 const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, brisket, london broil, tuna, tofu, tikka,
-  calamari, scampi, shrimp cocktail, ravioli, tortellini, gnocchi, cauliflower, broccoli, edamame, sushi, sashimi, goldfish`);
+  calamari, scampi, shrimp cocktail, ravioli, tortellini, gnocchi, cauliflower, broccoli, edamame, sushi, sashimi,
+  goldfish, paneer, char siu, dim sum, karaage, tempura, zucchini, eggplant, broccolini, pancetta, crab, dried mango`);
 /** Foods of which two orders are likelier than two pieces. */
 const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
 /** Names of a substance whose catalog item is one large form of it. */
@@ -35,7 +36,8 @@ const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jer
 function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
   if (!/^(0?\.\d+|1(\.\d+)?) /.test(text) || /\b(frozen|whole|inch)\b/.test(text)) return false;
   // One person eats half a chicken or a whole eggplant.
-  if (amount.size !== undefined || hasCategory(name, ["poultry", "vegetable"])) return false;
+  const isCountedVegetable = name.category === "vegetable" && isCatalogFood(name.food) && name.food.countPortion !== null;
+  if (amount.size !== undefined || isCountedVegetable || name.text.endsWith("chicken")) return false;
   const portionCount = resolvePortion(amount, name.food).grams / resolvePortion(null, name.food).grams;
   return portionCount > MAX_PORTIONS_PER_ITEM;
 }
@@ -51,8 +53,8 @@ function isOneOrder({ text }: Phrase, { size }: FoodAmount, name: NameToken): bo
   const hasManyItems = itemCountPerServing > MAX_COUNTED_ITEMS_PER_SERVING;
   const isSizedSide = size !== undefined && name.category === "vegetable" && isPlural(name.food.name);
   const isMixedDish = itemCountPerServing >= MIN_ITEM_COUNT_PER_MIXED_DISH;
-  if (isPlural(name.text)) return !hasNumber || hasManyItems || isSizedSide;
-  if (UNMARKED_PLURALS.has(name.text)) return !hasNumber || (isMixedDish && name.food.name.includes(" "));
+  if (isPluralName(name)) return !hasNumber || hasManyItems || isSizedSide;
+  if (UNMARKED_PLURALS.has(name.text)) return !hasNumber || ((isMixedDish || name.category === "vegetable") && name.food.name.includes(" "));
   return hasManyItems && MASS_NOUNS.has(name.text);
 }
 
