@@ -48,7 +48,7 @@ test.each([
   ["one point five cups of rice", "1.5 cups rice"],
   ["2 pieces oatmeal creme pie", "2 oatmeal creme pies"],
   ["half a prime rib", "half a serving of prime rib"],
-  ["0.5 Fried Cabbage", "half a serving of fried cabbage"],
+  ["0.5 Cabbage", "half a serving of cabbage"],
   ["1 Meatballs in Tomato Sauce", "meatballs in tomato sauce"],
   ["1 bowl stir fry", "stir fry"],
   ["11/2 cups Milk", "1.5 cups milk"],

@@ -13,6 +13,7 @@ export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
 const MAX_ORDER_COUNT = 4;
+const MAX_PIECE_COUNT = 12;
 const MAX_COUNTED_ITEMS_PER_SERVING = 3;
 const MIN_ITEM_COUNT_PER_MIXED_DISH = 10;
 const MAX_TINY_ITEM_GRAMS = 2.6;
@@ -34,7 +35,7 @@ const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jer
 
 /** True for a diary's "1 pizza" and "0.5 cake", which count portions, whereas "a pizza" and "half a cake" are wholes. */
 function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
-  if (!/^(0?\.\d+|1(\.\d+)?) /.test(text) || /\b(frozen|whole|inch)\b/.test(text)) return false;
+  if (amount.quantity >= 2 || !/^[\d.]+ /.test(text) || /\b(frozen|whole|inch)\b/.test(text)) return false;
   // One person eats half a chicken or a whole eggplant.
   const isCountedVegetable = name.category === "vegetable" && isCatalogFood(name.food) && name.food.countPortion !== null;
   if (amount.size !== undefined || isCountedVegetable || name.text.endsWith("chicken")) return false;
@@ -70,7 +71,7 @@ function countsOrders(phrase: Phrase, amount: FoodAmount, name: NameToken): bool
 /** True for "6 California roll" and "3 chocolate", whose singular shows that they count pieces and not whole items. */
 function countsPieces({ quantity, size }: FoodAmount, { text, food }: NameToken): boolean {
   const isCutRoll = text.endsWith(" roll") && food.portions.some(({ label }) => label === "piece");
-  return isCutRoll ? quantity > 3 : quantity > 2 && size === undefined && DIVIDED_NAMES.has(text);
+  return isCutRoll ? quantity > 3 : quantity > 2 && quantity <= MAX_PIECE_COUNT && size === undefined && DIVIDED_NAMES.has(text);
 }
 
 /** Returns `amount`, which has no unit, with the unit or size that its wording implies. */
