@@ -102,7 +102,8 @@ function calculatePieceWeight(sources: PortionSources, count: number): UnitWeigh
 function estimateUnitWeight(unit: Unit, sources: PortionSources, count: number): UnitWeight {
   const createGuess = (grams: number): UnitWeight => ({ label: unit, grams, isGuess: true });
   // A pretzel stick is one pretzel, and a whole egg is one egg.
-  const isItem = unit === "whole" ? count > 1 || !hasSmallItems(sources) : SHAPE_UNITS.includes(unit) && hasSmallItems(sources);
+  const isItem =
+    unit === "whole" ? count > 1 || !hasSmallItems(sources) : SHAPE_UNITS.includes(unit) && hasSmallItems(sources);
   if (isItem || unit === "link") return calculateItemWeight(sources, 1);
   if (unit === "patty") return calculatePieceWeight(sources, 1);
   if (unit === "half")

@@ -79,8 +79,11 @@ function combineAmounts(first: FoodAmount, second: FoodAmount, hasTimesSign: boo
   const product = { ...second, quantity: first.quantity * second.quantity };
   if (isMeasuredAmount(second)) return [null, "can", "bottle"].includes(first.unit) ? product : second;
   // A diary's amount column may repeat the count in the name: "2 2 eggs".
-  if (first.unit === null && second.unit === null && !hasTimesSign) return first.quantity === second.quantity ? second : null;
-  return ORDER_UNITS.includes(first.unit) && (second.unit ?? "piece") === "piece" && second.quantity > 1 ? product : null;
+  if (first.unit === null && second.unit === null && !hasTimesSign)
+    return first.quantity === second.quantity ? second : null;
+  return ORDER_UNITS.includes(first.unit) && (second.unit ?? "piece") === "piece" && second.quantity > 1
+    ? product
+    : null;
 }
 
 /** Reads `first` and the smaller unit that follows it: "1 lb 4 oz", "1 cup plus 2 tbsp". */

@@ -36,7 +36,11 @@ function findStatedServing(portions: FoodPortion[]): FoodPortion | undefined {
 function fitKind(kind: TypicalPortions, { portions, countPortion }: PortionedFood): TypicalPortions {
   const maxGrams = Math.max(...portions.slice(0, 2).map(({ grams }) => grams));
   // Curly fries have no item of their own, but fries do.
-  const { slice, item = Infinity, piece = countPortion === null && item <= MAX_LOOSE_ITEM_GRAMS ? item : undefined } = kind;
+  const {
+    slice,
+    item = Infinity,
+    piece = countPortion === null && item <= MAX_LOOSE_ITEM_GRAMS ? item : undefined,
+  } = kind;
   return { ...kind, slice: slice && Math.min(slice, maxGrams), piece: piece && Math.min(piece, maxGrams) };
 }
 
@@ -46,7 +50,8 @@ export function listPortionSources(food: PortionedFood, count: number): PortionS
   const { category, portions: ownPortions, countPortion } = food;
   const tables = { category, ownPortions, kind, group };
   const [defaultPortion] = ownPortions;
-  if (countPortion !== undefined && defaultPortion) return { ...tables, kind: fitKind(kind, food), defaultPortion, countPortion };
+  if (countPortion !== undefined && defaultPortion)
+    return { ...tables, kind: fitKind(kind, food), defaultPortion, countPortion };
 
   const item =
     kind.item === undefined ? null : { label: kind.item === kind.slice ? "slice" : "whole", grams: kind.item };

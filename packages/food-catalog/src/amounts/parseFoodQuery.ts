@@ -11,6 +11,8 @@ interface FoodQuery {
 /** From this value up, a number after the name with no unit is a mass in grams: "chicken 150". */
 const MIN_IMPLIED_GRAMS = 20;
 const UNITS_AFTER_NAME: (Unit | null)[] = ["slice", "fillet", "square", "half"];
+/** These units also select the food: "fish sticks". */
+const UNITS_IN_NAME: (Unit | null)[] = ["stick", "link"];
 /** Any other size after a company is part of a product's name: "McDonald's Big Breakfast". */
 const MENU_SIZE_PATTERN = /^(small|medium|large|tall|grande|venti)$/i;
 
@@ -63,8 +65,8 @@ export function parseFoodQuery(text: string): FoodQuery {
 
   // The unit of a count may follow the name: "3 bacon slices".
   const lastUnit = findUnit(nameWords[nameWords.length - 1] ?? "");
-  if (amount.unit === null && nameWords.length > 1 && UNITS_AFTER_NAME.includes(lastUnit)) {
+  if (amount.unit !== null || nameWords.length < 2) return { foodName, amount };
+  if (UNITS_AFTER_NAME.includes(lastUnit))
     return { foodName: nameWords.slice(0, -1).join(" "), amount: { ...amount, unit: lastUnit } };
-  }
-  return { foodName, amount };
+  return { foodName, amount: UNITS_IN_NAME.includes(lastUnit) ? { ...amount, unit: lastUnit } : amount };
 }

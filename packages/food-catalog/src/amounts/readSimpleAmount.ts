@@ -74,4 +74,3 @@ export function readSimpleAmount(words: string[], startIndex: number): AmountMat
   if (index === startIndex) return null;
   return { amount, startIndex, endIndex: words[index] === "of" ? index + 1 : index };
 }
-

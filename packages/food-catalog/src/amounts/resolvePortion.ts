@@ -35,7 +35,9 @@ function calculateSizedUnitWeight(
 ): UnitWeight {
   if (size === undefined) return calculateUnitWeight(unit, sources, quantity);
 
-  const labeledPortion = sources.ownPortions.find(({ label }) => label.startsWith(`${size} `) && unit !== null && findUnit(label.slice(size.length + 1)) === unit);
+  const labeledPortion = sources.ownPortions.find(
+    ({ label }) => label.startsWith(`${size} `) && unit !== null && findUnit(label.slice(size.length + 1)) === unit,
+  );
   if (labeledPortion) return { ...labeledPortion, isGuess: false };
 
   // "A large fries" is a large serving, not one large fry.

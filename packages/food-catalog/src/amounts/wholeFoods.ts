@@ -39,7 +39,9 @@ const ROUND_BAKES = createNounList("cake, cheesecake, pie, quiche, torte");
 /** Returns the weight of a food that is served in cut pieces: "half a cake", "1/9 cornbread". */
 function findUncutGrams(quantity: number, { name, portions: [portion] }: PortionedFood): number | undefined {
   if (!portion || !/^(slice|piece|square|wedge)/.test(portion.label)) return undefined;
-  return quantity <= MAX_PIECE_FRACTION || (ROUND_BAKES.has(name) && !name.endsWith("s")) ? portion.grams * PIECE_COUNT_PER_WHOLE : undefined;
+  return quantity <= MAX_PIECE_FRACTION || (ROUND_BAKES.has(name) && !name.endsWith("s"))
+    ? portion.grams * PIECE_COUNT_PER_WHOLE
+    : undefined;
 }
 
 /** Returns the weight of the whole food when `amount` refers to it, as "half a chicken" and "a pizza" do. */

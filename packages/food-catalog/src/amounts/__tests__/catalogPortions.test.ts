@@ -19,6 +19,7 @@ test.each([
   ["pieces of a sandwich are halves", "2 pieces ham sandwich", 147],
   ["many pieces of chicken are bites", "8 pieces chicken", 240],
   ["a shape without a weight is a piece", "6 strips salmon", 180],
+  ["a unit may end the name", "4 carrot sticks", 28],
   ["a patty is not a link", "2 patties pork sausage", 76],
   ["a drink without sizes has those of menus", "medium hot chocolate", 450],
   ["jumbo is the food's own size", "6 jumbo shrimp", 90],

@@ -1,5 +1,5 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
-import { type FoodAmount, OUNCE_GRAMS, type Unit } from "../../amounts/units";
+import type { FoodAmount, Unit } from "../../amounts/units";
 import { hasCategory, isCatalogFood, isDish, isDrink, isPlural, isProtein } from "../names";
 import type { NameToken } from "../types";
 import { isBiteSized, isLiquid } from "./foodForms";
@@ -48,10 +48,13 @@ export function isExcessive(amount: FoodAmount, name: NameToken): boolean {
 function findOmittedUnit(amount: FoodAmount, name: NameToken): Unit | undefined {
   const { quantity, unit, size } = amount;
   const { text, food } = name;
-  if (unit !== null || size !== undefined || amount.isApproximate || isPlural(text) || !isCatalogFood(food)) return undefined;
-  if (isLiquid(name)) return isInRange(quantity, name.category === "alcohol" ? ALCOHOL_OUNCES : DRINK_OUNCES) ? "fl oz" : undefined;
+  if (unit !== null || size !== undefined || amount.isApproximate || isPlural(text) || !isCatalogFood(food))
+    return undefined;
+  if (isLiquid(name))
+    return isInRange(quantity, name.category === "alcohol" ? ALCOHOL_OUNCES : DRINK_OUNCES) ? "fl oz" : undefined;
   if (!isProtein(name) && food.countPortion !== null) return undefined;
-  if (food.countPortion === null && resolvePortion(null, food).grams < MIN_MEAL_PORTION_GRAMS) return quantity >= MIN_GRAM_COUNT ? "g" : undefined;
+  if (food.countPortion === null && resolvePortion(null, food).grams < MIN_MEAL_PORTION_GRAMS)
+    return quantity >= MIN_GRAM_COUNT ? "g" : undefined;
   const countsPortions = resolvePortion(amount, food).grams >= quantity * MIN_LARGE_PORTION_GRAMS;
   return countsPortions && isInRange(quantity, FOOD_OUNCES) ? "oz" : undefined;
 }

@@ -1,5 +1,6 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount, Unit } from "../../amounts/units";
+import { findWholeGrams } from "../../amounts/wholeFoods";
 import { usesBritishNames } from "../../text/regions";
 import { createNounList, createWordList } from "../../text/wordList";
 import type { RegionOptions } from "../../types";
@@ -37,7 +38,8 @@ const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jer
 function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
   if (amount.quantity >= 2 || !/^[\d.]+ /.test(text) || /\b(frozen|whole|inch)\b/.test(text)) return false;
   // One person eats half a chicken or a whole eggplant.
-  const isCountedVegetable = name.category === "vegetable" && isCatalogFood(name.food) && name.food.countPortion !== null;
+  const isCountedVegetable =
+    name.category === "vegetable" && isCatalogFood(name.food) && name.food.countPortion !== null;
   if (amount.size !== undefined || isCountedVegetable || name.text.endsWith("chicken")) return false;
   const portionCount = resolvePortion(amount, name.food).grams / resolvePortion(null, name.food).grams;
   return portionCount > MAX_PORTIONS_PER_ITEM;
@@ -55,14 +57,15 @@ function isOneOrder({ text }: Phrase, { size }: FoodAmount, name: NameToken): bo
   const isSizedSide = size !== undefined && name.category === "vegetable" && isPlural(name.food.name);
   const isMixedDish = itemCountPerServing >= MIN_ITEM_COUNT_PER_MIXED_DISH;
   if (isPluralName(name)) return !hasNumber || hasManyItems || isSizedSide;
-  if (UNMARKED_PLURALS.has(name.text)) return !hasNumber || ((isMixedDish || name.category === "vegetable") && name.food.name.includes(" "));
+  if (UNMARKED_PLURALS.has(name.text))
+    return !hasNumber || ((isMixedDish || name.category === "vegetable") && name.food.name.includes(" "));
   return hasManyItems && MASS_NOUNS.has(name.text);
 }
 
 /** True for "chips x2" and "2 orange chicken", which count orders and not their pieces. */
 function countsOrders(phrase: Phrase, amount: FoodAmount, name: NameToken): boolean {
   const { quantity } = amount;
-  if (quantity === 1) return isOneOrder(phrase, amount, name);
+  if (quantity <= 1) return findWholeGrams(amount, name.food) === undefined && isOneOrder(phrase, amount, name);
   if (quantity > MAX_ORDER_COUNT || !NUMBER_PATTERN.test(phrase.text) || !isBiteSized(name)) return false;
   const multipliesTinyItem = /\bx \d/.test(phrase.text) && calculateUnitGrams(null, name) <= MAX_TINY_ITEM_GRAMS;
   return multipliesTinyItem || (quantity === 2 && ORDERED_NOUNS.has(name.text));
@@ -71,7 +74,9 @@ function countsOrders(phrase: Phrase, amount: FoodAmount, name: NameToken): bool
 /** True for "6 California roll" and "3 chocolate", whose singular shows that they count pieces and not whole items. */
 function countsPieces({ quantity, size }: FoodAmount, { text, food }: NameToken): boolean {
   const isCutRoll = text.endsWith(" roll") && food.portions.some(({ label }) => label === "piece");
-  return isCutRoll ? quantity > 3 : quantity > 2 && quantity <= MAX_PIECE_COUNT && size === undefined && DIVIDED_NAMES.has(text);
+  return isCutRoll
+    ? quantity > 3
+    : quantity > 2 && quantity <= MAX_PIECE_COUNT && size === undefined && DIVIDED_NAMES.has(text);
 }
 
 /** Returns `amount`, which has no unit, with the unit or size that its wording implies. */

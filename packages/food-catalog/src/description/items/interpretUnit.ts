@@ -65,7 +65,11 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
   if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS)))
     return { quantity: 1, unit: "serving" };
   // A size after a measure is that of the food's pieces: "1 cup mini marshmallows".
-  if (size !== undefined && isStandardAmount(amount) && findAmounts(phrase.text.split(" "))[0]?.amount.size === undefined)
+  if (
+    size !== undefined &&
+    isStandardAmount(amount) &&
+    findAmounts(phrase.text.split(" "))[0]?.amount.size === undefined
+  )
     return interpretUnit(phrase, { ...amount, size: undefined }, name);
   // A scoop of a shake is the powder for one serving.
   if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
