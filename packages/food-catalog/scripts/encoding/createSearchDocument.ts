@@ -31,7 +31,7 @@ const GENERIC_VARIETY =
 const MISLEADING_NAME = /^((crab|fish|rice) cakes?|(root|ginger) beer)$/i;
 const MEAT_NOUN = /^(chicken|beef|pork|turkey|lamb)$/;
 const UNSEARCHABLE_TEXT =
-  /\b(without|not|no(?! sugar)|other than) [^,]+|dry heat|URMIS|IMPS|# ?\w+|includes USDA commodity.*/gi;
+  /\b(without|not|no(?! sugar)|other than|may have) [^,]+|dry heat|URMIS|IMPS|# ?\w+|includes USDA commodity.*/gi;
 
 function selectDistinct<Item>(items: Item[]): Item[] {
   return [...new Map(items.map(item => [JSON.stringify(item), item])).values()];

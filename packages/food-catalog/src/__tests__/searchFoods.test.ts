@@ -17,6 +17,8 @@ describe("searchFoods", () => {
     ["a prefix of every word", "gre yog", "Greek yogurt"],
     ["a transposition", "slamon", "Salmon"],
     ["two typos", "cantelope", "Cantaloupe"],
+    ["a phonetic spelling", "ceaser salad", "Caesar salad"],
+    ["a prefix that is one typo from a name", "spor", "Sports drink"],
     ["a wrong first letter", "vhicken", "Chicken breast"],
     ["an omitted accent", "jalapeno", "Jalapeño"],
     ["an accent that USDA omits", "NEUFCHÂTEL", "Neufchatel cheese"],
@@ -220,6 +222,11 @@ describe("partial matches", () => {
     ["cookie, pumpkin", /cookie/i],
     ["pasta with sauce", /pasta|spaghetti/i],
     ["kung pao duck", /^Kung pao/],
+    ["peanut butter whiskey", /whiskey/i],
+    ["wasabi soy sauce almonds", /almonds/i],
+    ["powerade orange", /sports drink/i],
+    ["crackers rosemary olive oil", /crackers/i],
+    ["grits butter cheese", /grits/i],
   ])("keeps the head noun of %s", (query, expectedName) => {
     expect(catalog.searchFoods(query)[0].name).toMatch(expectedName);
   });

@@ -1,6 +1,7 @@
 import type { CatalogData } from "../data/catalogData";
 import type { MatchType, QueryWord, WordRole } from "../text/interpretQuery";
-import { type Candidate, findFullMatches, findPartialMatches, findWordPostings } from "./findCandidates";
+import { type Candidate, findFullMatches, findPartialMatches, findWordPostings, type WordPostings } from "./findCandidates";
+import { findMainWords } from "./findMainWords";
 import { indexQuery, type NameFit, scoreNames } from "./scoreNames";
 
 export interface RankedFood extends Candidate {
@@ -16,10 +17,17 @@ const MATCH_PENALTIES: Record<MatchType, number> = {
   distantTypo: 5,
   extension: 10.5,
 };
-const UNMATCHED_WORD_PENALTIES: Record<WordRole, number> = { optional: 1, accompaniment: 5, modifier: 7, head: 11 };
+/** For a lone word that starts a longer one, which is likelier than a typo: "prot" is "protein", not "port". */
+const PREFIX_MATCH_PENALTIES: Record<MatchType, number> = { ...MATCH_PENALTIES, closeTypo: 10 };
+const UNMATCHED_WORD_PENALTIES: Record<WordRole, number> = { optional: 1, variety: 4, accompaniment: 5, modifier: 7, head: 11 };
 /** A missing required word has a higher penalty when fewer foods than this have it, because it is more specific. */
 const COMMON_WORD_FOOD_COUNT = 300;
 const RARITY_WEIGHT = 0.8;
+
+function getMatchPenalties([word, ...otherWords]: QueryWord[]): Record<MatchType, number> {
+  const [bestMatchType] = word?.matchTypesByTerm.values() ?? [];
+  return otherWords.length === 0 && bestMatchType === "completion" ? PREFIX_MATCH_PENALTIES : MATCH_PENALTIES;
+}
 
 function getUnmatchedPenalty({ role }: QueryWord, foodCount: number): number {
   const rarity = role === "optional" ? 0 : Math.max(0, Math.log(COMMON_WORD_FOOD_COUNT / (foodCount + 1)));
@@ -30,20 +38,16 @@ function compareByScore(first: RankedFood, second: RankedFood): number {
   return second.score - first.score || first.foodIndex - second.foodIndex;
 }
 
-/**
- * Returns the foods that match `words`, best first. Foods that lack a word join only when the best food with every
- * word is not of the kind that was asked for, as a salad dressing is not a salad.
- */
-export function rankFoods(data: CatalogData, words: QueryWord[], dialect: number): RankedFood[] {
+function rankCandidates(data: CatalogData, words: QueryWord[], dialect: number, postings: WordPostings[], candidates: Candidate[]): RankedFood[] {
   const query = indexQuery(data, words, dialect);
-  const postings = words.map(word => findWordPostings(data, word));
   const unmatchedPenalties = words.map((word, index) =>
     getUnmatchedPenalty(word, postings[index]?.foodIndexes.length ?? 0),
   );
+  const matchPenalties = getMatchPenalties(words);
 
   function addPenalty(sum: number, matchType: MatchType | undefined, wordIndex: number): number {
     const isMatched = matchType === "exact" || (matchType && words[wordIndex]?.role !== "optional");
-    return sum + (isMatched ? MATCH_PENALTIES[matchType] : (unmatchedPenalties[wordIndex] ?? 0));
+    return sum + (isMatched ? matchPenalties[matchType] : (unmatchedPenalties[wordIndex] ?? 0));
   }
 
   function rankCandidate(candidate: Candidate): RankedFood {
@@ -53,8 +57,26 @@ export function rankFoods(data: CatalogData, words: QueryWord[], dialect: number
     return { foodIndex, matchTypes, nameFit, score: ranking.prior + nameFit.score - matchTypes.reduce(addPenalty, 0) };
   }
 
-  const fullMatches = findFullMatches(data, postings).map(rankCandidate).sort(compareByScore);
+  return candidates.map(rankCandidate).sort(compareByScore);
+}
+
+/** Makes `mainWords` the name that a result must keep, and the other required words its variety. */
+function assignRoles(words: QueryWord[], mainWords: QueryWord[]): QueryWord[] {
+  return words.map(word => {
+    if (mainWords.length === 0 || word.role === "optional" || word.role === "accompaniment") return word;
+    return { ...word, role: mainWords.includes(word) ? "head" : "variety" };
+  });
+}
+
+/**
+ * Returns the foods that match `words`, best first. Foods that lack a word join only when the best food with every
+ * word is not of the kind that was asked for, as a salad dressing is not a salad.
+ */
+export function rankFoods(data: CatalogData, words: QueryWord[], dialect: number): RankedFood[] {
+  const postings = words.map(word => findWordPostings(data, word));
+  const fullMatches = rankCandidates(data, words, dialect, postings, findFullMatches(data, postings));
   const [best] = fullMatches;
   if (words.length === 1 || (best?.nameFit.hasKind && !best.matchTypes.includes("extension"))) return fullMatches;
-  return [...fullMatches, ...findPartialMatches(data, postings).map(rankCandidate)].sort(compareByScore);
+  const partialWords = assignRoles(words, findMainWords(data, words, dialect));
+  return rankCandidates(data, partialWords, dialect, postings, [...fullMatches, ...findPartialMatches(data, postings)]);
 }

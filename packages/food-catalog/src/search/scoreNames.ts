@@ -66,6 +66,10 @@ export function indexQuery({ getTermIndex }: CatalogData, words: QueryWord[], di
   return { matchesByTermIndex, hasTerm, untypedDietPrefixes, dialect, isShortPrefix: isShortPrefix(words) };
 }
 
+function isSecondary(role: WordRole | undefined): boolean {
+  return role === "accompaniment" || role === "variety";
+}
+
 /** Bonuses count only for the match type that set the penalty, so an exact "milk" gets no bonus from "milkshake". */
 function isScoredMatch({ wordIndex, matchType }: WordMatch, { matchTypes }: Candidate): boolean {
   return matchType === matchTypes[wordIndex] || matchType === "cookingMethod";
@@ -99,7 +103,7 @@ function scoreName(name: FoodName, query: IndexedQuery, candidate: Candidate, ha
 
   const score = matchedWordCount * NAME_WORD_BONUS - extraTermCount * EXTRA_NAME_TERM_PENALTY;
   // "Pasta with sauce" does not spell out "pasta sauce".
-  if (extraTermCount > 0 || headRole === "accompaniment" || !(name.dialects & query.dialect)) {
+  if (extraTermCount > 0 || isSecondary(headRole) || !(name.dialects & query.dialect)) {
     return { score: score + (hasKind ? KIND_BONUS : 0), fullNameWords: 0, hasKind };
   }
   const fullNameBonus = (FULL_NAME_BONUS * matchedWordCount) / candidate.matchTypes.length;
@@ -124,7 +128,7 @@ function getHiddenAliasPenalty({ hasKind }: NameFit, query: IndexedQuery, { matc
 /** Returns how well the query fits the best of a food's names. */
 export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candidate: Candidate): NameFit {
   const isTyped = (match: WordMatch): boolean =>
-    match.matchType !== undefined && match.role !== "accompaniment" && isScoredMatch(match, candidate);
+    match.matchType !== undefined && !isSecondary(match.role) && isScoredMatch(match, candidate);
   const hasKind = kinds.some(kind => kind.every(termIndex => query.matchesByTermIndex.get(termIndex)?.some(isTyped)));
   let isNameUnmatched = false;
   let bestFit: NameFit = { score: -Infinity, fullNameWords: 0, hasKind };

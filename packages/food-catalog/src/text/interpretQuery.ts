@@ -1,3 +1,4 @@
+import { findPhoneticCorrections } from "./findPhoneticCorrections";
 import { DIET_TERM, normalizeDietWords } from "./normalizeDietWords";
 import { findRelatedTerms } from "./synonyms";
 import { isStopWord, splitWords, stemWord } from "./tokenize";
@@ -19,9 +20,9 @@ export type MatchType = (typeof MATCH_TYPES)[number];
 
 /**
  * In "fresh apple pie with cream", the roles are `optional`, `modifier`, `head` and `accompaniment`. An optional word
- * improves the rank of a food that has it and excludes no food.
+ * improves the rank of a food that has it and excludes no food. A `variety` word names a food that only flavors the main one.
  */
-export type WordRole = "optional" | "modifier" | "head" | "accompaniment";
+export type WordRole = "optional" | "modifier" | "head" | "accompaniment" | "variety";
 
 export interface QueryWord {
   text: string;
@@ -78,7 +79,8 @@ function interpretWord(vocabulary: Vocabulary, word: string, compounds: string[]
   if (matchTypesByTerm.size === 0) {
     const parts = splitCompound(vocabulary, word);
     if (parts) return parts.flatMap(part => interpretWord(vocabulary, part, [], role));
-    for (const term of findDistantCorrections(vocabulary, word)) matchTypesByTerm.set(term, "distantTypo");
+    const terms = [...findDistantCorrections(vocabulary, word), ...findPhoneticCorrections(vocabulary, word)];
+    for (const term of terms) matchTypesByTerm.set(term, "distantTypo");
   }
   return [{ text: word, role: OPTIONAL_TERMS.has(stemWord(word)) ? "optional" : role, matchTypesByTerm }];
 }

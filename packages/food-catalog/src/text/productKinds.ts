@@ -25,7 +25,7 @@ const PRODUCT_KINDS = (
       "bar, cereal, yogurt, skyr, ice cream, soft serve, gelato, sherbet, sorbet",
       `${DESSERT_VARIETIES}, sweet, coffee, mocha, grain, pretzel`,
     ],
-    ["dessert, cookie, muffin, candy, gummy, mix", SWEET_VARIETIES],
+    ["dessert, cookie, breakfast biscuit, applesauce, muffin, candy, gummy, mix", SWEET_VARIETIES],
     ["snack, cracker", `${SAVORY_VARIETIES}, chocolate, caramel, pizza`],
     ["almond, cashew, peanut, pistachio", "condiment, honey, toffee"],
     [
@@ -40,15 +40,21 @@ const PRODUCT_KINDS = (
   ] as const
 ).map(([products, varieties]) => ({ products: createNounList(products), varieties: createNounList(varieties) }));
 
+const DESSERTS = createNounList("dessert, cookie, candy, bar");
+
 function isListed({ text, food, category }: TypedName, kinds: WordList): boolean {
   return kinds.has(category ?? "") || kinds.has(text) || kinds.has(food.name);
 }
 
-/** False for a name that only omits its food's noun, as "butter pecan" does. A brand states its kind. */
-function statesKind({ text, food }: TypedName): boolean {
+/** True for a name with a word that its food's name lacks. */
+function hasOwnWord({ text, food }: TypedName): boolean {
   const foodTerms = extractTerms(food.name);
-  const headTerm = extractMainTerms(food.name).at(-1);
-  return extractTerms(text).some(term => term === headTerm || !foodTerms.includes(term));
+  return extractTerms(text).some(term => !foodTerms.includes(term));
+}
+
+/** False for a name that only omits its food's noun, as "butter pecan" does. A brand states its kind. */
+function statesKind(name: TypedName): boolean {
+  return hasOwnWord(name) || extractTerms(name.text).includes(extractMainTerms(name.food.name).at(-1) ?? "");
 }
 
 /** True when products of the kind of `product` come in a variety named after `name`: "Powerade" and "orange". */
@@ -57,4 +63,9 @@ export function canBeVarietyOf(name: TypedName, product: TypedName): boolean {
     PRODUCT_KINDS.some(({ products, varieties }) => isListed(product, products) && isListed(name, varieties)) &&
     statesKind(product)
   );
+}
+
+/** A dessert that ends a compound is its noun, unless a brand precedes it: "yogurt cake", "Halo Top birthday cake". */
+export function isTrailingVariety(name: TypedName, product: TypedName): boolean {
+  return canBeVarietyOf(name, product) && (!isListed(name, DESSERTS) || hasOwnWord(product));
 }

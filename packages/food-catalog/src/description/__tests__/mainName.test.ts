@@ -24,6 +24,8 @@ test.each([
 test.each([
   ["1 Quesadilla Chicken", "chicken quesadilla"],
   ["2 tablespoon Hummus Roasted Red Pepper", "hummus"],
+  ["4 ounce Pork Chop Smothered", "smothered pork chop"],
+  ["2 Bread, Naan Dippers", "naan"],
   ["1 Muffin, fruit", "muffin"],
   ["2 slices Bologna, chicken", "bologna"],
   ["1 cup Frozen yogurt, chocolate", "frozen yogurt"],
@@ -43,6 +45,7 @@ test.each([
 
 test.each([
   ["1 cup (Northgate Chicken Shack) Okra", "okra"],
+  ["1 (Quaker) Rice Cake", "rice cake"],
   ["12 fl oz (Pepsi) Diet Pepsi", "diet cola"],
   ["8 fl oz (Campbell's) Tomato Juice", "tomato juice"],
 ])("reads no food in the maker of %j", (description, name) => {
@@ -54,7 +57,16 @@ test.each([
   ["1 (KFC) Chicken Breast, Mashed Potatoes, Biscuit", ["chicken", "potato", "biscuit"]],
   ["1 tablespoon Peanut Butter, Apple", ["peanut butter", "apple"]],
   ["1 Yogurt, Banana", ["yogurt", "banana"]],
+  ["1 Apple Peanut Butter", ["apple", "peanut butter"]],
+  ["1 cup Salad Ranch", ["salad", "ranch"]],
   ["2 tacos Coke", ["taco", "cola"]],
 ])("keeps the foods of %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));
+});
+
+test.each([
+  ["5.5 ounces Little Gem Butter Crunch", "lettuce"],
+  ["1 cup Parmesan Broccoli", "broccoli"],
+])("gives the amount of %j to the food that it suits", (description, name) => {
+  expect(parseItems(description)).toMatchObject(matchNames([name]));
 });

@@ -1,5 +1,5 @@
 import { extractTerms } from "../../text/tokenize";
-import { createName, isDish, isFlavoredBrand } from "../names";
+import { createName, isDish } from "../names";
 import { isFragment } from "../phrases/phrase";
 import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
@@ -12,15 +12,10 @@ const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry hea
 /** A list of this many parts does not match one food by chance. */
 const MIN_UNMISTAKABLE_FIELD_COUNT = 5;
 
-function hasAdjacentFoods({ foods }: Field): boolean {
-  return foods[1]?.link === "adjacent" && !foods.some(({ head }) => isFlavoredBrand(head));
-}
-
 /** In lowercase, parts that each name a food more often form a list: "60 g bread, cheese". */
 function canBeInverted({ name, isCapitalized }: DiaryLine, fields: Field[]): boolean {
   const [noun = "", ...qualifiers] = name.split(/, ?/);
-  if (qualifiers.length === 0) return isCapitalized && fields.length === 1 && fields.every(hasAdjacentFoods);
-  if (isCapitalized) return true;
+  if (qualifiers.length === 0 || isCapitalized) return qualifiers.length > 0;
   if (fields.slice(1).every(({ phrases }) => phrases.every(isFragment))) return false;
   const foodCount = fields.filter(({ foods }) => foods.length > 0).length;
   return foodCount <= qualifiers.length || (LEADING_NOUNS.has(noun) && !qualifiers.includes("milk"));
@@ -37,8 +32,6 @@ export function findDatabaseName(line: DiaryLine, fields: Field[], context: Pars
   const firstName = fields[0]?.foods.at(-1)?.head;
   // A dish can have every food of a list: "Egg, Bacon, Biscuit".
   if (match.food.recipe !== null && (!line.isCapitalized || / (and|with|on) /.test(name.text))) return null;
-  if (fields.length === 1)
-    return match.isConfident && context.catalog.findFoodByName(match.food.name)?.isCommon ? name : null;
   const typedTerms = extractTerms(text);
   const isSpelledOut = extractTerms(name.text).every(term => typedTerms.includes(term));
   const isSameKind = firstName === undefined || firstName.category === name.category;

@@ -1,6 +1,6 @@
 import { findImpliedProduct } from "../../text/findImpliedProduct";
 import { canBeVarietyOf } from "../../text/productKinds";
-import { createName, findName, isFlavor, mentionsName } from "../names";
+import { createName, findName, hasCategory, isFlavor, mentionsName } from "../names";
 import type { NameToken, ParseContext, Token } from "../types";
 import type { DiaryLine } from "./splitDiaryLine";
 
@@ -12,7 +12,7 @@ export function findImpliedHead({ name, maker }: DiaryLine, tokens: Token[], con
   const product = findName(context, productText ?? "");
   if (product === null) return null;
   const isVariety = (other: NameToken): boolean =>
-    canBeVarietyOf(other, product) && other.category !== "cereal" && !mentionsName(other.food.name, product);
+    canBeVarietyOf(other, product) && !hasCategory(other, ["cereal", "snack"]) && !mentionsName(other.food.name, product);
   if (!names.every(other => isFlavor(other) || isVariety(other))) return null;
 
   // USDA may have the product itself: "(Post) Honeycomb".

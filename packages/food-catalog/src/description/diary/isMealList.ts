@@ -2,13 +2,16 @@ import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import type { FoodAmount } from "../../amounts/units";
 import { canBeVarietyOf } from "../../text/productKinds";
-import { hasCategory, isComposite, isDish, isDrink, isFlavor, isProtein, isSide } from "../names";
+import { createNounList } from "../../text/wordList";
+import { hasCategory, isComposite, isDish, isDrink, isFlavor, isKindOf, isProtein, isSide } from "../names";
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
 import { isQualifier, isSameKind, listFoodFields } from "./isOneName";
 import { type Field, hasUnknownWord } from "./splitFields";
 
 const SWEET_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
+const COUNTED_BASE_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "dairy", "salad"];
+const TOPPINGS = createNounList("butter, dressing, gravy, granola");
 
 /** True when `name` is eaten beside `main`, never as a part of it. */
 function isAccompaniment(name: NameToken, main: NameToken): boolean {
@@ -23,6 +26,13 @@ function isAccompaniment(name: NameToken, main: NameToken): boolean {
   );
 }
 
+/** True when `amount` is that of `food`, and `name` after it is put on it: "1 cup Rice Gravy", "1 Apple Peanut Butter". */
+function isTopping(name: NameToken, food: NameToken, { unit }: FoodAmount): boolean {
+  if (unit === "tbsp" || unit === "tsp") return false;
+  const isBase = hasCategory(food, unit === null ? COUNTED_BASE_CATEGORIES : ["grain", "salad"]);
+  return isUsualAddition(food, name) || (isBase && isKindOf(name, TOPPINGS));
+}
+
 /** True for "Latte and Lemon Cake", and false for "Garlic and Onion Pistachios", whose "and" joins two varieties. */
 function isJoinedByAnd(head: NameToken, { foods }: Field): boolean {
   return foods.some(({ head: name, link, text }, index) => {
@@ -33,7 +43,7 @@ function isJoinedByAnd(head: NameToken, { foods }: Field): boolean {
 }
 
 /** True when a line in the form of one name has a food that is no part of `head`: "Wendy's - Burger, Fries". */
-export function isMealList(head: NameToken, { unit }: FoodAmount, fields: Field[], context: ParseContext): boolean {
+export function isMealList(head: NameToken, amount: FoodAmount, fields: Field[], context: ParseContext): boolean {
   const foodFields = listFoodFields(fields).filter(({ link }) => link !== "with" && link !== "or");
   const headField = foodFields.find(({ foods }) => foods.some(phrase => phrase.head === head));
   const names = foodFields.flatMap(({ foods }) => foods.map(phrase => phrase.head));
@@ -45,10 +55,8 @@ export function isMealList(head: NameToken, { unit }: FoodAmount, fields: Field[
       .filter(phrase => !isPartOfHead(phrase.head))
       .map(({ head: name }) => (names.indexOf(name) < names.indexOf(head) ? [name, head] : [head, name]));
 
-  // "1 cup Rice Gravy" is a food and its topping, whereas a spoon measures only the topping.
-  const hasTopping = (field: Field): boolean =>
-    unit !== "tbsp" && unit !== "tsp" && listPairs(field).some(pair => isUsualAddition(...pair));
-  if (headField && (isJoinedByAnd(head, headField) || hasTopping(headField))) return true;
+  if (headField && isJoinedByAnd(head, headField)) return true;
+  if (headField && listPairs(headField).some(([food, next]) => isTopping(next, food, amount))) return true;
 
   const pairs = foodFields
     .filter(field => field !== headField)

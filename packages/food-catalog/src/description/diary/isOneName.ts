@@ -1,5 +1,6 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
+import type { FoodAmount } from "../../amounts/units";
 import { canBeVarietyOf } from "../../text/productKinds";
 import { createNounList, createWordList } from "../../text/wordList";
 import {
@@ -19,6 +20,7 @@ import {
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
 import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
+import { isExcessiveAmount } from "./isExcessiveAmount";
 import { isKindOfClass, isProduct } from "./selectMainName";
 import { type Field } from "./splitFields";
 
@@ -27,7 +29,7 @@ const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldD
 const PLAIN_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "grain", "egg", "fat", "hotDrink"];
 /** Nouns that a food of their own category narrows: "Cheese, Brie". */
 const GROUP_NOUNS = createWordList(`cheese, fish, nuts, seeds, soda, juice, soup, spice, candy, cereal, pastry, cookies,
-  crackers, greens, squash, beef, pork, lamb`);
+  bread, crackers, greens, squash, beef, pork, lamb`);
 /** Nouns that any ingredient narrows: "Sauce, Honey Mustard". */
 const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus, salsa, oil");
 
@@ -44,10 +46,11 @@ function isListPair(first: NameToken, second: NameToken): boolean {
   );
 }
 
-function isCompound({ foods }: Field): boolean {
+function isCompound({ foods }: Field, amount: FoodAmount): boolean {
   return foods.every(({ head, link }, index) => {
     const previous = foods[index - 1];
     if (previous === undefined || (link !== "and" && !isListPair(previous.head, head))) return true;
+    if (link !== "and" && !isPlural(previous.head.text) && isExcessiveAmount(amount, previous.head)) return true;
     const product = foods[0]?.head ?? head;
     const followsProduct = link !== "and" || index > 1;
     return (
@@ -106,9 +109,9 @@ function qualifiesNoun({ link, foods }: Field, noun: NameToken, context: ParseCo
 }
 
 /** True when the foods of `fields` start as one name does, in normal or inverted order. */
-export function isOneName(fields: Field[], context: ParseContext): boolean {
+export function isOneName(fields: Field[], amount: FoodAmount, context: ParseContext): boolean {
   const [first, second] = listFoodFields(fields);
   const noun = first?.foods.at(-1)?.head;
-  if (first === undefined || noun === undefined || !isCompound(first)) return false;
+  if (first === undefined || noun === undefined || !isCompound(first, amount)) return false;
   return second === undefined || qualifiesNoun(second, noun, context);
 }

@@ -1,9 +1,8 @@
-import { isStandardAmount } from "../../amounts/units";
 import { canBeVarietyOf } from "../../text/productKinds";
 import {
   findName,
   FLAVOR_CATEGORIES,
-  getHeadNoun,
+ 
   hasCategory,
   isBrand,
   isDish,
@@ -17,6 +16,7 @@ import type { NameToken, ParseContext, Phrase } from "../types";
 import { CLASS_NOUNS } from "../words/foodNouns";
 import { findDatabaseName } from "./findDatabaseName";
 import { findImpliedHead } from "./findImpliedHead";
+import { findReorderedName } from "./findReorderedName";
 import { isMealList } from "./isMealList";
 import { isOneName } from "./isOneName";
 import { mergeFields } from "./mergeFields";
@@ -71,11 +71,9 @@ function isTitleCase({ name, isCapitalized }: DiaryLine, phrases: Phrase[]): boo
 }
 
 /** The unit names the food when the name gives only its flavor or filling: "1 bar Caramel Sea Salt". */
-function selectHead({ amount, nouns }: Measure, fields: Field[], context: ParseContext): NameToken | null {
-  const headNouns = [...nouns.map(({ text }) => text), isStandardAmount(amount) ? "" : (amount.unit ?? "")].map(
-    getHeadNoun,
-  );
-  const head = selectMainName(fields, headNouns);
+function selectHead(measure: Measure, fields: Field[], context: ParseContext): NameToken | null {
+  const { amount, nouns } = measure;
+  const head = selectMainName(fields, measure);
   const unitName = nouns[0] ?? (amount.unit === "bar" ? findName(context, "bar") : null);
   if (head === null || unitName === null || !isProduct(unitName)) return head ?? unitName;
   const isFilling = isDish(unitName) && !isProduct(head);
@@ -99,9 +97,9 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   if (phrases.some(needsFreeTextRules)) return null;
   if (!isCopied && (measure.nouns.length > 0 || phrases.filter(hasHead).slice(1).some(hasOwnQuantity))) return null;
 
-  const databaseName = findDatabaseName(line, fields, context);
+  const databaseName = findDatabaseName(line, fields, context) ?? findReorderedName(line, nameTokens, context);
   const isExportedName = line.isExported && !LINKED_FOODS_PATTERN.test(line.name);
-  const isName = isCopied || (isTitleCase(line, phrases) && (isExportedName || isOneName(fields, context)));
+  const isName = isCopied || (isTitleCase(line, phrases) && (isExportedName || isOneName(fields, measure.amount, context)));
   const isPlain =
     phrases.length === 1 &&
     measureTokens.length === 1 &&

@@ -1,8 +1,11 @@
-import { canBeVarietyOf } from "../../text/productKinds";
+import { isStandardAmount } from "../../amounts/units";
+import { canBeVarietyOf, isTrailingVariety } from "../../text/productKinds";
 import { getNameKey } from "../../text/tokenize";
 import { getHeadNoun, hasCategory, isBrand, isDish, isDrink, isFlavor, isFlavoredBrand, isProtein } from "../names";
 import type { NameToken } from "../types";
 import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
+import { isExcessiveAmount } from "./isExcessiveAmount";
+import type { Measure } from "./readMeasure";
 import type { Field } from "./splitFields";
 
 interface Candidate {
@@ -25,20 +28,20 @@ export function isKindOfClass(name: NameToken, noun: NameToken): boolean {
   return isNounOf || (name.category === noun.category && isClass(noun.text) && !isClass(name.text));
 }
 
-/** A dessert that ends a compound is its noun, unless a brand precedes it: "Yogurt Cake", "Halo Top Birthday Cake". */
 function hasVariety({ name, field }: Candidate, other: Candidate): boolean {
-  const isDessert = isProduct(other.name) && hasCategory(other.name, ["dessert", "sweet"]);
-  return canBeVarietyOf(other.name, name) && (field !== other.field || isBrand(name) || !isDessert);
+  return field === other.field ? isTrailingVariety(other.name, name) : canBeVarietyOf(other.name, name);
 }
 
 /** True when a name of several foods can be about `name`, as it can about a soup or a shrimp but not a cheese. */
 function canBeNoun({ name, field }: Candidate, other: Candidate): boolean {
   if (field !== other.field) return isProduct(name);
-  return isProduct(name) || isProtein(name) || isDrink(name) || canBeVarietyOf(other.name, name);
+  return isProduct(name) || (isProtein(name) && name.text !== "bacon") || isDrink(name) || canBeVarietyOf(other.name, name);
 }
 
-/** Returns the name of the main food. `measureNouns` are the head nouns of the line's measure. */
-export function selectMainName(fields: Field[], measureNouns: string[]): NameToken | null {
+/** Returns the name of the main food. */
+export function selectMainName(fields: Field[], { amount, nouns }: Measure): NameToken | null {
+  const unit = isStandardAmount(amount) ? null : amount.unit;
+  const measureNouns = [...nouns.map(({ text }) => text), unit ?? ""].map(getHeadNoun);
   // In order of precedence. The first rule that holds for only one of two candidates selects it.
   const rules: ((candidate: Candidate, other: Candidate) => boolean)[] = [
     ({ field }) => field.link !== "with" && field.link !== "contents",
@@ -51,6 +54,7 @@ export function selectMainName(fields: Field[], measureNouns: string[]): NameTok
     ({ name }, other) => name.category === "coldDrink" && isBrand(name) && isDrink(other.name),
     ({ name }) => !AMBIGUOUS_FLAVORS.has(name.text) && name.typedText === undefined,
     canBeNoun,
+    ({ name }) => !isExcessiveAmount(amount, name),
   ];
 
   function selectCandidate(first: Candidate, second: Candidate): Candidate {

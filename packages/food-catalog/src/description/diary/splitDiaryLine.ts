@@ -8,7 +8,7 @@ export interface DiaryLine {
   maker: string;
   /** True when `measure` has more than a quantity, a size and a common unit. */
   hasNote: boolean;
-  /** A capital letter after an amount starts a copied name. A typed list of foods rarely has one there. */
+  /** A capital letter or a maker after an amount starts a copied name. A typed list of foods rarely has one there. */
   isCapitalized: boolean;
   /** True when `measure` is in a form that apps print and people rarely type: "0.33 cup", "3 ounces", "1 Buns". */
   isExported: boolean;
@@ -42,12 +42,13 @@ export function splitDiaryLine(line: string): DiaryLine | null {
   const measure = line.slice(0, nameIndex).replace(/ \d+ $/, " ");
   const hasNote = nameIndex !== otherWords[0]?.index || /[a-z].*\d|[,(]/i.test(measure);
   const name = line.slice(measure.length);
+  const maker = /^\((.+?)\) /.exec(name)?.[1] ?? "";
   return {
     measure,
     name,
-    maker: /^\((.+?)\) /.exec(name)?.[1] ?? "",
+    maker,
     hasNote,
-    isCapitalized: capitalizedWord !== undefined,
+    isCapitalized: capitalizedWord !== undefined || maker !== "",
     isExported: EXPORTED_AMOUNT_PATTERN.test(line),
   };
 }

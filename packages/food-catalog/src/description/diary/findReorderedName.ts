@@ -1,0 +1,27 @@
+import { extractTerms } from "../../text/tokenize";
+import { createName, isFlavoredBrand } from "../names";
+import { hasUnrequestedForm } from "../phrases/refineFood";
+import type { NameToken, ParseContext, Token } from "../types";
+import type { DiaryLine } from "./splitDiaryLine";
+
+const LINK_PATTERN = /[,:&+]| - |\b(and|with|w|on|no|or)\b/i;
+
+/**
+ * Returns the common food whose name has the words of `line` in another order, or has a word that is otherwise
+ * grammar: "Quesadilla Chicken", "Pork Chop Smothered", "Decaf".
+ */
+export function findReorderedName(line: DiaryLine, tokens: Token[], context: ParseContext): NameToken | null {
+  const names = tokens.filter(token => token.type === "name");
+  const text = (names.length === 0 ? line.name.replace(`(${line.maker})`, "") : line.name).toLowerCase();
+  const isPlainName = names.length === 1 && tokens.every(({ type }) => type !== "separator" && type !== "word");
+  if (!line.isCapitalized || isPlainName || names.some(isFlavoredBrand) || LINK_PATTERN.test(text)) return null;
+  if (names.some(name => !text.includes(name.typedText ?? name.text))) return null;
+
+  const match = context.catalog.matchFood(text, context);
+  if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;
+  const { name } = match.food;
+  const isPartOfName = names.length === 0 && extractTerms(text).every(term => extractTerms(name).includes(term));
+  // A dish can have every food of a list: "Eggs Bacon".
+  const isOneFood = !LINK_PATTERN.test(name) && context.catalog.findFoodByName(name)?.isCommon;
+  return isOneFood && (match.isConfident || isPartOfName) ? createName(name.toLowerCase(), match.food) : null;
+}
