@@ -1,6 +1,12 @@
 import type { CatalogData } from "../data/catalogData";
 import type { MatchType, QueryWord, WordRole } from "../text/interpretQuery";
-import { type Candidate, findFullMatches, findPartialMatches, findWordPostings, type WordPostings } from "./findCandidates";
+import {
+  type Candidate,
+  findFullMatches,
+  findPartialMatches,
+  findWordPostings,
+  type WordPostings,
+} from "./findCandidates";
 import { findMainWords } from "./findMainWords";
 import { indexQuery, type NameFit, scoreNames } from "./scoreNames";
 
@@ -19,7 +25,13 @@ const MATCH_PENALTIES: Record<MatchType, number> = {
 };
 /** For a lone word that starts a longer one, which is likelier than a typo: "prot" is "protein", not "port". */
 const PREFIX_MATCH_PENALTIES: Record<MatchType, number> = { ...MATCH_PENALTIES, closeTypo: 10 };
-const UNMATCHED_WORD_PENALTIES: Record<WordRole, number> = { optional: 1, variety: 4, accompaniment: 5, modifier: 7, head: 11 };
+const UNMATCHED_WORD_PENALTIES: Record<WordRole, number> = {
+  optional: 1,
+  variety: 4,
+  accompaniment: 5,
+  modifier: 7,
+  head: 11,
+};
 /** A missing required word has a higher penalty when fewer foods than this have it, because it is more specific. */
 const COMMON_WORD_FOOD_COUNT = 300;
 const RARITY_WEIGHT = 0.8;
@@ -38,7 +50,13 @@ function compareByScore(first: RankedFood, second: RankedFood): number {
   return second.score - first.score || first.foodIndex - second.foodIndex;
 }
 
-function rankCandidates(data: CatalogData, words: QueryWord[], dialect: number, postings: WordPostings[], candidates: Candidate[]): RankedFood[] {
+function rankCandidates(
+  data: CatalogData,
+  words: QueryWord[],
+  dialect: number,
+  postings: WordPostings[],
+  candidates: Candidate[],
+): RankedFood[] {
   const query = indexQuery(data, words, dialect);
   const unmatchedPenalties = words.map((word, index) =>
     getUnmatchedPenalty(word, postings[index]?.foodIndexes.length ?? 0),

@@ -57,6 +57,7 @@ const ACCOMPANIMENT_PREPOSITIONS = new Set(["with", "in", "on"]);
 const NEGATIONS = new Set(["no", "without"]);
 const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 30;
+const MIN_PHONETIC_TYPO_LENGTH = 6;
 const MAX_SHORT_PREFIX_LENGTH = 3;
 
 function findMatchTypes(vocabulary: Vocabulary, word: string, compounds: string[]): Map<string, MatchType> {
@@ -79,7 +80,10 @@ function interpretWord(vocabulary: Vocabulary, word: string, compounds: string[]
   if (matchTypesByTerm.size === 0) {
     const parts = splitCompound(vocabulary, word);
     if (parts) return parts.flatMap(part => interpretWord(vocabulary, part, [], role));
-    const terms = [...findDistantCorrections(vocabulary, word), ...findPhoneticCorrections(vocabulary, word)];
+    const terms = [
+      ...findDistantCorrections(vocabulary, word),
+      ...(word.length >= MIN_PHONETIC_TYPO_LENGTH ? findPhoneticCorrections(vocabulary, word) : []),
+    ];
     for (const term of terms) matchTypesByTerm.set(term, "distantTypo");
   }
   return [{ text: word, role: OPTIONAL_TERMS.has(stemWord(word)) ? "optional" : role, matchTypesByTerm }];

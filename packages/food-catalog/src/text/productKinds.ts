@@ -10,8 +10,8 @@ export interface TypedName {
   category: FoodCategory | null;
 }
 
-const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, cream,
-  spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, meringue`;
+const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, heavy cream,
+  spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, buttermilk, meringue`;
 const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, crisp, cookie, cookie dough, cinnamon roll,
   ice cream, peanut butter cup, smores`;
 const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, seed, honey";
@@ -25,17 +25,21 @@ const PRODUCT_KINDS = (
       "bar, cereal, yogurt, skyr, ice cream, soft serve, gelato, sherbet, sorbet",
       `${DESSERT_VARIETIES}, sweet, coffee, mocha, grain, pretzel`,
     ],
-    ["dessert, cookie, breakfast biscuit, applesauce, muffin, candy, gummy, mix", SWEET_VARIETIES],
+    [
+      "dessert, cookie, breakfast biscuit, applesauce, jam, muffin, bagel, waffle, pancake, candy, gummy, mix",
+      SWEET_VARIETIES,
+    ],
     ["snack, cracker", `${SAVORY_VARIETIES}, chocolate, caramel, pizza`],
-    ["almond, cashew, peanut, pistachio", "condiment, honey, toffee"],
+    ["almond, cashew, peanut, pistachio", "condiment, honey, toffee, cocoa"],
     [
       "dip, hummus, salsa, guacamole, sauce, dressing, mayonnaise, cream cheese, margarine",
       `${SAVORY_VARIETIES}, mainDish`,
     ],
     [
-      "soup, salad, pizza, sandwich, mainDish, omelet, dumpling, falafel",
+      "soup, salad, pizza, sandwich, mainDish, omelet, noodle, stuffing, dumpling, falafel",
       `${SAVORY_VARIETIES}, meat, poultry, fish, egg, grain, legume`,
     ],
+    ["sausage", "vegetable, cheese, apple"],
     ["bread", "seed, grain"],
   ] as const
 ).map(([products, varieties]) => ({ products: createNounList(products), varieties: createNounList(varieties) }));

@@ -58,6 +58,7 @@ test.each([
   ["1 tablespoon Peanut Butter, Apple", ["peanut butter", "apple"]],
   ["1 Yogurt, Banana", ["yogurt", "banana"]],
   ["1 Apple Peanut Butter", ["apple", "peanut butter"]],
+  ["1 cup Rice Gravy", ["rice", "gravy"]],
   ["1 cup Salad Ranch", ["salad", "ranch"]],
   ["2 tacos Coke", ["taco", "cola"]],
 ])("keeps the foods of %j separate", (description, names) => {

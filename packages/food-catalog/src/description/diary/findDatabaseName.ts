@@ -4,8 +4,8 @@ import { isFragment } from "../phrases/phrase";
 import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
 import { LEADING_NOUNS } from "../words/foodNouns";
-import type { DiaryLine } from "./splitDiaryLine";
-import { type Field, hasUnknownWord } from "./splitFields";
+import type { ParsedLine } from "./parseLine";
+import { hasUnknownWord } from "./splitFields";
 
 /** Words of USDA's names that the catalog does not index. */
 const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry heat\b|\(?\bincludes .*/gi;
@@ -13,7 +13,7 @@ const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry hea
 const MIN_UNMISTAKABLE_FIELD_COUNT = 5;
 
 /** In lowercase, parts that each name a food more often form a list: "60 g bread, cheese". */
-function canBeInverted({ name, isCapitalized }: DiaryLine, fields: Field[]): boolean {
+function canBeInverted({ name, isCapitalized, fields }: ParsedLine): boolean {
   const [noun = "", ...qualifiers] = name.split(/, ?/);
   if (qualifiers.length === 0 || isCapitalized) return qualifiers.length > 0;
   if (fields.slice(1).every(({ phrases }) => phrases.every(isFragment))) return false;
@@ -22,8 +22,9 @@ function canBeInverted({ name, isCapitalized }: DiaryLine, fields: Field[]): boo
 }
 
 /** Returns the food that has every word of a name in a food database's order: "Pork, loin, chop, lean". */
-export function findDatabaseName(line: DiaryLine, fields: Field[], context: ParseContext): NameToken | null {
-  if (!canBeInverted(line, fields)) return null;
+export function findDatabaseName(line: ParsedLine, context: ParseContext): NameToken | null {
+  if (!canBeInverted(line)) return null;
+  const { fields } = line;
   const text = line.name.replace(UNINDEXED_PATTERN, "").toLowerCase();
   const match = context.catalog.matchFood(text, context);
   if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;

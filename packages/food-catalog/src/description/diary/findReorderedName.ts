@@ -1,8 +1,8 @@
-import { extractTerms } from "../../text/tokenize";
+import { getNameKey } from "../../text/tokenize";
 import { createName, isFlavoredBrand } from "../names";
 import { hasUnrequestedForm } from "../phrases/refineFood";
-import type { NameToken, ParseContext, Token } from "../types";
-import type { DiaryLine } from "./splitDiaryLine";
+import type { NameToken, ParseContext } from "../types";
+import type { ParsedLine } from "./parseLine";
 
 const LINK_PATTERN = /[,:&+]| - |\b(and|with|w|on|no|or)\b/i;
 
@@ -10,7 +10,8 @@ const LINK_PATTERN = /[,:&+]| - |\b(and|with|w|on|no|or)\b/i;
  * Returns the common food whose name has the words of `line` in another order, or has a word that is otherwise
  * grammar: "Quesadilla Chicken", "Pork Chop Smothered", "Decaf".
  */
-export function findReorderedName(line: DiaryLine, tokens: Token[], context: ParseContext): NameToken | null {
+export function findReorderedName(line: ParsedLine, context: ParseContext): NameToken | null {
+  const tokens = line.nameTokens;
   const names = tokens.filter(token => token.type === "name");
   const text = (names.length === 0 ? line.name.replace(`(${line.maker})`, "") : line.name).toLowerCase();
   const isPlainName = names.length === 1 && tokens.every(({ type }) => type !== "separator" && type !== "word");
@@ -20,8 +21,8 @@ export function findReorderedName(line: DiaryLine, tokens: Token[], context: Par
   const match = context.catalog.matchFood(text, context);
   if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;
   const { name } = match.food;
-  const isPartOfName = names.length === 0 && extractTerms(text).every(term => extractTerms(name).includes(term));
+  const startsName = names.length === 0 && getNameKey(name).startsWith(getNameKey(text));
   // A dish can have every food of a list: "Eggs Bacon".
   const isOneFood = !LINK_PATTERN.test(name) && context.catalog.findFoodByName(name)?.isCommon;
-  return isOneFood && (match.isConfident || isPartOfName) ? createName(name.toLowerCase(), match.food) : null;
+  return isOneFood && (match.isConfident || startsName) ? createName(name.toLowerCase(), match.food) : null;
 }

@@ -7,6 +7,7 @@ import { hasCategory, isComposite, isDish, isDrink, isFlavor, isKindOf, isProtei
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
 import { isQualifier, isSameKind, listFoodFields } from "./isOneName";
+import type { ParsedLine } from "./parseLine";
 import { type Field, hasUnknownWord } from "./splitFields";
 
 const SWEET_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
@@ -43,7 +44,7 @@ function isJoinedByAnd(head: NameToken, { foods }: Field): boolean {
 }
 
 /** True when a line in the form of one name has a food that is no part of `head`: "Wendy's - Burger, Fries". */
-export function isMealList(head: NameToken, amount: FoodAmount, fields: Field[], context: ParseContext): boolean {
+export function isMealList(head: NameToken, { amount, fields }: ParsedLine, context: ParseContext): boolean {
   const foodFields = listFoodFields(fields).filter(({ link }) => link !== "with" && link !== "or");
   const headField = foodFields.find(({ foods }) => foods.some(phrase => phrase.head === head));
   const names = foodFields.flatMap(({ foods }) => foods.map(phrase => phrase.head));

@@ -22,7 +22,7 @@ import type { NameToken, ParseContext } from "../types";
 import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
 import { isExcessiveAmount } from "./isExcessiveAmount";
 import { isKindOfClass, isProduct } from "./selectMainName";
-import { type Field } from "./splitFields";
+import type { Field } from "./splitFields";
 
 const FLAVORED_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut", "dairy", "cereal"];
 /** Foods of these categories are rarely named after another food. */

@@ -5,7 +5,7 @@ import { getHeadNoun, hasCategory, isBrand, isDish, isDrink, isFlavor, isFlavore
 import type { NameToken } from "../types";
 import { AMBIGUOUS_FLAVORS, AMBIGUOUS_HEADS, ANIMALS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 import { isExcessiveAmount } from "./isExcessiveAmount";
-import type { Measure } from "./readMeasure";
+import type { ParsedLine } from "./parseLine";
 import type { Field } from "./splitFields";
 
 interface Candidate {
@@ -35,11 +35,13 @@ function hasVariety({ name, field }: Candidate, other: Candidate): boolean {
 /** True when a name of several foods can be about `name`, as it can about a soup or a shrimp but not a cheese. */
 function canBeNoun({ name, field }: Candidate, other: Candidate): boolean {
   if (field !== other.field) return isProduct(name);
-  return isProduct(name) || (isProtein(name) && name.text !== "bacon") || isDrink(name) || canBeVarietyOf(other.name, name);
+  return (
+    isProduct(name) || (isProtein(name) && name.text !== "bacon") || isDrink(name) || canBeVarietyOf(other.name, name)
+  );
 }
 
 /** Returns the name of the main food. */
-export function selectMainName(fields: Field[], { amount, nouns }: Measure): NameToken | null {
+export function selectMainName({ fields, amount, nouns }: ParsedLine): NameToken | null {
   const unit = isStandardAmount(amount) ? null : amount.unit;
   const measureNouns = [...nouns.map(({ text }) => text), unit ?? ""].map(getHeadNoun);
   // In order of precedence. The first rule that holds for only one of two candidates selects it.

@@ -1,0 +1,61 @@
+import { canBeVarietyOf } from "../../text/productKinds";
+import { findName, FLAVOR_CATEGORIES, hasCategory, isBrand, isDish } from "../names";
+import type { NameToken, ParseContext } from "../types";
+import { findDatabaseName } from "./findDatabaseName";
+import { findImpliedHead } from "./findImpliedHead";
+import { findReorderedName } from "./findReorderedName";
+import { isExcessiveAmount } from "./isExcessiveAmount";
+import { isMealList } from "./isMealList";
+import { isOneName } from "./isOneName";
+import type { ParsedLine } from "./parseLine";
+import { isProduct, selectMainName } from "./selectMainName";
+
+interface LineHead {
+  head: NameToken;
+  /** True when the food of `head` accounts for every word of the line. */
+  isFullMatch: boolean;
+}
+
+/** Matches "with" anywhere, and "and" or "on" before the first comma: "Toast and Eggs", but not "Dip, Kale and Feta". */
+const LINKED_FOODS_PATTERN = /\b(with|w)\b|^[^,]*(\b(and|on)\b|[&+])/i;
+
+/** One capital letter may be only that of a brand in a typed list: "2 Weetabix banana coffee". */
+function isBrandInList({ name, nameTokens }: ParsedLine): boolean {
+  const mainText = name.replace(/\(.*?\)/g, "");
+  const [first, ...others] = nameTokens.filter(token => token.type === "name");
+  if (first === undefined || !isBrand(first) || name.includes(",")) return false;
+  return others.some(({ text }) => mainText.includes(` ${text}`));
+}
+
+function hasFormOfOneName(line: ParsedLine, context: ParseContext): boolean {
+  if (line.isCopied) return true;
+  if (!line.isCapitalized || isBrandInList(line)) return false;
+  return (line.isExported && !LINKED_FOODS_PATTERN.test(line.name)) || isOneName(line.fields, line.amount, context);
+}
+
+/** The unit names the food when the name gives only its flavor or filling: "1 bar Caramel Sea Salt". */
+function selectHead(line: ParsedLine, context: ParseContext): NameToken | null {
+  const head = selectMainName(line);
+  const unitName = line.nouns[0] ?? (line.amount.unit === "bar" ? findName(context, "bar") : null);
+  if (head === null || unitName === null || !isProduct(unitName)) return head ?? unitName;
+  const isFilling = isDish(unitName) && !isProduct(head);
+  return (isFilling || hasCategory(head, FLAVOR_CATEGORIES)) && canBeVarietyOf(head, unitName) ? unitName : head;
+}
+
+function findFullMatch(line: ParsedLine, context: ParseContext): NameToken | null {
+  const databaseName = findDatabaseName(line, context);
+  const reorderedName = databaseName ? null : findReorderedName(line, context);
+  // "1 cup Salad Ranch" is not a cup of ranch salad dressing.
+  const isTopping = reorderedName?.category === "condiment" && isExcessiveAmount(line.amount, reorderedName);
+  return databaseName ?? (isTopping ? null : reorderedName);
+}
+
+/** Returns the one food that `line` names, or null when it lists several or the free text rules read it as well. */
+export function findLineHead(line: ParsedLine, context: ParseContext): LineHead | null {
+  const impliedHead = line.isCapitalized ? findImpliedHead(line, context) : null;
+  const fullMatch = impliedHead ? null : findFullMatch(line, context);
+  if (fullMatch) return { head: fullMatch, isFullMatch: true };
+
+  const head = impliedHead ?? (!line.isPlain && hasFormOfOneName(line, context) ? selectHead(line, context) : null);
+  return head && !isMealList(head, line, context) ? { head, isFullMatch: false } : null;
+}
