@@ -132,6 +132,7 @@ describe("brands", () => {
     ["greggs sausage roll", "Sausage roll"],
     ["sainsburys hummus", "Hummus"],
     ["starbucks", "Coffee"],
+    ["cold stone", "Vanilla ice cream"],
     ["Zaxby's", "Chicken tenders"],
   ])("leads from %s to the generic food", (query, expectedName) => {
     expect(searchNames(query, 1)).toEqual([expectedName]);

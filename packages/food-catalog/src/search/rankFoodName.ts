@@ -22,6 +22,9 @@ export function rankFoodName(data: CatalogData, foodName: string, dialect: numbe
     return { words, rankedFoods: rankFoods(data, words, dialect), omitsCompany: text !== foodName };
   }
 
+  const chainFood = findChainFood(foodName);
+  if (chainFood !== "") return rankText(chainFood);
+
   const ranking = rankText(foodName);
   const hasEveryWord = ranking.rankedFoods[0]?.matchTypes.every(
     (matchType, index) =>
@@ -29,5 +32,5 @@ export function rankFoodName(data: CatalogData, foodName: string, dialect: numbe
   );
   if (hasEveryWord) return ranking;
   const genericName = removeCompanyNames(foodName);
-  return genericName === foodName.trim() ? ranking : rankText(genericName || findChainFood(foodName));
+  return genericName === foodName.trim() ? ranking : rankText(genericName);
 }

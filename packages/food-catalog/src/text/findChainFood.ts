@@ -1,9 +1,8 @@
-import { getNameKey } from "./tokenize";
+import { createFoodLookup } from "./createFoodLookup";
+
+const findFood = createFoodLookup(() => require("../../data/chainFoods.json"));
 
 /** Returns the kind of food that the chain `name` is known for, or "" for any other name. */
 export function findChainFood(name: string): string {
-  const chainsByFood: Record<string, string[]> = require("../../data/chainFoods.json");
-  const nameKey = getNameKey(name);
-  const entry = Object.entries(chainsByFood).find(([, chains]) => chains.some(chain => getNameKey(chain) === nameKey));
-  return entry?.[0] ?? "";
+  return findFood(name) ?? "";
 }

@@ -13,7 +13,7 @@ export interface TypedName {
 const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, heavy cream,
   spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, buttermilk, meringue`;
 const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, crisp, cookie, cookie dough, cinnamon roll,
-  ice cream, peanut butter cup, smores`;
+  cream, peanut butter cup, smores`;
 const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, seed, honey";
 
 /** Kinds of product, and the foods that their varieties are named after. An entry is a noun or a category. */

@@ -23,6 +23,7 @@ export function findImpliedHead(
 
   // USDA may have the product itself: "(Post) Honeycomb".
   const match = context.catalog.matchFood(name, context);
-  const isSameProduct = match?.unmatchedWords.length === 0 && match.food.category === product.category;
+  if (match === null || match.unmatchedWords.length > 0 || match.food.category !== product.category) return product;
+  const isSameProduct = product.category === "cereal" || mentionsName(match.food.name, product);
   return isSameProduct ? createName(match.food.name.toLowerCase(), match.food) : product;
 }

@@ -1,4 +1,4 @@
-import { getNameKey } from "../../text/tokenize";
+import { extractTerms } from "../../text/tokenize";
 import { createName, isFlavoredBrand } from "../names";
 import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
@@ -21,7 +21,9 @@ export function findReorderedName(line: ParsedLine, context: ParseContext): Name
   const match = context.catalog.matchFood(text, context);
   if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;
   const { name } = match.food;
-  const startsName = names.length === 0 && getNameKey(name).startsWith(getNameKey(text));
+  const [typedTerms, nameTerms] = [extractTerms(text), extractTerms(name)];
+  const startsName =
+    names.length === 0 && typedTerms[0] === nameTerms[0] && typedTerms.every(term => nameTerms.includes(term));
   // A dish can have every food of a list: "Eggs Bacon".
   const isOneFood = !LINK_PATTERN.test(name) && context.catalog.findFoodByName(name)?.isCommon;
   return isOneFood && (match.isConfident || startsName) ? createName(name.toLowerCase(), match.food) : null;

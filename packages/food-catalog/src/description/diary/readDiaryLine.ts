@@ -17,5 +17,5 @@ export function readDiaryLine(text: string, context: ParseContext): Phrase[] | n
   const { head, isFullMatch } = lineHead;
   const amount = calculateLineAmount(line, line.nameTokens, head);
   const main = createPhrase("clause", { text: line.amountText, modifiers: line.descriptors });
-  return mergeFields({ ...main, head, amount }, line.fields, isFullMatch);
+  return mergeFields({ ...main, head, amount }, line, isFullMatch);
 }

@@ -20,7 +20,7 @@ const AMOUNT_WORD_PATTERN = /^([^a-z]*\d[^%]*|[¼-¾]|fl|fluid|of|small|medium|l
 /** Matches a word, or parentheses that hold no brand. */
 const WORD_PATTERN = /\((?:[^A-Z)]|[^)\d]*\d)[^)]*\)|\S+/g;
 /** Before a capital letter, these show that it starts a later food of a list: "2 eggs, Coke". */
-const OPEN_LIST_PATTERN = /([,:;+&-]|\b(with|w\/?|on|in|at|from|an?|some)) *$/;
+const OPEN_LIST_PATTERN = /([,:;+&-]|\b(with|w\/?|on|in|at|from|an?|some)|\bof [a-z].*) *$/;
 const EXPORTED_AMOUNT_PATTERN = /^(0\.|\d+\.\d\d|1 [A-Z][a-z]+[^su]s,|\S+ (ounce|gram|tablespoon|teaspoon|piece)s? )/;
 
 /** Any other size or unit may start a name: "Big Mac", "Pot Roast". */
