@@ -77,6 +77,17 @@ test.each([
   ["0.5 cheese quesadilla", "half a cheese quesadilla"],
   ["1/4 cheese pizza", "a quarter of a pizza"],
   ["1/2 egg sandwich", "half an egg sandwich"],
+  ["2 coffees with 2 sugars each", "2 coffees, 4 sugars"],
+  ["2 rice cakes each with 1 tbsp jam", "2 rice cakes, 2 tbsp jam"],
+  ["3 coffees, 2 with milk", "3 coffees with milk"],
+  ["80g rice weighed dry", "80 g dry rice"],
+  ["100g pasta before cooking", "100 g dry pasta"],
+  ["1 sm. orange", "1 small orange"],
+  ["2 out of 3 tacos", "2 tacos"],
+  ["2 slices from a large pizza", "2 slices of pizza"],
+  ["1) eggs 2) toast 3) coffee", "eggs, toast, coffee"],
+  ["rice150g chicken200g", "150 g rice, 200 g chicken"],
+  ["2 7ups", "2 sprites"],
 ])("reads %j as %j", (description, plainDescription) => {
   const foods = listFoods(description);
   expect(foods).not.toEqual([]);

@@ -1,4 +1,5 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
+import { type FoodAmount, isMeasuredAmount } from "../../amounts/units";
 import { findWholeGrams } from "../../amounts/wholeFoods";
 import {
   findName,
@@ -66,6 +67,18 @@ function moveTrailingCount(course: Course): Course {
   return { main: { ...main, amount: last.amount }, additions: [...additions.slice(0, -1), { ...last, amount: null }] };
 }
 
+/** Multiplies the addition of "2 coffees with 2 sugars each" by the count of the main food. */
+function multiplyAdditions({ main, additions }: Course): Course {
+  const itemCount = main.amount && !isMeasuredAmount(main.amount) ? main.amount.quantity : 1;
+  const multiply = (amount: FoodAmount): FoodAmount => ({ ...amount, quantity: amount.quantity * itemCount });
+  return {
+    main,
+    additions: additions.map(phrase =>
+      phrase.amount && phrase.isEach ? { ...phrase, amount: multiply(phrase.amount) } : phrase,
+    ),
+  };
+}
+
 /** True when the dish only introduces its ingredients: "an omelette with 3 eggs", "a smoothie of banana and milk". */
 function isHeading({ main: { head: dish }, additions }: Course): boolean {
   const plainDish = PLAIN_DISHES.find(({ names }) => names.has(dish.text));
@@ -109,7 +122,7 @@ function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
   const isOwnFood = typedCourse.main.head.category === null;
   if (isOwnFood || typedCourse.additions.length === 0) return [typedCourse.main, ...typedCourse.additions];
 
-  const course = moveTrailingFields(moveTrailingCount(typedCourse));
+  const course = multiplyAdditions(moveTrailingFields(moveTrailingCount(typedCourse)));
   const applyAdditionWeights = (additions: Phrase[]): Phrase[] =>
     additions.map(phrase => applyAdditionWeight(course.main, phrase));
   const isMeasured = isWeighed(course.main) || "kcal" in course.main.statedNutrients;

@@ -88,7 +88,7 @@ function isMeasurePerItem(count: FoodAmount, measure: FoodAmount): boolean {
 }
 
 /** Combines two amounts of one food into the more exact one. */
-function mergeAmounts(first: FoodAmount | null, { amount: second, isEach, text }: Phrase): FoodAmount | null {
+function mergeAmounts({ amount: first, head }: Phrase, { amount: second, isEach, text }: Phrase): FoodAmount | null {
   if (first === null || second === null) return first ?? second;
   if (isMeasuredAmount(first))
     return /^x \d+$/.test(text) ? { ...first, quantity: first.quantity * second.quantity } : first;
@@ -97,6 +97,8 @@ function mergeAmounts(first: FoodAmount | null, { amount: second, isEach, text }
       ? { ...second, quantity: first.quantity * second.quantity }
       : second;
   }
+  // The second count of "3 coffees, 2 with milk" is a part of the first.
+  if (head !== null && /^\d+$/.test(text) && second.quantity <= first.quantity) return first;
   const size = first.size ?? second.size;
   const unit = first.unit === null || first.unit === "serving" ? (second.unit ?? first.unit) : first.unit;
   const quantity = first.quantity * second.quantity;
@@ -111,7 +113,7 @@ export function mergePhrases(first: Phrase, second: Phrase): Phrase {
     text: `${first.text} ${second.text}`.trim(),
     head: first.head ?? second.head,
     modifiers: [...first.modifiers, ...second.modifiers],
-    amount: mergeAmounts(first.amount, second),
+    amount: mergeAmounts(first, second),
     isTotalAmount:
       first.isTotalAmount || (first.head === null && first.amount !== null && isListedUnder(first, second)),
     isEach: first.isEach ?? second.isEach,

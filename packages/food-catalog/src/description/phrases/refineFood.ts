@@ -1,12 +1,22 @@
 import { isDryForm } from "../../amounts/findTypicalPortions";
+import { findChainFood } from "../../text/findChainFood";
 import { DIET_TERM, normalizeDietWords } from "../../text/normalizeDietWords";
 import { extractTerms, getNameKey } from "../../text/tokenize";
 import type { CatalogFood } from "../../types";
-import { createName, findIngredients, findName, getHeadNoun, isBrand, isCatalogFood, isNamedAfter } from "../names";
+import {
+  createName,
+  findIngredients,
+  findName,
+  getHeadNoun,
+  isBrand,
+  isCatalogFood,
+  isDish,
+  isNamedAfter,
+} from "../names";
 import type { NameToken, ParseContext, Phrase, WordToken } from "../types";
 import { ANIMALS } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
-import { getTypedName, isArticle } from "./phrase";
+import { getTypedName, isArticle, listUnusedWords } from "./phrase";
 
 /** Each modifier costs one search of the catalog. */
 const MAX_SEARCHED_MODIFIER_COUNT = 4;
@@ -86,12 +96,20 @@ function searchUnknownFood(phrase: Phrase, context: ParseContext): Phrase {
   return { ...phrase, head: createName(name, match.food), modifiers: [], warning: `Closest match for “${name}”.` };
 }
 
+/** An unknown item on a chain's menu is likeliest the dish that the chain is known for. */
+function selectChainDish(phrase: Phrase, context: ParseContext): Phrase {
+  const isUnknown = phrase.head === null && listUnusedWords(phrase).length > 0;
+  const company = isUnknown && phrase.modifiers.find(({ type }) => type === "company");
+  const head = company ? findName(context, findChainFood(company.text)) : null;
+  return head && isDish(head) ? { ...phrase, head, warning: `Closest match for “${phrase.text}”.` } : phrase;
+}
+
 /**
  * Replaces the food of `phrase` by the variety that accounts for the most modifiers: "rice" and "dry" give dry rice.
  * The modifiers that the food does not account for remain.
  */
 export function refineFood(typedPhrase: Phrase, context: ParseContext): Phrase {
-  const phrase = searchUnknownFood(typedPhrase, context);
+  const phrase = selectChainDish(searchUnknownFood(typedPhrase, context), context);
   const { head: typedHead, modifiers } = phrase;
   if (typedHead === null || typedHead.category === null || modifiers.length === 0) return phrase;
 

@@ -69,7 +69,9 @@ export function markAmounts(tokens: Token[]): Token[] {
   let index = 0;
   for (const { amount, startIndex, endIndex } of findAmounts(words)) {
     const text = words.slice(startIndex, endIndex).join(" ");
-    const isEach = words[endIndex] === "each" || words[startIndex - 1] === "each";
+    const isEach =
+      /^([a-z]+ ){0,3}each\b/.test(words.slice(endIndex, endIndex + 4).join(" ")) ||
+      /\beach( with)?$/.test(words.slice(Math.max(0, startIndex - 2), startIndex).join(" "));
     result.push(...tokens.slice(index, startIndex), { type: "amount", text, amount, isEach });
     index = endIndex;
   }

@@ -64,6 +64,7 @@ const CALORIE_RULES: RewriteRule[] = [
 
 /** Numbers that are not amounts: list markers, times, durations, distances, prices, ordinals and names. */
 const OTHER_NUMBER_RULES: RewriteRule[] = [
+  [/ \d[.)] (?<=^1[.)] .*)/, ". "],
   [/^ ?([-•▢]|\d+[.)]) /, ""],
   [/(^|[a-z.,;] )[blds] ?(:|- )/, "$1. "],
   [/\b\d\d?([:.]\d\d)? ?([ap]\.?m|o ?clock|noon)\b|\b\d\d?:\d\d\b|\b\d\d?ish(?= ?([,.]|$|i ))/, ","],
@@ -130,9 +131,12 @@ const NEGATION_RULES: RewriteRule[] = [
 ];
 
 const AMOUNT_RULES: RewriteRule[] = [
-  [/\b(oz|lbs?|tbsp|tsp|fl|approx|dr|mr|st|pcs?)\./, "$1 "],
+  [/\b(oz|lbs?|tbsp|tsp|fl|approx|dr|mr|st|pcs?|sm|med|lg|lrg|pkg|choc|reg|sl)\./, "$1 "],
   [/([\d¼-¾]) ?c\.?(?= [a-z])/, "$1 cup"],
-  [/((?:^| )\d+)(?=[a-z]{3})/, "$1 "],
+  [/(^|[ ,])\d+(?=[a-z]{3})(?!ups)|[a-z]{4}(?=\d)/, "$& "],
+  [/(\d) t\.? (?!bone)/, "$1 tsp "],
+  [/START(\d\d?) (?:out )?of (?:the )?\d\d? (?!MEASURE\b)/, "$1 "],
+  [/\b(COUNT (?:slice|piece|square|bite)s?) (?:from|off) (?=an? )/, "$1 of "],
   [/\b(bite|fun|snack|palm|fist|king) sized?\b/, "$1-size"],
   [/\b(COUNT) (?:more|refills?)END/, "a further $1"],
   [/(,| and| then| had) another(?: one)?END/, " a further 1"],

@@ -3,6 +3,8 @@ import { splitEntries } from "../../text/wordList";
 /** Each wording that the parser knows, and the abbreviations and idioms that stand for it. */
 const VARIANTS_BY_WORDING: Record<string, string> = {
   ",": "comma",
+  "(dry)": "weighed dry, measured dry",
+  "(raw)": "weighed raw, measured raw, before cooking",
   ".": "period, full stop, new line",
   "1/4": "one fourth, a fourth",
   "2 halves": "both halves",
@@ -40,6 +42,7 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   "on an english muffin": "on a muffin",
   pepperoni: "pep",
   pizza: "za",
+  removed: "removed before cooking",
   sandwich: "sammich, sando, sammy",
   "seven layer": "7 layer",
   skewer: "toothpick, toothpicks",
