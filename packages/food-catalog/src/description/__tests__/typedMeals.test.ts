@@ -56,6 +56,7 @@ test.each([
   ["hot chocolate steak coleslaw", ["hot chocolate", "steak", "coleslaw"]],
   ["200 g rice chicken curry", ["rice", "chicken curry"]],
   ["nuggets with pretzels", ["chicken nuggets", "pretzels"]],
+  ["chicken rice and beans", ["chicken breast", "rice", "beans"]],
   ["five guys and cake", ["burger", "cake"]],
   ["half chicken with rice", ["roast chicken", "rice"]],
 ])("counts each food of the list %j", (description, names) => {

@@ -1,7 +1,9 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import {
+  createName,
   hasCategory,
+  isCatalogFood,
   isDish,
   isDrink,
   isFlavor,
@@ -18,7 +20,9 @@ import {
   ANIMALS,
   COMPOUND_HEADS,
   FLAVORING_DRINKS,
+  MIXED_DISHES,
   SERVED_DAIRY,
+  WHOLE_FRUITS,
 } from "../words/foodNouns";
 
 export const SWEET_INGREDIENTS: FoodCategory[] = ["fruit", "nut", "sweet"];
@@ -49,6 +53,7 @@ function canFlavor(name: NameToken, food: NameToken): boolean {
 
 /** True for a dish inside another: "meatloaf sandwich" and "lasagna soup", but not "beef stew soup". */
 function isFillingOf(name: NameToken, food: NameToken): boolean {
+  if (MIXED_DISHES.has(food.text)) return !isDrink(name);
   const canHoldDish = hasCategory(food, ["sandwich", "pizza"]) || (food.category === "soup" && !hasSeveralWords(name));
   return canHoldDish && hasCategory(name, hasSeveralWords(food) ? ["grain"] : ["mainDish", "salad", "grain"]);
 }
@@ -83,4 +88,14 @@ export function describesNextFood(name: NameToken, phrase: Phrase, food: NameTok
   if (amount !== null && ANIMALS.has(name.text) && isProtein(food))
     return !ANIMALS.has(food.text) && food.category !== "fish";
   return AMBIGUOUS_HEADS.has(food.text) && !isKindOf(name, AMBIGUOUS_HEADS) && isIngredientOf(name, food);
+}
+
+/** True when two names that stand alone name a variant of a dish: "turkey sloppy joe", but not "chicken rice and beans". */
+export function namesVariant(name: NameToken, dish: NameToken): boolean {
+  if (isPlural(name.text) || !isCatalogFood(dish.food) || dish.food.recipe === null || isSide(dish)) return false;
+  if (name.category === "fruit") return hasCategory(dish, ["dessert", "cereal"]) && !WHOLE_FRUITS.has(name.text);
+  if (!hasCategory(dish, ["mainDish", "sandwich", "egg"])) return false;
+  if (hasCategory(name, ["vegetable", "legume"])) return !isSide(name) && !name.text.endsWith("potato");
+  const hasMeat = dish.food.recipe.ingredients.some(({ food }) => isProtein(createName("", food)));
+  return isProtein(name) && !hasSeveralWords(name) && hasMeat && !/(rice|beans)$/.test(dish.text);
 }

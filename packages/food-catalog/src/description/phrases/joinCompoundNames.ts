@@ -1,4 +1,4 @@
-import { describesNextFood } from "../compounds/describesNextFood";
+import { describesNextFood, namesVariant } from "../compounds/describesNextFood";
 import { restatesName, selectMoreExactName } from "../compounds/restatesName";
 import { sharesHeadNoun } from "../compounds/sharesHeadNoun";
 import { isFlavor } from "../names";
@@ -13,7 +13,7 @@ function mergeNames(first: Phrase, second: Phrase, head: NameToken, modifier: Na
   return { ...mergePhrases(first, second), text, head, modifiers };
 }
 
-function joinPhrases(first: Phrase, second: Phrase): Phrase | null {
+function joinPhrases(first: Phrase, second: Phrase, third: Phrase | undefined): Phrase | null {
   const [name, food] = [first.head, second.head];
   const isComplete = first.link === "negation" || "kcal" in first.statedNutrients;
   if (!name || !food || isComplete || food.category === null || second.modifiers.length >= MAX_MODIFIER_COUNT)
@@ -28,7 +28,9 @@ function joinPhrases(first: Phrase, second: Phrase): Phrase | null {
   }
   if (second.link !== "adjacent") return null;
   if (restatesName(name, food)) return mergeNames(first, second, selectMoreExactName(name, food), null);
-  if (describesNextFood(name, first, food)) return mergeNames(first, second, food, name);
+  const isPair = first.link !== "adjacent" && third?.link !== "adjacent";
+  if (describesNextFood(name, first, food) || (isPair && namesVariant(name, food)))
+    return mergeNames(first, second, food, name);
   return isFlavor(food) ? mergeNames(first, second, name, food) : null;
 }
 
@@ -37,7 +39,7 @@ export function joinCompoundNames(phrases: Phrase[]): Phrase[] {
   const reversedPhrases: Phrase[] = [];
   for (const phrase of [...phrases].reverse()) {
     const next = reversedPhrases.at(-1);
-    const joined = next && joinPhrases(phrase, next);
+    const joined = next && joinPhrases(phrase, next, reversedPhrases.at(-2));
     if (joined) reversedPhrases.pop();
     reversedPhrases.push(joined ?? phrase);
   }

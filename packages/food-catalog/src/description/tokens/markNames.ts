@@ -87,16 +87,13 @@ function endsWithUnit(context: ParseContext, { text, food }: NameToken): boolean
 }
 
 /** "Chicken rice" and "pancakes syrup" are names, except in a longer list: "chicken rice broccoli". */
-function isPairInList(
-  context: ParseContext,
-  { text, food, category }: NameToken,
-  neighbors: (string | undefined)[],
-): boolean {
-  const [firstWord = "", ...otherWords] = text.split(" ");
-  if (otherWords.length > 1 || !neighbors.some(word => word && !findWordRole(word) && findName(context, word)))
-    return false;
-  const isPair = /^\w+ (and|with) \w+$/.test(food.name) || (isPlural(firstWord) && category !== "dairy");
-  return isPair && [firstWord, ...otherWords].every(word => findName(context, word));
+function isPairInList(context: ParseContext, name: NameToken, previousWord = "", nextWord = ""): boolean {
+  const [firstWord = "", secondWord = "", ...otherWords] = name.text.split(" ");
+  const isPair = /^\w+ (and|with) \w+$/.test(name.food.name) || (isPlural(firstWord) && name.category !== "dairy");
+  const isOtherFood = (word: string): boolean =>
+    word !== "" && !findWordRole(word) && (findName(context, word)?.food ?? name.food) !== name.food;
+  if (!isPair || otherWords.length > 0 || ![firstWord, secondWord].every(isOtherFood)) return false;
+  return nextWord === "and" || [previousWord, nextWord].some(isOtherFood);
 }
 
 /** Also finds a word that was typed as two: "corn bread". */
@@ -131,7 +128,7 @@ export function markLongNames(tokens: Token[], context: ParseContext): Token[] {
     if (splitsPreviousName(context, words.slice(Math.max(0, startIndex - MAX_OVERLAP_WORD_COUNT), startIndex), name))
       return null;
 
-    if (isPairInList(context, name, [words[startIndex - 1], words[endIndex]])) return null;
+    if (isPairInList(context, name, words[startIndex - 1], words[endIndex])) return null;
 
     const isNegated = findWordRole(words[startIndex - 1] ?? "") === "negation";
     if (isNegated && !INDIVISIBLE_NAMES.has(text) && startsWithOmittedFood(context, words.slice(startIndex, endIndex)))

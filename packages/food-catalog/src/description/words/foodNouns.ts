@@ -76,6 +76,9 @@ export const PLAIN_BASES = createWordList(`coffee, iced coffee, tea, yogurt, gre
 export const MIXTURE_BASES = createNounList(`pasta, spaghetti, noodle, fries, pancake, waffle, oatmeal, grits,
   scrambled eggs, refried beans, garlic bread, breadstick, popcorn, mixed nuts, pot roast, salad`);
 
+/** Dishes that can be named after any other: "chicken parmesan casserole". */
+export const MIXED_DISHES = createWordList("casserole, bake, stir fry, stroganoff, skillet");
+
 export const SLICED_DISHES = createNounList(
   "pizza, flatbread, pie, quiche, tart, frittata, lasagna, bake, cake, cheesecake, loaf",
 );

@@ -42,6 +42,7 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   "on an english muffin": "on a muffin",
   pepperoni: "pep",
   pizza: "za",
+  potstickers: "pot stickers",
   removed: "removed before cooking",
   sandwich: "sammich, sando, sammy",
   "seven layer": "7 layer",
