@@ -1,4 +1,4 @@
-import { matchNames, parseItems } from "./helpers";
+import { matchNames, parseItems, parseText } from "./helpers";
 
 test.each([
   ["20 ounce Powerade Orange", "sports drink"],
@@ -6,6 +6,7 @@ test.each([
   ["0.5 cup (Halo Top) Peanut Butter Cup", "ice cream"],
   ["10 Crackers Rosemary Olive Oil", "crackers"],
   ["1 tablespoon Plant Butter, Olive Oil", "margarine"],
+  ["2 (Eggo) Buttermilk", "waffle"],
   ["16 fl oz (Monster) Juice", "energy drink"],
 ])("reads the foods after the product in %j as its variety", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));
@@ -71,3 +72,10 @@ test.each([
 ])("gives the amount of %j to the food that it suits", (description, name) => {
   expect(parseItems(description)).toMatchObject(matchNames([name]));
 });
+
+test.each(["1 (Lean Cuisine) Chicken Alfredo", "1 (Chobani) Flip Almond Coco Loco", "12 ounce (Celsius) Kiwi Guava"])(
+  "lists no word of the brand's variety in %j as unmatched",
+  description => {
+    expect(parseText(description).unmatchedPhrases).toEqual([]);
+  },
+);
