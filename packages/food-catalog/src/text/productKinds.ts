@@ -36,9 +36,10 @@ const PRODUCT_KINDS = (
       `${SAVORY_VARIETIES}, mainDish`,
     ],
     [
-      "soup, salad, pizza, sandwich, mainDish, omelet, noodle, stuffing, dumpling, falafel",
+      "soup, salad, pizza, sandwich, mainDish, omelet, egg bite, skewer, pastry, noodle, stuffing, dumpling, falafel",
       `${SAVORY_VARIETIES}, meat, poultry, fish, egg, grain, legume`,
     ],
+    ["smoothie", "vegetable, dairy"],
     ["sausage", "vegetable, cheese, apple"],
     ["bread", "seed, grain"],
   ] as const

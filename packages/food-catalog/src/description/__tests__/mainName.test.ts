@@ -16,6 +16,9 @@ test.each([
   ["4 pieces Biscuit Chicken Strips", "chicken tenders"],
   ["16 ounce Apple Crisp Latte", "latte"],
   ["1 ounce Wasabi Soy Sauce Almonds", "almonds"],
+  ["1 cup Kale and Quinoa Salad", "salad"],
+  ["1 cup Sausage and Shrimp Jambalaya", "jambalaya"],
+  ["16 ounce Banana, Spinach, Almond Milk Smoothie", "smoothie"],
   ["2 tablespoons Strawberry freezer jam", "jam"],
   ["0.25 cup (Northgate) Garlic & Onion Pistachios", "pistachios"],
 ])("reads the last food of %j as its noun", (description, name) => {
@@ -27,6 +30,7 @@ test.each([
   ["2 tablespoon Hummus Roasted Red Pepper", "hummus"],
   ["4 ounce Pork Chop Smothered", "smothered pork chop"],
   ["2 Bread, Naan Dippers", "naan"],
+  ["1 Donut - Jelly", "jelly doughnut"],
   ["1 Muffin, fruit", "muffin"],
   ["2 slices Bologna, chicken", "bologna"],
   ["1 cup Frozen yogurt, chocolate", "frozen yogurt"],
@@ -61,6 +65,7 @@ test.each([
   ["1 Apple Peanut Butter", ["apple", "peanut butter"]],
   ["1 cup Rice Gravy", ["rice", "gravy"]],
   ["1 cup Salad Ranch", ["salad", "ranch"]],
+  ["4 oz Salmon and Quinoa Salad", ["salmon", "salad"]],
   ["2 tacos Coke", ["taco", "cola"]],
 ])("keeps the foods of %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));

@@ -5,6 +5,7 @@ import { findDatabaseName } from "./findDatabaseName";
 import { findImpliedHead } from "./findImpliedHead";
 import { findReorderedName } from "./findReorderedName";
 import { isExcessiveAmount } from "./isExcessiveAmount";
+import { isIngredientList } from "./isIngredientList";
 import { isMealList } from "./isMealList";
 import { isOneName } from "./isOneName";
 import type { ParsedLine } from "./parseLine";
@@ -30,7 +31,8 @@ function isBrandInList({ name, nameTokens }: ParsedLine): boolean {
 function hasFormOfOneName(line: ParsedLine, context: ParseContext): boolean {
   if (line.isCopied) return true;
   if (!line.isCapitalized || isBrandInList(line)) return false;
-  return (line.isExported && !LINKED_FOODS_PATTERN.test(line.name)) || isOneName(line.fields, line.amount, context);
+  if (line.isExported && !LINKED_FOODS_PATTERN.test(line.name)) return true;
+  return isIngredientList(line, context) || isOneName(line.fields, line.amount, context);
 }
 
 /** The unit names the food when the name gives only its flavor or filling: "1 bar Caramel Sea Salt". */

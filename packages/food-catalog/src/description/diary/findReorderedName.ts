@@ -4,7 +4,7 @@ import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
 import type { ParsedLine } from "./parseLine";
 
-const LINK_PATTERN = /[,:&+]| - |\b(and|with|w|on|no|or)\b/i;
+const LINK_PATTERN = /[,:&+]|\b(and|with|w|on|no|or)\b/i;
 
 /**
  * Returns the common food whose name has the words of `line` in another order, or has a word that is otherwise

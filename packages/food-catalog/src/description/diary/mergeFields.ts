@@ -39,9 +39,7 @@ export function mergeFields(main: FoodPhrase, { fields, maker }: ParsedLine, isF
     link === "with" && !isFullMatch && !isWeighed(main) && foods.every(food => food.head !== head);
   const otherFields = fields.filter(field => field.link === "negation" || isAddition(field));
   const nameFields = fields.filter(field => !otherFields.includes(field));
-  const modifiers = isFullMatch
-    ? []
-    : [...main.modifiers, ...nameFields.flatMap(field => listModifiers(field, head))];
+  const modifiers = isFullMatch ? [] : [...main.modifiers, ...nameFields.flatMap(field => listModifiers(field, head))];
   const phrase = nameFields.flatMap(field => field.phrases).reduce(mergePhrases, main);
   const merged = { ...phrase, amount, modifiers, isTotalAmount: isWeighed(main) };
   const otherPhrases = otherFields.flatMap(field => field.phrases).filter(hasHead);

@@ -62,8 +62,8 @@ export function parseLine(text: string, context: ParseContext): ParsedLine | nul
   if (phrases.some(needsFreeTextRules)) return null;
   if (!isCopied && (measure.nouns.length > 0 || phrases.filter(hasHead).slice(1).some(hasOwnQuantity))) return null;
 
-  const hasBrand = nameTokens[0]?.text === line.maker.toLowerCase() || phrases.some(({ head }) => head && isFlavoredBrand(head));
-  const isPlain =
-    phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name) && !hasBrand;
+  const hasBrand =
+    nameTokens[0]?.text === line.maker.toLowerCase() || phrases.some(({ head }) => head && isFlavoredBrand(head));
+  const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name) && !hasBrand;
   return { ...line, ...measure, amountText: measureTokens[0]?.text ?? "", nameTokens, fields, isCopied, isPlain };
 }
