@@ -17,7 +17,6 @@ const NAME_PATTERN = new RegExp(
     "big macs?",
     "half (moons?|baked|smokes?|runners?|caf+|shell)",
     "sheet (pan|cakes?)",
-    "pan (fried|seared|roasted|grilled|pizzas?|dulce|de|crust|cakes?)",
     "ring (pop|ding|dough?nut|donut|bologna)s?",
     "kid'?s? (meals?|cuisine)",
     "(7|seven) (and|&) (7|seven)",
@@ -46,6 +45,10 @@ const VAGUE_SERVING_COUNTS: [RegExp, number][] = [
   [/^(lots|a lot|loads|plenty|tons|a ton) of\b/, 1.5],
 ];
 
+/** Matches the "11/2" of "11/2 cups". */
+const UNSPACED_MIXED_NUMBER_PATTERN = /\b([1-4])(1\/[24]|3\/4)(?= ?(cup|t[bs]|oz|lb))/gi;
+/** Units whose count multiplies a measure after them, and those whose count multiplies a count. */
+const MEASURED_PACKAGE_UNITS: (Unit | null)[] = [null, "can", "bottle"];
 const ORDER_UNITS: (Unit | null)[] = [null, "serving", "bag", "container"];
 const SUBUNIT_COUNTS: Record<string, number> = {
   "lb oz": 16,
@@ -60,7 +63,7 @@ export function splitAmountWords(text: string): string[] {
   return text
     .replace(/(\d)[x×](?=\d|\s|$)/gi, "$1 x ")
     .replace(/(^|\s)[x×](?=\d|\s)/gi, " x ")
-    .replace(/\b([1-4])(1\/[24]|3\/4)(?= ?(cup|t[bs]|oz|lb))/gi, "$1 $2")
+    .replace(UNSPACED_MIXED_NUMBER_PATTERN, "$1 $2")
     .replace(/(\d)[-–](?=\d)/g, "$1 - ")
     .replace(/ty-(?=one|two|three|four|five|six|seven|eight|nine)/gi, "ty ")
     .replace(/([\d¼-¾]|half|quarter)-?([a-z]+)/gi, (match, number: string, suffix: string) =>
@@ -72,18 +75,17 @@ export function splitAmountWords(text: string): string[] {
 }
 
 /**
- * Combines two adjacent amounts that each have a number: "2 x 150 g", "1 cup (240 ml)", "2 cans 12 oz", "1 order 6
+ * Combines two adjacent amounts: "2 x 150 g", "1 cup (240 ml)", "2 cans 12 oz", "1 order 6
  * wings". Returns null when they are not one amount.
  */
 function combineAmounts(first: FoodAmount, second: FoodAmount, hasTimesSign: boolean): FoodAmount | null {
   const product = { ...second, quantity: first.quantity * second.quantity };
-  if (isMeasuredAmount(second)) return [null, "can", "bottle"].includes(first.unit) ? product : second;
+  if (isMeasuredAmount(second)) return MEASURED_PACKAGE_UNITS.includes(first.unit) ? product : second;
+  if (second.quantity <= 1) return null;
   // A diary's amount column may repeat the count in the name: "2 2 eggs".
   if (first.unit === null && second.unit === null && !hasTimesSign)
     return first.quantity === second.quantity ? second : null;
-  return ORDER_UNITS.includes(first.unit) && (second.unit ?? "piece") === "piece" && second.quantity > 1
-    ? product
-    : null;
+  return ORDER_UNITS.includes(first.unit) && (second.unit ?? "piece") === "piece" ? product : null;
 }
 
 /** Reads `first` and the smaller unit that follows it: "1 lb 4 oz", "1 cup plus 2 tbsp". */
@@ -91,10 +93,11 @@ function readSubunitSum(words: string[], first: AmountMatch): AmountMatch | null
   const { quantity, unit } = first.amount;
   if (!isStandardAmount(first.amount)) return null;
   const second = readSimpleAmount(words, first.endIndex + (/^(and|plus)$/.test(words[first.endIndex] ?? "") ? 1 : 0));
-  const subunitCount = quantity * (SUBUNIT_COUNTS[`${unit} ${second?.amount.unit}`] ?? 0);
+  const subunitsPerUnit = SUBUNIT_COUNTS[`${unit} ${second?.amount.unit}`];
+  if (second === null || subunitsPerUnit === undefined) return null;
+  const subunitCount = quantity * subunitsPerUnit;
   // A second amount of about the same size restates the first: "1 lb (16 oz)", "1/3 cup (5 tbsp)".
-  const maxAddend = Number.isInteger(quantity) ? subunitCount / quantity : subunitCount / 2;
-  if (second === null || !(second.amount.quantity < maxAddend)) return null;
+  if (second.amount.quantity >= (Number.isInteger(quantity) ? subunitsPerUnit : subunitCount / 2)) return null;
   const amount = { ...second.amount, quantity: subunitCount + second.amount.quantity };
   return { amount, startIndex: first.startIndex, endIndex: second.endIndex };
 }
@@ -115,8 +118,7 @@ function readAmount(words: string[], startIndex: number): AmountMatch | null {
   if (first.amount.unit !== null && second?.amount.unit === null && words[first.endIndex - 1] === "of") {
     return { ...(second.amount.quantity > 1 ? second : first), startIndex, endIndex: second.endIndex };
   }
-  const hasSecondNumber = second !== null && (isMeasuredAmount(second.amount) || second.amount.quantity > 1);
-  const amount = hasSecondNumber && combineAmounts(first.amount, second.amount, words[first.endIndex - 1] === "x");
+  const amount = second && combineAmounts(first.amount, second.amount, words[first.endIndex - 1] === "x");
   const match = amount ? { amount, startIndex, endIndex: second.endIndex } : first;
 
   // The container in "a 330 ml can of cola" adds nothing to the measurement.

@@ -7,8 +7,8 @@ const MAX_BITE_GRAMS = 30;
 const MAX_FULL_PIECE_COUNT = 2;
 const MAX_PIECE_GRAMS = 200;
 const SMALL_PIECE_RATIO = 0.7;
-const MIN_HALVED_GRAMS = 100;
 const MINI_BAR_GRAMS = 15;
+/** A lighter item is not cut. */
 const MIN_CUT_GRAMS = 60;
 const PRODUCE_CATEGORIES: PortionedFood["category"][] = ["vegetable", "fruit"];
 const ENTREE_CATEGORIES: PortionedFood["category"][] = ["meat", "poultry", "fish", "mainDish"];
@@ -48,8 +48,6 @@ export function findPieceGrams(sources: PortionSources, count: number): number |
   const isLoose = countPortion === null && kind.piece === undefined && LOOSE_CATEGORIES.includes(category);
   if (isLoose && count >= MIN_BITE_COUNT) return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
   if (ENTREE_CATEGORIES.includes(category)) return findEntreePieceGrams(sources, count);
-  if (category === "sandwich" && countPortion && count > 1 && countPortion.grams >= MIN_HALVED_GRAMS)
-    return countPortion.grams / 2;
   // Several pieces of a candy bar are its small size.
   const isCandyBar = category === "sweet" && countPortion?.label === "bar";
   if (isCandyBar && count > 1) return kind.piece ?? MINI_BAR_GRAMS;

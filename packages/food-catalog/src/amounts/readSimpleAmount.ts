@@ -1,5 +1,5 @@
 import { readAddedFraction, readQuantity } from "./readQuantity";
-import { findCountedUnit, findUnit, type FoodAmount, type PortionSize } from "./units";
+import { findCountedUnit, findUnit, type FoodAmount, type PortionSize, type Unit } from "./units";
 
 export interface AmountMatch {
   amount: FoodAmount;
@@ -27,6 +27,7 @@ const LEADING_SIZE_PATTERNS: [PortionSize, RegExp][] = [
 ];
 /** Words between a quantity and its unit that do not change the amount: "1 dry cup", "half of cup". */
 const UNIT_QUALIFIER_PATTERN = /^(of|dry|full|whole|entire|packed|measuring|individual)$/;
+const MEASURE_ONLY_UNITS: (Unit | undefined)[] = ["tsp", "tbsp", "spoonful", "handful"];
 
 export function countMatchingWords(pattern: RegExp, words: string[], startIndex: number): number {
   return pattern.exec(words.slice(startIndex, startIndex + 4).join(" "))?.[0].split(" ").length ?? 0;
@@ -43,6 +44,16 @@ function readSize(words: string[], index: number, isLeading: boolean): { size: P
   return { size, endIndex: index + wordCount + (/^sized?$/.test(words[index + wordCount] ?? "") ? 1 : 0) };
 }
 
+/** Reads the unit at `startIndex`, which may be two words or follow a qualifier. */
+function readUnit(words: string[], startIndex: number, hasQuantity: boolean): { unit: Unit; endIndex: number } | null {
+  const [word = "", nextWord = ""] = words.slice(startIndex, startIndex + 2);
+  const isQualifier = hasQuantity && UNIT_QUALIFIER_PATTERN.test(word);
+  const twoWordUnit = findUnit(isQualifier ? nextWord : `${word} ${nextWord}`);
+  if (twoWordUnit !== null) return { unit: twoWordUnit, endIndex: startIndex + 2 };
+  const unit = hasQuantity ? findCountedUnit(word) : findUnit(word);
+  return unit && { unit, endIndex: startIndex + 1 };
+}
+
 /** Reads `[quantity] [x] [size] [unit] [and a half] [of]`. */
 export function readSimpleAmount(words: string[], startIndex: number): AmountMatch | null {
   const quantityMatch = readQuantity(words, words[startIndex] === "x" ? startIndex + 1 : startIndex);
@@ -54,21 +65,20 @@ export function readSimpleAmount(words: string[], startIndex: number): AmountMat
   const sizeMatch = readSize(words, index, quantityMatch !== null || startIndex === 0);
   if (sizeMatch) amount.size = sizeMatch.size;
   index = sizeMatch?.endIndex ?? index;
-  if (quantityMatch && UNIT_QUALIFIER_PATTERN.test(words[index] ?? "") && findUnit(words[index + 1] ?? "")) index += 1;
 
-  const twoWordUnit = findUnit(`${words[index]} ${words[index + 1]}`);
-  const unit = twoWordUnit ?? (quantityMatch ? findCountedUnit : findUnit)(words[index] ?? "");
-  const unitEndIndex = index + (twoWordUnit === null ? 1 : 2);
-  // Without a quantity, a size or "of", the word belongs to a name such as "pound cake" or "pot roast".
-  const added = readAddedFraction(words, unitEndIndex);
-  const hasQuantity = index > startIndex || added !== null || (index === 0 && unit === "side");
-  if (unit !== null && (hasQuantity || words[unitEndIndex] === "of" || /^(tsp|tbsp|.*ful)$/.test(unit))) {
-    amount.unit = unit;
+  const unitMatch = readUnit(words, index, quantityMatch !== null);
+  const added = unitMatch && readAddedFraction(words, unitMatch.endIndex);
+  // Without a quantity, a size or "of", most units belong to a name such as "pound cake" or "pot roast".
+  const isLeadingSide = index === 0 && unitMatch?.unit === "side";
+  const isMeasure =
+    index > startIndex || added !== null || isLeadingSide || MEASURE_ONLY_UNITS.includes(unitMatch?.unit);
+  if (unitMatch && (isMeasure || words[unitMatch.endIndex] === "of")) {
+    amount.unit = unitMatch.unit;
     // "Tall" is a coffee shop's small size, but a tall glass is large.
     if (words[index - 1] === "tall") amount.size = "large";
     if (/^slivers?$/.test(words[index] ?? "")) amount.size = "mini";
     amount.quantity += added?.fraction ?? 0;
-    index = added?.endIndex ?? unitEndIndex;
+    index = added?.endIndex ?? unitMatch.endIndex;
   }
 
   if (index === startIndex) return null;

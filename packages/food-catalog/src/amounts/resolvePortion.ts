@@ -1,16 +1,11 @@
 import { usesBritishNames } from "../text/regions";
 import type { FoodPortion, RegionOptions } from "../types";
-import {
-  calculateUnitWeight,
-  calculateVolumeWeight,
-  createTypicalWeight,
-  type UnitWeight,
-} from "./calculateUnitWeight";
+import { calculateSizedUnitWeight } from "./calculateSizedUnitWeight";
+import { calculateVolumeWeight, createTypicalWeight, type UnitWeight } from "./calculateUnitWeight";
 import { findBritishMl } from "./findBritishMl";
 import type { PortionedFood } from "./findTypicalPortions";
-import { hasSmallItems, listPortionSources, type PortionSources } from "./listPortionSources";
-import { findSizedPortion, SIZE_FACTORS } from "./sizes";
-import { CUP_ML, findUnit, type FoodAmount, GRAMS_BY_MASS_UNIT, type PortionSize } from "./units";
+import { listPortionSources } from "./listPortionSources";
+import { CUP_ML, type FoodAmount, GRAMS_BY_MASS_UNIT } from "./units";
 import { findWholeGrams } from "./wholeFoods";
 
 export interface ResolvedPortion {
@@ -24,37 +19,6 @@ const MIN_IMPLIED_GRAMS = 30;
 const MAX_SMALL_ITEM_COUNT = 50;
 const MAX_SMALL_ITEM_GRAMS = 35;
 const MAX_COUNTED_GRAMS = 1_500;
-const MAX_SINGLE_BAG_GRAMS = 65;
-/** A snack's usual bag is the smallest that shops sell singly. */
-const SNACK_BAG_FACTORS: Record<PortionSize, number> = { mini: 0.4, small: 0.9, medium: 1.6, large: 2.5, jumbo: 5 };
-
-function calculateSizedUnitWeight(
-  { quantity, unit, size }: FoodAmount,
-  food: PortionedFood,
-  sources: PortionSources,
-): UnitWeight {
-  if (size === undefined) return calculateUnitWeight(unit, sources, quantity);
-
-  const labeledPortion = sources.ownPortions.find(
-    ({ label }) => label.startsWith(`${size} `) && unit !== null && findUnit(label.slice(size.length + 1)) === unit,
-  );
-  if (labeledPortion) return { ...labeledPortion, isGuess: false };
-
-  // "A large fries" is a large serving, not one large fry.
-  const sizedUnit = unit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
-  const sizedPortion = findSizedPortion(size, food);
-  const isServingSize =
-    (sizedUnit === "serving" || (sizedUnit === "cup" && sources.countPortion === null)) &&
-    (sizedPortion?.grams ?? 0) * 2 > SIZE_FACTORS[size] * calculateUnitWeight("serving", sources, 1).grams;
-  if (sizedPortion && (sizedUnit === null || isServingSize))
-    return { ...sizedPortion, isGuess: !food.portions.includes(sizedPortion) };
-
-  const weight = calculateUnitWeight(sizedUnit, sources, quantity);
-  const isSnackBag = unit === "bag" && hasSmallItems(sources) && weight.grams <= MAX_SINGLE_BAG_GRAMS;
-  const factor = (isSnackBag ? SNACK_BAG_FACTORS : SIZE_FACTORS)[size];
-  if (factor === 1) return weight;
-  return { label: sizedUnit ? `${size} ${sizedUnit}` : size, grams: weight.grams * factor, isGuess: true };
-}
 
 function calculateAmountUnitWeight(amount: FoodAmount, food: PortionedFood, region: string | undefined): UnitWeight {
   const { quantity, unit } = amount;

@@ -57,7 +57,6 @@ const UNIT_ALIASES = {
   tube: ["sleeve"],
   rack: [],
   row: [],
-  "baking pan": [],
   ring: [],
   loaf: ["loaves"],
   pitcher: ["jug", "carafe", "growler"],
@@ -124,11 +123,10 @@ const COUNTED_UNIT_PATTERNS: [Unit, RegExp][] = [
   ["bag", /^(pck[gt]?|pkge)s?$/],
   ["container", /^(cont|ctn)s?$/],
   ["slice", /^(slc?s?|rounds|coins|sections?)$/],
-  ["bite", /^(taste|nibble|lick)s?$/],
-  ["shot", /^nips?$/],
+  ["bite", /^(taste|lick)s?$/],
   ["bowl", /^dish(es)?$/],
   ["plate", /^platters?$/],
-  ["baking pan", /^(tray|pan)s?$/],
+  ["serving", /^trays?$/],
 ];
 
 export function findUnit(spelling: string): Unit | null {

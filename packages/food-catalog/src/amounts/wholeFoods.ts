@@ -15,6 +15,7 @@ const DEFAULT_PIZZA_GRAMS = 500;
 const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, barbecue chicken, duck": 700,
   meatloaf: 900,
+  "pork tenderloin": 400,
   goose: 2_000,
   rib: 480,
   "baguette, french bread, focaccia": 250,
@@ -31,6 +32,7 @@ const WHOLE_GRAMS_BY_NOUNS = Object.entries({
 
 /** Forms that have no whole, although their last noun has. */
 const DIVIDED_FORM_PATTERN = /\b(dried|desiccated|canned|mashed|and|prime rib|short ribs?)\b/i;
+const CUT_LABEL_PATTERN = /^(slice|piece|square|wedge)/;
 const PIECE_COUNT_PER_WHOLE = 8;
 /** Nobody eats this fraction of one piece, so it is a fraction of the whole. */
 const MAX_PIECE_FRACTION = 1 / 5;
@@ -38,10 +40,10 @@ const ROUND_BAKES = createNounList("cake, cheesecake, pie, quiche, torte");
 
 /** Returns the weight of a food that is served in cut pieces: "half a cake", "1/9 cornbread". */
 function findUncutGrams(quantity: number, { name, portions: [portion] }: PortionedFood): number | undefined {
-  if (!portion || !/^(slice|piece|square|wedge)/.test(portion.label)) return undefined;
-  return quantity <= MAX_PIECE_FRACTION || (ROUND_BAKES.has(name) && !name.endsWith("s"))
-    ? portion.grams * PIECE_COUNT_PER_WHOLE
-    : undefined;
+  if (!portion || !CUT_LABEL_PATTERN.test(portion.label)) return undefined;
+  // A plural names individual items: "Fish cakes".
+  const isRoundBake = ROUND_BAKES.has(name) && !name.endsWith("s");
+  return quantity <= MAX_PIECE_FRACTION || isRoundBake ? portion.grams * PIECE_COUNT_PER_WHOLE : undefined;
 }
 
 /** Returns the weight of the whole food when `amount` refers to it, as "half a chicken" and "a pizza" do. */

@@ -43,11 +43,11 @@ export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: Re
   const amount = interpretAmount(phrase, name, options);
   if (amount === null) return { ...findUsualPortion(name), amount };
 
-  const correctedAmount = correctAmount(amount, name);
+  const correctedAmount = correctAmount(name, amount);
   if (correctedAmount) {
     const warning = `“${phrase.text}” seemed unlikely, so the unit was changed.`;
     return { ...resolvePortion(correctedAmount, name.food, options), amount: correctedAmount, warning };
   }
-  const warning = isExcessive(amount, name) ? "This is an unusual amount, so check it." : undefined;
+  const warning = isExcessive(name, amount) ? "This is an unusual amount, so check it." : undefined;
   return { ...resolvePortion(amount, name.food, options), amount, warning };
 }

@@ -4,89 +4,73 @@ import { hasCategory, isCatalogFood, isDish, isDrink, isPlural, isProtein } from
 import type { NameToken } from "../types";
 import { isBiteSized, isLiquid } from "./foodForms";
 
-interface Range {
-  min: number;
-  max: number;
+type Condition = (name: NameToken, amount: FoodAmount) => boolean;
+
+/** Replaces a unit in `from` by `to` when the quantity is in `range` and every condition holds. Null is a count. */
+interface UnitCorrection {
+  from: (Unit | null)[];
+  to: Unit | null;
+  range: [min: number, max: number];
+  conditions: Condition[];
 }
 
 const MAX_PLAUSIBLE_FOOD_GRAMS = 1_500;
 const MAX_PLAUSIBLE_DRINK_GRAMS = 4_000;
 const MAX_PLAUSIBLE_KCAL = 2_500;
-/** A smaller number is not a weight in grams or a volume in millilitres. */
-const MIN_METRIC_QUANTITY = 20;
-const PIECE_COUNTS: Range = { min: 6, max: 50 };
-const DRINK_OUNCES: Range = { min: 8, max: 44 };
-const FOOD_OUNCES: Range = { min: 4, max: 16 };
-/** The names of beers and wines often have no plural, so that "8 Bud Light" is a count. */
-const ALCOHOL_OUNCES: Range = { min: 12, max: 40 };
-const MIN_GRAM_COUNT = 10;
-const MIN_LARGE_PORTION_GRAMS = 125;
-const MAX_TRACE_GRAMS = 8;
-const MIN_MEAL_PORTION_GRAMS = 60;
+const MAX_SMALL_SERVING_GRAMS = 60;
+const MIN_LARGE_UNIT_GRAMS = 125;
 
-const METRIC_UNITS: Partial<Record<Unit, Unit>> = {
-  kg: "g",
-  lb: "g",
-  oz: "g",
-  l: "ml",
-  cl: "ml",
-  "fl oz": "ml",
-  cup: "g",
-};
-
-function isInRange(quantity: number, { min, max }: Range): boolean {
-  return quantity >= min && quantity <= max;
-}
-
-export function isExcessive(amount: FoodAmount, name: NameToken): boolean {
+export function isExcessive(name: NameToken, amount: FoodAmount): boolean {
   const { grams } = resolvePortion(amount, name.food);
   const maxGrams = isDrink(name) || name.category === "dairy" ? MAX_PLAUSIBLE_DRINK_GRAMS : MAX_PLAUSIBLE_FOOD_GRAMS;
   return grams > maxGrams || (grams * name.food.per100g.kcal) / 100 > MAX_PLAUSIBLE_KCAL;
 }
 
-/** Returns the measure that "12 coke", "6 steak" and "15 butter" omit. The plural of "6 steaks" shows a count. */
-function findOmittedUnit(amount: FoodAmount, name: NameToken): Unit | undefined {
-  const { quantity, unit, size } = amount;
-  const { text, food } = name;
-  if (unit !== null || size !== undefined || amount.isApproximate || isPlural(text) || !isCatalogFood(food))
-    return undefined;
-  if (isLiquid(name))
-    return isInRange(quantity, name.category === "alcohol" ? ALCOHOL_OUNCES : DRINK_OUNCES) ? "fl oz" : undefined;
-  if (!isProtein(name) && food.countPortion !== null) return undefined;
-  if (food.countPortion === null && resolvePortion(null, food).grams < MIN_MEAL_PORTION_GRAMS)
-    return quantity >= MIN_GRAM_COUNT ? "g" : undefined;
-  const countsPortions = resolvePortion(amount, food).grams >= quantity * MIN_LARGE_PORTION_GRAMS;
-  return countsPortions && isInRange(quantity, FOOD_OUNCES) ? "oz" : undefined;
-}
+/** A plural or a size shows that the number is a count: "6 steaks", "8 small coffee". */
+const isBareNumber: Condition = ({ text }, { size }) => !isPlural(text) && size === undefined;
+const isUncounted: Condition = ({ food }) => isCatalogFood(food) && food.countPortion === null;
+const isSoldByWeight: Condition = (name, amount) => !isLiquid(name) && (isProtein(name) || isUncounted(name, amount));
+const isNonAlcoholic: Condition = ({ category }) => category !== "alcohol";
+const isMainFood: Condition = name => isDish(name) || isProtein(name);
+const isEatenWhole: Condition = name => hasCategory(name, ["fruit", "bread", "sandwich"]);
+const isFraction: Condition = (_, { quantity }) => !Number.isInteger(quantity);
+const hasSmallServing: Condition = ({ food }) => resolvePortion(null, food).grams < MAX_SMALL_SERVING_GRAMS;
+const hasLargeServing: Condition = (name, amount) => !hasSmallServing(name, amount);
+const countsLargeUnits: Condition = ({ food }, amount) =>
+  resolvePortion(amount, food).grams >= amount.quantity * MIN_LARGE_UNIT_GRAMS;
 
-/** Returns the unit that an excessive amount meant: "200 kg rice", "3 pizza", "10 cup almonds". Null is a count. */
-function findSmallerUnit({ quantity, unit, size }: FoodAmount, name: NameToken): Unit | null | undefined {
-  const isMetric = quantity >= MIN_METRIC_QUANTITY;
-  if (unit === null) {
-    if (isPlural(name.text)) return quantity > PIECE_COUNTS.max ? "g" : undefined;
-    return isMetric ? "g" : size === undefined && quantity >= 2 ? "slice" : undefined;
-  }
-  if (unit === "cup" && isInRange(quantity, DRINK_OUNCES) && isLiquid(name)) return "fl oz";
-  if (unit === "cup" && isInRange(quantity, PIECE_COUNTS) && isBiteSized(name)) return null;
-  if (unit === "lb" && isInRange(quantity, FOOD_OUNCES)) return "oz";
-  return isMetric ? METRIC_UNITS[unit] : undefined;
-}
-
-/** Returns the unit that a few grams of a main food or drink meant: "0.2 g rice", "1 g banana", "6 g steak". */
-function findLargerUnit({ quantity, unit, isApproximate }: FoodAmount, name: NameToken): Unit | null | undefined {
-  const isTrace = (unit === "g" || unit === "ml") && quantity <= MAX_TRACE_GRAMS && !isApproximate;
-  if (!isTrace || resolvePortion(null, name.food).grams < MIN_MEAL_PORTION_GRAMS) return undefined;
-  if (!Number.isInteger(quantity)) return quantity > 2 ? undefined : unit === "g" ? "kg" : "l";
-  if (isDrink(name) && isLiquid(name)) return quantity > 2 ? "fl oz" : unit === "ml" ? "l" : null;
-  const isMainFood = isDish(name) || isProtein(name);
-  if (quantity > 2) return isMainFood ? "oz" : undefined;
-  return isMainFood || hasCategory(name, ["fruit", "bread"]) ? null : undefined;
-}
+/** The first matching row applies. */
+const UNIT_CORRECTIONS: UnitCorrection[] = [
+  // An omitted unit: "8 milk", "12 beer" (but not "8 Bud Light"), "6 steak", "15 butter", "3 pizza", "150 rice".
+  { from: [null], to: "fl oz", range: [8, 44], conditions: [isBareNumber, isLiquid, isNonAlcoholic] },
+  { from: [null], to: "fl oz", range: [12, 44], conditions: [isBareNumber, isLiquid] },
+  { from: [null], to: "oz", range: [4, 16], conditions: [isBareNumber, isSoldByWeight, countsLargeUnits] },
+  { from: [null], to: "g", range: [10, Infinity], conditions: [isBareNumber, isUncounted, hasSmallServing] },
+  { from: [null], to: "slice", range: [2, 19], conditions: [isBareNumber, isExcessive] },
+  { from: [null], to: "g", range: [20, Infinity], conditions: [isBareNumber, isExcessive] },
+  { from: [null], to: "g", range: [51, Infinity], conditions: [isExcessive] },
+  // Too large a unit: "20 cup smoothie", "10 cup almonds", "8 lb steak", "200 kg rice", "330 l cola".
+  { from: ["cup"], to: "fl oz", range: [8, 44], conditions: [isLiquid, isExcessive] },
+  { from: ["cup"], to: null, range: [6, 50], conditions: [isBiteSized, isExcessive] },
+  { from: ["lb"], to: "oz", range: [4, 16], conditions: [isExcessive] },
+  { from: ["kg", "lb", "oz", "cup"], to: "g", range: [20, Infinity], conditions: [isExcessive] },
+  { from: ["l", "cl", "fl oz"], to: "ml", range: [20, Infinity], conditions: [isExcessive] },
+  // Too small a unit: "0.2 g rice", "1.5 ml water", "1 g banana", "6 g steak".
+  { from: ["g"], to: "kg", range: [0, 2], conditions: [isFraction, hasLargeServing] },
+  { from: ["ml"], to: "l", range: [0, 2], conditions: [isFraction, hasLargeServing] },
+  { from: ["g"], to: null, range: [1, 2], conditions: [isEatenWhole, hasLargeServing] },
+  { from: ["g"], to: "oz", range: [2, 8], conditions: [isMainFood, hasLargeServing] },
+];
 
 /** Returns `amount` in the unit that was probably meant, or null when it is plausible or no other unit is. */
-export function correctAmount(amount: FoodAmount, name: NameToken): FoodAmount | null {
-  const unit =
-    findOmittedUnit(amount, name) ??
-    (isExcessive(amount, name) ? findSmallerUnit(amount, name) : findLargerUnit(amount, name));
-  return unit === undefined || isExcessive({ ...amount, unit }, name) ? null : { ...amount, unit };
+export function correctAmount(name: NameToken, amount: FoodAmount): FoodAmount | null {
+  const { quantity, unit, isApproximate } = amount;
+  // Approximate grams are calculated, such as a share of a mixture, and were not typed.
+  if (isApproximate && unit === "g") return null;
+  const correction = UNIT_CORRECTIONS.find(
+    ({ from, range: [min, max], conditions }) =>
+      from.includes(unit) && quantity >= min && quantity <= max && conditions.every(holds => holds(name, amount)),
+  );
+  const correctedAmount = correction && { ...amount, unit: correction.to };
+  return correctedAmount && !isExcessive(name, correctedAmount) ? correctedAmount : null;
 }

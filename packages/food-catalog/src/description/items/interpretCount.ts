@@ -4,7 +4,7 @@ import { findWholeGrams } from "../../amounts/wholeFoods";
 import { usesBritishNames } from "../../text/regions";
 import { createNounList, createWordList } from "../../text/wordList";
 import type { RegionOptions } from "../../types";
-import { isCatalogFood, isKindOf, isPlural, isSide } from "../names";
+import { getHeadNoun, isKindOf, isPlural, isSide } from "../names";
 import { hasModifier } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS } from "../words/foodNouns";
@@ -13,70 +13,62 @@ import { isBiteSized, isPluralName } from "./foodForms";
 export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
-const MAX_ORDER_COUNT = 4;
-const MAX_PIECE_COUNT = 12;
+/** Nobody logs a single item of a food that has more of them in a serving. */
 const MAX_COUNTED_ITEMS_PER_SERVING = 3;
-const MIN_ITEM_COUNT_PER_MIXED_DISH = 10;
-const MAX_TINY_ITEM_GRAMS = 2.6;
-const MAX_UNCOUNTED_ITEM_GRAMS = 5;
-const NUMBER_PATTERN = /^(\d|one\b|two\b)|\bx \d/;
+const MIN_PIECE_COUNT = 3;
+const MAX_PIECE_COUNT = 19;
+const MAX_TINY_ITEM_GRAMS = 5;
+
+const LEADING_NUMERAL_PATTERN = /^[\d.]+ /;
+/** Matches "1 fries" and "fries x 2", but not "a fries" or "a couple of fries". */
+const EXACT_COUNT_PATTERN = /^(\d|one\b|two\b)|\bx \d/;
+const MULTIPLIED_ORDER_PATTERN = /\b(chips|crisps|fries) x [1-4]$/;
+const WHOLE_ITEM_PATTERN = /\b(frozen|whole)\b/;
+const BABY_VEGETABLE_PATTERN = /^(baby|pearl|cocktail|cherry)$/;
+/** Matches a size that describes the pieces and not the serving: "mini Oreos", "jumbo shrimp". */
+const PIECE_SIZE_PATTERN = /^(mini|jumbo) /;
 
 /** Nouns that name a whole dish and never one of its pieces. */
-const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, brisket, london broil, tuna, tofu, tikka,
-  calamari, scampi, shrimp cocktail, ravioli, tortellini, gnocchi, cauliflower, broccoli, edamame, sushi, sashimi,
-  goldfish, paneer, char siu, dim sum, karaage, tempura, zucchini, eggplant, broccolini, pancetta, crab, dried mango`);
+const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, brisket, london broil, pepperoni, pancetta,
+  tuna, crab, calamari, scampi, shrimp cocktail, sushi, sashimi, tempura, karaage, char siu, dim sum, tikka,
+  tofu, paneer, ravioli, tortellini, gnocchi, cauliflower, broccoli, broccolini, asparagus, okra, zucchini, eggplant,
+  edamame, dried mango, goldfish, garlic shrimp, hibachi shrimp`);
 /** Foods of which two orders are likelier than two pieces. */
 const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
+/** Foods that one person eats in larger parts than their serving: "0.5 rotisserie chicken". */
+const UNSHARED_NOUNS = createNounList("chicken, eggplant");
 /** Names of a substance whose catalog item is one large form of it. */
-const DIVIDED_NAMES = createWordList(
-  "chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate, baguette",
-);
-/** Plurals that have no ending. */
-const UNMARKED_PLURALS = createNounList("shrimp, okra, asparagus, pepperoni, jerky");
-
-/** True for a diary's "1 pizza" and "0.5 cake", which count portions, whereas "a pizza" and "half a cake" are wholes. */
-function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
-  if (amount.quantity >= 2 || !/^[\d.]+ /.test(text) || /\b(frozen|whole|inch)\b/.test(text)) return false;
-  // One person eats half a chicken or a whole eggplant.
-  const isCountedVegetable =
-    name.category === "vegetable" && isCatalogFood(name.food) && name.food.countPortion !== null;
-  if (amount.size !== undefined || isCountedVegetable || name.text.endsWith("chicken")) return false;
-  const portionCount = resolvePortion(amount, name.food).grams / resolvePortion(null, name.food).grams;
-  return portionCount > MAX_PORTIONS_PER_ITEM;
-}
+const SUBSTANCE_NAMES = createWordList("chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate");
 
 function calculateUnitGrams(unit: Unit | null, { food }: NameToken): number {
   return resolvePortion({ quantity: 1, unit }, food).grams;
 }
 
-/** True for "a fries", "1 wings" and "1 garlic shrimp", which are one order and not one of its pieces. */
-function isOneOrder({ text }: Phrase, { size }: FoodAmount, name: NameToken): boolean {
-  const hasNumber = NUMBER_PATTERN.test(text);
-  const itemCountPerServing = calculateUnitGrams("serving", name) / calculateUnitGrams(null, name);
-  const hasManyItems = itemCountPerServing > MAX_COUNTED_ITEMS_PER_SERVING;
-  const isSizedSide = size !== undefined && name.category === "vegetable" && isPlural(name.food.name);
-  const isMixedDish = itemCountPerServing >= MIN_ITEM_COUNT_PER_MIXED_DISH;
-  if (isPluralName(name)) return !hasNumber || hasManyItems || isSizedSide;
-  if (UNMARKED_PLURALS.has(name.text))
-    return !hasNumber || ((isMixedDish || name.category === "vegetable") && name.food.name.includes(" "));
-  return hasManyItems && MASS_NOUNS.has(name.text);
+/** True for a diary's "1 pizza" and "0.5 cake", which count portions, whereas "a pizza" and "half a cake" are wholes. */
+function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
+  const isDiaryCount = amount.quantity < 2 && amount.size === undefined && LEADING_NUMERAL_PATTERN.test(text);
+  if (!isDiaryCount || WHOLE_ITEM_PATTERN.test(text) || UNSHARED_NOUNS.has(name.text)) return false;
+  return resolvePortion(amount, name.food).grams > resolvePortion(null, name.food).grams * MAX_PORTIONS_PER_ITEM;
 }
 
-/** True for "chips x2" and "2 orange chicken", which count orders and not their pieces. */
-function countsOrders(phrase: Phrase, amount: FoodAmount, name: NameToken): boolean {
-  const { quantity } = amount;
-  if (quantity <= 1) return findWholeGrams(amount, name.food) === undefined && isOneOrder(phrase, amount, name);
-  if (quantity > MAX_ORDER_COUNT || !NUMBER_PATTERN.test(phrase.text) || !isBiteSized(name)) return false;
-  const multipliesTinyItem = /\bx \d/.test(phrase.text) && calculateUnitGrams(null, name) <= MAX_TINY_ITEM_GRAMS;
-  return multipliesTinyItem || (quantity === 2 && ORDERED_NOUNS.has(name.text));
+/** True for "a fries", "0.5 wings", "chips x2" and "2 orange chicken", which count orders and not their pieces. */
+function countsOrders({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
+  if (MULTIPLIED_ORDER_PATTERN.test(text)) return true;
+  const isExact = EXACT_COUNT_PATTERN.test(text);
+  if (amount.quantity > 1) return amount.quantity === 2 && isExact && ORDERED_NOUNS.has(name.text) && isBiteSized(name);
+  if (findWholeGrams(amount, name.food) !== undefined) return false;
+
+  // The plural may follow a brand: "Nip Chee crackers".
+  const namesSeveral = isPluralName(name) || (isPlural(text) && getHeadNoun(text) === getHeadNoun(name.food.name));
+  if (!isExact && (namesSeveral || name.text.endsWith("shrimp"))) return true;
+  if (!namesSeveral && !MASS_NOUNS.has(name.text)) return false;
+  return calculateUnitGrams("serving", name) > calculateUnitGrams(null, name) * MAX_COUNTED_ITEMS_PER_SERVING;
 }
 
 /** True for "6 California roll" and "3 chocolate", whose singular shows that they count pieces and not whole items. */
 function countsPieces({ quantity, size }: FoodAmount, { text, food }: NameToken): boolean {
-  const isCutRoll = text.endsWith(" roll") && food.portions.some(({ label }) => label === "piece");
-  return isCutRoll
-    ? quantity > 3
-    : quantity > 2 && quantity <= MAX_PIECE_COUNT && size === undefined && DIVIDED_NAMES.has(text);
+  if (size !== undefined || quantity < MIN_PIECE_COUNT || quantity > MAX_PIECE_COUNT) return false;
+  return SUBSTANCE_NAMES.has(text) || (text.endsWith(" roll") && food.portions.some(({ label }) => label === "piece"));
 }
 
 /** Returns `amount`, which has no unit, with the unit or size that its wording implies. */
@@ -86,25 +78,26 @@ export function interpretCount(
   name: NameToken,
   { region }: RegionOptions,
 ): FoodAmount {
+  const { text } = phrase;
   const { quantity, size } = amount;
-  if (usesBritishNames(region) && /^half (of )?an? /.test(phrase.text) && isKindOf(name, DRAUGHT_DRINKS))
+  if (usesBritishNames(region) && /^half (of )?an? /.test(text) && isKindOf(name, DRAUGHT_DRINKS))
     return { ...amount, unit: "pint" };
+  // "Tall" is small only in a coffee shop.
+  if (name.category === "alcohol" && /\btall\b/.test(text)) return { ...amount, size: "large" };
+  if (name.category === "vegetable" && hasModifier(phrase, BABY_VEGETABLE_PATTERN)) return { ...amount, size: "mini" };
+  // "A few" fries are more than "a few" cookies.
+  if (/\b(few|several) /.test(text) && calculateUnitGrams(null, name) <= MAX_TINY_ITEM_GRAMS)
+    return { ...amount, quantity: quantity * 2 };
+
+  if (countsPieces(amount, name)) return { ...amount, unit: "piece" };
   if (countsPortionsOfWhole(phrase, amount, name)) {
     return name.category === "pizza"
       ? { quantity: quantity * PIZZA_SLICES_PER_MEAL, unit: "slice", isApproximate: true }
       : { quantity, unit: "serving", isApproximate: true };
   }
-  if (name.category === "vegetable" && hasModifier(phrase, /^(baby|pearl|cocktail|cherry)$/))
-    return { ...amount, size: "mini" };
-  // "Tall" is small only in a coffee shop.
-  if (name.category === "alcohol" && /\btall\b/.test(phrase.text)) return { ...amount, size: "large" };
-  // "A few" fries are more than "a few" cookies.
-  if (/\b(few|several) /.test(phrase.text) && calculateUnitGrams(null, name) <= MAX_UNCOUNTED_ITEM_GRAMS)
-    return { ...amount, quantity: quantity * 2 };
-  if (countsPieces(amount, name)) return { ...amount, unit: "piece" };
   if (countsOrders(phrase, amount, name)) {
-    // "Mini Oreos" and "jumbo shrimp" give the size of the pieces, and "snack size chips" are one serving.
-    const isUsualServing = /^(mini|jumbo) /.test(phrase.text) || (size === "mini" && name.category === "snack");
+    // "Snack size chips" are one serving too.
+    const isUsualServing = PIECE_SIZE_PATTERN.test(text) || (size === "mini" && name.category === "snack");
     return isUsualServing ? { quantity, unit: "serving" } : { ...amount, unit: "serving" };
   }
   // "1 large meatball" is one piece, whereas "1 large fry" is a serving.

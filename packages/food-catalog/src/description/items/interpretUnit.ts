@@ -1,20 +1,19 @@
-import { findAmounts } from "../../amounts/findAmounts";
 import { resolvePortion } from "../../amounts/resolvePortion";
-import { type FoodAmount, isStandardAmount } from "../../amounts/units";
+import type { FoodAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
 import { getHeadNoun, hasCategory, isKindOf, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
 import { isLiquid } from "./foodForms";
 
 const QUARTERED_NOUNS = createNounList("sandwich, tortilla, pita bread, naan");
-const BOXED_MEALS = createNounList("meal, dinner, platter, basket");
 const ESPRESSO_DRINKS = createNounList("latte, cappuccino, mocha, macchiato, flat white, americano");
 const MIN_PACK_SIZE = 4;
 const BURGERS = createNounList("burger, hamburger, cheeseburger");
 const COOKED_PATTY_RATIO = 0.72;
 const BUN_AND_TOPPINGS_GRAMS = 110;
 /** Snacks whose bag is the size for sharing when only half of it is eaten. */
-const SHARED_SNACKS = createNounList("chips, pretzel, cheese puff, cookie, marshmallow");
+const SHARED_SNACKS = createNounList("chips, pretzel, cheese puff, cookie, marshmallow, baby carrot");
+const PART_OF_BAG_PATTERN = /^(half|most) (of )?(an? |the )?(bag|pack)/;
 
 /** Estimates of the edible share of foods that are ordered by the pound with their bones or shells. */
 const EDIBLE_RATIOS = Object.entries({
@@ -22,6 +21,7 @@ const EDIBLE_RATIOS = Object.entries({
   "lobster, mussel, clam": 0.28,
   "crayfish, crawfish": 0.15,
 }).map(([nouns, ratio]) => ({ nouns: createNounList(nouns), ratio }));
+const EDIBLE_PART_PATTERN = /\b(boneless|prime|meat|tails?)\b/;
 
 /** The pounds of "1/3 lb burger" are its raw meat, and those of "1 lb wings" include the bones. */
 function interpretPounds({ text }: Phrase, amount: FoodAmount, name: NameToken): FoodAmount {
@@ -34,7 +34,7 @@ function interpretPounds({ text }: Phrase, amount: FoodAmount, name: NameToken):
   if (name.category === "sandwich" && isKindOf(name, BURGERS))
     return createMass(grams * COOKED_PATTY_RATIO + BUN_AND_TOPPINGS_GRAMS);
   const edibleRatio = EDIBLE_RATIOS.find(({ nouns }) => nouns.has(name.text))?.ratio;
-  return edibleRatio && !/\b(boneless|prime|meat|tails?)\b/.test(text) ? createMass(grams * edibleRatio) : amount;
+  return edibleRatio && !EDIBLE_PART_PATTERN.test(text) ? createMass(grams * edibleRatio) : amount;
 }
 
 /** True when the number in "6 pack of nuggets" or "2 pack Pop-Tarts" counts the items of one pack. */
@@ -49,7 +49,7 @@ function interpretBag({ text }: Phrase, amount: FoodAmount, name: NameToken): Fo
   if (isPackSize(text, amount, name)) return { ...amount, unit: null };
   // A British packet of crisps is the size of a small US bag.
   if (name.text.endsWith("crisps")) return { size: "small", ...amount };
-  const isShared = /^(half|most) (of )?(an? |the )?(bag|pack)/.test(text) && isKindOf(name, SHARED_SNACKS);
+  const isShared = PART_OF_BAG_PATTERN.test(text) && isKindOf(name, SHARED_SNACKS);
   return isShared ? { ...amount, unit: "sharing bag" } : amount;
 }
 
@@ -61,16 +61,8 @@ export function interpretUnit(phrase: Phrase, amount: FoodAmount, name: NameToke
   // In "2 Reese's cups" and "a yogurt cup" the cup is the product, not a measure.
   if (unit === "cup" && (phrase.text.includes(`${name.text} cup`) || getHeadNoun(name.text) === "cup"))
     return { ...amount, unit: name.food.portions.some(({ label }) => label === "snack cup") ? "container" : null };
-  // "4 piece kids meal" and "2 shot latte" count the contents of one order.
-  if ((unit === "piece" && BOXED_MEALS.has(name.food.name)) || (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS)))
-    return { quantity: 1, unit: "serving" };
-  // A size after a measure is that of the food's pieces: "1 cup mini marshmallows".
-  if (
-    size !== undefined &&
-    isStandardAmount(amount) &&
-    findAmounts(phrase.text.split(" "))[0]?.amount.size === undefined
-  )
-    return interpretUnit(phrase, { ...amount, size: undefined }, name);
+  // The shots of "triple shot latte" are in one drink.
+  if (unit === "shot" && isKindOf(name, ESPRESSO_DRINKS)) return { quantity: 1, unit: "serving", size };
   // A scoop of a shake is the powder for one serving.
   if (unit === "scoop" && getHeadNoun(name.text) === "shake") return { ...amount, unit: "serving" };
   // "A bunch of cookies" is many, whereas fruit and vegetables are sold by the bunch.

@@ -47,10 +47,12 @@ function findCappedGrams(main: NameToken, addition: NameToken): number | undefin
   return maxGrams && Math.min(grams, maxGrams);
 }
 
-function isPoured({ food }: NameToken, usualGrams: number | undefined): boolean {
-  if (!isCatalogFood(food) || food.countPortion !== null || !POURED_CATEGORIES.includes(food.category)) return false;
+/** True for cream, sugar, milk or a sauce, but not for a cookie or a side of cottage cheese. */
+function isPoured(main: NameToken, addition: NameToken): boolean {
+  const { food, category } = addition;
+  if (!isCatalogFood(food) || food.countPortion !== null || !hasCategory(addition, POURED_CATEGORIES)) return false;
   return (
-    usualGrams !== undefined || food.category === "condiment" || resolvePortion(null, food).grams <= MAX_POURED_GRAMS
+    category === "condiment" || isUsualAddition(main, addition) || resolvePortion(null, food).grams <= MAX_POURED_GRAMS
   );
 }
 
@@ -77,11 +79,11 @@ function findCookingFatGrams({ head, amount }: Phrase, addition: NameToken): num
 function applyVagueAmount(main: NameToken, addition: Phrase): Phrase {
   const { head, amount, text } = addition;
   const usualGrams = head && findUsualGrams(main, head);
-  const isVagueServing = amount?.unit === "serving" && amount.isApproximate;
-  const factor = isVagueServing
-    ? amount.quantity
-    : amount?.unit === null && text.startsWith("a little ") && LITTLE_FACTOR;
-  return usualGrams && factor ? { ...addition, amount: null, impliedGrams: usualGrams * factor } : addition;
+  if (!usualGrams || !amount) return addition;
+  if (amount.unit === "serving" && amount.isApproximate)
+    return { ...addition, amount: null, impliedGrams: usualGrams * amount.quantity };
+  const isLittle = amount.unit === null && text.startsWith("a little ");
+  return isLittle ? { ...addition, amount: null, impliedGrams: usualGrams * LITTLE_FACTOR } : addition;
 }
 
 /** Gives an addition without an amount the weight that is usual on or in `main`, for each item of `main`. */
@@ -95,7 +97,7 @@ export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
     findUsualGrams(main.head, addition.head) ??
     findCappedGrams(main.head, addition.head);
   // More coffee takes more cream, and more salad more dressing.
-  const servingCount = isPoured(addition.head, grams) ? countServings(main, main.head) : undefined;
+  const servingCount = isPoured(main.head, addition.head) ? countServings(main, main.head) : undefined;
   if (servingCount !== undefined && servingCount !== 1)
     return {
       ...sharedAddition,

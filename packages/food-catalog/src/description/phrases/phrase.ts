@@ -99,7 +99,8 @@ function mergeAmounts({ amount: first, head }: Phrase, { amount: second, isEach,
   }
   // The second count of "3 coffees, 2 with milk" is a part of the first.
   if (head !== null && /^\d+$/.test(text) && second.quantity <= first.quantity) return first;
-  const size = first.size ?? second.size;
+  // A size after a measure is that of the food's pieces: "1 cup mini marshmallows".
+  const size = isStandardAmount(first) ? first.size : (first.size ?? second.size);
   const unit = first.unit === null || first.unit === "serving" ? (second.unit ?? first.unit) : first.unit;
   const quantity = first.quantity * second.quantity;
   if (isStandardAmount(second) || (second.quantity !== 1 && second.unit !== null)) return { ...second, quantity };

@@ -1,15 +1,20 @@
 import { createNounList } from "../text/wordList";
 import type { FoodPortion } from "../types";
+import { calculateUnitWeight, type UnitWeight } from "./calculateUnitWeight";
 import { isDryForm, type PortionedFood } from "./findTypicalPortions";
-import type { PortionSize } from "./units";
+import { hasSmallItems, type PortionSources } from "./listPortionSources";
+import { findUnit, type FoodAmount, type PortionSize } from "./units";
 
-export const SIZE_FACTORS: Record<PortionSize, number> = {
+const SIZE_FACTORS: Record<PortionSize, number> = {
   mini: 0.35,
   small: 0.72,
   medium: 1,
   large: 1.35,
   jumbo: 1.7,
 };
+/** A snack's usual bag is the smallest that shops sell singly. */
+const SNACK_BAG_FACTORS: Record<PortionSize, number> = { mini: 0.4, small: 0.9, medium: 1.6, large: 2.5, jumbo: 5 };
+const MAX_SINGLE_BAG_GRAMS = 65;
 
 /** The starts of the portion labels that give a size, best first. */
 const LABEL_PREFIXES_BY_SIZE: Record<PortionSize, string[]> = {
@@ -41,7 +46,7 @@ const MENU_SIZES = Object.entries<Partial<Record<PortionSize, number>>>({
 }).map(([nouns, gramsBySize]) => ({ nouns: createNounList(nouns), gramsBySize }));
 
 /** Returns the food's own portion of that size, or else the size that menus give its kind. */
-export function findSizedPortion(size: PortionSize, food: PortionedFood): FoodPortion | undefined {
+function findSizedPortion(size: PortionSize, food: PortionedFood): FoodPortion | undefined {
   const [ownPortion] = LABEL_PREFIXES_BY_SIZE[size].flatMap(prefix =>
     food.portions.filter(({ label }) => label.startsWith(prefix)),
   );
@@ -49,4 +54,34 @@ export function findSizedPortion(size: PortionSize, food: PortionedFood): FoodPo
   if (ownPortion || food.category === undefined || isDryForm(food)) return ownPortion;
   const grams = MENU_SIZES.find(({ nouns }) => nouns.has(food.name))?.gramsBySize[size];
   return grams === undefined ? undefined : { label: size, grams };
+}
+
+/** Returns the weight of one unit of `amount` in its size, if it has one. */
+export function calculateSizedUnitWeight(
+  { quantity, unit: typedUnit, size }: FoodAmount,
+  food: PortionedFood,
+  sources: PortionSources,
+): UnitWeight {
+  if (size === undefined) return calculateUnitWeight(typedUnit, sources, quantity);
+
+  // "A large fries" is a large serving, not one large fry.
+  const unit = typedUnit ?? (quantity === 1 && hasSmallItems(sources) ? "serving" : null);
+  const labeledPortion = food.portions.find(({ label }) => {
+    const [labelSize, labelUnit = ""] = label.split(" ");
+    return unit !== null && labelSize === size && findUnit(labelUnit) === unit;
+  });
+  if (labeledPortion) return { ...labeledPortion, isGuess: false };
+
+  const weight = calculateUnitWeight(unit, sources, quantity);
+  const isSnackBag = unit === "bag" && hasSmallItems(sources) && weight.grams <= MAX_SINGLE_BAG_GRAMS;
+  const scaledGrams = weight.grams * (isSnackBag ? SNACK_BAG_FACTORS : SIZE_FACTORS)[size];
+
+  // A portion named "large" is one item of shrimp, but a serving of fries.
+  const sizedPortion = findSizedPortion(size, food);
+  const isServing = unit === "serving" || (unit === "cup" && sources.countPortion === null);
+  if (sizedPortion && (unit === null || (isServing && sizedPortion.grams > scaledGrams / 2)))
+    return { ...sizedPortion, isGuess: !food.portions.includes(sizedPortion) };
+
+  if (scaledGrams === weight.grams) return weight;
+  return { label: unit ? `${size} ${unit}` : size, grams: scaledGrams, isGuess: true };
 }
