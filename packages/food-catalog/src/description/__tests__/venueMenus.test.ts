@@ -22,6 +22,15 @@ test("applies the venue's factor to a food of that category", () => {
   ]);
 });
 
+test("does not enlarge a dish that is already a restaurant's plate", () => {
+  const [plainItem] = parseItems("rib plate");
+  expect(parseItems("rib plate at Applebee's")).toMatchObject([{ grams: plainItem.grams }]);
+});
+
+test("makes a homemade burrito smaller than a restaurant's", () => {
+  expect(parseItems("homemade chicken burrito")[0].grams).toBeLessThan(parseItems("chicken burrito")[0].grams);
+});
+
 test("serves a cold drink in a medium cup", () => {
   expect(parseItems("a coke from Wendy's")).toMatchObject([{ serving: { label: "medium cup" } }]);
 });
