@@ -5,15 +5,16 @@ import { hasHead, hasLeadingAmount, hasTrailingAmount, mergeNeighbors, mergePhra
 import { findCombinedDish } from "./removeIncludedAdditions";
 
 /** True when `second` says which kind the noun of `first` is: "1 oz cheese, cheddar", "steak ribeye". */
-function narrowsNoun({ head: noun, amount }: FoodPhrase, { head, link }: FoodPhrase): boolean {
+function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): boolean {
+  const { head, link } = second;
   if (noun.text.includes(" ")) return false;
   const hasNoun = (text: string): boolean => getHeadNoun(text) === getHeadNoun(noun.text);
   // The noun is the unit in "2 tacos chicken tacos" and "2 biscuits Weetabix", but a food in "salad potato salad".
   const isUnit = hasNoun(head.text) || head.food.portions.some(({ label }) => label === getHeadNoun(noun.text));
   if (isUnit && link === "adjacent" && amount !== null) return true;
   if (hasNoun(head.text) || noun.category !== head.category) return false;
-  if (link === "comma") return amount !== null && hasNoun(head.food.name);
-  return link === "adjacent" && (hasNoun(head.food.name) || GENERAL_NOUNS.has(noun.text));
+  const isLinked = link === "adjacent" || (link === "comma" && (amount ?? second.amount) !== null);
+  return isLinked && (hasNoun(head.food.name) || (GENERAL_NOUNS.has(noun.text) && (link === "adjacent" || !amount)));
 }
 
 /** Returns the variety of the dish of `phrase` that has `filling`: "tacos fish", "pad see ew chicken". */

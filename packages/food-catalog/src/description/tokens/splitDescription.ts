@@ -1,6 +1,6 @@
 import { splitAmountWords } from "../../amounts/findAmounts";
-import { getRewriteRules } from "../words/rewriteRules";
-import { standardizeWording } from "../words/standardWordings";
+import { applyRewriteRules } from "../rewriting/applyRewriteRules";
+import { standardizeWording } from "../rewriting/standardWordings";
 import { replaceEmoji } from "./replaceEmoji";
 
 /** Reduces punctuation to the five marks that have a role. A decimal mark, fraction bar or range dash is kept. */
@@ -27,8 +27,7 @@ export function splitDescription(description: string): string[] {
     .replace(/([a-z\d])-(?=[a-z])/g, "$1 ")
     .replace(/(?:[^\S\n]|[_#*<>{}\\^`])+/g, " ");
   text = replaceEmoji(standardizeWording(text)).replace(/ +/g, " ").trim();
-  for (const [pattern, replacement] of getRewriteRules()) text = text.replace(pattern, replacement);
-  return normalizePunctuation(text)
+  return normalizePunctuation(applyRewriteRules(text))
     .split("\n")
     .flatMap(part => (/^[.,:()]$/.test(part) ? [part] : splitAmountWords(part)));
 }

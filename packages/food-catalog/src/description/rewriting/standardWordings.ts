@@ -19,7 +19,7 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   cauliflower: "cauli",
   chicken: "chix, chkn, chx",
   "choc ice": "choc ice, choc ices",
-  chocolate: "choc, choccy",
+  chocolate: "choc., choc, choccy",
   decaf: "decaffeinated, half caf",
   "diet coke": "coke light, cola light",
   eggs: "egs",
@@ -48,6 +48,7 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   "seven layer": "7 layer",
   skewer: "toothpick, toothpicks",
   small: "kids size, kid size, kid sized, child size, childs size",
+  "small serving": "individual container, individual school container, individual carton, individual tub",
   store: "7-11, 7/11, 7 eleven, seven eleven",
   sub: "hero",
   "sugar free": "sf, zero sugar",
@@ -62,6 +63,7 @@ const VARIANTS_BY_WORDING: Record<string, string> = {
   "with a bit of":
     "not much, not too much, not many, not too many, not a lot of, easy on the, light on the, hardly any",
   "with ice cream": "a la mode",
+  "with peanut butter and jam": "with pb and j, with pb&j",
   without: "w/o, w/out",
   yogurt: "yog",
   "zucchini bread": "zucchini loaf, courgette loaf",
@@ -77,7 +79,7 @@ const WORDINGS_BY_VARIANT = new Map(
 const VARIANT_PATTERN = new RegExp(
   [...WORDINGS_BY_VARIANT.keys()]
     .sort((first, second) => second.length - first.length)
-    .map(variant => variant.replace("+", "\\+").replace(/^\b|\b$/g, "\\b"))
+    .map(variant => variant.replace(/[+.]/, "\\$&").replace(/^\b|\b$/g, "\\b"))
     .join("|"),
   "g",
 );
