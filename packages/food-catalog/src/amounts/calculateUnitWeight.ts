@@ -8,6 +8,8 @@ export interface UnitWeight extends FoodPortion {
 }
 
 const RETAIL_CONTAINER_GRAMS = 350;
+const MIN_WHOLE_ITEM_GRAMS = 10;
+const MAX_SAME_UNIT_RATIO = 1.4;
 const MAX_SIDE_GRAMS = 160;
 const SERVINGS_BY_UNIT: UnitTable = { side: 0.8, plate: 1.2, footlong: 2, bucket: 5 };
 const DEFAULT_GRAMS_BY_UNIT: UnitTable = {
@@ -101,13 +103,13 @@ function calculatePieceWeight(sources: PortionSources, count: number): UnitWeigh
 /** Estimates a unit that neither the food nor its kind has a weight for. */
 function estimateUnitWeight(unit: Unit, sources: PortionSources, count: number): UnitWeight {
   const createGuess = (grams: number): UnitWeight => ({ label: unit, grams, isGuess: true });
-  // A pretzel stick is one pretzel, and a whole egg is one egg.
-  const isItem =
-    unit === "whole" ? count > 1 || !hasSmallItems(sources) : SHAPE_UNITS.includes(unit) && hasSmallItems(sources);
-  if (isItem || unit === "link") return calculateItemWeight(sources, 1);
+  const item = calculateItemWeight(sources, 1);
+  // "10 whole almonds" and "a whole wing" are items, but "the whole fries" is a serving.
+  if (unit === "whole" && (count > 1 || item.grams >= MIN_WHOLE_ITEM_GRAMS)) return item;
+  // A pretzel stick is one pretzel.
+  if (unit === "link" || (SHAPE_UNITS.includes(unit) && hasSmallItems(sources))) return item;
   if (unit === "patty") return calculatePieceWeight(sources, 1);
-  if (unit === "half")
-    return { label: unit, grams: calculateItemWeight(sources, 1).grams / 2, isGuess: !sources.countPortion };
+  if (unit === "half") return { label: unit, grams: item.grams / 2, isGuess: !sources.countPortion };
   // A whole container is one serving, but "half a jar" is part of a retail size.
   if (unit === "container" && count < 1) return createGuess(RETAIL_CONTAINER_GRAMS);
 
@@ -122,6 +124,12 @@ function estimateUnitWeight(unit: Unit, sources: PortionSources, count: number):
   return createGuess(unit === "side" ? Math.min(servedGrams, MAX_SIDE_GRAMS) : servedGrams);
 }
 
+/** True when the serving of a food from outside the catalog is about one typical slice or stick, and so is that unit. */
+function isOwnServing(typicalGrams: number, { category, ownPortions, defaultPortion }: PortionSources): boolean {
+  const ratio = Math.max(typicalGrams / defaultPortion.grams, defaultPortion.grams / typicalGrams);
+  return category === undefined && ownPortions.includes(defaultPortion) && ratio <= MAX_SAME_UNIT_RATIO;
+}
+
 /** Returns the weight of one of `count` units. A null `unit` is a counted item. */
 export function calculateUnitWeight(unit: Unit | null, sources: PortionSources, count: number): UnitWeight {
   if (unit === null) return calculateItemWeight(sources, count);
@@ -134,6 +142,8 @@ export function calculateUnitWeight(unit: Unit | null, sources: PortionSources, 
   const kindGrams = sources.kind[unit];
   const standardMl = ML_BY_VOLUME_UNIT[unit];
   if (ownPortion) return { ...ownPortion, isGuess: unit === "bowl" || unit === "plate" };
+  if (kindGrams !== undefined && !standardMl && isOwnServing(kindGrams, sources))
+    return calculateServingWeight(sources);
   if (kindGrams !== undefined) return { label: unit, grams: kindGrams, isGuess: !standardMl && unit !== "slice" };
   return standardMl ? calculateVolumeWeight(unit, standardMl, sources) : estimateUnitWeight(unit, sources, count);
 }

@@ -1,3 +1,4 @@
+import type { FoodPortion } from "../types";
 import type { PortionedFood } from "./findTypicalPortions";
 import type { PortionSources } from "./listPortionSources";
 
@@ -14,8 +15,13 @@ const PRODUCE_CATEGORIES: PortionedFood["category"][] = ["vegetable", "fruit"];
 const ENTREE_CATEGORIES: PortionedFood["category"][] = ["meat", "poultry", "fish", "mainDish"];
 /** Categories whose uncounted foods can consist of pieces, as popcorn and calamari do. */
 const LOOSE_CATEGORIES = [...PRODUCE_CATEGORIES, ...ENTREE_CATEGORIES, "legume", "nut", "sweet", "snack", "cereal"];
+const MIN_LOOSE_SERVING_GRAMS = 25;
 const PIECE_COUNT_PER_SERVING = 10;
-const BONELESS_CUT_PATTERN = /fillet|breast|steak/;
+
+/** True for an item that can be cut to any size, unlike a drumstick or a chop. */
+export function isBonelessCut({ label }: FoodPortion): boolean {
+  return /fillet|breast|steak/.test(label);
+}
 
 function calculateBiteGrams(fullGrams: number): number {
   return Math.min(fullGrams / 4, MAX_BITE_GRAMS);
@@ -34,7 +40,7 @@ function findEntreePieceGrams(
   { category, kind, countPortion, defaultPortion }: PortionSources,
   count: number,
 ): number | undefined {
-  const hasFixedItem = countPortion !== null && !BONELESS_CUT_PATTERN.test(countPortion.label);
+  const hasFixedItem = countPortion !== null && !isBonelessCut(countPortion);
   if (hasFixedItem) return kind.piece && Math.min(kind.piece, countPortion.grams);
   const fullGrams = kind.piece ?? Math.min((countPortion ?? defaultPortion).grams, MAX_PIECE_GRAMS);
   if (count <= MAX_FULL_PIECE_COUNT || fullGrams < MIN_CUT_GRAMS) return fullGrams;
@@ -46,7 +52,9 @@ function findEntreePieceGrams(
 export function findPieceGrams(sources: PortionSources, count: number): number | undefined {
   const { category, countPortion, defaultPortion, kind, group } = sources;
   const isLoose = countPortion === null && kind.piece === undefined && LOOSE_CATEGORIES.includes(category);
-  if (isLoose && count >= MIN_BITE_COUNT) return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
+  // A smaller serving, such as one of sugar, is itself the piece.
+  if (isLoose && count >= MIN_BITE_COUNT && defaultPortion.grams >= MIN_LOOSE_SERVING_GRAMS)
+    return defaultPortion.grams / PIECE_COUNT_PER_SERVING;
   if (ENTREE_CATEGORIES.includes(category)) return findEntreePieceGrams(sources, count);
   // Several pieces of a candy bar are its small size.
   const isCandyBar = category === "sweet" && countPortion?.label === "bar";

@@ -10,10 +10,10 @@ export interface AmountMatch {
 
 const SIZE_PATTERNS: [PortionSize, RegExp][] = [
   ["mini", /^(minis?|miniatures?|tiny|personal|(bite|fun|snack)-sized?)$/],
-  ["small", /^(small|sm|sml|little|lil|wee|thin|scant|tall|junior|jr)$/],
+  ["small", /^(small|sm|sml|little|lil|wee|petite|thin|scant|tall|junior|jr)$/],
   ["medium", /^(medium|med|md|grande|average|normal|standard|level|(medium|average|regular|palm|fist)-sized?)$/],
   ["large", /^(large|lg|lge|lrg|venti|big|thick|generous|heaped|heaping|rounded)$/],
-  ["jumbo", /^(jumbo|xl|x-large|trenta|king-size|huge|massive|giant|extra-large)$/],
+  ["jumbo", /^(jumbo|xl|x-large|trenta|king-size|huge|massive|extra-large)$/],
 ];
 
 /**
@@ -21,7 +21,9 @@ const SIZE_PATTERNS: [PortionSize, RegExp][] = [
  * is tested on the word and those after it.
  */
 const LEADING_SIZE_PATTERNS: [PortionSize, RegExp][] = [
-  ["small", /^(kid'?s?|kiddie|child'?s?|petite)\b/],
+  ["small", /^(kid'?s?|kiddie|child'?s?)\b/],
+  // Before other foods, "Giant" is a supermarket.
+  ["jumbo", /^giant (bowl|plate|slice|piece|scoop|cookie|pretzel|muffin|burrito|burger|salad|sub)/],
   // The exceptions are the starts of "ribs", "grain", "stack", "loin", "bread", "cake" and "crust".
   ["mini", /^short (?!r|gr|st|loi|bre|cak|cru)/],
 ];

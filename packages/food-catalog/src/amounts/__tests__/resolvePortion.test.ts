@@ -54,6 +54,8 @@ test.each([
   ["2", "Protein cookie", 60, 120],
   ["1", "Margherita pizza", 335, 335],
   ["20", "Roasted almonds", 28, 26],
+  ["2 sticks", "String cheese", 24, 48],
+  ["1 stick", "Irish butter", 14, 113],
 ])("%s of the own food %j with a serving of %i g weigh %i g", (count, name, servingGrams, grams) => {
   expect(resolveText(count, { name, portions: [{ label: "serving", grams: servingGrams }] }).grams).toBe(grams);
 });

@@ -38,6 +38,10 @@ test.each([
   ["2 pack peanut butter crackers", "2 packs of peanut butter crackers"],
   ["triple shot latte", "a latte"],
   ["a few almonds", "6 almonds"],
+  ["1 Whole Chicken Wing", "1 chicken wing"],
+  ["5 sugars", "5 tsp sugar"],
+  ["6 pack Ketchup", "6 packets ketchup"],
+  ["2 slice Giant White Bread", "2 slices white bread"],
   ["10 whole Almonds", "10 almonds"],
   ["1 order 6 Wings", "6 wings"],
   ["2 6 pc Nuggets", "12 nuggets"],
@@ -81,6 +85,7 @@ test.each([
 test.each([
   ["5 g butter", "g"],
   ["8 g onion", "g"],
+  ["4 Chicken Leg", null],
   ["8 beers", null],
   ["8 Bud Light", null],
   ["4 pork chops", null],

@@ -1,8 +1,9 @@
+import { isBonelessCut } from "../../amounts/findPieceGrams";
 import { resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount, Unit } from "../../amounts/units";
-import { hasCategory, isCatalogFood, isDish, isDrink, isPlural, isProtein } from "../names";
+import { hasCategory, isDish, isDrink, isPlural, isProtein } from "../names";
 import type { NameToken } from "../types";
-import { isBiteSized, isLiquid } from "./foodForms";
+import { isBiteSized, isLiquid, isUncounted } from "./foodForms";
 
 type Condition = (name: NameToken, amount: FoodAmount) => boolean;
 
@@ -28,8 +29,8 @@ export function isExcessive(name: NameToken, amount: FoodAmount): boolean {
 
 /** A plural or a size shows that the number is a count: "6 steaks", "8 small coffee". */
 const isBareNumber: Condition = ({ text }, { size }) => !isPlural(text) && size === undefined;
-const isUncounted: Condition = ({ food }) => isCatalogFood(food) && food.countPortion === null;
-const isSoldByWeight: Condition = (name, amount) => !isLiquid(name) && (isProtein(name) || isUncounted(name, amount));
+const isSoldByWeight: Condition = name =>
+  !isLiquid(name) && (isUncounted(name) || (isProtein(name) && name.food.portions.some(isBonelessCut)));
 const isNonAlcoholic: Condition = ({ category }) => category !== "alcohol";
 const isMainFood: Condition = name => isDish(name) || isProtein(name);
 const isEatenWhole: Condition = name => hasCategory(name, ["fruit", "bread", "sandwich"]);

@@ -1,7 +1,7 @@
 import { isDryForm } from "../../amounts/findTypicalPortions";
 import { hasSmallItems, listPortionSources } from "../../amounts/listPortionSources";
 import { createNounList } from "../../text/wordList";
-import { isDrink, isKindOf, isPlural } from "../names";
+import { isCatalogFood, isDrink, isKindOf, isPlural } from "../names";
 import type { NameToken } from "../types";
 
 const DAIRY_DRINKS = createNounList("milk, buttermilk, soymilk, kefir, eggnog, hot chocolate, milkshake");
@@ -14,6 +14,11 @@ export function isBiteSized({ food }: NameToken): boolean {
 /** True when the main noun is plural: "meatballs in sauce", "biscuits and gravy". */
 export function isPluralName({ text }: NameToken): boolean {
   return isPlural(text) || /[^su]s (and|with|on|in) /.test(text);
+}
+
+/** True for a catalog food without items, such as rice. */
+export function isUncounted({ food }: NameToken): boolean {
+  return isCatalogFood(food) && food.countPortion === null;
 }
 
 export function isLiquid(name: NameToken): boolean {

@@ -3,7 +3,7 @@ import type { FoodAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
 import { getHeadNoun, hasCategory, isKindOf, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { isLiquid } from "./foodForms";
+import { isLiquid, isUncounted } from "./foodForms";
 
 const QUARTERED_NOUNS = createNounList("sandwich, tortilla, pita bread, naan");
 const ESPRESSO_DRINKS = createNounList("latte, cappuccino, mocha, macchiato, flat white, americano");
@@ -38,10 +38,10 @@ function interpretPounds({ text }: Phrase, amount: FoodAmount, name: NameToken):
 }
 
 /** True when the number in "6 pack of nuggets" or "2 pack Pop-Tarts" counts the items of one pack. */
-function isPackSize(text: string, { quantity }: FoodAmount, { food }: NameToken): boolean {
-  if (quantity < 2 || !/ (pack|pk)\b/.test(text)) return false;
-  const packGrams = resolvePortion({ quantity: 1, unit: "bag" }, food).grams;
-  const itemGrams = resolvePortion({ quantity: 1, unit: null }, food).grams;
+function isPackSize(text: string, { quantity }: FoodAmount, name: NameToken): boolean {
+  if (quantity < 2 || !/ (pack|pk)\b/.test(text) || (isUncounted(name) && !isLiquid(name))) return false;
+  const packGrams = resolvePortion({ quantity: 1, unit: "bag" }, name.food).grams;
+  const itemGrams = resolvePortion({ quantity: 1, unit: null }, name.food).grams;
   return quantity >= MIN_PACK_SIZE || Math.round(packGrams / itemGrams) === quantity;
 }
 
