@@ -3,11 +3,11 @@ import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 import { getLabelUnit } from "../amounts/listPortionSources";
 import { resolvePortion } from "../amounts/resolvePortion";
 import { isStandardAmount } from "../amounts/units";
-import { splitWords } from "../text/tokenize";
+import { extractTerms, splitWords } from "../text/tokenize";
 import { splitEntries } from "../text/wordList";
 import type { CatalogFood, FoodCatalog } from "../types";
 
-/** How the foods of some chains, or of a kind of restaurant, differ from the catalog's. All names are lowercase. */
+/** How the foods of some chains, makers or kinds of restaurant differ from the catalog's. All names are lowercase. */
 interface VenueMenu {
   /** Comma-separated, without punctuation in a name. */
   venues: string;
@@ -16,22 +16,41 @@ interface VenueMenu {
   /** The weight of a served food's default portion. It takes precedence over `portionFactors`. */
   portionGrams?: Record<string, number>;
   portionFactors?: Partial<Record<FoodCategory, number>>;
+  /** True when a cold drink defaults to its medium cup instead of a can or a glass. */
+  servesCups?: boolean;
 }
 
 /** A default portion with this much energy is already a restaurant's, so `portionFactors` do not apply to it. */
 const MIN_RESTAURANT_PORTION_KCAL = 850;
+const SENTENCE_BOUNDARY_PATTERN = /[\n;!?]|\.(?!\d)|\b(?:then|later)\b|, (?:for )?(?:lunch|dinner|supper)\b/i;
+/** Uses of a venue's name for a food or a flavor. */
 const HOMONYM_PATTERN =
   /\b((green|red|hot) chilis|candy canes|with chipotle|chipotle (aioli|mayo|pepper|powder|ranch|salsa|sauce|southwest))/g;
 
-function findVenueMenus(description: string): VenueMenu[] {
+function findVenueMenus(text: string): VenueMenu[] {
   const menus: VenueMenu[] = require("../../data/venueMenus.json");
-  const text = ` ${splitWords(description).join(" ")} `.replace(HOMONYM_PATTERN, "");
-  return menus.filter(({ venues }) => splitEntries(venues).some(venue => text.includes(` ${venue} `)));
+  const paddedText = ` ${splitWords(text).join(" ")} `.replace(HOMONYM_PATTERN, "");
+  return menus.filter(({ venues }) => splitEntries(venues).some(venue => paddedText.includes(` ${venue} `)));
 }
 
-/** A later table overrides an earlier one, so venueMenus.json lists a chain after the groups that it belongs to. */
-function mergeTables<Value>(tables: (Record<string, Value> | undefined)[]): Map<string, Value> {
-  return new Map(tables.flatMap(table => Object.entries(table ?? {})));
+/** Returns the value of `key` in the last table that has it. venueMenus.json lists a chain after its groups. */
+function findLastValue<Value>(tables: (Record<string, Value> | undefined)[], key: string): Value | undefined {
+  return tables.filter(table => table && Object.hasOwn(table, key)).at(-1)?.[key];
+}
+
+function findVarietyName(menus: VenueMenu[], name: string): string | undefined {
+  const varietyTables = menus.map(menu => menu.varieties);
+  return findLastValue(varietyTables, name.toLowerCase());
+}
+
+function calculatePortionFactor(menus: VenueMenu[], food: CatalogFood): number {
+  const gramTables = menus.map(menu => menu.portionGrams);
+  const factorTables = menus.map(menu => menu.portionFactors);
+  const defaultGrams = resolvePortion(null, food).grams;
+  const venueGrams = findLastValue(gramTables, food.name.toLowerCase());
+  if (venueGrams !== undefined) return venueGrams / defaultGrams;
+  const isRestaurantSized = (defaultGrams * food.per100g.kcal) / 100 >= MIN_RESTAURANT_PORTION_KCAL;
+  return isRestaurantSized ? 1 : (findLastValue(factorTables, food.category) ?? 1);
 }
 
 /** Multiplies the weight of each portion of `food` by `factor`, except standard measures such as a cup. */
@@ -45,46 +64,45 @@ function scalePortions(food: CatalogFood, factor: number): CatalogFood {
   return { ...food, portions, countPortion: portions.find(({ label }) => label === food.countPortion?.label) ?? null };
 }
 
-/** A venue serves a cold drink in a medium cup, whereas its default portion is a can or a glass. */
 function preferMediumCup(food: CatalogFood): CatalogFood {
   const mediumPortion = food.category === "coldDrink" && food.portions.find(({ label }) => label.startsWith("medium"));
   return mediumPortion ? { ...food, portions: [...new Set([mediumPortion, ...food.portions])] } : food;
 }
 
+function findServedFood(catalog: FoodCatalog, menus: VenueMenu[], food: CatalogFood): CatalogFood {
+  const varietyName = findVarietyName(menus, food.name);
+  const variety = (varietyName && catalog.findFoodByName(varietyName)?.food) || food;
+  const servedFood = scalePortions(variety, calculatePortionFactor(menus, variety));
+  return menus.some(menu => menu.servesCups) ? preferMediumCup(servedFood) : servedFood;
+}
+
 /**
  * Returns `catalog` with the varieties and portions of the venues that `description` names: at KFC a chicken breast is
- * fried, and at a coffee shop a scone is larger than at home.
+ * fried, and at a coffee shop a scone is larger than at home. A venue applies to the foods of its own sentence.
  */
 export function applyVenueMenus(catalog: FoodCatalog, description: string): FoodCatalog {
-  const menus = findVenueMenus(description);
-  if (menus.length === 0) return catalog;
-  const varieties = mergeTables(menus.map(menu => menu.varieties));
-  const portionGrams = mergeTables(menus.map(menu => menu.portionGrams));
-  const portionFactors = mergeTables(menus.map(menu => menu.portionFactors));
+  const allMenus = findVenueMenus(description);
+  if (allMenus.length === 0) return catalog;
+  const sentences = description
+    .split(SENTENCE_BOUNDARY_PATTERN)
+    .map(text => ({ terms: new Set(extractTerms(text)), menus: findVenueMenus(text) }));
 
-  function calculatePortionFactor(food: CatalogFood): number {
-    const defaultGrams = resolvePortion(null, food).grams;
-    const venueGrams = portionGrams.get(food.name.toLowerCase());
-    if (venueGrams !== undefined) return venueGrams / defaultGrams;
-    const isRestaurantSized = (defaultGrams * food.per100g.kcal) / 100 >= MIN_RESTAURANT_PORTION_KCAL;
-    return isRestaurantSized ? 1 : (portionFactors.get(food.category) ?? 1);
-  }
-
-  function findServedFood(food: CatalogFood): CatalogFood {
-    const varietyName = varieties.get(food.name.toLowerCase());
-    const variety = (varietyName && catalog.findFoodByName(varietyName)?.food) || food;
-    return preferMediumCup(scalePortions(variety, calculatePortionFactor(variety)));
+  /** A name that no sentence has was corrected or implied, as the fries of a combo are. */
+  function selectMenus(name: string): VenueMenu[] {
+    const nameTerms = extractTerms(name);
+    return sentences.find(({ terms }) => nameTerms.every(term => terms.has(term)))?.menus ?? allMenus;
   }
 
   return {
     ...catalog,
     findFoodByName(name, options) {
-      const match = catalog.findFoodByName(varieties.get(name) ?? name, options);
-      return match && { ...match, food: findServedFood(match.food) };
+      const menus = selectMenus(name);
+      const match = catalog.findFoodByName(findVarietyName(menus, name) ?? name, options);
+      return match && { ...match, food: findServedFood(catalog, menus, match.food) };
     },
     matchFood(name, options) {
       const match = catalog.matchFood(name, options);
-      return match && { ...match, food: findServedFood(match.food) };
+      return match && { ...match, food: findServedFood(catalog, selectMenus(name), match.food) };
     },
   };
 }

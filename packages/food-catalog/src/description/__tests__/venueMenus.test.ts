@@ -44,6 +44,22 @@ test.each(["burrito with chipotle sauce", "burrito with green chilis"])("%j name
   expect(parseItems(description)[0].name).toBe("Burrito");
 });
 
+test.each([
+  "a latte from Starbucks. 3 cookies at home",
+  "1 (Starbucks) Latte\n3 Cookies",
+  "starbucks latte, then 3 cookies",
+  "a latte at Starbucks, for lunch 3 cookies",
+])("the venue does not apply to the cookies of %j", description => {
+  expect(parseItems(description)).toMatchObject([{ name: "Latte" }, { name: "Chocolate chip cookie" }]);
+});
+
+test("applies each line's own venue", () => {
+  expect(parseItems("kfc thigh\npanera cookie")).toMatchObject([
+    { name: "Fried chicken thigh" },
+    { name: "Bakery chocolate chip cookie" },
+  ]);
+});
+
 test("every served food in venueMenus.json is a catalog food's displayed name", () => {
   const names = venueMenus.flatMap(({ varieties = {}, portionGrams = {} }) => [
     ...Object.values(varieties),
