@@ -3,7 +3,6 @@ import { createName, isDish } from "../names";
 import { isFragment } from "../phrases/phrase";
 import { hasUnrequestedForm } from "../phrases/refineFood";
 import type { NameToken, ParseContext } from "../types";
-import { LEADING_NOUNS } from "../words/foodNouns";
 import type { ParsedLine } from "./parseLine";
 import { hasUnknownWord } from "./splitFields";
 
@@ -14,11 +13,10 @@ const MIN_UNMISTAKABLE_FIELD_COUNT = 5;
 
 /** In lowercase, parts that each name a food more often form a list: "60 g bread, cheese". */
 function canBeInverted({ name, isCapitalized, fields }: ParsedLine): boolean {
-  const [noun = "", ...qualifiers] = name.split(/, ?/);
-  if (qualifiers.length === 0 || isCapitalized) return qualifiers.length > 0;
-  if (fields.slice(1).every(({ phrases }) => phrases.every(isFragment))) return false;
-  const foodCount = fields.filter(({ foods }) => foods.length > 0).length;
-  return foodCount <= qualifiers.length || (LEADING_NOUNS.has(noun) && !qualifiers.includes("milk"));
+  if (!name.includes(",")) return false;
+  const hasFieldWithoutFood = fields.some(({ foods }) => foods.length === 0);
+  const hasOnlyDescriptors = fields.slice(1).every(({ phrases }) => phrases.every(isFragment));
+  return isCapitalized || (hasFieldWithoutFood && !hasOnlyDescriptors);
 }
 
 /** Returns the food that has every word of a name in a food database's order: "Pork, loin, chop, lean". */

@@ -1,5 +1,5 @@
 import { canBeVarietyOf } from "../../text/productKinds";
-import { findName, FLAVOR_CATEGORIES, hasCategory, isBrand, isDish } from "../names";
+import { findName, FLAVOR_CATEGORIES, hasCategory, isDish } from "../names";
 import type { NameToken, ParseContext } from "../types";
 import { findDatabaseName } from "./findDatabaseName";
 import { findImpliedHead } from "./findImpliedHead";
@@ -20,17 +20,9 @@ interface LineHead {
 /** Matches "with" anywhere, and "and" or "on" before the first comma: "Toast and Eggs", but not "Dip, Kale and Feta". */
 const LINKED_FOODS_PATTERN = /\b(with|w)\b|^[^,]*(\b(and|on)\b|[&+])/i;
 
-/** One capital letter may be only that of a brand in a typed list: "2 Weetabix banana coffee". */
-function isBrandInList({ name, nameTokens }: ParsedLine): boolean {
-  const mainText = name.replace(/\(.*?\)/g, "");
-  const [first, ...others] = nameTokens.filter(token => token.type === "name");
-  if (first === undefined || !isBrand(first) || name.includes(",")) return false;
-  return others.some(({ text }) => mainText.includes(` ${text}`));
-}
-
 function hasFormOfOneName(line: ParsedLine, context: ParseContext): boolean {
   if (line.isCopied) return true;
-  if (!line.isCapitalized || isBrandInList(line)) return false;
+  if (!line.isCapitalized) return false;
   if (line.isExported && !LINKED_FOODS_PATTERN.test(line.name)) return true;
   return isIngredientList(line, context) || isOneName(line.fields, line.amount, context);
 }
@@ -39,7 +31,7 @@ function hasFormOfOneName(line: ParsedLine, context: ParseContext): boolean {
 function selectHead(line: ParsedLine, context: ParseContext): NameToken | null {
   const head = selectMainName(line);
   const unitName = line.nouns[0] ?? (line.amount.unit === "bar" ? findName(context, "bar") : null);
-  if (head === null || unitName === null || !isProduct(unitName)) return head ?? unitName;
+  if (head === null || unitName === null) return head ?? unitName;
   const isFilling = isDish(unitName) && !isProduct(head);
   return (isFilling || hasCategory(head, FLAVOR_CATEGORIES)) && canBeVarietyOf(head, unitName) ? unitName : head;
 }

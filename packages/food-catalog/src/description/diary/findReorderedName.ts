@@ -16,7 +16,6 @@ export function findReorderedName(line: ParsedLine, context: ParseContext): Name
   const text = (names.length === 0 ? line.name.replace(`(${line.maker})`, "") : line.name).toLowerCase();
   const isPlainName = names.length === 1 && tokens.every(({ type }) => type !== "separator" && type !== "word");
   if (!line.isCapitalized || isPlainName || names.some(isFlavoredBrand) || LINK_PATTERN.test(text)) return null;
-  if (names.some(name => !text.includes(name.typedText ?? name.text))) return null;
 
   const match = context.catalog.matchFood(text, context);
   if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;

@@ -6,11 +6,10 @@ import { createNounList } from "../../text/wordList";
 import { hasCategory, isComposite, isDish, isDrink, isFlavor, isKindOf, isProtein, isSide } from "../names";
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
-import { isQualifier, isSameKind, listFoodFields } from "./isOneName";
+import { isQualifier, listFoodFields } from "./isOneName";
 import type { ParsedLine } from "./parseLine";
-import { type Field, hasUnknownWord } from "./splitFields";
+import type { Field } from "./splitFields";
 
-const SWEET_CATEGORIES: FoodCategory[] = ["dessert", "sweet", "snack", "coldDrink", "nut"];
 const COUNTED_BASE_CATEGORIES: FoodCategory[] = ["fruit", "vegetable", "dairy", "salad"];
 const TOPPINGS = createNounList("butter, dressing, gravy, granola");
 
@@ -19,7 +18,7 @@ function isAccompaniment(name: NameToken, main: NameToken): boolean {
   const isMainCourse = isDish(main) || isProtein(main) || main.category === "egg";
   return (
     isDrink(name) ||
-    (hasCategory(name, ["egg", "cereal"]) && !isComposite(main) && !hasCategory(main, SWEET_CATEGORIES)) ||
+    (hasCategory(name, ["egg", "cereal"]) && !isComposite(main)) ||
     (isSide(name) && (isMainCourse || isDrink(main))) ||
     (hasCategory(name, ["grain", "vegetable"]) && isMainCourse) ||
     (name.category === "fruit" && main.category === "nut") ||
@@ -48,8 +47,7 @@ export function isMealList(head: NameToken, { amount, fields }: ParsedLine, cont
   const foodFields = listFoodFields(fields).filter(({ link }) => link !== "with" && link !== "or");
   const headField = foodFields.find(({ foods }) => foods.some(phrase => phrase.head === head));
   const names = foodFields.flatMap(({ foods }) => foods.map(phrase => phrase.head));
-  const isPartOfHead = (name: NameToken): boolean =>
-    name === head || isFlavor(name) || isSameKind(name, head) || (canBeVarietyOf(name, head) && !isSide(name));
+  const isPartOfHead = (name: NameToken): boolean => name === head || isFlavor(name) || canBeVarietyOf(name, head);
   /** Pairs `head` with each name of `field` that is no part of it, in the order of the line. */
   const listPairs = ({ foods }: Field): [NameToken, NameToken][] =>
     foods
@@ -64,7 +62,7 @@ export function isMealList(head: NameToken, { amount, fields }: ParsedLine, cont
     .flatMap(field => listPairs(field).slice(-1))
     .filter(([first, second]) => first.category !== second.category && !isQualifier(second, first, context));
   return (
-    (pairs.length > 1 && pairs.length === foodFields.length - 1 && !foodFields.some(hasUnknownWord)) ||
+    (pairs.length > 1 && pairs.length === foodFields.length - 1) ||
     pairs.some(([first, second]) => isAccompaniment(second, first) || isUsualAddition(first, second))
   );
 }

@@ -3,11 +3,10 @@ import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import { isEatenAmount } from "../phrases/attachFragments";
 import { hasHead } from "../phrases/phrase";
 import type { NameToken, ParseContext, Phrase, Token } from "../types";
-import { CLASS_NOUNS } from "../words/foodNouns";
 import { type Measure, readMeasure } from "./readMeasure";
 import { isProduct } from "./selectMainName";
 import { type DiaryLine, splitDiaryLine } from "./splitDiaryLine";
-import { type Field, hasUnknownWord, splitFields } from "./splitFields";
+import { type Field, splitFields } from "./splitFields";
 import { tokenizeLine } from "./tokenizeLine";
 
 export interface ParsedLine extends DiaryLine, Measure {
@@ -32,20 +31,20 @@ function needsFreeTextRules(phrase: Phrase, index: number, phrases: Phrase[]): b
   return head?.category === null || isEatenAmount(phrase) || link === "uneaten" || /^(an?|some) /.test(text);
 }
 
-/** True for the "2 Cookies" of "1 Latte, 2 Cookies". */
-function hasOwnQuantity({ head, amount, text }: Phrase): boolean {
-  return head !== null && amount !== null && (amount.quantity !== 1 || /^(1|one) /.test(text));
+/** True for "1 Latte, 2 Cookies", and false for a count that restates the amount: "28 g Tortilla Chips, 19 Chips". */
+function hasSecondQuantity(phrases: Phrase[]): boolean {
+  const [first, ...others] = phrases.filter(hasHead);
+  return others.some(
+    ({ head, amount, text }) =>
+      amount !== null && (amount.quantity !== 1 || /^(1|one) /.test(text)) && !first?.head.text.includes(head.text),
+  );
 }
 
-function isCopiedName({ name, maker }: DiaryLine, { amount, nouns }: Measure, fields: Field[]): boolean {
-  const names = fields.flatMap(({ foods }) => foods.map(({ head }) => head));
-  const isUnit = (noun: NameToken): boolean =>
-    mentionsName(name, noun) ||
-    (CLASS_NOUNS.has(noun.text) && names.some(({ category }) => category === noun.category)) ||
-    (isProduct(noun) && !names.slice(-1).some(other => isDrink(other) || isUsualAddition(noun, other)));
-  if (!nouns.every(isUnit)) return false;
-  const isUnknownProduct = amount.unit !== null && /, [A-Z]/.test(name) && fields.slice(0, 1).some(hasUnknownWord);
-  return maker !== "" || nouns.length > 0 || isUnknownProduct || fields.some(({ isMaker }) => isMaker);
+/** True when `noun` counts the food of `line`, as in "2 cookies Oreo", and is no food itself, as in "2 tacos Coke". */
+function isUnitNoun(noun: NameToken, { name }: DiaryLine, phrases: Phrase[]): boolean {
+  const lastName = phrases.findLast(hasHead)?.head;
+  const hasAddition = lastName !== undefined && (isDrink(lastName) || isUsualAddition(noun, lastName));
+  return mentionsName(name, noun) || (isProduct(noun) && !hasAddition);
 }
 
 /** Returns null unless `text` is one amount and words that can be one name. */
@@ -58,9 +57,10 @@ export function parseLine(text: string, context: ParseContext): ParsedLine | nul
 
   const fields = splitFields(nameTokens, line.name);
   const phrases = fields.flatMap(field => field.phrases);
-  const isCopied = line.isCapitalized && isCopiedName(line, measure, fields);
-  if (phrases.some(needsFreeTextRules)) return null;
-  if (!isCopied && (measure.nouns.length > 0 || phrases.filter(hasHead).slice(1).some(hasOwnQuantity))) return null;
+  const hasUnitNoun = measure.nouns.length > 0;
+  if (hasUnitNoun && !measure.nouns.every(noun => isUnitNoun(noun, line, phrases))) return null;
+  const isCopied = line.isCapitalized && (line.maker !== "" || hasUnitNoun || fields.some(({ isMaker }) => isMaker));
+  if (phrases.some(needsFreeTextRules) || (!isCopied && hasSecondQuantity(phrases))) return null;
 
   const hasBrand =
     nameTokens[0]?.text === line.maker.toLowerCase() || phrases.some(({ head }) => head && isFlavoredBrand(head));

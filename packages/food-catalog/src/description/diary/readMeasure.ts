@@ -26,7 +26,7 @@ function findMeasuredAmount(tokens: Token[]): AmountToken | undefined {
 
 function addSize(amount: FoodAmount, tokens: Token[]): FoodAmount {
   const [size] = tokens.flatMap(token => (token.type === "amount" && token.amount.size) || []);
-  return size && !isStandardAmount(amount) && amount.unit !== "slice" ? { size, ...amount } : amount;
+  return size && !isStandardAmount(amount) ? { size, ...amount } : amount;
 }
 
 /** Returns null when `tokens` start a list of foods: "2 eggs and brown". */
@@ -56,12 +56,9 @@ function applyNote(amount: FoodAmount, note: AmountToken, { food }: NameToken): 
 
 /** Returns the unit in "2 Cheddar, Slices", or the count in "1 Nuggets, 10 Piece". */
 function applyNameUnit(amount: FoodAmount, nameTokens: Token[]): FoodAmount {
-  // "Cut into sticks" says how the food was prepared, and "Drizzle Cake" is a name.
+  // A unit before a food is part of its name: "Chocolate Drizzle Shake".
   const nameAmount = nameTokens
-    .filter(
-      (token, index) =>
-        nameTokens[index - 1]?.text !== "into" && (token.type !== "unit" || nameTokens[index + 1]?.type !== "name"),
-    )
+    .filter(({ type }, index) => type !== "unit" || nameTokens[index + 1]?.type !== "name")
     .flatMap(token =>
       token.type === "unit" ? { quantity: 1, unit: token.unit } : token.type === "amount" ? token.amount : [],
     )
@@ -81,5 +78,7 @@ export function calculateLineAmount({ amount, note }: Measure, nameTokens: Token
   const maxGrams = resolvePortion(amount, name.food).grams * MAX_ITEM_WEIGHT_RATIO;
   const weight = nameNote && applyNote(amount, nameNote, name);
   if (weight && resolvePortion(weight, name.food).grams <= maxGrams) return weight;
+  // The size in "1 slice Pizza, Large" is not that of the slice.
+  if (amount.unit === "slice" && name.category === "pizza") return amount;
   return addSize(applyNameUnit(amount, nameTokens), nameTokens);
 }

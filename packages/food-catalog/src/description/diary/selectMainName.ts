@@ -35,9 +35,7 @@ function hasVariety({ name, field }: Candidate, other: Candidate): boolean {
 /** True when a name of several foods can be about `name`, as it can about a soup or a shrimp but not a cheese. */
 function canBeNoun({ name, field }: Candidate, other: Candidate): boolean {
   if (field !== other.field) return isProduct(name);
-  return (
-    isProduct(name) || (isProtein(name) && name.text !== "bacon") || isDrink(name) || canBeVarietyOf(other.name, name)
-  );
+  return isProduct(name) || isProtein(name) || isDrink(name) || canBeVarietyOf(other.name, name);
 }
 
 /** Returns the name of the main food. */

@@ -4,7 +4,6 @@ import { joinCompoundNames } from "../phrases/joinCompoundNames";
 import { hasHead, isFragment } from "../phrases/phrase";
 import { splitRuns } from "../splitRuns";
 import type { FoodPhrase, Link, Phrase, Token } from "../types";
-import { GROUP_NAMES } from "../words/foodNouns";
 
 /** A part of a copied name, such as each of the three in "Fage, Greek Yogurt, Honey". */
 export interface Field {
@@ -28,8 +27,7 @@ function isMakerField(field: Field, name: string): boolean {
   const lowercaseText = makerText.toLowerCase().replace(/['’]/g, "");
   const isInMaker = ({ head }: FoodPhrase): boolean =>
     lowercaseText.includes(head.typedText ?? head.text) && !isDish(head);
-  const isUnusual =
-    hasUnknownWord(field) || field.foods.some(({ head }) => isBrand(head) && !GROUP_NAMES.has(head.text));
+  const isUnusual = hasUnknownWord(field) || field.foods.some(({ head }) => isBrand(head));
   return separator !== ", " && field.foods.every(isInMaker) && isUnusual;
 }
 

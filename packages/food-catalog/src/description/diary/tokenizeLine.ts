@@ -2,15 +2,9 @@ import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { ParseContext, Token } from "../types";
 import type { DiaryLine } from "./splitDiaryLine";
 
-function hasName(tokens: Token[]): boolean {
-  return tokens.some(({ type }) => type === "name");
-}
-
 /** True when the words of `maker` would be read as further foods: "(Romano's Macaroni Grill)", "(Pepsi) Diet Pepsi". */
 function isMisleadingMaker(maker: string, product: string, context: ParseContext): boolean {
-  if (product.includes(maker)) return true;
-  const tokens = maker.includes(" ") ? tokenizeDescription(maker, context) : [];
-  return tokens.length > 1 && hasName(tokens) && hasName(tokenizeDescription(product, context));
+  return product.includes(maker) || (maker.includes(" ") && tokenizeDescription(maker, context).length > 1);
 }
 
 export function tokenizeLine(line: DiaryLine, context: ParseContext): [measure: Token[], name: Token[]] {

@@ -114,8 +114,3 @@ export const ANIMALS = createWordList("beef, pork, lamb, chicken, turkey");
 
 /** Meats that people weigh apart from their side dish. */
 export const WEIGHED_MEATS = createWordList("chicken, turkey, steak, gammon, salmon, fish, cod, tuna");
-
-/** Nouns that start an inverted name. "Bread" and "yogurt" more often start a list: "60 g bread, cheese". */
-export const LEADING_NOUNS =
-  createWordList(`cheese, fish, nuts, seeds, oil, soup, sauce, gravy, salad dressing, candies,
-  syrups, cookies, pie, strudel, puddings, beans, peppers, squash, pickles, sausage, bologna, frankfurter`);
