@@ -141,6 +141,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "plantain, papaya": { slice: 20, piece: 25, serving: 120 },
   mango: { item: 210, slice: 25, serving: 165 },
   avocado: { item: 150, slice: 15, piece: 30, serving: 70 },
+  "smashed avocado": { serving: 70 },
   watermelon: { item: 4500, slice: 286, piece: 120, serving: 280, cup: 152 },
   cantaloupe: { item: 550, slice: 70, piece: 20, serving: 160, cup: 160 },
   "fruit salad": { piece: 150, serving: 120, bowl: 180 },

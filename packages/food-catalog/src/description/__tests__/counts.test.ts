@@ -42,6 +42,7 @@ test.each([
   ["5 sugars", "5 tsp sugar"],
   ["6 pack Ketchup", "6 packets ketchup"],
   ["2 slice Giant White Bread", "2 slices white bread"],
+  ["chicken wing", "1 chicken wing"],
   ["10 whole Almonds", "10 almonds"],
   ["1 order 6 Wings", "6 wings"],
   ["2 6 pc Nuggets", "12 nuggets"],

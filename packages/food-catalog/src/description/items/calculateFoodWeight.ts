@@ -1,10 +1,10 @@
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount } from "../../amounts/units";
 import type { RegionOptions } from "../../types";
-import { getHeadNoun, isPlural } from "../names";
+import { getHeadNoun, hasCategory, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
 import { correctAmount, isExcessive } from "./correctAmount";
-import { isPluralName } from "./foodForms";
+import { isBiteSized, isPluralName } from "./foodForms";
 import { interpretAmount } from "./interpretAmount";
 import { PIZZA_SLICES_PER_MEAL } from "./interpretCount";
 
@@ -16,10 +16,19 @@ export interface Weight extends ResolvedPortion {
 }
 
 const MAX_SMALL_ITEM_KCAL = 350;
+const MIN_SINGLE_ITEM_GRAMS = 4;
+
+/** True for "chicken wing", which is one although its serving is several. "Olive" and "almond" are a serving. */
+function namesOneItem(name: NameToken): boolean {
+  if (isPlural(name.text) || !hasCategory(name, ["poultry", "sweet"]) || !isBiteSized(name)) return false;
+  const { grams, serving } = resolvePortion({ quantity: 1, unit: null }, name.food);
+  return grams >= MIN_SINGLE_ITEM_GRAMS && name.food.name.endsWith(` ${serving?.label}`);
+}
 
 /** Without an amount, "egg" is one egg, "eggs" and "bacon" are a serving, and "onion" is a serving because that is less. */
 function findUsualPortion(name: NameToken): ResolvedPortion {
   const { text, food, category } = name;
+  if (namesOneItem(name)) return resolvePortion({ quantity: 1, unit: null }, food);
   const portion = resolvePortion(null, food);
   const serving = resolvePortion({ quantity: 1, unit: "serving" }, food);
   const isSliced = portion.serving?.label === "slice";
