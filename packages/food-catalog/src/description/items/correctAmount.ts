@@ -49,6 +49,7 @@ const UNIT_CORRECTIONS: UnitCorrection[] = [
   { from: [null], to: "g", range: [10, Infinity], conditions: [isBareNumber, isUncounted, hasSmallServing] },
   { from: [null], to: "slice", range: [2, 19], conditions: [isBareNumber, isExcessive] },
   { from: [null], to: "g", range: [20, Infinity], conditions: [isBareNumber, isExcessive] },
+  // A plural is a count up to "50 wings".
   { from: [null], to: "g", range: [51, Infinity], conditions: [isExcessive] },
   // Too large a unit: "20 cup smoothie", "10 cup almonds", "8 lb steak", "200 kg rice", "330 l cola".
   { from: ["cup"], to: "fl oz", range: [8, 44], conditions: [isLiquid, isExcessive] },
