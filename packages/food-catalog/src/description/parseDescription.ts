@@ -6,6 +6,7 @@ import { collectResult } from "./items/collectResult";
 import { createItem } from "./items/createItem";
 import { divideMixtureWeights } from "./items/divideMixtureWeights";
 import { combineAdditions } from "./phrases/combineAdditions";
+import { completeSandwiches } from "./phrases/completeSandwiches";
 import { readPhrases } from "./phrases/readPhrases";
 import { refineFood } from "./phrases/refineFood";
 import { selectDryForm } from "./phrases/selectDryForm";
@@ -18,7 +19,9 @@ export function parseDescription<Food extends OwnFood = never>(
   options: DescriptionOptions<Food> = {},
 ): ParsedDescription<Food> {
   const context = { ...options, catalog: applyVenueMenus(catalog, description) };
-  const phrases = readPhrases(description, context).map(phrase => refineFood(selectDryForm(phrase, context), context));
+  const phrases = completeSandwiches(readPhrases(description, context), context).map(phrase =>
+    refineFood(selectDryForm(phrase, context), context),
+  );
   const entries = divideMixtureWeights(combineAdditions(phrases, context), context).map(phrase => ({
     phrase,
     item: phrase.head && createItem(phrase, phrase.head, calculateFoodWeight(phrase, phrase.head, options)),

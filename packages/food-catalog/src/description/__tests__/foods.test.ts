@@ -16,6 +16,7 @@ test.each([
   "a cupcake with icing",
   "a no foam latte",
   "corn bread",
+  "chipotle bowl with chicken, white rice, black beans, cheese",
   "turkey sloppy joe",
   "cauliflower mac and cheese",
   "chicken parmesan casserole",

@@ -1,4 +1,5 @@
-import { matchNames, parseItems, parseText, sumKcal } from "./helpers";
+import { parseIngredientList } from "../parseIngredientList";
+import { catalog, matchNames, parseItems, parseText, sumKcal } from "./helpers";
 
 describe("sources", () => {
   test.each([
@@ -57,6 +58,10 @@ test.each([
   ["200 g rice chicken curry", ["rice", "chicken curry"]],
   ["nuggets with pretzels", ["chicken nuggets", "pretzels"]],
   ["chicken rice and beans", ["chicken breast", "rice", "beans"]],
+  ["sushi and miso soup", ["sushi", "miso soup"]],
+  ["hot dog pretzels", ["hot dog", "pretzels"]],
+  ["burrito with rice and beans", ["^burrito", "rice and beans"]],
+  ["cake with hot chocolate", ["cake", "hot chocolate"]],
   ["five guys and cake", ["burger", "cake"]],
   ["half chicken with rice", ["roast chicken", "rice"]],
 ])("counts each food of the list %j", (description, names) => {
@@ -90,4 +95,8 @@ test.each([
 
 test.each(["chicken 200", "lasagna 300"])("reads the bare number of %j as grams", description => {
   expect(parseItems(description)).toMatchObject([{ grams: Number(description.split(" ")[1]) }]);
+});
+
+test("reads the wraps of a recipe as tortillas", () => {
+  expect(parseIngredientList(catalog, "4 wraps").items).toMatchObject(matchNames(["tortilla"]));
 });

@@ -30,7 +30,8 @@ function canBeListedIn(name: NameToken, food: NameToken, { amount }: Phrase): bo
   if (/juice$/.test(food.text)) return hasCategory(name, ["fruit", "vegetable"]) && Boolean(amount?.unit);
   if (/smoothie$/.test(food.text)) return hasCategory(name, [...SWEET_INGREDIENTS, "vegetable"]);
   // "Apple and cinnamon muffin" is one food; "apple and corn muffin" is two.
-  if (WHOLE_FRUITS.has(name.text) && / .*(muffin|cake)$/.test(food.text)) return /(nut|cinnamon|ginger|oat) /.test(food.text);
+  if (WHOLE_FRUITS.has(name.text) && / .*(muffin|cake)$/.test(food.text))
+    return /(nut|cinnamon|ginger|oat) /.test(food.text);
   if (/(crumble|pie|muffin|cake)$/.test(food.text) && hasCategory(name, SWEET_INGREDIENTS)) return true;
   if (food.category === "sandwich") return name.category !== "fruit";
   const isSavory = isProtein(name) || isCheese(name) || hasCategory(name, ["egg", "vegetable", "legume"]);
@@ -44,7 +45,7 @@ export function sharesHeadNoun(name: NameToken, phrase: Phrase, next: Phrase, fo
   const continuesList = next.link === "and" || next.text.includes(" and ");
   const namesIngredient = nameModifiers.length > 0 || (continuesList && food.text.includes(" "));
   const isWholeFood =
-    (COMPOUND_HEADS.has(name.text) && hasCategory(name, ["sweet", "dessert", "egg"])) ||
+    (COMPOUND_HEADS.has(name.text) && hasCategory(name, ["sweet", "dessert", "egg", "fish"])) ||
     SERVED_DAIRY.has(name.text) ||
     phrase.text.startsWith("some ");
   if (!namesIngredient || phrase.link === "with" || hasCategory(food, ["condiment", "fat"])) return false;

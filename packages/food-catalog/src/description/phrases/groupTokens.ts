@@ -1,60 +1,12 @@
 import { isMeasuredAmount } from "../../amounts/units";
 import { isPlural, isProtein, suitsOnlyFirst } from "../names";
-import type { Link, Phrase, Token } from "../types";
+import type { Phrase, Token } from "../types";
 import { WHOLE_FRUITS } from "../words/foodNouns";
 import { createPhrase, isFragment, mergePhrases } from "./phrase";
+import { type Segment, splitSegments } from "./splitSegments";
 
-/** The tokens between two runs of separators. */
-interface Segment {
-  link: Link;
-  listDepth: number;
-  tokens: Token[];
-}
-
-/** Of consecutive separators, the one that is latest in this list decides the link. */
-const LINK_PRECEDENCE: Link[] = ["filler", "comma", "and", "or", "clause", "eaten", "correction", "with", "contents"];
 /** Bounds the work on text without punctuation or foods. */
 const MAX_PHRASE_LENGTH = 160;
-
-function combineLinks(first: Link, second: Link): Link {
-  // A negation reaches only the words directly after it: "no time for lunch, an apple".
-  if (!LINK_PRECEDENCE.includes(first) || !LINK_PRECEDENCE.includes(second)) return second;
-  // So does a preposition: "pizza with friends and a beer".
-  if ((first === "with" || first === "contents") && second !== "with") return second;
-  return LINK_PRECEDENCE.indexOf(first) > LINK_PRECEDENCE.indexOf(second) ? first : second;
-}
-
-function calculateListDepth(previousDepth: number, separatorText: string): number {
-  if (separatorText === ".") return 0;
-  if (separatorText === ")") return Math.max(0, previousDepth - 1);
-  return separatorText === ":" || separatorText === "(" ? previousDepth + 1 : previousDepth;
-}
-
-/** The colon of "rice, snack: an apple" starts a sentence, not a list of what is in the rice. */
-function replaceHeadingColons(tokens: Token[]): Token[] {
-  let followsFood = false;
-  return tokens.map(token => {
-    if (token.text === ":" && !followsFood) return { type: "separator", text: ".", link: "clause" };
-    if (token.type !== "separator" || token.link === "with" || token.link === "contents") followsFood = true;
-    else if (token.text === "," || token.text === ".") followsFood = false;
-    return token;
-  });
-}
-
-function splitSegments(tokens: Token[]): Segment[] {
-  let segment: Segment = { link: "clause", listDepth: 0, tokens: [] };
-  const segments = [segment];
-  for (const token of tokens) {
-    if (token.type !== "separator") {
-      segment.tokens.push(token);
-      continue;
-    }
-    const link = segment.tokens.length === 0 ? combineLinks(segment.link, token.link) : token.link;
-    segment = { link, listDepth: calculateListDepth(segment.listDepth, token.text), tokens: [] };
-    segments.push(segment);
-  }
-  return segments.filter(({ tokens }) => tokens.length > 0);
-}
 
 function readFields(token: Token, phrase: Phrase): Partial<Phrase> {
   switch (token.type) {
@@ -101,15 +53,11 @@ function startsNextFood(
   const awaitsFood = isFragment({ ...phrase, modifiers: phrase.modifiers.filter(({ type }) => type !== "company") });
   if (awaitsFood || nextToken?.type !== "name" || token.text.startsWith("x ")) return false;
 
-  const suitsOnlyHead = phrase.head !== null && suitsOnlyFirst(token.amount, phrase.head, nextToken);
   // Each amount follows its food in "rice 100 g peas 50 g", but not in "toast 2 eggs milk 200 ml".
   const isCountOfNext = token.amount.unit === null && isPlural(nextToken.text);
-  return (
-    !(hasTrailingAmounts || suitsOnlyHead) ||
-    phrase.amount !== null ||
-    isCountOfNext ||
-    !/^\d(?!.* of$)/.test(token.text)
-  );
+  const canTrail = phrase.amount === null && !isCountOfNext && /^\d/.test(token.text) && !token.text.endsWith(" of");
+  const suitsOnlyHead = phrase.head !== null && suitsOnlyFirst(token.amount, phrase.head, nextToken);
+  return !(canTrail && (hasTrailingAmounts || suitsOnlyHead));
 }
 
 /** In "salmon 150 g rice" and "oats 50 g banana", the weight is that of the food that people more often weigh. */
@@ -119,14 +67,6 @@ function areAmountsTrailing(namesAndAmounts: Token[]): boolean {
   if (last?.type !== "name") return true;
   if (first?.type !== "name" || second?.type !== "amount" || !isMeasuredAmount(second.amount)) return false;
   return isProtein(first) || (WHOLE_FRUITS.has(last.text) && first.category !== "fruit");
-}
-
-/** In a list, a descriptor and a unit are an unknown food, not an amount: "protein square and nuts". */
-function markUnitAsFood(segment: Segment): Segment {
-  const [first, second, ...others] = segment.tokens;
-  const isListed = segment.link === "clause" || segment.link === "and";
-  const isFood = isListed && first?.type === "descriptor" && second?.type === "unit" && others.length === 0;
-  return isFood ? { ...segment, tokens: [first, { type: "word", text: second.text }] } : segment;
 }
 
 function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
@@ -165,5 +105,5 @@ function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
 
 /** Groups `tokens` into phrases of at most one name, each with the amount and the words next to it. */
 export function groupTokens(tokens: Token[]): Phrase[] {
-  return splitSegments(replaceHeadingColons(tokens)).map(markUnitAsFood).flatMap(groupSegment);
+  return splitSegments(tokens).flatMap(groupSegment);
 }

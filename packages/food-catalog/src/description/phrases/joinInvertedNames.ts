@@ -1,8 +1,8 @@
-import { findIngredients, getHeadNoun, isComposite, isDrink, isPlural, isProtein, isSide } from "../names";
+import { findCombinedDish } from "../compounds/findCombinedDish";
+import { findIngredients, getHeadNoun, hasCategory, isComposite, isDrink, isPlural, isProtein, isSide } from "../names";
 import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
 import { GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
 import { hasHead, hasLeadingAmount, hasTrailingAmount, mergeNeighbors, mergePhrases } from "./phrase";
-import { findCombinedDish } from "./removeIncludedAdditions";
 
 /** True when `second` says which kind the noun of `first` is: "1 oz cheese, cheddar", "steak ribeye". */
 function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): boolean {
@@ -20,7 +20,9 @@ function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): bo
 /** Returns the variety of the dish of `phrase` that has `filling`: "tacos fish", "pad see ew chicken". */
 function findFilledDish(phrase: FoodPhrase, filling: NameToken, context: ParseContext): NameToken | null {
   const dish = phrase.head;
-  const isOtherFood = isDrink(filling) || isSide(filling) || (WHOLE_FRUITS.has(filling.text) && !isDrink(dish));
+  const isSnack =
+    WHOLE_FRUITS.has(filling.text) || (isPlural(filling.text) && hasCategory(filling, ["fruit", "nut", "snack"]));
+  const isOtherFood = isDrink(filling) || isSide(filling) || (isSnack && !isDrink(dish));
   if (!isComposite(dish) || dish.category === "salad" || isOtherFood) return null;
   const isMainIngredient = isProtein(filling) && !isPlural(filling.text) && findIngredients(dish, filling).length > 0;
   return findCombinedDish(phrase, filling, context) ?? (dish.category === "mainDish" && isMainIngredient ? dish : null);

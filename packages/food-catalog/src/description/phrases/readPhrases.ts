@@ -3,7 +3,6 @@ import { tokenizeDescription } from "../tokens/tokenizeDescription";
 import type { ParseContext, Phrase } from "../types";
 import { attachFragments } from "./attachFragments";
 import { attachVarieties } from "./attachVarieties";
-import { completeSandwiches } from "./completeSandwiches";
 import { expandHeadings } from "./expandHeadings";
 import { groupTokens } from "./groupTokens";
 import { joinCompoundNames } from "./joinCompoundNames";
@@ -42,5 +41,5 @@ export function readPhrases(text: string, context: ParseContext): Phrase[] {
     if (linePhrases === null) pendingLines.push(line);
     else phrases.push(...readPendingLines(), ...linePhrases);
   }
-  return completeSandwiches(mergeCountedCuts(selectEatenFoods([...phrases, ...readPendingLines()])), context);
+  return mergeCountedCuts(selectEatenFoods([...phrases, ...readPendingLines()]));
 }

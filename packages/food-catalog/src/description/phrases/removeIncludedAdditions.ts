@@ -1,7 +1,7 @@
 import { isMeasuredAmount } from "../../amounts/units";
+import { findCombinedDish } from "../compounds/findCombinedDish";
 import {
   findIngredients,
-  findName,
   getHeadNoun,
   hasCategory,
   isBaseOf,
@@ -10,51 +10,15 @@ import {
   isDrink,
   isKindOf,
   isNamedAfter,
-  isPlural,
-  isProtein,
   isSide,
-  isSpiritMeasure,
   mentionsName,
 } from "../names";
 import type { Course, FoodPhrase, NameToken, ParseContext } from "../types";
 import { FILLABLE_FOODS, INGREDIENT_CLASSES, INHERENT_PARTS, MIXED_IN_NOUNS, PLAIN_BASES } from "../words/foodNouns";
-import { isGrammarWord } from "../words/grammarWords";
 import { hasModifier, isArticle, isListedUnder, isWeighed } from "./phrase";
 
 const MAX_GREEN_SALAD_KCAL_PER_100G = 40;
 const MAX_UNDRESSED_SALAD_KCAL_PER_100G = 100;
-/** Without its descriptor, "protein bar with chocolate" would be a chocolate bar. */
-const DEFINING_DESCRIPTORS = ["protein", "energy", "fried"];
-
-/** Returns `text` and then `text` without each leading descriptor in turn: "nonfat greek yogurt", "greek yogurt", "yogurt". */
-function listNameSuffixes(text: string): string[] {
-  const [firstWord = "", ...otherWords] = text.split(" ");
-  const isOptional = otherWords.length > 0 && isGrammarWord(firstWord) && !DEFINING_DESCRIPTORS.includes(firstWord);
-  return isOptional ? [text, ...listNameSuffixes(otherWords.join(" "))] : [text];
-}
-
-/** Returns the dish that is `main` with `addition`, such as pepperoni pizza for "pizza with pepperoni". */
-export function findCombinedDish(
-  { head, amount }: FoodPhrase,
-  addition: NameToken,
-  context: ParseContext,
-): NameToken | null {
-  // The amount of "2 eggs with toast" or "8 oz steak with fries" is not that of a combined dish.
-  const measuresMainOnly =
-    isPlural(head.text) || isProtein(head) || amount?.unit === "slice" || isSpiritMeasure(head, amount);
-  const linkedName = measuresMainOnly ? null : findName(context, `${head.text} with ${addition.text}`);
-  const hasNamedVarieties =
-    isComposite(head) || (hasCategory(head, ["dairy", "bread"]) && MIXED_IN_NOUNS.has(addition.text));
-  // A salad with chicken is not chicken salad, powder in milk is not milk powder, and cake with ice cream is two foods.
-  const isRenamedByAddition =
-    head.category !== "salad" && getHeadNoun(head.text) !== "powder" && !addition.text.endsWith("ice cream");
-  if (linkedName || !hasNamedVarieties || !isRenamedByAddition || isSide(addition)) return linkedName;
-
-  const filledTexts = listNameSuffixes(addition.text).flatMap(filling =>
-    listNameSuffixes(head.text).map(text => `${filling} ${text}`),
-  );
-  return filledTexts.map(text => findName(context, text)).find(name => name && (isDish(name) || !isDish(head))) ?? null;
-}
 
 /** A food with an amount of its own, or an extra one, is counted even if the dish has it too. */
 function canBeIngredient(main: FoodPhrase, addition: FoodPhrase): boolean {

@@ -8,7 +8,7 @@ export const AMOUNT_RULES: RewriteRule[] = [
   // "3 t. butter"
   [/(\d) t\.? (?!bone)/, "$1 tsp "],
   // "2eggs", "rice150g"
-  [/(^|[ ,])\d+(?=[a-z]{3})(?!ups)|[a-z]{4}(?=\d)/, "$& "],
+  [/(^|[ ,])\d+(?=[a-z]{3})(?!ups)|[a-z]{3}(?=\d+ ?MEASURE)/, "$& "],
   // "2 out of 3 tacos"
   [/START(\d\d?) (?:out )?of (?:the )?\d\d? (?!MEASURE)/, "$1 "],
   // "2 slices from a large pizza"

@@ -11,6 +11,7 @@ const IMPLIED_NOUNS: [phraseEnd: RegExp, omittedWords: string][] = [
   [/(ml|oz|cups?|pints?|with|of|semi) skim(med)?/, "milk"],
   [/pumps? (of )?(sugar free )?(vanilla|caramel|hazelnut|mocha)/, "syrup"],
   [/scoops? (of )?protein/, "powder"],
+  [/(shake|smoothie) with COUNT scoops?/, "of protein powder"],
   [/\bchicken noodle/, "soup"],
   [/(dominos|papa johns|pizza hut|little caesars|personal pan)\)? (?!.*pizza)WORDS(cheese|pepperoni)/, "pizza"],
   [/(salad|wings),? (with )?(light |lite )?(italian|french|balsamic|thousand island|b(lue|leu) cheese)/, "dressing"],

@@ -24,7 +24,6 @@ const COMBO_MEALS = (
 ).map(([entrees, side, drink]) => ({ entrees: createNounList(entrees), side, drink }));
 
 const KIDS_MEAL: MealParts = { side: "fries", drink: "apple juice", size: "mini" };
-const KIDS_MEAL_NAMES = createNounList("happy meal, kids meal");
 const COMMA: Token = { type: "separator", text: ",", link: "comma" };
 /** A side or drink within this many tokens after "meal" replaces the usual one. */
 const CHOICE_TOKEN_COUNT = 7;
@@ -36,8 +35,9 @@ export function isComboWord(tokens: Token[], index: number): boolean {
 /** Returns the parts of the meal that the token at `index` and the entree before it name. */
 function findMealParts(tokens: Token[], index: number): MealParts | undefined {
   const entree = tokens[index - 1];
-  const isKidsMeal = tokens[index]?.type === "name" && KIDS_MEAL_NAMES.has(tokens[index].text);
-  if (entree?.type !== "name" || !(isKidsMeal || isComboWord(tokens, index))) return undefined;
+  if (entree?.type !== "name" || !/(meal|combo)s?$/.test(tokens[index]?.text ?? "")) return undefined;
+  const isKidsMeal = /^(happy|kids) /.test(tokens[index]?.text ?? "");
+  if (!isKidsMeal && !isComboWord(tokens, index)) return undefined;
   const meal = COMBO_MEALS.find(({ entrees }) => isKindOf(entree, entrees) || entrees.has(entree.category ?? ""));
   return meal && isKidsMeal ? KIDS_MEAL : meal;
 }

@@ -4,9 +4,10 @@ import { findWordRole, FLAVOR_SUFFIXES, MEAL_HEADINGS, MEAL_NOUNS, NON_FOOD_SUFF
 import { correctSpelling } from "./correctSpelling";
 import { expandComboMeals } from "./expandComboMeals";
 import { markCompaniesAsFoods } from "./markCompaniesAsFoods";
-import { markLongNames, markSingleWords } from "./markNames";
+import { markLongNames } from "./markLongNames";
 import { markAmounts, markNutrients, markShares } from "./markNumbers";
 import { markOwnFoods } from "./markOwnFoods";
+import { markSingleWords } from "./markSingleWords";
 import { markSources } from "./markSources";
 import { splitDescription } from "./splitDescription";
 
