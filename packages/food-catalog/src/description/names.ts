@@ -123,12 +123,6 @@ export function mentionsName(text: string, name: NameToken): boolean {
 /** Returns the ingredients of `dish` that `name` refers to, with their grams in the recipe. */
 export function findIngredients({ food }: NameToken, name: NameToken): { food: CatalogFood; grams: number }[] {
   const ingredients = (isCatalogFood(food) && food.recipe?.ingredients) || [];
-  const [first, ...others] = ingredients;
-  // A restaurant's size of a dish has that dish as its one ingredient.
-  if (first?.food.recipe && others.length === 0) {
-    const factor = first.grams / first.food.recipe.finishedGrams;
-    return findIngredients(createName("", first.food), name).map(part => ({ ...part, grams: part.grams * factor }));
-  }
   return ingredients.filter(
     part => mentionsName(part.food.name, name) || (name.text === "cheese" && isCheese(createName("", part.food))),
   );

@@ -1,4 +1,14 @@
-import { hasCategory, isDish, isDrink, isFlavor, isKindOf, isNamedAfter, isPlural, isProtein } from "../names";
+import {
+  findIngredients,
+  hasCategory,
+  isDish,
+  isDrink,
+  isFlavor,
+  isKindOf,
+  isNamedAfter,
+  isPlural,
+  isProtein,
+} from "../names";
 import type { Course, FoodPhrase, Link, NameToken, Phrase } from "../types";
 import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
@@ -48,10 +58,11 @@ function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhra
   const isPart = (): boolean =>
     isNamedAfter(main.head, head) || (isWeighed(main) && isDrink(main.head) && isDrink(head));
   if (listLink && isListedUnder(main, phrase) && amount === null && isPart()) return true;
-  if (listLink && ["and", "comma", "adjacent"].includes(link) && !isMainFood(phrase)) return true;
+  if (!["adjacent", "and", "comma"].includes(link)) return false;
+  const isIngredient = (): boolean => amount === null && isDish(head) && findIngredients(main.head, head).length > 0;
+  if (listLink && (!isMainFood(phrase) || isIngredient())) return true;
 
   // "Tea, milk", "vodka and coke" and "pizza pepperoni" need no "with".
-  if (!["adjacent", "and", "comma"].includes(link)) return false;
   if (main.head.category === "hotDrink" && isKindOf(head, SWEETENERS)) return true;
   if (amount !== null || !isUsualAddition(main.head, head)) return false;
   return link !== "comma" || hasCategory(main.head, ["hotDrink", "cereal", "bread"]);
