@@ -19,6 +19,7 @@ describe("searchFoods", () => {
     ["two typos", "cantelope", "Cantaloupe"],
     ["a phonetic spelling", "ceaser salad", "Caesar salad"],
     ["a prefix that is one typo from a name", "spor", "Sports drink"],
+    ["a prefix that is a chain's name", "pret", "Pretzels"],
     ["a wrong first letter", "vhicken", "Chicken breast"],
     ["an omitted accent", "jalapeno", "Jalapeño"],
     ["an accent that USDA omits", "NEUFCHÂTEL", "Neufchatel cheese"],

@@ -12,6 +12,9 @@ export interface NameRanking {
   omitsCompany: boolean;
 }
 
+/** A chain's name this short may be an unfinished word: "pret" of "pretzels". */
+const MAX_PREFIX_LENGTH = 5;
+
 /** Ranks the foods for `foodName`. A company's name is ignored unless USDA has that company's own food. */
 export function rankFoodName(data: CatalogData, foodName: string, dialect: number): NameRanking {
   function rankText(text: string): NameRanking {
@@ -23,7 +26,7 @@ export function rankFoodName(data: CatalogData, foodName: string, dialect: numbe
   }
 
   const chainFood = findChainFood(foodName);
-  if (chainFood !== "") return rankText(chainFood);
+  if (chainFood !== "" && foodName.length > MAX_PREFIX_LENGTH) return rankText(chainFood);
 
   const ranking = rankText(foodName);
   const hasEveryWord = ranking.rankedFoods[0]?.matchTypes.every(
@@ -32,5 +35,5 @@ export function rankFoodName(data: CatalogData, foodName: string, dialect: numbe
   );
   if (hasEveryWord) return ranking;
   const genericName = removeCompanyNames(foodName);
-  return genericName === foodName.trim() ? ranking : rankText(genericName);
+  return genericName === foodName.trim() ? ranking : rankText(genericName || chainFood);
 }

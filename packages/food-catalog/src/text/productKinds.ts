@@ -12,7 +12,7 @@ export interface TypedName {
 
 const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, heavy cream,
   spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, buttermilk, meringue`;
-const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, crisp, cookie, cookie dough, cinnamon roll,
+const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, pudding, crisp, cookie, cookie dough, cinnamon roll,
   cream, peanut butter cup, smores`;
 const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, seed, honey";
 

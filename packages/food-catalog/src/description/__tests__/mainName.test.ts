@@ -16,6 +16,7 @@ test.each([
   ["4 pieces Biscuit Chicken Strips", "chicken tenders"],
   ["16 ounce Apple Crisp Latte", "latte"],
   ["1 ounce Wasabi Soy Sauce Almonds", "almonds"],
+  ["1 cup Black Bean Quinoa Chili", "chili"],
   ["1 cup Kale and Quinoa Salad", "salad"],
   ["1 cup Sausage and Shrimp Jambalaya", "jambalaya"],
   ["16 ounce Banana, Spinach, Almond Milk Smoothie", "smoothie"],

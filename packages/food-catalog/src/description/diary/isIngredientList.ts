@@ -1,6 +1,6 @@
 import { GRAMS_BY_MASS_UNIT } from "../../amounts/units";
 import { canBeVarietyOf } from "../../text/productKinds";
-import { findName, isPlural, isProtein } from "../names";
+import { findName, isComposite, isPlural, isProtein } from "../names";
 import type { NameToken, ParseContext } from "../types";
 import type { ParsedLine } from "./parseLine";
 
@@ -19,9 +19,9 @@ export function isIngredientList(line: ParsedLine, context: ParseContext): boole
   const [firstWord = "", secondWord] = last.text.split(" ");
   const followsIngredient =
     last.link === "adjacent" || (secondWord !== undefined && findName(context, firstWord) !== null);
+  const isCompound = isComposite(last.head) && phrases.slice(1).every(({ link }) => link === "adjacent");
   return (
-    followsIngredient &&
-    canStartIngredients(line, first.head, last.head) &&
+    (isCompound || (followsIngredient && canStartIngredients(line, first.head, last.head))) &&
     phrases.slice(0, -1).every(({ head }) => !isPlural(head.text) && canBeVarietyOf(head, last.head))
   );
 }
