@@ -81,7 +81,7 @@ function rankCandidates(
 /** Makes `mainWords` the name that a result must keep, and the other required words its variety. */
 function assignRoles(words: QueryWord[], mainWords: QueryWord[]): QueryWord[] {
   return words.map(word => {
-    if (mainWords.length === 0 || word.role === "optional" || word.role === "accompaniment") return word;
+    if (word.role === "optional" || word.role === "accompaniment") return word;
     return { ...word, role: mainWords.includes(word) ? "head" : "variety" };
   });
 }
@@ -95,6 +95,11 @@ export function rankFoods(data: CatalogData, words: QueryWord[], dialect: number
   const fullMatches = rankCandidates(data, words, dialect, postings, findFullMatches(data, postings));
   const [best] = fullMatches;
   if (words.length === 1 || (best?.nameFit.hasKind && !best.matchTypes.includes("extension"))) return fullMatches;
-  const partialWords = assignRoles(words, findMainWords(data, words, dialect));
-  return rankCandidates(data, partialWords, dialect, postings, [...fullMatches, ...findPartialMatches(data, postings)]);
+
+  const candidates = [...fullMatches, ...findPartialMatches(data, postings)];
+  const mainWords = findMainWords(data, words, dialect);
+  if (mainWords.length === 0) return rankCandidates(data, words, dialect, postings, candidates);
+  const mainIndexes = mainWords.map(word => words.indexOf(word));
+  const mainCandidates = candidates.filter(({ matchTypes }) => mainIndexes.some(index => matchTypes[index]));
+  return rankCandidates(data, assignRoles(words, mainWords), dialect, postings, mainCandidates);
 }

@@ -10,10 +10,10 @@ export interface TypedName {
   category: FoodCategory | null;
 }
 
-const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup, heavy cream,
-  spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, buttermilk, meringue`;
-const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, pudding, crisp, cookie, cookie dough, cinnamon roll,
-  cream, peanut butter cup, smores`;
+const SWEET_VARIETIES = `fruit, nut, chocolate, chocolate chips, cocoa, caramel, fudge, toffee, sugar, honey, syrup,
+  heavy cream, spice, cinnamon, ginger, mint, vanilla, salt, pumpkin, oat, buttermilk, meringue`;
+const DESSERT_VARIETIES = `${SWEET_VARIETIES}, brownie, cake, cheesecake, pie, pudding, crisp, cookie, cookie dough,
+  cinnamon roll, cream, peanut butter cup, smores`;
 const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, seed, honey";
 
 /** Kinds of product, and the foods that their varieties are named after. An entry is a noun or a category. */

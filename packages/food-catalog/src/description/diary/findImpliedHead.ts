@@ -14,6 +14,7 @@ export function findImpliedHead(
   const productText = [maker, ...indicators.map(({ text }) => text)].map(findImpliedProduct).find(Boolean);
   const product = findName(context, productText ?? "");
   if (product === null) return null;
+  // A maker also sells products that have names of their own: "(Quaker) Rice Cake", "(Sabra) Guacamole".
   const isVariety = (other: NameToken): boolean =>
     canBeVarietyOf(other, product) &&
     !hasCategory(other, ["cereal", "snack"]) &&

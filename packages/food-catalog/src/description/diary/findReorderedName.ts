@@ -6,9 +6,15 @@ import type { ParsedLine } from "./parseLine";
 
 const LINK_PATTERN = /[,:&+]|\b(and|with|w|on|no|or)\b/i;
 
+/** True for "whole wheat" and "Whole wheat bread". */
+function isShortFormOf(text: string, name: string): boolean {
+  const [typedTerms, nameTerms] = [extractTerms(text), extractTerms(name)];
+  return typedTerms[0] === nameTerms[0] && typedTerms.every(term => nameTerms.includes(term));
+}
+
 /**
  * Returns the common food whose name has the words of `line` in another order, or has a word that is otherwise
- * grammar: "Quesadilla Chicken", "Pork Chop Smothered", "Decaf".
+ * grammar: "Quesadilla Chicken", "Pork Chop Smothered".
  */
 export function findReorderedName(line: ParsedLine, context: ParseContext): NameToken | null {
   const tokens = line.nameTokens;
@@ -20,10 +26,8 @@ export function findReorderedName(line: ParsedLine, context: ParseContext): Name
   const match = context.catalog.matchFood(text, context);
   if (match === null || match.unmatchedWords.length > 0 || hasUnrequestedForm(match.food, text)) return null;
   const { name } = match.food;
-  const [typedTerms, nameTerms] = [extractTerms(text), extractTerms(name)];
-  const startsName =
-    names.length === 0 && typedTerms[0] === nameTerms[0] && typedTerms.every(term => nameTerms.includes(term));
   // A dish can have every food of a list: "Eggs Bacon".
   const isOneFood = !LINK_PATTERN.test(name) && context.catalog.findFoodByName(name)?.isCommon;
-  return isOneFood && (match.isConfident || startsName) ? createName(name.toLowerCase(), match.food) : null;
+  const isCertain = match.isConfident || (names.length === 0 && isShortFormOf(text, name));
+  return isOneFood && isCertain ? createName(name.toLowerCase(), match.food) : null;
 }

@@ -61,8 +61,6 @@ export function isMealList(head: NameToken, { amount, fields }: ParsedLine, cont
     .filter(field => field !== headField)
     .flatMap(field => listPairs(field).slice(-1))
     .filter(([first, second]) => first.category !== second.category && !isQualifier(second, first, context));
-  return (
-    (pairs.length > 1 && pairs.length === foodFields.length - 1) ||
-    pairs.some(([first, second]) => isAccompaniment(second, first) || isUsualAddition(first, second))
-  );
+  const hasFoodInEachField = pairs.length > 1 && pairs.length === foodFields.length - 1;
+  return hasFoodInEachField || pairs.some(([food, next]) => isAccompaniment(next, food) || isUsualAddition(food, next));
 }

@@ -15,9 +15,13 @@ export interface ParsedLine extends DiaryLine, Measure {
   fields: Field[];
   /** True when the line's format indicates that it was copied from a food database, regardless of its foods. */
   isCopied: boolean;
-  /** True for a bare amount and a single phrase. */
+  /** True for a bare amount and a single phrase without a brand, which the free text rules read as well. */
   isPlain: boolean;
 }
+
+const CALORIES_PATTERN = /cal(ories|s)?$/;
+const ARTICLE_PATTERN = /^(an?|some) /;
+const FIELD_OR_NUMBER_PATTERN = /,| - | \d/;
 
 /** True for a line that the free text rules read as well, so that it need not be tokenized twice. */
 function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
@@ -27,8 +31,8 @@ function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
 /** True for an own food, "ate half", the "a Coke" of a list, and calories before a further food. */
 function needsFreeTextRules(phrase: Phrase, index: number, phrases: Phrase[]): boolean {
   const { head, link, text } = phrase;
-  if (/cal(ories|s)?$/.test(text) && phrases.slice(index + 1).some(hasHead)) return true;
-  return head?.category === null || isEatenAmount(phrase) || link === "uneaten" || /^(an?|some) /.test(text);
+  if (CALORIES_PATTERN.test(text) && phrases.slice(index + 1).some(hasHead)) return true;
+  return head?.category === null || isEatenAmount(phrase) || link === "uneaten" || ARTICLE_PATTERN.test(text);
 }
 
 /** True for "1 Latte, 2 Cookies", and false for a count that restates the amount: "28 g Tortilla Chips, 19 Chips". */
@@ -64,6 +68,7 @@ export function parseLine(text: string, context: ParseContext): ParsedLine | nul
 
   const hasBrand =
     nameTokens[0]?.text === line.maker.toLowerCase() || phrases.some(({ head }) => head && isFlavoredBrand(head));
-  const isPlain = phrases.length === 1 && measureTokens.length === 1 && !/,| - | \d/.test(line.name) && !hasBrand;
+  const isPlain =
+    phrases.length === 1 && measureTokens.length === 1 && !FIELD_OR_NUMBER_PATTERN.test(line.name) && !hasBrand;
   return { ...line, ...measure, amountText: measureTokens[0]?.text ?? "", nameTokens, fields, isCopied, isPlain };
 }

@@ -15,6 +15,8 @@ export interface Field {
 
 const INNER_LINKS: Link[] = ["adjacent", "and", "filler"];
 const PUNCTUATION_PATTERN = /^[,:()]$/;
+/** Captures the maker and the separator of "Fage - Yogurt", "Fage, Yogurt" and "(Fage) Yogurt". */
+const MAKER_PATTERN = /^(.+?)( - |, (?=[A-Z\d])|\) (?=[A-Z]))/;
 
 export function hasUnknownWord({ phrases }: Field): boolean {
   return phrases.some(({ head, modifiers }) => head?.typedText ?? modifiers.some(({ type }) => type === "word"));
@@ -22,7 +24,7 @@ export function hasUnknownWord({ phrases }: Field): boolean {
 
 /** A maker's name can have a food in it only before a dash: "Alpen Light - Fudge Bar". */
 function isMakerField(field: Field, name: string): boolean {
-  const [, makerText = "", separator] = /^(.+?)( - |, (?=[A-Z\d])|\) (?=[A-Z]))/.exec(name) ?? [];
+  const [, makerText = "", separator] = MAKER_PATTERN.exec(name) ?? [];
   if (field.foods.length === 0) return separator !== undefined && !field.phrases.every(isFragment);
   const lowercaseText = makerText.toLowerCase().replace(/['’]/g, "");
   const isInMaker = ({ head }: FoodPhrase): boolean =>
@@ -43,18 +45,15 @@ function splitAtPrepositions(tokens: Token[]): Field[] {
 /** Splits the `tokens` of `name` at punctuation and prepositions. A field of only ignored words has no phrases. */
 export function splitFields(tokens: Token[], name: string): Field[] {
   const startToken: Token = { type: "separator", text: ".", link: "clause" };
+  const parts = splitRuns([startToken, ...tokens], ({ text }) => !PUNCTUATION_PATTERN.test(text));
   const fields: Field[] = [];
-  for (const [separator, ...partTokens] of splitRuns(
-    [startToken, ...tokens],
-    ({ text }) => !PUNCTUATION_PATTERN.test(text),
-  )) {
+  for (const [separator, ...partTokens] of parts) {
     // A comma continues the additions: "Burger with Mustard, Ketchup".
-    const isAddition = separator.text === "," && fields.at(-1)?.link === "with";
-    fields.push(
-      ...splitAtPrepositions(partTokens).map(field =>
-        isAddition && field.link === "clause" && field.foods.length > 0 ? createField("with", field.phrases) : field,
-      ),
-    );
+    const followsAddition = separator.text === "," && fields.at(-1)?.link === "with";
+    for (const field of splitAtPrepositions(partTokens)) {
+      const isAddition = followsAddition && field.link !== "negation" && field.foods.length > 0;
+      fields.push(isAddition ? { ...field, link: "with" } : field);
+    }
   }
   return fields.map((field, index) => ({ ...field, isMaker: index === 0 && isMakerField(field, name) }));
 }
