@@ -76,7 +76,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "cornstarch, bran, germ, gluten": { serving: 10 },
 
   "chicken, turkey, duck, beef, pork, lamb, veal": { serving: 130, cup: 140, slice: 28, piece: 110, rack: 280 },
-  "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 120, fillet: 172, half: 172 },
+  "chicken breast": { item: 172, serving: 140, cup: 140, slice: 28, piece: 100, fillet: 172, half: 172 },
   "turkey breast": { serving: 110, cup: 140, slice: 28, piece: 42 },
   "thigh, drumstick": { item: 90, serving: 160 },
   wing: { item: 34, serving: 135, plate: 300 },
