@@ -261,6 +261,7 @@ export const PORTIONS_BY_NOUNS: Record<string, TypicalPortions> = {
   "burger, hamburger, cheeseburger, sandwich, sub, burrito, wrap": { serving: 190 },
   nachos: { cup: 110, piece: 20, plate: 320 },
   quesadilla: { slice: 48, piece: 48 },
+  calzone: { slice: 100 },
   "hot dog, hotdog, taco": { serving: 95 },
   "dumpling, potsticker, pierogi, sushi": { item: 30, piece: 30, serving: 180 },
   "macaroni and cheese, fried rice, chicken and rice": { serving: 240, cup: 190 },

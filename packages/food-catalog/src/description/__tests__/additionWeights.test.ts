@@ -34,3 +34,7 @@ test("gives most of a shared weight to the food before “with”", () => {
 test("keeps the calories after a food from covering the one before its comma", () => {
   expect(sumKcal("a banana, oatmeal 300 cal")).toBeCloseTo(sumKcal("a banana") + 300);
 });
+
+test("reads the cranberries on a salad as dried", () => {
+  expect(parseItems("salad with cranberries").at(-1).name).toBe("Dried cranberries");
+});

@@ -31,6 +31,7 @@ const EQUIVALENTS_BY_SUBJECT = {
     ["5 sugars", "5 tsp sugar"],
     ["chicken wing", "1 chicken wing"],
     ["10 whole Almonds", "10 almonds"],
+    ["3 Tomato and Mozzarella Toothpick", "3 caprese skewers"],
     ["1 order 6 Wings", "6 wings"],
     ["2 pieces oatmeal creme pie", "2 oatmeal creme pies"],
     ["1 Meatballs in Tomato Sauce", "meatballs in tomato sauce"],

@@ -65,4 +65,5 @@ export const CONTEXT_SENSES = [
   createSense("oat", "latte, coffee, cappuccino, americano, tea, flat", "oat milk"),
   createSense("soy", "sushi, rice, noodles, dumplings, tbsp, tsp, salmon", "soy sauce"),
   createSense("squash", "glass, pint, orange, blackcurrant, ml, drank", "orange squash"),
+  createSense("cranberries", "salad, oatmeal, yogurt, handful, almonds, walnuts, pecans", "dried cranberries"),
 ];
