@@ -29,6 +29,8 @@ test.each([
   ["a couple of soft drinks: 372 g of cola and 372 g of root beer", ["cola", "root beer"]],
   ["3 pieces of fruit: apple, banana, orange", ["apple", "banana", "orange"]],
   ["3 tacos (2 chicken, 1 beef)", ["chicken taco", "beef taco"]],
+  ["tacos: 2 chicken tacos and 1 beef taco", ["chicken taco", "beef taco"]],
+  ["sushi - 8 pc california roll, miso soup", ["california roll", "miso soup"]],
   ["fish (haddock), chips", ["fried fish", "fries"]],
   ["4 oz fish - salmon", ["salmon"]],
   ["1 cup milk - almond", ["almond milk"]],

@@ -46,10 +46,18 @@ function readGroupMembers(heading: FoodPhrase, items: FoodPhrase[]): Phrase[] | 
   }));
 }
 
+/** True when `heading` only introduces a list that starts with one of its kind: "tacos: 2 fish tacos and rice". */
+function isTitle({ head, amount }: FoodPhrase, [first]: FoodPhrase[]): boolean {
+  if (amount !== null || !first?.amount || !isComposite(head)) return false;
+  return mentionsName(first.head.food.name, head) || (head.text === "sushi" && mentionsName("roll", first.head));
+}
+
 function readItems(heading: FoodPhrase, items: FoodPhrase[], context: ParseContext): Phrase[] | undefined {
   if (items.length === 0 || heading.head.category === null || "kcal" in heading.statedNutrients) return undefined;
   const { link, listDepth, share } = heading;
-  const foods = readVariety(heading, items, context) ?? readGroupMembers(heading, items);
+  const foods = isTitle(heading, items)
+    ? items
+    : (readVariety(heading, items, context) ?? readGroupMembers(heading, items));
   return foods?.map((food, index) => ({ ...food, link: index === 0 ? link : "comma", listDepth, share }));
 }
 
