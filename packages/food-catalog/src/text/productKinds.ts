@@ -20,7 +20,7 @@ const SAVORY_VARIETIES = "vegetable, dairy, condiment, fat, bacon, lemon, lime, 
 const PRODUCT_KINDS = (
   [
     ["creamer, protein powder, shake", `${DESSERT_VARIETIES}, hotDrink`],
-    ["hotDrink, coldDrink, almond milk, kefir, cider, seltzer, margarita, vodka", DESSERT_VARIETIES],
+    ["hotDrink, coldDrink, almond milk, soy milk, kefir, cider, seltzer, margarita, vodka", DESSERT_VARIETIES],
     [
       "bar, cereal, yogurt, skyr, ice cream, soft serve, gelato, sherbet, sorbet",
       `${DESSERT_VARIETIES}, sweet, coffee, mocha, grain, pretzel`,

@@ -67,6 +67,9 @@ test.each([
   ["1 cup Rice Gravy", ["rice", "gravy"]],
   ["1 cup Salad Ranch", ["salad", "ranch"]],
   ["4 oz Salmon and Quinoa Salad", ["salmon", "salad"]],
+  ["1 Bagel Bacon", ["bagel", "bacon"]],
+  ["1 Donut, Banana", ["doughnut", "banana"]],
+  ["1 Muffin, Apple, Milk", ["muffin", "apple", "milk"]],
   ["2 tacos Coke", ["taco", "cola"]],
 ])("keeps the foods of %j separate", (description, names) => {
   expect(parseItems(description)).toMatchObject(matchNames(names));

@@ -7,6 +7,7 @@ import {
   findName,
   hasCategory,
   isBrand,
+  isComposite,
   isDish,
   isDrink,
   isFlavor,
@@ -17,9 +18,9 @@ import {
 } from "../names";
 import { isUsualAddition } from "../phrases/applyAdditionWeight";
 import type { NameToken, ParseContext } from "../types";
-import { AMBIGUOUS_FLAVORS, ANIMALS, COMPOUND_HEADS } from "../words/foodNouns";
+import { AMBIGUOUS_FLAVORS, ANIMALS } from "../words/foodNouns";
 import { isExcessiveAmount } from "./isExcessiveAmount";
-import { isKindOfClass, isProduct } from "./selectMainName";
+import { isKindOfClass } from "./selectMainName";
 import type { Field } from "./splitFields";
 
 /** Foods of these categories are rarely named after another food. */
@@ -32,10 +33,17 @@ const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus,
 /** After another food, these are more often a second snack than its flavor. */
 const WHOLE_FRUITS = createWordList("apple, banana, pear");
 
+/** False for two one-word names of which neither describes the other: "1 Bagel Bacon" counts only the bagel. */
+function canShareCount(first: NameToken, second: NameToken): boolean {
+  if ([first, second].some(({ text }) => text.includes(" "))) return true;
+  return isComposite(second) || canBeVarietyOf(first, second) || isKindOfClass(second, first);
+}
+
 /** True for two foods of a list that lacks its comma: "Eggs Bacon", "Burger Fries", "Chicken Broccoli". */
 function isListPair(first: NameToken, second: NameToken, amount: FoodAmount): boolean {
   if (isPlural(first.text) && !isBrand(first)) return first.category !== second.category;
   if (isKindOfClass(first, second) || isExcessiveAmount(amount, first)) return false;
+  if (amount.unit === null && !canShareCount(first, second)) return true;
   const isSideDish = isSide(second) && (isDish(first) || isProtein(first));
   return isSideDish || hasCategory(second, PLAIN_CATEGORIES) || isDrink(first) !== isDrink(second);
 }
@@ -70,14 +78,14 @@ function isSeparateCourse(name: NameToken): boolean {
 /** True when `name`, after a comma or dash, says which kind `noun` is: "Chips, Tortilla", but not "Coffee, Milk". */
 export function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
   if (isSameKind(name, noun) || isFlavor(name)) return true;
-  if (isPlural(name.text) || isUsualAddition(noun, name)) return false;
-  if (WHOLE_FRUITS.has(name.text)) return COMPOUND_HEADS.has(noun.text) && !noun.text.includes(" ");
+  if (isPlural(name.text) || WHOLE_FRUITS.has(name.text) || isUsualAddition(noun, name)) return false;
+  const isCommonVariety = AMBIGUOUS_FLAVORS.has(name.text) || ANIMALS.has(name.text);
   return (
     isFlavor(noun) ||
-    AMBIGUOUS_FLAVORS.has(name.text) ||
+    (isCommonVariety && canBeVarietyOf(name, noun)) ||
     (MIXTURE_NOUNS.has(noun.text) && !isSeparateCourse(name)) ||
     (noun.category === "snack" && hasCategory(name, ["condiment", "vegetable"])) ||
-    (ANIMALS.has(name.text) && (isProduct(noun) || noun.category === "meat")) ||
+    (ANIMALS.has(name.text) && noun.category === "meat") ||
     findName(context, `${name.text} ${noun.text}`)?.category === noun.category
   );
 }
