@@ -7,8 +7,10 @@ function sumGrams(description) {
 const EQUIVALENTS_BY_SUBJECT = {
   "a whole food or one portion": [
     ["1 Pizza", "2 slices pizza"],
+    ["1 baguette", "a whole baguette"],
+    ["0.5 cantaloupe", "half a cantaloupe"],
     ["0.5 Quiche", "half a slice of quiche"],
-    ["1 Pineapple", "1 serving pineapple"],
+    ["1 Watermelon", "1 serving watermelon"],
     ["1 frozen pizza", "a frozen pizza"],
     ["half a pound cake", "4 slices pound cake"],
     ["1/8 cornbread", "1 piece cornbread"],

@@ -36,7 +36,7 @@ const MASS_NOUNS = createNounList(`chicken, duck, pork, beef, pork belly, briske
 /** Foods of which two orders are likelier than two pieces. */
 const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
 /** Foods that one person eats in larger parts than their serving: "0.5 rotisserie chicken". */
-const UNSHARED_NOUNS = createNounList("chicken, eggplant");
+const UNSHARED_NOUNS = createNounList("chicken, eggplant, baguette, cantaloupe, honeydew, melon, papaya, pineapple");
 /** Names of a substance whose catalog item is one large form of it. */
 const SUBSTANCE_NAMES = createWordList("chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate");
 
