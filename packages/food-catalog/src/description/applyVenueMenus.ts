@@ -6,6 +6,7 @@ import { isStandardAmount } from "../amounts/units";
 import { extractTerms, splitWords } from "../text/tokenize";
 import { splitEntries } from "../text/wordList";
 import type { CatalogFood, FoodCatalog } from "../types";
+import { splitRuns } from "./splitRuns";
 
 /** How the foods of some chains, makers or kinds of restaurant differ from the catalog's. All names are lowercase. */
 interface VenueMenu {
@@ -23,6 +24,8 @@ interface VenueMenu {
 /** A default portion with this much energy is already a restaurant's, so `portionFactors` do not apply to it. */
 const MIN_RESTAURANT_PORTION_KCAL = 850;
 const SENTENCE_BOUNDARY_PATTERN = /[\n;!?]|\.(?!\d)|\b(?:then|later)\b|, (?:for )?(?:lunch|dinner|supper)\b/i;
+/** Matches the position before a further counted item: "rice and a biscuit". */
+const ITEM_BOUNDARY_PATTERN = /(?=(?:,| and) (?:an?|some|\d+) )/i;
 /** Uses of a venue's name for a food or a flavor. */
 const HOMONYM_PATTERN =
   /\b((green|red|hot) chilis|candy canes|with chipotle|chipotle (aioli|mayo|pepper|powder|ranch|salsa|sauce|southwest))/g;
@@ -31,6 +34,15 @@ function findVenueMenus(text: string): VenueMenu[] {
   const menus: VenueMenu[] = require("../../data/venueMenus.json");
   const paddedText = ` ${splitWords(text).join(" ")} `.replace(HOMONYM_PATTERN, "");
   return menus.filter(({ venues }) => splitEntries(venues).some(venue => paddedText.includes(` ${venue} `)));
+}
+
+/** Returns the sentences of `description`, split before an item with its own venue: "rice and a KFC biscuit". */
+function splitVenueScopes(description: string): string[] {
+  const hasOwnVenue = (text: string): boolean => findVenueMenus(text.replace(/\b(from|at)\b.*/i, "")).length > 0;
+  return description
+    .split(SENTENCE_BOUNDARY_PATTERN)
+    .flatMap(sentence => splitRuns(sentence.split(ITEM_BOUNDARY_PATTERN), text => !hasOwnVenue(text)))
+    .map(texts => texts.join(""));
 }
 
 /** Returns the value of `key` in the last table that has it. venueMenus.json lists a chain after its groups. */
@@ -78,19 +90,20 @@ function findServedFood(catalog: FoodCatalog, menus: VenueMenu[], food: CatalogF
 
 /**
  * Returns `catalog` with the varieties and portions of the venues that `description` names: at KFC a chicken breast is
- * fried, and at a coffee shop a scone is larger than at home. A venue applies to the foods of its own sentence.
+ * fried, and at a coffee shop a scone is larger than at home.
  */
 export function applyVenueMenus(catalog: FoodCatalog, description: string): FoodCatalog {
   const allMenus = findVenueMenus(description);
   if (allMenus.length === 0) return catalog;
-  const sentences = description
-    .split(SENTENCE_BOUNDARY_PATTERN)
-    .map(text => ({ terms: new Set(extractTerms(text)), menus: findVenueMenus(text) }));
+  const scopes = splitVenueScopes(description).map(text => ({
+    terms: new Set(extractTerms(text)),
+    menus: findVenueMenus(text),
+  }));
 
-  /** A name that no sentence has was corrected or implied, as the fries of a combo are. */
+  /** A name that no scope has was corrected or implied, as the fries of a combo are. */
   function selectMenus(name: string): VenueMenu[] {
     const nameTerms = extractTerms(name);
-    return sentences.find(({ terms }) => nameTerms.every(term => terms.has(term)))?.menus ?? allMenus;
+    return scopes.find(({ terms }) => nameTerms.every(term => terms.has(term)))?.menus ?? allMenus;
   }
 
   return {

@@ -53,6 +53,14 @@ test.each([
   expect(parseItems(description)).toMatchObject([{ name: "Latte" }, { name: "Chocolate chip cookie" }]);
 });
 
+test("does not apply an item's own venue to the foods before it", () => {
+  expect(parseItems("chicken breast and rice, and a kfc biscuit")[0].name).toBe("Chicken breast");
+});
+
+test("applies a source to the foods before it", () => {
+  expect(parseItems("a chicken breast and a biscuit from kfc")[0].name).toBe("Fried chicken breast");
+});
+
 test("applies each line's own venue", () => {
   expect(parseItems("kfc thigh\npanera cookie")).toMatchObject([
     { name: "Fried chicken thigh" },
