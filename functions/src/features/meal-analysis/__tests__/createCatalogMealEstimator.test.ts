@@ -14,7 +14,7 @@ function estimateMeal(description) {
 test("returns one item with catalog nutrition and a stated portion for each food", async () => {
   expect(await estimateMeal("Two eggs, a slice of toast with butter and 200 ml orange juice")).toMatchObject({
     items: [
-      { name: "Egg", catalogFoodId: "01129", grams: 100, kcal: 155, assumptions: expect.stringContaining("2 × large") },
+      { name: "Egg", catalogFoodId: "01129", grams: 100, kcal: 155, assumptions: expect.stringContaining("2 large") },
       { name: expect.stringMatching(/toast/i), assumptions: expect.stringContaining("1 slice") },
       { name: "Butter", assumptions: expect.stringContaining("No amount given") },
       { name: "Orange juice", assumptions: expect.stringContaining("200 ml") },

@@ -44,3 +44,13 @@ test.each([
 ])("reads %j as %j", (description, name, grams) => {
   expect(parseItems(description)).toMatchObject([{ name, grams }]);
 });
+
+test.each([
+  ["4 fl oz milk", "4 fl oz,"],
+  ["1.5 cups rice", "1.5 cups,"],
+  ["2 large eggs", "2 large,"],
+])("starts the assumptions for %j with %j", (description, expectedStart) => {
+  const [{ assumptions }] = parseItems(description);
+
+  expect(assumptions.slice(0, expectedStart.length)).toBe(expectedStart);
+});

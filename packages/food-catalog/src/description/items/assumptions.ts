@@ -1,3 +1,5 @@
+import { inflectPortionLabel } from "@steadyplate/contracts/portionLabels";
+
 import type { CatalogFood } from "../../types";
 import { isCatalogFood } from "../names";
 import type { OwnFood } from "../types";
@@ -15,7 +17,7 @@ export function describeWeight({ amount, grams, serving, isGuess, warning }: Wei
   const mass = `${formatNumber(grams)} g`;
   if (amount === null) return `No amount given, so a typical serving of ${mass}.`;
   if (serving === null) return isGuess || warning ? `Read as ${mass}.` : "Weight as you described it.";
-  return `${formatNumber(amount.quantity)}${amount.unit === "ml" || amount.quantity === 1 ? "" : " ×"} ${serving.label}, about ${mass}.`;
+  return `${formatNumber(amount.quantity)} ${inflectPortionLabel(serving.label, amount.quantity)}, about ${mass}.`;
 }
 
 export function describeNutritionSource(food: CatalogFood | OwnFood): string {
