@@ -49,7 +49,7 @@ export const PORTIONS_BY_CATEGORY: Record<FoodCategory, TypicalPortions> = {
   hotDrink: { cup: 240, can: 355, bottle: 400 },
   coldDrink: { cup: 240, can: 355, bottle: 500 },
   alcohol: { cup: 240, can: 355, bottle: 355 },
-  sweet: { cup: 185, handful: 35, square: 14, bite: 10, scoop: 40, bowl: 100 },
+  sweet: { cup: 185, handful: 35, square: 14, bite: 10, scoop: 40, bowl: 100, "sharing bag": 120 },
   dessert: { cup: 180, spoonful: 18, bite: 14 },
   snack: { cup: 45, handful: 28, bag: 32, bowl: 65, bite: 10 },
   soup: { cup: 245, can: 420, side: 245 },

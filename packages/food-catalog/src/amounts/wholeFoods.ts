@@ -15,6 +15,7 @@ const DEFAULT_PIZZA_GRAMS = 500;
 const WHOLE_GRAMS_BY_NOUNS = Object.entries({
   "roast chicken, rotisserie chicken, peri peri chicken, jerk chicken, barbecue chicken, duck": 700,
   meatloaf: 900,
+  "pie crust": 200,
   "pork tenderloin": 400,
   goose: 2_000,
   rib: 480,

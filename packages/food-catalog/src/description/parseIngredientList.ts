@@ -1,11 +1,12 @@
 import { resolvePortion } from "../amounts/resolvePortion";
 import { type FoodAmount, isMeasuredAmount } from "../amounts/units";
 import { findWholeGrams } from "../amounts/wholeFoods";
+import { createNounList } from "../text/wordList";
 import type { FoodCatalog } from "../types";
 import type { Entry } from "./items/applyStatedNutrients";
 import { collectResult } from "./items/collectResult";
 import { createItem } from "./items/createItem";
-import { hasCategory, isCatalogFood } from "./names";
+import { hasCategory, isCatalogFood, isKindOf } from "./names";
 import { readPhrases } from "./phrases/readPhrases";
 import { refineFood } from "./phrases/refineFood";
 import { readRecipeText } from "./readRecipeText";
@@ -13,6 +14,8 @@ import type { DescriptionOptions, OwnFood, ParseContext, ParsedDescription, Phra
 
 /** The share of a can's stated weight that is left without its liquid. */
 const DRAINED_RATIO = 0.6;
+/** Foods besides vegetables that a recipe counts in wholes, whereas a meal counts their servings. */
+const WHOLE_INGREDIENTS = createNounList("chicken, duck, pork tenderloin, crust");
 
 /** A step of the method repeats foods that the list already has. */
 const INSTRUCTION_PATTERN =
@@ -39,6 +42,8 @@ const LINE_REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [/\b((cooked|boiled|prepared) (according|as directed|per|until|(to )?al dente)|to be [a-z]+ed)\b\D*$/i, ""],
   [/\b(beef )?stew(ing)? meat\b|\bbeef (chuck )?roast\b/i, "stewing beef"],
   [/(\d) vanilla (bean|pod)s?\b/i, "$1 tsp vanilla extract"],
+  [/\b((packet|envelope|sachet)s?\b.* (soup|gravy)|(box|package|pkg)e?s?\b.* stuffing)$/i, "$& mix"],
+  [/\bchipotles?(?= *(,|$))/i, "chipotle pepper"],
   [/\bhamburger(?= *(,|$))/i, "ground beef"],
   [/(?<!(breaded|frozen|fried|crispy) )\bchicken tenders\b/i, "chicken tenderloins"],
 ];
@@ -66,8 +71,8 @@ function findStateWord({ head }: Phrase, line: string): string | null {
 function interpretAmount({ amount, head }: Phrase, line: string): FoodAmount | null {
   if (amount === null) return /\bto taste\b/i.test(line) ? { quantity: 1, unit: "pinch" } : null;
   const wholeAmount: FoodAmount = { ...amount, unit: "whole" };
-  if (amount.unit === null && head?.category === "vegetable" && findWholeGrams(wholeAmount, head.food))
-    return wholeAmount;
+  const isBoughtWhole = head !== null && (head.category === "vegetable" || isKindOf(head, WHOLE_INGREDIENTS));
+  if (amount.unit === null && isBoughtWhole && findWholeGrams(wholeAmount, head.food)) return wholeAmount;
 
   const foodText = getFoodText(head);
   const isDrained =

@@ -7,6 +7,8 @@ function sumGrams(description) {
 const EQUIVALENTS_BY_SUBJECT = {
   "a whole food or one portion": [
     ["1 Pizza", "2 slices pizza"],
+    ["1 pizza and a coke", "a pizza and a coke"],
+    ["half a box of cereal", "175 g cereal"],
     ["1 baguette", "a whole baguette"],
     ["0.5 cantaloupe", "half a cantaloupe"],
     ["0.5 Quiche", "half a slice of quiche"],
@@ -19,6 +21,9 @@ const EQUIVALENTS_BY_SUBJECT = {
     ["0.5 Cabbage", "half a serving of cabbage"],
   ],
   "orders or pieces": [
+    ["belvita", "1 packet belvita"],
+    ["hershey kiss", "1 hershey kiss"],
+    ["5 chorizo", "5 slices chorizo"],
     ["2 orange chicken", "2 servings orange chicken"],
     ["2 fries", "2 orders of fries"],
     ["a couple of fries", "2 pieces fries"],

@@ -1,12 +1,11 @@
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount } from "../../amounts/units";
-import type { RegionOptions } from "../../types";
 import { getHeadNoun, hasCategory, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
 import { correctAmount, isExcessive } from "./correctAmount";
 import { isBiteSized, isPluralName } from "./foodForms";
 import { interpretAmount } from "./interpretAmount";
-import { PIZZA_SLICES_PER_MEAL } from "./interpretCount";
+import { type CountOptions, PIZZA_SLICES_PER_MEAL } from "./interpretCount";
 
 export interface Weight extends ResolvedPortion {
   /** The amount that `grams` was calculated from. */
@@ -18,9 +17,10 @@ export interface Weight extends ResolvedPortion {
 const MAX_SMALL_ITEM_KCAL = 350;
 const MIN_SINGLE_ITEM_GRAMS = 4;
 
-/** True for "chicken wing", which is one although its serving is several. "Olive" and "almond" are a serving. */
+/** True for "chicken wing", which is one although its serving is several. "Olive" is a serving, and "belVita" a packet. */
 function namesOneItem(name: NameToken): boolean {
   if (isPlural(name.text) || !hasCategory(name, ["poultry", "sweet"]) || !isBiteSized(name)) return false;
+  if (resolvePortion(null, name.food).serving?.label !== "serving") return false;
   const { grams, serving } = resolvePortion({ quantity: 1, unit: null }, name.food);
   return grams >= MIN_SINGLE_ITEM_GRAMS && name.food.name.endsWith(` ${serving?.label}`);
 }
@@ -46,7 +46,7 @@ function findUsualPortion(name: NameToken): ResolvedPortion {
 }
 
 /** Returns the weight of the food as served, with an implausible amount corrected or flagged. */
-export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: RegionOptions): Weight {
+export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: CountOptions): Weight {
   if (phrase.impliedGrams) return { grams: phrase.impliedGrams, serving: null, isGuess: true, amount: null };
 
   const amount = interpretAmount(phrase, name, options);

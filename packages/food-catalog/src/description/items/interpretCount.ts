@@ -10,6 +10,11 @@ import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS } from "../words/foodNouns";
 import { isBiteSized, isPluralName } from "./foodForms";
 
+export interface CountOptions extends RegionOptions {
+  /** True when several foods have an amount, as in "1 pizza and a coke", so that the text is no diary line. */
+  hasSeveralAmounts?: boolean;
+}
+
 export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
@@ -38,7 +43,9 @@ const ORDERED_NOUNS = createNounList("chicken, pork, beef, fries");
 /** Foods that one person eats in larger parts than their serving: "0.5 rotisserie chicken". */
 const UNSHARED_NOUNS = createNounList("chicken, eggplant, baguette, cantaloupe, honeydew, melon, papaya, pineapple");
 /** Names of a substance whose catalog item is one large form of it. */
-const SUBSTANCE_NAMES = createWordList("chicken, grilled chicken, baked chicken, fish, chocolate, milk chocolate");
+const SUBSTANCE_NAMES = createWordList(
+  "chicken, grilled chicken, baked chicken, fish, chorizo, chocolate, milk chocolate",
+);
 
 function calculateUnitGrams(unit: Unit | null, { food }: NameToken): number {
   return resolvePortion({ quantity: 1, unit }, food).grams;
@@ -76,7 +83,7 @@ export function interpretCount(
   phrase: Phrase,
   amount: FoodAmount,
   name: NameToken,
-  { region }: RegionOptions,
+  { region, hasSeveralAmounts }: CountOptions,
 ): FoodAmount {
   const { text } = phrase;
   const { quantity, size } = amount;
@@ -91,9 +98,8 @@ export function interpretCount(
 
   if (countsPieces(amount, name)) return { ...amount, unit: "piece" };
   if (countsPortionsOfWhole(phrase, amount, name)) {
-    return name.category === "pizza"
-      ? { quantity: quantity * PIZZA_SLICES_PER_MEAL, unit: "slice", isApproximate: true }
-      : { quantity, unit: "serving", isApproximate: true };
+    if (name.category !== "pizza") return { quantity, unit: "serving", isApproximate: true };
+    if (!hasSeveralAmounts) return { quantity: quantity * PIZZA_SLICES_PER_MEAL, unit: "slice", isApproximate: true };
   }
   if (countsOrders(phrase, amount, name)) {
     // "Snack size chips" are one serving too.
