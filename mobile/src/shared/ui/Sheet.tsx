@@ -12,7 +12,7 @@ import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { confirmDiscard, useHardwareBack } from "./navigation";
 import { SheetClosedListener } from "./SheetClosedListener";
-import { SheetClosingContext } from "./SheetHost";
+import { SheetTransitionContext } from "./SheetHost";
 import { Text } from "./Text";
 import { ColorSchemeContext, createStyleSheetHook } from "./theme/colorSchemeContext";
 import { MAX_FIXED_FONT_SCALE, radii, spacing } from "./theme/measures";
@@ -20,6 +20,8 @@ import { hideToast, useToastOutlet } from "./toast";
 
 const SHEET_CONTAINER = { background: "surface", isSheet: true } as const;
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+/** 90% closed. At -1, an invisible backdrop would absorb taps until the closing spring settles. */
+const BACKDROP_HIDDEN_INDEX = -0.9;
 
 interface SheetProps {
   title: string;
@@ -36,7 +38,15 @@ interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: "none" }): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={BACKDROP_HIDDEN_INDEX}
+      opacity={0.6}
+      accessible={false}
+    />
+  );
 }
 
 function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -61,7 +71,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isDismissedRef = useRef(false);
-  const reportClosing = use(SheetClosingContext);
+  const reportTransition = use(SheetTransitionContext);
   const [container] = useState(createSheetContainer);
   // The portal renders `children` outside any provider between the screen and this component.
   const scheme = use(ColorSchemeContext);
@@ -74,13 +84,14 @@ export function Sheet({
     Keyboard.dismiss();
     hideToast();
     modal?.present();
+    reportTransition();
     return () => {
       // dismiss() forces the closing animation, which the keyboard event would otherwise cancel.
       modal?.dismiss();
       Keyboard.dismiss();
-      if (!isDismissedRef.current) reportClosing();
+      if (!isDismissedRef.current) reportTransition();
     };
-  }, [reportClosing]);
+  }, [reportTransition]);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard(dialogs))) onClose();
@@ -90,6 +101,11 @@ export function Sheet({
   function handleDismiss(): void {
     isDismissedRef.current = true;
     if (modalRef.current !== null) onClose();
+  }
+
+  // A tap on the backdrop closes the sheet before this component unmounts.
+  function handleAnimate(_fromIndex: number, toIndex: number): void {
+    if (toIndex < 0) reportTransition();
   }
 
   function handleClosed(): void {
@@ -129,6 +145,7 @@ export function Sheet({
       backdropComponent={hasUnsavedChanges ? InertBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
+      onAnimate={handleAnimate}
       onDismiss={handleDismiss}
     >
       <SheetClosedListener onClosed={handleClosed} />

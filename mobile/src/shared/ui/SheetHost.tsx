@@ -3,16 +3,16 @@ import { createContext, type ReactNode, useReducer } from "react";
 
 import { TransitionTapGuard } from "./DoubleTapGuard";
 
-/** A sheet calls the value when it starts to close. */
-export const SheetClosingContext = createContext<() => void>(() => undefined);
+/** A sheet calls the value when it starts to open or to close. */
+export const SheetTransitionContext = createContext<() => void>(() => undefined);
 
-/** Presents the sheets of `children`, and absorbs the second tap of a double tap whose first tap closed one. */
+/** Presents the sheets of `children`, and absorbs the second tap of a double tap whose first tap opened or closed one. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [closingCount, reportClosing] = useReducer((count: number) => count + 1, 0);
+  const [transitionCount, reportTransition] = useReducer((count: number) => count + 1, 0);
   return (
-    <SheetClosingContext value={reportClosing}>
+    <SheetTransitionContext value={reportTransition}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      <TransitionTapGuard isLimitedToLastTouch contentKey={String(closingCount)} />
-    </SheetClosingContext>
+      <TransitionTapGuard isLimitedToLastTouch contentKey={String(transitionCount)} />
+    </SheetTransitionContext>
   );
 }

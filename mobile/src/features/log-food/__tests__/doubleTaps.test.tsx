@@ -72,3 +72,11 @@ test("the add sheet's Undo ignores the second tap of a double tap that closed th
 
   expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
 });
+
+test("the add sheet ignores the second tap of a double tap that opened it", async () => {
+  await startWithUsualLunch();
+
+  await touchControl("Search foods");
+
+  expect(screen.getByTestId("double-tap-guard")).toBeOnTheScreen();
+});
