@@ -54,3 +54,18 @@ test.each([
 
   expect(assumptions.slice(0, expectedStart.length)).toBe(expectedStart);
 });
+
+test.each([
+  ["100 g beef, lean", "Lean beef"],
+  ["100 g extra lean ground beef, cooked", "Cooked 95% lean ground beef"],
+  ["100 g oat bran, dry", "Dry oat bran"],
+  ["100 g moong dal, uncooked", "Dry split peas"],
+  ["100 g coconut, dried", "Desiccated coconut"],
+  ["100 g dried mushrooms", "Dried mushrooms"],
+  ["100 g cooked soy chunks", "Cooked soy chunks"],
+  ["100 g tuna in olive oil", "Tuna in oil"],
+  ["100 g sardines in tomato sauce", "Sardines in tomato sauce"],
+  ["100 g salmon roe", "Fish roe"],
+])("reads the weighed form in %j as %j", (description, name) => {
+  expect(parseItems(description)).toMatchObject([{ name, grams: 100 }]);
+});
