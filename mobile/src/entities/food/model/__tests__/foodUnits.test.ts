@@ -19,6 +19,9 @@ test.each([
 test.each([
   [2, "slice", "2 slices"],
   [1.5, "cup, chopped", "1.5 cups, chopped"],
+  [2, "glass", "2 glasses"],
+  [2, "sandwich", "2 sandwiches"],
+  [2, "large egg", "2 large eggs"],
   [0.5, "cup", "0.5 cup"],
   [2, "tbsp", "2 tbsp"],
   [3, "leaf", "3 × leaf"],
