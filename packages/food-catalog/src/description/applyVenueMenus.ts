@@ -30,10 +30,14 @@ const ITEM_BOUNDARY_PATTERN = /(?=(?:,| and) (?:an?|some|\d+) )/i;
 const HOMONYM_PATTERN =
   /\b((green|red|hot) chilis|candy canes|with chipotle|chipotle (aioli|mayo|pepper|powder|ranch|salsa|sauce|southwest))/g;
 
+/** The venue names of each menu, padded with spaces. */
+let venueNameLists: string[][] | undefined;
+
 function findVenueMenus(text: string): VenueMenu[] {
   const menus: VenueMenu[] = require("../../data/venueMenus.json");
+  venueNameLists ??= menus.map(({ venues }) => splitEntries(venues).map(venue => ` ${venue} `));
   const paddedText = ` ${splitWords(text).join(" ")} `.replace(HOMONYM_PATTERN, "");
-  return menus.filter(({ venues }) => splitEntries(venues).some(venue => paddedText.includes(` ${venue} `)));
+  return menus.filter((_, index) => venueNameLists?.[index]?.some(venue => paddedText.includes(venue)));
 }
 
 /** Returns the sentences of `description`, split before an item with its own venue: "rice and a KFC biscuit". */

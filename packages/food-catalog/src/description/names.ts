@@ -128,6 +128,17 @@ export function findIngredients({ food }: NameToken, name: NameToken): { food: C
   );
 }
 
+/** True for a dish whose recipe has no meat, poultry or fish. */
+export function isMeatless({ food }: NameToken): boolean {
+  if (!isCatalogFood(food) || food.recipe === null) return false;
+  return food.recipe.ingredients.every(part => !PROTEIN_CATEGORIES.includes(part.food.category));
+}
+
+/** True when the name or the recipe of `dish` has `name`. */
+export function hasIngredient(dish: NameToken, name: NameToken): boolean {
+  return isNamedAfter(dish, name) || findIngredients(dish, name).length > 0;
+}
+
 /** True when the name or detail of `dish` says that it has `name`. */
 export function isNamedAfter({ text, food }: NameToken, name: NameToken): boolean {
   const description = isCatalogFood(food) ? food.detail.replace(/\b(without|no) [^,]+/gi, "") : "";

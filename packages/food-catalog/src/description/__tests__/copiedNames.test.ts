@@ -46,7 +46,7 @@ test.each([
   ["2 eggs, toast and Nutella", ["egg", "toast", "hazelnut"]],
   ["200g Chicken Rice Broccoli", ["chicken", "rice", "broccoli"]],
   ["1 Wendys - Cheeseburger, Fries, Coke", ["cheeseburger", "fries", "cola"]],
-  ["2 Eggs, Fried, Toast, Buttered", ["egg", "toast"]],
+  ["2 Eggs, Fried, Toast, Buttered", ["egg", "toast", "butter"]],
   ["2 tacos at Taco Bell, Pepsi", ["taco", "cola"]],
   ["1 cup Rice, Chicken, Broccoli", ["rice", "chicken", "broccoli"]],
   ["0.5 cup Rice, Chicken", ["rice", "chicken"]],

@@ -2,6 +2,7 @@ import { matchNames, parseItems } from "./helpers";
 
 test.each([
   ["8 oz burger salad - lettuce, tomato, cheese, burger", "burger salad"],
+  ["burrito bowl chicken rice beans", "burrito bowl"],
   ["10 oz taco salad: beef, beans, chips", "taco salad"],
   ["1 chocolate, peanut, almond bar", "chocolate with almonds"],
   ["16 oz mango, pineapple, kale smoothie", "smoothie"],
@@ -17,6 +18,7 @@ test.each([
   ["300 g yogurt - berries, granola", 300],
   ["300 g salad with chicken, feta and ranch", 300],
   ["muesli with raisins and nuts, 50 g", 50],
+  ["muffin with bran and raisins, 110 g", 110],
   ["200 g of egg, cheese and sausage on an English muffin", 200],
   ["30 g almonds, cashews, pecans", 30],
   ["240 g of pork and vegetables", 240],
@@ -29,9 +31,13 @@ test.each([
   ["a couple of soft drinks: 372 g of cola and 372 g of root beer", ["cola", "root beer"]],
   ["3 pieces of fruit: apple, banana, orange", ["apple", "banana", "orange"]],
   ["3 tacos (2 chicken, 1 beef)", ["chicken taco", "beef taco"]],
+  ["4 tacos 2 with chicken 2 with beef", ["chicken taco", "beef taco"]],
+  ["pizza - 2 slices pepperoni", ["pepperoni pizza"]],
   ["tacos: 2 chicken tacos and 1 beef taco", ["chicken taco", "beef taco"]],
   ["sushi - 8 pc california roll, miso soup", ["california roll", "miso soup"]],
   ["fish (haddock), chips", ["fried fish", "fries"]],
+  ["100 g butter, peanut", ["peanut butter"]],
+  ["1 cup juice, apple", ["apple juice"]],
   ["4 oz fish - salmon", ["salmon"]],
   ["1 cup milk - almond", ["almond milk"]],
 ])("counts the kinds listed in %j instead of their heading", (description, names) => {
@@ -56,11 +62,19 @@ test("counts an egg before a soup as a food of its own", () => {
   expect(parseItems("1 egg and lentil soup")).toMatchObject(matchNames(["egg", "lentil soup"]));
 });
 
+test("weighs a cup of a steamed vegetable as cooked", () => {
+  expect(parseItems("1 cup steamed spinach")[0].grams).toBe(180);
+});
+
 test("counts two slices of toast under two eggs", () => {
   expect(parseItems("2 poached eggs on brown toast")[1].amount).toEqual({ quantity: 2, unit: "slice" });
 });
 
 test.each([
+  ["bacon gnocchi", ["gnocchi", "bacon"]],
+  ["toast, buttered", ["toast", "butter"]],
+  ["a latte with 2 extra shots", ["latte", "espresso"]],
+  ["a footlong meal", ["sub", "chips", "cola"]],
   ["tea no cream doughnut", ["tea", "doughnut"]],
   ["2 cups grilled chicken salad with ranch", ["salad", "ranch"]],
 ])("loses no food of %j", (description, names) => {

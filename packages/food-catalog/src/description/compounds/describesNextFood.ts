@@ -1,7 +1,6 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import {
-  createName,
   hasCategory,
   isCatalogFood,
   isDish,
@@ -9,6 +8,7 @@ import {
   isFlavor,
   isFlavoredBrand,
   isKindOf,
+  isMeatless,
   isPlural,
   isProtein,
   isSide,
@@ -27,6 +27,7 @@ import {
 
 export const SWEET_INGREDIENTS: FoodCategory[] = ["fruit", "nut", "sweet"];
 const SAVORY_INGREDIENTS: FoodCategory[] = ["meat", "poultry", "fish", "egg", "vegetable", "legume", "condiment"];
+const SPICED_FOODS: FoodCategory[] = ["meat", "poultry", "fish", "condiment", "fat", "nut"];
 const SWEET_FOODS: FoodCategory[] = ["sweet", "dessert", "coldDrink", "hotDrink", "alcohol", "dairy", "cereal"];
 
 function hasSeveralWords({ text }: NameToken): boolean {
@@ -45,10 +46,7 @@ export function isIngredientOf(ingredient: NameToken, food: NameToken): boolean 
 
 /** Chili is a flavor in "chili prawns", and a dish in "chili crackers". */
 function canFlavor(name: NameToken, food: NameToken): boolean {
-  const isMeat = isProtein(food) || ANIMALS.has(food.text.replace(/ .*/, ""));
-  return (
-    AMBIGUOUS_FLAVORS.has(name.text) && (!isDish(name) || isMeat || hasCategory(food, ["condiment", "fat", "nut"]))
-  );
+  return AMBIGUOUS_FLAVORS.has(name.text) && (!isDish(name) || hasCategory(food, SPICED_FOODS));
 }
 
 /** True for a dish inside another: "meatloaf sandwich" and "lasagna soup", but not "beef stew soup". */
@@ -72,18 +70,16 @@ export function describesNextFood(name: NameToken, phrase: Phrase, food: NameTok
   if (isFlavor(name) || (isDish(food) && !isDish(name) && food.text.endsWith(` ${name.text}`))) return true;
   if (isFlavoredBrand(name)) return false;
   // A name such as "hot sauce" or "protein bar" is complete, so the food before it is a separate one.
-  const isCompleteName = hasSeveralWords(food) && !isDish(food) && food.category !== "egg";
-  if (isCompleteName && (amount === null || hasCategory(food, ["condiment", "fat"]) || /syrup$/.test(food.text)))
+  const isCompleteName = hasSeveralWords(food) && !isDish(food);
+  if (isCompleteName && (amount === null || hasCategory(food, ["condiment", "fat"])))
     return startsList && canFlavor(name, food);
   if (food.category === "condiment" && (isProtein(name) || hasCategory(name, ["salad", "grain", "mainDish"])))
     return false;
 
-  const isPlainDish = isDish(food) && !isSide(food) && (!hasSeveralWords(food) || food.text.endsWith(" bowl"));
+  if (isPlural(name.text)) return startsList && canFlavor(name, food);
+  const isPlainDish = isDish(food) && !isSide(food) && !hasSeveralWords(food);
   if (COMPOUND_HEADS.has(food.text) || (startsList && isPlainDish))
-    return (
-      !isPlural(name.text) &&
-      (isIngredientOf(name, food) || isFillingOf(name, food) || isOneProduct(name, phrase, food))
-    );
+    return isIngredientOf(name, food) || isFillingOf(name, food) || isOneProduct(name, phrase, food);
   if (!startsList || canFlavor(name, food)) return startsList;
   if (amount !== null && ANIMALS.has(name.text) && isProtein(food))
     return !ANIMALS.has(food.text) && food.category !== "fish";
@@ -96,6 +92,5 @@ export function namesVariant(name: NameToken, dish: NameToken): boolean {
   if (name.category === "fruit") return hasCategory(dish, ["dessert", "cereal"]) && !WHOLE_FRUITS.has(name.text);
   if (!hasCategory(dish, ["mainDish", "sandwich", "egg"])) return false;
   if (hasCategory(name, ["vegetable", "legume"])) return !isSide(name) && !name.text.endsWith("potato");
-  const hasMeat = dish.food.recipe.ingredients.some(({ food }) => isProtein(createName("", food)));
-  return isProtein(name) && !hasSeveralWords(name) && hasMeat && !/(rice|beans)$/.test(dish.text);
+  return isProtein(name) && !hasSeveralWords(name) && !isMeatless(dish) && !/(rice|beans)$/.test(dish.text);
 }

@@ -11,7 +11,7 @@ import {
   isProtein,
 } from "../names";
 import type { NameToken } from "../types";
-import { CLASS_NOUNS, COMPOUND_HEADS, FLAVORS } from "../words/foodNouns";
+import { CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
 
 /** Nouns for the form of a food, and a test for the foods that already have that form: "Snickers bar", "Reuben melt". */
 const FORM_NOUNS: [noun: RegExp, hasForm: (name: NameToken) => boolean][] = [
@@ -44,7 +44,5 @@ export function selectMoreExactName(brand: NameToken, foodClass: NameToken): Nam
   if (!extractTerms(foodClass.food.name).includes(getHeadNoun(foodClass.text))) return brand;
   const brandTerms = extractTerms(brand.food.name);
   const varietyTerms = extractTerms(foodClass.text).slice(0, -1);
-  return varietyTerms.every(term => brandTerms.includes(term) || (brand.category === "bread" && FLAVORS.has(term)))
-    ? brand
-    : foodClass;
+  return varietyTerms.every(term => brandTerms.includes(term)) ? brand : foodClass;
 }

@@ -25,7 +25,7 @@ const FIELD_OR_NUMBER_PATTERN = /,| - | \d/;
 
 /** True for a line that the free text rules read as well, so that it need not be tokenized twice. */
 function isSimpleLine({ name, isCapitalized, hasNote }: DiaryLine): boolean {
-  return isCapitalized ? !hasNote && /^[a-z]+$/i.test(name) : !name.includes(",");
+  return isCapitalized ? !hasNote && /^[a-z]+$/i.test(name) : !name.includes(",") || /(,| and) an? /.test(name);
 }
 
 /** True for an own food, "ate half", the "a Coke" of a list, and calories before a further food. */

@@ -1,7 +1,7 @@
 import { isFlavor, isKindOf, isPlural } from "../names";
 import type { FoodPhrase, NameToken, Phrase } from "../types";
 import { PRODUCT_VARIETIES, VARIETY_ENDINGS } from "../words/productVarieties";
-import { hasHead, hasLeadingAmount, mergePhrases } from "./phrase";
+import { hasHead, hasLeadingAmount, mergeNames } from "./phrase";
 
 const MAX_VARIETY_NAME_COUNT = 6;
 
@@ -53,8 +53,6 @@ export function attachVarieties(phrases: Phrase[]): Phrase[] {
     const nextPhrases = phrases.slice(index + 1, index + 1 + MAX_VARIETY_NAME_COUNT);
     const varietyPhrases = listVarietyPhrases(phrase, nextPhrases, index === 0);
     nextIndex = index + 1 + varietyPhrases.length;
-    return varietyPhrases
-      .map(next => ({ ...next, modifiers: [...next.modifiers, next.head] }))
-      .reduce<Phrase>(mergePhrases, phrase);
+    return mergeNames([phrase, ...varietyPhrases], phrase.head);
   });
 }

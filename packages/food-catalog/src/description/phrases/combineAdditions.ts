@@ -26,7 +26,7 @@ function isHeading({ main: { head: dish }, additions }: Course): boolean {
 }
 
 /** Replaces the dish of "a sandwich with ham" by its bread. Returns null when the whole dish counts. */
-function reduceToBase({ main, additions }: Course, context: ParseContext): Phrase | null {
+function reduceToBase({ main, additions }: Course, context: ParseContext): Course | null {
   const base = PLAIN_DISHES.find(({ names }) => names.has(main.head.text))?.base;
   const isFilling = ({ head, text }: FoodPhrase): boolean =>
     head.category !== "grain" && !isSide(head) && (!isDish(head) || main.text.includes(text));
@@ -37,14 +37,16 @@ function reduceToBase({ main, additions }: Course, context: ParseContext): Phras
   if (!base || isPartOfLoaf || lacksVegetables || !additions.some(isFilling)) return null;
   const impliedGrams = base.grams * (main.amount?.quantity ?? 1);
   const includedNames = additions.flatMap(({ head }) => (isBaseOf(main.head, head) ? head.text : []));
-  return { ...main, head: findName(context, base.catalogName), amount: null, impliedGrams, includedNames };
+  const fillings = additions.filter(({ head }) => !isBaseOf(main.head, head));
+  const head = findName(context, base.catalogName);
+  return head && { main: { ...main, head, amount: null, impliedGrams, includedNames }, additions: fillings };
 }
 
 /** A "salad with chicken" that lists nothing else is a dressed entree, and is not chicken salad. */
-function findEntreeSalad({ main, additions: [addition, ...others] }: Course, context: ParseContext): Phrase | null {
+function findEntreeSalad({ main, additions: [addition, ...others] }: Course, context: ParseContext): Course | null {
   if (main.head.category !== "salad" || !addition || addition.amount !== null || others.length > 0) return null;
   const head = findName(context, `grilled ${getHeadNoun(addition.head.text)} ${main.head.text}`);
-  return head && { ...main, head };
+  return head && { main: { ...main, head }, additions: [] };
 }
 
 function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
@@ -57,16 +59,8 @@ function resolveCourse(typedCourse: Course, context: ParseContext): Phrase[] {
   const isMeasured = isWeighed(course.main) || "kcal" in course.main.statedNutrients;
   if (!isMeasured && isHeading(course)) return applyAdditionWeights(course.additions);
 
-  const salad = isMeasured ? null : findEntreeSalad(course, context);
-  if (salad) return [salad];
-  const base = isMeasured ? null : reduceToBase(course, context);
-  if (base)
-    return [
-      base,
-      ...applyAdditionWeights(course.additions.filter(({ head }) => !base.includedNames.includes(head.text))),
-    ];
-
-  const { main, additions } = removeIncludedAdditions(course, context);
+  const plainCourse = isMeasured ? null : (findEntreeSalad(course, context) ?? reduceToBase(course, context));
+  const { main, additions } = plainCourse ?? removeIncludedAdditions(course, context);
   return [main, ...applyAdditionWeights(additions)];
 }
 

@@ -5,8 +5,8 @@ import {
   isDrink,
   isFlavor,
   isKindOf,
+  isMeatless,
   isNamedAfter,
-  isPlural,
   isProtein,
 } from "../names";
 import type { Course, FoodPhrase, Link, NameToken, Phrase } from "../types";
@@ -20,17 +20,18 @@ function startsList(link: Link): boolean {
   return link === "with" || link === "contents";
 }
 
-/** The fillings in a name that the catalog lacks become additions: "brie bagel". */
+/** The fillings in a name that the catalog lacks become additions: "brie bagel", "bacon gnocchi". */
 function createCourse(main: FoodPhrase): Course {
-  const listLink = main.head.text.includes(" with ") ? "with" : undefined;
+  // The foods after "rice with beans" or a build-your-own bowl continue its list.
+  const listLink = / with |(burrito|rice) bowl$/.test(main.head.text) ? "with" : undefined;
   const isFlavoredPacket = main.amount?.unit === "bag" && main.head.category === "cereal";
   const includesFillings = isFlavoredPacket || (isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]));
+  const lacksMeat = main.head.category === "mainDish" && !main.head.text.includes(" ") && isMeatless(main.head);
   const isFilling = (name: NameToken): boolean =>
-    (isKindOf(main.head, FILLABLE_FOODS) && !(isFlavor(name) && main.head.category === "bread")) ||
-    (main.head.category === "bread" && !isPlural(name.text) && (isProtein(name) || name.category === "egg"));
-  const fillings = includesFillings
-    ? []
-    : main.modifiers.filter(modifier => modifier.type === "name").filter(isFilling);
+    isKindOf(main.head, FILLABLE_FOODS)
+      ? !isFlavor(name) || main.head.category !== "bread"
+      : lacksMeat && isProtein(name) && !isFlavor(name);
+  const fillings = includesFillings ? [] : main.modifiers.filter(token => token.type === "name").filter(isFilling);
   return {
     main: { ...main, modifiers: main.modifiers.filter(modifier => !fillings.some(name => name === modifier)) },
     additions: fillings.map(head => ({ ...createPhrase("with"), text: head.text, head })),
@@ -75,6 +76,7 @@ export function groupCourses(phrases: Phrase[]): (Course | Phrase)[] {
   for (const phrase of phrases) {
     if (!hasHead(phrase)) {
       groups.push(phrase);
+      if (course && phrase.link === "with") course.listLink = "with";
       if (!startsList(phrase.link) && course?.additions.length === 0) course = null;
     } else if (course && continuesCourse(course, phrase)) {
       if (startsList(phrase.link)) course.listLink = phrase.link;

@@ -1,8 +1,8 @@
 import { findName, isFlavor, isKindOf, isPlural } from "../names";
-import { splitRuns } from "../splitRuns";
+import { type Run, splitRuns } from "../splitRuns";
 import type { FoodPhrase, Link, NameToken, ParseContext, Phrase } from "../types";
 import { LIST_NAME_PATTERNS, PLAIN_NAME_PATTERNS } from "../words/ingredientNamedFoods";
-import { hasHead, mergePhrases } from "./phrase";
+import { endsName, hasHead, mergeNames } from "./phrase";
 
 /** With fewer ingredients, a comma more often separates two foods: "1 egg, ham sandwich". */
 const MIN_LISTED_INGREDIENT_COUNT = 3;
@@ -23,7 +23,7 @@ function listIngredientNames(ingredients: FoodPhrase[], food: FoodPhrase, contex
 /** True when the amount before `ingredients` measures `food`, which is named after them. */
 function isOneFood(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseContext): boolean {
   const [first] = ingredients;
-  if (!first || first.link === "negation" || (first.amount && first.text.startsWith(first.head.text))) return false;
+  if (!first || ingredients.some(endsName)) return false;
   const isList = food.link === "comma";
   const ownIngredientCount =
     food.modifiers.filter(({ type }) => type === "name").length + Number(food.head.text.includes(" "));
@@ -46,19 +46,12 @@ function joinRun(run: Phrase[], context: ParseContext): Phrase[] {
   const ingredients = run.filter(hasHead);
   const food = ingredients.pop();
   if (!food || run.length > MAX_PHRASE_COUNT || !isOneFood(ingredients, food, context)) return run;
-  const modifierPhrases = ingredients.map((phrase): Phrase => ({
-    ...phrase,
-    head: null,
-    modifiers: [...phrase.modifiers, phrase.head],
-  }));
-  return [[...modifierPhrases, food].reduce(mergePhrases)];
+  return [mergeNames(run, food.head)];
 }
 
 function joinRuns(phrases: Phrase[], links: Link[], context: ParseContext): Phrase[] {
-  const continuesRun = ({ head, link, amount }: Phrase, run: Phrase[]): boolean => {
-    const isOpen = run.slice(-1).every(previous => hasHead(previous) && !("kcal" in previous.statedNutrients));
-    return isOpen && Boolean(head?.category) && amount === null && links.includes(link);
-  };
+  const continuesRun = ({ head, link, amount }: Phrase, [first]: Run<Phrase>): boolean =>
+    hasHead(first) && Boolean(head?.category) && amount === null && links.includes(link);
   return splitRuns(phrases, continuesRun).flatMap(run => joinRun(run, context));
 }
 

@@ -1,8 +1,18 @@
 import { findCombinedDish } from "../compounds/findCombinedDish";
-import { findIngredients, getHeadNoun, hasCategory, isComposite, isDrink, isPlural, isProtein, isSide } from "../names";
+import {
+  findIngredients,
+  findName,
+  getHeadNoun,
+  hasCategory,
+  isComposite,
+  isDrink,
+  isPlural,
+  isProtein,
+  isSide,
+} from "../names";
 import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
-import { GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
-import { hasHead, hasLeadingAmount, hasTrailingAmount, mergeNeighbors, mergePhrases } from "./phrase";
+import { DERIVED_PRODUCTS, GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
+import { endsName, hasHead, hasLeadingAmount, isWeighed, mergeNeighbors, mergePhrases } from "./phrase";
 
 /** True when `second` says which kind the noun of `first` is: "1 oz cheese, cheddar", "steak ribeye". */
 function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): boolean {
@@ -14,7 +24,7 @@ function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): bo
   if (isUnit && link === "adjacent" && amount !== null) return true;
   if (hasNoun(head.text) || noun.category !== head.category) return false;
   const isLinked = link === "adjacent" || (link === "comma" && (amount ?? second.amount) !== null);
-  return isLinked && (hasNoun(head.food.name) || (GENERAL_NOUNS.has(noun.text) && (link === "adjacent" || !amount)));
+  return isLinked && (hasNoun(head.food.name) || (GENERAL_NOUNS.has(noun.text) && link === "adjacent"));
 }
 
 /** Returns the variety of the dish of `phrase` that has `filling`: "tacos fish", "pad see ew chicken". */
@@ -28,14 +38,20 @@ function findFilledDish(phrase: FoodPhrase, filling: NameToken, context: ParseCo
   return findCombinedDish(phrase, filling, context) ?? (dish.category === "mainDish" && isMainIngredient ? dish : null);
 }
 
+/** Returns apple juice for "1 cup juice, apple". */
+function findDerivedProduct(product: FoodPhrase, { head, link }: FoodPhrase, context: ParseContext): NameToken | null {
+  const isSource = DERIVED_PRODUCTS.has(product.head.text) && link === "comma" && !isPlural(head.text);
+  return isSource && isWeighed(product) ? findName(context, `${head.text} ${product.head.text}`) : null;
+}
+
 /** Joins a noun and the name after it that belongs before it. The amount precedes or follows both. */
 export function joinInvertedNames(phrases: Phrase[], context: ParseContext): Phrase[] {
   return mergeNeighbors(phrases, (first, second) => {
     if (!hasHead(first) || !hasHead(second) || first.head.category === null) return null;
-    const isComplete = first.link === "negation" || "kcal" in first.statedNutrients || hasTrailingAmount(first);
-    if (isComplete || hasLeadingAmount(second) || (first.amount && second.amount)) return null;
-    const dish = second.link === "adjacent" ? findFilledDish(first, second.head, context) : null;
-    const head = narrowsNoun(first, second) ? second.head : dish;
+    if (endsName(first) || hasLeadingAmount(second) || (first.amount && second.amount)) return null;
+    const product = phrases.length === 2 ? findDerivedProduct(first, second, context) : null;
+    const variety = second.link === "adjacent" ? findFilledDish(first, second.head, context) : product;
+    const head = narrowsNoun(first, second) ? second.head : variety;
     return head && { ...mergePhrases(first, second), head };
   });
 }

@@ -1,7 +1,6 @@
 import { getHeadNoun, mentionsName } from "../names";
 import type { Link, NameToken, Phrase, WordToken } from "../types";
 import { ANIMALS } from "../words/foodNouns";
-import { findWordRole } from "../words/grammarWords";
 import { mergeNeighbors, mergePhrases } from "./phrase";
 
 /** An eaten food has the link `negation` after a negated modifier: "chicken no skin 2 thighs". */
@@ -15,17 +14,13 @@ function listPreparations({ text }: NameToken): WordToken[] {
     .map(word => ({ type: "descriptor", text: word }));
 }
 
-function isAnimal(name: NameToken): boolean {
-  const isPlain = listPreparations(name).every(({ text }) => findWordRole(text) === "descriptor");
-  return isPlain && ANIMALS.has(getHeadNoun(name.text));
-}
-
 /** Merges an animal without an amount and the counted cut after it: "chicken (no skin) 2 thighs". */
 export function mergeCountedCuts(phrases: Phrase[]): Phrase[] {
   return mergeNeighbors(phrases, (first, second) => {
     const [animal, cut] = [first.head, second.head];
     if (!animal || !cut || first.amount || !second.amount || !CUT_LINKS.includes(second.link)) return null;
-    if (!isAnimal(animal) || cut.category !== animal.category || !mentionsName(cut.food.name, animal)) return null;
+    const isAnimal = ANIMALS.has(getHeadNoun(animal.text));
+    if (!isAnimal || cut.category !== animal.category || !mentionsName(cut.food.name, animal)) return null;
     const phrase = mergePhrases(first, second);
     return { ...phrase, head: cut, modifiers: [...listPreparations(animal), ...phrase.modifiers] };
   });

@@ -5,7 +5,7 @@ import {
   isStandardAmount,
   type Unit,
 } from "../../amounts/units";
-import type { FoodPhrase, Link, Phrase } from "../types";
+import type { FoodPhrase, Link, NameToken, Phrase } from "../types";
 
 const PACKAGE_UNITS: (Unit | null)[] = ["can", "bottle", "container", "bag", "glass", "bar"];
 
@@ -68,6 +68,11 @@ export function hasLeadingAmount(phrase: Phrase): boolean {
   return phrase.amount !== null && !hasTrailingAmount(phrase);
 }
 
+/** True when a negation, stated calories or a trailing amount separates the name of `phrase` from the next one. */
+export function endsName(phrase: Phrase): boolean {
+  return phrase.link === "negation" || "kcal" in phrase.statedNutrients || hasTrailingAmount(phrase);
+}
+
 export function isWeighed({ amount }: Phrase): boolean {
   return amount !== null && isStandardAmount(amount);
 }
@@ -122,6 +127,13 @@ export function mergePhrases(first: Phrase, second: Phrase): Phrase {
     nutrientBasis: first.nutrientBasis === "phrase" ? second.nutrientBasis : first.nutrientBasis,
     share: Math.min(first.share, second.share),
   };
+}
+
+/** Joins the phrases of one name. The names other than `head` become its modifiers. */
+export function mergeNames(phrases: Phrase[], head: NameToken): Phrase {
+  const text = phrases.map(({ link, text }, index) => (link === "and" && index > 0 ? `and ${text}` : text)).join(" ");
+  const tokens = phrases.flatMap(phrase => phrase.modifiers.concat(phrase.head ?? []));
+  return { ...phrases.reduce(mergePhrases), text, head, modifiers: tokens.filter(token => token !== head) };
 }
 
 /** Replaces two consecutive phrases by the result of `merge`, from left to right. A null result keeps both. */

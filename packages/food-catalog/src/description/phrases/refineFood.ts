@@ -3,16 +3,7 @@ import { findChainFood } from "../../text/findChainFood";
 import { DIET_TERM, normalizeDietWords } from "../../text/normalizeDietWords";
 import { extractTerms, getNameKey } from "../../text/tokenize";
 import type { CatalogFood } from "../../types";
-import {
-  createName,
-  findIngredients,
-  findName,
-  getHeadNoun,
-  isBrand,
-  isCatalogFood,
-  isDish,
-  isNamedAfter,
-} from "../names";
+import { createName, findName, getHeadNoun, hasIngredient, isBrand, isCatalogFood, isDish } from "../names";
 import type { NameToken, ParseContext, Phrase, WordToken } from "../types";
 import { ANIMALS } from "../words/foodNouns";
 import { isGrammarWord } from "../words/grammarWords";
@@ -57,7 +48,9 @@ function searchVariety({ catalog, region }: ParseContext, head: NameToken, text:
   const match = catalog.matchFood(text, { region });
   if (match === null || match.unmatchedWords.length > 0 || !isVarietyOf(head, match.food, text)) return null;
   if (hasUnrequestedForm(match.food, text)) return null;
-  if (UNPREPARED_WORD_PATTERN.test(text)) return createName(text, match.food);
+  const hasOtherDensity =
+    UNPREPARED_WORD_PATTERN.test(text) || (head.category === "vegetable" && match.food.name.startsWith("Cooked"));
+  if (hasOtherDensity) return createName(text, match.food);
   // A variety is served like the common food, whose portions are the more realistic.
   const { portions, countPortion } = isCatalogFood(head.food) && match.food.recipe === null ? head.food : match.food;
   return createName(text, { ...match.food, portions, countPortion });
@@ -131,12 +124,11 @@ export function refineFood(typedPhrase: Phrase, context: ParseContext): Phrase {
     head = variety ?? head;
   }
 
-  const isIngredient = (name: NameToken): boolean => isNamedAfter(head, name) || findIngredients(head, name).length > 0;
   return {
     ...phrase,
     head: { ...head, typedText: head.typedText ?? typedHead.typedText },
     modifiers: modifiers.filter(
-      modifier => !usedModifiers.has(modifier) && !(modifier.type === "name" && isIngredient(modifier)),
+      modifier => !usedModifiers.has(modifier) && !(modifier.type === "name" && hasIngredient(head, modifier)),
     ),
   };
 }

@@ -1,15 +1,14 @@
 import { isMeasuredAmount } from "../../amounts/units";
 import { findCombinedDish } from "../compounds/findCombinedDish";
 import {
-  findIngredients,
   getHeadNoun,
   hasCategory,
+  hasIngredient,
   isBaseOf,
   isComposite,
   isDish,
   isDrink,
   isKindOf,
-  isNamedAfter,
   isSide,
   mentionsName,
 } from "../names";
@@ -66,23 +65,22 @@ function isIncluded(main: FoodPhrase, addition: FoodPhrase): boolean {
   if (isNeverIncluded(main, addition)) return false;
 
   const describesContents = addition.link === "contents" || INGREDIENT_CLASSES.has(name.text);
-  const isMixture = (isComposite(dish) && !isDrink(dish)) || dish.category === "sweet";
-  if (isWeighed(main) && (describesContents || isMixture || dish.category === "dessert")) return true;
-  if (describesContents && (isMixture || dish.category === "dessert") && dish.category !== "salad") return true;
+  const isMixture = (isComposite(dish) && !isDrink(dish)) || hasCategory(dish, ["sweet", "dessert"]);
+  if (isWeighed(main) && (describesContents || isMixture)) return true;
+  if (describesContents && isMixture && dish.category !== "salad") return true;
 
   // A spread is counted even when the recipe has the same ingredient: "cake with butter".
   const canRepeatRecipe =
     addition.link === "contents" || (isComposite(dish) && !hasCategory(dish, ["dessert", "sweet", "bread"]));
   const isCookedSide = hasCategory(dish, ["vegetable", "legume", "egg"]) && isWeighed(main);
-  return (canRepeatRecipe || isCookedSide) && (isNamedAfter(dish, name) || findIngredients(dish, name).length > 0);
+  return (canRepeatRecipe || isCookedSide) && hasIngredient(dish, name);
 }
 
 /** True for the rice of "300 g curry with rice", which is in the weight but not in the recipe. */
 function sharesWeight({ head: dish, amount }: FoodPhrase, addition: FoodPhrase): boolean {
   const { head, link } = addition;
   if (amount === null || !isMeasuredAmount(amount) || addition.amount !== null || link !== "with") return false;
-  const isInRecipe = isNamedAfter(dish, head) || findIngredients(dish, head).length > 0;
-  return dish.category === "mainDish" && head.category === "grain" && !isInRecipe;
+  return dish.category === "mainDish" && head.category === "grain" && !hasIngredient(dish, head);
 }
 
 /** Removes the additions that only name an ingredient of the main food. */

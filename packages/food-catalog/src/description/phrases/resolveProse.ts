@@ -1,9 +1,9 @@
 import { isMeasuredAmount } from "../../amounts/units";
 import { createNounList } from "../../text/wordList";
-import { getHeadNoun, hasCategory, isBrand, isDish, isDrink, isKindOf, isPlural, isProtein } from "../names";
+import { getHeadNoun, hasCategory, isDish, isDrink, isKindOf, isPlural, isProtein } from "../names";
 import type { FoodPhrase, Phrase } from "../types";
 import { CLASS_NOUNS, GROUP_NAMES } from "../words/foodNouns";
-import { hasHead, isArticle, mergePhrases } from "./phrase";
+import { hasHead, isArticle, mergeNames, mergePhrases } from "./phrase";
 
 const SIDE_DISHES = createNounList("rice, soup, garden salad, greek salad, potato salad, macaroni and cheese");
 const MIN_PROSE_WORD_COUNT = 8;
@@ -14,15 +14,11 @@ export function isProse(text: string): boolean {
   return words.length >= MIN_PROSE_WORD_COUNT && /^[A-Z]/.test(text) && /[.!]$/.test(words.at(-1) ?? "");
 }
 
-/** True for "chicken rice", which is a list without its comma even in prose. */
-function isMeatWithSide(first: FoodPhrase, second: FoodPhrase): boolean {
-  return isProtein(first.head) && hasCategory(second.head, ["grain", "vegetable", "legume"]);
-}
-
 /** True when the two names are one: "76 g cassava roll", "280 g of cheese and bean nachos". */
 function continuesName(first: FoodPhrase, second: FoodPhrase): boolean {
   const { head, link, text } = second;
-  if (link === "adjacent") return !isMeatWithSide(first, second);
+  // "Chicken rice" is a list without its comma, even in prose.
+  if (link === "adjacent") return !isProtein(first.head) || !hasCategory(head, ["grain", "vegetable", "legume"]);
   const isIngredient =
     !isPlural(first.head.text) && (isProtein(first.head) || hasCategory(first.head, ["dairy", "nut"]));
   const isNamedDish = text.includes(" ") && (isDish(head) || head.category === "sweet") && !isKindOf(head, SIDE_DISHES);
@@ -30,12 +26,9 @@ function continuesName(first: FoodPhrase, second: FoodPhrase): boolean {
 }
 
 /** The last name is the head, unless it is the class of the first: "kombucha tea". */
-function mergeNames(first: FoodPhrase, second: FoodPhrase): Phrase {
-  const phrase = mergePhrases(first, second);
-  const isBrandOfClass = isBrand(first.head) && first.head.category === second.head.category;
+function joinNames(first: FoodPhrase, second: FoodPhrase): Phrase {
   const isDrinkOfClass = isDrink(first.head) && isDrink(second.head) && CLASS_NOUNS.has(second.head.text);
-  if (isBrandOfClass || isDrinkOfClass) return phrase;
-  return { ...phrase, head: second.head, modifiers: [...phrase.modifiers, first.head] };
+  return isDrinkOfClass ? mergePhrases(first, second) : mergeNames([first, second], second.head);
 }
 
 /** True when `remark` only comments on `food`: "to soak up the sauce", "brie, a soft cheese". */
@@ -56,7 +49,7 @@ export function resolveProse(phrases: Phrase[]): Phrase[] {
     if (!followsMeasuredFood || !hasHead(phrase) || "kcal" in phrase.statedNutrients) result.push(phrase);
     else if (isRemark(previous, phrase)) result.push({ ...phrase, head: null, amount: null, modifiers: [phrase.head] });
     else if (phrase.amount === null && continuesName(previous, phrase))
-      result.splice(-1, 1, mergeNames(previous, phrase));
+      result.splice(-1, 1, joinNames(previous, phrase));
     else result.push(phrase);
   }
   return result;

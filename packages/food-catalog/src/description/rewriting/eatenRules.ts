@@ -55,6 +55,8 @@ export const NEGATION_RULES: RewriteRule[] = [
   [/\b(no|zero) cal(orie)?s?(?= [a-z])/, "sugar free"],
   // "0% fat milk"
   [/\b(no|non|zero) fat\b|\b0 ?%( fat)?/, "nonfat"],
+  // "steak, fat trimmed"
+  [/\b(no visible fat( eaten)?|(visible )?fat (trimmed|not eaten))\b/, "lean"],
   // "burger with the bun removed"
   [/\b(?:with )?(?:the )?(skin|bun|crusts?|fat) (taken off|cut off|removed|off)\b/, "without $1"],
   // "3 boiled eggs, no yolks"

@@ -4,7 +4,7 @@ import type { RewriteRule } from "./rewriteRule";
 const IMPLIED_NOUNS: [phraseEnd: RegExp, omittedWords: string][] = [
   [/(^|had |drank |then |and )(half a|COUNT) pints?/, "of beer"],
   [/(^|had |drank |then |(beer|pint|wine|cider)s?(,| and)? )COUNT shots?/, "of vodka"],
-  [/(latte|coffee|cappuccino|mocha|americano|flat white),? WORDS(extra|double|\d) shots?/, "of espresso"],
+  [/(latte|coffee|cappuccino|mocha|americano|flat white),? WORDS((\d )?extra|double|\d) shots?/, "of espresso"],
   [/(glass(es)?|bottles?) (of )?(house )?(red|white)/, "wine"],
   [/\bon (whole )?(white|brown|wheat|grain|wholemeal|granary|multigrain|rye)/, "bread"],
   [/\b(a|whole) loaf/, "of bread"],
@@ -54,6 +54,10 @@ export const NAME_RULES: RewriteRule[] = [
   [/\b(NUMBER) ?(piece|pc) (fried )?(chicken )?(meal|combo|box)\b/, "$1 piece fried chicken combo"],
   // "2 rolls sushi"
   [/\b(COUNT) (cones?|skewers?|rolls?(?= of| sushi)) (?:of )?(WORDS[a-z]+?)END/, "$1 $3 $2"],
+  // "pizza - 2 slices pepperoni"
+  [/^pizza\W+(COUNT slices?) (pepperoni|cheese|sausage|veggie)END/, "$1 $2 pizza"],
+  // "4 tacos 2 with chicken 2 with beef"
+  [/\b(\d) with (?=(chicken|beef|pork)END)/, "$1 "],
   // "burrito bowl double chicken"
   [/(?: with)? double (meat|chicken|steak|cheese)END/, " with extra $1"],
   // "a chicken nugget meal"
@@ -75,6 +79,6 @@ export const PREPARATION_RULES: RewriteRule[] = [
   [/\b((old fashioned|rolled|steel cut|quick) )?oats,? cooked(?! (in|with))/, "oatmeal"],
   // "fish fried in butter" counts the butter, so the fish must not also be the fried kind.
   [/\b((stir|pan) )?(fried|cooked|sauteed|roasted|tossed) (in|with)\b/, "with"],
-  // "buttered crumpet"
-  [/\bbuttered (bread|rolls?|crumpets?|bagels?)\b(?! \(?\d)/, "$1 with butter"],
+  // "buttered crumpet", "toast, buttered"
+  [/\bbuttered (bread|rolls?|crumpets?|bagels?)\b(?! \(?\d)|(?<!not|lightly),? butteredEND/, "$1 with butter"],
 ];

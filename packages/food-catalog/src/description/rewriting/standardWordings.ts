@@ -42,18 +42,15 @@ const DICTATED_WORDS: VariantsByWording = {
 /** Names that have a number, a sign or a word of the grammar, or that the catalog words differently. */
 const NAMES: VariantsByWording = {
   ahoy: "ahoy!",
-  "diet coke": "coke light, cola light",
   "fish and chips": "chippy tea, chippy dinner, chippy supper",
   "five guys": "5 guys",
   "five hour energy": "5 hour energy",
   "lean cuisine meal": "lean cuisine meal, lean cuisine",
-  potstickers: "pot stickers",
   "seven layer": "7 layer",
   skewer: "toothpick, toothpicks",
   store: "7-11, 7/11, 7 eleven, seven eleven",
   "thousand island": "1000 island",
   veggie: "morningstar farms, morning star farms, morningstar, morning star, boca, gardein",
-  "zucchini bread": "zucchini loaf, courgette loaf",
 };
 
 const IDIOMS: VariantsByWording = {
@@ -90,14 +87,13 @@ const WORDINGS_BY_VARIANT = new Map(
   ),
 );
 
-/** Matches the longest variant. One that starts or ends in a sign needs no word boundary there: "w/cheese". */
-const VARIANT_PATTERN = new RegExp(
-  [...WORDINGS_BY_VARIANT.keys()]
-    .sort((first, second) => second.length - first.length)
-    .map(variant => variant.replace(/[+.]/, "\\$&").replace(/^\b|\b$/g, "\\b"))
-    .join("|"),
-  "g",
-);
+function joinVariants(shape: RegExp): string {
+  const variants = [...WORDINGS_BY_VARIANT.keys()].filter(variant => shape.test(variant));
+  return variants.sort().reverse().join("|").replace(/[+.]/g, "\\$&");
+}
+
+/** Matches the longest variant. One that ends in a sign needs no word boundary there: "w/cheese". */
+const VARIANT_PATTERN = new RegExp(`\\b(?:${joinVariants(/^\w/)})(?:\\b|(?<=\\W))|${joinVariants(/^\W/)}`, "g");
 
 export function standardizeWording(lowercaseText: string): string {
   return lowercaseText.replace(VARIANT_PATTERN, variant => ` ${WORDINGS_BY_VARIANT.get(variant)} `);

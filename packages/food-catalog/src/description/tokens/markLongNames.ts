@@ -52,12 +52,7 @@ function splitsPreviousName(context: ParseContext, previousWords: string[], name
     .filter(words => !words.includes("") && !isStopWord(words[0] ?? ""))
     .map(words => words.join(" "));
   if (overlappingTexts.some(INDIVISIBLE_NAMES.has)) return true;
-  if (!OPEN_NAME_PATTERN.test(name.text)) return false;
-  // A compound that the catalog lacks counts too: "leek pie with mash".
-  const ingredients = COMPOUND_HEADS.has(firstWord) && !/slices?$/.test(name.text) ? previousWords.slice(-1) : [];
-  return [...overlappingTexts, ...ingredients.filter(word => word && !findWordRole(word))].some(text =>
-    findName(context, text),
-  );
+  return OPEN_NAME_PATTERN.test(name.text) && overlappingTexts.some(text => findName(context, text));
 }
 
 /** True for an alias that only adds a unit to its food's name, whose count is of that unit: "10 carrot sticks". */

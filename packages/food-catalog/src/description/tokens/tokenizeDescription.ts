@@ -32,7 +32,7 @@ function applySuffixes(tokens: Token[], context: ParseContext): Token[] {
     // At the end of a clause the flavor describes no following food: "for its chocolate flavor".
     const isFlavor = hasSuffix && !endsPhrase(tokens[index + 1]);
     // A participle there describes the food before it: "donut glazed".
-    const hidesFood = hasSuffix && (isFlavor || /^(flavo|style)/.test(token.text));
+    const hidesFood = hasSuffix && (isFlavor || /^(flavo|style|based)/.test(token.text));
     const isNonFood = NON_FOOD_SUFFIXES.has(token.text) && tokens[index + 1]?.text !== "like";
     const previous = hidesFood || isNonFood ? result.at(-1) : undefined;
     const isOpenWord = previous?.type === "word" && !findWordRole(previous.text);

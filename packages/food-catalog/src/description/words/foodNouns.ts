@@ -5,7 +5,7 @@ export const COMPOUND_HEADS = createNounList(`
   sandwich, sub, hoagie, panini, toastie, melt, butty, bap, wrap, burger, slider, burrito, taco, quesadilla, enchilada,
   fajita, chimichanga, tamale, pizza, pocket, turnover, calzone, flatbread, pie, pasty, quiche, tart, omelet, omelette, frittata, soup,
   stew, chili, chilli, chowder, casserole, curry, masala, korma, jalfrezi, madras, balti, vindaloo, tagine, pakora, shashlik, biryani, stir fry, risotto, lasagna, lasagne, ravioli, tortellini,
-  ramen, pho, chow mein, lo mein, fried rice, pad thai, dumpling, gyoza, samosa, kebab, skewer, shawarma, gyro, sushi,
+  ramen, pho, chow mein, lo mein, fried rice, pad thai, dumpling, pot sticker, gyoza, samosa, kebab, skewer, shawarma, gyro, sushi,
   nigiri, sashimi, maki, salad, meatball, nugget, fritter, patty, bake, sauce, dressing, vinaigrette, dip, gravy, broth,
   stock, paste, puree, chutney, jam, jelly, syrup, spread, oil, flour, powder, extract, seasoning, jerky, cake,
   cheesecake, cupcake, muffin, brownie, flapjack, loaf, cookie, biscotti, wafer, donut, doughnut, pastry, danish, scone, crumble,
@@ -59,6 +59,9 @@ export const FLAVORED_PRODUCTS = createNounList("bar, yogurt, skyr, frozen meal"
 
 /** Nouns whose kinds have names without the noun: "cereal Cheerios". */
 export const GENERAL_NOUNS = createNounList("cereal, nut, candy, fish, coffee");
+
+/** Products that are named after their source, which may follow them: "juice, apple". */
+export const DERIVED_PRODUCTS = createWordList("butter, juice, oil, seeds, flour, syrup, jam, broth, vinegar");
 
 /** Fruits that are eaten whole beside another food more often than they are its flavor. */
 export const WHOLE_FRUITS = createWordList("apple, banana, orange, peach, pear");

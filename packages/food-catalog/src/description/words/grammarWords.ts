@@ -88,9 +88,9 @@ export const NON_FOOD_SUFFIXES = createWordList(`place, shop, store, restaurant,
 
 export const MEAL_NOUNS = createWordList("breakfast, brunch, lunch, dinner, supper, snack, snacks, dessert, meal");
 
-function indexWords(hasRole: (role: WordRole) => boolean): Set<string> {
-  const entries = [...(rolesByText ??= indexRoles())];
-  return new Set(entries.flatMap(([text, role]) => (hasRole(role) ? text.split(" ") : [])));
+function indexWords(hasRole: (role?: WordRole) => boolean): Set<string> {
+  const texts = [...(rolesByText ??= indexRoles()).keys()].filter(text => hasRole(findWordRole(text)));
+  return new Set(texts.join(" ").split(" "));
 }
 
 let grammarWords: Set<string> | undefined;
