@@ -79,3 +79,25 @@ test.each([
 test("keeps a planned food whose amount changed", () => {
   expect(parseItems("was going to have 1 cookie but had 3")).toMatchObject([{ amount: { quantity: 3 } }]);
 });
+
+describe("two names in title case after one amount", () => {
+  test.each([
+    ["1 Cup Cheerios Banana", ["cheerios", "banana"]],
+    ["1 Greek Yogurt Grapes", ["greek yogurt", "grapes"]],
+    ["2 Sausages Mashed Potatoes", ["sausage", "mashed potatoes"]],
+    ["1 Hot Dog, Pretzels", ["hot dog", "pretzels"]],
+    ["1 Bagel, Blueberries", ["^bagel", "blueberries"]],
+    ["1 Soup, Cookie", ["soup", "cookie"]],
+    ["1 Cheese, Yogurt", ["cheese", "yogurt"]],
+  ])("are two foods in %j", (description, expectedNames) => {
+    expect(parseItems(description)).toMatchObject(matchNames(expectedNames));
+  });
+
+  test.each([
+    ["1 Bagel, Blueberry", "blueberry bagel"],
+    ["1 oz Yogurt Pretzels", "yogurt-covered pretzels"],
+    ["1 bottle Juice, Apple, 100%", "apple juice"],
+  ])("are one food in %j", (description, expectedName) => {
+    expect(parseItems(description)).toMatchObject(matchNames([expectedName]));
+  });
+});

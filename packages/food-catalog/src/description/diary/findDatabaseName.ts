@@ -7,7 +7,7 @@ import type { ParsedLine } from "./parseLine";
 import { hasUnknownWord } from "./splitFields";
 
 /** Words of USDA's names that the catalog does not index. */
-const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry heat\b|\(?\bincludes .*/gi;
+const UNINDEXED_PATTERN = /\b(without|no|not) (added )?[a-z]+( added)?|\bdry heat\b|\b100%|\(?\bincludes .*/gi;
 /** A list of this many parts does not match one food by chance. */
 const MIN_UNMISTAKABLE_FIELD_COUNT = 5;
 

@@ -5,6 +5,7 @@ import { findDatabaseName } from "./findDatabaseName";
 import { findImpliedHead } from "./findImpliedHead";
 import { findReorderedName } from "./findReorderedName";
 import { isExcessiveAmount } from "./isExcessiveAmount";
+import { isFoodPair } from "./isFoodPair";
 import { isIngredientList } from "./isIngredientList";
 import { isMealList } from "./isMealList";
 import { isOneName } from "./isOneName";
@@ -46,6 +47,7 @@ function findFullMatch(line: ParsedLine, context: ParseContext): NameToken | nul
 
 /** Returns the one food that `line` names, or null when it lists several or the free text rules read it as well. */
 export function findLineHead(line: ParsedLine, context: ParseContext): LineHead | null {
+  if (isFoodPair(line)) return null;
   const impliedHead = line.isCapitalized ? findImpliedHead(line, context) : null;
   const fullMatch = impliedHead ? null : findFullMatch(line, context);
   if (fullMatch) return { head: fullMatch, isFullMatch: true };
