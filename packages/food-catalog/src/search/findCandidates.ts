@@ -25,7 +25,7 @@ const MAX_FULL_MATCH_COUNT = 70;
 const MAX_UNLIKELY_MATCH_COUNT = 28;
 /** Past this count, a food needs each word as typed, or cooked chicken would displace "barbecued chicken". */
 const MAX_INEXACT_MATCH_COUNT = 55;
-const MAX_PARTIAL_MATCH_COUNT_PER_WORD = 80;
+const MAX_PARTIAL_MATCH_COUNT_PER_WORD = 50;
 
 export function findWordPostings(data: CatalogData, { matchTypesByTerm, role }: QueryWord): WordPostings {
   const matchCodes = new Uint8Array(data.ids.length);
