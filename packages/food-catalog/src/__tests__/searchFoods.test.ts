@@ -233,3 +233,13 @@ describe("partial matches", () => {
     expect(catalog.searchFoods(query)[0].name).toMatch(expectedName);
   });
 });
+
+describe("searchFoods with a name that is part of other foods' aliases", () => {
+  it.each(["red wine", "coconut milk", "brown sugar"])("lists the foods named %j first", query => {
+    expect(searchNames(query, 3)).toEqual(Array(3).fill(expect.stringMatching(new RegExp(query, "i"))));
+  });
+
+  it("omits a food of another kind that has each word in a different alias", () => {
+    expect(searchNames("black coffee")).not.toContain("Fruit yogurt");
+  });
+});

@@ -27,6 +27,8 @@ export interface NameFit {
   fullNameWords: number;
   /** True when the query contains one of the food's kinds. */
   hasKind: boolean;
+  /** True when an alias fits better than the displayed name. */
+  isAlias?: boolean;
 }
 
 export const ALIAS_PENALTY = 0.7;
@@ -142,7 +144,8 @@ export function scoreNames({ names, kinds }: Ranking, query: IndexedQuery, candi
     bestFit = fit;
     if (nameIndex > 0) bestAlias = name;
   });
+  bestFit.isAlias = bestAlias !== undefined;
   return bestAlias && lacksDietPrefix(bestAlias, query, candidate)
-    ? { score: bestFit.score - UNTYPED_DIET_PENALTY, fullNameWords: 0, hasKind: false }
+    ? { score: bestFit.score - UNTYPED_DIET_PENALTY, fullNameWords: 0, hasKind: false, isAlias: true }
     : bestFit;
 }

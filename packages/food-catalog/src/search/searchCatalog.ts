@@ -19,10 +19,25 @@ function getMatchLevel(
   return requiredIndexes.every(index => matchTypes[index] === "exact" && isInName(index)) ? "exactName" : "allWords";
 }
 
+/**
+ * Moves the foods that match only parts of their aliases to the end, and removes those of another kind: "red wine"
+ * does not list Italian dressing, alias "red wine vinaigrette".
+ */
+function demotePartialAliases(rankedFoods: RankedFood[]): RankedFood[] {
+  const isPartialAlias = ({ nameFit }: RankedFood): boolean => nameFit.isAlias === true && nameFit.fullNameWords === 0;
+  return [
+    ...rankedFoods.filter(food => !isPartialAlias(food)),
+    ...rankedFoods.filter(food => isPartialAlias(food) && food.nameFit.hasKind),
+  ];
+}
+
 export function searchCatalog(data: CatalogData, query: string, limit: number, dialect: number): FoodSearchResult[] {
   const { words, rankedFoods, omitsCompany } = rankFoodName(data, parseCatalogQuery(query).foodName, dialect);
   const requiredIndexes = words.flatMap(({ role }, index) => (role === "optional" ? [] : index));
-  const results = rankedFoods.slice(0, Math.max(limit, REORDERED_RESULT_COUNT)).map(rankedFood => ({
+  const [best] = rankedFoods;
+  const isExactName = words.length > 1 && best && getMatchLevel(best, requiredIndexes, omitsCompany) === "exactName";
+  const orderedFoods = isExactName ? demotePartialAliases(rankedFoods) : rankedFoods;
+  const results = orderedFoods.slice(0, Math.max(limit, REORDERED_RESULT_COUNT)).map(rankedFood => ({
     ...data.getFood(rankedFood.foodIndex),
     matchLevel: getMatchLevel(rankedFood, requiredIndexes, omitsCompany),
   }));
