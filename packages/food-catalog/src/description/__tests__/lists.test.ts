@@ -3,6 +3,8 @@ import { matchNames, parseItems } from "./helpers";
 test.each([
   ["8 oz burger salad - lettuce, tomato, cheese, burger", "burger salad"],
   ["burrito bowl chicken rice beans", "burrito bowl"],
+  ["1 bar larabar pecan pie", "date and nut bar"],
+  ["2 tbsp buttermilk ranch dressing", "ranch"],
   ["10 oz taco salad: beef, beans, chips", "taco salad"],
   ["1 chocolate, peanut, almond bar", "chocolate with almonds"],
   ["16 oz mango, pineapple, kale smoothie", "smoothie"],
@@ -62,8 +64,13 @@ test("counts an egg before a soup as a food of its own", () => {
   expect(parseItems("1 egg and lentil soup")).toMatchObject(matchNames(["egg", "lentil soup"]));
 });
 
-test("weighs a cup of a steamed vegetable as cooked", () => {
-  expect(parseItems("1 cup steamed spinach")[0].grams).toBe(180);
+test.each([
+  ["1 cup steamed spinach", { name: "Cooked spinach", grams: 180 }],
+  ["100 g duck without skin", { name: "Skinless duck" }],
+  ["4 oz 80/20 ground beef", { name: "80% lean ground beef" }],
+  ["a sharing bag of chips", { name: "Potato chips", grams: 200 }],
+])("selects the variety and portion that %j describes", (description, expectedItem) => {
+  expect(parseItems(description)).toMatchObject([expectedItem]);
 });
 
 test("counts two slices of toast under two eggs", () => {

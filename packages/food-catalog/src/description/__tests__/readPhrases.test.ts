@@ -27,7 +27,7 @@ test.each([
   ["a bagel (105g) with jam (2 tbsp)", ["105 g bagel", "2 tbsp jam"]],
   ["a burrito weighing 300 g", ["300 g burrito"]],
   ["2 pork chops, 150 g each", ["300 g pork chops"]],
-  ["chicken without skin 200 g", ["200 g chicken"]],
+  ["chicken without skin 200 g", ["200 g skinless chicken"]],
   ["a smoothie (300 ml)", ["300 ml smoothie"]],
   ["200 g, chicken", ["200 g chicken"]],
   ["2 eggs, fried", ["2 fried eggs"]],

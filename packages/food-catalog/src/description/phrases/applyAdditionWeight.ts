@@ -51,17 +51,15 @@ function findCappedGrams(main: NameToken, addition: NameToken): number | undefin
 function isPoured(main: NameToken, addition: NameToken): boolean {
   const { food, category } = addition;
   if (!isCatalogFood(food) || food.countPortion !== null || !hasCategory(addition, POURED_CATEGORIES)) return false;
-  return (
-    category === "condiment" || isUsualAddition(main, addition) || resolvePortion(null, food).grams <= MAX_POURED_GRAMS
-  );
+  const isSmallServing = resolvePortion(null, food).grams <= MAX_POURED_GRAMS;
+  return category === "condiment" || isUsualAddition(main, addition) || isSmallServing;
 }
 
-/** Returns the number of servings of `main` when it is a drink, or a dish with a size or a volume. */
-function countServings({ amount }: Phrase, main: NameToken): number | undefined {
+/** Returns the number of servings of `main` when it is a drink, or a dish with a size or a volume, or else 1. */
+function countServings({ amount }: Phrase, main: NameToken): number {
   const { grams } = resolvePortion(amount, main.food);
   if (isKindOf(main, BREWED_DRINKS)) return Math.max(1, grams / DRINK_SERVING_GRAMS);
-  if (!hasCategory(main, DRESSED_CATEGORIES) || (amount?.unit !== "cup" && amount?.size === undefined))
-    return undefined;
+  if (!hasCategory(main, DRESSED_CATEGORIES) || (amount?.unit !== "cup" && amount?.size === undefined)) return 1;
   // Milk fills the volume of a cereal, whatever its density.
   const isCerealVolume = main.category === "cereal" && amount.unit === "cup";
   const servingCount = isCerealVolume ? amount.quantity : grams / resolvePortion(null, main.food).grams;
@@ -97,12 +95,9 @@ export function applyAdditionWeight(main: Phrase, addition: Phrase): Phrase {
     findUsualGrams(main.head, addition.head) ??
     findCappedGrams(main.head, addition.head);
   // More coffee takes more cream, and more salad more dressing.
-  const servingCount = isPoured(main.head, addition.head) ? countServings(main, main.head) : undefined;
-  if (servingCount !== undefined && servingCount !== 1)
-    return {
-      ...sharedAddition,
-      impliedGrams: servingCount * (grams ?? resolvePortion(null, addition.head.food).grams),
-    };
+  const servingCount = isPoured(main.head, addition.head) ? countServings(main, main.head) : 1;
+  const servingGrams = grams ?? resolvePortion(null, addition.head.food).grams;
+  if (servingCount !== 1) return { ...sharedAddition, impliedGrams: servingCount * servingGrams };
 
   const { quantity = 1, unit = null } = main.amount ?? {};
   if (unit === "serving" && grams === undefined) return { ...sharedAddition, amount: main.amount };

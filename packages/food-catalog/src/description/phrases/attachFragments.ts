@@ -75,7 +75,7 @@ export function attachFragments(phrases: Phrase[]): Phrase[] {
     if (!isFragment(phrase) || (previous && isEatenAmount(phrase) && !startsWeighedFood)) result.push(phrase);
     else if (direction === "next") prefix = phrase;
     else if (previous && direction === "previous") {
-      // The words of "without skin 200 g" and "for a sweet treat" do not describe the food.
+      // The words of "without crust 200 g" and "for a sweet treat" do not describe the food.
       const modifiers = ["negation", "filler", "clause", "eaten"].includes(phrase.link) ? [] : phrase.modifiers;
       result.splice(-1, 1, mergePhrases(previous, { ...phrase, modifiers }));
     } else if (/\d/.test(phrase.text)) result.push(phrase);

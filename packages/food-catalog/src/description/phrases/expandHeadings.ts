@@ -3,7 +3,7 @@ import { findName, isComposite, mentionsName } from "../names";
 import type { FoodPhrase, ParseContext, Phrase } from "../types";
 import { GROUP_NAMES } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
-import { hasHead, isArticle, isListedUnder, isWeighed, mergePhrases } from "./phrase";
+import { hasHead, isListedUnder, isWeighed, mergePhrases } from "./phrase";
 
 const MAX_ITEM_COUNT = 12;
 
@@ -28,8 +28,7 @@ function readVariety(heading: FoodPhrase, [item, ...others]: FoodPhrase[], conte
 /** Returns the more exact of the amount of `item` and its equal part of the amount of `heading`. */
 function selectItemAmount(heading: FoodPhrase, item: FoodPhrase, itemCount: number): FoodAmount | null {
   if (isWeighed(item)) return itemCount === 1 ? mergePhrases(heading, item).amount : item.amount;
-  const isArticleOnly = itemCount === 1 && isArticle(item.amount);
-  if (item.amount !== null && !isArticleOnly && !isWeighed(heading)) return item.amount;
+  if (item.amount !== null && !isWeighed(heading)) return item.amount;
   return heading.amount && { ...heading.amount, quantity: heading.amount.quantity / itemCount };
 }
 

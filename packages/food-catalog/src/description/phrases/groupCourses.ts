@@ -12,7 +12,7 @@ import {
 import type { Course, FoodPhrase, Link, NameToken, Phrase } from "../types";
 import { FILLABLE_FOODS, SWEETENERS } from "../words/foodNouns";
 import { isUsualAddition } from "./applyAdditionWeight";
-import { createPhrase, hasHead, isListedUnder, isWeighed } from "./phrase";
+import { createPhrase, hasHead, hasLeadingAmount, isListedUnder, isWeighed } from "./phrase";
 
 const MAX_ADDITION_COUNT = 15;
 
@@ -22,14 +22,15 @@ function startsList(link: Link): boolean {
 
 /** The fillings in a name that the catalog lacks become additions: "brie bagel", "bacon gnocchi". */
 function createCourse(main: FoodPhrase): Course {
-  // The foods after "rice with beans" or a build-your-own bowl continue its list.
-  const listLink = / with |(burrito|rice) bowl$/.test(main.head.text) ? "with" : undefined;
-  const isFlavoredPacket = main.amount?.unit === "bag" && main.head.category === "cereal";
-  const includesFillings = isFlavoredPacket || (isWeighed(main) && !hasCategory(main.head, ["grain", "salad"]));
-  const lacksMeat = main.head.category === "mainDish" && !main.head.text.includes(" ") && isMeatless(main.head);
+  const dish = main.head;
+  // The foods after "rice with beans" or "burrito bowl" continue its list.
+  const listLink = dish.text.includes(" with ") || /burrito bowl$/i.test(dish.food.name) ? "with" : undefined;
+  const isFlavoredPacket = main.amount?.unit === "bag" && dish.category === "cereal";
+  const includesFillings = isFlavoredPacket || (isWeighed(main) && !hasCategory(dish, ["grain", "salad"]));
+  const lacksMeat = dish.category === "mainDish" && !dish.text.includes(" ") && isMeatless(dish);
   const isFilling = (name: NameToken): boolean =>
-    isKindOf(main.head, FILLABLE_FOODS)
-      ? !isFlavor(name) || main.head.category !== "bread"
+    isKindOf(dish, FILLABLE_FOODS)
+      ? !isFlavor(name) || dish.category !== "bread"
       : lacksMeat && isProtein(name) && !isFlavor(name);
   const fillings = includesFillings ? [] : main.modifiers.filter(token => token.type === "name").filter(isFilling);
   return {
@@ -40,11 +41,10 @@ function createCourse(main: FoodPhrase): Course {
 }
 
 /** True for a food that ends a list of additions: "with ham, cheese and a coffee". */
-function isMainFood({ head, amount, text }: FoodPhrase): boolean {
+function isMainFood(phrase: FoodPhrase): boolean {
+  const { head } = phrase;
   if (/(broth|stock)$/.test(head.text)) return false;
-  return (
-    isDish(head) || isDrink(head) || (amount !== null && !text.startsWith(head.text) && isKindOf(head, FILLABLE_FOODS))
-  );
+  return isDish(head) || isDrink(head) || (hasLeadingAmount(phrase) && isKindOf(head, FILLABLE_FOODS));
 }
 
 function continuesCourse({ main, additions, listLink }: Course, phrase: FoodPhrase): boolean {

@@ -44,10 +44,8 @@ function startsNextFood(
   if (token.type !== "amount") {
     const completesCount = token.type === "unit" && phrase.amount?.unit === null;
     const followsNegatedFood = phrase.link === "negation" && phrase.head !== null;
-    return (
-      (token.type === "word" && (followsCalories || followsNegatedFood)) ||
-      (phrase.head !== null && nextToken?.type === "name" && !completesCount)
-    );
+    if (token.type === "word" && (followsCalories || followsNegatedFood)) return true;
+    return phrase.head !== null && nextToken?.type === "name" && !completesCount;
   }
   // A company may precede the amount of its food: "Starbucks grande latte".
   const awaitsFood = isFragment({ ...phrase, modifiers: phrase.modifiers.filter(({ type }) => type !== "company") });
@@ -81,24 +79,16 @@ function groupSegment({ link, listDepth, tokens }: Segment): Phrase[] {
     const countsUnknownFood =
       phrase.head !== null && token.type === "amount" && /^\d+$/.test(token.text) && tokens[index + 1]?.type === "word";
     if (isNameOrAmount(token)) lookaheadIndex += 1;
-    if (
-      phrase.text.length > MAX_PHRASE_LENGTH ||
-      countsUnknownFood ||
-      startsNextFood(phrase, token, namesAndAmounts[lookaheadIndex], hasTrailingAmounts)
-    ) {
+    const nextToken = namesAndAmounts[lookaheadIndex];
+    const isTooLong = phrase.text.length > MAX_PHRASE_LENGTH;
+    if (isTooLong || countsUnknownFood || startsNextFood(phrase, token, nextToken, hasTrailingAmounts)) {
       phrases.push(phrase);
       phrase = createPhrase("adjacent", { listDepth });
     }
     // Without a count, "apple slices" says how the food was cut, not how much there was.
-    const isShape =
-      token.type === "unit" &&
-      isPlural(token.text) &&
-      phrase.amount === null &&
-      namesAndAmounts[lookaheadIndex]?.type !== "amount";
-    phrase = mergePhrases(
-      phrase,
-      createPhrase("adjacent", { text: token.text, ...(!isShape && readFields(token, phrase)) }),
-    );
+    const isShape = token.type === "unit" && isPlural(token.text) && !phrase.amount && nextToken?.type !== "amount";
+    const fields = isShape ? {} : readFields(token, phrase);
+    phrase = mergePhrases(phrase, createPhrase("adjacent", { text: token.text, ...fields }));
   }
   return [...phrases, phrase];
 }

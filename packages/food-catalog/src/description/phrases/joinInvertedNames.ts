@@ -12,7 +12,7 @@ import {
 } from "../names";
 import type { FoodPhrase, NameToken, ParseContext, Phrase } from "../types";
 import { DERIVED_PRODUCTS, GENERAL_NOUNS, WHOLE_FRUITS } from "../words/foodNouns";
-import { endsName, hasHead, hasLeadingAmount, isWeighed, mergeNeighbors, mergePhrases } from "./phrase";
+import { endsName, hasHead, hasLeadingAmount, mergeNeighbors, mergePhrases } from "./phrase";
 
 /** True when `second` says which kind the noun of `first` is: "1 oz cheese, cheddar", "steak ribeye". */
 function narrowsNoun({ head: noun, amount }: FoodPhrase, second: FoodPhrase): boolean {
@@ -41,7 +41,7 @@ function findFilledDish(phrase: FoodPhrase, filling: NameToken, context: ParseCo
 /** Returns apple juice for "1 cup juice, apple". */
 function findDerivedProduct(product: FoodPhrase, { head, link }: FoodPhrase, context: ParseContext): NameToken | null {
   const isSource = DERIVED_PRODUCTS.has(product.head.text) && link === "comma" && !isPlural(head.text);
-  return isSource && isWeighed(product) ? findName(context, `${head.text} ${product.head.text}`) : null;
+  return isSource && product.amount?.unit ? findName(context, `${head.text} ${product.head.text}`) : null;
 }
 
 /** Joins a noun and the name after it that belongs before it. The amount precedes or follows both. */

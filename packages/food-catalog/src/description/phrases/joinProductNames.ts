@@ -1,11 +1,11 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { createNounList } from "../../text/wordList";
-import { FLAVOR_CATEGORIES, hasCategory, isFlavoredBrand, isKindOf, isPlural } from "../names";
+import { FLAVOR_CATEGORIES, hasCategory, isDrink, isFlavoredBrand, isKindOf, isPlural } from "../names";
 import { splitRuns } from "../splitRuns";
 import type { NameToken, Phrase } from "../types";
 import { AMBIGUOUS_FLAVORS, CLASS_NOUNS, COMPOUND_HEADS } from "../words/foodNouns";
-import { mergeNames } from "./phrase";
+import { hasHead, hasLeadingAmount, mergeNames } from "./phrase";
 
 const PRODUCT_KINDS: FoodCategory[][] = [["snack", "sweet", "dessert"], ["cereal"], ["coldDrink"], ["hotDrink"]];
 const MENU_CATEGORIES: FoodCategory[] = ["sandwich", "pizza", "poultry", "hotDrink"];
@@ -18,7 +18,6 @@ function findProductHead({ amount, modifiers, text }: Phrase, names: NameToken[]
   if (!first || !last || amount === null || names.some(({ category }) => category === null)) return null;
 
   if (isFlavoredBrand(first) && hasCategory(last, ["dessert", "sweet"])) return first;
-
   const isCount = amount.unit === null;
   if (PRODUCT_KINDS.some(kind => hasCategory(first, kind) && hasCategory(last, kind))) {
     if (isCount && isPlural(first.text) && !CLASS_NOUNS.has(last.text)) return null;
@@ -30,16 +29,10 @@ function findProductHead({ amount, modifiers, text }: Phrase, names: NameToken[]
   if (hasMaker && !hasCategory(first, MENU_CATEGORIES)) return AMBIGUOUS_FLAVORS.has(last.text) ? first : last;
   if (names.slice(0, -1).some(name => isPlural(name.text) || hasCategory(name, ["bread", "sandwich", "pizza"])))
     return null;
-  const agreesWithCount =
-    isCount &&
-    amount.quantity > 1 &&
-    isPlural(last.text) &&
-    first.text !== "bacon" &&
-    !hasCategory(first, ["sweet", "dessert"]);
-  const isWeighedProduct =
-    !isCount &&
-    hasCategory(last, ["snack", "alcohol"]) &&
-    !hasCategory(first, ["alcohol", "coldDrink", "hotDrink", "soup"]);
+  const isCountedInSingular = first.text === "bacon" || hasCategory(first, ["sweet", "dessert"]);
+  const agreesWithCount = isCount && amount.quantity > 1 && isPlural(last.text) && !isCountedInSingular;
+  const isLiquid = isDrink(first) || first.category === "soup";
+  const isWeighedProduct = !isCount && hasCategory(last, ["snack", "alcohol"]) && !isLiquid;
   const isFlavoredProduct =
     hasCategory(first, FLAVOR_CATEGORIES) &&
     (last.category === "dessert" || (hasCategory(last, ["sweet", "coldDrink"]) && isKindOf(last, COMPOUND_HEADS)));
@@ -47,10 +40,9 @@ function findProductHead({ amount, modifiers, text }: Phrase, names: NameToken[]
   return isSpoonedCondiment || agreesWithCount || isWeighedProduct || isFlavoredProduct ? last : null;
 }
 
-function continuesName(first: Phrase, { link, amount, text }: Phrase): boolean {
-  const hasLeadingAmount = first.head !== null && !first.text.startsWith(first.head.text) && first.link !== "negation";
-  const endsWithPackage = /^\D+ (pouch|bag|bar|can|bottle|square)$/.test(text);
-  return hasLeadingAmount && link === "adjacent" && (amount === null || endsWithPackage);
+function continuesName(first: Phrase, { link, amount }: Phrase): boolean {
+  const startsName = hasHead(first) && hasLeadingAmount(first) && first.link !== "negation";
+  return startsName && link === "adjacent" && amount === null;
 }
 
 function joinRun(run: Phrase[]): Phrase[] {

@@ -21,15 +21,12 @@ function renamesFood(first: Phrase, second: Phrase): boolean {
 
   const isContainer =
     link === "adjacent" && /^(pouch|bag|box|carton|can|bottle) of /.test(text) && isArticle(first.amount);
+  const isAtMostOne = amount === null || (amount.unit === null && amount.quantity <= 1);
   // In "a coffee (latte)" the second drink is the one to count.
-  const isExplanation =
-    link === "contents" &&
-    head.category !== "hotDrink" &&
-    (amount === null || (amount.unit === null && amount.quantity <= 1));
+  const isExplanation = link === "contents" && head.category !== "hotDrink" && isAtMostOne;
   const hasSameNoun = getHeadNoun(first.head.food.name) === getHeadNoun(head.food.name);
-  return (
-    (isContainer || isExplanation) && (hasSameNoun || (!isDish(head) && !hasCategory(head, ["fruit", "vegetable"])))
-  );
+  const isSameKind = hasSameNoun || (!isDish(head) && !hasCategory(head, ["fruit", "vegetable"]));
+  return (isContainer || isExplanation) && isSameKind;
 }
 
 /** Merges each phrase that only renames or explains the measured food before it. */

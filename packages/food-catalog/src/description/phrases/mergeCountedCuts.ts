@@ -3,8 +3,7 @@ import type { Link, NameToken, Phrase, WordToken } from "../types";
 import { ANIMALS } from "../words/foodNouns";
 import { mergeNeighbors, mergePhrases } from "./phrase";
 
-/** An eaten food has the link `negation` after a negated modifier: "chicken no skin 2 thighs". */
-const CUT_LINKS: Link[] = ["adjacent", "comma", "contents", "negation"];
+const CUT_LINKS: Link[] = ["adjacent", "comma", "contents"];
 
 /** Returns the "fried" of "fried chicken". */
 function listPreparations({ text }: NameToken): WordToken[] {

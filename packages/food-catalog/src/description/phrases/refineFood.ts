@@ -15,14 +15,12 @@ const UNPREPARED_WORD_PATTERN =
   /\b(raw|dry|dried|dehydrated|uncooked|unprepared|unheated|condensed|concentrate|dough|powder)\b/;
 /** Modifiers that change a food's calories severalfold. */
 const DECISIVE_WORD_PATTERN = /^(raw|dry|dried|uncooked|diet|zero|sugar free|light|lite|non alcoholic|alcohol free)$/;
+const CONCENTRATE_PATTERN = /\b(condensed|concentrate|dough|mix|unprepared)\b(?!.*\b(prepared|made|baked))/i;
 const MIN_DRIED_FRUIT_KCAL_PER_100G = 200;
 const PRESERVED_PATTERN = /\b(canned|tinned|syrup|sweetened|dried|dehydrated)\b/i;
 
 function isUnprepared(food: CatalogFood): boolean {
-  const isConcentrate = /\b(condensed|concentrate|dough|mix|unprepared)\b(?!.*\b(prepared|made|baked))/i.test(
-    food.detail,
-  );
-  return food.isUncooked || isDryForm(food) || isConcentrate;
+  return food.isUncooked || isDryForm(food) || CONCENTRATE_PATTERN.test(food.detail);
 }
 
 /** True when `food` is a variety of `head`: a search for "unsweetened water" also finds coconut water, which is not. */
@@ -110,25 +108,22 @@ export function refineFood(typedPhrase: Phrase, context: ParseContext): Phrase {
   const searchedModifiers = ["name", "descriptor", "word"]
     .flatMap(type => modifiers.filter(modifier => modifier.type === type && isSearchable(modifier)))
     .slice(0, MAX_SEARCHED_MODIFIER_COUNT);
-  const fullText = modifiers
-    .filter(modifier => searchedModifiers.includes(modifier))
-    .map(({ text }) => text)
-    .join(" ");
-  const fullMatch = searchedModifiers.length > 1 ? findVariety(context, typedHead, fullText) : null;
+  const allModifiers = modifiers.filter(modifier => searchedModifiers.includes(modifier));
+  const groups = [...(allModifiers.length > 1 ? [allModifiers] : []), ...searchedModifiers.map(modifier => [modifier])];
 
-  let head = fullMatch ?? typedHead;
-  const usedModifiers = new Set(fullMatch ? searchedModifiers : []);
-  for (const modifier of fullMatch ? [] : searchedModifiers) {
-    const variety = findVariety(context, head, modifier.text);
-    if (variety !== null) usedModifiers.add(modifier);
-    head = variety ?? head;
+  let head = typedHead;
+  let unusedModifiers = modifiers;
+  for (const group of groups) {
+    const variety = findVariety(context, head, group.map(({ text }) => text).join(" "));
+    if (variety === null) continue;
+    head = variety;
+    unusedModifiers = unusedModifiers.filter(modifier => !group.includes(modifier));
+    if (group === allModifiers) break;
   }
 
   return {
     ...phrase,
     head: { ...head, typedText: head.typedText ?? typedHead.typedText },
-    modifiers: modifiers.filter(
-      modifier => !usedModifiers.has(modifier) && !(modifier.type === "name" && hasIngredient(head, modifier)),
-    ),
+    modifiers: unusedModifiers.filter(modifier => modifier.type !== "name" || !hasIngredient(head, modifier)),
   };
 }

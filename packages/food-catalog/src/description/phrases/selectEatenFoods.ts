@@ -87,9 +87,8 @@ function applyEatenAmount(served: Phrase, eaten: Phrase): Phrase {
 function revisesAmount(served: Phrase, eaten: Phrase): boolean {
   if (eaten.link === "uneaten") return true;
   if (eaten.link !== "eaten" || eaten.amount === null) return false;
-  return (
-    served.amount === null || readShare(eaten) !== null || (isArticle(served.amount) && eaten.amount.unit !== null)
-  );
+  const countsParts = isArticle(served.amount) && eaten.amount.unit !== null;
+  return served.amount === null || readShare(eaten) !== null || countsParts;
 }
 
 /** Applies each later statement of how much was eaten. A fraction that names no food covers the meal so far. */

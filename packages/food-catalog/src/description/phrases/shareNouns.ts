@@ -17,14 +17,8 @@ function createVariety(first: Phrase, phrase: Phrase, context: ParseContext): Ph
   const name = getTypedName(phrase);
   const head = name === "" ? null : findName(context, `${name} ${getHeadNoun(first.head.text)}`);
   if (head?.category !== first.head.category) return null;
-  return {
-    ...phrase,
-    head,
-    modifiers: [],
-    amount: { ...first.amount, quantity: getCount(phrase) },
-    listDepth: first.listDepth,
-    link: "comma",
-  };
+  const amount = { ...first.amount, quantity: getCount(phrase) };
+  return { ...phrase, head, amount, modifiers: [], listDepth: first.listDepth, link: "comma" };
 }
 
 function readVarieties(run: Run<Phrase>, context: ParseContext): Phrase[] {

@@ -4,6 +4,8 @@ import type { RewriteRule } from "./rewriteRule";
 export const DATABASE_NAME_RULES: RewriteRule[] = [
   // "1 oz whole milk mozzarella"
   [/\b(whole|(part skim)|skim) milk (?=mozzarella|ricotta)/, "$2 "],
+  // "80/20 ground beef"
+  [/\b([7-9][05]|93)\/\d\d? (lean )?(?=ground)/, "$1% lean "],
   // "1 cup milk, 1% fat"
   [/\b(cottage cheese|(?:greek )?yogh?urt|milk),? ([1-5]%|whole)( (milk ?)?fat)?END/, "$2 $1"],
   // "1 cup peaches, canned, heavy syrup pack"

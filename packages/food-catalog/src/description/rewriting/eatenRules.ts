@@ -59,6 +59,8 @@ export const NEGATION_RULES: RewriteRule[] = [
   [/\b(no visible fat( eaten)?|(visible )?fat (trimmed|not eaten))\b/, "lean"],
   // "burger with the bun removed"
   [/\b(?:with )?(?:the )?(skin|bun|crusts?|fat) (taken off|cut off|removed|off)\b/, "without $1"],
+  // "duck without skin"
+  [/\b(no|without( the)?) skin(END|(?= NUMBER ))/, "skinless"],
   // "3 boiled eggs, no yolks"
   [/\b((hard )?[a-z]{2,8}ed )?eggs?,? (no|without( the)?) yolks?\b/, "egg whites"],
 ];

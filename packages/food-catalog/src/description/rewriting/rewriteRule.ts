@@ -8,7 +8,7 @@ const SUB_PATTERNS = {
   END: /(?= ?(?:[,.](?!\d)|[():]|$)| +(?:LINK|\d+)\b)/,
   /** The end of a clause. */
   STOP: /(?= ?(?:[,.)]|$))/,
-  LINK: /and(?! a half)|with|from|for|at|on|down|last|tonight|then|no|without|between|shared|split|meal|combo/,
+  LINK: /and(?! a half)|with|from|for|at|on|down|last|tonight|then|no|without|between|shared|split/,
   WORDS: /(?:[a-z]+ ){0,3}/,
   /** Part of one clause. */
   TEXT: /[^,.\n]{0,60}?/,

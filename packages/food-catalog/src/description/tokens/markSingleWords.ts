@@ -59,11 +59,8 @@ export function markSingleWords(tokens: Token[], context: ParseContext): Token[]
     if (PUNCTUATION_PATTERN.test(text)) return [];
 
     const name = findNameInContext(context, tokens, index);
-    if (
-      unit !== null &&
-      (name === null || isPieceOfAdjacentFood(name, tokens, index, context)) &&
-      !COMPOUND_HEADS.has(unit)
-    )
+    const canBeUnit = unit !== null && !COMPOUND_HEADS.has(unit);
+    if (canBeUnit && (name === null || isPieceOfAdjacentFood(name, tokens, index, context)))
       return [{ type: "unit", text, unit }];
     return name ? [addTypedText(name, [token])] : readUnknownWord(token, tokens[index - 1]);
   });
