@@ -22,10 +22,9 @@ export function parseDescription<Food extends OwnFood = never>(
   const phrases = completeSandwiches(readPhrases(description, context), context).map(phrase =>
     refineFood(selectDryForm(phrase, context), context),
   );
-  const countOptions = { ...options, hasSeveralAmounts: phrases.filter(({ amount }) => amount !== null).length > 1 };
   const entries = divideMixtureWeights(combineAdditions(phrases, context), context).map(phrase => ({
     phrase,
-    item: phrase.head && createItem(phrase, phrase.head, calculateFoodWeight(phrase, phrase.head, countOptions)),
+    item: phrase.head && createItem(phrase, phrase.head, calculateFoodWeight(phrase, phrase.head, options)),
   }));
   return collectResult(applyStatedNutrients(entries)) as ParsedDescription<Food>;
 }

@@ -6,7 +6,7 @@ function sumGrams(description) {
 
 const EQUIVALENTS_BY_SUBJECT = {
   "a whole food or one portion": [
-    ["1 Pizza", "2 slices pizza"],
+    ["1 Pizza", "a whole pizza"],
     ["1 pizza and a coke", "a pizza and a coke"],
     ["half a box of cereal", "175 g cereal"],
     ["1 baguette", "a whole baguette"],

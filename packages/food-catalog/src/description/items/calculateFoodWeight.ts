@@ -1,11 +1,11 @@
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount } from "../../amounts/units";
+import type { RegionOptions } from "../../types";
 import { getHeadNoun, hasCategory, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
 import { correctAmount, isExcessive } from "./correctAmount";
 import { isBiteSized, isPluralName } from "./foodForms";
 import { interpretAmount } from "./interpretAmount";
-import { type CountOptions, PIZZA_SLICES_PER_MEAL } from "./interpretCount";
 
 export interface Weight extends ResolvedPortion {
   /** The amount that `grams` was calculated from. */
@@ -14,6 +14,7 @@ export interface Weight extends ResolvedPortion {
   warning?: string;
 }
 
+const PIZZA_SLICES_PER_MEAL = 2;
 const MAX_SMALL_ITEM_KCAL = 350;
 const MIN_SINGLE_ITEM_GRAMS = 4;
 
@@ -46,7 +47,7 @@ function findUsualPortion(name: NameToken): ResolvedPortion {
 }
 
 /** Returns the weight of the food as served, with an implausible amount corrected or flagged. */
-export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: CountOptions): Weight {
+export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: RegionOptions): Weight {
   if (phrase.impliedGrams) return { grams: phrase.impliedGrams, serving: null, isGuess: true, amount: null };
 
   const amount = interpretAmount(phrase, name, options);

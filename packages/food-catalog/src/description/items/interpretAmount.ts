@@ -5,7 +5,7 @@ import type { RegionOptions } from "../../types";
 import { hasCategory } from "../names";
 import { hasModifier } from "../phrases/phrase";
 import type { NameToken, Phrase } from "../types";
-import { type CountOptions, interpretCount } from "./interpretCount";
+import { interpretCount } from "./interpretCount";
 import { interpretUnit } from "./interpretUnit";
 
 const MAX_BITE_GRAMS = 70;
@@ -35,7 +35,7 @@ function findMultipliedAmount(phrase: Phrase, name: NameToken, { region }: Regio
 }
 
 /** Returns the amount that the wording implies: "a fries" is a serving, "double vodka" is two. */
-export function interpretAmount(phrase: Phrase, name: NameToken, options: CountOptions): FoodAmount | null {
+export function interpretAmount(phrase: Phrase, name: NameToken, options: RegionOptions): FoodAmount | null {
   const { amount } = phrase;
   const multipliedAmount = findMultipliedAmount(phrase, name, options);
   if (multipliedAmount) return multipliedAmount;

@@ -10,12 +10,6 @@ import type { NameToken, Phrase } from "../types";
 import { DRAUGHT_DRINKS } from "../words/foodNouns";
 import { isBiteSized, isPluralName } from "./foodForms";
 
-export interface CountOptions extends RegionOptions {
-  /** True when several foods have an amount, as in "1 pizza and a coke", so that the text is no diary line. */
-  hasSeveralAmounts?: boolean;
-}
-
-export const PIZZA_SLICES_PER_MEAL = 2;
 /** A heavier item is a whole that several people share. */
 const MAX_PORTIONS_PER_ITEM = 2.5;
 /** Nobody logs a single item of a food that has more of them in a serving. */
@@ -51,10 +45,11 @@ function calculateUnitGrams(unit: Unit | null, { food }: NameToken): number {
   return resolvePortion({ quantity: 1, unit }, food).grams;
 }
 
-/** True for a diary's "1 pizza" and "0.5 cake", which count portions, whereas "a pizza" and "half a cake" are wholes. */
+/** True for a diary's "1 watermelon" and "0.5 cake", which count portions, whereas "half a cake" divides the whole. */
 function countsPortionsOfWhole({ text }: Phrase, amount: FoodAmount, name: NameToken): boolean {
   const isDiaryCount = amount.quantity < 2 && amount.size === undefined && LEADING_NUMERAL_PATTERN.test(text);
-  if (!isDiaryCount || WHOLE_ITEM_PATTERN.test(text) || UNSHARED_NOUNS.has(name.text)) return false;
+  const isUnshared = name.category === "pizza" || UNSHARED_NOUNS.has(name.text);
+  if (!isDiaryCount || isUnshared || WHOLE_ITEM_PATTERN.test(text)) return false;
   return resolvePortion(amount, name.food).grams > resolvePortion(null, name.food).grams * MAX_PORTIONS_PER_ITEM;
 }
 
@@ -83,7 +78,7 @@ export function interpretCount(
   phrase: Phrase,
   amount: FoodAmount,
   name: NameToken,
-  { region, hasSeveralAmounts }: CountOptions,
+  { region }: RegionOptions,
 ): FoodAmount {
   const { text } = phrase;
   const { quantity, size } = amount;
@@ -97,10 +92,7 @@ export function interpretCount(
     return { ...amount, quantity: quantity * 2 };
 
   if (countsPieces(amount, name)) return { ...amount, unit: "piece" };
-  if (countsPortionsOfWhole(phrase, amount, name)) {
-    if (name.category !== "pizza") return { quantity, unit: "serving", isApproximate: true };
-    if (!hasSeveralAmounts) return { quantity: quantity * PIZZA_SLICES_PER_MEAL, unit: "slice", isApproximate: true };
-  }
+  if (countsPortionsOfWhole(phrase, amount, name)) return { quantity, unit: "serving", isApproximate: true };
   if (countsOrders(phrase, amount, name)) {
     // "Snack size chips" are one serving too.
     const isUsualServing = PIECE_SIZE_PATTERN.test(text) || (size === "mini" && name.category === "snack");
