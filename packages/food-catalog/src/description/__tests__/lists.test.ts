@@ -79,6 +79,8 @@ test("counts two slices of toast under two eggs", () => {
 
 test.each([
   ["bacon gnocchi", ["gnocchi", "bacon"]],
+  ["1 cup tofu, mashed potatoes, caesar salad", ["tofu", "potatoes", "salad"]],
+  ["1 cup rice, broccoli, miso soup", ["rice", "broccoli", "soup"]],
   ["toast, buttered", ["toast", "butter"]],
   ["a latte with 2 extra shots", ["latte", "espresso"]],
   ["a footlong meal", ["sub", "chips", "cola"]],

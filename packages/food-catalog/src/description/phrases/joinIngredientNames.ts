@@ -12,12 +12,12 @@ function listKinds(name: NameToken): string[] {
   return [name.text, name.category ?? "", isFlavor(name) ? "flavor" : ""];
 }
 
-/** Returns the names that must be ingredients. After "and", so must the first word of `food`: "beef and pork bologna". */
+/** Returns the names that must be ingredients. In a list, so must the start of `food`: "beef and pork bologna". */
 function listIngredientNames(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseContext): (NameToken | null)[] {
   const names = ingredients.map(({ head }) => head);
-  if (food.link !== "and") return names;
-  const [firstWord = "", ...otherWords] = food.text.split(" ");
-  return [...names, otherWords.length > 0 ? findName(context, firstWord) : null];
+  if (food.link === "adjacent") return names;
+  const leadingWords = food.text.split(" ").slice(0, -1);
+  return [...names, findName(context, leadingWords.join(" ")) ?? findName(context, leadingWords[0] ?? "")];
 }
 
 /** True when the amount before `ingredients` measures `food`, which is named after them. */

@@ -65,5 +65,5 @@ export const LIST_NAME_PATTERNS = createPatterns([
   ["salad", "vegetable, legume, avocado, feta, mozzarella", "cup, bowl, serving, oz"],
   ["smoothie, juice", "fruit, vegetable, flavor", DRINK_UNITS],
   ["bar, cookie, muffin", "flavor, nut, chocolate, dark chocolate, white chocolate, honey, date", "count"],
-  ["muffin", "flavor, banana, apple", "count"],
+  ["muffin", "flavor, banana, apple, bran, oat", "count"],
 ]);
