@@ -12,12 +12,11 @@ function listKinds(name: NameToken): string[] {
   return [name.text, name.category ?? "", isFlavor(name) ? "flavor" : ""];
 }
 
-/** Returns the names that must be ingredients. In a list, so must the start of `food`: "beef and pork bologna". */
-function listIngredientNames(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseContext): (NameToken | null)[] {
-  const names = ingredients.map(({ head }) => head);
-  if (food.link === "adjacent") return names;
-  const leadingWords = food.text.split(" ").slice(0, -1);
-  return [...names, findName(context, leadingWords.join(" ")) ?? findName(context, leadingWords[0] ?? "")];
+/** Returns the kinds of the words before the noun of `food`, which end a list of ingredients: "beef and pork bologna". */
+function listLeadingKinds({ text }: FoodPhrase, context: ParseContext): string[] {
+  const words = text.split(" ").slice(0, -1);
+  const names = [words.join(" "), ...words.slice(0, 1)].flatMap(name => findName(context, name) ?? []);
+  return [...words, ...names.flatMap(listKinds)];
 }
 
 /** True when the amount before `ingredients` measures `food`, which is named after them. */
@@ -35,9 +34,10 @@ function isOneFood(ingredients: FoodPhrase[], food: FoodPhrase, context: ParseCo
     ({ nouns, categories, ingredientKinds, units }) =>
       units.has(unit) &&
       (isKindOf(food.head, nouns) || categories.has(food.head.category ?? "")) &&
-      listIngredientNames(ingredients, food, context).every(
-        (name, index) =>
-          name && (!isPlural(name.text) || (isList && index > 0)) && listKinds(name).some(ingredientKinds.has),
+      (food.link === "adjacent" || listLeadingKinds(food, context).some(ingredientKinds.has)) &&
+      ingredients.every(
+        ({ head }, index) =>
+          (!isPlural(head.text) || (isList && index > 0)) && listKinds(head).some(ingredientKinds.has),
       ),
   );
 }
