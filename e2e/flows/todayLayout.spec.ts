@@ -2,6 +2,10 @@ import { applyLargeText } from "../support/captureScreen";
 import { expect, getButton, getText, signInTestAccount, test } from "../support/fixtures";
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+// The heights of the header and the dock depend on the date and the meal. At this hour the dock has its two-line chip.
+const START_TIME = new Date(2026, 0, 9, 16);
+
+test.beforeEach(({ page }) => page.clock.install({ time: START_TIME }));
 
 for (const { account, unitText } of [
   { account: "Subscriber", unitText: /^kcal (left|over)/ },

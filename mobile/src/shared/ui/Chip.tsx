@@ -18,6 +18,7 @@ interface ChipProps {
   isSelected?: boolean;
   selectionRole?: "radio" | "checkbox";
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,10 +30,12 @@ export function Chip({
   isSelected,
   selectionRole = "radio",
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ChipProps): ReactNode {
   const colors = useColors();
   const controlFill = useControlFill();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier };
   return (
     <Touchable
       role={isSelected === undefined ? "button" : selectionRole}
@@ -44,11 +47,11 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? "onAccent" : "accentText"} />}
       <View style={styles.label}>
-        <Text variant="detail" weight="medium" color={isSelected ? "onAccent" : "text"} numberOfLines={1}>
+        <Text variant="detail" weight="medium" color={isSelected ? "onAccent" : "text"} {...textProps}>
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" {...textProps}>
             {detail}
           </Text>
         )}

@@ -15,7 +15,7 @@ import {
 } from "@/entities/food";
 import { useUnits } from "@/entities/profile";
 import { t } from "@/shared/i18n";
-import { Chip, Icon, spacing, Text, Touchable, useDoubleTapFilter } from "@/shared/ui";
+import { Chip, Icon, MAX_FIXED_FONT_SCALE, spacing, Text, Touchable, useDoubleTapFilter } from "@/shared/ui";
 
 import { useFoodLog } from "../model/useFoodLog";
 import { useSuggestionQuery } from "../model/useSuggestionQuery";
@@ -49,7 +49,8 @@ function UsualMealChip({ query, onPress }: UsualMealChipProps): ReactNode {
       label={t("foodLog.relog.usualMeal", { slot: t(`food.slotsInSentence.${slot}`) })}
       detail={usualMeal.map(entry => entry.name).join(", ")}
       onPress={() => onPress(usualMeal)}
-      style={{ maxWidth: MEAL_CHIP_WIDTH * fontScale }}
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      style={{ maxWidth: MEAL_CHIP_WIDTH * Math.min(fontScale, MAX_FIXED_FONT_SCALE) }}
     />
   );
 }
@@ -108,6 +109,7 @@ export function RelogChips({ date, slot: initialSlot }: MealTarget): ReactNode {
                 amount: formatItemAmount(lastEntry, foodUnit),
               })}
               onPress={() => relogEntries([lastEntry])}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               style={styles.foodChip}
             />
           ))}
