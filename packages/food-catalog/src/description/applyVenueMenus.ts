@@ -6,6 +6,7 @@ import { isStandardAmount } from "../amounts/units";
 import { extractTerms, splitWords } from "../text/tokenize";
 import { splitEntries } from "../text/wordList";
 import type { CatalogFood, FoodCatalog } from "../types";
+import { calculateKcal } from "./calculateKcal";
 import { splitRuns } from "./splitRuns";
 
 /** How the foods of some chains, makers or kinds of restaurant differ from the catalog's. All names are lowercase. */
@@ -65,7 +66,7 @@ function calculatePortionFactor(menus: VenueMenu[], food: CatalogFood): number {
   const defaultGrams = resolvePortion(null, food).grams;
   const venueGrams = findLastValue(gramTables, food.name.toLowerCase());
   if (venueGrams !== undefined) return venueGrams / defaultGrams;
-  const isRestaurantSized = (defaultGrams * food.per100g.kcal) / 100 >= MIN_RESTAURANT_PORTION_KCAL;
+  const isRestaurantSized = calculateKcal(food, defaultGrams) >= MIN_RESTAURANT_PORTION_KCAL;
   return isRestaurantSized ? 1 : (findLastValue(factorTables, food.category) ?? 1);
 }
 

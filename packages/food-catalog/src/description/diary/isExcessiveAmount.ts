@@ -1,5 +1,6 @@
 import { resolvePortion } from "../../amounts/resolvePortion";
 import { type FoodAmount, isStandardAmount } from "../../amounts/units";
+import { calculateKcal } from "../calculateKcal";
 import type { NameToken } from "../types";
 
 const MAX_SERVING_COUNT = 3;
@@ -9,5 +10,5 @@ const MAX_KCAL = 350;
 export function isExcessiveAmount(amount: FoodAmount, { food }: NameToken): boolean {
   if (!isStandardAmount(amount)) return false;
   const { grams } = resolvePortion(amount, food);
-  return grams > resolvePortion(null, food).grams * MAX_SERVING_COUNT && (grams * food.per100g.kcal) / 100 > MAX_KCAL;
+  return grams > resolvePortion(null, food).grams * MAX_SERVING_COUNT && calculateKcal(food, grams) > MAX_KCAL;
 }

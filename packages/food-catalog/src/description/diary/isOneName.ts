@@ -31,7 +31,7 @@ const GROUP_NOUNS = createWordList(`cheese, fish, nuts, seeds, soda, juice, soup
 /** Nouns that any ingredient narrows: "Sauce, Honey Mustard". */
 const MIXTURE_NOUNS = createNounList("soup, sauce, dressing, gravy, dip, hummus, salsa, oil");
 /** After another food, these are more often a second snack than its flavor. */
-const WHOLE_FRUITS = createWordList("apple, banana, pear");
+const SNACK_FRUITS = createWordList("apple, banana, pear");
 
 /** False for two one-word names of which neither describes the other: "1 Bagel Bacon" counts only the bagel. */
 function canShareCount(first: NameToken, second: NameToken): boolean {
@@ -50,7 +50,7 @@ function isListPair(first: NameToken, second: NameToken, amount: FoodAmount): bo
 
 /** True for the "Orange" of "Sherbet Orange". A dish's ingredients are left to the free text rules, which weigh them. */
 function isProductVariety(name: NameToken, product: NameToken): boolean {
-  const isSeparateFood = WHOLE_FRUITS.has(name.text) || isUsualAddition(product, name);
+  const isSeparateFood = SNACK_FRUITS.has(name.text) || isUsualAddition(product, name);
   return !isDish(product) && !isSeparateFood && canBeVarietyOf(name, product);
 }
 
@@ -78,7 +78,7 @@ function isSeparateCourse(name: NameToken): boolean {
 /** True when `name`, after a comma or dash, says which kind `noun` is: "Chips, Tortilla", but not "Coffee, Milk". */
 export function isQualifier(name: NameToken, noun: NameToken, context: ParseContext): boolean {
   if (isSameKind(name, noun) || isFlavor(name)) return true;
-  if (isPlural(name.text) || WHOLE_FRUITS.has(name.text) || isUsualAddition(noun, name)) return false;
+  if (isPlural(name.text) || SNACK_FRUITS.has(name.text) || isUsualAddition(noun, name)) return false;
   const isCommonVariety = AMBIGUOUS_FLAVORS.has(name.text) || ANIMALS.has(name.text);
   return (
     isFlavor(noun) ||

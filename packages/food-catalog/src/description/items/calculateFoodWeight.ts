@@ -1,9 +1,10 @@
 import { type ResolvedPortion, resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount } from "../../amounts/units";
 import type { RegionOptions } from "../../types";
+import { calculateKcal } from "../calculateKcal";
 import { getHeadNoun, hasCategory, isPlural } from "../names";
 import type { NameToken, Phrase } from "../types";
-import { correctAmount, isExcessive } from "./correctAmount";
+import { correctAmount, exceedsPlausibleAmount } from "./correctAmount";
 import { isBiteSized, isPluralName } from "./foodForms";
 import { interpretAmount } from "./interpretAmount";
 
@@ -40,7 +41,7 @@ function findUsualPortion(name: NameToken): ResolvedPortion {
   if (!isPlural(text)) return isSliced || namesSeveralItems || serving.grams < portion.grams ? serving : portion;
 
   // A plural of a food whose serving is one small item is two of them: "tacos", but not "Snickers".
-  const isOneSmallItem = !serving.isGuess && serving.grams * food.per100g.kcal < MAX_SMALL_ITEM_KCAL * 100;
+  const isOneSmallItem = !serving.isGuess && calculateKcal(food, serving.grams) < MAX_SMALL_ITEM_KCAL;
   const isCounted =
     category !== null && category !== "fruit" && getHeadNoun(text) === getHeadNoun(food.name) && !isPlural(food.name);
   return isOneSmallItem && isCounted ? { ...serving, grams: serving.grams * 2, isGuess: true } : serving;
@@ -58,6 +59,6 @@ export function calculateFoodWeight(phrase: Phrase, name: NameToken, options: Re
     const warning = `“${phrase.text}” seemed unlikely, so the unit was changed.`;
     return { ...resolvePortion(correctedAmount, name.food, options), amount: correctedAmount, warning };
   }
-  const warning = isExcessive(name, amount) ? "This is an unusual amount, so check it." : undefined;
+  const warning = exceedsPlausibleAmount(name, amount) ? "This is an unusual amount, so check it." : undefined;
   return { ...resolvePortion(amount, name.food, options), amount, warning };
 }

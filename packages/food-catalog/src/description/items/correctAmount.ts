@@ -1,6 +1,7 @@
 import { isBonelessCut } from "../../amounts/findPieceGrams";
 import { resolvePortion } from "../../amounts/resolvePortion";
 import type { FoodAmount, Unit } from "../../amounts/units";
+import { calculateKcal } from "../calculateKcal";
 import { hasCategory, isDish, isDrink, isPlural, isProtein } from "../names";
 import type { NameToken } from "../types";
 import { isBiteSized, isLiquid, isUncounted } from "./foodForms";
@@ -21,10 +22,10 @@ const MAX_PLAUSIBLE_KCAL = 2_500;
 const MAX_SMALL_SERVING_GRAMS = 60;
 const MIN_LARGE_UNIT_GRAMS = 125;
 
-export function isExcessive(name: NameToken, amount: FoodAmount): boolean {
+export function exceedsPlausibleAmount(name: NameToken, amount: FoodAmount): boolean {
   const { grams } = resolvePortion(amount, name.food);
   const maxGrams = isDrink(name) || name.category === "dairy" ? MAX_PLAUSIBLE_DRINK_GRAMS : MAX_PLAUSIBLE_FOOD_GRAMS;
-  return grams > maxGrams || (grams * name.food.per100g.kcal) / 100 > MAX_PLAUSIBLE_KCAL;
+  return grams > maxGrams || calculateKcal(name.food, grams) > MAX_PLAUSIBLE_KCAL;
 }
 
 /** A plural or a size shows that the number is a count: "6 steaks", "8 small coffee". */
@@ -47,16 +48,16 @@ const UNIT_CORRECTIONS: UnitCorrection[] = [
   { from: [null], to: "fl oz", range: [12, 44], conditions: [isBareNumber, isLiquid] },
   { from: [null], to: "oz", range: [4, 16], conditions: [isBareNumber, isSoldByWeight, countsLargeUnits] },
   { from: [null], to: "g", range: [10, Infinity], conditions: [isBareNumber, isUncounted, hasSmallServing] },
-  { from: [null], to: "slice", range: [2, 19], conditions: [isBareNumber, isExcessive] },
-  { from: [null], to: "g", range: [20, Infinity], conditions: [isBareNumber, isExcessive] },
+  { from: [null], to: "slice", range: [2, 19], conditions: [isBareNumber, exceedsPlausibleAmount] },
+  { from: [null], to: "g", range: [20, Infinity], conditions: [isBareNumber, exceedsPlausibleAmount] },
   // A plural is a count up to "50 wings".
-  { from: [null], to: "g", range: [51, Infinity], conditions: [isExcessive] },
+  { from: [null], to: "g", range: [51, Infinity], conditions: [exceedsPlausibleAmount] },
   // Too large a unit: "20 cup smoothie", "10 cup almonds", "8 lb steak", "200 kg rice", "330 l cola".
-  { from: ["cup"], to: "fl oz", range: [8, 44], conditions: [isLiquid, isExcessive] },
-  { from: ["cup"], to: null, range: [6, 50], conditions: [isBiteSized, isExcessive] },
-  { from: ["lb"], to: "oz", range: [4, 16], conditions: [isExcessive] },
-  { from: ["kg", "lb", "oz", "cup"], to: "g", range: [20, Infinity], conditions: [isExcessive] },
-  { from: ["l", "cl", "fl oz"], to: "ml", range: [20, Infinity], conditions: [isExcessive] },
+  { from: ["cup"], to: "fl oz", range: [8, 44], conditions: [isLiquid, exceedsPlausibleAmount] },
+  { from: ["cup"], to: null, range: [6, 50], conditions: [isBiteSized, exceedsPlausibleAmount] },
+  { from: ["lb"], to: "oz", range: [4, 16], conditions: [exceedsPlausibleAmount] },
+  { from: ["kg", "lb", "oz", "cup"], to: "g", range: [20, Infinity], conditions: [exceedsPlausibleAmount] },
+  { from: ["l", "cl", "fl oz"], to: "ml", range: [20, Infinity], conditions: [exceedsPlausibleAmount] },
   // Too small a unit: "0.2 g rice", "1.5 ml water", "1 g banana", "6 g steak".
   { from: ["g"], to: "kg", range: [0, 2], conditions: [isFraction, hasLargeServing] },
   { from: ["ml"], to: "l", range: [0, 2], conditions: [isFraction, hasLargeServing] },
@@ -74,5 +75,5 @@ export function correctAmount(name: NameToken, amount: FoodAmount): FoodAmount |
       from.includes(unit) && quantity >= min && quantity <= max && conditions.every(holds => holds(name, amount)),
   );
   const correctedAmount = correction && { ...amount, unit: correction.to };
-  return correctedAmount && !isExcessive(name, correctedAmount) ? correctedAmount : null;
+  return correctedAmount && !exceedsPlausibleAmount(name, correctedAmount) ? correctedAmount : null;
 }

@@ -1,6 +1,7 @@
 import type { FoodCategory } from "@steadyplate/contracts/foodCategories";
 
 import { resolvePortion } from "../../amounts/resolvePortion";
+import { calculateKcal } from "../calculateKcal";
 import { hasCategory, isDish, isDrink } from "../names";
 import type { Phrase } from "../types";
 import { hasTrailingAmount } from "./phrase";
@@ -17,6 +18,6 @@ export function readBareCalories(phrase: Phrase): Phrase {
     return phrase;
   const { grams } = resolvePortion(null, head.food);
   const calculateError = (usualValue: number): number => Math.abs(Math.log(amount.quantity / usualValue));
-  if (calculateError(grams) <= calculateError((grams * head.food.per100g.kcal) / 100)) return phrase;
+  if (calculateError(grams) <= calculateError(calculateKcal(head.food, grams))) return phrase;
   return { ...phrase, amount: null, statedNutrients: { ...statedNutrients, kcal: amount.quantity } };
 }
